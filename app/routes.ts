@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { ContactPrefill } from '@/core/logbook/ContactPrefill';
+
+export type TabParamList = {
+  Decode: undefined;
+  Send: undefined;
+  Logbook: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Recordings: undefined;
+  SessionDetail: { sessionId: string };
+  CallsignDetail: { callsign: string };
+  ContactEditor: { contactId: string } | { prefill: ContactPrefill };
+  Glossary: undefined;
+  Settings: undefined;
+  About: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // Declaration merging gives useNavigation() these routes in every layer.
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}

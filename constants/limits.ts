@@ -1,0 +1,36 @@
+export interface NumericRange {
+  min: number;
+  max: number;
+  step: number;
+}
+
+export const SEND_WPM_RANGE: NumericRange = { min: 5, max: 40, step: 1 };
+export const SEND_TONE_HZ_RANGE: NumericRange = {
+  min: 400,
+  max: 1000,
+  step: 10,
+};
+export const REPEAT_INTERVAL_S_RANGE: NumericRange = {
+  min: 5,
+  max: 120,
+  step: 1,
+};
+/** Peak amplitude of the sent tone as a fraction of full scale. */
+export const OUTPUT_LEVEL_RANGE: NumericRange = {
+  min: 0.05,
+  max: 1,
+  step: 0.05,
+};
+export const MANUAL_GAIN_DB_RANGE: NumericRange = { min: 0, max: 60, step: 1 };
+export const MANUAL_THRESHOLD_RANGE: NumericRange = {
+  min: 0,
+  max: 1,
+  step: 0.01,
+};
+
+export const MAX_MESSAGE_LENGTH = 500;
+
+export const BYTES_PER_MB = 1_000_000;
+/** Audio is not saved while the disk has less free space than this. */
+export const MIN_FREE_BYTES = 200 * BYTES_PER_MB;
+export const MAX_ADIF_IMPORT_BYTES = 50 * BYTES_PER_MB;

@@ -1,0 +1,39 @@
+import type { AudioInput } from './audio/AudioInput';
+import type { AudioOutput } from './audio/AudioOutput';
+import type { AudioPlayback } from './audio/AudioPlayback';
+import type { AudioSession } from './audio/AudioSession';
+import type { CompressedAudioDecoder } from './audio/CompressedAudioDecoder';
+import type { AutocorrectEngine } from './autocorrect/AutocorrectEngine';
+import type { SqlConnection } from './database/SqlConnection';
+import type { FilePicker } from './files/FilePicker';
+import type { FileStore } from './files/FileStore';
+import type { Sharing } from './files/Sharing';
+import type { Clock } from './system/Clock';
+import type {
+  AppLifecycle,
+  Haptics,
+  KeepAwake,
+  KeyValueStorage,
+  SystemSettings,
+} from './system/facilities';
+
+/** Every device facility that the app uses. The entry point supplies them. */
+export interface Services {
+  appLifecycle: AppLifecycle;
+  audioInput: AudioInput;
+  audioOutput: AudioOutput;
+  audioPlayback: AudioPlayback;
+  audioSession: AudioSession;
+  autocorrectEngine: AutocorrectEngine;
+  clock: Clock;
+  compressedAudioDecoder: CompressedAudioDecoder;
+  filePicker: FilePicker;
+  fileStore: FileStore;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  settingsStorage: KeyValueStorage;
+  sharing: Sharing;
+  systemSettings: SystemSettings;
+  createUuid: () => string;
+  openSqlConnection: () => Promise<SqlConnection>;
+}

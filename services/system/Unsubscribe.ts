@@ -1,0 +1,2 @@
+/** Removes the listener or cancels the timer whose registration returned it. */
+export type Unsubscribe = () => void;
