@@ -1,0 +1,22 @@
+/** Hann window: 1 at `position` 0, falling to 0 at -1 and 1. */
+export function evaluateHann(position: number): number {
+  return Math.abs(position) < 1 ? 0.5 + 0.5 * Math.cos(Math.PI * position) : 0;
+}
+
+/**
+ * Hann-windowed sinc filter with unit gain at 0 Hz. `cutoff` is the -6 dB
+ * frequency in cycles per sample, and `center` the fractional index of the peak.
+ */
+export function createLowPassKernel(
+  tapCount: number,
+  cutoff: number,
+  center: number,
+): Float64Array {
+  const kernel = new Float64Array(tapCount).map((_, index) => {
+    const angle = 2 * Math.PI * cutoff * (index - center);
+    const sinc = angle === 0 ? 1 : Math.sin(angle) / angle;
+    return sinc * evaluateHann((2 * (index - center)) / tapCount);
+  });
+  const gain = kernel.reduce((sum, tap) => sum + tap, 0);
+  return kernel.map((tap) => tap / gain);
+}
