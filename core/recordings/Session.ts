@@ -1,0 +1,33 @@
+import type { InputSource } from '@/core/settings/settings';
+
+/** `recovery` is an audio file that was found without its row. */
+export type SessionSource = InputSource | 'import' | 'recovery';
+
+export type AutocorrectState = 'none' | 'running' | 'done' | 'failed';
+
+/** What is known of a session when it starts. */
+export interface SessionOrigin {
+  id: string;
+  /** ISO 8601, UTC. */
+  startedAt: string;
+  source: SessionSource;
+  importedFileName: string | null;
+}
+
+/** What changes while a session is recorded. */
+export interface SessionProgress {
+  /** File name in the recordings directory; null if no audio was saved. */
+  audioUri: string | null;
+  durationMs: number;
+  /** Less than `durationMs` if saving was paused. */
+  audioDurationMs: number;
+  /** Zero if no word was received, as is `toneHz`. */
+  avgWpm: number;
+  toneHz: number;
+}
+
+export interface SessionSummary extends SessionOrigin, SessionProgress {
+  autocorrectState: AutocorrectState;
+  /** The start of the transcript. */
+  preview: string;
+}

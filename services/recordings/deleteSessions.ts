@@ -1,0 +1,37 @@
+import type { Database } from '@/services/database/Database';
+import { TimeSlicer } from '@/services/system/TimeSlicer';
+
+import { getRecordingFileName, getRecordingUri } from './recordingFile';
+import type { RecordingServices } from './SessionRecorder';
+
+/** Matches the IDs in a JSON array, which has no limit on its length. */
+const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(?))';
+
+/**
+ * Deletes the sessions' files and rows; contacts logged from them are kept.
+ * The rows are marked first and removed last, so that the next launch
+ * completes a deletion that was interrupted.
+ */
+export async function deleteSessions(
+  { clock, fileStore }: RecordingServices,
+  database: Database,
+  sessionIds: string[],
+): Promise<void> {
+  const parameters = [JSON.stringify(sessionIds)];
+  // A full disk can refuse the mark, and only deleting the files makes room.
+  await database
+    .run(`UPDATE Session SET isDeleting = 1 WHERE ${HAS_LISTED_ID}`, parameters)
+    .catch(() => undefined);
+
+  const sessions = await database.getRows<{
+    id: string;
+    audioUri: string | null;
+  }>(`SELECT id, audioUri FROM Session WHERE ${HAS_LISTED_ID}`, parameters);
+  const slicer = new TimeSlicer(clock);
+  for (const { id, audioUri } of sessions) {
+    const fileName = audioUri ?? getRecordingFileName(id);
+    fileStore.deleteFile(getRecordingUri(fileStore, fileName));
+    await slicer.yieldIfDue();
+  }
+  await database.run(`DELETE FROM Session WHERE ${HAS_LISTED_ID}`, parameters);
+}

@@ -1,0 +1,30 @@
+import { SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
+import { createWavHeader } from '@/core/wav/encodeWav';
+import type { FileStore, WritableFile } from '@/services/files/FileStore';
+
+/** A recording is a mono µ-law WAV file: this header, then one byte a sample. */
+export const RECORDING_HEADER_BYTES = createRecordingHeader(0).length;
+
+function createRecordingHeader(sampleCount: number): Uint8Array {
+  return createWavHeader('muLaw', SAMPLE_RATE_HZ, sampleCount);
+}
+
+export function getRecordingFileName(sessionId: string): string {
+  return `${sessionId}.wav`;
+}
+
+export function getRecordingUri(
+  fileStore: FileStore,
+  fileName: string,
+): string {
+  return fileStore.getUri('recordings', fileName);
+}
+
+export function countRecordedSamples(file: WritableFile): number {
+  return Math.max(0, file.getSizeBytes() - RECORDING_HEADER_BYTES);
+}
+
+/** Makes the header declare the samples that the file really holds. */
+export function writeRecordingHeader(file: WritableFile): void {
+  file.writeBytes(0, createRecordingHeader(countRecordedSamples(file)));
+}

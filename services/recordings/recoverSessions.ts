@@ -1,0 +1,120 @@
+import { convertToSessionMs } from '@/core/recordings/audioTimeline';
+import type { Database } from '@/services/database/Database';
+import type { FileEntry } from '@/services/files/FileStore';
+
+import { deleteSessions } from './deleteSessions';
+import { inspectRecording } from './inspectRecording';
+import { getRecordingFileName } from './recordingFile';
+import { readAudioSegments } from './sessionContentRepository';
+import type { RecordingServices } from './SessionRecorder';
+import { closeSession, saveSession } from './sessionRepository';
+
+interface SessionRow {
+  id: string;
+  startedAt: string;
+  endedAt: string | null;
+  audioUri: string | null;
+  durationMs: number;
+  isDeleting: number;
+}
+
+/**
+ * Makes rows and files agree after the app was killed. It must run before any
+ * session starts. A step that fails, as on a full disk, does not stop the
+ * launch or the other steps, and runs again at the next launch.
+ */
+export async function recoverSessions(
+  services: RecordingServices,
+  database: Database,
+): Promise<{ recoveredSessionCount: number }> {
+  const sessions = await database.getRows<SessionRow>(
+    'SELECT id, startedAt, endedAt, audioUri, durationMs, isDeleting FROM Session',
+  );
+  const knownFileNames = new Set(sessions.map(getFileName));
+  const orphanFiles = services.fileStore
+    .listFiles('recordings')
+    .filter(({ name }) => name.endsWith('.wav') && !knownFileNames.has(name));
+  const deletingIds = sessions
+    .filter(({ isDeleting }) => isDeleting)
+    .map(({ id }) => id);
+  const openSessions = sessions.filter(
+    ({ endedAt, isDeleting }) => endedAt === null && !isDeleting,
+  );
+
+  await Promise.allSettled([
+    deleteSessions(services, database, deletingIds),
+    database.run(
+      `UPDATE Session SET autocorrectState = 'failed'
+       WHERE autocorrectState = 'running'`,
+    ),
+  ]);
+  const results = await Promise.allSettled([
+    ...openSessions.map((session) =>
+      closeOpenSession(services, database, session),
+    ),
+    ...orphanFiles.map((file) => adoptOrphanFile(services, database, file)),
+  ]);
+  return {
+    recoveredSessionCount: results.filter(
+      ({ status }) => status === 'fulfilled',
+    ).length,
+  };
+}
+
+/** The file can exist before the row names it. */
+function getFileName({ id, audioUri }: SessionRow): string {
+  return audioUri ?? getRecordingFileName(id);
+}
+
+async function closeOpenSession(
+  { fileStore }: RecordingServices,
+  database: Database,
+  session: SessionRow,
+): Promise<void> {
+  const fileName = getFileName(session);
+  const audio = inspectRecording(fileStore, fileName);
+  const segments = await readAudioSegments(database, session.id);
+  const audioEndMs = convertToSessionMs(
+    { segments, audioDurationMs: audio.durationMs },
+    audio.durationMs,
+  );
+  const durationMs = Math.max(session.durationMs, audioEndMs);
+  await database.run(
+    `UPDATE Session SET audioUri = ?, audioDurationMs = ?, durationMs = ?
+     WHERE id = ?`,
+    [
+      audio.status === 'missing' ? session.audioUri : fileName,
+      audio.durationMs,
+      durationMs,
+      session.id,
+    ],
+  );
+  await closeSession(
+    database,
+    session.id,
+    Date.parse(session.startedAt) + durationMs,
+  );
+}
+
+function adoptOrphanFile(
+  { createUuid, fileStore }: RecordingServices,
+  database: Database,
+  file: FileEntry,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const id = createUuid();
+    const { durationMs } = inspectRecording(fileStore, file.name);
+    await saveSession(transaction, {
+      id,
+      startedAt: new Date(file.modifiedAtMs - durationMs).toISOString(),
+      source: 'recovery',
+      importedFileName: null,
+      audioUri: file.name,
+      durationMs,
+      audioDurationMs: durationMs,
+      avgWpm: 0,
+      toneHz: 0,
+    });
+    await closeSession(transaction, id, file.modifiedAtMs);
+  });
+}
