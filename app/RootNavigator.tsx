@@ -1,0 +1,28 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { RootStackParamList } from './routes';
+import { AboutScreen } from './screens/AboutScreen';
+import { CallsignDetailScreen } from './screens/CallsignDetailScreen';
+import { ContactEditorScreen } from './screens/ContactEditorScreen';
+import { GlossaryScreen } from './screens/GlossaryScreen';
+import { RecordingsScreen } from './screens/RecordingsScreen';
+import { SessionDetailScreen } from './screens/SessionDetailScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Recordings" component={RecordingsScreen} />
+      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen name="CallsignDetail" component={CallsignDetailScreen} />
+      <Stack.Screen name="ContactEditor" component={ContactEditorScreen} />
+      <Stack.Screen name="Glossary" component={GlossaryScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,53 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '@/components/Icon';
+import { colors, fontSizes } from '@/theme/tokens';
+
+import type { TabParamList } from './routes';
+import { DecodeScreen } from './screens/DecodeScreen';
+import { LogbookScreen } from './screens/LogbookScreen';
+import { SendScreen } from './screens/SendScreen';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_BAR_HEIGHT = 56;
+
+const TAB_ICONS: Record<keyof TabParamList, IconName> = {
+  Decode: 'pulse-outline',
+  Send: 'radio-outline',
+  Logbook: 'book-outline',
+};
+
+export function TabNavigator() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: `${route.name} tab`,
+        tabBarAllowFontScaling: false,
+        tabBarHideOnKeyboard: true,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={TAB_ICONS[route.name]}
+            color={focused ? 'accent' : 'textMuted'}
+            size="lg"
+          />
+        ),
+      })}
+    >
+      <Tab.Screen name="Decode" component={DecodeScreen} />
+      <Tab.Screen name="Send" component={SendScreen} />
+      <Tab.Screen name="Logbook" component={LogbookScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontSize: fontSizes.xs, fontWeight: '700' },
+});

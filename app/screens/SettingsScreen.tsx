@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Divider } from '@/components/Divider';
+import { LinkRow } from '@/components/LinkRow';
+import { StorageSettings } from '@/components/recordings/StorageSettings';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { RadioSettings } from '@/components/send/RadioSettings';
+import { AudioRouteSettings } from '@/components/settings/AudioRouteSettings';
+import { GainSettings } from '@/components/settings/GainSettings';
+import { OwnCallCard } from '@/components/settings/OwnCallCard';
+import { SettingSlider } from '@/components/settings/SettingSlider';
+import { SettingSwitch } from '@/components/settings/SettingSwitch';
+
+export function SettingsScreen() {
+  const navigation = useNavigation();
+  return (
+    <Screen title="Settings" isScrollable>
+      <OwnCallCard />
+      <Section title="Sending">
+        <SettingSlider setting="wpm" title="Default speed" />
+        <SettingSlider setting="toneHz" title="Default tone" />
+      </Section>
+      <Section title="Audio">
+        <AudioRouteSettings />
+      </Section>
+      <Section title="Radio">
+        <RadioSettings />
+      </Section>
+      <Section title="Decoding">
+        <GainSettings />
+      </Section>
+      <Section title="Recordings">
+        <SettingSwitch
+          setting="autoSaveAudio"
+          title="Auto-save recordings"
+          description="Keeps the audio for Autocorrect"
+        />
+        <Divider />
+        <StorageSettings />
+      </Section>
+      <Section title="More">
+        <LinkRow
+          title="Glossary"
+          description="Q-codes, abbreviations and prosigns"
+          onPress={() => navigation.navigate('Glossary')}
+        />
+        <Divider />
+        <LinkRow
+          title="About Zerobeat"
+          description="Version, privacy and credits"
+          onPress={() => navigation.navigate('About')}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { Button as GluestackButton } from '@gluestack-ui/themed';
+
+import { colors, type ColorName } from '@/theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+
+interface IconButtonProps {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  onPress: () => void;
+  variant?: 'plain' | 'solid';
+  color?: ColorName;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  color = variant === 'solid' ? 'accent' : 'textSecondary',
+  isDisabled = false,
+}: IconButtonProps) {
+  const isSolid = variant === 'solid';
+  return (
+    <GluestackButton
+      aria-label={label}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      style={isSolid ? { backgroundColor: colors[color] } : undefined}
+    >
+      <Icon name={icon} color={isSolid ? 'background' : color} size="lg" />
+    </GluestackButton>
+  );
+}

@@ -1,0 +1,109 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  colors,
+  MAX_CHROME_FONT_SCALE,
+  spacing,
+  TOUCH_TARGET_SIZE,
+} from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface ScreenProps {
+  title: string;
+  /** IconButtons at the end of the header. */
+  actions?: ReactNode;
+  /** Stays under the thumb, above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** Wraps `children` in a padded ScrollView. Leave it off around a list. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  actions,
+  footer,
+  isScrollable = false,
+  children,
+}: ScreenProps) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    // The tab bar covers the bottom inset.
+    paddingBottom: isTab ? 0 : insets.bottom,
+  };
+
+  return (
+    <View style={[styles.screen, safeAreaStyle]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.header, isTab && styles.tabHeader]}>
+          {!isTab && (
+            <IconButton
+              icon="chevron-back"
+              label="Back"
+              color="accent"
+              onPress={navigation.goBack}
+            />
+          )}
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            style={styles.fill}
+          >
+            {title}
+          </AppText>
+          {actions}
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            contentContainerStyle={styles.scrollContent}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET_SIZE + spacing.md,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.sm,
+  },
+  tabHeader: { paddingLeft: spacing.lg },
+  scrollContent: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});

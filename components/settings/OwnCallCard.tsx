@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { Card } from '@/components/Card';
+import { TextField } from '@/components/TextField';
+import { lookupCountry } from '@/core/callsign/lookupCountry';
+import { parseCallsign } from '@/core/callsign/parseCallsign';
+import { useSetting } from '@/hooks/useSetting';
+
+/** Returns the own call that `text` sets: '' for none, null if it is invalid. */
+function parseOwnCall(text: string): string | null {
+  return text.trim() === '' ? '' : parseCallsign(text);
+}
+
+/** Saves the call sign as it is typed, whenever it is valid. */
+export function OwnCallCard() {
+  const [ownCall, setOwnCall] = useSetting('ownCall');
+  const [text, setText] = useState(ownCall);
+  const [isEditing, setIsEditing] = useState(false);
+  const isInvalid = parseOwnCall(text) === null;
+
+  function handleChangeText(newText: string) {
+    setText(newText);
+    // Keeping the last valid prefix would put a wrong call on the air.
+    setOwnCall(parseOwnCall(newText) ?? '');
+  }
+
+  return (
+    <Card glow="accent">
+      <TextField
+        label="Your call sign"
+        placeholder="Not set"
+        isCode
+        returnKeyType="done"
+        value={text}
+        onChangeText={handleChangeText}
+        onFocus={() => setIsEditing(true)}
+        onBlur={() => setIsEditing(false)}
+        hint={
+          lookupCountry(ownCall)?.countryName ??
+          'Goes into your messages and your exported log.'
+        }
+        error={
+          isInvalid && !isEditing
+            ? 'Not saved. Use 3 to 15 letters and digits, such as K1ABC.'
+            : undefined
+        }
+      />
+    </Card>
+  );
+}

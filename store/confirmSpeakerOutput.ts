@@ -1,0 +1,25 @@
+import { resolveOutputRoute } from '@/services/audio/resolveRoutes';
+
+import type { StoreContext } from './StoreContext';
+
+/**
+ * Resolves to whether audio that is not meant for the radio may play. Asks the
+ * user if the platform would route it to an adapter, where VOX would send it.
+ */
+export async function confirmSpeakerOutput({
+  services,
+  confirmations,
+}: StoreContext): Promise<boolean> {
+  // The devices store can be one polling interval out of date.
+  const devices = await services.audioSession.getDevices();
+  if (resolveOutputRoute('speaker', devices) === 'speaker') {
+    return true;
+  }
+  return confirmations.getState().requestConfirmation({
+    title: 'Play through the adapter?',
+    message:
+      'This phone sends all sound to a connected adapter. A radio with VOX on will put it on the air. Unplug the adapter to use the speaker.',
+    confirmLabel: 'Play through adapter',
+    isDestructive: true,
+  });
+}
