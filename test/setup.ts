@@ -1,0 +1,21 @@
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Nothing has a size under Jest, and FlashList renders only what is in view.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 44 }),
+  };
+});
+
+// Reanimated enumerates the plain objects that a worklet captures, and the
+// DevMenu getter of react-native throws under Jest.
+Object.setPrototypeOf(jest.requireActual('react-native'), {});
