@@ -1,0 +1,106 @@
+import { detectCallsigns } from './detectCallsigns';
+
+const OWN_CALL = 'W9XYZ';
+
+test('returns each call once, in order of appearance', () => {
+  expect(detectCallsigns('G4ABC G4ABC DE 2E0XYZ 2E0XYZ K', OWN_CALL)).toEqual([
+    'G4ABC',
+    '2E0XYZ',
+  ]);
+});
+
+test.each([
+  'K1ABC?',
+  'K1ABC,',
+  'K1ABC=',
+  'K1ABC/',
+  'K1ABC<KN>',
+  '=K1ABC+K',
+  'QRZ?K1ABC',
+  'k1abc',
+])('strips the punctuation of %s', (text) => {
+  expect(detectCallsigns(text, OWN_CALL)).toEqual(['K1ABC']);
+});
+
+test.each([
+  'DEK1ABC',
+  'CQCQDEK1ABC',
+  'K1ABCK1ABC',
+  'DEK1ABCK1ABCK1ABCK',
+  'W9XYZDEK1ABC',
+  'K1ABC5NN',
+  'DE K1ABC K1ABCK',
+])('separates the words joined in %s', (text) => {
+  expect(detectCallsigns(text, OWN_CALL)).toEqual(['K1ABC']);
+});
+
+test.each([
+  'EA8/G4ABC/P',
+  'K1ABC/QRP',
+  'K1ABC/7',
+  'K1ABC/MM',
+  'W/G4ABC',
+  'DE1ABC',
+  'CQ3A',
+  'CQ3/G4ABC',
+  'W1ADE/QRP',
+  'TU2XY',
+  'K1A',
+  '9A1A',
+  'S50A',
+  '3DA0XY',
+  'K5NN',
+  'FT4XY',
+])('keeps the whole of %s', (callsign) => {
+  expect(detectCallsigns(`TNX ${callsign} 73`, OWN_CALL)).toEqual([callsign]);
+});
+
+test.each([
+  'CQ DE DL2025WWA DL2025WWA',
+  'DE DL2025WWA',
+  'CQ DX DL2025WWA',
+  'TU DL2025WWA UP 5NN TU DL2025WWA UP',
+  'DL2025WWA DE W9XYZ',
+])('accepts the special call in "%s"', (text) => {
+  expect(detectCallsigns(text, OWN_CALL)).toEqual(['DL2025WWA']);
+});
+
+test.each([
+  ['a report', 'UR5NN'],
+  ['a report', 'TU5NN'],
+  ['a report', '5NN 5NN5NN RST5NN 599TU UR57N'],
+  ['a rig', 'RIG FT991A'],
+  ['a rig', 'USING TS590SG TS590SG ES FT-817ND ES FTDX101D'],
+  ['a rig', 'RIG HR IS DRAKE R4C R4C'],
+  ['an antenna', 'INTO G5RV UP10M'],
+  ['a grid square', 'GRID FN31PR'],
+  ['a grid square', 'QTH JO62QM JO62QM'],
+  ['a quantity', 'PWR 100W PWR5W HR100W'],
+  ['a quantity', 'ANT 40M ANT3EL 14.025MHZ'],
+  ['a farewell', 'TNX4QSO TU73EE'],
+  ['an unknown prefix', 'DE Q1ABC'],
+  ['a long token heard once', 'TU DL2025WWA UP'],
+  ['a call with a missed character', 'K1A?C ?K1XYZ'],
+])('ignores %s: %s', (_kind, text) => {
+  expect(detectCallsigns(text, OWN_CALL)).toEqual([]);
+});
+
+test.each(['CQ DE UR5NN UR5NN K', 'CQ TEST UR5NN', 'UR5NN UR5NN DE W9XYZ'])(
+  'accepts a call that looks like a report in "%s"',
+  (text) => {
+    expect(detectCallsigns(text, OWN_CALL)).toEqual(['UR5NN']);
+  },
+);
+
+test('ignores a report that ends an over before DE', () => {
+  expect(detectCallsigns('GM UR5NN DE K1ABC', OWN_CALL)).toEqual(['K1ABC']);
+});
+
+test.each([
+  ['W9XYZ', OWN_CALL],
+  ['W9XYZ/P', OWN_CALL],
+  ['DEVE3/W9XYZ', OWN_CALL],
+  ['W9XYZ', 'w9xyz/qrp'],
+])('excludes %s when the own call is %s', (text, ownCall) => {
+  expect(detectCallsigns(text, ownCall)).toEqual([]);
+});

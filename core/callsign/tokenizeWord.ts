@@ -1,0 +1,46 @@
+import { classifyToken } from './classifyToken';
+
+/** Replaces a character that was not copied clearly; no call contains it. */
+export const UNCERTAIN_SYMBOL = '*';
+
+/** A prosign, a run of call sign characters, or one punctuation mark. */
+const TOKEN_PATTERN = /<[A-Z]+>|[A-Z0-9*]+(\/[A-Z0-9*]+)*|\S/g;
+
+/** A question mark this near the edge of a call replaces a character: K1A?C. */
+const INNER_QUESTION_MARK_PATTERN = /^\w?\?(?=\w)|\?(?=\w\w?\b)/g;
+
+/** Three portable calls in a row. Bounds the cost of the patterns below. */
+const MAX_JOINED_LENGTH = 48;
+
+/** Words sent without their gap. Each group captures one word. */
+const JOINED_WORD_PATTERNS = [
+  /^(.{3,}?)(\1)+(K|KN|BK)?$/,
+  /^(CQ|DE|TU|QRZ|TEST|TNX|PSE)(?!\d+\/)(.{3,})$/,
+  /^(.{3,}?)(DE)(\w{1,2}\d.+)$/,
+  /^(.{3,}?)(UR|TU)?(5NN|599)$/,
+];
+
+/**
+ * Splits an upper-case word at its punctuation and prosigns, which become
+ * tokens too, and where a call sign is joined to a neighbouring word.
+ */
+export function tokenizeWord(word: string): string[] {
+  const tokens = word
+    .replace(INNER_QUESTION_MARK_PATTERN, UNCERTAIN_SYMBOL)
+    .match(TOKEN_PATTERN);
+  return tokens?.flatMap(splitJoinedWords) ?? [];
+}
+
+function splitJoinedWords(token: string): string[] {
+  if (token.length > MAX_JOINED_LENGTH || !/\d/.test(token)) {
+    return [token];
+  }
+  for (const pattern of JOINED_WORD_PATTERNS) {
+    const words = pattern.exec(token)?.slice(1).filter(Boolean) ?? [];
+    const tokens = words.flatMap(splitJoinedWords);
+    if (tokens.some((candidate) => classifyToken(candidate) !== null)) {
+      return tokens;
+    }
+  }
+  return [token];
+}

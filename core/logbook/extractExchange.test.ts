@@ -1,0 +1,110 @@
+import { extractExchange } from './extractExchange';
+
+const getReport = (text) => extractExchange(text).rstRcvd;
+const getName = (text) => extractExchange(text).name;
+
+test('reads the report and the name of a typical over', () => {
+  expect(
+    extractExchange(
+      'W9XYZ DE K1ABC GM JOHN TNX FER CALL = UR RST 579 579 = NAME BOB BOB = QTH BOSTON = HW? <KN>',
+    ),
+  ).toEqual({ rstRcvd: '579', name: 'BOB' });
+});
+
+describe('report', () => {
+  test.each([
+    ['UR 5NN', '599'],
+    ['RST 57N', '579'],
+    ['ENN TU', '599'],
+    ['ur rst is 44n', '449'],
+  ])('expands the cut numbers of "%s"', (text, expected) => {
+    expect(getReport(text)).toBe(expected);
+  });
+
+  test.each([
+    'RST559',
+    'UR55N BK',
+    'RST 559559',
+    'RST=559,559',
+    'RST IS 5 5 9',
+    'UR SIGS ARE 559 WID QSB',
+    'W9XYZ GM 55N 55N MA BK',
+    '559TU',
+  ])('finds 559 in "%s"', (text) => {
+    expect(getReport(text)).toBe('559');
+  });
+
+  test.each(['TU 5NN 239', 'UR 599 459 459', '5NN001', '599MA', '5NN TT7'])(
+    'tells the report from the rest of the contest exchange "%s"',
+    (text) => {
+      expect(getReport(text)).toBe('599');
+    },
+  );
+
+  test.each([
+    ['the majority of repeats', 'RST 559 579 579'],
+    ['the legible repeat', 'RST 5?9 579'],
+    ['the value after an error signal', 'RST 559 <HH> 579'],
+    ['a later correction', 'UR RST 559 K\nSRI UR RST 579'],
+    ['the labelled number', 'UR 579 MEMBER 449'],
+    ['their report, not ours', 'UR 579 = TNX FER UR 559 RPRT'],
+    ['their report, not ours', 'TNX FER RPRT UR RST 579'],
+  ])('takes %s in "%s"', (_rule, text) => {
+    expect(getReport(text)).toBe('579');
+  });
+
+  test.each([
+    '',
+    'CQ DE UR5NN UR5NN K',
+    'RST 579 559',
+    'RST 699',
+    'RST 590',
+    'PSE MY RST 579?',
+    'TNX FER 599',
+    'PWR 159',
+    'ABT 449 FT ASL',
+    'QSY 14.339',
+    'NR 239',
+    'RIG FT-450 ANT 135',
+    'OP ANN',
+  ])('guesses nothing from "%s"', (text) => {
+    expect(getReport(text)).toBeNull();
+  });
+});
+
+describe('name', () => {
+  test.each([
+    'NAME BOB',
+    'MY NAME IS BOB.',
+    'NAME HR IS BOB BOB ES QTH',
+    'OP BOB LONDON LONDON',
+    'NAME = BOB, BOB',
+    'NAME E BOB',
+    'NAME BOBBOB',
+    'NAMEIS BOB',
+    'NAME ROB BOB BOB',
+    'NAME B?B BOB',
+    'NAME BOD EEEEEEE BOB',
+    'TNX FER UR NAME JOHN OP BOB<KN>',
+  ])('finds BOB in "%s"', (text) => {
+    expect(getName(text)).toBe('BOB');
+  });
+
+  test.each(['AL', 'ED', 'ANN', 'JOJO'])('keeps the name %s', (name) => {
+    expect(getName(`OP ${name} ${name} HW`)).toBe(name);
+  });
+
+  test.each([
+    'GM JOHN UR 599',
+    'NAME?',
+    'PSE NAME AGN',
+    'NAME IS = QTH BOSTON',
+    'NAME BOB ROB',
+    'NAME B?B LONDON',
+    'TNX FB OP ES 73',
+    'OP K1ABC',
+    'NAME IS',
+  ])('guesses nothing from "%s"', (text) => {
+    expect(getName(text)).toBeNull();
+  });
+});

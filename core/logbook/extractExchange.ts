@@ -1,0 +1,27 @@
+import { extractName } from './exchange/extractName';
+import { extractReport } from './exchange/extractReport';
+
+export interface Exchange {
+  rstRcvd: string | null;
+  /** In upper case, as it was sent. */
+  name: string | null;
+}
+
+/** A word and the error signal (eight dits, more or less) that cancels it. */
+const CANCELLED_WORD_PATTERN = /[A-Z0-9?]{1,20} ?(<HH>|E{5,}|( E){5,}\b)/g;
+/** A prosign, a word with any `?` or decimals, or a separator between topics. */
+const WORD_PATTERN = /<[A-Z]+>|[A-Z0-9?]+([./]\d+)*|[=+\n]/g;
+
+/**
+ * Reads the signal report and the operator's name from what one station sent.
+ * A value that was not sent, or whose repeats contradict each other, is null.
+ * A word with a `?` is a question or a miscopy, and is never used.
+ */
+export function extractExchange(text: string): Exchange {
+  const words =
+    text
+      .toUpperCase()
+      .replace(CANCELLED_WORD_PATTERN, ' ')
+      .match(WORD_PATTERN) ?? [];
+  return { rstRcvd: extractReport(words), name: extractName(words) };
+}
