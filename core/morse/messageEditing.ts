@@ -1,0 +1,147 @@
+import { MAX_MESSAGE_LENGTH } from '@/constants/limits';
+
+import { splitSymbols } from './alphabet';
+import {
+  normalizeMessage,
+  SENDABLE_PROSIGNS,
+  type NormalizedMessage,
+} from './normalizeMessage';
+
+/** A message after an edit, with what that edit could not add. */
+export interface MessageDraft extends NormalizedMessage {
+  /** Characters that did not fit in MAX_MESSAGE_LENGTH. */
+  overflowCount: number;
+}
+
+/** An edit, widened to the boundaries of whole symbols. */
+interface Replacement {
+  prefix: string;
+  removedSymbols: string[];
+  insertedText: string;
+  suffix: string;
+}
+
+export function createDraft(text: string): MessageDraft {
+  return { text, rejectedSymbols: [], overflowCount: 0 };
+}
+
+/** A prosign counts as one character. */
+export function countCharacters(text: string): number {
+  return splitSymbols(text).length;
+}
+
+function findReplacement(
+  previousText: string,
+  editedText: string,
+): Replacement {
+  const symbols = splitSymbols(previousText);
+  let startIndex = 0;
+  let endIndex = symbols.length;
+  let prefix = '';
+  let suffix = '';
+  while (
+    startIndex < endIndex &&
+    editedText.startsWith(symbols[startIndex], prefix.length)
+  ) {
+    prefix += symbols[startIndex++];
+  }
+  const remainder = editedText.slice(prefix.length);
+  while (
+    startIndex < endIndex &&
+    remainder.endsWith(symbols[endIndex - 1], remainder.length - suffix.length)
+  ) {
+    suffix = symbols[--endIndex] + suffix;
+  }
+  return {
+    prefix,
+    removedSymbols: symbols.slice(startIndex, endIndex),
+    insertedText: remainder.slice(0, remainder.length - suffix.length),
+    suffix,
+  };
+}
+
+/** Returns the length of the longest start of `symbol` that starts `text`. */
+function measureLeadingFragment(text: string, symbol = ''): number {
+  let length = symbol.length;
+  while (!text.startsWith(symbol.slice(0, length))) {
+    length--;
+  }
+  return length;
+}
+
+/** Returns the length of the longest end of `symbol` that ends `text`. */
+function measureTrailingFragment(text: string, symbol = ''): number {
+  let length = symbol.length;
+  while (!text.endsWith(symbol.slice(symbol.length - length))) {
+    length--;
+  }
+  return length;
+}
+
+/**
+ * Treats a prosign as one character: deleting a part of it removes the rest,
+ * and text typed inside it moves after it.
+ */
+function repairProsigns({ removedSymbols, insertedText }: Replacement): string {
+  if (SENDABLE_PROSIGNS.some((prosign) => insertedText.includes(prosign))) {
+    return insertedText;
+  }
+  const firstSymbol = removedSymbols[0];
+  const lastSymbol = removedSymbols[removedSymbols.length - 1];
+  const remainder = insertedText.slice(
+    measureLeadingFragment(insertedText, firstSymbol),
+  );
+  const typedText = remainder.slice(
+    0,
+    remainder.length - measureTrailingFragment(remainder, lastSymbol),
+  );
+  const isInsideProsign =
+    removedSymbols.length === 1 &&
+    insertedText.length - typedText.length >= firstSymbol.length;
+  return isInsideProsign ? firstSymbol + typedText : typedText;
+}
+
+/**
+ * Applies the rules of Send to a text field's change from `previousText`, which
+ * must be valid. Only inserted text is ever rejected or cut.
+ */
+export function applyEdit(
+  previousText: string,
+  editedText: string,
+): MessageDraft {
+  const replacement = findReplacement(previousText, editedText);
+  const { prefix, suffix } = replacement;
+  const { text, rejectedSymbols } = normalizeMessage(
+    repairProsigns(replacement),
+  );
+  const insertedSymbols = splitSymbols(text);
+  const capacity = MAX_MESSAGE_LENGTH - countCharacters(prefix + suffix);
+  return {
+    text: prefix + insertedSymbols.slice(0, capacity).join('') + suffix,
+    rejectedSymbols,
+    overflowCount: Math.max(0, insertedSymbols.length - capacity),
+  };
+}
+
+/**
+ * Inserts `phrase` between words, at or after `cursorIndex`. A phrase that does
+ * not fit is left out whole: a part of a call sign is another call sign.
+ */
+export function insertPhrase(
+  text: string,
+  cursorIndex: number,
+  phrase: string,
+): { draft: MessageDraft; cursorIndex: number } {
+  const isBetweenWords = cursorIndex === 0 || text[cursorIndex - 1] === ' ';
+  const index = isBetweenWords
+    ? cursorIndex
+    : `${text} `.indexOf(' ', Math.min(cursorIndex, text.length));
+  const head = `${text.slice(0, index).trimEnd()} ${phrase} `.trimStart();
+  const editedText = head + text.slice(index).trimStart();
+  if (countCharacters(editedText.trimEnd()) > MAX_MESSAGE_LENGTH) {
+    const overflowCount = countCharacters(phrase);
+    return { draft: { ...createDraft(text), overflowCount }, cursorIndex };
+  }
+  const symbols = splitSymbols(editedText).slice(0, MAX_MESSAGE_LENGTH);
+  return { draft: createDraft(symbols.join('')), cursorIndex: head.length };
+}

@@ -1,0 +1,157 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Keying } from '@/core/morse/keying';
+import {
+  advanceConversation,
+  type Conversation,
+  type ReplyKind,
+} from '@/core/morse/replyMessages';
+import {
+  createKeyedTone,
+  type SendRequest,
+} from '@/services/sending/createKeyedTone';
+import { Transmitter, type EndReason } from '@/services/sending/Transmitter';
+
+import { confirmSpeakerOutput } from './confirmSpeakerOutput';
+import type { DecoderStore } from './decoderStore';
+import { describeEndReason } from './describeEndReason';
+import type { Notice } from './noticeStore';
+import type { StoreContext } from './StoreContext';
+
+export interface Transmission {
+  kind: SendRequest['kind'];
+  keying: Keying;
+}
+
+interface SenderState {
+  /** Null when idle. It stays set between the repetitions of a message. */
+  transmission: Transmission | null;
+  playedMs: number;
+  /** Seconds until the next repetition, or null while not waiting for one. */
+  countdownS: number | null;
+  /** Why the last transmission ended, if that needs saying. */
+  endNotice: Notice | null;
+  isRepeatEnabled: boolean;
+  conversation: Conversation | null;
+  /**
+   * Resolves, when sending has ended, to whether all of it was sent. Does
+   * nothing during another transmission. Never rejects.
+   */
+  send(request: SendRequest): Promise<boolean>;
+  /** As `send`, and moves `conversation` on to its next message. */
+  sendReply(conversation: Conversation, replyKind: ReplyKind): Promise<boolean>;
+  /** Resolves when the output has been released. */
+  stop(): Promise<void>;
+  setRepeatEnabled(isEnabled: boolean): void;
+  setConversation(conversation: Conversation | null): void;
+  clearEndNotice(): void;
+}
+
+export type SenderStore = StoreApi<SenderState>;
+
+function createTransmitter(
+  context: StoreContext,
+  decoder: DecoderStore,
+  sender: SenderStore,
+  request: SendRequest,
+): Transmitter {
+  const { kind } = request;
+  const getSettings = () => context.settings.getState().values;
+  return new Transmitter(context.services, decoder.getState(), {
+    route: kind === 'practice' ? 'speaker' : getSettings().outputRoute,
+    // The transcript would give hidden practice text away.
+    isTranscribed: kind !== 'practice',
+    createKeyedTone: () => createKeyedTone(request, getSettings()),
+    getRepeatIntervalS: () =>
+      kind === 'message' && sender.getState().isRepeatEnabled
+        ? getSettings().repeatIntervalS
+        : null,
+    confirmAdapterOutput: () => confirmSpeakerOutput(context),
+    onPlaybackStart: (keying) =>
+      sender.setState({
+        transmission: { kind, keying },
+        playedMs: 0,
+        countdownS: null,
+      }),
+    onProgress: (playedMs) => sender.setState({ playedMs }),
+    onCountdown: (countdownS) => sender.setState({ countdownS }),
+  });
+}
+
+export function createSenderStore(
+  context: StoreContext,
+  decoder: DecoderStore,
+): SenderStore {
+  let activeRun: {
+    transmitter: Transmitter;
+    result: Promise<EndReason>;
+  } | null = null;
+
+  context.settings.subscribe(({ values }, previous) => {
+    if (values.outputRoute !== previous.values.outputRoute) {
+      activeRun?.transmitter.stop('routeChanged');
+    }
+  });
+
+  return createStore<SenderState>((set, get, store) => ({
+    transmission: null,
+    playedMs: 0,
+    countdownS: null,
+    endNotice: null,
+    isRepeatEnabled: false,
+    conversation: null,
+
+    async send(request) {
+      if (activeRun !== null) {
+        return false;
+      }
+      context.services.haptics.playLightImpact();
+      set({ endNotice: null });
+      const transmitter = createTransmitter(context, decoder, store, request);
+      activeRun = { transmitter, result: transmitter.run() };
+      const reason = await activeRun.result;
+      activeRun = null;
+
+      const { transmission, isRepeatEnabled } = get();
+      const wasRepeating = transmission?.kind === 'message' && isRepeatEnabled;
+      set({
+        transmission: null,
+        countdownS: null,
+        endNotice: describeEndReason(reason, wasRepeating),
+      });
+      return reason === 'completed';
+    },
+
+    async sendReply(conversation, replyKind) {
+      set({ conversation: { ...conversation, hasStarted: true } });
+      const isSent = await get().send({
+        kind: 'reply',
+        conversation,
+        replyKind,
+      });
+      const latest = get().conversation;
+      if (isSent && latest?.hasStarted) {
+        set({ conversation: advanceConversation(latest, replyKind) });
+      }
+      return isSent;
+    },
+
+    async stop() {
+      if (activeRun !== null) {
+        context.services.haptics.playLightImpact();
+        activeRun.transmitter.stop('cancelled');
+        await activeRun.result;
+      }
+    },
+
+    setRepeatEnabled(isRepeatEnabled) {
+      set({ isRepeatEnabled });
+      if (!isRepeatEnabled && get().countdownS !== null) {
+        activeRun?.transmitter.stop('completed');
+      }
+    },
+
+    setConversation: (conversation) => set({ conversation }),
+    clearEndNotice: () => set({ endNotice: null }),
+  }));
+}
