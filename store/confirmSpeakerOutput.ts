@@ -18,7 +18,7 @@ export async function confirmSpeakerOutput({
   return confirmations.getState().requestConfirmation({
     title: 'Play through the adapter?',
     message:
-      'This phone sends all sound to a connected adapter. A radio with VOX on will put it on the air. Unplug the adapter to use the speaker.',
+      'This phone sends all sound to the connected adapter or headphones. A radio with VOX on will put it on the air. Disconnect to use the speaker.',
     confirmLabel: 'Play through adapter',
     isDestructive: true,
   });

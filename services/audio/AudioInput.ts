@@ -3,8 +3,10 @@ import type { InputSource } from '@/core/settings/settings';
 export interface CaptureListener {
   /** Mono PCM. The buffer length and the rate may change between calls. */
   onSamples(samples: Float32Array, sampleRateHz: number): void;
-  /** Capture has failed. The caller must still call `stop`. */
+  /** Capture has failed. The caller must call `restart` or `stop`. */
   onError(error: Error): void;
+  /** The user pressed Stop on Android's notification. The caller must call `stop`. */
+  onStopRequested(): void;
 }
 
 export interface AudioInput {
@@ -13,9 +15,14 @@ export interface AudioInput {
   /**
    * Starts capture, which continues with the screen locked. Rejects without
    * permission, while another app holds the input, or if already started.
-   * Capture must be restarted after every change of the audio devices.
    */
   start(source: InputSource, listener: CaptureListener): Promise<void>;
+  /**
+   * Reopens the input, which is required after every change of the audio
+   * devices and after an interruption. Unlike `stop` and `start`, it works with
+   * the screen locked. After a rejection, call `restart` again or `stop`.
+   */
+  restart(source: InputSource): Promise<void>;
   /** Releases the input. Does nothing if capture is not started. */
   stop(): Promise<void>;
 }

@@ -7,6 +7,7 @@ export class FakeAudioInput {
   /** The source being captured, or null while the input is released. */
   activeSource = null;
   #wasPermissionRequested = false;
+  #isDelivering = false;
   #listener = null;
 
   constructor(
@@ -14,7 +15,7 @@ export class FakeAudioInput {
     private audioSession,
   ) {
     // The real recorder delivers nothing usable until it is restarted.
-    audioSession.addDevicesListener(() => (this.#listener = null));
+    audioSession.addDevicesListener(() => (this.#isDelivering = false));
   }
 
   async requestPermission() {
@@ -23,37 +24,43 @@ export class FakeAudioInput {
   }
 
   async start(source, listener) {
-    if (!this.#wasPermissionRequested || !this.isPermissionAllowed) {
-      throw new Error('Recording permission is not granted');
-    }
     if (this.activeSource !== null) {
       throw new Error('Capture is already started');
     }
-    if (this.isHeldByAnotherApp || this.audioSession.isInterrupted) {
-      throw new Error('The input is in use');
-    }
-    if (source === 'adapter' && !this.audioSession.devices.hasAdapterInput) {
-      throw new Error('No adapter input is connected');
-    }
-    this.activeSource = source;
+    this.#openInput(source);
     this.#listener = listener;
+  }
+
+  async restart(source) {
+    if (this.activeSource === null) {
+      throw new Error('Capture is not started');
+    }
+    this.#isDelivering = false;
+    this.#openInput(source);
   }
 
   async stop() {
     this.activeSource = null;
+    this.#isDelivering = false;
     this.#listener = null;
   }
 
   /** Delivers one buffer if capture is running. Time does not move. */
   emitSamples(samples, sampleRateHz) {
-    this.#listener?.onSamples(samples.slice(), sampleRateHz);
+    if (this.#isDelivering) {
+      this.#listener.onSamples(samples.slice(), sampleRateHz);
+    }
   }
 
-  /** Ends capture with an error. */
+  /** Ends the delivery of buffers with an error. */
   emitError(error) {
-    const listener = this.#listener;
-    this.#listener = null;
-    listener?.onError(error);
+    this.#isDelivering = false;
+    this.#listener?.onError(error);
+  }
+
+  /** Presses Stop on Android's notification. */
+  emitStopRequest() {
+    this.#listener?.onStopRequested();
   }
 
   /** Plays audio into the input buffer by buffer, advancing the clock. */
@@ -64,5 +71,19 @@ export class FakeAudioInput {
       await this.clock.advance((buffer.length * 1000) / sampleRateHz);
       this.emitSamples(buffer, sampleRateHz);
     }
+  }
+
+  #openInput(source) {
+    if (!this.#wasPermissionRequested || !this.isPermissionAllowed) {
+      throw new Error('Recording permission is not granted');
+    }
+    if (this.isHeldByAnotherApp || this.audioSession.isInterrupted) {
+      throw new Error('The input is in use');
+    }
+    if (source === 'adapter' && !this.audioSession.devices.hasAdapterInput) {
+      throw new Error('No adapter input is connected');
+    }
+    this.activeSource = source;
+    this.#isDelivering = true;
   }
 }
