@@ -1,24 +1,20 @@
+import { AudioSource } from './AudioSource';
 import { readView, type ByteSource } from './ByteSource';
 import { ChannelMixer } from './ChannelMixer';
 import { parseWavHeader, type WavHeader } from './parseWavHeader';
 
 /** Reads any part of a WAV file as mono samples, without loading the rest. */
-export class WavReader {
-  readonly sampleRateHz: number;
-  readonly frameCount: number;
-  readonly durationMs: number;
+export class WavReader extends AudioSource {
   private readonly header: WavHeader;
   private readonly mixer = new ChannelMixer();
 
   /** Throws WavError, which names the cause, for a file that it cannot read. */
   constructor(private readonly source: ByteSource) {
-    this.header = parseWavHeader(source);
-    this.sampleRateHz = this.header.sampleRateHz;
-    this.frameCount = this.header.frameCount;
-    this.durationMs = (this.frameCount * 1000) / this.sampleRateHz;
+    const header = parseWavHeader(source);
+    super(header.sampleRateHz, header.frameCount);
+    this.header = header;
   }
 
-  /** Returns fewer than `frameCount` samples at the end of the file. */
   readSamples(startFrame: number, frameCount: number): Float32Array {
     const { dataOffset, bytesPerFrame, channelCount } = this.header;
     const availableCount = Math.min(frameCount, this.frameCount - startFrame);
@@ -35,13 +31,6 @@ export class WavReader {
         this.decodeChannel(frames, channelIndex),
       ),
     );
-  }
-
-  *readChunks(chunkDurationMs: number): Generator<Float32Array> {
-    const chunkLength = Math.ceil((chunkDurationMs * this.sampleRateHz) / 1000);
-    for (let start = 0; start < this.frameCount; start += chunkLength) {
-      yield this.readSamples(start, chunkLength);
-    }
   }
 
   private decodeChannel(frames: DataView, channelIndex: number): Float32Array {

@@ -1,0 +1,68 @@
+import { basename } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { formatTranscript, getWordText } from '@/core/transcript/text';
+
+import { decodeFile } from './decode/decodeFile';
+import { getEngine, type DecodeResult } from './decode/engines';
+import { reportFailure, resolveArgumentPath } from './node/commandLine';
+
+const USAGE =
+  'Usage: npm run decode -- [--engine live|autocorrect] [--json] FILE.wav...';
+
+function formatText(fileName: string, result: DecodeResult): string {
+  const { words, wpm, toneHz, callsigns } = result;
+  if (words.length === 0) {
+    return `${fileName}: no Morse found`;
+  }
+  const summary = [`${wpm} WPM`, `${toneHz} Hz`, ...callsigns].join(', ');
+  return `${fileName}: ${summary}\n${formatTranscript(words)}`;
+}
+
+function convertToJsonEntry({ words, wpm, toneHz, callsigns }: DecodeResult) {
+  return { text: words.map(getWordText).join(' '), wpm, toneHz, callsigns };
+}
+
+function assertDistinctBaseNames(filePaths: string[]): void {
+  const names = filePaths.map((filePath) => basename(filePath));
+  const duplicate = names.find((name, index) => names.indexOf(name) < index);
+  if (duplicate !== undefined) {
+    throw new Error(
+      `--json needs distinct file names, got "${duplicate}" twice`,
+    );
+  }
+}
+
+async function runCommand(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      engine: { type: 'string', default: 'live' },
+      json: { type: 'boolean', default: false },
+    },
+  });
+  if (positionals.length === 0) {
+    throw new Error(USAGE);
+  }
+  const engine = getEngine(values.engine);
+  const filePaths = [...new Set(positionals.map(resolveArgumentPath))];
+  if (values.json) {
+    assertDistinctBaseNames(filePaths);
+  }
+
+  const jsonEntries: Record<string, object> = {};
+  for (const filePath of filePaths) {
+    // An unreadable file sets the exit status and does not stop the others.
+    const result = await decodeFile(engine, filePath).catch(reportFailure);
+    if (result && values.json) {
+      jsonEntries[basename(filePath)] = convertToJsonEntry(result);
+    } else if (result) {
+      console.log(formatText(basename(filePath), result));
+    }
+  }
+  if (values.json) {
+    console.log(JSON.stringify(jsonEntries));
+  }
+}
+
+runCommand().catch(reportFailure);
