@@ -39,7 +39,7 @@ export function describeEndReason(
       return {
         kind: 'error',
         title: 'No adapter connected',
-        message: 'Plug it in, or set Output to Speaker.',
+        message: 'Plug it in, or choose Speaker.',
       };
     case 'outputFailed':
       return {

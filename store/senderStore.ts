@@ -29,7 +29,7 @@ interface SenderState {
   playedMs: number;
   /** Seconds until the next repetition, or null while not waiting for one. */
   countdownS: number | null;
-  /** Why the last transmission ended, if that needs saying. */
+  /** Why the Send screen's last transmission ended. Others use a toast. */
   endNotice: Notice | null;
   isRepeatEnabled: boolean;
   conversation: Conversation | null;
@@ -112,13 +112,15 @@ export function createSenderStore(
       const reason = await activeRun.result;
       activeRun = null;
 
-      const { transmission, isRepeatEnabled } = get();
-      const wasRepeating = transmission?.kind === 'message' && isRepeatEnabled;
-      set({
-        transmission: null,
-        countdownS: null,
-        endNotice: describeEndReason(reason, wasRepeating),
-      });
+      const wasRepeating =
+        get().transmission?.kind === 'message' && get().isRepeatEnabled;
+      const notice = describeEndReason(reason, wasRepeating);
+      set({ transmission: null, countdownS: null });
+      if (request.kind === 'message' || request.kind === 'practice') {
+        set({ endNotice: notice });
+      } else if (notice !== null) {
+        context.notices.getState().showNotice(notice);
+      }
       return reason === 'completed';
     },
 

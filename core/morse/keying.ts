@@ -33,7 +33,7 @@ export interface Keying {
   durationMs: number;
 }
 
-export interface KeyingOptions {
+interface KeyingOptions {
   wpm: number;
   /** Overall speed, reached by stretching the gaps. Ignored above `wpm`. */
   farnsworthWpm?: number;
@@ -93,7 +93,7 @@ class Keyer {
 }
 
 /** Returns the symbols that `text` is sent as: one space between words. */
-export function splitMessage(text: string): string[] {
+function splitMessage(text: string): string[] {
   return splitSymbols(text.trim().replace(/ +/g, ' '));
 }
 
@@ -133,11 +133,12 @@ export function countEndedIntervals(
   return lowerBound;
 }
 
+export function joinSymbols(symbols: readonly KeyedSymbol[]): string {
+  return symbols.map(({ symbol }) => symbol).join('');
+}
+
 /** Returns the characters that were played whole in the first `playedMs`. */
 export function getSentText({ symbols }: Keying, playedMs: number): string {
-  return symbols
-    .slice(0, countEndedIntervals(symbols, playedMs))
-    .map(({ symbol }) => symbol)
-    .join('')
-    .trimEnd();
+  const sentCount = countEndedIntervals(symbols, playedMs);
+  return joinSymbols(symbols.slice(0, sentCount)).trimEnd();
 }

@@ -40,6 +40,8 @@ export interface Conversation {
   templates: Record<ReplyKind, string>;
   usesReceivedSpeed: boolean;
   hasStarted: boolean;
+  /** Whether the user has opened the Contact Editor for it. */
+  isLogged: boolean;
   /** Null after the sign-off. */
   nextKind: ReplyKind | null;
 }
@@ -51,6 +53,7 @@ export function createConversation(station: ReplyStation): Conversation {
     templates: DEFAULT_TEMPLATES,
     usesReceivedSpeed: true,
     hasStarted: false,
+    isLogged: false,
     nextKind: 'answer',
   };
 }

@@ -15,8 +15,13 @@ import type { Settings } from '@/core/settings/settings';
 /** Long enough to turn a VOX knob, short enough for a radio at full power. */
 export const TEST_TONE_DURATION_S = 5;
 
+export interface TextRequest {
+  kind: 'message' | 'practice';
+  text: string;
+}
+
 export type SendRequest =
-  | { kind: 'message' | 'practice'; text: string }
+  | TextRequest
   | { kind: 'reply'; conversation: Conversation; replyKind: ReplyKind }
   | { kind: 'testTone' };
 

@@ -1,0 +1,55 @@
+import { TextField, type TextFieldProps } from '@/components/TextField';
+import { MAX_MESSAGE_LENGTH } from '@/constants/limits';
+import { applyEdit, type MessageDraft } from '@/core/morse/messageEditing';
+
+/** Keeps the error to two lines after a paste in another script. */
+const MAX_NAMED_SYMBOL_COUNT = 20;
+
+interface MessageFieldProps extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText'
+> {
+  draft: MessageDraft;
+  onDraftChange: (draft: MessageDraft) => void;
+}
+
+function describeRejections({
+  rejectedSymbols,
+  overflowCount,
+}: MessageDraft): string {
+  const lines = [];
+  if (rejectedSymbols.length > 0) {
+    const names = rejectedSymbols.slice(0, MAX_NAMED_SYMBOL_COUNT).join(' ');
+    const suffix =
+      rejectedSymbols.length > MAX_NAMED_SYMBOL_COUNT ? ' and more' : '';
+    lines.push(`Cannot be sent, so left out: ${names}${suffix}`);
+  }
+  if (overflowCount > 0) {
+    lines.push(
+      `A message holds ${MAX_MESSAGE_LENGTH} characters; ${overflowCount} did not fit.`,
+    );
+  }
+  return lines.join('\n');
+}
+
+/** A text field that accepts only what can be sent, and says what it refused. */
+export function MessageField({
+  draft,
+  onDraftChange,
+  ...fieldProps
+}: MessageFieldProps) {
+  return (
+    <TextField
+      {...fieldProps}
+      isCode
+      isLabelHidden
+      multiline
+      keyboardType="ascii-capable"
+      returnKeyType="done"
+      submitBehavior="blurAndSubmit"
+      value={draft.text}
+      error={describeRejections(draft)}
+      onChangeText={(text) => onDraftChange(applyEdit(draft.text, text))}
+    />
+  );
+}
