@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/Icon';
+import { useTransmission } from '@/hooks/send/useTransmission';
 import { colors, fontSizes } from '@/theme/tokens';
 
 import type { TabParamList } from './routes';
@@ -22,6 +23,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 
 export function TabNavigator() {
   const insets = useSafeAreaInsets();
+  const isSending = useTransmission() !== null;
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -42,7 +44,14 @@ export function TabNavigator() {
       })}
     >
       <Tab.Screen name="Decode" component={DecodeScreen} />
-      <Tab.Screen name="Send" component={SendScreen} />
+      <Tab.Screen
+        name="Send"
+        component={SendScreen}
+        options={{
+          tabBarBadge: isSending ? 'TX' : undefined,
+          tabBarBadgeStyle: styles.badge,
+        }}
+      />
       <Tab.Screen name="Logbook" component={LogbookScreen} />
     </Tab.Navigator>
   );
@@ -50,4 +59,10 @@ export function TabNavigator() {
 
 const styles = StyleSheet.create({
   label: { fontSize: fontSizes.xs, fontWeight: '700' },
+  badge: {
+    color: colors.background,
+    backgroundColor: colors.gold,
+    fontSize: fontSizes.xs,
+    fontWeight: '800',
+  },
 });

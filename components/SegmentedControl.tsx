@@ -6,6 +6,7 @@ import {
   opacities,
   radii,
   spacing,
+  TOUCH_TARGET_SIZE,
 } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -75,7 +76,8 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    minWidth: TOUCH_TARGET_SIZE,
+    paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderColor: 'transparent',
     borderRadius: radii.md,

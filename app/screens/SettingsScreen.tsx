@@ -5,9 +5,10 @@ import { LinkRow } from '@/components/LinkRow';
 import { StorageSettings } from '@/components/recordings/StorageSettings';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { OutputRouteSetting } from '@/components/send/OutputRouteSetting';
 import { RadioSettings } from '@/components/send/RadioSettings';
-import { AudioRouteSettings } from '@/components/settings/AudioRouteSettings';
 import { GainSettings } from '@/components/settings/GainSettings';
+import { InputSourceSetting } from '@/components/settings/InputSourceSetting';
 import { OwnCallCard } from '@/components/settings/OwnCallCard';
 import { SettingSlider } from '@/components/settings/SettingSlider';
 import { SettingSwitch } from '@/components/settings/SettingSwitch';
@@ -22,7 +23,9 @@ export function SettingsScreen() {
         <SettingSlider setting="toneHz" title="Default tone" />
       </Section>
       <Section title="Audio">
-        <AudioRouteSettings />
+        <InputSourceSetting />
+        <Divider />
+        <OutputRouteSetting />
       </Section>
       <Section title="Radio">
         <RadioSettings />

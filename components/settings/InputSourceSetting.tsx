@@ -1,12 +1,11 @@
 import { useStore } from 'zustand';
 
-import { Divider } from '@/components/Divider';
 import {
   SegmentedControl,
   type SegmentOption,
 } from '@/components/SegmentedControl';
 import { SettingRow } from '@/components/SettingRow';
-import type { InputSource, OutputRoute } from '@/core/settings/settings';
+import type { InputSource } from '@/core/settings/settings';
 import { useSetting } from '@/hooks/useSetting';
 import { useStores } from '@/hooks/useStores';
 import type { AudioDevices } from '@/services/audio/AudioSession';
@@ -17,15 +16,9 @@ const INPUT_OPTIONS: SegmentOption<InputSource>[] = [
   { value: 'adapter', label: 'Adapter' },
 ];
 
-const OUTPUT_OPTIONS: SegmentOption<OutputRoute>[] = [
-  { value: 'speaker', label: 'Speaker' },
-  { value: 'adapter', label: 'Adapter' },
-];
-
-export function AudioRouteSettings() {
+export function InputSourceSetting() {
   const devices = useStore(useStores().audioDevices);
   const [inputSource, setInputSource] = useSetting('inputSource');
-  const [outputRoute, setOutputRoute] = useSetting('outputRoute');
 
   return (
     <>
@@ -44,18 +37,6 @@ export function AudioRouteSettings() {
         onChange={setInputSource}
         isDisabled={!devices.canSelectInput}
       />
-      <Divider />
-      {/* Always selectable, because it also says whether Send is meant for the radio. */}
-      <SettingRow
-        title="Output route"
-        description={describeOutput(outputRoute, devices)}
-      />
-      <SegmentedControl
-        label="Output route"
-        options={OUTPUT_OPTIONS}
-        value={outputRoute}
-        onChange={setOutputRoute}
-      />
     </>
   );
 }
@@ -69,15 +50,4 @@ function describeInput(preferred: InputSource, devices: AudioDevices): string {
   return preferred === 'adapter' && !devices.hasAdapterInput
     ? 'No adapter is connected, so the microphone is used.'
     : 'Where the decoder listens';
-}
-
-function describeOutput(preferred: OutputRoute, devices: AudioDevices): string {
-  if (preferred === 'adapter') {
-    return devices.hasAdapterOutput
-      ? 'Sent Morse keys your radio through VOX'
-      : 'No adapter is connected, so nothing can be sent.';
-  }
-  return devices.hasAdapterOutput && !devices.canSelectOutput
-    ? 'This phone picks the output itself. It is using the adapter, so Zerobeat asks before it plays.'
-    : 'Where sent Morse is played';
 }
