@@ -1,4 +1,4 @@
-import type { DecodedCharacter } from '@/core/decoder/types';
+import type { DecodedCharacter, DecodedWord } from '@/core/decoder/types';
 
 export type Direction = 'rx' | 'tx';
 
@@ -11,3 +11,22 @@ export interface TranscriptWord {
   /** True for the first word of an over, which begins a new line. */
   startsOver: boolean;
 }
+
+/** A received word that still carries the decoder's measurements. */
+export interface ReceivedWord extends TranscriptWord, DecodedWord {}
+
+/** One mention of a call sign. */
+export interface DetectedCall {
+  callsign: string;
+  /** Start of the word that contains it. */
+  atMs: number;
+}
+
+/** An over, or one paragraph of a long over. It has at least one word. */
+export interface TranscriptLine {
+  /** Increases by one from each line to the next. */
+  id: number;
+  words: TranscriptWord[];
+}
+
+export type SignalReading = Pick<DecodedWord, 'wpm' | 'toneHz'>;

@@ -1,0 +1,47 @@
+import { splitSymbols } from '@/core/morse/alphabet';
+
+import { getDisplayedSymbol } from './confidence';
+import type { Direction, TranscriptWord } from './types';
+
+/** Returns the best guess for each character, whatever its confidence. */
+export function getWordText(word: Pick<TranscriptWord, 'characters'>): string {
+  return word.characters.map((character) => character.symbol).join('');
+}
+
+/** Returns `words` on one line as they are drawn: uncertain characters as "?". */
+export function getDisplayedText(
+  words: readonly Pick<TranscriptWord, 'characters'>[],
+): string {
+  return words
+    .map((word) => word.characters.map(getDisplayedSymbol).join(''))
+    .join(' ');
+}
+
+/** Returns the text of `words`, one over a line. */
+export function formatTranscript(
+  words: readonly Pick<TranscriptWord, 'characters' | 'startsOver'>[],
+): string {
+  return words
+    .map((word) => (word.startsOver ? '\n' : ' ') + getWordText(word))
+    .join('')
+    .trimStart();
+}
+
+/** Returns the words of `text`, which has one over a line, with confidence 1. */
+export function parseTranscript(
+  text: string,
+  direction: Direction = 'rx',
+  atMs = 0,
+): TranscriptWord[] {
+  return text.split('\n').flatMap((overText) =>
+    (overText.match(/\S+/g) ?? []).map((wordText, wordIndex) => ({
+      direction,
+      characters: splitSymbols(wordText).map((symbol) => ({
+        symbol,
+        confidence: 1,
+      })),
+      atMs,
+      startsOver: wordIndex === 0,
+    })),
+  );
+}
