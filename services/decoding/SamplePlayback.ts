@@ -1,0 +1,60 @@
+import { convertMsToSamples, SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
+import { playPcm } from '@/services/sending/playPcm';
+import { watchOutput } from '@/services/sending/watchOutput';
+import type { Services } from '@/services/Services';
+
+import { LiveTranscriber, type TranscriberListener } from './LiveTranscriber';
+import { createSampleContact } from './sampleContact';
+
+/**
+ * Plays the sample contact and decodes the same waveform in step with it. It
+ * needs no microphone and saves nothing.
+ */
+export class SamplePlayback {
+  readonly transcriber: LiveTranscriber;
+  /** Settles when the output is released; rejects if it failed. */
+  readonly completion: Promise<void>;
+  private readonly abortController = new AbortController();
+  private readonly decoderSource = createSampleContact(SAMPLE_RATE_HZ);
+  private decodedSampleCount = 0;
+
+  constructor(services: Services, listener: TranscriberListener) {
+    this.transcriber = new LiveTranscriber(services.clock, listener);
+    this.completion = this.play(services);
+  }
+
+  async close(): Promise<void> {
+    this.abortController.abort();
+    await Promise.allSettled([this.completion]);
+  }
+
+  private async play(services: Services): Promise<void> {
+    const devices = await services.audioSession.getDevices();
+    const stopWatching = watchOutput(services, devices, () =>
+      this.abortController.abort(),
+    );
+    try {
+      await playPcm(services, {
+        route: 'speaker',
+        signal: this.abortController.signal,
+        createSource: createSampleContact,
+        onProgress: (playedMs) => this.decodeUntil(playedMs),
+      });
+    } finally {
+      stopWatching();
+      this.transcriber.flush();
+    }
+  }
+
+  private decodeUntil(playedMs: number): void {
+    const startIndex = this.decodedSampleCount;
+    const sampleCount = convertMsToSamples(playedMs) - startIndex;
+    if (sampleCount > 0) {
+      this.decodedSampleCount += sampleCount;
+      this.transcriber.process(
+        this.decoderSource.renderSamples(startIndex, sampleCount),
+        SAMPLE_RATE_HZ,
+      );
+    }
+  }
+}
