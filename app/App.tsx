@@ -54,9 +54,14 @@ function AppContent({ services }: AppProps) {
   if (launch.status === 'error') {
     return <LaunchErrorScreen error={launch.error} onRetry={launch.retry} />;
   }
+  const stores = launch.data;
   return (
-    <StoresContext value={launch.data}>
-      <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+    <StoresContext value={stores}>
+      <ErrorBoundary
+        FallbackComponent={RenderErrorScreen}
+        // The fallback has no Stop button, so nothing may stay on the air.
+        onError={() => stores.sender.getState().stop()}
+      >
         <NavigationContainer theme={navigationTheme}>
           <BottomSheetModalProvider>
             <RootNavigator />

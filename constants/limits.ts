@@ -34,3 +34,9 @@ export const BYTES_PER_MB = 1_000_000;
 /** Audio is not saved while the disk has less free space than this. */
 export const MIN_FREE_BYTES = 200 * BYTES_PER_MB;
 export const MAX_ADIF_IMPORT_BYTES = 50 * BYTES_PER_MB;
+
+export const MS_PER_MINUTE = 60_000;
+/** A WAV file is read in chunks, so only its transcript needs memory. */
+export const MAX_WAV_IMPORT_MINUTES = 8 * 60;
+/** MP3 and the like are decoded whole, at 46 MB a minute for 48 kHz stereo. */
+export const MAX_COMPRESSED_IMPORT_MINUTES = 6;
