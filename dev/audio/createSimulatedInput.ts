@@ -1,0 +1,104 @@
+import type { HardwareState, HardwareStore } from '@/dev/hardwareStore';
+import type { AudioInput, CaptureListener } from '@/services/audio/AudioInput';
+import type { Unsubscribe } from '@/services/system/Unsubscribe';
+
+import { SignalLoop } from './SignalLoop';
+
+const BUFFER_DURATION_MS = 100;
+
+/** Bounds the backlog after the browser has suspended the tab's timers. */
+const MAX_BACKLOG_MS = 2000;
+
+/** Captures the scenario that is selected in the dev panel. */
+export function createSimulatedInput(hardware: HardwareStore): AudioInput {
+  let stopCapture: Unsubscribe | null = null;
+
+  return {
+    requestPermission: async () => !hardware.getState().isPermissionRefused,
+
+    async start(_source, listener) {
+      if (stopCapture) {
+        throw new Error('Capture is already started');
+      }
+      assertInputAvailable(hardware.getState());
+      stopCapture = startCapture(hardware, listener);
+    },
+
+    async restart() {
+      if (!stopCapture) {
+        throw new Error('Capture is not started');
+      }
+      assertInputAvailable(hardware.getState());
+    },
+
+    async stop() {
+      stopCapture?.();
+      stopCapture = null;
+    },
+  };
+}
+
+function assertInputAvailable(state: HardwareState): void {
+  if (state.isPermissionRefused) {
+    throw new Error('Recording permission is not granted');
+  }
+  if (state.isCallActive) {
+    throw new Error('A phone call holds the audio input');
+  }
+}
+
+function startCapture(
+  hardware: HardwareStore,
+  listener: CaptureListener,
+): Unsubscribe {
+  let loop = new SignalLoop(hardware.getState().scenario.createSignal());
+  loop.setAudible(isMonitored(hardware.getState()));
+
+  const stopTimer = startBufferTimer(() => {
+    const { isCallActive, isPermissionRefused, inputSpeed } =
+      hardware.getState();
+    if (!isCallActive && !isPermissionRefused) {
+      const chunk = loop.readNext(BUFFER_DURATION_MS * inputSpeed);
+      listener.onSamples(chunk.samples, chunk.sampleRateHz);
+    }
+  });
+
+  const unsubscribe = hardware.subscribe((state, previous) => {
+    if (state.scenario !== previous.scenario) {
+      loop.close();
+      loop = new SignalLoop(state.scenario.createSignal());
+    }
+    loop.setAudible(isMonitored(state));
+    if (state.isPermissionRefused && !previous.isPermissionRefused) {
+      listener.onError(new Error('Recording permission was revoked'));
+    }
+  });
+
+  return () => {
+    stopTimer();
+    unsubscribe();
+    loop.close();
+  };
+}
+
+function isMonitored(state: HardwareState): boolean {
+  return state.isInputAudible && state.inputSpeed === 1 && !state.isCallActive;
+}
+
+/** Calls `onBufferDue` once per buffer duration, catching up after a delay. */
+function startBufferTimer(onBufferDue: () => void): Unsubscribe {
+  let dueMs = performance.now();
+  let timerId: number;
+
+  function scheduleBuffer() {
+    const nowMs = performance.now();
+    dueMs = Math.max(dueMs + BUFFER_DURATION_MS, nowMs - MAX_BACKLOG_MS);
+    timerId = window.setTimeout(() => {
+      scheduleBuffer();
+      onBufferDue();
+    }, dueMs - nowMs);
+  }
+
+  scheduleBuffer();
+  return () => window.clearTimeout(timerId);
+}

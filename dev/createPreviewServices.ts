@@ -1,0 +1,40 @@
+import { portableServices } from '@/services/device/portableServices';
+import type { Services } from '@/services/Services';
+
+import { createBrowserDecoder } from './audio/createBrowserDecoder';
+import { createBrowserPlayback } from './audio/createBrowserPlayback';
+import { createSimulatedInput } from './audio/createSimulatedInput';
+import { createSimulatedSession } from './audio/createSimulatedSession';
+import { WebAudioStream } from './audio/WebAudioStream';
+import { BrowserFileStore } from './files/BrowserFileStore';
+import { createBrowserPicker } from './files/createBrowserPicker';
+import { createDownloadSharing } from './files/createDownloadSharing';
+import type { HardwareStore } from './hardwareStore';
+
+export async function createPreviewServices(
+  hardware: HardwareStore,
+): Promise<Services> {
+  const fileStore = await BrowserFileStore.load(hardware);
+
+  return {
+    ...portableServices,
+    audioInput: createSimulatedInput(hardware),
+    audioOutput: {
+      openStream: async (_route, onChunkEnded) =>
+        new WebAudioStream(onChunkEnded),
+    },
+    audioPlayback: createBrowserPlayback(fileStore),
+    audioSession: createSimulatedSession(hardware),
+    autocorrectEngine: {
+      run: () => Promise.reject(new Error('No model is bundled')),
+    },
+    compressedAudioDecoder: createBrowserDecoder(fileStore),
+    filePicker: createBrowserPicker(fileStore),
+    fileStore,
+    sharing: createDownloadSharing(fileStore),
+    systemSettings: {
+      // Stands for a user who allows the microphone there and comes back.
+      open: async () => hardware.setState({ isPermissionRefused: false }),
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { SCENARIOS, type Scenario } from './audio/scenarios';
+
+export type DiskState = 'normal' | 'low' | 'full';
+
+/** The simulated phone: the dev panel writes it and the stand-ins read it. */
+export interface HardwareState {
+  scenario: Scenario;
+  /** Seconds of input captured per second. */
+  inputSpeed: number;
+  isInputAudible: boolean;
+  isPermissionRefused: boolean;
+  isAdapterConnected: boolean;
+  isCallActive: boolean;
+  diskState: DiskState;
+  /** True on iOS. Android always captures from a connected adapter. */
+  canSelectInput: boolean;
+}
+
+export type HardwareStore = StoreApi<HardwareState>;
+
+export function createHardwareStore(): HardwareStore {
+  return createStore<HardwareState>(() => ({
+    scenario: SCENARIOS[0],
+    inputSpeed: 1,
+    isInputAudible: true,
+    isPermissionRefused: false,
+    isAdapterConnected: false,
+    isCallActive: false,
+    diskState: 'normal',
+    canSelectInput: true,
+  }));
+}
