@@ -1,7 +1,7 @@
 import type { Database } from '@/services/database/Database';
 import { TimeSlicer } from '@/services/system/TimeSlicer';
 
-import { getRecordingFileName, getRecordingUri } from './recordingFile';
+import { getRecordingUri, getSessionFileName } from './recordingFile';
 import type { RecordingServices } from './SessionRecorder';
 
 /** Matches the IDs in a JSON array, which has no limit on its length. */
@@ -28,8 +28,7 @@ export async function deleteSessions(
     audioUri: string | null;
   }>(`SELECT id, audioUri FROM Session WHERE ${HAS_LISTED_ID}`, parameters);
   const slicer = new TimeSlicer(clock);
-  for (const { id, audioUri } of sessions) {
-    const fileName = audioUri ?? getRecordingFileName(id);
+  for (const fileName of sessions.map(getSessionFileName)) {
     fileStore.deleteFile(getRecordingUri(fileStore, fileName));
     await slicer.yieldIfDue();
   }

@@ -1,4 +1,4 @@
-import { SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
+import { convertMsToSamples, SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
 import { createWavHeader } from '@/core/wav/encodeWav';
 import type { FileStore, WritableFile } from '@/services/files/FileStore';
 
@@ -9,8 +9,22 @@ function createRecordingHeader(sampleCount: number): Uint8Array {
   return createWavHeader('muLaw', SAMPLE_RATE_HZ, sampleCount);
 }
 
+export function computeRecordingBytes(durationMs: number): number {
+  return durationMs > 0
+    ? RECORDING_HEADER_BYTES + convertMsToSamples(durationMs)
+    : 0;
+}
+
 export function getRecordingFileName(sessionId: string): string {
   return `${sessionId}.wav`;
+}
+
+/** The file can exist before the session's row names it. */
+export function getSessionFileName(session: {
+  id: string;
+  audioUri: string | null;
+}): string {
+  return session.audioUri ?? getRecordingFileName(session.id);
 }
 
 export function getRecordingUri(

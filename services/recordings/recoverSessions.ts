@@ -4,8 +4,11 @@ import type { FileEntry } from '@/services/files/FileStore';
 
 import { deleteSessions } from './deleteSessions';
 import { inspectRecording } from './inspectRecording';
-import { getRecordingFileName } from './recordingFile';
-import { readAudioSegments } from './sessionContentRepository';
+import { getSessionFileName } from './recordingFile';
+import {
+  insertSessionContent,
+  readAudioSegments,
+} from './sessionContentRepository';
 import type { RecordingServices } from './SessionRecorder';
 import { closeSession, saveSession } from './sessionRepository';
 
@@ -30,7 +33,7 @@ export async function recoverSessions(
   const sessions = await database.getRows<SessionRow>(
     'SELECT id, startedAt, endedAt, audioUri, durationMs, isDeleting FROM Session',
   );
-  const knownFileNames = new Set(sessions.map(getFileName));
+  const knownFileNames = new Set(sessions.map(getSessionFileName));
   const orphanFiles = services.fileStore
     .listFiles('recordings')
     .filter(({ name }) => name.endsWith('.wav') && !knownFileNames.has(name));
@@ -61,17 +64,12 @@ export async function recoverSessions(
   };
 }
 
-/** The file can exist before the row names it. */
-function getFileName({ id, audioUri }: SessionRow): string {
-  return audioUri ?? getRecordingFileName(id);
-}
-
 async function closeOpenSession(
   { fileStore }: RecordingServices,
   database: Database,
   session: SessionRow,
 ): Promise<void> {
-  const fileName = getFileName(session);
+  const fileName = getSessionFileName(session);
   const audio = inspectRecording(fileStore, fileName);
   const segments = await readAudioSegments(database, session.id);
   const audioEndMs = convertToSessionMs(
@@ -114,6 +112,11 @@ function adoptOrphanFile(
       audioDurationMs: durationMs,
       avgWpm: 0,
       toneHz: 0,
+    });
+    await insertSessionContent(transaction, id, {
+      words: [],
+      calls: [],
+      segments: [{ sessionStartMs: 0, audioStartMs: 0 }],
     });
     await closeSession(transaction, id, file.modifiedAtMs);
   });

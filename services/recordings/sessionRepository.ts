@@ -6,6 +6,8 @@ import type {
 } from '@/core/recordings/Session';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 
+import { computeRecordingBytes } from './recordingFile';
+
 /** Enough for two lines of a list row on a wide phone. */
 const PREVIEW_LENGTH = 120;
 
@@ -75,6 +77,24 @@ export function listSessions(executor: SqlExecutor): Promise<SessionSummary[]> {
     `SELECT ${SUMMARY_COLUMNS} FROM Session WHERE ${IS_LISTED}
      ORDER BY startedAt DESC`,
   );
+}
+
+export interface StorageUsage {
+  sessionCount: number;
+  audioBytes: number;
+}
+
+export async function measureStorageUsage(
+  executor: SqlExecutor,
+): Promise<StorageUsage> {
+  const [{ sessionCount, audioDurationMs }] = await executor.getRows<{
+    sessionCount: number;
+    audioDurationMs: number;
+  }>(
+    `SELECT count(*) AS sessionCount, total(audioDurationMs) AS audioDurationMs
+     FROM Session WHERE ${IS_LISTED}`,
+  );
+  return { sessionCount, audioBytes: computeRecordingBytes(audioDurationMs) };
 }
 
 export async function findSession(

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors, spacing } from '@/theme/tokens';
+
+/** At normal text size, a narrower window breaks call signs across lines. */
+const MIN_TWO_COLUMN_WIDTH = 260;
+
+/** False if large text leaves room for only one column. */
+export function useHasTwoColumns(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+}
+
+interface ComparisonColumnsProps {
+  original: ReactNode;
+  corrected: ReactNode;
+}
+
+export function ComparisonColumns({
+  original,
+  corrected,
+}: ComparisonColumnsProps) {
+  return (
+    <View style={styles.columns}>
+      <View style={styles.column}>{original}</View>
+      <View style={styles.separator} />
+      <View style={styles.column}>{corrected}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1 },
+  separator: { width: 1, backgroundColor: colors.border },
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import {
+  MAX_COMPRESSED_IMPORT_MINUTES,
+  MAX_WAV_IMPORT_MINUTES,
+} from '@/constants/limits';
+import { useStores } from '@/hooks/useStores';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/tokens';
+
+import { TaskProgress } from './TaskProgress';
+
+const LIMITS_TEXT = `WAV up to ${MAX_WAV_IMPORT_MINUTES / 60} h · MP3 and others up to ${MAX_COMPRESSED_IMPORT_MINUTES} min`;
+
+export function ImportControl() {
+  const navigation = useNavigation();
+  const { activeImport, importFile, cancelImport } = useStore(
+    useStores().recordings,
+  );
+
+  async function importAndOpen() {
+    const sessionId = await importFile();
+    if (sessionId !== null && navigation.isFocused()) {
+      navigation.navigate('SessionDetail', { sessionId });
+    }
+  }
+
+  if (activeImport !== null) {
+    return (
+      <TaskProgress
+        title={`Decoding ${activeImport.fileName}`}
+        progress={activeImport.progress}
+        onCancel={cancelImport}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        label="Import audio file"
+        icon="download-outline"
+        variant="outline"
+        onPress={importAndOpen}
+      />
+      <AppText
+        variant="footnote"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        style={styles.limits}
+      >
+        {LIMITS_TEXT}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  limits: { textAlign: 'center' },
+});

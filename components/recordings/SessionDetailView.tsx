@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { GlossarySheet } from '@/components/transcript/GlossarySheet';
+import type { GlossaryTerm } from '@/core/glossary/types';
+import type { TranscriptWord } from '@/core/transcript/types';
+import { usePlayback } from '@/hooks/recordings/usePlayback';
+import { useWordPlayback } from '@/hooks/recordings/useWordPlayback';
+import type { SessionDetail } from '@/services/recordings/loadSessionDetail';
+import { spacing } from '@/theme/tokens';
+
+import { AudioStatusBanner } from './AudioStatusBanner';
+import { PlayerCard } from './PlayerCard';
+import { SessionCallsigns } from './SessionCallsigns';
+import { SessionFacts } from './SessionFacts';
+import { TranscriptPanelBottom, TranscriptPanelTop } from './TranscriptPanel';
+import { TranscriptRowView } from './TranscriptRowView';
+
+interface TermSelection {
+  term: GlossaryTerm;
+  word: TranscriptWord;
+}
+
+/** The player, which stays in view, above the session's scrolling transcript. */
+export function SessionDetailView({ detail }: { detail: SessionDetail }) {
+  const playback = usePlayback(detail.session);
+  const { playingWord, playWord } = useWordPlayback(detail, playback);
+  const [selection, setSelection] = useState<TermSelection | null>(null);
+  const selectTerm = useCallback(
+    (term: GlossaryTerm, word: TranscriptWord) => setSelection({ term, word }),
+    [],
+  );
+  const hasAudio = detail.audioStatus === 'available';
+
+  function playSelection() {
+    setSelection(null);
+    if (selection) {
+      playWord(selection.word);
+    }
+  }
+
+  return (
+    <>
+      {hasAudio && (
+        <PlayerCard
+          playback={playback}
+          durationMs={detail.session.audioDurationMs}
+        />
+      )}
+      <FlashList
+        data={detail.rows}
+        renderItem={({ item: row }) => (
+          <TranscriptRowView
+            row={row}
+            changedWords={detail.correction?.changedWords}
+            playingWord={row.original?.words.find(
+              (word) => word === playingWord,
+            )}
+            onTermPress={selectTerm}
+            onWordPress={hasAudio ? playWord : undefined}
+          />
+        )}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={<SessionHeader detail={detail} />}
+        ListFooterComponent={<TranscriptPanelBottom detail={detail} />}
+      />
+      <GlossarySheet
+        term={selection?.term ?? null}
+        onClose={() => setSelection(null)}
+      >
+        {hasAudio && (
+          <Button
+            label="Play from here"
+            icon="play-outline"
+            variant="outline"
+            onPress={playSelection}
+          />
+        )}
+      </GlossarySheet>
+    </>
+  );
+}
+
+const SessionHeader = memo(function SessionHeader({
+  detail,
+}: {
+  detail: SessionDetail;
+}) {
+  return (
+    <View style={styles.header}>
+      <AudioStatusBanner
+        session={detail.session}
+        audioStatus={detail.audioStatus}
+      />
+      <SessionFacts session={detail.session} />
+      <SessionCallsigns detail={detail} />
+      <TranscriptPanelTop hasCorrection={detail.correction !== null} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+  header: { gap: spacing.md },
+});

@@ -1,0 +1,46 @@
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { SettingRow } from '@/components/SettingRow';
+import { formatStorageSize } from '@/core/recordings/formatSession';
+import { useRecordingsQuery } from '@/hooks/recordings/useRecordingsQuery';
+import { useStores } from '@/hooks/useStores';
+import { measureStorageUsage } from '@/services/recordings/sessionRepository';
+
+import { describeSessionCount } from './sessionLabels';
+
+const PENDING_DESCRIPTIONS = {
+  loading: 'Measuring…',
+  error: 'Could not be measured',
+};
+
+export function StorageSettings() {
+  const { recordings } = useStores();
+  const usage = useRecordingsQuery(measureStorageUsage);
+  const isLoaded = usage.status === 'success';
+  return (
+    <>
+      <SettingRow
+        title="Storage used"
+        description={
+          isLoaded
+            ? describeSessionCount(usage.data.sessionCount)
+            : PENDING_DESCRIPTIONS[usage.status]
+        }
+      >
+        {isLoaded && (
+          <AppText variant="callsign" color="accent">
+            {formatStorageSize(usage.data.audioBytes)}
+          </AppText>
+        )}
+      </SettingRow>
+      <Button
+        label="Delete all recordings"
+        icon="trash-outline"
+        variant="outline"
+        color="error"
+        isDisabled={isLoaded && usage.data.sessionCount === 0}
+        onPress={recordings.getState().deleteAllSessions}
+      />
+    </>
+  );
+}

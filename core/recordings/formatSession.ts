@@ -1,0 +1,56 @@
+import { DateTime, Duration } from 'luxon';
+
+import { BYTES_PER_MB } from '@/constants/limits';
+import { getWordText } from '@/core/transcript/text';
+import type { TranscriptWord } from '@/core/transcript/types';
+
+const LOCALE = 'en-US';
+
+export function formatStartDate(startedAt: string): string {
+  return DateTime.fromISO(startedAt, { zone: 'utc', locale: LOCALE }).toFormat(
+    'd LLL yyyy',
+  );
+}
+
+export function formatStartTime(startedAt: string): string {
+  return DateTime.fromISO(startedAt, { zone: 'utc', locale: LOCALE }).toFormat(
+    "HH:mm 'UTC'",
+  );
+}
+
+/** Returns "4:05" or "1:04:05". */
+export function formatElapsedTime(durationMs: number): string {
+  const duration = Duration.fromMillis(durationMs, { locale: LOCALE });
+  return duration.toFormat(duration.as('hours') < 1 ? 'm:ss' : 'h:mm:ss');
+}
+
+export function formatStorageSize(sizeBytes: number): string {
+  const sizeMb = Math.ceil((10 * sizeBytes) / BYTES_PER_MB) / 10;
+  if (sizeMb < 10) {
+    return `${sizeMb} MB`;
+  }
+  return sizeMb < 1000
+    ? `${Math.floor(sizeMb)} MB`
+    : `${(sizeMb / 1000).toFixed(1)} GB`;
+}
+
+/** Returns the session as plain text, one over a line, for the share sheet. */
+export function formatSessionText(
+  session: { startedAt: string; correctedTranscript: string | null },
+  words: TranscriptWord[],
+): string {
+  const { startedAt, correctedTranscript } = session;
+  const transcript = words
+    .map((word) => {
+      const linePrefix = word.direction === 'tx' ? '\nSent: ' : '\n';
+      return (word.startsOver ? linePrefix : ' ') + getWordText(word);
+    })
+    .join('');
+  return [
+    `CW session of ${formatStartDate(startedAt)}, ${formatStartTime(startedAt)}`,
+    transcript.trimStart(),
+    correctedTranscript && `After Autocorrect:\n${correctedTranscript}`,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
