@@ -1,29 +1,32 @@
 import { MORSE_PATTERNS, splitSymbols } from '@/core/morse/alphabet';
 
-import { findEntry, getTermMeaning, searchGlossary } from './glossary';
+import {
+  findEntry,
+  getTermMeaning,
+  listEntries,
+  searchGlossary,
+} from './glossary';
 
 const entries = searchGlossary('');
-const filterByCategory = (category) =>
-  entries.filter((entry) => entry.category === category);
 const searchTokens = (query) =>
   searchGlossary(query).map((entry) => entry.token);
 
 test('every Q-code has a question form', () => {
-  const incomplete = filterByCategory('qCode').filter(
+  const incomplete = listEntries('qCode').filter(
     (entry) => !entry.question?.endsWith('?'),
   );
   expect(incomplete).toEqual([]);
 });
 
 test('the glossary has at least 150 abbreviations', () => {
-  expect(filterByCategory('abbreviation').length).toBeGreaterThanOrEqual(150);
+  expect(listEntries('abbreviation').length).toBeGreaterThanOrEqual(150);
 });
 
 test('every prosign of the alphabet has an entry', () => {
   const prosigns = Object.keys(MORSE_PATTERNS).filter((symbol) =>
     /[<=+]/.test(symbol),
   );
-  const tokens = filterByCategory('prosign').map((entry) => entry.token);
+  const tokens = listEntries('prosign').map((entry) => entry.token);
   expect(tokens.sort()).toEqual(prosigns.sort());
 });
 

@@ -8,11 +8,12 @@ const CATEGORIES: readonly GlossaryCategory[] = [
   'prosign',
 ];
 
-const ENTRIES: readonly AbbrevEntry[] = CATEGORIES.flatMap((category) =>
-  glossaryData[category].map((entry) => ({ ...entry, category })),
-);
-
+const ENTRIES = CATEGORIES.flatMap(listEntries);
 const ENTRIES_BY_TOKEN = new Map(ENTRIES.map((entry) => [entry.token, entry]));
+
+export function listEntries(category: GlossaryCategory): AbbrevEntry[] {
+  return glossaryData[category].map((entry) => ({ ...entry, category }));
+}
 
 export function findEntry(token: string): AbbrevEntry | null {
   return ENTRIES_BY_TOKEN.get(token) ?? null;

@@ -5,14 +5,14 @@ import type { TranscriptWord } from './types';
 export type ConfidenceShade = 'certain' | 'likely' | 'doubtful' | 'uncertain';
 
 /** Characters below this posterior probability are mostly wrong. */
-const MIN_DOUBTFUL_CONFIDENCE = 0.4;
+export const MIN_READABLE_CONFIDENCE = 0.4;
 /** The eye tells only a few shades apart, so the rest has three. */
 const MIN_LIKELY_CONFIDENCE = 0.65;
 const MIN_CERTAIN_CONFIDENCE = 0.9;
 
 /** An uncertain character is stored as its best guess and drawn as a dimmed "?". */
 export function isUncertain(character: DecodedCharacter): boolean {
-  return character.confidence < MIN_DOUBTFUL_CONFIDENCE;
+  return character.confidence < MIN_READABLE_CONFIDENCE;
 }
 
 export function getDisplayedSymbol(character: DecodedCharacter): string {

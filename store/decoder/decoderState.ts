@@ -15,6 +15,8 @@ const MAX_CALLSIGN_COUNT = 20;
 /** Over an hour at 20 WPM, which is longer than a contact. */
 const MAX_RECENT_WORD_COUNT = 1500;
 
+const TONE_STEP_HZ = 5;
+
 /** While `paused` the Session is open, but a call or an app has the input. */
 export type DecoderStatus =
   'idle' | 'starting' | 'listening' | 'paused' | 'sample';
@@ -64,6 +66,16 @@ export const EMPTY_TRANSCRIPT: TranscriptState = {
 
 export function isDecoding({ status }: DecoderState): boolean {
   return status === 'listening' || status === 'sample';
+}
+
+/** Returns the followed tone, rounded so that its readout does not flicker. */
+export function getDisplayedToneHz(state: DecoderState): number | null {
+  const toneHz = state.signal.toneHz ?? state.lockedToneHz;
+  return toneHz && Math.round(toneHz / TONE_STEP_HZ) * TONE_STEP_HZ;
+}
+
+export function hasText({ lines, provisionalWords }: DecoderState): boolean {
+  return lines.length > 0 || provisionalWords.length > 0;
 }
 
 export function extendTranscript(

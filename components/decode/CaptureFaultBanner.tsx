@@ -1,0 +1,52 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useStores } from '@/hooks/useStores';
+import type { CaptureFault } from '@/services/decoding/AudioCapture';
+
+const TITLES: Record<CaptureFault, string> = {
+  permissionDenied: 'Microphone access needed to decode',
+  interrupted: 'Paused for a call or another app',
+  inputUnavailable: 'The microphone is not available',
+};
+
+/** Says why nothing is heard. It scrolls, so large text cannot hide its button. */
+export function CaptureFaultBanner({ fault }: { fault: CaptureFault }) {
+  const { decoder, services } = useStores();
+  const isPaused = useDecoder((state) => state.status === 'paused');
+
+  function getAdvice() {
+    if (fault === 'permissionDenied') {
+      return {
+        message:
+          'Allow it in your phone’s settings, then tap Start. No audio leaves this phone.',
+        action: {
+          label: 'Open settings',
+          onPress: () => services.systemSettings.open(),
+        },
+      };
+    }
+    if (isPaused) {
+      return {
+        message:
+          'Your text is kept. Decoding resumes when the microphone is free.',
+        action: { label: 'Resume now', onPress: decoder.getState().resume },
+      };
+    }
+    return {
+      message:
+        'End the call or close the app that is using it, then tap Start.',
+    };
+  }
+
+  return (
+    <ScrollView alwaysBounceVertical={false} style={styles.container}>
+      <Banner kind="warning" title={TITLES[fault]} {...getAdvice()} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 0, maxHeight: '70%' },
+});

@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { ROW_DURATION_MS } from '@/core/waterfall/waterfall';
+import { useStores } from '@/hooks/useStores';
+import { colors, radii, spacing } from '@/theme/tokens';
+
+const TIMING = { duration: ROW_DURATION_MS };
+
+/** The level of the followed tone, with a marker where space turns to mark. */
+export function LevelBar() {
+  const { decoder } = useStores();
+  const level = useSharedValue(0);
+  const threshold = useSharedValue(decoder.getState().signal.threshold);
+
+  // Shared values move the bar on the UI thread, without a React render.
+  useEffect(
+    () =>
+      decoder.subscribe(({ signal }, previous) => {
+        if (signal !== previous.signal) {
+          level.set(withTiming(signal.level, TIMING));
+          threshold.set(withTiming(signal.threshold, TIMING));
+        }
+      }),
+    [decoder, level, threshold],
+  );
+  const fillStyle = useAnimatedStyle(() => ({
+    width: `${100 * level.get()}%`,
+  }));
+  const markerStyle = useAnimatedStyle(() => ({
+    left: `${100 * threshold.get()}%`,
+  }));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="Signal level and threshold"
+      style={styles.track}
+    >
+      <Animated.View style={[styles.fill, fillStyle]} />
+      <Animated.View style={[styles.marker, markerStyle]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    height: spacing.xs,
+    backgroundColor: colors.borderStrong,
+    borderRadius: radii.pill,
+  },
+  fill: {
+    height: '100%',
+    backgroundColor: colors.accent,
+    borderRadius: radii.pill,
+  },
+  marker: {
+    position: 'absolute',
+    top: -spacing.xs,
+    bottom: -spacing.xs,
+    width: 2,
+    marginLeft: -1,
+    backgroundColor: colors.textPrimary,
+    borderRadius: radii.pill,
+  },
+});
