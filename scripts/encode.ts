@@ -1,5 +1,4 @@
 import { writeFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import {
@@ -15,6 +14,8 @@ import { createToneSource, type PcmSource } from '@/core/morse/synthesis';
 import { convertWpmToDitMs, WORD_GAP_UNITS } from '@/core/morse/timing';
 import { DEFAULT_SETTINGS } from '@/core/settings/settings';
 import { createWavHeader, encodePcm16 } from '@/core/wav/encodeWav';
+
+import { reportFailure, resolveArgumentPath } from './node/commandLine';
 
 const USAGE = 'Usage: npm run encode -- [--wpm N] [--tone HZ] TEXT FILE.wav';
 const OUTPUT_RATE_HZ = 48_000;
@@ -80,14 +81,10 @@ async function runCommand(): Promise<void> {
     level: DEFAULT_SETTINGS.outputLevel,
     sampleRateHz: OUTPUT_RATE_HZ,
   });
-  // npm runs scripts in the package root and keeps the caller's in INIT_CWD.
   await writeFile(
-    resolve(process.env.INIT_CWD ?? '', outputPath),
+    resolveArgumentPath(outputPath),
     generateWavBytes(source, wpm),
   );
 }
 
-runCommand().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand().catch(reportFailure);

@@ -60,8 +60,13 @@ function findReplacement(
   };
 }
 
-/** Returns the length of the longest start of `symbol` that starts `text`. */
+/** Returns how much of the start of `symbol` is left at the start of `text`. */
 function measureLeadingFragment(text: string, symbol = ''): number {
+  if (
+    SENDABLE_PROSIGNS.some((prosign) => text.toUpperCase().startsWith(prosign))
+  ) {
+    return 0;
+  }
   let length = symbol.length;
   while (!text.startsWith(symbol.slice(0, length))) {
     length--;
@@ -69,8 +74,13 @@ function measureLeadingFragment(text: string, symbol = ''): number {
   return length;
 }
 
-/** Returns the length of the longest end of `symbol` that ends `text`. */
+/** Returns how much of the end of `symbol` is left at the end of `text`. */
 function measureTrailingFragment(text: string, symbol = ''): number {
+  if (
+    SENDABLE_PROSIGNS.some((prosign) => text.toUpperCase().endsWith(prosign))
+  ) {
+    return 0;
+  }
   let length = symbol.length;
   while (!text.endsWith(symbol.slice(symbol.length - length))) {
     length--;
@@ -83,9 +93,6 @@ function measureTrailingFragment(text: string, symbol = ''): number {
  * and text typed inside it moves after it.
  */
 function repairProsigns({ removedSymbols, insertedText }: Replacement): string {
-  if (SENDABLE_PROSIGNS.some((prosign) => insertedText.includes(prosign))) {
-    return insertedText;
-  }
   const firstSymbol = removedSymbols[0];
   const lastSymbol = removedSymbols[removedSymbols.length - 1];
   const remainder = insertedText.slice(
