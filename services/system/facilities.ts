@@ -10,7 +10,8 @@ export interface AppLifecycle {
   addForegroundListener(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
-export type KeepAwakeTag = 'decoding' | 'sending' | 'autocorrect' | 'import';
+export type KeepAwakeTag =
+  'decoding' | 'sending' | 'autocorrect' | 'import' | 'logbook';
 
 /** The screen stays on while any tag is active. */
 export interface KeepAwake {

@@ -16,6 +16,17 @@ export const CREATE_CONTACT_TABLES = `
     confirmed INTEGER NOT NULL,
     sessionId TEXT REFERENCES Session (id) ON DELETE SET NULL,
     createdAt TEXT NOT NULL,
-    updatedAt TEXT NOT NULL
+    updatedAt TEXT NOT NULL,
+    -- The searchable fields, without case and accents.
+    searchText TEXT NOT NULL,
+    -- Returns to 0 whenever the contact changes.
+    isExported INTEGER NOT NULL DEFAULT 0
   );
+  CREATE INDEX ContactByDate ON Contact (qsoDateUtc, timeOnUtc);
+  CREATE INDEX ContactByCallsign
+    ON Contact (callsign DESC, qsoDateUtc, timeOnUtc);
+  CREATE INDEX ContactByCountry ON Contact (dxccPrefix, confirmed);
+  CREATE INDEX ContactBySession ON Contact (sessionId)
+    WHERE sessionId IS NOT NULL;
+  CREATE INDEX ContactNotExported ON Contact (updatedAt) WHERE isExported = 0;
 `;

@@ -1,0 +1,52 @@
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { LoadingState } from '@/components/LoadingState';
+import { ImportReportSheet } from '@/components/logbook/ImportReportSheet';
+import { LogbookBrowser } from '@/components/logbook/LogbookBrowser';
+import { LogbookErrorState } from '@/components/logbook/LogbookErrorState';
+import { LogbookFooter } from '@/components/logbook/LogbookFooter';
+import { Screen } from '@/components/Screen';
+import { useLogbookQuery } from '@/hooks/logbook/useLogbookQuery';
+import { useStores } from '@/hooks/useStores';
+import { getLogbookStatistics } from '@/services/logbook/contactStatistics';
+
+export function LogbookScreen() {
+  const { logbook } = useStores();
+  const isBusy = useStore(logbook, (state) => state.activeTransfer !== null);
+  const statistics = useLogbookQuery(getLogbookStatistics);
+  const isLoaded = statistics.status === 'success';
+  const hasContacts = isLoaded && statistics.data.contactCount > 0;
+  const importButtonProps = {
+    icon: 'download-outline',
+    label: 'Import ADIF',
+    isDisabled: isBusy,
+    onPress: logbook.getState().importLog,
+  } as const;
+
+  return (
+    <Screen
+      title="Logbook"
+      actions={hasContacts && <IconButton {...importButtonProps} />}
+      footer={<LogbookFooter hasContacts={hasContacts} />}
+    >
+      {statistics.status === 'loading' && <LoadingState />}
+      {statistics.status === 'error' && (
+        <LogbookErrorState onRetry={statistics.retry} />
+      )}
+      {hasContacts && <LogbookBrowser statistics={statistics.data} />}
+      {isLoaded && !hasContacts && (
+        <EmptyState
+          icon="book-outline"
+          title="No contacts yet. Log one from the decoder or tap +"
+          message="Have a log on another phone or in another program?"
+        >
+          <Button variant="outline" {...importButtonProps} />
+        </EmptyState>
+      )}
+      <ImportReportSheet />
+    </Screen>
+  );
+}

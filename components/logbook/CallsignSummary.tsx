@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { formatDate } from '@/core/logbook/utcDateTime';
+import type { CallsignStatistics } from '@/services/logbook/contactStatistics';
+import { fontSizes, spacing } from '@/theme/tokens';
+
+import { CountryLine } from './CountryLine';
+import { StatisticsRow } from './StatisticsRow';
+
+interface CallsignSummaryProps {
+  callsign: string;
+  statistics: CallsignStatistics;
+}
+
+export function CallsignSummary({
+  callsign,
+  statistics,
+}: CallsignSummaryProps) {
+  const { contactCount, confirmedCount, firstDateUtc, lastDateUtc, bands } =
+    statistics;
+  return (
+    <Card glow="accent">
+      <View>
+        <AppText variant="readout" color="accent" style={styles.callsign}>
+          {callsign}
+        </AppText>
+        <CountryLine callsign={callsign} />
+      </View>
+      <Divider />
+      <StatisticsRow
+        values={{ Contacts: contactCount, Confirmed: confirmedCount }}
+      />
+      {firstDateUtc && lastDateUtc && (
+        <StatisticsRow
+          values={{
+            'First contact': formatDate(firstDateUtc),
+            'Last contact': formatDate(lastDateUtc),
+          }}
+        />
+      )}
+      {bands.length > 0 && (
+        <View
+          accessible
+          aria-label={`Bands worked: ${bands.join(', ')}`}
+          style={styles.bands}
+        >
+          <AppText variant="overline" color="textMuted">
+            Bands worked
+          </AppText>
+          <View style={styles.badges}>
+            {bands.map((band) => (
+              <Badge key={band} label={band} color="accent" />
+            ))}
+          </View>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  callsign: { fontSize: fontSizes.xxl },
+  bands: { gap: spacing.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,85 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ContactPages } from '@/services/logbook/ContactPager';
+import type { ListedContact } from '@/services/logbook/listContacts';
+import { colors, radii, spacing } from '@/theme/tokens';
+
+import { ContactRow } from './ContactRow';
+import { GroupHeader } from './GroupHeader';
+
+interface ContactListProps {
+  pages: ContactPages;
+  onEndReached: () => void;
+  header: ReactElement;
+  emptyState: ReactElement;
+}
+
+/** Holding the visible rows in place would hide a contact just saved above them. */
+const NO_POSITION_ANCHOR = { disabled: true };
+
+/** A virtualised list that draws each group of contacts as one card. */
+export function ContactList({
+  pages: { filter, items },
+  onEndReached,
+  header,
+  emptyState,
+}: ContactListProps) {
+  const listRef = useRef<FlashListRef<ListedContact>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filter]);
+
+  function renderItem({ item, index }: { item: ListedContact; index: number }) {
+    const isFirst = items[index - 1]?.groupKey !== item.groupKey;
+    const isLast = items[index + 1]?.groupKey !== item.groupKey;
+    return (
+      <View>
+        {isFirst && <GroupHeader filter={filter} item={item} />}
+        <View
+          style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+        >
+          <ContactRow
+            contact={item.contact}
+            isCallsignLink={filter.callsign === undefined}
+          />
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => item.contact.id}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+  },
+  first: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+  last: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
+});

@@ -1,0 +1,122 @@
+import { FormProvider, Controller } from 'react-hook-form';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { SwitchRow } from '@/components/SwitchRow';
+import type { ContactDraft } from '@/hooks/logbook/useContactDraft';
+import { useContactForm } from '@/hooks/logbook/useContactForm';
+
+import { CallsignCard } from './CallsignCard';
+import { FieldPair } from './FieldPair';
+import { FormTextField } from './FormTextField';
+import { TuningCard } from './TuningCard';
+
+const FAILURE_MESSAGES = {
+  save: {
+    title: 'Contact not saved',
+    message: 'What you entered is still here. Free some storage and try again.',
+  },
+  delete: {
+    title: 'Contact not deleted',
+    message: 'Free some storage and try again.',
+  },
+};
+
+/** Separators are optional in a date and a time, so digits are enough. */
+const DIGIT_FIELD_PROPS = { isCode: true, keyboardType: 'number-pad' } as const;
+/** A report is replaced whole, and may be typed with letters, as in 5NN. */
+const RST_FIELD_PROPS = {
+  isCode: true,
+  keyboardType: 'numbers-and-punctuation',
+  selectTextOnFocus: true,
+} as const;
+
+interface ContactFormProps {
+  title: string;
+  draft: ContactDraft;
+}
+
+export function ContactForm({ title, draft }: ContactFormProps) {
+  const { form, failedAction, saveContact, deleteContact } =
+    useContactForm(draft);
+
+  return (
+    <Screen
+      title={title}
+      isScrollable
+      actions={
+        !draft.isNew && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete contact"
+            color="error"
+            onPress={deleteContact}
+          />
+        )
+      }
+      footer={
+        <>
+          {failedAction && (
+            <Banner kind="error" {...FAILURE_MESSAGES[failedAction]} />
+          )}
+          <Button label="Save contact" icon="checkmark" onPress={saveContact} />
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        <CallsignCard />
+        <Card>
+          <FieldPair>
+            <FormTextField
+              name="qsoDateUtc"
+              label="Date (UTC)"
+              {...DIGIT_FIELD_PROPS}
+            />
+            <FormTextField
+              name="timeOnUtc"
+              label="Time (UTC)"
+              {...DIGIT_FIELD_PROPS}
+            />
+          </FieldPair>
+          <FieldPair>
+            <FormTextField
+              name="rstSent"
+              label="RST sent"
+              {...RST_FIELD_PROPS}
+            />
+            <FormTextField
+              name="rstRcvd"
+              label="RST received"
+              {...RST_FIELD_PROPS}
+            />
+          </FieldPair>
+        </Card>
+        <TuningCard offeredTuning={draft.isNew ? draft.details : null} />
+        <Card>
+          <FormTextField
+            name="name"
+            label="Name"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+          <FormTextField name="notes" label="Notes" multiline />
+          <Controller
+            control={form.control}
+            name="confirmed"
+            render={({ field }) => (
+              <SwitchRow
+                title="Confirmed"
+                description="By QSL card, LoTW or eQSL"
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </Card>
+      </FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { findValueEnd, MAX_TAG_LENGTH } from './findValueEnd';
+
+/** Values by upper-case field name. */
+export type AdifFields = Partial<Record<string, string>>;
+
+export interface AdifRecord {
+  fields: AdifFields;
+  /** False if the file ends, or the next record starts, before its `<EOR>`. */
+  isComplete: boolean;
+  /** Fields whose declared length ends in the middle of a word. */
+  truncatedFieldNames: string[];
+}
+
+/** `<NAME>`, `<NAME:length>` or `<NAME:length:type>`. */
+const TAG_PATTERN = /<([^<>:]{1,80})(?:: ?(\d{1,6}) ?(?::[^<>]{0,20})?)?>/g;
+const WORD_CHARACTER_PATTERN = /\w/;
+
+/** Reads ADIF (.adi) text in chunks of any size, in memory that does not grow. */
+export class AdifReader {
+  header: AdifFields = {};
+  private unreadText = '';
+  private record = createEmptyRecord();
+  private finishedRecords: AdifRecord[] = [];
+
+  /** Returns the records that end in `chunk`, or that an earlier call held back. */
+  read(chunk: string, isLastChunk: boolean): AdifRecord[] {
+    const text = this.unreadText + chunk;
+    this.unreadText = text.slice(this.readTags(text, isLastChunk));
+    if (isLastChunk) {
+      this.record.isComplete = false;
+      this.finishRecord();
+    }
+    return this.finishedRecords.splice(0);
+  }
+
+  /** Returns the index from which `text` must be read again with the next chunk. */
+  private readTags(text: string, isLastChunk: boolean): number {
+    let index = 0;
+    for (let tag = findTag(text, 0); tag; tag = findTag(text, index)) {
+      const name = tag[1].trim().toUpperCase();
+      index = tag.index + tag[0].length;
+      if (tag[2] === undefined) {
+        this.readMarker(name);
+        continue;
+      }
+      const length = Number(tag[2]);
+      // Under every convention a value has at most two code units per count.
+      if (!isLastChunk && index + 2 * length + MAX_TAG_LENGTH > text.length) {
+        return tag.index;
+      }
+      const endIndex = findValueEnd(text, index, length);
+      this.addField(name, text.slice(index, endIndex), text.charAt(endIndex));
+      index = endIndex;
+    }
+    return Math.max(index, text.length - MAX_TAG_LENGTH);
+  }
+
+  private readMarker(name: string): void {
+    if (name === 'EOR') {
+      this.finishRecord();
+    } else if (name === 'EOH') {
+      this.header = this.record.fields;
+      this.record = createEmptyRecord();
+    }
+  }
+
+  private addField(name: string, value: string, nextCharacter: string): void {
+    const { fields, truncatedFieldNames } = this.record;
+    if (name === 'CALL' && fields.CALL && fields.CALL !== value) {
+      // Where one record ends and the next starts is unknown, so neither is used.
+      this.record.isComplete = false;
+      this.finishedRecords.push({ ...this.record, fields: { ...fields } });
+    }
+    fields[name] = value;
+    if (WORD_CHARACTER_PATTERN.test(nextCharacter)) {
+      truncatedFieldNames.push(name);
+    }
+  }
+
+  private finishRecord(): void {
+    if (Object.keys(this.record.fields).length > 0) {
+      this.finishedRecords.push(this.record);
+    }
+    this.record = createEmptyRecord();
+  }
+}
+
+/** True if `text`, the start of a file, has a tag that only ADIF has. */
+export function isAdifText(text: string): boolean {
+  return /<(EOH>|EOR>|CALL:\d)/i.test(text);
+}
+
+function findTag(text: string, startIndex: number): RegExpExecArray | null {
+  TAG_PATTERN.lastIndex = startIndex;
+  return TAG_PATTERN.exec(text);
+}
+
+function createEmptyRecord(): AdifRecord {
+  return { fields: {}, isComplete: true, truncatedFieldNames: [] };
+}

@@ -1,0 +1,98 @@
+import { DateTime } from 'luxon';
+
+import { normalizeTypedText } from '@/core/text/normalizeTypedText';
+
+import type { ContactDetails } from './Contact';
+
+export type UtcDateTime = Pick<ContactDetails, 'qsoDateUtc' | 'timeOnUtc'>;
+
+/** A log is Gregorian, in ASCII digits and in UTC, whatever the phone's settings. */
+const LOG_OPTIONS = {
+  zone: 'utc',
+  locale: 'en-US',
+  numberingSystem: 'latn',
+  outputCalendar: 'gregory',
+} as const;
+
+/** The earliest year that ADIF allows. */
+const MIN_YEAR = 1930;
+const MS_PER_MINUTE = 60_000;
+
+/** The year comes first, since 01/02/2027 has two readings. */
+const PADDED_DATE_PATTERN = /^(\d{4})[-/. ]?(\d{2})[-/. ]?(\d{2})$/;
+const SEPARATED_DATE_PATTERN = /^(\d{4})[-/. ](\d{1,2})[-/. ](\d{1,2})$/;
+const TIME_PATTERN = /^(\d{1,2})[:. ]?(\d{2})(?:[:. ]?[0-5]\d)? ?(?:Z|UTC)?$/;
+
+/** Returns `2027-01-08` or `20270108` as YYYYMMDD, or null if it is no date. */
+export function parseDate(text: string): string | null {
+  const normalizedText = normalizeTypedText(text);
+  const match =
+    PADDED_DATE_PATTERN.exec(normalizedText) ??
+    SEPARATED_DATE_PATTERN.exec(normalizedText);
+  if (!match) {
+    return null;
+  }
+  const [, year, month, day] = match;
+  const qsoDateUtc = year + month.padStart(2, '0') + day.padStart(2, '0');
+  return Number(year) >= MIN_YEAR && createDateTime(qsoDateUtc).isValid
+    ? qsoDateUtc
+    : null;
+}
+
+/** Returns `1:30`, `0130Z` or `013045` as HHMM, or null if it is no time. */
+export function parseTime(text: string): string | null {
+  const match = TIME_PATTERN.exec(normalizeTypedText(text));
+  if (!match) {
+    return null;
+  }
+  const [, hour, minute] = match;
+  return Number(hour) < 24 && Number(minute) < 60
+    ? hour.padStart(2, '0') + minute
+    : null;
+}
+
+export function getUtcDateTime(timeMs: number): UtcDateTime {
+  const dateTime = DateTime.fromMillis(timeMs, LOG_OPTIONS);
+  return {
+    qsoDateUtc: dateTime.toFormat('yyyyMMdd'),
+    timeOnUtc: dateTime.toFormat('HHmm'),
+  };
+}
+
+/** Returns the minutes since the Unix epoch. */
+export function getEpochMinute({ qsoDateUtc, timeOnUtc }: UtcDateTime): number {
+  return createDateTime(qsoDateUtc, timeOnUtc).toMillis() / MS_PER_MINUTE;
+}
+
+/** `8 Jan 2027`. */
+export function formatDate(qsoDateUtc: string): string {
+  return createDateTime(qsoDateUtc).toFormat('d LLL yyyy');
+}
+
+/** `Fri 8 Jan 2027`. */
+export function formatDateWithWeekday(qsoDateUtc: string): string {
+  return createDateTime(qsoDateUtc).toFormat('ccc d LLL yyyy');
+}
+
+/** `2027-01-08`. */
+export function formatIsoDate(qsoDateUtc: string): string {
+  return `${qsoDateUtc.slice(0, 4)}-${qsoDateUtc.slice(4, 6)}-${qsoDateUtc.slice(6)}`;
+}
+
+/** `01:30`. */
+export function formatTime(timeOnUtc: string): string {
+  return `${timeOnUtc.slice(0, 2)}:${timeOnUtc.slice(2)}`;
+}
+
+function createDateTime(qsoDateUtc: string, timeOnUtc = '0000'): DateTime {
+  return DateTime.fromObject(
+    {
+      year: Number(qsoDateUtc.slice(0, 4)),
+      month: Number(qsoDateUtc.slice(4, 6)),
+      day: Number(qsoDateUtc.slice(6)),
+      hour: Number(timeOnUtc.slice(0, 2)),
+      minute: Number(timeOnUtc.slice(2)),
+    },
+    LOG_OPTIONS,
+  );
+}

@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { ContactDetails } from '@/core/logbook/Contact';
+import {
+  createContactFormSchema,
+  createFormValues,
+} from '@/core/logbook/contactForm';
+import { useStores } from '@/hooks/useStores';
+
+import type { ContactDraft } from './useContactDraft';
+import { useDiscardPrompt } from './useDiscardPrompt';
+
+type WriteAction = 'save' | 'delete';
+
+/** The Contact Editor's form state and actions. Both actions end on the Logbook. */
+export function useContactForm({ isNew, identity, details }: ContactDraft) {
+  const navigation = useNavigation();
+  const { confirmations, logbook, notices, services } = useStores();
+  const [isFinished, setIsFinished] = useState(false);
+  const [failedAction, setFailedAction] = useState<WriteAction | null>(null);
+  const schema = useMemo(() => createContactFormSchema(details), [details]);
+  const form = useForm({
+    defaultValues: createFormValues(details),
+    resolver: zodResolver(schema),
+    mode: 'onTouched',
+  });
+  const { isDirty } = form.formState;
+
+  useDiscardPrompt(isDirty && !isFinished);
+  // An effect, since the prompt is disabled only by the next render.
+  useEffect(() => {
+    if (isFinished) {
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Logbook' }));
+    }
+  }, [isFinished, navigation]);
+
+  async function saveDetails(newDetails: ContactDetails) {
+    try {
+      // Writing an unchanged contact would count it as not yet exported.
+      if (isNew || isDirty) {
+        await logbook.getState().saveContact(newDetails, identity);
+      }
+      services.haptics.playLightImpact();
+      notices
+        .getState()
+        .showNotice({ kind: 'success', title: 'Contact saved' });
+      setIsFinished(true);
+    } catch {
+      setFailedAction('save');
+    }
+  }
+
+  async function deleteContact() {
+    const isConfirmed = await confirmations.getState().requestConfirmation({
+      title: 'Delete this contact?',
+      message: `This contact with ${details.callsign} is removed from your logbook for good.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    try {
+      await logbook.getState().deleteContact(identity.id);
+      setIsFinished(true);
+    } catch {
+      setFailedAction('delete');
+    }
+  }
+
+  return {
+    form,
+    failedAction,
+    saveContact: form.handleSubmit(saveDetails),
+    deleteContact,
+  };
+}

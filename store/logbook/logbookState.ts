@@ -1,0 +1,39 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { ImportReport } from '@/core/adif/ImportPlan';
+import type { ContactDetails, ContactIdentity } from '@/core/logbook/Contact';
+
+export type TransferKind = 'import' | 'export';
+
+export interface ContactActions {
+  /** Adds the contact, or replaces the one with that id. Rejects on failure. */
+  saveContact(
+    details: ContactDetails,
+    identity: ContactIdentity,
+  ): Promise<void>;
+  /** Rejects on failure. */
+  deleteContact(contactId: string): Promise<void>;
+}
+
+/** One transfer runs at a time. A failure is shown as a notice. */
+export interface TransferActions {
+  importLog(): Promise<void>;
+  exportLog(): Promise<void>;
+  cancelTransfer(): void;
+}
+
+export interface LogbookState extends ContactActions, TransferActions {
+  /** Increases with each change to the Contact table, so that queries rerun. */
+  revision: number;
+  /** `progress` is 0 to 1. */
+  activeTransfer: { kind: TransferKind; progress: number } | null;
+  /** The result of the last import, until the user dismisses it. */
+  importReport: (ImportReport & { fileName: string }) | null;
+  dismissImportReport(): void;
+}
+
+export type LogbookStore = StoreApi<LogbookState>;
+
+export function increaseRevision(store: LogbookStore): void {
+  store.setState(({ revision }) => ({ revision: revision + 1 }));
+}
