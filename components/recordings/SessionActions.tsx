@@ -14,16 +14,12 @@ export function SessionActions({
   const { notices, recordings, services } = useStores();
 
   function shareTranscript() {
-    services.sharing
-      .shareText(formatSessionText(session, words))
-      .catch(() =>
-        notices
-          .getState()
-          .showNotice({
-            kind: 'error',
-            title: 'The transcript could not be shared',
-          }),
-      );
+    services.sharing.shareText(formatSessionText(session, words)).catch(() =>
+      notices.getState().showNotice({
+        kind: 'error',
+        title: 'The transcript could not be shared',
+      }),
+    );
   }
 
   async function deleteAndLeave() {

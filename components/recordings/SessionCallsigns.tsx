@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { CallsignChips } from '@/components/transcript/CallsignChips';
 import { StationSheet } from '@/components/transcript/StationSheet';
-import { createContactPrefill } from '@/core/transcript/createContactPrefill';
+import { createSessionPrefill } from '@/core/recordings/createSessionPrefill';
 import { useStores } from '@/hooks/useStores';
 import type { SessionDetail } from '@/services/recordings/loadSessionDetail';
 
@@ -20,10 +20,7 @@ export function SessionCallsigns({ detail }: { detail: SessionDetail }) {
       ? correction.correctedWords
       : detail.words;
     const { ownCall } = settings.getState().values;
-    return {
-      ...createContactPrefill(words, callsign, ownCall),
-      sessionId: session.id,
-    };
+    return createSessionPrefill(session, words, callsign, ownCall);
   }
 
   if (callsigns.length === 0) {

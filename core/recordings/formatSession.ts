@@ -1,26 +1,25 @@
-import { DateTime, Duration } from 'luxon';
+import { Duration } from 'luxon';
 
 import { BYTES_PER_MB } from '@/constants/limits';
+import {
+  formatDate,
+  formatTime,
+  getUtcDateTime,
+} from '@/core/logbook/utcDateTime';
 import { getWordText } from '@/core/transcript/text';
 import type { TranscriptWord } from '@/core/transcript/types';
 
-const LOCALE = 'en-US';
-
 export function formatStartDate(startedAt: string): string {
-  return DateTime.fromISO(startedAt, { zone: 'utc', locale: LOCALE }).toFormat(
-    'd LLL yyyy',
-  );
+  return formatDate(getUtcDateTime(Date.parse(startedAt)).qsoDateUtc);
 }
 
 export function formatStartTime(startedAt: string): string {
-  return DateTime.fromISO(startedAt, { zone: 'utc', locale: LOCALE }).toFormat(
-    "HH:mm 'UTC'",
-  );
+  return `${formatTime(getUtcDateTime(Date.parse(startedAt)).timeOnUtc)} UTC`;
 }
 
 /** Returns "4:05" or "1:04:05". */
 export function formatElapsedTime(durationMs: number): string {
-  const duration = Duration.fromMillis(durationMs, { locale: LOCALE });
+  const duration = Duration.fromMillis(durationMs, { locale: 'en-US' });
   return duration.toFormat(duration.as('hours') < 1 ? 'm:ss' : 'h:mm:ss');
 }
 

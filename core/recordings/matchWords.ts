@@ -1,7 +1,7 @@
 import diffSequences from 'diff-sequences';
 
 /** An exact diff takes time in proportion to the square of this, at worst. */
-const MAX_EXACT_WORD_COUNT = 200;
+const WINDOW_WORD_COUNT = 100;
 /** Single words such as CQ and 5NN repeat too often to identify a position. */
 const ANCHOR_WORD_COUNT = 3;
 
@@ -13,7 +13,7 @@ export type WordMatch = [firstIndex: number, secondIndex: number];
  * once in each text divide long texts, so the time stays about linear.
  */
 export function matchWords(first: string[], second: string[]): WordMatch[] {
-  const isLong = first.length + second.length > MAX_EXACT_WORD_COUNT;
+  const isLong = Math.max(first.length, second.length) > WINDOW_WORD_COUNT;
   const boundaries: WordMatch[] = [
     [0, 0],
     ...(isLong ? findAnchors(first, second) : []),
@@ -24,26 +24,51 @@ export function matchWords(first: string[], second: string[]): WordMatch[] {
     .flatMap((end, index) => matchRange(first, second, boundaries[index], end));
 }
 
-/** Matches from `start` up to `end`, in halves if the range is too long. */
+/** Matches from `start` up to `end`, in overlapping windows if they are far apart. */
 function matchRange(
   first: string[],
   second: string[],
   start: WordMatch,
   end: WordMatch,
 ): WordMatch[] {
-  if (end[0] - start[0] + (end[1] - start[1]) <= MAX_EXACT_WORD_COUNT) {
-    return findCommonSubsequence(
-      first.slice(start[0], end[0]),
-      second.slice(start[1], end[1]),
-    ).map((match) => [start[0] + match[0], start[1] + match[1]]);
+  const matches: WordMatch[] = [];
+  let [firstStart, secondStart] = start;
+  while (firstStart < end[0] && secondStart < end[1]) {
+    const firstLength = end[0] - firstStart;
+    const secondLength = end[1] - secondStart;
+    const windowMatches = findCommonSubsequence(
+      sliceWindow(first, firstStart, firstLength),
+      sliceWindow(second, secondStart, secondLength),
+    ).map((match): WordMatch => [
+      firstStart + match[0],
+      secondStart + match[1],
+    ]);
+
+    if (Math.max(firstLength, secondLength) <= WINDOW_WORD_COUNT) {
+      return matches.concat(windowMatches);
+    } else if (windowMatches.length > 0) {
+      // The later matches depend on where the window was cut.
+      matches.push(
+        ...windowMatches.slice(0, Math.ceil(windowMatches.length / 2)),
+      );
+      [firstStart, secondStart] = matches[matches.length - 1].map(
+        (index) => index + 1,
+      );
+    } else if (firstLength > secondLength) {
+      firstStart += WINDOW_WORD_COUNT;
+    } else {
+      secondStart += WINDOW_WORD_COUNT;
+    }
   }
-  const middle: WordMatch = [
-    Math.floor((start[0] + end[0]) / 2),
-    Math.floor((start[1] + end[1]) / 2),
-  ];
-  return matchRange(first, second, start, middle).concat(
-    matchRange(first, second, middle, end),
-  );
+  return matches;
+}
+
+function sliceWindow(
+  words: string[],
+  start: number,
+  maxLength: number,
+): string[] {
+  return words.slice(start, start + Math.min(maxLength, WINDOW_WORD_COUNT));
 }
 
 function findAnchors(first: string[], second: string[]): WordMatch[] {

@@ -23,8 +23,7 @@ interface SessionRow {
 
 /**
  * Makes rows and files agree after the app was killed. It must run before any
- * session starts. A step that fails, as on a full disk, does not stop the
- * launch or the other steps, and runs again at the next launch.
+ * session starts. After a rejection, as on a full disk, it can run again.
  */
 export async function recoverSessions(
   services: RecordingServices,
@@ -44,24 +43,18 @@ export async function recoverSessions(
     ({ endedAt, isDeleting }) => endedAt === null && !isDeleting,
   );
 
-  await Promise.allSettled([
-    deleteSessions(services, database, deletingIds),
-    database.run(
-      `UPDATE Session SET autocorrectState = 'failed'
-       WHERE autocorrectState = 'running'`,
-    ),
-  ]);
-  const results = await Promise.allSettled([
-    ...openSessions.map((session) =>
-      closeOpenSession(services, database, session),
-    ),
-    ...orphanFiles.map((file) => adoptOrphanFile(services, database, file)),
-  ]);
-  return {
-    recoveredSessionCount: results.filter(
-      ({ status }) => status === 'fulfilled',
-    ).length,
-  };
+  await deleteSessions(services, database, deletingIds);
+  await database.run(
+    `UPDATE Session SET autocorrectState = 'failed'
+     WHERE autocorrectState = 'running'`,
+  );
+  for (const session of openSessions) {
+    await closeOpenSession(services, database, session);
+  }
+  for (const file of orphanFiles) {
+    await adoptOrphanFile(services, database, file);
+  }
+  return { recoveredSessionCount: openSessions.length + orphanFiles.length };
 }
 
 async function closeOpenSession(

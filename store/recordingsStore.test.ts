@@ -1,0 +1,226 @@
+import {
+  MAX_COMPRESSED_IMPORT_MINUTES,
+  MIN_FREE_BYTES,
+  MS_PER_MINUTE,
+} from '@/constants/limits';
+import { encodePcm16Wav } from '@/core/wav/encodeWav';
+import { listSessions } from '@/services/recordings/sessionRepository';
+import { simulateSignal } from '@/simulation/simulateSignal';
+import { createFakeServices, killApp } from '@/test/fakes/createFakeServices';
+import { flushPromises } from '@/test/flushPromises';
+import {
+  answerQuestion,
+  loadDetail,
+  recordSession,
+} from '@/test/sessionFixtures';
+
+import { createStores } from './createStores';
+
+const SIGNAL = simulateSignal({
+  text: 'CQ DE K1ABC K1ABC',
+  wpm: 25,
+  toneHz: 700,
+  snrDb: 20,
+  sampleRateHz: 22_050,
+});
+const WAV_BYTES = encodePcm16Wav(SIGNAL.samples, SIGNAL.sampleRateHz);
+const MP3_BYTES = Buffer.from('ID3 followed by frames');
+
+let app, services;
+
+beforeEach(async () => {
+  services = createFakeServices();
+  app = await createStores(services);
+});
+
+async function expectEmptyStorage() {
+  expect(services.fileStore.listFiles('recordings')).toEqual([]);
+  for (const table of [
+    'Session',
+    'TranscriptEvent',
+    'DetectedCall',
+    'AudioSegment',
+  ]) {
+    expect(await app.database.getRows(`SELECT * FROM ${table}`)).toEqual([]);
+  }
+}
+
+describe('importFile', () => {
+  function importBytes(bytes, name = 'practice.wav') {
+    services.filePicker.setNextFile(name, bytes);
+    return app.recordings.getState().importFile();
+  }
+
+  function runAtProgress(fraction, action) {
+    const unsubscribe = app.recordings.subscribe(({ activeImport }) => {
+      if (activeImport?.progress >= fraction) {
+        unsubscribe();
+        action();
+      }
+    });
+  }
+
+  test('decodes a WAV file into a session with audio, even with auto-save off', async () => {
+    app.settings.getState().updateSettings({ autoSaveAudio: false });
+    expect(await loadDetail(app, await importBytes(WAV_BYTES))).toMatchObject({
+      session: { preview: SIGNAL.text, importedFileName: 'practice.wav' },
+      callsigns: ['K1ABC'],
+      audioStatus: 'available',
+    });
+  });
+
+  test('decodes a compressed file, whatever its name', async () => {
+    const channels = [SIGNAL.samples, SIGNAL.samples.map((sample) => -sample)];
+    services.compressedAudioDecoder.audio = {
+      channels,
+      sampleRateHz: SIGNAL.sampleRateHz,
+    };
+    const { session } = await loadDetail(app, await importBytes(MP3_BYTES));
+    expect(session.preview).toBe(SIGNAL.text);
+  });
+
+  test.each([
+    ['success', WAV_BYTES],
+    ['failure', MP3_BYTES],
+  ])('releases the picked copy and the screen after %s', async (_, bytes) => {
+    await importBytes(bytes);
+    expect(services.fileStore.listFiles('picked')).toEqual([]);
+    expect(services.fileStore.openHandleCount).toBe(0);
+    expect(services.keepAwake.activeTags.size).toBe(0);
+  });
+
+  test.each([
+    ['not audio', Buffer.from('<EOH>')],
+    ['damaged', WAV_BYTES.subarray(0, 30)],
+    ['no audio', encodePcm16Wav(new Float32Array(0), 8000)],
+    ['sample rate', encodePcm16Wav(new Float32Array(99), 4000)],
+  ])('refuses a file with the cause "%s"', async (cause, bytes) => {
+    await importBytes(bytes);
+    expect(app.notices.getState().latestNotice.message).toContain(cause);
+    await expectEmptyStorage();
+  });
+
+  test('refuses a long compressed file before decoding it', async () => {
+    const decoder = services.compressedAudioDecoder;
+    decoder.getDurationMs = async () =>
+      (MAX_COMPRESSED_IMPORT_MINUTES + 1) * MS_PER_MINUTE;
+    decoder.decodeFile = jest.fn();
+    await importBytes(MP3_BYTES);
+    expect(app.notices.getState().latestNotice.message).toContain(
+      `${MAX_COMPRESSED_IMPORT_MINUTES} minutes`,
+    );
+    expect(decoder.decodeFile).not.toHaveBeenCalled();
+  });
+
+  test.each([0, 0.5])(
+    'fails if storage is low at progress %f',
+    async (fraction) => {
+      runAtProgress(
+        fraction,
+        () => (services.fileStore.freeBytes = MIN_FREE_BYTES + 1000),
+      );
+      await importBytes(WAV_BYTES);
+      expect(app.notices.getState().latestNotice.message).toContain(
+        'not enough storage',
+      );
+      await expectEmptyStorage();
+    },
+  );
+
+  test('leaves nothing after Cancel', async () => {
+    runAtProgress(0.5, app.recordings.getState().cancelImport);
+    await importBytes(WAV_BYTES);
+    expect(app.notices.getState().latestNotice).toBeNull();
+    await expectEmptyStorage();
+  });
+
+  test('keeps what it had decoded when the app is killed', async () => {
+    importBytes(WAV_BYTES);
+    const nextServices = await new Promise((resolve) =>
+      runAtProgress(0.6, () => resolve(killApp(services))),
+    );
+    app = await createStores(nextServices);
+    const [session] = await listSessions(app.database);
+    expect(session.preview).toMatch(/^CQ DE/);
+    expect((await loadDetail(app, session.id)).audioStatus).toBe('available');
+  });
+});
+
+describe('deleteSession', () => {
+  function deleteSession({ id }, isConfirmed = true) {
+    return answerQuestion(
+      app,
+      app.recordings.getState().deleteSession(id),
+      isConfirmed,
+    );
+  }
+
+  test('removes the file and every row', async () => {
+    await deleteSession(await recordSession(app));
+    await expectEmptyStorage();
+  });
+
+  test('removes nothing if the user declines', async () => {
+    const session = await recordSession(app);
+    await deleteSession(session, false);
+    expect((await loadDetail(app, session.id)).audioStatus).toBe('available');
+  });
+
+  test('works on a full disk', async () => {
+    const session = await recordSession(app);
+    services.databaseFile.isDiskFull = true;
+    await deleteSession(session);
+    await expectEmptyStorage();
+  });
+
+  test('cancels a running Autocorrect first', async () => {
+    const session = await recordSession(app);
+    app.autocorrect.getState().startJob(session);
+    await services.clock.advance(300);
+    await Promise.all([deleteSession(session), services.clock.advance(1000)]);
+    expect(app.notices.getState().latestNotice).toBeNull();
+    await expectEmptyStorage();
+  });
+
+  test('reports a file that it cannot remove, which the next launch removes', async () => {
+    const session = await recordSession(app);
+    services.fileStore.deleteFile = () => {
+      throw new Error('EBUSY');
+    };
+    await deleteSession(session);
+    expect(app.notices.getState().latestNotice.title).toBe(
+      'Deletion not finished',
+    );
+    services = killApp(services);
+    app = await createStores(services);
+    await expectEmptyStorage();
+  });
+});
+
+describe('deleteAllSessions', () => {
+  test('removes every session', async () => {
+    await recordSession(app);
+    await recordSession(app);
+    await answerQuestion(app, app.recordings.getState().deleteAllSessions());
+    await expectEmptyStorage();
+  });
+
+  test('keeps the session in progress, and says so', async () => {
+    await recordSession(app);
+    await app.decoder.getState().start();
+    await services.audioInput.playAudio(SIGNAL);
+    const deletion = app.recordings.getState().deleteAllSessions();
+    await flushPromises();
+    expect(app.confirmations.getState().pendingRequest.message).toContain(
+      'session in progress',
+    );
+    await answerQuestion(app, deletion);
+    await app.decoder.getState().stop();
+
+    const sessions = await listSessions(app.database);
+    expect(sessions).toMatchObject([{ preview: SIGNAL.text }]);
+    expect(services.fileStore.listFiles('recordings')).toMatchObject([
+      { name: sessions[0].audioUri },
+    ]);
+  });
+});
