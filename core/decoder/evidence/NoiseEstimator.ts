@@ -1,0 +1,80 @@
+import {
+  FRAMES_PER_BLOCK,
+  HISTORY_MASK,
+  MIN_POWER,
+} from '@/core/decoder/frames';
+import { computeQuantile } from '@/core/dsp/statistics';
+
+import type { Baseband } from './Baseband';
+
+export interface Levels {
+  /** Noise power over the last seconds. */
+  noisePower: number;
+  /** Noise power around the current block; higher while a receiver's AGC recovers. */
+  localNoisePower: number;
+  peakPower: number;
+}
+
+const LONG_WINDOW_BLOCKS = 25;
+const LOCAL_WINDOW_BLOCKS = 5;
+/** The median of ten-frame means of squared Gaussian noise, over their mean. */
+const MEDIAN_TO_MEAN = 1;
+/** Whatever lies 27 dB below the peak is clicks, echo or another station. */
+const MAX_PEAK_TO_NOISE = 500;
+
+/**
+ * Measures noise at the tone itself, so inside any receiver filter, and through
+ * marks as well as gaps: keying changes a carrier's amplitude and not its
+ * phase, so the component in quadrature with the adjacent frames is noise.
+ */
+export class NoiseEstimator {
+  private readonly noisePowers: number[] = [];
+  private readonly peakPowers: number[] = [];
+  private nextFrame: number;
+
+  constructor(private readonly baseband: Baseband) {
+    this.nextFrame = baseband.startFrame;
+  }
+
+  /** Returns the levels of the window that ends at `endFrame`. */
+  measureLevels(endFrame: number): Levels {
+    const { noisePowers, peakPowers } = this;
+    while (this.nextFrame + FRAMES_PER_BLOCK < endFrame) this.measureBlock();
+    const peakPower = Math.max(...peakPowers);
+    return {
+      noisePower: Math.max(
+        computeQuantile(noisePowers, 0.5) / MEDIAN_TO_MEAN,
+        peakPower / MAX_PEAK_TO_NOISE,
+        MIN_POWER,
+      ),
+      localNoisePower: computeQuantile(
+        noisePowers.slice(-LOCAL_WINDOW_BLOCKS),
+        0.5,
+      ),
+      peakPower,
+    };
+  }
+
+  private measureBlock(): void {
+    const { real, imaginary, power } = this.baseband;
+    let quadratureSum = 0;
+    let peakPower = 0;
+    for (let count = 0; count < FRAMES_PER_BLOCK; count++) {
+      const now = this.nextFrame++ & HISTORY_MASK;
+      const before = (now - 1) & HISTORY_MASK;
+      const after = (now + 1) & HISTORY_MASK;
+      const axisReal = real[before] + real[after];
+      const axisImaginary = imaginary[before] + imaginary[after];
+      const cross = imaginary[now] * axisReal - real[now] * axisImaginary;
+      const axisPower = axisReal * axisReal + axisImaginary * axisImaginary;
+      quadratureSum += (cross * cross) / (axisPower + MIN_POWER);
+      if (power[now] > peakPower) peakPower = power[now];
+    }
+    this.noisePowers.push((2 * quadratureSum) / FRAMES_PER_BLOCK);
+    this.peakPowers.push(peakPower);
+    if (this.noisePowers.length > LONG_WINDOW_BLOCKS) {
+      this.noisePowers.shift();
+      this.peakPowers.shift();
+    }
+  }
+}

@@ -1,0 +1,103 @@
+import { FRAMES_PER_BLOCK, HISTORY_MASK } from '@/core/decoder/frames';
+
+import type { Baseband } from './Baseband';
+
+export interface PhaseReferenceOptions {
+  /** Weight of a frame relative to its neighbour nearer the centre. */
+  decay: number;
+  /** Von Mises concentration per unit of the sum's signal-to-noise ratio. */
+  concentrationGain: number;
+  /** How far the phase can be trusted, however strong the signal. */
+  maxConcentration: number;
+}
+
+/** What the other frames say about the carrier's phase in one frame. */
+export interface PhasePrior {
+  /** Von Mises concentration; 0 when the phase is unknown. */
+  concentration: number;
+  /** The frame's component along the expected phase, in noise amplitudes. */
+  projection: number;
+}
+
+/** Frames are limited to this power over the noise, so that no crash sets the phase. */
+const LIMITER_POWER = 8;
+
+/**
+ * Estimates the carrier's phase in each frame from a two-sided exponential
+ * average that leaves that frame out. Gaps only add noise to the average, so
+ * it needs no decision about the keying.
+ */
+export class PhaseReference {
+  private pastReal = 0;
+  private pastImaginary = 0;
+  private readonly futureReal = new Float64Array(FRAMES_PER_BLOCK);
+  private readonly futureImaginary = new Float64Array(FRAMES_PER_BLOCK);
+
+  constructor(
+    private readonly baseband: Baseband,
+    private readonly options: PhaseReferenceOptions,
+  ) {}
+
+  /** Returns the priors of the block at `startFrame`, looking ahead to `endFrame`. */
+  estimateBlock(
+    startFrame: number,
+    endFrame: number,
+    noisePower: number,
+  ): PhasePrior[] {
+    const { real, imaginary, power } = this.baseband;
+    const { decay, concentrationGain, maxConcentration } = this.options;
+    const noiseAmplitude = Math.sqrt(noisePower);
+    const gain = (concentrationGain * (1 - decay * decay)) / 2;
+    this.sumFuture(startFrame, endFrame, noisePower);
+
+    const priors: PhasePrior[] = [];
+    for (let offset = 0; offset < FRAMES_PER_BLOCK; offset++) {
+      const index = (startFrame + offset) & HISTORY_MASK;
+      const sumReal = this.pastReal + this.futureReal[offset];
+      const sumImaginary = this.pastImaginary + this.futureImaginary[offset];
+      const sumPower =
+        sumReal * sumReal + sumImaginary * sumImaginary + Number.EPSILON;
+      priors.push({
+        concentration: 1 / (1 / (gain * sumPower) + 1 / maxConcentration),
+        projection:
+          (real[index] * sumReal + imaginary[index] * sumImaginary) /
+          (Math.sqrt(sumPower) * noiseAmplitude),
+      });
+      const weight = computeWeight(power[index], noisePower);
+      this.pastReal = decay * this.pastReal + weight * real[index];
+      this.pastImaginary =
+        decay * this.pastImaginary + weight * imaginary[index];
+    }
+    return priors;
+  }
+
+  private sumFuture(
+    startFrame: number,
+    endFrame: number,
+    noisePower: number,
+  ): void {
+    const { real, imaginary, power } = this.baseband;
+    const { decay } = this.options;
+    let sumReal = 0;
+    let sumImaginary = 0;
+    for (let offset = endFrame - startFrame - 1; offset >= 0; offset--) {
+      if (offset < FRAMES_PER_BLOCK) {
+        this.futureReal[offset] = sumReal;
+        this.futureImaginary[offset] = sumImaginary;
+      }
+      const index = (startFrame + offset) & HISTORY_MASK;
+      const weight = computeWeight(power[index], noisePower);
+      sumReal = decay * sumReal + weight * real[index];
+      sumImaginary = decay * sumImaginary + weight * imaginary[index];
+    }
+  }
+}
+
+function computeWeight(power: number, noisePower: number): number {
+  return (
+    1 /
+    Math.sqrt(
+      power > LIMITER_POWER * noisePower ? power / LIMITER_POWER : noisePower,
+    )
+  );
+}

@@ -1,0 +1,93 @@
+/** One way in which the path from the key to the decoder can behave. */
+export interface ChannelMode {
+  /** Key-down power over the noise in one frame, lowest and highest level. */
+  minSnrDb: number;
+  maxSnrDb: number;
+  stepDb: number;
+  /** Probability per frame of moving one level up, and one down. */
+  stepProbability: number;
+  /** Whether the carrier keeps its phase from mark to mark. */
+  isCoherent: boolean;
+  /** Variance of a mark's amplitude beyond the noise, over its power. */
+  ripple: number;
+  /** Share of the preceding frames' power that comes back as echo. */
+  echoRatio: number;
+  /** Probability of this mode after a sudden change. */
+  prior: number;
+}
+
+/** A mode at one level. */
+export interface ChannelState {
+  mode: ChannelMode;
+  /** Key-down amplitude, in noise amplitudes. */
+  amplitude: number;
+  prior: number;
+  /** Probability per frame of trading places with the next state. */
+  stepProbability: number;
+}
+
+/** A weak signal on a quiet path, where knowing the phase is worth 2 dB. */
+const STEADY_MODE: ChannelMode = {
+  minSnrDb: -2,
+  maxSnrDb: 12,
+  stepDb: 2,
+  stepProbability: 0.005,
+  isCoherent: true,
+  ripple: 0.005,
+  echoRatio: 0,
+  prior: 0.3,
+};
+
+/** A strong signal, a drifting one, or an oscillator that restarts at each mark. */
+const INCOHERENT_MODE: ChannelMode = {
+  minSnrDb: 4,
+  maxSnrDb: 26.5,
+  stepDb: 2.5,
+  stepProbability: 0.015,
+  isCoherent: false,
+  ripple: 0.01,
+  echoRatio: 0,
+  prior: 0.3,
+};
+
+/** Fading so fast that the level changes within a mark. */
+const FLUTTER_MODE: ChannelMode = {
+  minSnrDb: 5,
+  maxSnrDb: 25,
+  stepDb: 4,
+  stepProbability: 0.2,
+  isCoherent: false,
+  ripple: 0.06,
+  echoRatio: 0,
+  prior: 0.01,
+};
+
+/** A loudspeaker heard across a room. */
+const ECHO_MODE: ChannelMode = {
+  minSnrDb: 10,
+  maxSnrDb: 25,
+  stepDb: 3,
+  stepProbability: 0.003,
+  isCoherent: false,
+  ripple: 0.06,
+  echoRatio: 0.2,
+  prior: 0.05,
+};
+
+function listLevels(mode: ChannelMode): ChannelState[] {
+  const levelCount =
+    Math.round((mode.maxSnrDb - mode.minSnrDb) / mode.stepDb) + 1;
+  return Array.from({ length: levelCount }, (_, level) => ({
+    mode,
+    amplitude: 10 ** ((mode.minSnrDb + level * mode.stepDb) / 20),
+    prior: mode.prior / levelCount,
+    stepProbability: level < levelCount - 1 ? mode.stepProbability : 0,
+  }));
+}
+
+export const CHANNEL_STATES: readonly ChannelState[] = [
+  STEADY_MODE,
+  INCOHERENT_MODE,
+  FLUTTER_MODE,
+  ECHO_MODE,
+].flatMap(listLevels);

@@ -1,0 +1,131 @@
+import { evaluateScaledBesselI0 } from '@/core/dsp/bessel';
+import { clamp } from '@/core/dsp/statistics';
+
+import { CHANNEL_STATES } from './channelStates';
+import type { PhasePrior } from './PhaseReference';
+
+/** One frame of baseband, with powers in units of the long-term noise power. */
+export interface Observation {
+  power: number;
+  /** 1, or more during a static crash or while a receiver's AGC recovers. */
+  noisePower: number;
+  /** Decaying average of the preceding frames' power. */
+  precedingPower: number;
+  coherentPhase: PhasePrior;
+  localPhase: PhasePrior;
+}
+
+/** Likelihood of one frame in each channel state, for each position of the key. */
+export interface FrameLikelihoods {
+  gap: Float64Array;
+  mark: Float64Array;
+  /** The key moves during the frame. */
+  edge: Float64Array;
+  /** Likelihood if no station is sending. */
+  silence: number;
+}
+
+/** Share of frames that no state explains, which bounds one frame's evidence. */
+const OUTLIER_PROBABILITY = 0.002;
+/** Share of gap frames that hold clicks or a weaker station... */
+const LEAK_PROBABILITY = 0.1;
+/** ...and their power over the key-down power. */
+const LEAK_POWER_RATIO = 0.03;
+/** An edge frame has half the amplitude, with this variance over the key-down power. */
+const EDGE_VARIANCE_RATIO = 0.1;
+
+/** Nats of evidence from a frame at 0 or at twice a manual threshold. */
+const MANUAL_EVIDENCE_NATS = 6;
+
+export function createFrameLikelihoods(): FrameLikelihoods {
+  return {
+    gap: new Float64Array(CHANNEL_STATES.length),
+    mark: new Float64Array(CHANNEL_STATES.length),
+    edge: new Float64Array(CHANNEL_STATES.length),
+    silence: 0,
+  };
+}
+
+/** Density of a carrier of `amplitude` with a von Mises phase, in complex Gaussian noise. */
+function evaluateCarrierDensity(
+  power: number,
+  { concentration, projection }: PhasePrior,
+  amplitude: number,
+  variance: number,
+): number {
+  const gain = (2 * amplitude) / variance;
+  const resultant = Math.sqrt(
+    concentration * concentration +
+      gain * (gain * power + 2 * concentration * projection) +
+      Number.EPSILON,
+  );
+  const exponent =
+    resultant - concentration - (power + amplitude * amplitude) / variance;
+  return (
+    (Math.exp(exponent) * evaluateScaledBesselI0(resultant)) /
+    (evaluateScaledBesselI0(concentration) * variance)
+  );
+}
+
+function evaluateNoiseDensity(power: number, variance: number): number {
+  return Math.exp(-power / variance) / variance;
+}
+
+export function computeLikelihoods(
+  observation: Observation,
+  output: FrameLikelihoods,
+): void {
+  const { power, noisePower, precedingPower } = observation;
+  const outlier =
+    (OUTLIER_PROBABILITY * noisePower) / (noisePower + power) ** 2;
+  const noise = evaluateNoiseDensity(power, noisePower);
+  output.silence = noise + outlier;
+
+  for (let index = 0; index < CHANNEL_STATES.length; index++) {
+    const { mode, amplitude } = CHANNEL_STATES[index];
+    const markPower = amplitude * amplitude;
+    const phase = mode.isCoherent
+      ? observation.coherentPhase
+      : observation.localPhase;
+    const gap =
+      mode.echoRatio > 0
+        ? evaluateNoiseDensity(
+            power,
+            noisePower + mode.echoRatio * precedingPower,
+          )
+        : noise;
+    const leak = evaluateNoiseDensity(
+      power,
+      noisePower + LEAK_POWER_RATIO * markPower,
+    );
+    output.gap[index] = outlier + gap + LEAK_PROBABILITY * (leak - gap);
+    output.mark[index] =
+      outlier +
+      evaluateCarrierDensity(
+        power,
+        phase,
+        amplitude,
+        noisePower + mode.ripple * markPower,
+      );
+    output.edge[index] =
+      outlier +
+      evaluateCarrierDensity(
+        power,
+        phase,
+        amplitude / 2,
+        noisePower + EDGE_VARIANCE_RATIO * markPower,
+      );
+  }
+}
+
+/** Likelihoods that turn from gap to mark where `levelOverThreshold` passes 1. */
+export function computeManualLikelihoods(
+  levelOverThreshold: number,
+  output: FrameLikelihoods,
+): void {
+  const evidence = MANUAL_EVIDENCE_NATS * clamp(levelOverThreshold - 1, -1, 1);
+  output.silence = Math.exp(-evidence / 2);
+  output.gap.fill(output.silence);
+  output.mark.fill(Math.exp(evidence / 2));
+  output.edge.fill(1);
+}

@@ -1,0 +1,124 @@
+import modelData from '@/data/generated/languageModel.json';
+
+import { extendShapeContext, extendSpellingContext } from './contexts';
+import { createContextModel } from './createContextModel';
+import { LexiconNode } from './LexiconNode';
+import type { PrefixNode } from './PrefixNode';
+import { parseWeightedWords, type WeightedWord } from './weightedWords';
+import { classifyWord } from './wordClasses';
+
+/** One term of the mixture: a source of words and its share of the prefix. */
+export interface Component {
+  source: Source;
+  weight: number;
+  node: PrefixNode;
+}
+
+/** Share of words that each source supplies, before anything has been copied. */
+const PRIOR_SHARES = {
+  successor: 0.2,
+  recent: 0.14,
+  traffic: 0.22,
+  english: 0.2,
+  spelling: 0.05,
+  callsign: 0.12,
+  number: 0.04,
+  random: 0.03,
+};
+
+type Source = keyof typeof PRIOR_SHARES;
+type Shares = Record<Source, number>;
+
+const SOURCES = Object.keys(PRIOR_SHARES) as Source[];
+
+/** Each word moves the shares this far towards the sources that explain it... */
+const ADAPTATION_RATE = 0.2;
+/** ...and this far back towards PRIOR_SHARES. */
+const REVERSION_RATE = 0.1;
+/** Long enough to remember a call sign from one over to the next. */
+const RECENT_WORD_COUNT = 40;
+/** Extra weight of a recent word that followed the same word as now. */
+const REPEATED_PAIR_BOOST = 8;
+/** Extra weight of a recent call sign, the word most often repeated. */
+const REPEATED_CALLSIGN_BOOST = 4;
+const IMMEDIATE_REPEAT_BOOST = 2;
+
+const SUCCESSORS: Readonly<Record<string, string | undefined>> =
+  modelData.successors;
+const CALLSIGN_RATIOS: Readonly<Record<string, number | undefined>> =
+  modelData.callsignRatios;
+
+const lexicons = new Map<string, PrefixNode>();
+
+function getLexicon(weightedWords: string): PrefixNode {
+  let root = lexicons.get(weightedWords);
+  if (!root) {
+    root = new LexiconNode(parseWeightedWords(weightedWords));
+    lexicons.set(weightedWords, root);
+  }
+  return root;
+}
+
+const CONTEXT_MODELS = {
+  spelling: createContextModel(modelData.spelling, extendSpellingContext),
+  callsign: createContextModel(modelData.callsign, extendShapeContext),
+  number: createContextModel(modelData.number, extendShapeContext),
+  random: createContextModel({ '': modelData.random }, () => ''),
+};
+
+/** What the words so far say about the next one. Immutable. */
+export class WordHistory {
+  constructor(
+    private readonly recentWords: readonly string[] = [],
+    private readonly shares: Shares = PRIOR_SHARES,
+  ) {}
+
+  /** `components` hold each source's posterior probability for `word`. */
+  appendWord(word: string, components: readonly Component[]): WordHistory {
+    const shares = { ...this.shares };
+    for (const source of SOURCES) {
+      shares[source] *= 1 - ADAPTATION_RATE - REVERSION_RATE;
+      shares[source] += REVERSION_RATE * PRIOR_SHARES[source];
+    }
+    for (const { source, weight } of components) {
+      shares[source] += ADAPTATION_RATE * weight;
+    }
+    const recentWords = this.recentWords.concat(word).slice(-RECENT_WORD_COUNT);
+    return new WordHistory(recentWords, shares);
+  }
+
+  /** Returns the mixture at the start of the next word, not normalised. */
+  createComponents(): Component[] {
+    const lastWord = this.recentWords[this.recentWords.length - 1] ?? '';
+    const wordClass = classifyWord(lastWord);
+    const roots: Record<Source, PrefixNode> = {
+      ...CONTEXT_MODELS,
+      successor: getLexicon(SUCCESSORS[wordClass] ?? ''),
+      recent: new LexiconNode(this.weighRecentWords(lastWord)),
+      traffic: getLexicon(modelData.traffic),
+      english: getLexicon(modelData.english),
+    };
+    const callsignRatio = CALLSIGN_RATIOS[wordClass] ?? 1;
+    return SOURCES.map((source) => ({
+      source,
+      weight: this.shares[source] * (source === 'callsign' ? callsignRatio : 1),
+      node: roots[source],
+    })).filter(({ node }) => node.symbols.length > 0);
+  }
+
+  private weighRecentWords(lastWord: string): WeightedWord[] {
+    return (
+      this.recentWords
+        .map((word, index, words): WeightedWord => {
+          let weight =
+            classifyWord(word) === '<CALL>' ? REPEATED_CALLSIGN_BOOST : 1;
+          if (index > 0 && words[index - 1] === lastWord)
+            weight *= REPEATED_PAIR_BOOST;
+          if (index === words.length - 1) weight *= IMMEDIATE_REPEAT_BOOST;
+          return [word, weight];
+        })
+        // Stray letters are mostly errors, which must not reinforce themselves.
+        .filter((entry) => entry[0].length > 1)
+    );
+  }
+}

@@ -1,0 +1,26 @@
+import { MORSE_PATTERNS, splitSymbols } from '@/core/morse/alphabet';
+
+/** The language model and the search refer to a symbol by its index here. */
+export const SYMBOLS: readonly string[] = [' ', ...Object.keys(MORSE_PATTERNS)];
+
+/** Index of the space, which ends a word. */
+export const WORD_END = 0;
+
+const SYMBOL_INDICES = new Map(SYMBOLS.map((symbol, index) => [symbol, index]));
+
+export function getSymbolIndex(symbol: string): number {
+  const index = SYMBOL_INDICES.get(symbol);
+  if (index === undefined) {
+    throw new RangeError(`symbol "${symbol}" has no Morse pattern`);
+  }
+  return index;
+}
+
+/** Returns the index of the symbol at `offset` in `word`, or WORD_END past it. */
+export function readSymbolAt(word: string, offset: number): number {
+  if (offset >= word.length) return WORD_END;
+  const isProsign = word[offset] === '<';
+  return getSymbolIndex(
+    isProsign ? splitSymbols(word.slice(offset))[0] : word[offset],
+  );
+}

@@ -1,0 +1,128 @@
+import { FRAME_MS } from '@/core/decoder/frames';
+import { convertDitMsToWpm, convertWpmToDitMs } from '@/core/morse/timing';
+
+import { DIT, ELEMENT_GAP } from './segmentKinds';
+import { DURATION_COUNT, Timing } from './Timing';
+
+/** A way of sending. Deviations and jitters are of logarithms, so 0.1 is about 10 %. */
+interface SendingStyle {
+  probability: number;
+  wpm: number;
+  speedDeviation: number;
+  dahUnits: number;
+  dahDeviation: number;
+  characterGapUnits: number;
+  spacingDeviation: number;
+  elementJitter: number;
+  spaceJitter: number;
+}
+
+const KEYER_STYLE: SendingStyle = {
+  probability: 0.7,
+  wpm: 24,
+  speedDeviation: 0.45,
+  dahUnits: 3,
+  dahDeviation: 0.04,
+  characterGapUnits: 3.1,
+  spacingDeviation: 0.08,
+  elementJitter: 0.05,
+  spaceJitter: 0.1,
+};
+
+/** A straight key or a bug. */
+const HAND_STYLE: SendingStyle = {
+  probability: 0.22,
+  wpm: 18,
+  speedDeviation: 0.4,
+  dahUnits: 3.5,
+  dahDeviation: 0.2,
+  characterGapUnits: 3.3,
+  spacingDeviation: 0.2,
+  elementJitter: 0.14,
+  spaceJitter: 0.17,
+};
+
+const FARNSWORTH_STYLE: SendingStyle = {
+  probability: 0.08,
+  wpm: 20,
+  speedDeviation: 0.3,
+  dahUnits: 3,
+  dahDeviation: 0.04,
+  characterGapUnits: 8,
+  spacingDeviation: 0.5,
+  elementJitter: 0.05,
+  spaceJitter: 0.1,
+};
+
+const WORD_GAP_RATIO = 2.25;
+const WORD_GAP_DEVIATION = 0.12;
+/** A keyer's weight setting lengthens each mark at the cost of the gap after it. */
+const WEIGHT_DEVIATION_UNITS = 0.15;
+/** Contest operators send reports about a third faster than calls. */
+const SPEED_CHANGE_DEVIATION = 0.25;
+
+function createPrior(style: SendingStyle, origin: number): Timing {
+  const { dahUnits, characterGapUnits, spacingDeviation } = style;
+  const units = [
+    1,
+    dahUnits,
+    1,
+    characterGapUnits,
+    characterGapUnits * WORD_GAP_RATIO,
+  ];
+  // Each row is an independent cause of variation, with its effect on each duration.
+  const factors = [
+    units.map(() => style.speedDeviation),
+    units.map(
+      (unit, kind) =>
+        ((kind < ELEMENT_GAP ? 1 : -1) * WEIGHT_DEVIATION_UNITS) / unit,
+    ),
+    [0, style.dahDeviation, 0, 0, 0],
+    [0, 0, 0, spacingDeviation, spacingDeviation],
+    [0, 0, 0, 0, WORD_GAP_DEVIATION],
+  ];
+  const ditFrames = convertWpmToDitMs(style.wpm) / FRAME_MS;
+  return new Timing(
+    units.map((unit) => Math.log(unit * ditFrames)),
+    Array.from({ length: DURATION_COUNT ** 2 }, (_, index) => {
+      const [row, column] = [
+        Math.floor(index / DURATION_COUNT),
+        index % DURATION_COUNT,
+      ];
+      return factors.reduce(
+        (sum, factor) => sum + factor[row] * factor[column],
+        0,
+      );
+    }),
+    style.elementJitter ** 2,
+    style.spaceJitter ** 2,
+    origin,
+    0,
+  );
+}
+
+/** The beliefs about a station that has not been heard yet. */
+export const TIMING_PRIORS = [KEYER_STYLE, HAND_STYLE, FARNSWORTH_STYLE].map(
+  (style, index) => ({
+    probability: style.probability,
+    timing: createPrior(style, index),
+  }),
+);
+
+/** Returns the belief about the same operator at an unknown new speed. */
+export function allowSpeedChange(timing: Timing): Timing {
+  return new Timing(
+    timing.means,
+    timing.covariance.map((value) => value + SPEED_CHANGE_DEVIATION ** 2),
+    timing.elementJitter,
+    timing.spaceJitter,
+    TIMING_PRIORS.length,
+    0,
+  );
+}
+
+/** A dit and its gap together do not depend on the keyer's weight. */
+export function estimateWpm({ means }: Timing): number {
+  const ditFrames = (Math.exp(means[DIT]) + Math.exp(means[ELEMENT_GAP])) / 2;
+  return convertDitMsToWpm(ditFrames * FRAME_MS);
+}

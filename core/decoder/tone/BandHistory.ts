@@ -1,0 +1,87 @@
+import {
+  FRAMES_PER_BLOCK,
+  FRAMES_PER_SECOND,
+  HISTORY_FRAMES,
+  HISTORY_MASK,
+} from '@/core/decoder/frames';
+import { GoertzelBank } from '@/core/dsp/GoertzelBank';
+import { Resampler } from '@/core/dsp/Resampler';
+import { SampleHistory } from '@/core/dsp/SampleHistory';
+import { SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
+
+import { BIN_COUNT, convertBinToHz } from './bins';
+
+/** Enough for the CW band, and half the work of 8 kHz in every filter. */
+export const BAND_RATE_HZ = 4000;
+/** 40 ms: the Hann window's first null lies 50 Hz from a tone. */
+export const WINDOW_SAMPLES = 160;
+/** Windows overlap by half, which loses almost no sensitivity. */
+export const FRAMES_PER_SPECTRUM = 2;
+
+const FRAME_SAMPLES = BAND_RATE_HZ / FRAMES_PER_SECOND;
+
+/** The last seconds of audio and their spectra. Frame n is centred on n × 10 ms. */
+export class BandHistory {
+  /** Number of frames whose window is complete. */
+  frameCount = 0;
+  private readonly resampler = new Resampler(SAMPLE_RATE_HZ, BAND_RATE_HZ);
+  private readonly audio = new SampleHistory(HISTORY_FRAMES * FRAME_SAMPLES);
+  private readonly bank = new GoertzelBank(
+    Array.from(
+      { length: BIN_COUNT },
+      (_, bin) => convertBinToHz(bin) / BAND_RATE_HZ,
+    ),
+    WINDOW_SAMPLES,
+  );
+  private readonly spectra = Array.from(
+    { length: HISTORY_FRAMES / FRAMES_PER_SPECTRUM },
+    () => new Float64Array(BIN_COUNT),
+  );
+
+  /** `samples` are at 8 kHz, and fewer than the history holds. */
+  append(samples: Float32Array): void {
+    this.audio.append(this.resampler.process(samples));
+  }
+
+  /** Measures the spectra of the next block; false if its audio is not complete. */
+  analyzeBlock(): boolean {
+    const endFrame = this.frameCount + FRAMES_PER_BLOCK;
+    const requiredLength = (endFrame - 1) * FRAME_SAMPLES + WINDOW_SAMPLES / 2;
+    if (this.audio.length < requiredLength) return false;
+    for (
+      let frame = this.frameCount;
+      frame < endFrame;
+      frame += FRAMES_PER_SPECTRUM
+    ) {
+      this.bank.measurePowers(this.getWindow(frame), this.getSpectrum(frame));
+    }
+    this.frameCount = endFrame;
+    return true;
+  }
+
+  getWindow(frame: number): Float32Array {
+    const start = frame * FRAME_SAMPLES - WINDOW_SAMPLES / 2;
+    return this.audio.getWindow(start, WINDOW_SAMPLES);
+  }
+
+  /** Returns the power of each bin. */
+  getSpectrum(frame: number): Float64Array {
+    return this.spectra[((frame & HISTORY_MASK) / FRAMES_PER_SPECTRUM) | 0];
+  }
+
+  /** Returns the mean power of each bin over a non-empty range of frames. */
+  averageSpectra(startFrame: number, endFrame: number): Float64Array {
+    const means = new Float64Array(BIN_COUNT);
+    const weight = 1 / Math.ceil((endFrame - startFrame) / FRAMES_PER_SPECTRUM);
+    for (
+      let frame = startFrame;
+      frame < endFrame;
+      frame += FRAMES_PER_SPECTRUM
+    ) {
+      const powers = this.getSpectrum(frame);
+      for (let bin = 0; bin < BIN_COUNT; bin++)
+        means[bin] += weight * powers[bin];
+    }
+    return means;
+  }
+}

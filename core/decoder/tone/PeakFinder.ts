@@ -1,0 +1,113 @@
+import { FRAMES_PER_BLOCK, MIN_POWER } from '@/core/decoder/frames';
+
+import { type BandHistory, FRAMES_PER_SPECTRUM } from './BandHistory';
+import { BIN_COUNT, convertBinToHz, MARGIN_BINS } from './bins';
+
+/** A narrow spectral peak whose level changes as a keyed tone's does. */
+export interface Peak {
+  toneHz: number;
+  /** Mean power of the keyed part, without noise or a steady carrier. */
+  power: number;
+}
+
+/** Two seconds lift a -12 dB signal well clear of the noise's variation. */
+const WINDOW_BLOCKS = 20;
+/** Power ratio of a peak to the floor beside it; four deviations of noise. */
+const MIN_PROMINENCE = 1.7;
+/** Keying changes the level within 100 ms, and fading does not. */
+const KEYING_LAG_FRAMES = 10;
+/** Squared change of amplitude over power: 0.5 at 5 WPM, 0 for a carrier. */
+const MIN_MODULATION = 0.15;
+const MODULATION_GAIN = 2;
+
+interface BlockSums {
+  powers: Float64Array;
+  changes: Float64Array;
+}
+
+const createBlockSums = (): BlockSums => ({
+  powers: new Float64Array(BIN_COUNT),
+  changes: new Float64Array(BIN_COUNT),
+});
+
+/** Finds the keyed tones of the last two seconds. */
+export class PeakFinder {
+  private readonly blocks = Array.from(
+    { length: WINDOW_BLOCKS },
+    createBlockSums,
+  );
+  private readonly totals = createBlockSums();
+  private blockCount = 0;
+
+  constructor(private readonly band: BandHistory) {}
+
+  /** Takes in the band's latest block and returns the peaks, strongest first. */
+  findPeaks(): Peak[] {
+    this.slideWindow();
+    const peaks: Peak[] = [];
+    for (let bin = MARGIN_BINS; bin < BIN_COUNT - MARGIN_BINS; bin++) {
+      const peak = this.measurePeak(bin);
+      if (peak) peaks.push(peak);
+    }
+    return peaks.sort((first, second) => second.power - first.power);
+  }
+
+  private slideWindow(): void {
+    const index = this.blockCount++ % WINDOW_BLOCKS;
+    const oldest = this.blocks[index];
+    const latest = this.sumLatestBlock();
+    const { powers, changes } = this.totals;
+    for (let bin = 0; bin < BIN_COUNT; bin++) {
+      powers[bin] += latest.powers[bin] - oldest.powers[bin];
+      changes[bin] += latest.changes[bin] - oldest.changes[bin];
+    }
+    this.blocks[index] = latest;
+  }
+
+  private sumLatestBlock(): BlockSums {
+    const { powers, changes } = createBlockSums();
+    const weight = FRAMES_PER_SPECTRUM / (WINDOW_BLOCKS * FRAMES_PER_BLOCK);
+    const endFrame = this.band.frameCount;
+    for (
+      let frame = endFrame - FRAMES_PER_BLOCK;
+      frame < endFrame;
+      frame += FRAMES_PER_SPECTRUM
+    ) {
+      const current = this.band.getSpectrum(frame);
+      const earlier = this.band.getSpectrum(frame - KEYING_LAG_FRAMES);
+      for (let bin = 0; bin < BIN_COUNT; bin++) {
+        const power = current[bin];
+        const earlierPower = earlier[bin];
+        powers[bin] += weight * power;
+        changes[bin] +=
+          weight * (power + earlierPower - 2 * Math.sqrt(power * earlierPower));
+      }
+    }
+    return { powers, changes };
+  }
+
+  private measurePeak(bin: number): Peak | null {
+    const { powers, changes } = this.totals;
+    const power = powers[bin];
+    if (power <= powers[bin - 1] || power < powers[bin + 1]) return null;
+    // The higher side, so that the edge of a receiver's passband is no peak.
+    const floor = Math.max(
+      Math.min(powers[bin - 2], powers[bin - 3], powers[bin - 4]),
+      Math.min(powers[bin + 2], powers[bin + 3], powers[bin + 4]),
+      MIN_POWER,
+    );
+    if (power < MIN_PROMINENCE * floor) return null;
+    if (changes[bin] < MIN_MODULATION * power) return null;
+    return {
+      toneHz: convertBinToHz(bin + interpolatePeak(powers, bin)),
+      power: Math.min(power - floor, MODULATION_GAIN * changes[bin]),
+    };
+  }
+}
+
+/** Returns the offset from `bin` of the vertex of a parabola in log power. */
+function interpolatePeak(powers: Float64Array, bin: number): number {
+  const below = Math.log(Math.max(powers[bin - 1], MIN_POWER) / powers[bin]);
+  const above = Math.log(Math.max(powers[bin + 1], MIN_POWER) / powers[bin]);
+  return (0.5 * (below - above)) / (below + above);
+}
