@@ -8,7 +8,6 @@ const UNUSED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW', // Expo's template
   'MODIFY_AUDIO_SETTINGS', // expo-audio
   'ACCESS_NETWORK_STATE', // Media3, through expo-audio
-  'WAKE_LOCK', // Media3, through expo-audio
   'READ_PHONE_STATE', // Implied by any library without a targetSdkVersion
 ];
 

@@ -1,10 +1,8 @@
 import {
   createAudioPlayer,
-  setAudioModeAsync,
   type AudioPlayer,
   type AudioStatus,
 } from 'expo-audio';
-import { Platform } from 'react-native';
 
 import type {
   FilePlayer,
@@ -16,7 +14,7 @@ const STATUS_INTERVAL_MS = 200;
 /**
  * expo-audio resumes by itself after a phone call or a stay in the background,
  * possibly into a radio that was connected meanwhile. The player is therefore
- * muted from each pause until `play`, and paused again if it resumes muted.
+ * muted from each pause until `play`, and paused again if it resumes.
  */
 export class ExpoFilePlayer implements FilePlayer {
   private readonly player: AudioPlayer;
@@ -27,6 +25,7 @@ export class ExpoFilePlayer implements FilePlayer {
   constructor(
     uri: string,
     private readonly listener: PlaybackListener,
+    private readonly prepareSession?: () => Promise<void>,
   ) {
     this.player = createAudioPlayer(
       { uri },
@@ -44,13 +43,8 @@ export class ExpoFilePlayer implements FilePlayer {
 
   async play(): Promise<void> {
     this.isPlayRequested = true;
-    if (Platform.OS === 'ios') {
-      // Replaces the quiet measurement mode that capture leaves behind.
-      await setAudioModeAsync({
-        playsInSilentMode: true,
-        interruptionMode: 'doNotMix',
-      });
-    }
+    await this.prepareSession?.();
+    // `pause` or `release` may have been called meanwhile.
     if (this.isPlayRequested) {
       this.player.muted = false;
       this.player.play();
@@ -58,9 +52,9 @@ export class ExpoFilePlayer implements FilePlayer {
   }
 
   pause(): void {
-    this.isPlayRequested = false;
-    this.player.muted = true;
-    this.player.pause();
+    this.silencePlayer();
+    // The library reports no pause of a player that had not yet started.
+    this.reportStatus(this.player.currentTime);
   }
 
   seekTo(positionMs: number): Promise<void> {
@@ -70,7 +64,7 @@ export class ExpoFilePlayer implements FilePlayer {
 
   release(): void {
     this.subscription.remove();
-    this.pause();
+    this.silencePlayer();
     // `remove` only unregisters the native player; `release` frees it.
     this.player.remove();
     this.player.release();
@@ -87,11 +81,22 @@ export class ExpoFilePlayer implements FilePlayer {
     this.wasPlaying = status.playing;
     // Without a pause at the end, Android plays again at the next seek.
     if (hasPaused || hasResumed || status.didJustFinish) {
-      this.pause();
+      this.silencePlayer();
     }
+    this.reportStatus(status.currentTime);
+  }
+
+  private silencePlayer(): void {
+    this.isPlayRequested = false;
+    this.wasPlaying = false;
+    this.player.muted = true;
+    this.player.pause();
+  }
+
+  private reportStatus(positionS: number): void {
     this.listener.onStatus({
       isPlaying: this.isPlayRequested,
-      positionMs: status.currentTime * 1000,
+      positionMs: positionS * 1000,
     });
   }
 }

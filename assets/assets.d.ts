@@ -1,0 +1,5 @@
+declare module '*.tflite' {
+  /** A Metro asset ID, for `Asset.fromModule`. */
+  const assetId: number;
+  export default assetId;
+}

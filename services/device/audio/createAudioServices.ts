@@ -1,0 +1,39 @@
+import type { Services } from '@/services/Services';
+import type { AppLifecycle } from '@/services/system/facilities';
+
+import { AudioFocus } from './AudioFocus';
+import { createAudioOutput } from './createAudioOutput';
+import { DeviceAudioInput } from './DeviceAudioInput';
+import { DeviceMonitor } from './DeviceMonitor';
+import { ExpoFilePlayer } from './ExpoFilePlayer';
+
+type AudioServices = Pick<
+  Services,
+  'audioInput' | 'audioOutput' | 'audioPlayback' | 'audioSession'
+>;
+
+/** Creates the adapters that share the phone's one audio session. */
+export function createAudioServices(appLifecycle: AppLifecycle): AudioServices {
+  const focus = new AudioFocus(appLifecycle);
+  const deviceMonitor = new DeviceMonitor();
+
+  async function prepareFilePlayback(): Promise<void> {
+    await focus.prepareFilePlayback();
+    await deviceMonitor.refreshDevices();
+  }
+
+  return {
+    audioInput: new DeviceAudioInput(focus, deviceMonitor),
+    audioOutput: createAudioOutput(focus, deviceMonitor),
+    audioPlayback: {
+      createPlayer: (uri, listener) =>
+        new ExpoFilePlayer(uri, listener, prepareFilePlayback),
+    },
+    audioSession: {
+      getDevices: () => deviceMonitor.refreshDevices(),
+      addDevicesListener: (listener) => deviceMonitor.addListener(listener),
+      addInterruptionListener: (listener) =>
+        focus.addInterruptionListener(listener),
+    },
+  };
+}

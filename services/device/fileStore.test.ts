@@ -1,0 +1,110 @@
+import { mkdtempSync, rmSync, utimesSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { Paths } from 'expo-file-system';
+
+import { fileStore } from './fileStore';
+
+jest.mock('expo-file-system', () =>
+  jest.requireActual('@/test/libraries/expoFileSystem'),
+);
+
+const FILE_NAME = 'first session.wav';
+
+let rootDirectory, uri;
+
+beforeEach(() => {
+  rootDirectory = mkdtempSync(path.join(tmpdir(), 'zerobeat-'));
+  Paths.document = { uri: `file://${rootDirectory}/document` };
+  Paths.cache = { uri: `file://${rootDirectory}/cache` };
+  uri = fileStore.getUri('recordings', FILE_NAME);
+});
+
+afterEach(() => rmSync(rootDirectory, { recursive: true }));
+
+function writeFile(bytes) {
+  const file = fileStore.createFile(uri);
+  file.writeBytes(0, Uint8Array.from(bytes));
+  file.close();
+}
+
+function readFile(offset = 0) {
+  const file = fileStore.openForReading(uri);
+  const bytes = file.readBytes(offset, file.getSizeBytes());
+  file.close();
+  return [...bytes];
+}
+
+test.each([
+  ['recordings', 'document'],
+  ['exports', 'cache'],
+])('%s are in the %s directory', (directory, parent) => {
+  expect(fileStore.getUri(directory, 'a')).toBe(
+    `file://${rootDirectory}/${parent}/${directory}/a`,
+  );
+});
+
+test('a directory that does not exist yet has no files', () => {
+  expect(fileStore.listFiles('recordings')).toEqual([]);
+});
+
+test('listFiles gives the name, size and modification time', () => {
+  writeFile([1, 2, 3]);
+  utimesSync(path.join(rootDirectory, 'document/recordings', FILE_NAME), 5, 5);
+
+  const [{ name, sizeBytes, modifiedAtMs }] = fileStore.listFiles('recordings');
+
+  expect([name, sizeBytes, modifiedAtMs]).toEqual([FILE_NAME, 3, 5000]);
+});
+
+test('createFile replaces an existing file', () => {
+  writeFile([1, 2, 3]);
+  writeFile([4]);
+
+  expect(readFile()).toEqual([4]);
+});
+
+test('openForUpdate overwrites at an offset and keeps the rest', () => {
+  writeFile([1, 2, 3]);
+
+  const file = fileStore.openForUpdate(uri);
+  file.writeBytes(1, Uint8Array.of(9));
+  file.close();
+
+  expect(readFile()).toEqual([1, 9, 3]);
+});
+
+test('readBytes stops at the end of the file', () => {
+  writeFile([1, 2, 3]);
+
+  expect(readFile(2)).toEqual([3]);
+});
+
+test.each(['openForReading', 'openForUpdate'])(
+  '%s rejects a deleted file and does not create it',
+  (method) => {
+    writeFile([1]);
+    fileStore.deleteFile(uri);
+
+    expect(() => fileStore[method](uri)).toThrow('No such file');
+    expect(fileStore.hasFile(uri)).toBe(false);
+  },
+);
+
+test('a write to a closed file does not reach the native handle', () => {
+  const file = fileStore.createFile(uri);
+  file.close();
+
+  expect(() => file.writeBytes(0, Uint8Array.of(1))).toThrow('File is closed');
+});
+
+test('deleteFile ignores a missing file', () => {
+  expect(() => fileStore.deleteFile(uri)).not.toThrow();
+});
+
+test.each([0, 5e9, null])('getFreeBytes passes on %s', (freeBytes) => {
+  Paths.availableDiskSpace = freeBytes;
+
+  expect(fileStore.getFreeBytes()).toBe(freeBytes);
+});
