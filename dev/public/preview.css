@@ -130,6 +130,11 @@ body {
   background: #0f151d;
 }
 
+/* The chosen file's name appears as the scenario instead. */
+#panel ::file-selector-button {
+  width: 100%;
+}
+
 #panel input[type='checkbox'] {
   width: 18px;
   height: 18px;
