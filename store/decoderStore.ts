@@ -6,11 +6,7 @@ import type { Unsubscribe } from '@/services/system/Unsubscribe';
 
 import { confirmSpeakerOutput } from './confirmSpeakerOutput';
 import { createDecodingListener } from './decoder/createDecodingListener';
-import {
-  EMPTY_TRANSCRIPT,
-  IDLE_ACTIVITY,
-  type DecoderState,
-} from './decoder/decoderState';
+import { INITIAL_STATE, type DecoderState } from './decoder/decoderState';
 import type { StoreContext } from './StoreContext';
 
 type WordListener = (word: DecodedWord) => void;
@@ -39,24 +35,27 @@ interface DecoderActions {
 export type DecoderStore = StoreApi<DecoderState & DecoderActions>;
 
 export function createDecoderStore(context: StoreContext): DecoderStore {
-  const { services, database, settings } = context;
+  const { services, database, settings, notices } = context;
   const wordListeners = new Set<WordListener>();
 
-  return createStore<DecoderState & DecoderActions>((set, _get, store) => {
+  return createStore<DecoderState & DecoderActions>((set, get) => {
     const controller = new DecodingController(
       services,
       database,
       settings.getState().values,
-      createDecodingListener(context, store, (word) =>
-        wordListeners.forEach((listener) => listener(word)),
-      ),
+      createDecodingListener({
+        appLifecycle: services.appLifecycle,
+        getState: get,
+        setState: set,
+        showNotice: notices.getState().showNotice,
+        onSessionWord: (word) =>
+          wordListeners.forEach((listener) => listener(word)),
+      }),
     );
     settings.subscribe(({ values }) => controller.applySettings(values));
 
     return {
-      ...IDLE_ACTIVITY,
-      ...EMPTY_TRANSCRIPT,
-      fault: null,
+      ...INITIAL_STATE,
 
       start: () => controller.startSession(),
       resume: () => controller.resumeCapture(),

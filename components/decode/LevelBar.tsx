@@ -10,6 +10,8 @@ import { ROW_DURATION_MS } from '@/core/waterfall/waterfall';
 import { useStores } from '@/hooks/useStores';
 import { colors, radii, spacing } from '@/theme/tokens';
 
+import { PanelText } from './PanelText';
+
 const TIMING = { duration: ROW_DURATION_MS };
 
 /** The level of the followed tone, with a marker where space turns to mark. */
@@ -41,16 +43,21 @@ export function LevelBar() {
       accessible
       role="img"
       aria-label="Signal level and threshold"
-      style={styles.track}
+      style={styles.row}
     >
-      <Animated.View style={[styles.fill, fillStyle]} />
-      <Animated.View style={[styles.marker, markerStyle]} />
+      <PanelText>Level</PanelText>
+      <View style={styles.track}>
+        <Animated.View style={[styles.fill, fillStyle]} />
+        <Animated.View style={[styles.marker, markerStyle]} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   track: {
+    flex: 1,
     height: spacing.xs,
     backgroundColor: colors.borderStrong,
     borderRadius: radii.pill,

@@ -19,7 +19,7 @@ const WATERFALL_HEIGHT = 56;
 export function SignalPanel() {
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   return (
-    <Card glow="accent" style={[styles.panel, !isTall && styles.compactPanel]}>
+    <Card glow="accent" style={isTall ? styles.panel : styles.compactPanel}>
       <View style={styles.readouts}>
         <InputIndicator />
         <SignalReadouts />
@@ -90,11 +90,12 @@ function SavingWarning() {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.sm, paddingTop: spacing.sm },
+  panel: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
   compactPanel: {
     gap: spacing.xs,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
     paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   readouts: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

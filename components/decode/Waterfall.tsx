@@ -74,6 +74,7 @@ export function Waterfall({ height }: { height: number }) {
       onLayout={(event) => (widthRef.current = event.nativeEvent.layout.width)}
       onPressIn={readTouch}
       onPress={toggleLock}
+      style={styles.waterfall}
     >
       <View style={[styles.plot, { height }]}>
         {isFocused && <WaterfallPlot />}
@@ -105,7 +106,7 @@ function FrequencyAxis() {
           {toneHz}
         </PanelText>
       ))}
-      <PanelText>Hz</PanelText>
+      <PanelText style={styles.axisUnit}>Hz</PanelText>
     </View>
   );
 }
@@ -118,15 +119,21 @@ function getPositionStyle(toneHz: number): Pick<ViewStyle, 'left'> {
 const COLUMN_WIDTH = 40;
 const POINTER_SIZE = 6;
 
-// Without pointer events on the children, locationX is relative to the target.
 const styles = StyleSheet.create({
-  plot: {
-    pointerEvents: 'none',
+  waterfall: {
     overflow: 'hidden',
     backgroundColor: colors.recessed,
     borderRadius: radii.sm,
   },
-  axis: { pointerEvents: 'none', alignItems: 'flex-end' },
+  // Without pointer events here, locationX is relative to the whole waterfall.
+  plot: { pointerEvents: 'none' },
+  axis: {
+    pointerEvents: 'none',
+    alignItems: 'flex-end',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  axisUnit: { marginRight: spacing.sm },
   axisLabel: { textAlign: 'center' },
   column: {
     position: 'absolute',

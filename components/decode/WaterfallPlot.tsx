@@ -4,13 +4,15 @@ import Svg, { Path } from 'react-native-svg';
 import { SPECTRUM_BIN_COUNT } from '@/core/dsp/spectrum';
 import { getLayerPath, ROW_COUNT } from '@/core/waterfall/waterfall';
 import { useDecoder } from '@/hooks/decode/useDecoder';
-import { applyOpacity, colors, opacities } from '@/theme/tokens';
+import { applyOpacity, colors } from '@/theme/tokens';
 
 /** One for each of LAYER_THRESHOLDS, from noise to a strong signal. */
 const LAYER_COLORS = [
-  applyOpacity('accentDeep', opacities.tint),
-  applyOpacity('accentDeep', opacities.outline),
-  colors.accentDeep,
+  applyOpacity('accentDeep', 0.1),
+  applyOpacity('accentDeep', 0.2),
+  applyOpacity('accentDeep', 0.45),
+  applyOpacity('accent', 0.35),
+  applyOpacity('accent', 0.55),
   colors.accent,
 ];
 

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
@@ -19,20 +19,17 @@ export function CallsignChips({ callsigns, onPress }: CallsignChipsProps) {
     return null;
   }
   return (
-    <ScrollView
+    <FlatList
       horizontal
+      data={callsigns}
+      keyExtractor={(callsign) => callsign}
+      renderItem={({ item }) => (
+        <CallsignChip callsign={item} onPress={() => onPress(item)} />
+      )}
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.content}
-    >
-      {callsigns.map((callsign) => (
-        <CallsignChip
-          key={callsign}
-          callsign={callsign}
-          onPress={() => onPress(callsign)}
-        />
-      ))}
-    </ScrollView>
+    />
   );
 }
 

@@ -10,7 +10,7 @@ export const ROW_DURATION_MS = 100;
 /** Keeps a station visible through a word gap at 5 WPM. */
 export const ROW_COUNT = 28;
 /** Each layer is one path, which covers the cells of at least this value. */
-export const LAYER_THRESHOLDS = [0.15, 0.35, 0.6, 0.85];
+export const LAYER_THRESHOLDS = [0.06, 0.2, 0.34, 0.48, 0.64, 0.88];
 
 /**
  * One spectrum as an SVG path fragment for each layer. A fragment is relative

@@ -27,7 +27,7 @@ export class DecodingController {
   private readonly queue = new SerialQueue();
   private session: DecodingSession | null = null;
   private sample: SamplePlayback | null = null;
-  private isSessionRequested = false;
+  private stopRequestCount = 0;
   private isTransmitting = false;
 
   constructor(
@@ -38,11 +38,12 @@ export class DecodingController {
   ) {}
 
   startSession(): Promise<void> {
-    this.isSessionRequested = true;
+    const { stopRequestCount } = this;
+    const isCancelled = () => this.stopRequestCount > stopRequestCount;
     return this.queue.enqueue(async () => {
-      if (this.isSessionRequested && this.session === null) {
+      if (!isCancelled() && this.session === null) {
         await this.closeActivity();
-        await this.requestSession();
+        await this.requestSession(isCancelled);
       }
     });
   }
@@ -56,7 +57,7 @@ export class DecodingController {
   }
 
   stop(): Promise<void> {
-    this.isSessionRequested = false;
+    this.stopRequestCount++;
     return this.queue.enqueue(() => this.closeActivity());
   }
 
@@ -84,7 +85,7 @@ export class DecodingController {
     this.session?.transcriber.endTransmission(sentText);
   }
 
-  private async requestSession(): Promise<void> {
+  private async requestSession(isCancelled: () => boolean): Promise<void> {
     this.listener.onSessionStarting();
     const isAllowed = await this.services.audioInput
       .requestPermission()
@@ -92,7 +93,7 @@ export class DecodingController {
     if (!isAllowed) {
       this.listener.onCaptureFault('permissionDenied');
     }
-    if (isAllowed && this.isSessionRequested) {
+    if (isAllowed && !isCancelled()) {
       await this.openSession();
     } else {
       this.listener.onIdle();

@@ -1,11 +1,10 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import type { DecodedWord } from '@/core/decoder/types';
 import { areWordsDrawnAlike } from '@/core/transcript/confidence';
 import { addRow } from '@/core/waterfall/waterfall';
 import type { DecodingListener } from '@/services/decoding/DecodingController';
 import type { TranscriberListener } from '@/services/decoding/LiveTranscriber';
-import type { StoreContext } from '@/store/StoreContext';
+import type { AppLifecycle } from '@/services/system/facilities';
+import type { Notice } from '@/store/noticeStore';
 
 import {
   ADAPTER_LOST_NOTICE,
@@ -19,20 +18,21 @@ import {
   type DecoderState,
 } from './decoderState';
 
-interface StateAccess extends Pick<StoreApi<DecoderState>, 'getState'> {
+interface ListenerOptions {
+  appLifecycle: AppLifecycle;
+  getState(): DecoderState;
   setState(changes: Partial<DecoderState>): void;
+  showNotice(notice: Notice): void;
+  onSessionWord(word: DecodedWord): void;
 }
 
 /** Returns a listener that turns the controller's events into state and notices. */
 export function createDecodingListener(
-  context: StoreContext,
-  store: StateAccess,
-  onReceivedWord: (word: DecodedWord) => void,
+  options: ListenerOptions,
 ): DecodingListener {
-  const { getState, setState } = store;
-  const { showNotice } = context.notices.getState();
+  const { getState, setState, showNotice } = options;
   return {
-    ...createTranscriberListener(context, store, onReceivedWord),
+    ...createTranscriberListener(options),
     onSessionStarting: () => setState({ status: 'starting' }),
     onSampleStart: () =>
       setState({ ...EMPTY_TRANSCRIPT, status: 'sample', fault: null }),
@@ -63,13 +63,14 @@ export function createDecodingListener(
   };
 }
 
-function createTranscriberListener(
-  { services }: StoreContext,
-  { getState, setState }: StateAccess,
-  onReceivedWord: (word: DecodedWord) => void,
-): TranscriberListener {
+function createTranscriberListener({
+  appLifecycle,
+  getState,
+  setState,
+  onSessionWord,
+}: ListenerOptions): TranscriberListener {
   let isVisible = true;
-  services.appLifecycle.addForegroundListener((isForeground) => {
+  appLifecycle.addForegroundListener((isForeground) => {
     isVisible = isForeground;
   });
 
@@ -79,7 +80,7 @@ function createTranscriberListener(
         setState(extendTranscript(getState(), words, calls));
       }
       if (getState().sessionId !== null) {
-        words.forEach(onReceivedWord);
+        words.forEach(onSessionWord);
       }
     },
 
@@ -92,7 +93,8 @@ function createTranscriberListener(
       }
       const state = getState();
       setState({
-        signal,
+        // The tone stays on show between overs, as the speed does.
+        signal: { ...signal, toneHz: signal.toneHz ?? state.signal.toneHz },
         waterfallRows: addRow(state.waterfallRows, spectrum),
         provisionalWords: areWordsDrawnAlike(
           state.provisionalWords,

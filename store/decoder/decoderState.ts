@@ -64,6 +64,12 @@ export const EMPTY_TRANSCRIPT: TranscriptState = {
   transcriptSessionId: null,
 };
 
+export const INITIAL_STATE: DecoderState = {
+  ...IDLE_ACTIVITY,
+  ...EMPTY_TRANSCRIPT,
+  fault: null,
+};
+
 export function isDecoding({ status }: DecoderState): boolean {
   return status === 'listening' || status === 'sample';
 }

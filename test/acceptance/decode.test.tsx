@@ -1,0 +1,242 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import * as textMetrics from '@/hooks/transcript/useTextMetrics';
+import { simulateContact } from '@/simulation/simulateContact';
+import { simulateSignal } from '@/simulation/simulateSignal';
+import {
+  advanceTime,
+  finishTransitions,
+  launchApp,
+  playAudio,
+  pressButton,
+  runAndFlush,
+  typeText,
+} from '@/test/appDriver';
+import { createFakeServices } from '@/test/fakes/createFakeServices';
+import { DEFAULT_SETTINGS } from '@/core/settings/settings';
+import { saveSettings } from '@/services/settings/settingsRepository';
+
+const MAX_LATENCY_MS = 2000;
+
+function createSignal(text, options = {}) {
+  return simulateSignal({
+    text,
+    wpm: 20,
+    toneHz: 700,
+    tailMs: MAX_LATENCY_MS,
+    ...options,
+  });
+}
+
+async function startDecoding(settings = {}) {
+  const services = createFakeServices();
+  await saveSettings(services.settingsStorage, {
+    ...DEFAULT_SETTINGS,
+    ...settings,
+  });
+  await launchApp(services);
+  await pressButton('Start');
+  return services;
+}
+
+async function decodeText(text) {
+  const services = await startDecoding();
+  await playAudio(services, createSignal(text));
+  return services;
+}
+
+const getButton = (name) => screen.getByRole('button', { name });
+
+test('a refused microphone shows the banner with a settings button, and no Session', async () => {
+  const services = await launchApp();
+  services.audioInput.isPermissionAllowed = false;
+  const statements = jest.spyOn(services.databaseFile, 'onStatement');
+
+  await pressButton('Start');
+  await pressButton('Open settings');
+
+  expect(
+    screen.getByText('Microphone access needed to decode'),
+  ).toBeOnTheScreen();
+  expect(services.systemSettings.openCount).toBe(1);
+  expect(statements).not.toHaveBeenCalledWith(
+    expect.stringContaining('Session'),
+  );
+});
+
+test('a clean CQ shows each word within 2 s, its speed and its chip', async () => {
+  const services = await startDecoding();
+  const sampleRateHz = 48_000;
+  const { samples, words } = createSignal('CQ DE K1ABC', { sampleRateHz });
+
+  let startIndex = 0;
+  for (const word of words) {
+    const endIndex = Math.floor(
+      ((word.endMs + MAX_LATENCY_MS) * sampleRateHz) / 1000,
+    );
+    await playAudio(services, {
+      samples: samples.subarray(startIndex, endIndex),
+      sampleRateHz,
+    });
+    expect(screen.getAllByText(word.text)[0]).toBeOnTheScreen();
+    startIndex = endIndex;
+  }
+
+  expect(screen.getByLabelText('Received: CQ DE K1ABC')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(/^Speed: (18|19|20|21|22) WPM$/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Tone: 700 Hz')).toBeOnTheScreen();
+  expect(getButton('K1ABC, United States, New country')).toBeOnTheScreen();
+});
+
+test('a tap on QTH? shows the question meaning', async () => {
+  await decodeText('QTH?');
+  await pressButton('Meaning of QTH?');
+  expect(screen.getByText('What is your location?')).toBeOnTheScreen();
+});
+
+test('a chip leads to a prefilled contact, which is listed under today', async () => {
+  await decodeText('CQ DE K1ABC');
+
+  await pressButton(/^K1ABC, /);
+  await pressButton('Log contact');
+  expect(screen.getByLabelText('Call sign')).toHaveDisplayValue('K1ABC');
+  expect(screen.getByText(/United States/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('RST sent')).toHaveDisplayValue('599');
+  expect(screen.getByLabelText('RST received')).toHaveDisplayValue('599');
+
+  await pressButton('Save contact');
+  expect(screen.getByText(/Fri 8 Jan 2027/)).toBeOnTheScreen();
+  expect(getButton(/^K1ABC, United States, /)).toBeOnTheScreen();
+});
+
+test('six taps and no typing lead from a CQ to a saved contact', async () => {
+  const services = await startDecoding({ ownCall: 'W9XYZ' });
+  const station = { wpm: 30, toneHz: 620, snrDb: 10 };
+  await playAudio(services, createSignal('CQ CQ DE G4ABC G4ABC K', station));
+
+  await pressButton(/^G4ABC, England/);
+  await pressButton('Reply');
+  await pressButton('Send answer');
+  await advanceTime(services, 20_000);
+  await playAudio(
+    services,
+    createSignal('W9XYZ DE G4ABC UR 57N 57N NAME TOM TOM K', {
+      ...station,
+      leadMs: 1000,
+    }),
+  );
+  await pressButton('Send exchange');
+  await advanceTime(services, 30_000);
+  expect(
+    screen.getByLabelText(/^Sent: G4ABC DE W9XYZ .*599/),
+  ).toBeOnTheScreen();
+  await finishTransitions();
+  await pressButton('Log contact');
+  expect(screen.getByLabelText('RST received')).toHaveDisplayValue('579');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue(/^tom$/i);
+  await pressButton('Save contact');
+
+  expect(screen.getByText(/Fri 8 Jan 2027/)).toBeOnTheScreen();
+  expect(getButton(/^G4ABC, England, /)).toBeOnTheScreen();
+});
+
+test('a tap on the waterfall locks onto that tone, and another unlocks', async () => {
+  await startDecoding();
+  const waterfall = getButton('Waterfall: lock onto a signal');
+  fireEvent(waterfall, 'layout', { nativeEvent: { layout: { width: 370 } } });
+  fireEvent(waterfall, 'pressIn', { nativeEvent: { locationX: 205 } });
+
+  await pressButton('Waterfall: lock onto a signal');
+  expect(screen.getByLabelText('Locked tone: 800 Hz')).toBeOnTheScreen();
+  await pressButton('Waterfall: return to automatic');
+  expect(screen.queryByLabelText(/^Locked tone/)).toBeNull();
+});
+
+describe('rendering', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  /** Every render of a transcript line calls this hook once. */
+  const spyOnLineRenders = () => jest.spyOn(textMetrics, 'useTextMetrics');
+
+  test('the waterfall moves without a render of the transcript', async () => {
+    const services = await decodeText('CQ DE K1ABC');
+    const lineRenders = spyOnLineRenders();
+    await playAudio(services, {
+      samples: new Float32Array(8000),
+      sampleRateHz: 8000,
+    });
+    expect(lineRenders).not.toHaveBeenCalled();
+  });
+
+  test('new characters render only the last line', async () => {
+    const services = await startDecoding();
+    const overs = ['CQ DE K1ABC K', 'DE G4XYZ K', 'G4XYZ UR RST 599 599'].map(
+      (text, index) => ({
+        text,
+        wpm: 30,
+        toneHz: 600 + 150 * index,
+      }),
+    );
+    const { samples, sampleRateHz } = simulateContact({ overs, tailMs: 0 });
+    await playAudio(services, {
+      samples: samples.subarray(0, -sampleRateHz),
+      sampleRateHz,
+    });
+
+    const lineRenders = spyOnLineRenders();
+    await playAudio(services, {
+      samples: samples.subarray(-sampleRateHz),
+      sampleRateHz,
+    });
+
+    expect(screen.getAllByLabelText(/^Received: /)).toHaveLength(3);
+    expect(lineRenders).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('scrolling back offers a button that returns to the latest text', async () => {
+  await decodeText('CQ');
+  for (const y of [600, 200]) {
+    await runAndFlush(() =>
+      fireEvent.scroll(screen.getByLabelText('Transcript'), {
+        nativeEvent: {
+          contentOffset: { y },
+          contentSize: { height: 1000 },
+          layoutMeasurement: { height: 400 },
+        },
+      }),
+    );
+  }
+  await pressButton('Scroll to the latest text');
+  expect(screen.queryByLabelText('Scroll to the latest text')).toBeNull();
+});
+
+test('a phone call shows why decoding is paused', async () => {
+  const services = await startDecoding();
+  await runAndFlush(() => services.audioSession.setInterrupted(true));
+  expect(
+    screen.getByText('Paused for a call or another app'),
+  ).toBeOnTheScreen();
+});
+
+test('a station of the sample cannot be logged or answered', async () => {
+  const services = await launchApp();
+  await pressButton('Hear a sample');
+  await advanceTime(services, 11_000);
+  await pressButton(/^K1ABC, /);
+  expect(
+    screen.getByText('This station is part of the sample'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: /Log contact|Reply/ }),
+  ).toBeNull();
+});
+
+test('the glossary finds a code by its meaning', async () => {
+  await launchApp();
+  await pressButton('Glossary');
+  await typeText('Search the glossary', 'weather');
+  expect(screen.getByText('WX')).toBeOnTheScreen();
+});
