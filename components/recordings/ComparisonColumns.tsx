@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 /** At normal text size, a narrower window breaks call signs across lines. */
 const MIN_TWO_COLUMN_WIDTH = 260;
@@ -24,14 +24,12 @@ export function ComparisonColumns({
   return (
     <View style={styles.columns}>
       <View style={styles.column}>{original}</View>
-      <View style={styles.separator} />
       <View style={styles.column}>{corrected}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.md },
+  columns: { flexDirection: 'row', gap: spacing.sm },
   column: { flex: 1 },
-  separator: { width: 1, backgroundColor: colors.border },
 });

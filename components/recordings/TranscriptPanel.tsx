@@ -73,8 +73,8 @@ function describeTranscript({
 
 export const panelStyles = StyleSheet.create({
   row: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     backgroundColor: colors.recessed,
     borderColor: colors.border,
     borderLeftWidth: 1,

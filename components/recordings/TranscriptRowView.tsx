@@ -59,6 +59,7 @@ export const TranscriptRowView = memo(function TranscriptRowView({
     <TranscriptLineView
       {...lineProps}
       line={corrected}
+      label="Corrected"
       highlightColor="success"
     />
   );

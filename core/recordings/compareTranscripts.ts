@@ -39,7 +39,8 @@ export function compareTranscripts(
   const aligned = alignCorrection(
     recordedWords,
     parseTranscript(correctedText),
-  ).map((entry) => ({ ...entry, word: copyPosition(entry, audioStartMs) }));
+  );
+  aligned.forEach((entry) => copyPosition(entry, audioStartMs));
   const rows = arrangeRows(lines, aligned);
   return {
     rows,
@@ -58,14 +59,9 @@ export function isSentRow({ original }: TranscriptRow): boolean {
 function copyPosition(
   { word, original, edit }: AlignedWord,
   audioStartMs: number,
-): TranscriptWord {
-  return {
-    ...word,
-    atMs: original?.atMs ?? audioStartMs,
-    startsOver:
-      word.startsOver &&
-      (edit === 'insertion' || original?.startsOver === true),
-  };
+): void {
+  word.atMs = original?.atMs ?? audioStartMs;
+  word.startsOver &&= edit === 'insertion' || original?.startsOver === true;
 }
 
 function findChangedWords(

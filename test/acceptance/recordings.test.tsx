@@ -1,0 +1,127 @@
+import { screen } from '@testing-library/react-native';
+
+import { encodePcm16Wav } from '@/core/wav/encodeWav';
+import { simulateSignal } from '@/simulation/simulateSignal';
+import {
+  advanceTime,
+  finishTransitions,
+  launchApp,
+  playAudio,
+  pressButton,
+  restartApp,
+  runAndFlush,
+} from '@/test/appDriver';
+import { flushPromises } from '@/test/flushPromises';
+
+const STATION = { wpm: 25, toneHz: 700, snrDb: 20 };
+const CALL = simulateSignal({ ...STATION, text: 'CQ DE K1ABD K' });
+
+async function recordSession(services, signal = CALL) {
+  await pressButton('Start');
+  await playAudio(services, signal);
+  await pressButton('Stop');
+}
+
+async function openLatestSession() {
+  await pressButton('Recordings');
+  await pressButton(/UTC · Microphone/);
+}
+
+/** Import and Autocorrect keep the phone awake for as long as they run. */
+function finishBackgroundTask(services) {
+  return runAndFlush(async () => {
+    while (services.keepAwake.activeTags.size > 0) {
+      await flushPromises();
+    }
+  });
+}
+
+test('Autocorrect runs, then shows its text beside the unchanged original', async () => {
+  const services = await launchApp();
+  services.autocorrectEngine.text = 'CQ DE K1ABC K';
+  await recordSession(services);
+  await openLatestSession();
+
+  await pressButton('Autocorrect');
+  await advanceTime(services, 500);
+  expect(screen.getByText('Autocorrecting')).toBeOnTheScreen();
+  expect(screen.getByText('50%')).toBeOnTheScreen();
+
+  await advanceTime(services, 500);
+  expect(screen.getByLabelText('Received: CQ DE K1ABD K')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Corrected: CQ DE K1ABC K')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^K1ABC, United States/ }),
+  ).toBeOnTheScreen();
+});
+
+test('an Autocorrect that fails after the user has left offers Retry', async () => {
+  const services = await launchApp();
+  services.autocorrectEngine.error = new Error('Inference failed');
+  await recordSession(services);
+  await openLatestSession();
+  await pressButton('Autocorrect');
+  await pressButton('Back');
+  await advanceTime(services, 1000);
+
+  services.autocorrectEngine.error = null;
+  await pressButton('Autocorrect failed');
+  await pressButton('Retry');
+  await advanceTime(services, 1000);
+  expect(
+    screen.getByRole('button', { name: 'Autocorrect again' }),
+  ).toBeOnTheScreen();
+});
+
+test('a deleted recording and its file are gone after a restart', async () => {
+  const services = await launchApp();
+  await recordSession(services);
+  await openLatestSession();
+  await pressButton('Delete recording');
+  await pressButton('Delete');
+  await finishTransitions();
+  expect(screen.getByText('No recordings yet')).toBeOnTheScreen();
+
+  const nextServices = await restartApp(services);
+  await pressButton('Recordings');
+  expect(screen.getByText('No recordings yet')).toBeOnTheScreen();
+  expect(nextServices.fileStore.listFiles('recordings')).toEqual([]);
+});
+
+test('tapping a word plays it, also after saving was paused', async () => {
+  const services = await launchApp();
+  const { freeBytes } = services.fileStore;
+  await pressButton('Start');
+  services.fileStore.freeBytes = 1e6;
+  await playAudio(services, {
+    samples: new Float32Array(3 * 8000),
+    sampleRateHz: 8000,
+  });
+  services.fileStore.freeBytes = freeBytes;
+  await playAudio(services, CALL);
+  await pressButton('Stop');
+  await openLatestSession();
+
+  await pressButton('K1ABD');
+  const { isPlaying, positionMs } = services.audioPlayback.players[0].status;
+  const leadInMs = CALL.words[2].startMs - positionMs;
+  expect(isPlaying).toBe(true);
+  expect(leadInMs).toBeGreaterThan(0);
+  expect(leadInMs).toBeLessThan(300);
+});
+
+test('an imported file opens as a session whose transcript can be shared', async () => {
+  const services = await launchApp();
+  services.filePicker.setNextFile(
+    'call.wav',
+    encodePcm16Wav(CALL.samples, CALL.sampleRateHz),
+  );
+  await pressButton('Recordings');
+  await pressButton('Import audio file');
+  await finishBackgroundTask(services);
+
+  await pressButton('Share transcript');
+  expect(services.sharing.sharedTexts).toEqual([
+    expect.stringContaining(CALL.text),
+  ]);
+});
