@@ -5,6 +5,8 @@ import { readFileSync } from 'node:fs';
 
 import { lookupCountry } from '@/core/callsign/lookupCountry';
 
+import { resolveArgumentPath } from './node/commandLine';
+
 interface LookupCase {
   callsign: string;
   expectedCountry: string | null;
@@ -28,7 +30,9 @@ if (!casesPath) {
   console.error('Usage: npm run check:countries -- CASES.json');
   process.exit(2);
 }
-const cases: LookupCase[] = JSON.parse(readFileSync(casesPath, 'utf8'));
+const cases: LookupCase[] = JSON.parse(
+  readFileSync(resolveArgumentPath(casesPath), 'utf8'),
+);
 const passCount = cases.filter(checkCase).length;
 console.log(`${passCount} of ${cases.length} cases pass`);
 process.exitCode = passCount === cases.length ? 0 : 1;

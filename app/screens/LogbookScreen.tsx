@@ -41,7 +41,7 @@ export function LogbookScreen() {
         <EmptyState
           icon="book-outline"
           title="No contacts yet. Log one from the decoder or tap +"
-          message="Have a log on another phone or in another program?"
+          message="Already keep a log somewhere else?"
         >
           <Button variant="outline" {...importButtonProps} />
         </EmptyState>

@@ -6,8 +6,9 @@ import type { ContactPages } from '@/services/logbook/ContactPager';
 import type { ListedContact } from '@/services/logbook/listContacts';
 import { colors, radii, spacing } from '@/theme/tokens';
 
-import { ContactRow } from './ContactRow';
 import { GroupHeader } from './GroupHeader';
+import { HistoryRow } from './HistoryRow';
+import { LogbookRow } from './LogbookRow';
 
 interface ContactListProps {
   pages: ContactPages;
@@ -27,6 +28,7 @@ export function ContactList({
   emptyState,
 }: ContactListProps) {
   const listRef = useRef<FlashListRef<ListedContact>>(null);
+  const Row = filter.callsign === undefined ? LogbookRow : HistoryRow;
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -41,10 +43,7 @@ export function ContactList({
         <View
           style={[styles.row, isFirst && styles.first, isLast && styles.last]}
         >
-          <ContactRow
-            contact={item.contact}
-            isCallsignLink={filter.callsign === undefined}
-          />
+          <Row contact={item.contact} />
         </View>
       </View>
     );

@@ -1,84 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import type { Contact } from '@/core/logbook/Contact';
-import { formatFrequency } from '@/core/logbook/parseFrequency';
-import { formatDate, formatTime } from '@/core/logbook/utcDateTime';
 import { spacing } from '@/theme/tokens';
 
-import { UNKNOWN_COUNTRY } from './CountryLine';
+import { describeContact, formatTuning } from './contactText';
 
-interface ContactRowProps {
+interface ContactRowProps extends AccessibilityProps {
   contact: Contact;
-  /** False where the list is already that call sign's. */
-  isCallsignLink: boolean;
+  /** The start of the first line, before the confirmed tick and the band. */
+  children: ReactNode;
+  startCaption: string;
+  endCaption: string;
 }
 
-/** Screen readers treat a row as one element, so they get its link as an action. */
-const LINK_ACTIONS = [{ name: 'statistics', label: 'Call sign statistics' }];
-
-/** The row opens the editor, and its call sign the statistics. */
-export function ContactRow({ contact, isCallsignLink }: ContactRowProps) {
+/** Two lines about a contact, which open it in the editor. */
+export function ContactRow({
+  contact,
+  children,
+  startCaption,
+  endCaption,
+  ...accessibilityProps
+}: ContactRowProps) {
   const navigation = useNavigation();
-  const { id, callsign, band, freqMHz, name, confirmed } = contact;
-  const countryName = contact.countryName ?? UNKNOWN_COUNTRY;
-  const dateTime = `${formatDate(contact.qsoDateUtc)} ${formatTime(contact.timeOnUtc)} UTC`;
-  const tuning = band ?? (freqMHz ? `${formatFrequency(freqMHz)} MHz` : null);
-  const openStatistics = () =>
-    navigation.navigate('CallsignDetail', { callsign });
-
+  const tuning = formatTuning(contact);
   return (
     <Touchable
-      aria-label={[
-        callsign,
-        countryName,
-        dateTime,
-        tuning,
-        confirmed && 'confirmed',
-      ]
-        .filter(Boolean)
-        .join(', ')}
-      accessibilityActions={isCallsignLink ? LINK_ACTIONS : undefined}
-      onAccessibilityAction={openStatistics}
-      onPress={() => navigation.navigate('ContactEditor', { contactId: id })}
+      {...accessibilityProps}
+      aria-label={describeContact(contact)}
+      onPress={() =>
+        navigation.navigate('ContactEditor', { contactId: contact.id })
+      }
       style={styles.row}
     >
       <View style={styles.line}>
-        {isCallsignLink ? (
-          <Touchable
-            role="link"
-            aria-label={`Statistics of ${callsign}`}
-            onPress={openStatistics}
-            style={styles.link}
-          >
-            <AppText variant="callsign" color="accent">
-              {callsign}
-            </AppText>
-          </Touchable>
-        ) : (
-          <AppText variant="callsign">{callsign}</AppText>
-        )}
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {name}
-        </AppText>
-        {confirmed && <Icon name="checkmark-circle-outline" color="success" />}
-        {tuning && <Badge label={tuning} />}
+        {children}
+        <View style={styles.status}>
+          {contact.confirmed && (
+            <Icon name="checkmark-circle-outline" color="success" />
+          )}
+          {tuning && <Badge label={tuning} />}
+        </View>
       </View>
-      <View style={[styles.line, styles.secondLine]}>
-        <AppText variant="caption" color="textMuted">
-          {countryName}
+      <View style={[styles.line, styles.captions]}>
+        <AppText variant="caption" color="textMuted" style={styles.caption}>
+          {startCaption}
         </AppText>
-        <AppText variant="caption" color="textMuted" style={styles.dateTime}>
-          {dateTime}
+        <AppText variant="caption" color="textMuted" style={styles.caption}>
+          {endCaption}
         </AppText>
       </View>
     </Touchable>
@@ -86,20 +60,16 @@ export function ContactRow({ contact, isCallsignLink }: ContactRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { padding: spacing.md, paddingTop: spacing.sm },
+  row: { gap: spacing.xs, padding: spacing.md, paddingTop: spacing.sm },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  // Touches pass through to the link, whose target extends under this line.
-  secondLine: { justifyContent: 'space-between', pointerEvents: 'none' },
-  link: {
-    flexShrink: 1,
-    justifyContent: 'center',
-    marginVertical: -spacing.sm,
-  },
-  name: { flex: 1 },
-  dateTime: { fontVariant: ['tabular-nums'] },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // A link on the first line has a touch target that extends under this one.
+  captions: { pointerEvents: 'none' },
+  caption: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { Icon } from '@/components/Icon';
 import { lookupCountry } from '@/core/callsign/lookupCountry';
 import { spacing } from '@/theme/tokens';
 
-export const UNKNOWN_COUNTRY = 'Unknown country';
+import { UNKNOWN_COUNTRY } from './contactText';
 
 const CONTINENT_NAMES: Record<string, string> = {
   AF: 'Africa',

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useStores } from '@/hooks/useStores';
 import type { TransferKind } from '@/store/logbook/logbookState';

@@ -30,7 +30,7 @@ export function StatisticsRow({ values }: StatisticsRowProps) {
           {typeof value === 'number' ? (
             <AppText variant="readout">{formatInteger(value)}</AppText>
           ) : (
-            <AppText variant="label">{value}</AppText>
+            <AppText variant="mono">{value}</AppText>
           )}
         </View>
       ))}

@@ -1,4 +1,7 @@
+import fc from 'fast-check';
+
 import { detectCallsigns } from './detectCallsigns';
+import { parseCallsign } from './parseCallsign';
 
 const OWN_CALL = 'W9XYZ';
 
@@ -103,4 +106,21 @@ test.each([
   ['W9XYZ', 'w9xyz/qrp'],
 ])('excludes %s when the own call is %s', (text, ownCall) => {
   expect(detectCallsigns(text, ownCall)).toEqual([]);
+});
+
+test('finds only valid calls that occur in garbled text', () => {
+  const fragment = fc.oneof(
+    fc.constantFrom('K1ABC', 'EA8', 'DE', 'CQ', '5NN', '<KN>', ...'/?= 7P'),
+    fc.string({ unit: 'binary', maxLength: 2 }),
+  );
+  fc.assert(
+    fc.property(fc.string({ unit: fragment }), (text) => {
+      const invalidCalls = detectCallsigns(text, OWN_CALL).filter(
+        (call) =>
+          parseCallsign(call) !== call || !text.toUpperCase().includes(call),
+      );
+      expect(invalidCalls).toEqual([]);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
 });

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { extractExchange } from './extractExchange';
 
 const getReport = (text) => extractExchange(text).rstRcvd;
@@ -107,4 +109,20 @@ describe('name', () => {
   ])('guesses nothing from "%s"', (text) => {
     expect(getName(text)).toBeNull();
   });
+});
+
+test('garbled text gives a valid report and name, or none', () => {
+  const fragment = fc.oneof(
+    fc.constantFrom('RST ', 'UR ', 'NAME ', 'BOB', '579', '<HH>', ...'05NE?= '),
+    fc.string({ unit: 'binary', maxLength: 2 }),
+  );
+  fc.assert(
+    fc.property(fc.string({ unit: fragment }), (text) => {
+      const { rstRcvd, name } = extractExchange(text);
+      expect(`${rstRcvd} ${name}`).toMatch(
+        /^(null|[1-5][1-9]{2}) (null|[A-Z]+)$/,
+      );
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
 });

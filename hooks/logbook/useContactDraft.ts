@@ -28,7 +28,7 @@ export function useContactDraft(
         const contact = await getContact(database, source.contactId);
         return contact && { isNew: false, identity: contact, details: contact };
       }
-      const timeMs = services.clock.getTimeMs();
+      const timeMs = source.prefill.timeMs ?? services.clock.getTimeMs();
       const recentTuning = await findRecentTuning(database, timeMs);
       return {
         isNew: true,

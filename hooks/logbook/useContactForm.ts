@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { StackActions } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { ContactDetails } from '@/core/logbook/Contact';
@@ -15,11 +15,11 @@ import { useDiscardPrompt } from './useDiscardPrompt';
 
 type WriteAction = 'save' | 'delete';
 
+const OPEN_LOGBOOK = StackActions.popTo('Tabs', { screen: 'Logbook' });
+
 /** The Contact Editor's form state and actions. Both actions end on the Logbook. */
 export function useContactForm({ isNew, identity, details }: ContactDraft) {
-  const navigation = useNavigation();
   const { confirmations, logbook, notices, services } = useStores();
-  const [isFinished, setIsFinished] = useState(false);
   const [failedAction, setFailedAction] = useState<WriteAction | null>(null);
   const schema = useMemo(() => createContactFormSchema(details), [details]);
   const form = useForm({
@@ -28,14 +28,7 @@ export function useContactForm({ isNew, identity, details }: ContactDraft) {
     mode: 'onTouched',
   });
   const { isDirty } = form.formState;
-
-  useDiscardPrompt(isDirty && !isFinished);
-  // An effect, since the prompt is disabled only by the next render.
-  useEffect(() => {
-    if (isFinished) {
-      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Logbook' }));
-    }
-  }, [isFinished, navigation]);
+  const leaveWithoutPrompt = useDiscardPrompt(isDirty);
 
   async function saveDetails(newDetails: ContactDetails) {
     try {
@@ -47,7 +40,7 @@ export function useContactForm({ isNew, identity, details }: ContactDraft) {
       notices
         .getState()
         .showNotice({ kind: 'success', title: 'Contact saved' });
-      setIsFinished(true);
+      leaveWithoutPrompt(OPEN_LOGBOOK);
     } catch {
       setFailedAction('save');
     }
@@ -65,7 +58,7 @@ export function useContactForm({ isNew, identity, details }: ContactDraft) {
     }
     try {
       await logbook.getState().deleteContact(identity.id);
-      setIsFinished(true);
+      leaveWithoutPrompt(OPEN_LOGBOOK);
     } catch {
       setFailedAction('delete');
     }

@@ -1,22 +1,43 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useRef } from 'react';
 
 import { useStores } from '@/hooks/useStores';
 
-/** Asks before any button or gesture leaves a screen with unsaved edits. */
-export function useDiscardPrompt(hasUnsavedEdits: boolean): void {
+const DISCARD_QUESTION = {
+  title: 'Discard your changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+/**
+ * Asks before any button or gesture leaves a screen with unsaved edits.
+ * Returns a function that leaves without asking, for use after a save.
+ */
+export function useDiscardPrompt(
+  hasUnsavedEdits: boolean,
+): (action: NavigationAction) => void {
   const navigation = useNavigation();
-  const { confirmations } = useStores();
+  const { requestConfirmation } = useStores().confirmations.getState();
+  const isPromptSuppressedRef = useRef(false);
 
   usePreventRemove(hasUnsavedEdits, async ({ data }) => {
-    const isConfirmed = await confirmations.getState().requestConfirmation({
-      title: 'Discard your changes?',
-      message: 'What you entered has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (
+      isPromptSuppressedRef.current ||
+      (await requestConfirmation(DISCARD_QUESTION))
+    ) {
       navigation.dispatch(data.action);
     }
   });
+
+  return (action) => {
+    isPromptSuppressedRef.current = true;
+    navigation.dispatch(action);
+    isPromptSuppressedRef.current = false;
+  };
 }

@@ -106,7 +106,7 @@ export async function visitAllContacts(
     if (rows.length === 0) {
       return;
     }
-    await visitBatch(rows.map(convertToContact));
+    await visitBatch(rows.map(({ rowid, ...row }) => convertToContact(row)));
     const { qsoDateUtc, timeOnUtc, rowid } = rows[rows.length - 1];
     cursor = [qsoDateUtc, timeOnUtc, rowid];
   }

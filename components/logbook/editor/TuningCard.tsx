@@ -3,11 +3,12 @@ import { useController, useWatch } from 'react-hook-form';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { formatMegahertz } from '@/components/logbook/contactText';
 import { SettingRow } from '@/components/SettingRow';
 import { findBandName } from '@/core/logbook/bands';
 import type { Tuning } from '@/core/logbook/Contact';
 import type { ContactFormValues } from '@/core/logbook/contactForm';
-import { formatFrequency, parseFrequency } from '@/core/logbook/parseFrequency';
+import { parseFrequency } from '@/core/logbook/parseFrequency';
 
 import { BandPicker } from './BandPicker';
 import { FormTextField } from './FormTextField';
@@ -35,9 +36,10 @@ export function TuningCard({ offeredTuning }: TuningCardProps) {
     <Card>
       <FormTextField
         name="frequency"
-        label="Frequency (MHz)"
+        label="Frequency"
         isCode
         keyboardType="decimal-pad"
+        placeholder="MHz or kHz"
         hint={
           hasText && freqMHz === null
             ? 'In MHz or kHz, like 14.025 or 14025.'
@@ -67,5 +69,5 @@ function describeTuning(
       : 'Not known? Pick the band instead.';
   }
   const bandText = band ?? 'outside the amateur bands, saved with no band';
-  return `${formatFrequency(freqMHz)} MHz · ${bandText}${origin}`;
+  return `${formatMegahertz(freqMHz)} · ${bandText}${origin}`;
 }

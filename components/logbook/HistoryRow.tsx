@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import type { Contact } from '@/core/logbook/Contact';
+
+import { ContactRow } from './ContactRow';
+import { formatDateTime, formatMegahertz } from './contactText';
+
+/** A contact on Call Sign Detail, where its call and country are known. */
+export function HistoryRow({ contact }: { contact: Contact }) {
+  const { rstSent, rstRcvd, name, freqMHz } = contact;
+  const exchange = [
+    rstSent && `Sent ${rstSent}`,
+    rstRcvd && `Rcvd ${rstRcvd}`,
+    name,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <ContactRow
+      contact={contact}
+      startCaption={exchange || 'No reports logged'}
+      endCaption={freqMHz === null ? '' : formatMegahertz(freqMHz)}
+    >
+      <AppText variant="label" style={styles.title}>
+        {formatDateTime(contact)}
+      </AppText>
+    </ContactRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+});

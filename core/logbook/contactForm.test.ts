@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+
+import { createDetails } from '@/test/logbookFixtures';
+
+import { createContactFormSchema, createFormValues } from './contactForm';
+
+function parseForm(typedValues, initial = createDetails()) {
+  return createContactFormSchema(initial).safeParse({
+    ...createFormValues(initial),
+    ...typedValues,
+  });
+}
+
+test('an untouched form gives its details back', () => {
+  expect(parseForm({}).data).toEqual(createDetails());
+});
+
+test('normalises what the operator types', () => {
+  expect(
+    parseForm({ callsign: ' køabc ', rstRcvd: '5nn', name: ' Bob ' }).data,
+  ).toMatchObject({ callsign: 'K0ABC', rstRcvd: '599', name: 'Bob' });
+});
+
+test.each([
+  ['7030', '20m', { freqMHz: 7.03, band: '40m' }],
+  ['9.5', '20m', { freqMHz: 9.5, band: null }],
+  [' ', '30m', { freqMHz: null, band: '30m' }],
+  ['', null, { freqMHz: null, band: null }],
+])(
+  'frequency "%s" with band %s picked gives %j',
+  (frequency, band, expected) => {
+    expect(parseForm({ frequency, band }).data).toMatchObject(expected);
+  },
+);
+
+test.each([
+  ['callsign', 'K1'],
+  ['qsoDateUtc', '2027-13-01'],
+  ['timeOnUtc', '25:00'],
+  ['frequency', '451'],
+  ['rstSent', '699'],
+  ['rstSent', '509'],
+  ['rstRcvd', '59'],
+  ['rstRcvd', ''],
+])('reports an invalid %s "%s" at that field', (name, text) => {
+  expect(parseForm({ [name]: text }).error.issues).toMatchObject([
+    { path: [name] },
+  ]);
+});
+
+test('accepts the reports of an imported contact as they are', () => {
+  const imported = createDetails({ rstSent: '', rstRcvd: '579K' });
+  expect(parseForm({}, imported).data).toEqual(imported);
+});
+
+test('whatever is accepted reads back unchanged from the form', () => {
+  const fieldName = fc.constantFrom(
+    ...['callsign', 'qsoDateUtc', 'timeOnUtc', 'frequency', 'rstSent'],
+  );
+  const text = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string({
+      unit: fc.constantFrom(...'001245599.,:-/ Nkø٤'),
+      maxLength: 8,
+    }),
+  );
+  fc.assert(
+    fc.property(fieldName, text, (name, value) => {
+      const details = parseForm({ [name]: value }).data ?? createDetails();
+      expect(parseForm(createFormValues(details)).data).toEqual(details);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});

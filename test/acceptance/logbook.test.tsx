@@ -1,0 +1,199 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  finishTransitions,
+  launchApp,
+  openTab,
+  pressButton,
+  pressElement,
+  restartApp,
+  runAndFlush,
+  typeText,
+} from '@/test/appDriver';
+import { createAdifText } from '@/test/logbookFixtures';
+
+const EMPTY_TEXT = 'No contacts yet. Log one from the decoder or tap +';
+
+let services;
+
+beforeEach(async () => {
+  services = await launchApp();
+  await openTab('Logbook');
+});
+
+/** `fields` maps the label of each field to its text. */
+async function openEditor(fields) {
+  await pressButton('Add contact');
+  for (const [label, text] of Object.entries(fields)) {
+    await typeText(label, text);
+  }
+}
+
+async function logContact(fields) {
+  await openEditor(fields);
+  await pressButton('Save contact');
+}
+
+function getRowLabels() {
+  return screen
+    .queryAllByRole('button', { name: / UTC/ })
+    .map((row) => row.props.accessibilityLabel);
+}
+
+test('a fresh install shows the empty state and disables Export', () => {
+  expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Export ADIF' })).toBeDisabled();
+});
+
+test('Save tapped twice lists one contact under its UTC date', async () => {
+  await openEditor({ 'Call sign': ' k1abc ', Frequency: '14025' });
+  const saveButton = screen.getByRole('button', { name: 'Save contact' });
+  await runAndFlush(() => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+  expect(screen.getByText('Fri 8 Jan 2027')).toBeOnTheScreen();
+  expect(getRowLabels()).toEqual([
+    'K1ABC, United States, 8 Jan 2027 01:30 UTC, 20m',
+  ]);
+});
+
+test('Call Sign Detail counts three contacts and one confirmed', async () => {
+  await logContact({ 'Call sign': 'K1ABC' });
+  await logContact({ 'Call sign': 'K1ABC' });
+  await openEditor({ 'Call sign': 'K1ABC' });
+  await pressElement('radio', '40m');
+  await pressElement('switch', 'Confirmed');
+  await pressButton('Save contact');
+
+  await pressElement('link', 'Statistics of K1ABC');
+
+  expect(screen.getByLabelText('Contacts: 3')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Confirmed: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Bands worked: 40m')).toBeOnTheScreen();
+});
+
+test('Export shares an .adi file of two records with byte lengths', async () => {
+  await logContact({ 'Call sign': 'DL1AB', Name: 'Jürgen' });
+  await logContact({ 'Call sign': 'K1ABC' });
+
+  await pressButton('Export ADIF');
+
+  const [{ name, bytes }] = services.sharing.sharedFiles;
+  const text = Buffer.from(bytes).toString();
+  const fields = [...text.matchAll(/<\w+:(\d+)>([^<]*) /g)];
+  expect(name).toBe('log_20270108.adi');
+  expect(text.match(/<EOR>/g)).toHaveLength(2);
+  expect(text).toContain('<NAME:7>Jürgen');
+  expect(fields.map(([, length]) => Number(length))).toEqual(
+    fields.map(([, , value]) => Buffer.byteLength(value)),
+  );
+});
+
+test('a deleted contact is gone after a restart', async () => {
+  await logContact({ 'Call sign': 'K1ABC' });
+  await pressButton(/^K1ABC, /);
+  await pressButton('Delete contact');
+  await pressButton('Delete');
+
+  await restartApp(services);
+  await openTab('Logbook');
+
+  expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
+});
+
+describe('the editor', () => {
+  test('shows the country and the frequency back as they are typed', async () => {
+    await openEditor({ 'Call sign': 'ea8/g4abc', Frequency: '14,025' });
+    expect(screen.getByText('Canary Islands')).toBeOnTheScreen();
+    expect(screen.getByText('14.025 MHz · 20m')).toBeOnTheScreen();
+  });
+
+  test('says when there is no country and no band', async () => {
+    await openEditor({ 'Call sign': 'Q1ABC', Frequency: '9.5' });
+    expect(screen.getByText('Unknown country')).toBeOnTheScreen();
+    expect(screen.getByText(/saved with no band/)).toBeOnTheScreen();
+  });
+
+  test('explains an invalid field instead of saving', async () => {
+    await logContact({ 'Call sign': 'K1ABC', 'RST sent': '699' });
+    expect(screen.getByRole('alert')).toHaveTextContent(/R 1–5, S 1–9, T 1–9/);
+  });
+
+  test('offers the frequency of a contact in the last hour', async () => {
+    await logContact({ 'Call sign': 'K1ABC', Frequency: '7030' });
+    await advanceTime(services, 59 * 60_000);
+    await openEditor({});
+    expect(screen.getByLabelText('Frequency')).toHaveDisplayValue('7.030');
+  });
+
+  test('keeps unsaved edits when the user declines to discard them', async () => {
+    await openEditor({ Name: 'Bob' });
+    await pressButton('Back');
+    await pressButton('Keep editing');
+    await finishTransitions();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bob');
+  });
+
+  test('closes when the user discards unsaved edits', async () => {
+    await openEditor({ Name: 'Bob' });
+    await pressButton('Back');
+    await pressButton('Discard');
+    await finishTransitions();
+    expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
+  });
+
+  test('shows a failed save and keeps what was typed', async () => {
+    services.databaseFile.isDiskFull = true;
+    await logContact({ 'Call sign': 'K1ABC' });
+    expect(screen.getByText('Contact not saved')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Call sign')).toHaveDisplayValue('K1ABC');
+  });
+});
+
+describe('after an import', () => {
+  beforeEach(async () => {
+    const text = createAdifText([
+      { CALL: 'G4ABC', QSO_DATE: '20261231' },
+      { CALL: 'K1ABC', QTH: 'Boston' },
+      { CALL: 'W1AW', MODE: 'FT8' },
+    ]);
+    services.filePicker.setNextFile('old.adi', Buffer.from(text));
+    await pressButton('Import ADIF');
+  });
+
+  test('a sheet reports what was added, skipped and not kept', () => {
+    expect(screen.getByText('2 contacts imported')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Not CW: 1')).toBeOnTheScreen();
+    expect(screen.getByText('QTH')).toBeOnTheScreen();
+  });
+
+  test('By call sign has a heading that opens each call sign', async () => {
+    await pressElement('radio', 'By call sign');
+    await pressButton('1 contact with G4ABC');
+    expect(
+      screen.getByLabelText('First contact: 31 Dec 2026'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a search narrows the list', async () => {
+    await typeText('Search contacts', 'england');
+    expect(getRowLabels()).toEqual([expect.stringMatching(/^G4ABC, /)]);
+  });
+
+  test('a contact with no reports can be confirmed', async () => {
+    await pressButton(/^K1ABC, /);
+    await pressElement('switch', 'Confirmed');
+    await pressButton('Save contact');
+    expect(getRowLabels()[0]).toMatch(/^K1ABC, .*, confirmed$/);
+  });
+
+  test('a saved export clears the count of contacts not yet exported', async () => {
+    expect(screen.getByText('2 contacts not yet exported')).toBeOnTheScreen();
+    await pressButton('Export ADIF');
+    await pressButton('Yes, it is saved');
+    await finishTransitions();
+    expect(screen.getByText('Every contact is exported')).toBeOnTheScreen();
+  });
+});
