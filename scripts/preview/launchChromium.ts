@@ -14,7 +14,8 @@ export function launchChromium(): Promise<Browser> {
 }
 
 function findExecutable(): string {
-  const executablePath = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const executablePath = searchPath
     .split(path.delimiter)
     .flatMap((directory) =>
       EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
