@@ -29,6 +29,6 @@ export function createHardwareStore(): HardwareStore {
     isAdapterConnected: false,
     isCallActive: false,
     diskState: 'normal',
-    canSelectInput: true,
+    canSelectInput: false,
   }));
 }

@@ -7,6 +7,9 @@ import { App } from '@/app/App';
 import { createPreviewServices } from './createPreviewServices';
 import { createHardwareStore } from './hardwareStore';
 import { DevPanel } from './panel/DevPanel';
+import { polyfillTextInputState } from './polyfillTextInputState';
+
+polyfillTextInputState();
 
 const hardware = createHardwareStore();
 

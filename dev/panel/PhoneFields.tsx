@@ -11,8 +11,8 @@ const DISK_OPTIONS: Option<DiskState>[] = [
 ];
 
 const ROUTING_OPTIONS = [
-  { label: 'iOS: app picks input', value: true },
   { label: 'Android: system picks', value: false },
+  { label: 'iOS: app picks input', value: true },
 ];
 
 export function PhoneFields({ hardware }: { hardware: HardwareStore }) {
