@@ -54,12 +54,6 @@ export class BrowserFileStore implements FileStore {
     return this.files.has(uri);
   }
 
-  createFile(uri: string): WritableFile {
-    this.assertFreeSpace(uri);
-    this.files.set(uri, { bytes: new Uint8Array(), modifiedAtMs: Date.now() });
-    return this.openForUpdate(uri);
-  }
-
   openForReading(uri: string): ReadableFile {
     const file = this.getFile(uri);
     return {
@@ -69,8 +63,10 @@ export class BrowserFileStore implements FileStore {
     };
   }
 
-  openForUpdate(uri: string): WritableFile {
-    const file = this.getFile(uri);
+  createFile(uri: string): WritableFile {
+    this.assertFreeSpace(uri);
+    const file = { bytes: new Uint8Array(), modifiedAtMs: Date.now() };
+    this.files.set(uri, file);
     let persistedAtMs = 0;
     return {
       ...this.openForReading(uri),

@@ -26,8 +26,6 @@ export const fileStore: FileStore = {
 
   openForReading: (uri) => openFile(uri, FileMode.ReadOnly),
 
-  openForUpdate: (uri) => openFile(uri, FileMode.ReadWrite),
-
   deleteFile(uri) {
     const file = new File(uri);
     if (file.exists) {
@@ -59,12 +57,7 @@ function createLazyEntry(directory: Directory, name: string): FileEntry {
 }
 
 function openFile(uri: string, mode: FileMode): WritableFile {
-  const file = new File(uri);
-  // Android would create a missing file that is opened for writing.
-  if (!file.exists) {
-    throw new Error(`No such file: ${uri}`);
-  }
-  const handle = file.open(mode);
+  const handle = new File(uri).open(mode);
 
   // On iOS, seeking a closed handle raises an exception that ends the app.
   function assertOpen(): void {

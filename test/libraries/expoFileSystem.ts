@@ -1,8 +1,6 @@
-// A mock of expo-file-system on real files, with each platform's behaviour.
+// A mock of expo-file-system on real files.
 import fs from 'node:fs';
 import path from 'node:path';
-
-import { Platform } from 'react-native';
 
 export const FileMode = { ReadOnly: 'r', ReadWrite: 'rw' };
 
@@ -54,9 +52,6 @@ export class File extends Entry {
 
   open(mode) {
     const isWritable = mode === FileMode.ReadWrite;
-    if (isWritable && Platform.OS === 'android' && !this.exists) {
-      this.create();
-    }
     return new FileHandle(fs.openSync(this.path, isWritable ? 'r+' : 'r'));
   }
 }
