@@ -49,7 +49,11 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              options.length === 2 && styles.halfSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <AppText
               variant="caption"
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radii.md,
   },
+  halfSegment: { minWidth: '50%' },
   selectedSegment: {
     backgroundColor: applyOpacity('accent', opacities.tint),
     borderColor: applyOpacity('accent', opacities.outline),

@@ -24,6 +24,11 @@ export function OwnCallCard() {
     setOwnCall(parseOwnCall(newText) ?? '');
   }
 
+  function handleBlur() {
+    setIsEditing(false);
+    setText(parseOwnCall(text) ?? text);
+  }
+
   return (
     <Card glow="accent">
       <TextField
@@ -34,7 +39,7 @@ export function OwnCallCard() {
         value={text}
         onChangeText={handleChangeText}
         onFocus={() => setIsEditing(true)}
-        onBlur={() => setIsEditing(false)}
+        onBlur={handleBlur}
         hint={
           lookupCountry(ownCall)?.countryName ??
           'Goes into your messages and your exported log.'
