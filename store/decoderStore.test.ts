@@ -125,6 +125,14 @@ describe('own transmission', () => {
     expect(app.getLineTexts()).toEqual(['CQ TEST', 'W9XYZ', '5NN 05']);
   });
 
+  test('text sent after Stop counts for the log, but is not shown', async () => {
+    const app = await createDecoderHarness();
+    app.getState().beginTransmission();
+    app.getState().endTransmission('UR 449');
+    expect(app.getState().recentWords).toHaveLength(2);
+    expect(app.getLineTexts()).toEqual([]);
+  });
+
   test('a session that starts during a transmission is muted', async () => {
     const app = await createDecoderHarness();
     app.getState().beginTransmission();

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DecodedWord } from '@/core/decoder/types';
+import { parseTranscript } from '@/core/transcript/text';
 import { DecodingController } from '@/services/decoding/DecodingController';
 import type { Unsubscribe } from '@/services/system/Unsubscribe';
 
@@ -61,7 +62,15 @@ export function createDecoderStore(context: StoreContext): DecoderStore {
       resume: () => controller.resumeCapture(),
       clear: () => set({ lines: [], callsigns: [] }),
       beginTransmission: () => controller.beginTransmission(),
-      endTransmission: (sentText) => controller.endTransmission(sentText),
+
+      endTransmission(sentText) {
+        controller.endTransmission(sentText);
+        if (get().sessionId === null) {
+          // A reply after Stop still determines the report that is logged.
+          const words = parseTranscript(sentText, 'tx');
+          set({ recentWords: extendTranscript(get(), words).recentWords });
+        }
+      },
 
       async stop() {
         await controller.stop();

@@ -34,7 +34,7 @@ export function GlossaryScreen() {
           label="Search the glossary"
           isLabelHidden
           icon="search-outline"
-          placeholder="Code or meaning"
+          placeholder="Code or word"
           autoCapitalize="none"
           autoCorrect={false}
           clearButtonMode="while-editing"

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useHasLargeText } from '@/hooks/decode/useHasLargeText';
 import { useStores } from '@/hooks/useStores';
 import type { CaptureFault } from '@/services/decoding/AudioCapture';
 
@@ -11,16 +12,16 @@ const TITLES: Record<CaptureFault, string> = {
   inputUnavailable: 'The microphone is not available',
 };
 
-/** Says why nothing is heard. It scrolls, so large text cannot hide its button. */
+/** Takes the signal panel's place and says why nothing is heard. */
 export function CaptureFaultBanner({ fault }: { fault: CaptureFault }) {
   const { decoder, services } = useStores();
   const isPaused = useDecoder((state) => state.status === 'paused');
+  const hasLargeText = useHasLargeText();
 
   function getAdvice() {
     if (fault === 'permissionDenied') {
       return {
-        message:
-          'Allow it in your phone’s settings, then tap Start. No audio leaves this phone.',
+        message: 'Allow it, then tap Start. No audio leaves this phone.',
         action: {
           label: 'Open settings',
           onPress: () => services.systemSettings.open(),
@@ -40,9 +41,15 @@ export function CaptureFaultBanner({ fault }: { fault: CaptureFault }) {
     };
   }
 
+  const { message, action } = getAdvice();
   return (
     <ScrollView alwaysBounceVertical={false} style={styles.container}>
-      <Banner kind="warning" title={TITLES[fault]} {...getAdvice()} />
+      <Banner
+        kind="warning"
+        title={TITLES[fault]}
+        message={hasLargeText && action ? undefined : message}
+        action={action}
+      />
     </ScrollView>
   );
 }

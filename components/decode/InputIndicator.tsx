@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Icon, type IconName } from '@/components/Icon';
 import type { InputSource } from '@/core/settings/settings';
 import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useHasLargeText } from '@/hooks/decode/useHasLargeText';
 import { useSetting } from '@/hooks/useSetting';
 import { useStores } from '@/hooks/useStores';
 import { resolveInputSource } from '@/services/audio/resolveRoutes';
@@ -30,11 +31,12 @@ export function InputIndicator() {
   const isSample = useDecoder((state) => state.status === 'sample');
   const color = useDecoder(isDecoding) ? 'accent' : 'textMuted';
   const { label, icon } = INPUTS[isSample ? 'sample' : source];
+  const isAbbreviated = useHasLargeText() && label === INPUTS.mic.label;
   return (
     <View accessible aria-label={`Input: ${label}`} style={styles.indicator}>
       <Icon name={icon} color={color} size="sm" />
       <PanelText variant="caption" color={color} style={styles.label}>
-        {label}
+        {isAbbreviated ? 'Mic' : label}
       </PanelText>
     </View>
   );

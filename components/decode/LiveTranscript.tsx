@@ -3,23 +3,25 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { TranscriptLineView } from '@/components/transcript/TranscriptLineView';
 import type { GlossaryTerm } from '@/core/glossary/types';
 import { appendWords } from '@/core/transcript/lines';
 import type { TranscriptLine } from '@/core/transcript/types';
 import { useAutoScroll } from '@/hooks/decode/useAutoScroll';
 import { useDecoder } from '@/hooks/decode/useDecoder';
-import { colors, spacing } from '@/theme/tokens';
+import { isShowingSample } from '@/store/decoder/decoderState';
+import { colors, radii, spacing, type TextVariant } from '@/theme/tokens';
 
 import { PanelText } from './PanelText';
 
 interface LiveTranscriptProps {
+  variant?: TextVariant;
   onTermPress: (term: GlossaryTerm) => void;
 }
 
 /** The list holds the settled lines, so only its footer renders as text arrives. */
-export function LiveTranscript({ onTermPress }: LiveTranscriptProps) {
+export function LiveTranscript({ variant, onTermPress }: LiveTranscriptProps) {
   const settledLines = useDecoder(
     useShallow((state) => state.lines.slice(0, -1)),
   );
@@ -27,11 +29,14 @@ export function LiveTranscript({ onTermPress }: LiveTranscriptProps) {
     useAutoScroll<TranscriptLine>();
   const renderLine = useCallback(
     ({ item }: { item: TranscriptLine }) => (
-      <TranscriptLineView line={item} onTermPress={onTermPress} />
+      <TranscriptLineView
+        line={item}
+        variant={variant}
+        onTermPress={onTermPress}
+      />
     ),
-    [onTermPress],
+    [variant, onTermPress],
   );
-  const hasDroppedLines = settledLines.length > 0 && settledLines[0].id > 0;
 
   return (
     <>
@@ -41,27 +46,28 @@ export function LiveTranscript({ onTermPress }: LiveTranscriptProps) {
         data={settledLines}
         keyExtractor={getLineKey}
         renderItem={renderLine}
-        ListHeaderComponent={hasDroppedLines ? DroppedLinesNote : null}
-        ListFooterComponent={<GrowingLines onTermPress={onTermPress} />}
+        ListHeaderComponent={HeaderNote}
+        ListFooterComponent={
+          <GrowingLines variant={variant} onTermPress={onTermPress} />
+        }
         contentContainerStyle={styles.content}
       />
       {!isFollowing && (
-        <Button
-          label="Latest"
-          accessibilityLabel="Scroll to the latest text"
-          icon="arrow-down-outline"
-          variant="outline"
-          size="small"
-          onPress={resumeFollowing}
-          style={styles.latestButton}
-        />
+        <View style={styles.latestButton}>
+          <IconButton
+            label="Scroll to the latest text"
+            icon="arrow-down-outline"
+            color="accent"
+            onPress={resumeFollowing}
+          />
+        </View>
       )}
     </>
   );
 }
 
 /** The last line and the provisional words, which may begin another line. */
-function GrowingLines({ onTermPress }: LiveTranscriptProps) {
+function GrowingLines(lineProps: LiveTranscriptProps) {
   const lastLines = useDecoder(useShallow((state) => state.lines.slice(-1)));
   const provisionalWords = useDecoder((state) => state.provisionalWords);
   return (
@@ -71,17 +77,22 @@ function GrowingLines({ onTermPress }: LiveTranscriptProps) {
           key={line.id}
           line={line}
           provisionalWords={provisionalWords}
-          onTermPress={onTermPress}
+          {...lineProps}
         />
       ))}
     </View>
   );
 }
 
-function DroppedLinesNote() {
+function HeaderNote() {
+  const isSample = useDecoder(isShowingSample);
+  const hasDroppedLines = useDecoder((state) => state.lines[0]?.id > 0);
+  if (!isSample && !hasDroppedLines) {
+    return null;
+  }
   return (
-    <PanelText style={styles.note}>
-      Earlier text is saved under Recordings
+    <PanelText variant="overline" numberOfLines={2} style={styles.note}>
+      {isSample ? 'Sample · not saved' : 'Earlier text is in Recordings'}
     </PanelText>
   );
 }
@@ -92,11 +103,14 @@ function getLineKey(line: TranscriptLine): string {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  note: { padding: spacing.sm, textAlign: 'center' },
+  note: { paddingVertical: spacing.xs },
   latestButton: {
     position: 'absolute',
     right: spacing.sm,
     bottom: spacing.sm,
     backgroundColor: colors.background,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    borderRadius: radii.pill,
   },
 });

@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useIsCompact } from '@/hooks/decode/useIsCompact';
 import { SAVING_NOTICES } from '@/store/decoder/decoderNotices';
 import { getDisplayedToneHz } from '@/store/decoder/decoderState';
 import { spacing } from '@/theme/tokens';
@@ -12,19 +13,17 @@ import { LevelBar } from './LevelBar';
 import { PanelText } from './PanelText';
 import { Waterfall } from './Waterfall';
 
-/** On a shorter window the waterfall gives half its height to the transcript. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
-const WATERFALL_HEIGHT = 56;
+const PLOT_HEIGHT = 56;
 
 export function SignalPanel() {
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isCompact = useIsCompact();
   return (
-    <Card glow="accent" style={isTall ? styles.panel : styles.compactPanel}>
+    <Card glow="accent" style={isCompact ? styles.compactPanel : styles.panel}>
       <View style={styles.readouts}>
         <InputIndicator />
         <SignalReadouts />
       </View>
-      <Waterfall height={isTall ? WATERFALL_HEIGHT : WATERFALL_HEIGHT / 2} />
+      <Waterfall plotHeight={isCompact ? PLOT_HEIGHT / 2 : PLOT_HEIGHT} />
       <LevelBar />
       <SavingWarning />
     </Card>

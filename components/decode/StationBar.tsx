@@ -9,11 +9,12 @@ import { useDecoder } from '@/hooks/decode/useDecoder';
 import { useStationActions } from '@/hooks/decode/useStationActions';
 import { useIsTransmissionBarVisible } from '@/hooks/send/useIsTransmissionBarVisible';
 import { useSetting } from '@/hooks/useSetting';
+import { isShowingSample } from '@/store/decoder/decoderState';
 
 /** The stations heard, or in their place the contact in progress. */
 export function StationBar() {
   const callsigns = useDecoder((state) => state.callsigns);
-  const isSample = useDecoder((state) => state.transcriptSessionId === null);
+  const isSample = useDecoder(isShowingSample);
   const isTransmissionBarVisible = useIsTransmissionBarVisible();
   const [selectedCallsign, setSelectedCallsign] = useState<string | null>(null);
   const actions = useStationActions();

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { GlossarySheet } from '@/components/transcript/GlossarySheet';
 import type { GlossaryTerm } from '@/core/glossary/types';
 import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useIsCompact } from '@/hooks/decode/useIsCompact';
 import { hasText } from '@/store/decoder/decoderState';
 import { colors } from '@/theme/tokens';
 
@@ -12,6 +13,7 @@ import { LiveTranscript } from './LiveTranscript';
 import { TranscriptPlaceholder } from './TranscriptPlaceholder';
 
 export function TranscriptCard() {
+  const isCompact = useIsCompact();
   const isEmpty = !useDecoder(hasText);
   const [selectedTerm, setSelectedTerm] = useState<GlossaryTerm | null>(null);
   return (
@@ -19,7 +21,10 @@ export function TranscriptCard() {
       {isEmpty ? (
         <TranscriptPlaceholder />
       ) : (
-        <LiveTranscript onTermPress={setSelectedTerm} />
+        <LiveTranscript
+          variant={isCompact ? 'mono' : undefined}
+          onTermPress={setSelectedTerm}
+        />
       )}
       <GlossarySheet
         term={selectedTerm}

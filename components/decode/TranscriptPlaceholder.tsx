@@ -4,6 +4,8 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { MorseSymbol } from '@/components/send/MorseSymbol';
 import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useHasLargeText } from '@/hooks/decode/useHasLargeText';
+import { useIsCompact } from '@/hooks/decode/useIsCompact';
 import { useStores } from '@/hooks/useStores';
 import type { DecoderStatus } from '@/store/decoder/decoderState';
 import { spacing } from '@/theme/tokens';
@@ -11,8 +13,7 @@ import { spacing } from '@/theme/tokens';
 const TEXTS: Record<DecoderStatus, { title: string; message: string }> = {
   idle: {
     title: 'Ready to copy',
-    message:
-      'Hold the phone near a radio, or plug in an adapter, and tap Start.',
+    message: 'Hold the phone near a radio’s speaker and tap Start.',
   },
   starting: { title: 'Starting…', message: 'Opening the audio input.' },
   listening: {
@@ -34,6 +35,8 @@ const TEXTS: Record<DecoderStatus, { title: string; message: string }> = {
 export function TranscriptPlaceholder() {
   const { decoder, sender } = useStores();
   const status = useDecoder((state) => state.status);
+  const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const { title, message } = TEXTS[status];
 
   async function playSample() {
@@ -46,7 +49,7 @@ export function TranscriptPlaceholder() {
       alwaysBounceVertical={false}
       contentContainerStyle={styles.content}
     >
-      {status === 'idle' && (
+      {status === 'idle' && !isCompact && !hasLargeText && (
         <View aria-hidden style={styles.morse}>
           <MorseSymbol symbol="C" state="pending" />
           <MorseSymbol symbol="Q" state="pending" />
@@ -79,7 +82,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
-  morse: { flexDirection: 'row' },
+  morse: { flexDirection: 'row', marginBottom: spacing.xs },
   text: { maxWidth: 280, textAlign: 'center' },
   button: { marginTop: spacing.sm },
 });

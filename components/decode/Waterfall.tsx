@@ -34,7 +34,7 @@ const ACTIONS = Object.keys(ACTION_STEPS_HZ).map((name) => ({
 }));
 
 /** Recent spectra, newest on top. A tap locks onto a signal; another unlocks. */
-export function Waterfall({ height }: { height: number }) {
+export function Waterfall({ plotHeight }: { plotHeight: number }) {
   const isFocused = useIsFocused();
   const isActive = useDecoder(isDecoding);
   const toneHz = useDecoder(getDisplayedToneHz);
@@ -76,13 +76,13 @@ export function Waterfall({ height }: { height: number }) {
       onPress={toggleLock}
       style={styles.waterfall}
     >
-      <View style={[styles.plot, { height }]}>
+      <View style={[styles.plot, { height: plotHeight }]}>
         {isFocused && <WaterfallPlot />}
         {toneHz !== null && (
           <View
             style={[
-              styles.column,
-              isLocked && styles.lockedColumn,
+              styles.marker,
+              isLocked && styles.lockedMarker,
               getPositionStyle(toneHz),
             ]}
           >
@@ -101,7 +101,7 @@ function FrequencyAxis() {
       {AXIS_TONES_HZ.map((toneHz) => (
         <PanelText
           key={toneHz}
-          style={[styles.column, styles.axisLabel, getPositionStyle(toneHz)]}
+          style={[styles.axisLabel, getPositionStyle(toneHz)]}
         >
           {toneHz}
         </PanelText>
@@ -115,8 +115,7 @@ function getPositionStyle(toneHz: number): Pick<ViewStyle, 'left'> {
   return { left: `${100 * convertToneToFraction(toneHz)}%` };
 }
 
-/** About 100 Hz, the width of one signal. */
-const COLUMN_WIDTH = 40;
+const AXIS_LABEL_WIDTH = 48;
 const POINTER_SIZE = 6;
 
 const styles = StyleSheet.create({
@@ -134,16 +133,22 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   axisUnit: { marginRight: spacing.sm },
-  axisLabel: { textAlign: 'center' },
-  column: {
+  axisLabel: {
+    position: 'absolute',
+    width: AXIS_LABEL_WIDTH,
+    marginLeft: -AXIS_LABEL_WIDTH / 2,
+    textAlign: 'center',
+  },
+  // About 100 Hz, the width of one signal.
+  marker: {
     position: 'absolute',
     top: 0,
     bottom: 0,
-    width: COLUMN_WIDTH,
-    marginLeft: -COLUMN_WIDTH / 2,
+    width: '12%',
+    marginLeft: '-6%',
     alignItems: 'center',
   },
-  lockedColumn: {
+  lockedMarker: {
     borderWidth: 1,
     borderColor: colors.textPrimary,
     borderRadius: spacing.xs,

@@ -1,6 +1,7 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { UNKNOWN_COUNTRY } from '@/components/logbook/contactText';
 import { Touchable } from '@/components/Touchable';
 import { lookupCountry } from '@/core/callsign/lookupCountry';
 import { useWorkedStatus } from '@/hooks/logbook/useWorkedStatus';
@@ -41,7 +42,7 @@ interface CallsignChipProps {
 function CallsignChip({ callsign, onPress }: CallsignChipProps) {
   const workedStatus = useWorkedStatus(callsign);
   const badge = workedStatus && WORKED_STATUS_BADGES[workedStatus];
-  const countryName = lookupCountry(callsign)?.countryName ?? 'Unknown country';
+  const countryName = lookupCountry(callsign)?.countryName ?? UNKNOWN_COUNTRY;
   return (
     <Touchable
       aria-label={[callsign, countryName, badge?.label]

@@ -8,7 +8,7 @@ import { getTermMeaning, getTermText } from '@/core/glossary/glossary';
 import type { GlossaryCategory, GlossaryTerm } from '@/core/glossary/types';
 import { splitSymbols } from '@/core/morse/alphabet';
 import { useLastNonNull } from '@/hooks/useLastNonNull';
-import { colors, radii, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 const CATEGORY_LABELS: Record<GlossaryCategory, string> = {
   qCode: 'Q-code',
@@ -67,14 +67,5 @@ function TermDefinition(term: GlossaryTerm) {
 
 const styles = StyleSheet.create({
   meaning: { gap: spacing.sm },
-  morse: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    padding: spacing.xs,
-    backgroundColor: colors.recessed,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.md,
-  },
+  morse: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
 });

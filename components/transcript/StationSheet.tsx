@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { CountryLine } from '@/components/logbook/CountryLine';
 import { Sheet } from '@/components/Sheet';
-import { lookupCountry } from '@/core/callsign/lookupCountry';
 import type { ContactPrefill } from '@/core/logbook/ContactPrefill';
 import { useWorkedStatus } from '@/hooks/logbook/useWorkedStatus';
 import { useLastNonNull } from '@/hooks/useLastNonNull';
@@ -97,14 +96,9 @@ export function StationSheet({
 
 function StationSummary({ callsign }: { callsign: string }) {
   const workedStatus = useWorkedStatus(callsign);
-  const country = lookupCountry(callsign);
   return (
     <View style={styles.summary}>
-      <AppText color="textSecondary" style={styles.country}>
-        {country
-          ? `${country.countryName} · CQ zone ${country.cqZone}`
-          : 'Unknown country'}
-      </AppText>
+      <CountryLine callsign={callsign} />
       {workedStatus && <Badge {...WORKED_STATUS_BADGES[workedStatus]} />}
     </View>
   );
@@ -120,7 +114,6 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     marginBottom: spacing.sm,
   },
-  country: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   action: { flexGrow: 1, minWidth: '45%' },
   mainAction: { width: '100%' },

@@ -20,6 +20,8 @@ import { getTermLabel, SettledWord, type WordHandlers } from './SettledWord';
 
 interface TranscriptLineViewProps extends WordHandlers {
   line: TranscriptLine;
+  /** Read before the text by screen readers. */
+  label?: string;
   /** Sets a smaller size than that of live copy. */
   variant?: TextVariant;
   /** The words of `line` that may still change. */
@@ -30,6 +32,7 @@ interface TranscriptLineViewProps extends WordHandlers {
 
 export const TranscriptLineView = memo(function TranscriptLineView({
   line,
+  label,
   variant,
   provisionalWords,
   highlightedWords,
@@ -43,7 +46,7 @@ export const TranscriptLineView = memo(function TranscriptLineView({
   return (
     <View
       accessible
-      aria-label={`${isSent ? 'Sent' : 'Received'}: ${getDisplayedText(line.words)}`}
+      aria-label={`${label ?? (isSent ? 'Sent' : 'Received')}: ${getDisplayedText(line.words)}`}
       {...createTermActions(line, handlers)}
       style={[
         styles.line,

@@ -4,6 +4,7 @@ import {
   SPECTRUM_MAX_HZ,
   SPECTRUM_MIN_HZ,
 } from '@/core/dsp/spectrum';
+import { clamp } from '@/core/dsp/statistics';
 
 /** Ten redraws a second look continuous and leave the JS thread idle. */
 export const ROW_DURATION_MS = 100;
@@ -51,7 +52,7 @@ export function convertFractionToTone(fraction: number): number {
 }
 
 export function clampTone(toneHz: number): number {
-  return Math.min(SPECTRUM_MAX_HZ, Math.max(SPECTRUM_MIN_HZ, toneHz));
+  return clamp(toneHz, SPECTRUM_MIN_HZ, SPECTRUM_MAX_HZ);
 }
 
 /** Draws one horizontal line for each run of bins that reach `threshold`. */

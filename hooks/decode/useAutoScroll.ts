@@ -8,7 +8,7 @@ const END_TOLERANCE = 48;
 /** Keeps a list at its end until the user scrolls back. */
 export function useAutoScroll<Item>() {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const lastOffsetRef = useRef(0);
+  const positionRef = useRef({ offset: 0, endOffset: 0 });
   const [isFollowing, setIsFollowing] = useState(true);
 
   function followEnd() {
@@ -28,13 +28,14 @@ export function useAutoScroll<Item>() {
     const offset = nativeEvent.contentOffset.y;
     const endOffset =
       nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
+    const previous = positionRef.current;
+    positionRef.current = { offset, endOffset };
     if (offset >= endOffset - END_TOLERANCE) {
       setIsFollowing(true);
-    } else if (offset < lastOffsetRef.current) {
-      // New text also moves the end away, but never decreases the offset.
+    } else if (offset < previous.offset && endOffset === previous.endOffset) {
+      // The list moves back by itself only when its size changes.
       setIsFollowing(false);
     }
-    lastOffsetRef.current = offset;
   }
 
   return {

@@ -84,11 +84,15 @@ export function hasText({ lines, provisionalWords }: DecoderState): boolean {
   return lines.length > 0 || provisionalWords.length > 0;
 }
 
+export function isShowingSample(state: DecoderState): boolean {
+  return state.transcriptSessionId === null;
+}
+
 export function extendTranscript(
   state: TranscriptState,
   words: readonly TranscriptWord[],
   calls: readonly DetectedCall[] = [],
-): Partial<TranscriptState> {
+): Omit<TranscriptState, 'transcriptSessionId'> {
   return {
     lines: appendWords(state.lines, words).slice(-MAX_LINE_COUNT),
     callsigns: calls.reduce(addCallsign, state.callsigns),

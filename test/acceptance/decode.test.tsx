@@ -100,7 +100,9 @@ test('a chip leads to a prefilled contact, which is listed under today', async (
   await decodeText('CQ DE K1ABC');
 
   await pressButton(/^K1ABC, /);
+  await finishTransitions();
   await pressButton('Log contact');
+  await finishTransitions();
   expect(screen.getByLabelText('Call sign')).toHaveDisplayValue('K1ABC');
   expect(screen.getByText(/United States/)).toBeOnTheScreen();
   expect(screen.getByLabelText('RST sent')).toHaveDisplayValue('599');
