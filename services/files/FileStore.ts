@@ -29,7 +29,6 @@ export interface FileStore {
   /** Creates an empty file, replacing any file at `uri`, and opens it. */
   createFile(uri: string): WritableFile;
   openForReading(uri: string): ReadableFile;
-  openForUpdate(uri: string): WritableFile;
   /** Does nothing if the file does not exist. */
   deleteFile(uri: string): void;
   /** Null if the platform cannot tell. */

@@ -60,15 +60,15 @@ export class FakeFileStore {
   createFile(uri) {
     this.deleteFile(uri);
     this.setFileBytes(uri, new Uint8Array(0));
-    return this.openForUpdate(uri);
+    return this.#openHandle(uri);
   }
 
   openForReading(uri) {
-    const { getSizeBytes, readBytes, close } = this.openForUpdate(uri);
+    const { getSizeBytes, readBytes, close } = this.#openHandle(uri);
     return { getSizeBytes, readBytes, close };
   }
 
-  openForUpdate(uri) {
+  #openHandle(uri) {
     const file = this.#getFile(uri);
     let isOpen = true;
     const getOpenFile = () => {
