@@ -1,13 +1,11 @@
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/Button';
 import type { SessionSummary } from '@/core/recordings/Session';
 import { useStores } from '@/hooks/useStores';
 import { selectJobState } from '@/store/autocorrectStore';
-import { MAX_CHROME_FONT_SCALE } from '@/theme/tokens';
 
+import { FooterNote } from './FooterNote';
 import { TaskProgress } from './TaskProgress';
 
 const BUTTONS = {
@@ -35,16 +33,11 @@ export function AutocorrectControl({ session }: { session: SessionSummary }) {
   }
   return (
     <>
+      {jobState === 'none' && (
+        <FooterNote text="Decodes the audio again with a neural network" />
+      )}
       {jobState === 'failed' && (
-        <AppText
-          role="alert"
-          variant="caption"
-          color="error"
-          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-          style={styles.failure}
-        >
-          Autocorrect failed. Nothing was changed.
-        </AppText>
+        <FooterNote isError text="Autocorrect failed. Nothing was changed." />
       )}
       <Button
         {...BUTTONS[jobState]}
@@ -53,7 +46,3 @@ export function AutocorrectControl({ session }: { session: SessionSummary }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  failure: { textAlign: 'center' },
-});

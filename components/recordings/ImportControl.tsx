@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import {
   MAX_COMPRESSED_IMPORT_MINUTES,
   MAX_WAV_IMPORT_MINUTES,
 } from '@/constants/limits';
 import { useStores } from '@/hooks/useStores';
-import { MAX_CHROME_FONT_SCALE } from '@/theme/tokens';
 
+import { FooterNote } from './FooterNote';
 import { TaskProgress } from './TaskProgress';
 
 const LIMITS_TEXT = `WAV up to ${MAX_WAV_IMPORT_MINUTES / 60} h · MP3 and others up to ${MAX_COMPRESSED_IMPORT_MINUTES} min`;
@@ -39,24 +37,13 @@ export function ImportControl() {
   }
   return (
     <>
+      <FooterNote text={LIMITS_TEXT} />
       <Button
         label="Import audio file"
         icon="download-outline"
         variant="outline"
         onPress={importAndOpen}
       />
-      <AppText
-        variant="footnote"
-        color="textMuted"
-        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-        style={styles.limits}
-      >
-        {LIMITS_TEXT}
-      </AppText>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  limits: { textAlign: 'center' },
-});

@@ -33,6 +33,8 @@ export function SessionDetailView({ detail }: { detail: SessionDetail }) {
     [],
   );
   const hasAudio = detail.audioStatus === 'available';
+  // A corrected word takes its time from the original transcript.
+  const canPlayWords = hasAudio && detail.words.length > 0;
 
   function playSelection() {
     setSelection(null);
@@ -59,7 +61,7 @@ export function SessionDetailView({ detail }: { detail: SessionDetail }) {
               (word) => word === playingWord,
             )}
             onTermPress={selectTerm}
-            onWordPress={hasAudio ? playWord : undefined}
+            onWordPress={canPlayWords ? playWord : undefined}
           />
         )}
         contentContainerStyle={styles.content}
@@ -70,7 +72,7 @@ export function SessionDetailView({ detail }: { detail: SessionDetail }) {
         term={selection?.term ?? null}
         onClose={() => setSelection(null)}
       >
-        {hasAudio && (
+        {canPlayWords && (
           <Button
             label="Play from here"
             icon="play-outline"

@@ -52,6 +52,7 @@ export function TranscriptPanelBottom({ detail }: { detail: SessionDetail }) {
 }
 
 function describeTranscript({
+  words,
   rows,
   correction,
   audioStatus,
@@ -68,7 +69,7 @@ function describeTranscript({
   if (correction?.changedWords.size === 0) {
     return 'Autocorrect found nothing to change.';
   }
-  return hasAudio ? 'Tap a word to play from there.' : null;
+  return hasAudio && words.length > 0 ? 'Tap a word to play from there.' : null;
 }
 
 export const panelStyles = StyleSheet.create({
@@ -81,7 +82,8 @@ export const panelStyles = StyleSheet.create({
     borderRightWidth: 1,
   },
   top: {
-    paddingTop: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
     borderTopWidth: 1,
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
