@@ -48,7 +48,7 @@ export function CallsignSummary({
           aria-label={`Bands worked: ${bands.join(', ')}`}
           style={styles.bands}
         >
-          <AppText variant="overline" color="textMuted">
+          <AppText variant="caption" color="textMuted">
             Bands worked
           </AppText>
           <View style={styles.badges}>
@@ -64,6 +64,6 @@ export function CallsignSummary({
 
 const styles = StyleSheet.create({
   callsign: { fontSize: fontSizes.xxl },
-  bands: { gap: spacing.sm },
+  bands: { gap: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

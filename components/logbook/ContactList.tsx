@@ -68,7 +68,7 @@ export function ContactList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   row: {
     backgroundColor: colors.card,
     borderWidth: 1,

@@ -48,10 +48,15 @@ export function ContactRow({
         </View>
       </View>
       <View style={[styles.line, styles.captions]}>
-        <AppText variant="caption" color="textMuted" style={styles.caption}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          style={styles.startCaption}
+        >
           {startCaption}
         </AppText>
-        <AppText variant="caption" color="textMuted" style={styles.caption}>
+        <AppText variant="caption" color="textMuted" style={styles.endCaption}>
           {endCaption}
         </AppText>
       </View>
@@ -71,5 +76,7 @@ const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // A link on the first line has a touch target that extends under this one.
   captions: { pointerEvents: 'none' },
-  caption: { flexShrink: 1 },
+  // Is truncated down to this width, and below it gets a line of its own.
+  startCaption: { flexGrow: 1, flexBasis: 96 },
+  endCaption: { flexShrink: 1 },
 });

@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
   },
   searchField: { flex: 1 },
   listHeader: { gap: spacing.md },

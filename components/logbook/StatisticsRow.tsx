@@ -24,7 +24,7 @@ export function StatisticsRow({ values }: StatisticsRowProps) {
           aria-label={`${label}: ${value}`}
           style={[styles.column, columnStyle]}
         >
-          <AppText variant="overline" color="textMuted">
+          <AppText variant="caption" color="textMuted">
             {label}
           </AppText>
           {typeof value === 'number' ? (
@@ -40,5 +40,5 @@ export function StatisticsRow({ values }: StatisticsRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  column: { flexGrow: 1, flexShrink: 1 },
+  column: { flexGrow: 1, flexShrink: 1, paddingRight: spacing.xs },
 });

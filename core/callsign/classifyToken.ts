@@ -19,6 +19,8 @@ const AMBIGUOUS_PATTERNS = [
   /^(IS|ES|OM|HR|OK)5NN$|^5N9(K|BK|TU)$/,
   // A quantity joined to the preceding word: HR100W, UP10M.
   /^(HR|ES|IS|UP|ON|AT|WX|CQ)\d{2,4}(W|M|CM|FT|C|F|WPM|YRS)$/,
+  // The size of a wire antenna, and a digital mode.
+  /^([2-4]X\d{2}M|JS8CALL)$/,
   // A grid square: FN31PR.
   /^[A-R]{2}\d{2}[A-X]{2}(\d{2}[A-X]{2})?$/,
   // A rig: FT991A, TS590SG, K3S.

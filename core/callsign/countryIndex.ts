@@ -16,7 +16,7 @@ interface CountryIndex {
 }
 
 /** Builds the in-memory maps from the bundled country file. */
-export function buildCountryIndex(): CountryIndex {
+function buildCountryIndex(): CountryIndex {
   const byPrefix = new Map<string, Country>();
   const byExactCall = new Map<string, Country>();
   for (const { prefixes, exactCalls, ...country } of countryData.regions) {

@@ -31,8 +31,9 @@ test.each([
   'K1ABCK1ABC',
   'DEK1ABCK1ABCK1ABCK',
   'W9XYZDEK1ABC',
-  'K1ABC5NN',
-  'DE K1ABC K1ABCK',
+  'K1ABC5NN14',
+  'K1ABCKN',
+  'K1ABCK',
 ])('separates the words joined in %s', (text) => {
   expect(detectCallsigns(text, OWN_CALL)).toEqual(['K1ABC']);
 });
@@ -80,6 +81,8 @@ test.each([
   ['a grid square', 'QTH JO62QM JO62QM'],
   ['a quantity', 'PWR 100W PWR5W HR100W'],
   ['a quantity', 'ANT 40M ANT3EL 14.025MHZ'],
+  ['a quantity', 'DOUBLET 3X10M'],
+  ['a summit', 'SOTA W7A/MN-001 W4C/CM001'],
   ['a farewell', 'TNX4QSO TU73EE'],
   ['an unknown prefix', 'DE Q1ABC'],
   ['a long token heard once', 'TU DL2025WWA UP'],
@@ -94,6 +97,10 @@ test.each(['CQ DE UR5NN UR5NN K', 'CQ TEST UR5NN', 'UR5NN UR5NN DE W9XYZ'])(
     expect(detectCallsigns(text, OWN_CALL)).toEqual(['UR5NN']);
   },
 );
+
+test('does not take a repeat joined to K for another call', () => {
+  expect(detectCallsigns('DE G4AB G4ABK', OWN_CALL)).toEqual(['G4AB']);
+});
 
 test('ignores a report that ends an over before DE', () => {
   expect(detectCallsigns('GM UR5NN DE K1ABC', OWN_CALL)).toEqual(['K1ABC']);

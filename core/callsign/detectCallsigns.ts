@@ -1,6 +1,7 @@
 import { parseTranscript } from '@/core/transcript/text';
 
 import { CallsignDetector } from './CallsignDetector';
+import { normalizeCallsign } from './parseCallsign';
 
 /**
  * Returns the distinct call signs in `text`, in order of appearance, without
@@ -11,8 +12,8 @@ export function detectCallsigns(
   ownCall?: string | null,
 ): string[] {
   const detector = new CallsignDetector();
-  const mentions = parseTranscript(text.toUpperCase()).flatMap((word) =>
-    detector.addWord(word, ownCall ?? ''),
-  );
+  const mentions = parseTranscript(
+    text.replace(/\S+/g, normalizeCallsign),
+  ).flatMap((word) => detector.addWord(word, ownCall ?? ''));
   return [...new Set(mentions.map((mention) => mention.callsign))];
 }

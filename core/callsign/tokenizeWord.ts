@@ -3,8 +3,12 @@ import { classifyToken } from './classifyToken';
 /** Replaces a character that was not copied clearly; no call contains it. */
 export const UNCERTAIN_SYMBOL = '*';
 
-/** A prosign, a run of call sign characters, or one punctuation mark. */
-const TOKEN_PATTERN = /<[A-Z]+>|[A-Z0-9*]+(\/[A-Z0-9*]+)*|\S/g;
+/**
+ * A prosign, a summit reference (W7A/MN-001), a run of call sign characters,
+ * or one punctuation mark.
+ */
+const TOKEN_PATTERN =
+  /<[A-Z]+>|\w{1,3}\/[A-Z]{2}-?\d{3}|[A-Z0-9*]+(\/[A-Z0-9*]+)*|\S/g;
 
 /** A question mark this near the edge of a call replaces a character: K1A?C. */
 const INNER_QUESTION_MARK_PATTERN = /^\w?\?(?=\w)|\?(?=\w\w?\b)/g;
@@ -14,10 +18,18 @@ const MAX_JOINED_LENGTH = 48;
 
 /** Words sent without their gap. Each group captures one word. */
 const JOINED_WORD_PATTERNS = [
+  // K1ABCK1ABC
   /^(.{3,}?)(\1)+(K|KN|BK)?$/,
+  // DEK1ABC, but not the location in CQ3/K1ABC
   /^(CQ|DE|TU|QRZ|TEST|TNX|PSE)(?!\d+\/)(.{3,})$/,
+  // G4ABCDEK1ABC
   /^(.{3,}?)(DE)(\w{1,2}\d.+)$/,
-  /^(.{3,}?)(UR|TU)?(5NN|599)$/,
+  // K1ABC5NN14
+  /^(.{3,}?)(UR|TU)?(5NN|599)(\w{0,4})$/,
+  // G4ABCKN
+  /^(\w{1,2}\d[A-Z]{3})(KN|BK|TU)$/,
+  // K1ABCK, since no US call has four letters after its digit
+  /^([KNW][A-Z]?\d[A-Z]{3})(K)$/,
 ];
 
 /**

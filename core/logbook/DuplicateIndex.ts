@@ -1,5 +1,7 @@
+import { MS_PER_MINUTE } from '@/constants/limits';
+
 import type { Contact } from './Contact';
-import { getEpochMinute } from './utcDateTime';
+import { convertToTimeMs } from './utcDateTime';
 
 export type IndexedContact = Pick<
   Contact,
@@ -41,4 +43,8 @@ export class DuplicateIndex {
 
 function formatKey({ callsign, band }: ContactKey): string {
   return `${callsign} ${band}`;
+}
+
+function getEpochMinute(contact: ContactKey): number {
+  return convertToTimeMs(contact) / MS_PER_MINUTE;
 }

@@ -31,10 +31,10 @@ export interface ContactFormValues extends Omit<ContactDetails, 'freqMHz'> {
 
 const ERROR_MESSAGES = {
   callsign: `Enter a call sign of ${MIN_CALLSIGN_LENGTH} to ${MAX_CALLSIGN_LENGTH} letters and digits, like K1ABC or K1ABC/P.`,
-  date: 'Enter year, month and day, like 2026-12-31.',
+  date: 'Enter year, month and day, like 20261231.',
   time: 'Enter a time from 00:00 to 23:59.',
   frequency: `Enter ${MIN_FREQ_MHZ} to ${MAX_FREQ_MHZ} MHz, like 14.025, or leave it empty and pick a band.`,
-  rst: 'Enter three digits: R 1–5, S 1–9, T 1–9.',
+  rst: 'Enter a report like 579: R is 1 to 5, S and T are 1 to 9.',
 };
 
 /** A text field that `parse` converts, or rejects by returning null. */

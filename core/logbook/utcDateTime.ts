@@ -4,7 +4,7 @@ import { normalizeTypedText } from '@/core/text/normalizeTypedText';
 
 import type { ContactDetails } from './Contact';
 
-export type UtcDateTime = Pick<ContactDetails, 'qsoDateUtc' | 'timeOnUtc'>;
+type UtcDateTime = Pick<ContactDetails, 'qsoDateUtc' | 'timeOnUtc'>;
 
 /** A log is Gregorian, in ASCII digits and in UTC, whatever the phone's settings. */
 const LOG_OPTIONS = {
@@ -16,7 +16,6 @@ const LOG_OPTIONS = {
 
 /** The earliest year that ADIF allows. */
 const MIN_YEAR = 1930;
-const MS_PER_MINUTE = 60_000;
 
 /** The year comes first, since 01/02/2027 has two readings. */
 const PADDED_DATE_PATTERN = /^(\d{4})[-/. ]?(\d{2})[-/. ]?(\d{2})$/;
@@ -34,9 +33,10 @@ export function parseDate(text: string): string | null {
   }
   const [, year, month, day] = match;
   const qsoDateUtc = year + month.padStart(2, '0') + day.padStart(2, '0');
-  return Number(year) >= MIN_YEAR && createDateTime(qsoDateUtc).isValid
-    ? qsoDateUtc
-    : null;
+  // A day or month that does not exist rolls over into another month.
+  const date = new Date(convertToTimeMs({ qsoDateUtc, timeOnUtc: '0000' }));
+  const exists = date.getUTCMonth() + 1 === Number(month);
+  return exists && Number(year) >= MIN_YEAR ? qsoDateUtc : null;
 }
 
 /** Returns `1:30`, `0130Z` or `013045` as HHMM, or null if it is no time. */
@@ -59,19 +59,28 @@ export function getUtcDateTime(timeMs: number): UtcDateTime {
   };
 }
 
-/** Returns the minutes since the Unix epoch. */
-export function getEpochMinute({ qsoDateUtc, timeOnUtc }: UtcDateTime): number {
-  return createDateTime(qsoDateUtc, timeOnUtc).toMillis() / MS_PER_MINUTE;
+/** Runs for every imported record, where a luxon DateTime would double the cost. */
+export function convertToTimeMs({
+  qsoDateUtc,
+  timeOnUtc,
+}: UtcDateTime): number {
+  return Date.UTC(
+    Number(qsoDateUtc.slice(0, 4)),
+    Number(qsoDateUtc.slice(4, 6)) - 1,
+    Number(qsoDateUtc.slice(6)),
+    Number(timeOnUtc.slice(0, 2)),
+    Number(timeOnUtc.slice(2)),
+  );
 }
 
 /** `8 Jan 2027`. */
 export function formatDate(qsoDateUtc: string): string {
-  return createDateTime(qsoDateUtc).toFormat('d LLL yyyy');
+  return formatDateAs(qsoDateUtc, 'd LLL yyyy');
 }
 
 /** `Fri 8 Jan 2027`. */
 export function formatDateWithWeekday(qsoDateUtc: string): string {
-  return createDateTime(qsoDateUtc).toFormat('ccc d LLL yyyy');
+  return formatDateAs(qsoDateUtc, 'ccc d LLL yyyy');
 }
 
 /** `2027-01-08`. */
@@ -84,15 +93,7 @@ export function formatTime(timeOnUtc: string): string {
   return `${timeOnUtc.slice(0, 2)}:${timeOnUtc.slice(2)}`;
 }
 
-function createDateTime(qsoDateUtc: string, timeOnUtc = '0000'): DateTime {
-  return DateTime.fromObject(
-    {
-      year: Number(qsoDateUtc.slice(0, 4)),
-      month: Number(qsoDateUtc.slice(4, 6)),
-      day: Number(qsoDateUtc.slice(6)),
-      hour: Number(timeOnUtc.slice(0, 2)),
-      minute: Number(timeOnUtc.slice(2)),
-    },
-    LOG_OPTIONS,
-  );
+function formatDateAs(qsoDateUtc: string, format: string): string {
+  const timeMs = convertToTimeMs({ qsoDateUtc, timeOnUtc: '0000' });
+  return DateTime.fromMillis(timeMs, LOG_OPTIONS).toFormat(format);
 }
