@@ -11,7 +11,8 @@ import { TaskProgress } from './TaskProgress';
 const BUTTONS = {
   none: { label: 'Autocorrect', icon: 'sparkles-outline' },
   done: {
-    label: 'Autocorrect again',
+    label: 'Run again',
+    accessibilityLabel: 'Run Autocorrect again',
     icon: 'sparkles-outline',
     variant: 'outline',
   },

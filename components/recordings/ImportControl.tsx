@@ -11,7 +11,7 @@ import { useStores } from '@/hooks/useStores';
 import { FooterNote } from './FooterNote';
 import { TaskProgress } from './TaskProgress';
 
-const LIMITS_TEXT = `WAV up to ${MAX_WAV_IMPORT_MINUTES / 60} h · MP3 and others up to ${MAX_COMPRESSED_IMPORT_MINUTES} min`;
+const LIMITS_TEXT = `WAV up to ${MAX_WAV_IMPORT_MINUTES / 60} h · MP3 etc. up to ${MAX_COMPRESSED_IMPORT_MINUTES} min`;
 
 export function ImportControl() {
   const navigation = useNavigation();
@@ -39,7 +39,7 @@ export function ImportControl() {
     <>
       <FooterNote text={LIMITS_TEXT} />
       <Button
-        label="Import audio file"
+        label="Import audio"
         icon="download-outline"
         variant="outline"
         onPress={importAndOpen}

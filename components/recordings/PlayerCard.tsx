@@ -10,6 +10,9 @@ import { formatElapsedTime } from '@/core/recordings/formatSession';
 import type { PlaybackStore } from '@/store/playbackStore';
 import { MAX_CHROME_FONT_SCALE, spacing } from '@/theme/tokens';
 
+/** Without a step, the Android slider has only 128 positions. */
+const SEEK_STEP_MS = 100;
+
 interface PlayerCardProps {
   playback: PlaybackStore;
   durationMs: number;
@@ -37,14 +40,16 @@ export function PlayerCard({ playback, durationMs }: PlayerCardProps) {
         <Slider
           label="Playback position"
           valueText={`${positionText} of ${durationText}`}
-          range={{ min: 0, max: durationMs, step: 0 }}
+          range={{ min: 0, max: durationMs, step: SEEK_STEP_MS }}
           value={drag?.startMs ?? positionMs}
           onSlidingStart={() =>
             setDrag({ startMs: positionMs, currentMs: positionMs })
           }
           // A screen reader changes the value without a drag.
           onValueChange={(currentMs) =>
-            drag ? setDrag({ ...drag, currentMs }) : seekTo(currentMs)
+            drag
+              ? setDrag((latest) => latest && { ...latest, currentMs })
+              : seekTo(currentMs)
           }
           onSlidingComplete={(targetMs) => {
             seekTo(targetMs);

@@ -34,7 +34,7 @@ export function SessionList() {
       <EmptyState
         icon="recording-outline"
         title="No recordings yet"
-        message="Each session that you decode is saved here, to replay and autocorrect. You can also import a file with Morse in it."
+        message="Tap Start on Decode, or import an audio file. Each session is kept here to replay and autocorrect."
       />
     );
   }

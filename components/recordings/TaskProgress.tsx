@@ -17,15 +17,17 @@ export function TaskProgress({ title, progress, onCancel }: TaskProgressProps) {
   return (
     <View style={styles.row}>
       <View style={styles.progress}>
+        <AppText
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
+          {title}
+        </AppText>
         <View style={styles.row}>
-          <AppText
-            variant="caption"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
+          <View style={styles.bar}>
+            <ProgressBar label={title} fraction={progress} />
+          </View>
           <AppText
             variant="monoCaption"
             color="gold"
@@ -34,7 +36,6 @@ export function TaskProgress({ title, progress, onCancel }: TaskProgressProps) {
             {Math.round(progress * 100)}%
           </AppText>
         </View>
-        <ProgressBar label={title} fraction={progress} />
       </View>
       <Button
         label="Cancel"
@@ -49,6 +50,6 @@ export function TaskProgress({ title, progress, onCancel }: TaskProgressProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  progress: { flex: 1, gap: spacing.sm, paddingVertical: spacing.sm },
-  title: { flex: 1 },
+  progress: { flex: 1, paddingVertical: spacing.xs },
+  bar: { flex: 1 },
 });

@@ -32,7 +32,7 @@ export function TranscriptPanelTop({
           corrected={<TranscriptLabel kind="corrected" />}
         />
       ) : (
-        <TranscriptLabel kind={hasCorrection ? 'original' : 'transcript'} />
+        <TranscriptLabel kind="transcript" />
       )}
     </View>
   );

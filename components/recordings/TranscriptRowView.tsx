@@ -70,6 +70,7 @@ export const TranscriptRowView = memo(function TranscriptRowView({
         <ComparisonColumns original={originalView} corrected={correctedView} />
       ) : (
         <>
+          {originalView && correctedView && <TranscriptLabel kind="original" />}
           {originalView}
           {correctedView && <TranscriptLabel kind="corrected" />}
           {correctedView}

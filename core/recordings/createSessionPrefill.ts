@@ -5,7 +5,10 @@ import type { TranscriptWord } from '@/core/transcript/types';
 
 import type { SessionOrigin } from './Session';
 
-/** A contact logged from a saved session took place when its call was first heard. */
+/**
+ * A contact logged from a saved session took place when its call was first
+ * heard. An imported file does not tell when it was recorded.
+ */
 export function createSessionPrefill(
   session: SessionOrigin,
   words: TranscriptWord[],
@@ -15,9 +18,10 @@ export function createSessionPrefill(
   const firstMention = words.find((word) =>
     getWordText(word).includes(callsign),
   );
+  const heardAtMs = Date.parse(session.startedAt) + (firstMention?.atMs ?? 0);
   return {
     ...createContactPrefill(words, callsign, ownCall),
     sessionId: session.id,
-    timeMs: Date.parse(session.startedAt) + (firstMention?.atMs ?? 0),
+    timeMs: session.source === 'import' ? undefined : heardAtMs,
   };
 }

@@ -1,8 +1,8 @@
+import { MS_PER_MINUTE } from '@/constants/limits';
+
 import { formatNumber, formatTable } from './formatTable';
 import type { ClipResult } from './measureClip';
 import { computeMean, computeSum } from './statistics';
-
-const MS_PER_MINUTE = 60_000;
 
 /** One column of a table: our engine or a peer. */
 export interface Decoder {

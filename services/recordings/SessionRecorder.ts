@@ -100,9 +100,11 @@ export class SessionRecorder {
   /** After a rejection, recoverSessions closes the session at the next launch. */
   async finish(): Promise<void> {
     const endedAtMs = this.services.clock.getTimeMs();
-    this.audio.close();
-    this.reportState();
-    await this.rows.flush();
+    try {
+      this.audio.close();
+    } finally {
+      await this.rows.flush();
+    }
     await closeSession(this.database, this.sessionId, endedAtMs);
   }
 

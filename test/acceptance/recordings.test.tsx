@@ -69,7 +69,7 @@ test('an Autocorrect that fails after the user has left offers Retry', async () 
   await pressButton('Retry');
   await advanceTime(services, 1000);
   expect(
-    screen.getByRole('button', { name: 'Autocorrect again' }),
+    screen.getByRole('button', { name: 'Run Autocorrect again' }),
   ).toBeOnTheScreen();
 });
 
@@ -117,7 +117,7 @@ test('an imported file opens as a session whose transcript can be shared', async
     encodePcm16Wav(CALL.samples, CALL.sampleRateHz),
   );
   await pressButton('Recordings');
-  await pressButton('Import audio file');
+  await pressButton('Import audio');
   await finishBackgroundTask(services);
 
   await pressButton('Share transcript');

@@ -9,8 +9,7 @@ import {
   ImportError,
   type ImportErrorReason,
 } from '@/services/recordings/ImportError';
-
-import type { Notice } from './noticeStore';
+import type { Notice } from '@/store/noticeStore';
 
 const UNREADABLE_MESSAGE =
   'It is not audio that Zerobeat can read. Choose a WAV, MP3, M4A, FLAC or Ogg file.';
