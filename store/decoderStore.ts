@@ -7,7 +7,11 @@ import type { Unsubscribe } from '@/services/system/Unsubscribe';
 
 import { confirmSpeakerOutput } from './confirmSpeakerOutput';
 import { createDecodingListener } from './decoder/createDecodingListener';
-import { INITIAL_STATE, type DecoderState } from './decoder/decoderState';
+import {
+  extendTranscript,
+  INITIAL_STATE,
+  type DecoderState,
+} from './decoder/decoderState';
 import type { StoreContext } from './StoreContext';
 
 type WordListener = (word: DecodedWord) => void;

@@ -6,14 +6,20 @@ import { useStores } from '@/hooks/useStores';
 import { spacing } from '@/theme/tokens';
 
 export function DecodeControls() {
-  const { decoder, services } = useStores();
+  const { decoder, sender, services } = useStores();
   const isIdle = useDecoder((state) => state.status === 'idle');
   const isEmpty = useDecoder((state) => state.lines.length === 0);
   const { start, stop, clear } = decoder.getState();
 
-  function toggleDecoding() {
+  async function toggleDecoding() {
     services.haptics.playLightImpact();
-    return isIdle ? start() : stop();
+    if (isIdle) {
+      await start();
+    } else {
+      // Either Stop must end a transmission, and its text belongs to the session.
+      await sender.getState().stop();
+      await stop();
+    }
   }
 
   return (

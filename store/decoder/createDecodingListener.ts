@@ -72,6 +72,8 @@ function createTranscriberListener({
   let isVisible = true;
   appLifecycle.addForegroundListener((isForeground) => {
     isVisible = isForeground;
+    // They become final in the background, and would then show twice.
+    setState({ provisionalWords: [] });
   });
 
   return {

@@ -1,11 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { ContactEditorScreen } from '@/app/screens/ContactEditorScreen';
+import { DEFAULT_SETTINGS } from '@/core/settings/settings';
 import * as textMetrics from '@/hooks/transcript/useTextMetrics';
+import { saveSettings } from '@/services/settings/settingsRepository';
 import { simulateContact } from '@/simulation/simulateContact';
 import { simulateSignal } from '@/simulation/simulateSignal';
 import {
   advanceTime,
-  finishTransitions,
   launchApp,
   playAudio,
   pressButton,
@@ -13,8 +15,6 @@ import {
   typeText,
 } from '@/test/appDriver';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
-import { DEFAULT_SETTINGS } from '@/core/settings/settings';
-import { saveSettings } from '@/services/settings/settingsRepository';
 
 const MAX_LATENCY_MS = 2000;
 
@@ -30,6 +30,7 @@ function createSignal(text, options = {}) {
 
 async function startDecoding(settings = {}) {
   const services = createFakeServices();
+  services.audioOutput.sampleRateHz = 8000;
   await saveSettings(services.settingsStorage, {
     ...DEFAULT_SETTINGS,
     ...settings,
@@ -100,11 +101,10 @@ test('a chip leads to a prefilled contact, which is listed under today', async (
   await decodeText('CQ DE K1ABC');
 
   await pressButton(/^K1ABC, /);
-  await finishTransitions();
   await pressButton('Log contact');
-  await finishTransitions();
   expect(screen.getByLabelText('Call sign')).toHaveDisplayValue('K1ABC');
-  expect(screen.getByText(/United States/)).toBeOnTheScreen();
+  const editor = within(screen.UNSAFE_getByType(ContactEditorScreen));
+  expect(editor.getByText('United States')).toBeOnTheScreen();
   expect(screen.getByLabelText('RST sent')).toHaveDisplayValue('599');
   expect(screen.getByLabelText('RST received')).toHaveDisplayValue('599');
 
@@ -134,7 +134,6 @@ test('six taps and no typing lead from a CQ to a saved contact', async () => {
   expect(
     screen.getByLabelText(/^Sent: G4ABC DE W9XYZ .*599/),
   ).toBeOnTheScreen();
-  await finishTransitions();
   await pressButton('Log contact');
   expect(screen.getByLabelText('RST received')).toHaveDisplayValue('579');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue(/^tom$/i);
@@ -142,6 +141,15 @@ test('six taps and no typing lead from a CQ to a saved contact', async () => {
 
   expect(screen.getByText(/Fri 8 Jan 2027/)).toBeOnTheScreen();
   expect(getButton(/^G4ABC, England, /)).toBeOnTheScreen();
+});
+
+test('Stop also ends a reply that is being sent', async () => {
+  const services = await startDecoding({ ownCall: 'W9XYZ' });
+  await playAudio(services, createSignal('DE K1ABC', { wpm: 35 }));
+  for (const name of [/^K1ABC, /, 'Reply', 'Send answer', 'Stop']) {
+    await pressButton(name);
+  }
+  expect(services.audioOutput.streams[0].isClosed).toBe(true);
 });
 
 test('a tap on the waterfall locks onto that tone, and another unlocks', async () => {

@@ -20,6 +20,15 @@ describe('a phone call', () => {
     expect(await app.getRows('TranscriptEvent')).toHaveLength(2);
   });
 
+  test('that moves the app to the background shows no word twice', async () => {
+    const app = await createListeningHarness();
+    await app.playText('CQ CQ TEST', { tailMs: 0 });
+    app.appLifecycle.setForeground(false);
+    app.audioSession.setInterrupted(true);
+    await flushPromises();
+    expect(app.getState().provisionalWords).toEqual([]);
+  });
+
   test('is left out of the session, which resumes after it', async () => {
     const app = await createListeningHarness();
     app.audioSession.setInterrupted(true);
