@@ -8,6 +8,7 @@ import { listSessions } from '@/services/recordings/sessionRepository';
 import { simulateSignal } from '@/simulation/simulateSignal';
 import { createFakeServices, killApp } from '@/test/fakes/createFakeServices';
 import { flushPromises } from '@/test/flushPromises';
+import { createDetails } from '@/test/logbookFixtures';
 import {
   answerQuestion,
   loadDetail,
@@ -164,6 +165,17 @@ describe('deleteSession', () => {
     const session = await recordSession(app);
     await deleteSession(session, false);
     expect((await loadDetail(app, session.id)).audioStatus).toBe('available');
+  });
+
+  test('keeps a contact that was logged from the session', async () => {
+    const session = await recordSession(app);
+    await app.logbook
+      .getState()
+      .saveContact(createDetails(), { id: 'contact', sessionId: session.id });
+    await deleteSession(session);
+    expect(
+      await app.database.getRows('SELECT id, sessionId FROM Contact'),
+    ).toEqual([{ id: 'contact', sessionId: null }]);
   });
 
   test('works on a full disk', async () => {

@@ -2,12 +2,12 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AutocorrectStore } from './autocorrectStore';
 import type { DecoderStore } from './decoderStore';
+import { increaseRevision } from './increaseRevision';
 import { createDeletionActions } from './recordings/deletionActions';
 import { createImportActions } from './recordings/importActions';
-import {
-  increaseRevision,
-  type RecordingsState,
-  type RecordingsStore,
+import type {
+  RecordingsState,
+  RecordingsStore,
 } from './recordings/RecordingsState';
 import type { StoreContext } from './StoreContext';
 

@@ -15,7 +15,3 @@ export interface RecordingsState {
 }
 
 export type RecordingsStore = StoreApi<RecordingsState>;
-
-export function increaseRevision(store: RecordingsStore): void {
-  store.setState(({ revision }) => ({ revision: revision + 1 }));
-}

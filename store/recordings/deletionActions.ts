@@ -2,13 +2,10 @@ import { deleteSessions } from '@/services/recordings/deleteSessions';
 import { listSessions } from '@/services/recordings/sessionRepository';
 import type { AutocorrectStore } from '@/store/autocorrectStore';
 import type { DecoderStore } from '@/store/decoderStore';
+import { increaseRevision } from '@/store/increaseRevision';
 import type { StoreContext } from '@/store/StoreContext';
 
-import {
-  increaseRevision,
-  type RecordingsState,
-  type RecordingsStore,
-} from './RecordingsState';
+import type { RecordingsState, RecordingsStore } from './RecordingsState';
 
 const DELETE_ONE_QUESTION = {
   title: 'Delete this recording?',

@@ -1,15 +1,12 @@
 import type { PickedFile } from '@/services/files/FilePicker';
 import { importAudio } from '@/services/recordings/importAudio';
 import { CancellationError } from '@/services/system/TimeSlicer';
+import { increaseRevision } from '@/store/increaseRevision';
 import { roundProgress } from '@/store/roundProgress';
 import type { StoreContext } from '@/store/StoreContext';
 
 import { describeImportFailure } from './describeImportFailure';
-import {
-  increaseRevision,
-  type RecordingsState,
-  type RecordingsStore,
-} from './RecordingsState';
+import type { RecordingsState, RecordingsStore } from './RecordingsState';
 
 export function createImportActions(
   { services, database, settings, notices }: StoreContext,

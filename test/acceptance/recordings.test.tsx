@@ -125,3 +125,25 @@ test('an imported file opens as a session whose transcript can be shared', async
     expect.stringContaining(CALL.text),
   ]);
 });
+
+test('a session whose audio file is missing says so and stays readable', async () => {
+  const services = await launchApp();
+  await recordSession(services);
+  const { fileStore } = services;
+  const [file] = fileStore.listFiles('recordings');
+  fileStore.deleteFile(fileStore.getUri('recordings', file.name));
+  await openLatestSession();
+
+  expect(screen.getByText('The audio file is missing')).toBeOnTheScreen();
+  expect(screen.getByLabelText(`Received: ${CALL.text}`)).toBeOnTheScreen();
+});
+
+test('Settings shows the storage that "Delete all recordings" frees', async () => {
+  await recordSession(await launchApp());
+  await pressButton('Settings');
+  expect(screen.getByText('0.1 MB')).toBeOnTheScreen();
+
+  await pressButton('Delete all recordings');
+  await pressButton('Delete all');
+  expect(screen.getByText('0 MB')).toBeOnTheScreen();
+});
