@@ -1,3 +1,4 @@
+import { createAutocorrectEngine } from '@/services/autocorrect/createAutocorrectEngine';
 import { portableServices } from '@/services/device/portableServices';
 import type { Services } from '@/services/Services';
 
@@ -10,6 +11,7 @@ import { BrowserFileStore } from './files/BrowserFileStore';
 import { createBrowserPicker } from './files/createBrowserPicker';
 import { createDownloadSharing } from './files/createDownloadSharing';
 import type { HardwareStore } from './hardwareStore';
+import { loadBrowserModel } from './loadBrowserModel';
 
 export async function createPreviewServices(
   hardware: HardwareStore,
@@ -25,9 +27,11 @@ export async function createPreviewServices(
     },
     audioPlayback: createBrowserPlayback(fileStore),
     audioSession: createSimulatedSession(hardware),
-    autocorrectEngine: {
-      run: () => Promise.reject(new Error('No model is bundled')),
-    },
+    autocorrectEngine: createAutocorrectEngine({
+      files: fileStore,
+      clock: portableServices.clock,
+      loadModel: loadBrowserModel,
+    }),
     compressedAudioDecoder: createBrowserDecoder(fileStore),
     filePicker: createBrowserPicker(fileStore),
     fileStore,

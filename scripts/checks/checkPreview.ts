@@ -1,4 +1,4 @@
-// Decodes the simulated contact in the browser preview, with no network.
+// Decodes, reloads and autocorrects in the browser preview, with no network.
 import assert from 'node:assert/strict';
 
 import type { Page } from 'playwright-core';
@@ -29,11 +29,13 @@ async function checkPreview(page: Page, origin: string): Promise<void> {
 
   await page.reload();
   await clickButton(page, 'Recordings');
-  await page.getByText(EXPECTED_CALLSIGN).first().waitFor();
+  await clickButton(page, EXPECTED_CALLSIGN);
+  await clickButton(page, 'Autocorrect');
+  await page.getByRole('heading', { name: 'Corrected' }).waitFor();
 
   assert.deepEqual(pageErrors, [], 'The page threw errors');
   assert.deepEqual(externalUrls, [], 'The page made external requests');
-  console.log('The preview decodes, saves and makes no external request.');
+  console.log('The preview decodes, saves and autocorrects offline.');
 }
 
 void runInPreview(checkPreview);
