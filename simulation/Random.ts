@@ -1,6 +1,8 @@
 const UINT32_RANGE = 2 ** 32;
 /** 2^32 divided by the golden ratio: the increment of a Weyl sequence. */
 const WEYL_INCREMENT = 0x9e3779b9;
+const BYTE_SUM_MEAN = 4 * 127.5;
+const BYTE_SUM_DEVIATION = Math.sqrt((4 * (256 ** 2 - 1)) / 12);
 
 function hashInteger(value: number): number {
   let hash = Math.imul(value ^ (value >>> 16), 0x21f0aaad);
@@ -18,13 +20,13 @@ export class Random {
 
   /** Uniform in [0, 1). */
   next(): number {
-    this.state = (this.state + WEYL_INCREMENT) | 0;
-    return hashInteger(this.state) / UINT32_RANGE;
+    return this.nextSeed() / UINT32_RANGE;
   }
 
-  /** A seed for an independent generator. */
+  /** 32 random bits, for example to seed an independent generator. */
   nextSeed(): number {
-    return this.next() * UINT32_RANGE;
+    this.state = (this.state + WEYL_INCREMENT) | 0;
+    return hashInteger(this.state);
   }
 
   uniform(min: number, max: number): number {
@@ -50,6 +52,17 @@ export class Random {
         return x * Math.sqrt((-2 * Math.log(radiusSquared)) / radiusSquared);
       }
     }
+  }
+
+  /** Unit variance from the sum of four random bytes: fast enough for audio. */
+  approximateGaussian(): number {
+    const bits = this.nextSeed() | 0;
+    const sum =
+      (bits & 255) +
+      ((bits >>> 8) & 255) +
+      ((bits >>> 16) & 255) +
+      (bits >>> 24);
+    return (sum - BYTE_SUM_MEAN) / BYTE_SUM_DEVIATION;
   }
 
   chance(probability: number): boolean {

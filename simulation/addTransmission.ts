@@ -1,5 +1,6 @@
 import { createFadingProcess } from './channel/fading';
 import { convertDbToAmplitude } from './decibels';
+import { listMarks } from './keyText';
 import type { Random } from './Random';
 import type { KeyedWord, Transmission, Waveform } from './types';
 
@@ -57,11 +58,8 @@ export function addTransmission(
   const samplesPerMs = sampleRateHz / 1000;
   const rampLength = (transmission.rampMs ?? DEFAULT_RAMP_MS) * samplesPerMs;
   const blockLength = Math.round(BLOCK_S * sampleRateHz);
-  const marks = words
-    .flatMap((word) => word.characters)
-    .flatMap((character) => character.marks);
 
-  for (const { startMs, endMs } of marks) {
+  for (const { startMs, endMs } of listMarks(words)) {
     const keyDown = startMs * samplesPerMs;
     const keyUp = endMs * samplesPerMs;
     const endIndex = Math.min(samples.length, keyUp + rampLength / 2);

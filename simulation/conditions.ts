@@ -5,7 +5,7 @@ import { type NoiseOptions, simulateNoise } from './simulateNoise';
 import { generateText, type TextKind } from './text/generateText';
 import type { Channel, Filter, SimulatedSignal, Transmission } from './types';
 
-type Station = Omit<Transmission, 'text'>;
+export type Station = Omit<Transmission, 'text'>;
 
 /** What distinguishes a clip from a clean one at an ordinary speed. */
 interface SignalSettings extends Partial<Station>, Channel {

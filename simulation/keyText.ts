@@ -8,21 +8,7 @@ import {
 } from '@/core/morse/timing';
 
 import type { Random } from './Random';
-import type { Interval, KeyedWord, Keying, KeyType } from './types';
-
-type Range = readonly [min: number, max: number];
-
-/** Ranges are drawn once per operator. Jitters are log-normal deviations. */
-interface KeyProfile {
-  dahUnits: Range;
-  characterGapUnits: Range;
-  wordGapRatio: Range;
-  ditJitter: number;
-  dahJitter: number;
-  spaceJitter: number;
-  /** Deviation of the speed from word to word. */
-  speedJitter: number;
-}
+import type { Interval, KeyedWord, Keying, KeyProfile, KeyType } from './types';
 
 const WORD_GAP_RATIO = WORD_GAP_UNITS / CHARACTER_GAP_UNITS;
 
@@ -89,7 +75,8 @@ class Operator {
     private timeMs: number,
     private readonly random: Random,
   ) {
-    this.profile = KEY_PROFILES[keying.key ?? 'machine'];
+    const { key = 'machine' } = keying;
+    this.profile = typeof key === 'string' ? KEY_PROFILES[key] : key;
     this.dahUnits = random.uniform(...this.profile.dahUnits);
     this.characterGapUnits =
       random.uniform(...this.profile.characterGapUnits) *
@@ -149,4 +136,10 @@ export function keyText(
   const operator = new Operator(keying, startMs, random);
   const words = keying.text.match(/\S+/g) ?? [];
   return words.map((word, index) => operator.keyWord(word, index === 0));
+}
+
+export function listMarks(words: KeyedWord[]): Interval[] {
+  return words
+    .flatMap((word) => word.characters)
+    .flatMap((character) => character.marks);
 }

@@ -1,5 +1,19 @@
 export type KeyType = 'machine' | 'paddle' | 'straight' | 'bug';
 
+type Range = readonly [min: number, max: number];
+
+/** Ranges are drawn once per operator. Jitters are log-normal deviations. */
+export interface KeyProfile {
+  dahUnits: Range;
+  characterGapUnits: Range;
+  wordGapRatio: Range;
+  ditJitter: number;
+  dahJitter: number;
+  spaceJitter: number;
+  /** Deviation of the speed from word to word. */
+  speedJitter: number;
+}
+
 export interface Fading {
   /** Doppler spread: 0.1 to 0.5 Hz is fading, 5 to 20 Hz is flutter. */
   rateHz: number;
@@ -12,7 +26,7 @@ export interface Keying {
   text: string;
   wpm: number;
   /** The default, `machine`, has exact timing. */
-  key?: KeyType;
+  key?: KeyType | KeyProfile;
   /** Dits added to each mark and taken from the gap after it. */
   weightUnits?: number;
   /** Overall speed, reached by stretching character and word gaps. */
@@ -52,6 +66,8 @@ export interface Channel {
   seed?: number;
   /** Key-down power over the noise power in 2500 Hz. Omitted: no noise. */
   snrDb?: number;
+  /** A recording, about 2500 Hz wide, that replaces the white noise. */
+  bandNoise?: Float32Array;
   interference?: (Transmission & { startMs?: number })[];
   carrier?: { toneHz: number; levelDb: number };
   staticCrashesPerS?: number;

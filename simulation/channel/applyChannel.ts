@@ -3,7 +3,12 @@ import { keyText } from '@/simulation/keyText';
 import type { Random } from '@/simulation/Random';
 import type { Channel, Waveform } from '@/simulation/types';
 
-import { addCarrier, addStaticCrashes, addWhiteNoise } from './noise';
+import {
+  addBandNoise,
+  addCarrier,
+  addStaticCrashes,
+  addWhiteNoise,
+} from './noise';
 import { applyAgc, applyFilter } from './receiver';
 import { applyRoom } from './room';
 
@@ -33,7 +38,10 @@ export function applyChannel(
     addTransmission(waveform, station, words, random);
   }
   if (carrier) addCarrier(waveform, carrier.toneHz, carrier.levelDb);
-  if (snrDb !== undefined) addWhiteNoise(waveform, snrDb, random);
+  if (snrDb !== undefined) {
+    if (channel.bandNoise) addBandNoise(waveform, snrDb, channel.bandNoise);
+    else addWhiteNoise(waveform, snrDb, random);
+  }
   if (staticCrashesPerS) addStaticCrashes(waveform, staticCrashesPerS, random);
   if (filter) applyFilter(waveform, filter);
   if (agcDecayMs) applyAgc(waveform, agcDecayMs);

@@ -24,6 +24,21 @@ export function addWhiteNoise(
   }
 }
 
+/** Adds `noise`, repeated if it is shorter than the waveform. */
+export function addBandNoise(
+  { samples }: Waveform,
+  snrDb: number,
+  noise: Float32Array,
+): void {
+  const energy = noise.reduce((sum, sample) => sum + sample * sample, 0);
+  const gain =
+    Math.sqrt((KEY_DOWN_POWER * noise.length) / energy) *
+    convertDbToAmplitude(-snrDb);
+  for (let index = 0; index < samples.length; index++) {
+    samples[index] += gain * noise[index % noise.length];
+  }
+}
+
 /** Adds lightning: noise bursts up to 25 dB above the signal that decay. */
 export function addStaticCrashes(
   { samples, sampleRateHz }: Waveform,

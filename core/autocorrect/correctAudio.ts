@@ -1,0 +1,70 @@
+import { LiveDecoder } from '@/core/decoder/LiveDecoder';
+import type { DecodedWord } from '@/core/decoder/types';
+import { convertSamplesToMs } from '@/core/dsp/sampleRate';
+
+import { BLOCK_MS } from './blocks';
+import { describeWord } from './describeWord';
+import { extractFeatures } from './frontEnd/extractFeatures';
+import type { FeatureBlock } from './frontEnd/features';
+import { NetworkStream, type RunModel } from './NetworkStream';
+import { LiveCopy } from './search/LiveCopy';
+import { PrefixSearch } from './search/PrefixSearch';
+import type { DecidedSymbol } from './search/trace';
+import { SEARCH_WEIGHTS, type SearchWeights } from './search/weights';
+
+export interface CorrectionOptions {
+  runModel: RunModel;
+  /** Receives each word once it is final, in order. */
+  onWord: (word: DecodedWord) => void;
+  /** Awaited after each small unit of work. A rejection ends the correction. */
+  onCheckpoint?: (processedMs: number) => Promise<void>;
+  weights?: SearchWeights;
+}
+
+/** Decodes a recording given as 8 kHz `chunks`, in constant memory. */
+export async function correctAudio(
+  chunks: Iterable<Float32Array>,
+  {
+    runModel,
+    onWord,
+    onCheckpoint,
+    weights = SEARCH_WEIGHTS,
+  }: CorrectionOptions,
+): Promise<void> {
+  const liveCopy = new LiveCopy(weights);
+  const network = new NetworkStream(runModel);
+  const search = new PrefixSearch(weights, liveCopy);
+  let lastWord: DecodedWord | undefined;
+  // Reading and searching count half each, as the search runs behind.
+  let processedMs = 0;
+
+  function* decodeLive(): Generator<Float32Array> {
+    const decoder = new LiveDecoder();
+    for (const chunk of chunks) {
+      liveCopy.appendWords(decoder.process(chunk));
+      processedMs += convertSamplesToMs(chunk.length) / 2;
+      yield chunk;
+    }
+    liveCopy.appendWords(decoder.flush());
+  }
+
+  function emitWord(symbols: DecidedSymbol[]): void {
+    lastWord = describeWord(symbols, lastWord);
+    onWord(lastWord);
+  }
+
+  async function processFeatures(features: FeatureBlock | null): Promise<void> {
+    for (const block of await network.process(features)) {
+      search.process(block).forEach(emitWord);
+      processedMs += BLOCK_MS / 2;
+      await onCheckpoint?.(processedMs);
+    }
+  }
+
+  for (const features of extractFeatures(decodeLive())) {
+    await onCheckpoint?.(processedMs);
+    if (features) await processFeatures(features);
+  }
+  while (network.hasPendingBlocks()) await processFeatures(null);
+  search.flush().forEach(emitWord);
+}

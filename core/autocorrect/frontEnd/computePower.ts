@@ -1,0 +1,3 @@
+export function computePower(real: number, imaginary: number): number {
+  return real * real + imaginary * imaginary;
+}

@@ -1,0 +1,22 @@
+/**
+ * Takes one block and gives one block, after a fixed delay. Null stands for
+ * the blocks before the start and after the end of the recording.
+ */
+export type Stage<Input, Output> = (input: Input | null) => Output | null;
+
+/**
+ * A stage that sees `radius` blocks of the past and of the future: `center`
+ * is `window[radius]`. `compute` runs once per block, in order.
+ */
+export function createWindowStage<Input, Output>(
+  radius: number,
+  compute: (center: Input, window: readonly (Input | null)[]) => Output,
+): Stage<Input, Output> {
+  const window = new Array<Input | null>(2 * radius + 1).fill(null);
+  return (input) => {
+    window.shift();
+    window.push(input);
+    const center = window[radius];
+    return center === null ? null : compute(center, window);
+  };
+}

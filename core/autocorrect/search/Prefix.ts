@@ -1,0 +1,102 @@
+import { DAH, DIT, ELEMENT_GAP, WORD_GAP } from '@/core/autocorrect/keyStates';
+import type { LanguageState } from '@/core/decoder/language/LanguageState';
+import { getSymbolIndex } from '@/core/decoder/language/symbols';
+import { MORSE_PATTERNS } from '@/core/morse/alphabet';
+
+import type { SearchWeights } from './weights';
+
+const SYMBOLS_BY_PATTERN = new Map(
+  Object.entries(MORSE_PATTERNS).map(([symbol, pattern]) => [pattern, symbol]),
+);
+
+/** Weight of dropping a pattern that is no symbol: a sender's slip. */
+const UNKNOWN_PATTERN_WEIGHT = 1e-4;
+
+/** The language model's predictions after some text, computed once. */
+export class Context {
+  private symbolProbabilities?: ArrayLike<number>;
+  private language?: LanguageState;
+
+  /** Most contexts are pruned unused, so `createLanguage` runs on demand. */
+  constructor(
+    private readonly createLanguage: () => LanguageState,
+    /** The symbols of the current word. */
+    readonly word = '',
+  ) {}
+
+  getSymbolProbability(symbol: string): number {
+    this.symbolProbabilities ??= this.getLanguage().predictSymbols();
+    return this.symbolProbabilities[getSymbolIndex(symbol)];
+  }
+
+  getEndProbability(): number {
+    return this.getLanguage().getEndProbability();
+  }
+
+  appendSymbol(symbol: string): Context {
+    const language = this.getLanguage();
+    return new Context(
+      () => language.appendSymbol(getSymbolIndex(symbol)),
+      this.word + symbol,
+    );
+  }
+
+  endWord(): Context {
+    if (this.word === '') return this;
+    const language = this.getLanguage();
+    return new Context(() => language.endWord());
+  }
+
+  private getLanguage(): LanguageState {
+    return (this.language ??= this.createLanguage());
+  }
+}
+
+/** A sequence of marks and gaps, whatever their timing. */
+export interface Prefix {
+  /** The key state at the end of the sequence. */
+  state: number;
+  /** The elements of the unfinished symbol. */
+  pattern: string;
+  context: Context;
+  /** The symbol that the last gap completed. */
+  symbol?: string;
+  /** The language model's factor for the last mark or gap. */
+  weight: number;
+}
+
+/** Appends a mark or gap of the kind `state` to `prefix`. */
+export function extendPrefix(
+  { pattern, context }: Prefix,
+  state: number,
+  weights: SearchWeights,
+): Prefix {
+  if (state === ELEMENT_GAP) return { state, pattern, context, weight: 1 };
+  if (state === DIT || state === DAH) {
+    const element = state === DIT ? '.' : '-';
+    return { state, pattern: pattern + element, context, weight: 1 };
+  }
+
+  const endsWord = state === WORD_GAP;
+  const symbol = SYMBOLS_BY_PATTERN.get(pattern);
+  const next = symbol ? context.appendSymbol(symbol) : context;
+  let weight = UNKNOWN_PATTERN_WEIGHT;
+  if (symbol) {
+    const endProbability = next.getEndProbability();
+    weight =
+      context.getSymbolProbability(symbol) ** weights.symbol *
+      (endsWord ? endProbability : 1 - endProbability) ** weights.boundary *
+      Math.exp(
+        pattern.length * weights.elementBonus +
+          weights.symbolBonus +
+          (endsWord ? weights.wordBonus : 0),
+      );
+  }
+  return {
+    state,
+    pattern: '',
+    context: endsWord ? next.endWord() : next,
+    symbol,
+    weight,
+  };
+}

@@ -1,0 +1,61 @@
+import { correctAudio } from '@/core/autocorrect/correctAudio';
+import { Resampler } from '@/core/dsp/Resampler';
+import { getWordText } from '@/core/transcript/text';
+import type { AudioSource } from '@/core/wav/AudioSource';
+import { WavReader } from '@/core/wav/WavReader';
+import type { FileStore } from '@/services/files/FileStore';
+import type { Clock } from '@/services/system/Clock';
+import { TimeSlicer } from '@/services/system/TimeSlicer';
+
+import type { AutocorrectEngine } from './AutocorrectEngine';
+import type { InferenceModel, LoadInferenceModel } from './InferenceModel';
+
+/** Audio per unit of work, which then takes less than a frame on a phone. */
+const CHUNK_DURATION_MS = 80;
+
+interface EngineServices {
+  files: Pick<FileStore, 'openForReading'>;
+  clock: Clock;
+  loadModel: LoadInferenceModel;
+}
+
+function* readResampledChunks(audio: AudioSource): Generator<Float32Array> {
+  const resampler = new Resampler(audio.sampleRateHz);
+  for (const chunk of audio.readChunks(CHUNK_DURATION_MS)) {
+    yield resampler.process(chunk);
+  }
+}
+
+/** The model is loaded by the first run. Runs must not overlap. */
+export function createAutocorrectEngine({
+  files,
+  clock,
+  loadModel,
+}: EngineServices): AutocorrectEngine {
+  let loadedModel: InferenceModel | undefined;
+
+  return {
+    async run(audioUri, onProgress, signal) {
+      const file = files.openForReading(audioUri);
+      try {
+        const audio = new WavReader(file);
+        const model = (loadedModel ??= await loadModel());
+        const slicer = new TimeSlicer(clock, signal);
+        let text = '';
+        await correctAudio(readResampledChunks(audio), {
+          runModel: (input) => model.run(input),
+          onWord(word) {
+            text += (word.startsOver ? '\n' : ' ') + getWordText(word);
+          },
+          onCheckpoint(processedMs) {
+            onProgress(Math.min(1, processedMs / audio.durationMs));
+            return slicer.yieldIfDue();
+          },
+        });
+        return text.trimStart();
+      } finally {
+        file.close();
+      }
+    },
+  };
+}

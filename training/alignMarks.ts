@@ -1,0 +1,77 @@
+import { FRAME_MS } from '@/core/autocorrect/blocks';
+import {
+  FEATURE_COUNT,
+  type FeatureBlock,
+} from '@/core/autocorrect/frontEnd/features';
+import { keyText, listMarks } from '@/simulation/keyText';
+import { Random } from '@/simulation/Random';
+import type { Interval, KeyedWord } from '@/simulation/types';
+
+/** The magnitude over 20 ms, which is near 0 halfway up a mark's edge. */
+const MAGNITUDE_FEATURE_INDEX = 1;
+/** Shorter runs are noise, at any speed. */
+const MIN_RUN_FRAMES = 2;
+/** Largest ratio of a mark's length to its length at the clip's mean speed. */
+const MAX_LENGTH_RATIO = 1.9;
+
+function readEnvelope(blocks: FeatureBlock[]): number[] {
+  return blocks.flatMap(({ features }) => [
+    ...features.filter(
+      (_, index) => index % FEATURE_COUNT === MAGNITUDE_FEATURE_INDEX,
+    ),
+  ]);
+}
+
+/** Returns the frames of the `edgeCount` key edges that best fit `envelope`. */
+function findEdges(envelope: number[], edgeCount: number): number[] {
+  const sums = [0];
+  envelope.forEach((value, frame) => sums.push(sums[frame] + value));
+
+  let totals = sums.map((sum) => -sum);
+  const previousFrames: number[][] = [];
+  for (let edge = 1; edge < edgeCount; edge++) {
+    const sign = edge % 2 === 1 ? 1 : -1;
+    const sources: number[] = [];
+    let source = 0;
+    totals = sums.map((sum, frame) => {
+      const latest = frame - MIN_RUN_FRAMES;
+      if (latest >= 0 && totals[latest] > totals[source]) source = latest;
+      sources.push(source);
+      return latest < 0 ? -Infinity : totals[source] + sign * sum;
+    });
+    previousFrames.unshift(sources);
+  }
+  const edges = [totals.indexOf(Math.max(...totals))];
+  for (const sources of previousFrames) edges.unshift(sources[edges[0]]);
+  return edges;
+}
+
+function measureLengthShares(marks: Interval[]): number[] {
+  const lengthsMs = marks.map((mark) => mark.endMs - mark.startMs);
+  const totalMs = lengthsMs.reduce((sum, lengthMs) => sum + lengthMs);
+  return lengthsMs.map((lengthMs) => lengthMs / totalMs);
+}
+
+/**
+ * Times the marks of a transcribed recording. Returns null unless the marks
+ * found have the lengths that `text` calls for.
+ */
+export function alignMarks(
+  text: string,
+  blocks: FeatureBlock[],
+): KeyedWord[] | null {
+  const words = keyText({ text, wpm: 20 }, 0, new Random());
+  const marks = listMarks(words);
+  const expectedShares = measureLengthShares(marks);
+  const edges = findEdges(readEnvelope(blocks), 2 * marks.length);
+  marks.forEach((mark, index) => {
+    mark.startMs = (edges[2 * index] - 0.5) * FRAME_MS;
+    mark.endMs = (edges[2 * index + 1] - 0.5) * FRAME_MS;
+  });
+  const isConsistent = measureLengthShares(marks).every(
+    (share, index) =>
+      Math.abs(Math.log(share / expectedShares[index])) <
+      Math.log(MAX_LENGTH_RATIO),
+  );
+  return isConsistent ? words : null;
+}
