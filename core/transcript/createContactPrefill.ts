@@ -2,7 +2,8 @@ import { splitCallsign } from '@/core/callsign/splitCallsign';
 import type { ContactPrefill } from '@/core/logbook/ContactPrefill';
 import { extractExchange, type Exchange } from '@/core/logbook/extractExchange';
 
-import { splitOvers, type MeasuredWord, type Over } from './overs';
+import { splitOvers, type Over } from './overs';
+import type { MeasuredWord } from './types';
 
 /**
  * Returns what `words` establish about a contact with `callsign`, and leaves

@@ -1,7 +1,7 @@
 import { splitCallsign } from '@/core/callsign/splitCallsign';
 
-import { splitOvers, type MeasuredWord } from './overs';
-import type { SignalReading } from './types';
+import { splitOvers } from './overs';
+import type { MeasuredWord, SignalReading } from './types';
 
 /**
  * Returns the speed and tone of the latest over from `callsign`. A station

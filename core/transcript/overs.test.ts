@@ -43,6 +43,15 @@ describe('createContactPrefill', () => {
     expect(prefill.name).toBeUndefined();
   });
 
+  test('starts an over where the other station names itself', () => {
+    const prefill = getPrefill(
+      createReceivedOver(
+        'K1ABC DE G4XYZ NAME TOM + G4XYZ DE K1ABC UR 339 NAME BOB',
+      ),
+    );
+    expect(prefill).toEqual({ callsign: 'K1ABC', name: 'BOB' });
+  });
+
   test('takes the name but not the report from an over to a third station', () => {
     const prefill = getPrefill(
       createReceivedOver('G4XYZ DE K1ABC UR RST 339 NAME BOB K'),

@@ -1,11 +1,8 @@
-import { CallsignDetector } from '@/core/callsign/CallsignDetector';
 import { splitCallsign } from '@/core/callsign/splitCallsign';
 
+import { groupByTransmission } from './groupByTransmission';
 import { getDisplayedText } from './text';
-import type { SignalReading, TranscriptWord } from './types';
-
-/** Sent and stored words have no measurements. */
-export type MeasuredWord = TranscriptWord & Partial<SignalReading>;
+import type { MeasuredWord, SignalReading } from './types';
 
 /** One transmission. Stations are named by home call, or null if unknown. */
 export interface Over {
@@ -15,8 +12,6 @@ export interface Over {
   addressee: string | null;
 }
 
-/** Ends an over even if the reply has the same tone and follows at once. */
-const INVITATION_PATTERN = /^(K|KN|BK)$|<(KN|BK|SK)>$/;
 /** Drift and measurement error between two overs of one station. */
 const MAX_TONE_DIFFERENCE_HZ = 25;
 const MAX_WPM_RATIO = 1.25;
@@ -29,14 +24,13 @@ export function splitOvers(
   ownCall: string,
 ): Over[] {
   const ownHomeCall = splitCallsign(ownCall).homeCall;
-  const detector = new CallsignDetector();
   const overs: Over[] = [];
-  for (const overWords of groupWords(words)) {
+  for (const group of groupByTransmission(words)) {
+    const { words: overWords, namedSender, calls } = group;
     const recentOvers = overs
       .slice(-RECENT_OVER_COUNT)
       .filter((over) => over.sender !== null)
       .reverse();
-    const { namedSender, calls } = readCalls(overWords, detector);
     const signal = readSignal(overWords);
     const sender =
       overWords[0].direction === 'tx'
@@ -53,42 +47,6 @@ export function splitOvers(
     });
   }
   return overs;
-}
-
-function groupWords(words: readonly MeasuredWord[]): MeasuredWord[][] {
-  const groups: MeasuredWord[][] = [];
-  for (const word of words) {
-    const group: MeasuredWord[] | undefined = groups[groups.length - 1];
-    if (group && !word.startsOver && !isOverEnded(group, word)) {
-      group.push(word);
-    } else {
-      groups.push([word]);
-    }
-  }
-  return groups;
-}
-
-function isOverEnded(words: MeasuredWord[], nextWord: MeasuredWord): boolean {
-  // As the first word, BK opens an over.
-  const hasInvitation =
-    words.length > 1 &&
-    INVITATION_PATTERN.test(getDisplayedText(words.slice(-1)));
-  return hasInvitation || nextWord.direction !== words[0].direction;
-}
-
-/** A station names itself after DE or CQ, or by sending only its call. */
-function readCalls(words: MeasuredWord[], detector: CallsignDetector) {
-  const mentions = words.flatMap((word, index) =>
-    detector.addWord({ ...word, startsOver: index === 0 }, ''),
-  );
-  const calls = mentions.map(
-    ({ callsign }) => splitCallsign(callsign).homeCall,
-  );
-  const senderIndex = mentions.findIndex(
-    ({ callsign, isSender }) =>
-      isSender || words.every((word) => getDisplayedText([word]) === callsign),
-  );
-  return { namedSender: senderIndex < 0 ? null : calls[senderIndex], calls };
 }
 
 function readSignal(words: MeasuredWord[]): SignalReading | null {

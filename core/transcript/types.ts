@@ -30,3 +30,6 @@ export interface TranscriptLine {
 }
 
 export type SignalReading = Pick<DecodedWord, 'wpm' | 'toneHz'>;
+
+/** Sent and stored words have no measurements. */
+export type MeasuredWord = TranscriptWord & Partial<SignalReading>;

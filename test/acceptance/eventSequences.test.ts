@@ -6,6 +6,7 @@ import { simulateSignal } from '@/simulation/simulateSignal';
 import { createDecoderHarness } from '@/test/createDecoderHarness';
 import { killApp } from '@/test/fakes/createFakeServices';
 import { flushPromises } from '@/test/flushPromises';
+import { RECORDING_EVENTS } from '@/test/recordingEvents';
 
 const AUDIO = simulateSignal({
   text: 'CQ',
@@ -55,6 +56,7 @@ const EVENTS = {
   fillDisk: (app) => setDiskState(app, 0),
   freeDisk: (app) => setDiskState(app, 10e9),
   deleteAllRecordings,
+  ...RECORDING_EVENTS,
 };
 
 const stepArbitrary = fc.record({
@@ -119,6 +121,7 @@ test('after any events, Stop releases every resource and rows match files', () =
   assertAfterAnySteps(async (app, steps) => {
     EVENTS.freeDisk(app);
     await Promise.all([app.getState().stop(), app.sender.getState().stop()]);
+    EVENTS.cancelImport(app);
     await app.clock.advance(10_000);
 
     expect(app.getState().status).toBe('idle');
