@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { GlossarySheet } from '@/components/transcript/GlossarySheet';
 import type { GlossaryTerm } from '@/core/glossary/types';
@@ -14,7 +15,7 @@ import { spacing } from '@/theme/tokens';
 import { AudioStatusBanner } from './AudioStatusBanner';
 import { PlayerCard } from './PlayerCard';
 import { SessionCallsigns } from './SessionCallsigns';
-import { SessionFacts } from './SessionFacts';
+import { describeSession } from './sessionLabels';
 import { TranscriptPanelBottom, TranscriptPanelTop } from './TranscriptPanel';
 import { TranscriptRowView } from './TranscriptRowView';
 
@@ -92,11 +93,13 @@ const SessionHeader = memo(function SessionHeader({
 }) {
   return (
     <View style={styles.header}>
+      <AppText variant="caption" color="textMuted" style={styles.facts}>
+        {describeSession(detail.session)}
+      </AppText>
       <AudioStatusBanner
         session={detail.session}
         audioStatus={detail.audioStatus}
       />
-      <SessionFacts session={detail.session} />
       <SessionCallsigns detail={detail} />
       <TranscriptPanelTop hasCorrection={detail.correction !== null} />
     </View>
@@ -106,4 +109,5 @@ const SessionHeader = memo(function SessionHeader({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
   header: { gap: spacing.md },
+  facts: { paddingHorizontal: spacing.xs },
 });

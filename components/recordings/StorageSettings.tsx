@@ -2,11 +2,10 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SettingRow } from '@/components/SettingRow';
 import { formatStorageSize } from '@/core/recordings/formatSession';
+import { formatCount } from '@/core/text/formatCount';
 import { useRecordingsQuery } from '@/hooks/recordings/useRecordingsQuery';
 import { useStores } from '@/hooks/useStores';
 import { measureStorageUsage } from '@/services/recordings/sessionRepository';
-
-import { describeSessionCount } from './sessionLabels';
 
 const PENDING_DESCRIPTIONS = {
   loading: 'Measuring…',
@@ -23,7 +22,7 @@ export function StorageSettings() {
         title="Storage used"
         description={
           isLoaded
-            ? describeSessionCount(usage.data.sessionCount)
+            ? formatCount(usage.data.sessionCount, 'session')
             : PENDING_DESCRIPTIONS[usage.status]
         }
       >

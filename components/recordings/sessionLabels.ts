@@ -1,5 +1,13 @@
-import { formatStorageSize } from '@/core/recordings/formatSession';
-import type { SessionOrigin, SessionSource } from '@/core/recordings/Session';
+import {
+  formatStartTime,
+  formatStorageSize,
+} from '@/core/recordings/formatSession';
+import type {
+  SessionOrigin,
+  SessionSource,
+  SessionSummary,
+} from '@/core/recordings/Session';
+import { formatCount } from '@/core/text/formatCount';
 import type { StorageUsage } from '@/services/recordings/sessionRepository';
 
 const SOURCE_LABELS: Record<SessionSource, string> = {
@@ -16,13 +24,17 @@ export function describeSource({
   return importedFileName ?? SOURCE_LABELS[source];
 }
 
-export function describeSessionCount(sessionCount: number): string {
-  return sessionCount === 1 ? '1 session' : `${sessionCount} sessions`;
+export function describeSession(session: SessionSummary): string {
+  const { startedAt, avgWpm, toneHz } = session;
+  const signal = avgWpm > 0 ? [`${avgWpm} WPM`, `${toneHz} Hz`] : [];
+  return [formatStartTime(startedAt), ...signal, describeSource(session)].join(
+    ' · ',
+  );
 }
 
 export function describeStorageUsage({
   sessionCount,
   audioBytes,
 }: StorageUsage): string {
-  return `${describeSessionCount(sessionCount)} · ${formatStorageSize(audioBytes)}`;
+  return `${formatCount(sessionCount, 'session')} · ${formatStorageSize(audioBytes)}`;
 }
