@@ -49,6 +49,11 @@ interface SenderState {
 
 export type SenderStore = StoreApi<SenderState>;
 
+interface TransmitterRun {
+  transmitter: Transmitter;
+  result: Promise<EndReason>;
+}
+
 function createTransmitter(
   context: StoreContext,
   decoder: DecoderStore,
@@ -78,22 +83,30 @@ function createTransmitter(
   });
 }
 
+function reportEnd(
+  { notices }: StoreContext,
+  sender: SenderStore,
+  { kind }: SendRequest,
+  reason: EndReason,
+): void {
+  const { transmission, isRepeatEnabled } = sender.getState();
+  const wasRepeating = transmission?.kind === 'message' && isRepeatEnabled;
+  const notice = describeEndReason(reason, wasRepeating);
+  sender.setState({ transmission: null, countdownS: null });
+  if (kind === 'message' || kind === 'practice') {
+    sender.setState({ endNotice: notice });
+  } else if (notice !== null) {
+    notices.getState().showNotice(notice);
+  }
+}
+
 export function createSenderStore(
   context: StoreContext,
   decoder: DecoderStore,
 ): SenderStore {
-  let activeRun: {
-    transmitter: Transmitter;
-    result: Promise<EndReason>;
-  } | null = null;
+  let activeRun: TransmitterRun | null = null;
 
-  context.settings.subscribe(({ values }, previous) => {
-    if (values.outputRoute !== previous.values.outputRoute) {
-      activeRun?.transmitter.stop('routeChanged');
-    }
-  });
-
-  return createStore<SenderState>((set, get, store) => ({
+  const store: SenderStore = createStore<SenderState>((set, get) => ({
     transmission: null,
     playedMs: 0,
     countdownS: null,
@@ -111,16 +124,7 @@ export function createSenderStore(
       activeRun = { transmitter, result: transmitter.run() };
       const reason = await activeRun.result;
       activeRun = null;
-
-      const wasRepeating =
-        get().transmission?.kind === 'message' && get().isRepeatEnabled;
-      const notice = describeEndReason(reason, wasRepeating);
-      set({ transmission: null, countdownS: null });
-      if (request.kind === 'message' || request.kind === 'practice') {
-        set({ endNotice: notice });
-      } else if (notice !== null) {
-        context.notices.getState().showNotice(notice);
-      }
+      reportEnd(context, store, request, reason);
       return reason === 'completed';
     },
 
@@ -131,6 +135,7 @@ export function createSenderStore(
         conversation,
         replyKind,
       });
+      // The user may have edited or replaced it in the meantime.
       const latest = get().conversation;
       if (isSent && latest?.hasStarted) {
         set({ conversation: advanceConversation(latest, replyKind) });
@@ -156,4 +161,15 @@ export function createSenderStore(
     setConversation: (conversation) => set({ conversation }),
     clearEndNotice: () => set({ endNotice: null }),
   }));
+
+  // A change of route or device makes the last notice out of date.
+  const { clearEndNotice } = store.getState();
+  context.audioDevices.subscribe(clearEndNotice);
+  context.settings.subscribe(({ values }, previous) => {
+    if (values.outputRoute !== previous.values.outputRoute) {
+      clearEndNotice();
+      activeRun?.transmitter.stop('routeChanged');
+    }
+  });
+  return store;
 }

@@ -19,6 +19,7 @@ import { SettingSlider } from '@/components/settings/SettingSlider';
 import { useMessageEditor } from '@/hooks/send/useMessageEditor';
 import { usePractice } from '@/hooks/send/usePractice';
 import { useSetting } from '@/hooks/useSetting';
+import { useStores } from '@/hooks/useStores';
 import type { TextRequest } from '@/services/sending/createKeyedTone';
 
 const MODE_OPTIONS: SegmentOption<TextRequest['kind']>[] = [
@@ -28,11 +29,17 @@ const MODE_OPTIONS: SegmentOption<TextRequest['kind']>[] = [
 
 export function SendScreen() {
   const navigation = useNavigation();
+  const { sender } = useStores();
   const [mode, setMode] = useState<TextRequest['kind']>('message');
   const [outputRoute] = useSetting('outputRoute');
   const editor = useMessageEditor();
   const practice = usePractice();
   const isPractice = mode === 'practice';
+
+  function selectMode(selectedMode: TextRequest['kind']) {
+    setMode(selectedMode);
+    sender.getState().clearEndNotice();
+  }
 
   return (
     <Screen
@@ -59,7 +66,7 @@ export function SendScreen() {
         label="What to send"
         options={MODE_OPTIONS}
         value={mode}
-        onChange={setMode}
+        onChange={selectMode}
       />
       {isPractice ? (
         <PracticeCard practice={practice} />

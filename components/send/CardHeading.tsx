@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -6,9 +5,8 @@ import { spacing, type ColorName } from '@/theme/tokens';
 
 interface CardHeadingProps {
   title: string;
-  readout?: string;
+  readout: string;
   color?: ColorName;
-  children?: ReactNode;
 }
 
 /** A small title inside a card, with a figure at the other end. */
@@ -16,19 +14,16 @@ export function CardHeading({
   title,
   readout,
   color = 'textMuted',
-  children,
 }: CardHeadingProps) {
   return (
     <View style={styles.row}>
       <AppText variant="overline" color={color} style={styles.title}>
         {title}
       </AppText>
-      {readout ? (
-        <AppText variant="monoCaption" color={color}>
-          {readout}
-        </AppText>
-      ) : null}
-      {children}
+
+      <AppText variant="monoCaption" color={color}>
+        {readout}
+      </AppText>
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Divider } from '@/components/Divider';
 import { IconButton } from '@/components/IconButton';
 import { MAX_MESSAGE_LENGTH } from '@/constants/limits';
 import { countCharacters, createDraft } from '@/core/morse/messageEditing';
@@ -14,19 +13,19 @@ import { MessageField } from './MessageField';
 import { MorsePreview } from './MorsePreview';
 import { QuickInserts } from './QuickInserts';
 
-/** About six lines. A longer message scrolls, and the preview stays in view. */
-const MAX_FIELD_HEIGHT = 160;
-
 export function MessageCard({ editor }: { editor: MessageEditor }) {
   const { draft, updateDraft, setCursorIndex, insertAtCursor } = editor;
   const isSending = useTransmission()?.kind === 'message';
 
   return (
     <Card glow={isSending ? 'gold' : 'accent'}>
-      <CardHeading
-        title="Message"
-        readout={`${countCharacters(draft.text)}/${MAX_MESSAGE_LENGTH}`}
-      >
+      <View style={styles.header}>
+        <View style={styles.heading}>
+          <CardHeading
+            title="Message"
+            readout={`${countCharacters(draft.text)}/${MAX_MESSAGE_LENGTH}`}
+          />
+        </View>
         <View style={styles.clearButton}>
           <IconButton
             icon="close-circle-outline"
@@ -35,10 +34,10 @@ export function MessageCard({ editor }: { editor: MessageEditor }) {
             onPress={() => updateDraft(createDraft(''))}
           />
         </View>
-      </CardHeading>
+      </View>
       <MessageField
         label="Message text"
-        placeholder="Type a message, or tap CQ"
+        placeholder="Type a message"
         draft={draft}
         onDraftChange={updateDraft}
         onSelectionChange={(event) =>
@@ -46,17 +45,16 @@ export function MessageCard({ editor }: { editor: MessageEditor }) {
         }
         onEndEditing={() => setCursorIndex(null)}
         editable={!isSending}
-        style={styles.field}
       />
       <QuickInserts onInsert={insertAtCursor} isDisabled={isSending} />
-      <Divider />
       <MorsePreview kind="message" text={draft.text} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  heading: { flex: 1 },
   // The touch target extends into the padding of the card.
   clearButton: { marginVertical: -spacing.md, marginRight: -spacing.sm },
-  field: { maxHeight: MAX_FIELD_HEIGHT },
 });

@@ -1,9 +1,11 @@
+import { StyleSheet } from 'react-native';
+
 import { TextField, type TextFieldProps } from '@/components/TextField';
 import { MAX_MESSAGE_LENGTH } from '@/constants/limits';
 import { applyEdit, type MessageDraft } from '@/core/morse/messageEditing';
 
 /** Keeps the error to two lines after a paste in another script. */
-const MAX_NAMED_SYMBOL_COUNT = 20;
+const MAX_NAMED_SYMBOL_COUNT = 12;
 
 interface MessageFieldProps extends Omit<
   TextFieldProps,
@@ -19,10 +21,13 @@ function describeRejections({
 }: MessageDraft): string {
   const lines = [];
   if (rejectedSymbols.length > 0) {
-    const names = rejectedSymbols.slice(0, MAX_NAMED_SYMBOL_COUNT).join(' ');
-    const suffix =
-      rejectedSymbols.length > MAX_NAMED_SYMBOL_COUNT ? ' and more' : '';
-    lines.push(`Cannot be sent, so left out: ${names}${suffix}`);
+    const names = rejectedSymbols
+      .slice(0, MAX_NAMED_SYMBOL_COUNT)
+      .map((symbol) => `“${symbol}”`);
+    if (rejectedSymbols.length > names.length) {
+      names.push('and more');
+    }
+    lines.push(`Left out ${names.join(' ')}, which cannot be sent.`);
   }
   if (overflowCount > 0) {
     lines.push(
@@ -50,6 +55,12 @@ export function MessageField({
       value={draft.text}
       error={describeRejections(draft)}
       onChangeText={(text) => onDraftChange(applyEdit(draft.text, text))}
+      style={styles.field}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Two to six lines. A longer message scrolls, so what follows stays in view.
+  field: { minHeight: 72, maxHeight: 168 },
+});

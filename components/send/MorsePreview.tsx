@@ -10,11 +10,14 @@ import {
   createKeyedTone,
   type TextRequest,
 } from '@/services/sending/createKeyedTone';
-import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { colors, radii, spacing } from '@/theme/tokens';
 
 import { CardHeading } from './CardHeading';
 import { formatSendDuration } from './formatSendDuration';
 import { MorseSymbolList } from './MorseSymbolList';
+
+/** The height of a symbol, so that the first keystroke moves nothing. */
+const PLACEHOLDER_MIN_HEIGHT = 55;
 
 /** The dits and dahs of `text`, and how long they take to send. */
 export function MorsePreview({ kind, text }: TextRequest) {
@@ -26,34 +29,41 @@ export function MorsePreview({ kind, text }: TextRequest) {
     [kind, text, settings],
   );
   const { keying } = transmission?.kind === kind ? transmission : plannedTone;
+  const isEmpty = keying.symbols.length === 0;
 
-  if (keying.symbols.length === 0) {
-    return (
-      <View style={styles.preview}>
-        <CardHeading title="Morse" />
-        <View style={styles.placeholder}>
-          <AppText variant="caption" color="textMuted">
-            The dits and dahs appear as you type.
-          </AppText>
-        </View>
-      </View>
-    );
-  }
   return (
     <View style={styles.preview}>
       <CardHeading
         title="Morse"
         readout={formatSendDuration(keying.durationMs)}
       />
-      <MorseSymbolList symbols={keying.symbols} currentIndex={currentIndex} />
+      {isEmpty ? (
+        <View style={styles.placeholder}>
+          <AppText variant="caption" color="textMuted">
+            Dits and dahs appear as you type
+          </AppText>
+        </View>
+      ) : (
+        <MorseSymbolList
+          symbols={keying.symbols}
+          currentIndex={currentIndex}
+          idleIndex={kind === 'message' ? keying.symbols.length - 1 : 0}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { gap: spacing.xs },
+  preview: { gap: spacing.sm },
   placeholder: {
+    alignItems: 'center',
     justifyContent: 'center',
-    minHeight: TOUCH_TARGET_SIZE + spacing.sm,
+    minHeight: PLACEHOLDER_MIN_HEIGHT,
+    padding: spacing.sm,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    borderRadius: radii.sm,
   },
 });

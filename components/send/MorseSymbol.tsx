@@ -16,7 +16,8 @@ import {
 const DIT_SIZE = spacing.md;
 const ELEMENT_GAP = spacing.xs;
 const SYMBOL_PADDING = spacing.sm;
-const WORD_GAP_WIDTH = spacing.xl;
+const SYMBOL_GAP = spacing.xs;
+const WORD_GAP_WIDTH = spacing.lg;
 
 export type SymbolState = 'pending' | 'current' | 'sent';
 
@@ -32,6 +33,7 @@ function getElementWidths(symbol: string): number[] {
   );
 }
 
+/** Includes the gap that follows the symbol. */
 export function getSymbolWidth(symbol: string): number {
   if (symbol === ' ') {
     return WORD_GAP_WIDTH;
@@ -39,7 +41,7 @@ export function getSymbolWidth(symbol: string): number {
   const marksWidth = getElementWidths(symbol).reduce(
     (sum, width) => sum + ELEMENT_GAP + width,
   );
-  return marksWidth + 2 * SYMBOL_PADDING;
+  return marksWidth + 2 * SYMBOL_PADDING + SYMBOL_GAP;
 }
 
 interface MorseSymbolProps {
@@ -52,11 +54,15 @@ export const MorseSymbol = memo(function MorseSymbol({
   symbol,
   state,
 }: MorseSymbolProps) {
-  const width = getSymbolWidth(symbol);
-  if (symbol === ' ') {
-    return <View style={{ width }} />;
-  }
   const isCurrent = state === 'current';
+  const tileStyle = [
+    styles.tile,
+    isCurrent && styles.current,
+    { width: getSymbolWidth(symbol) - SYMBOL_GAP },
+  ];
+  if (symbol === ' ') {
+    return <View style={tileStyle} />;
+  }
   const backgroundColor = colors[MARK_COLORS[state]];
   const spokenPattern = [...MORSE_PATTERNS[symbol]]
     .map((element) => (element === '-' ? 'dah' : 'dit'))
@@ -67,7 +73,7 @@ export const MorseSymbol = memo(function MorseSymbol({
       role="img"
       aria-label={`${symbol}: ${spokenPattern}`}
       aria-selected={isCurrent}
-      style={[styles.symbol, isCurrent && styles.current, { width }]}
+      style={[styles.symbol, tileStyle]}
     >
       <View style={styles.marks}>
         {getElementWidths(symbol).map((elementWidth, index) => (
@@ -88,14 +94,20 @@ export const MorseSymbol = memo(function MorseSymbol({
 });
 
 const styles = StyleSheet.create({
+  tile: { marginRight: SYMBOL_GAP, borderRadius: radii.sm },
   symbol: {
     alignItems: 'center',
     gap: spacing.xs,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
-    borderRadius: radii.sm,
+    backgroundColor: colors.recessed,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
-  current: { backgroundColor: applyOpacity('gold', opacities.tint) },
+  current: {
+    backgroundColor: applyOpacity('gold', opacities.tint),
+    borderColor: applyOpacity('gold', opacities.outline),
+  },
   marks: { flexDirection: 'row', gap: ELEMENT_GAP },
   mark: { height: DIT_SIZE, borderRadius: radii.pill },
 });

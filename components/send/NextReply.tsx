@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button, type ButtonProps } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
@@ -16,6 +17,12 @@ import { useStores } from '@/hooks/useStores';
 import { MAX_CHROME_FONT_SCALE, spacing } from '@/theme/tokens';
 
 import { SEND_REPLY_LABELS } from './replyLabels';
+
+const SEND_AND_LOG_LABELS = {
+  label: '73 and log',
+  shortLabel: '73 + log',
+  accessibilityLabel: 'Send 73 and log',
+};
 
 export interface ReplyHandlers {
   onEditReply: (station: ReplyStation) => void;
@@ -33,10 +40,15 @@ export function NextReply({
   onEditReply,
   onLogContact,
 }: NextReplyProps) {
+  const navigation = useNavigation();
   const { sendReply, setConversation } = useStores().sender.getState();
   const [ownCall] = useSetting('ownCall');
   const { callsign, station, nextKind, isLogged } = conversation;
   const logsAfterSending = nextKind === 'signOff' && !isLogged;
+  const text =
+    nextKind === null
+      ? `Signed off with ${callsign}`
+      : getReplyText(conversation, nextKind, ownCall);
 
   function logContact(isFinished: boolean) {
     setConversation(isFinished ? null : { ...conversation, isLogged: true });
@@ -45,7 +57,8 @@ export function NextReply({
 
   async function sendNextReply(replyKind: ReplyKind) {
     const isSent = await sendReply(conversation, replyKind);
-    if (isSent && logsAfterSending) {
+    // The editor must not interrupt work on another screen.
+    if (isSent && logsAfterSending && navigation.isFocused()) {
       logContact(true);
     }
   }
@@ -65,9 +78,7 @@ export function NextReply({
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             style={styles.text}
           >
-            {nextKind === null
-              ? `Signed off with ${callsign}`
-              : getReplyText(conversation, nextKind, ownCall)}
+            {text}
           </AppText>
         </Touchable>
         <IconButton
@@ -77,29 +88,42 @@ export function NextReply({
         />
       </View>
       <View style={styles.buttons}>
-        <Button
+        <BarButton
           label="Log contact"
+          shortLabel="Log"
           variant="outline"
-          size="small"
           onPress={() => logContact(nextKind === null)}
-          style={styles.button}
         />
         {nextKind !== null && (
-          <Button
-            label={
-              logsAfterSending ? '73 and log' : SEND_REPLY_LABELS[nextKind]
-            }
-            accessibilityLabel={
-              logsAfterSending ? 'Send 73 and log' : undefined
-            }
+          <BarButton
+            {...(logsAfterSending
+              ? SEND_AND_LOG_LABELS
+              : { label: SEND_REPLY_LABELS[nextKind], shortLabel: 'Send' })}
             color="gold"
-            size="small"
+            isDisabled={text.trim() === ''}
             onPress={() => sendNextReply(nextKind)}
-            style={styles.button}
           />
         )}
       </View>
     </>
+  );
+}
+
+/** Shows `shortLabel` with large text, so that two buttons fit in one row. */
+function BarButton({
+  label,
+  shortLabel,
+  ...buttonProps
+}: ButtonProps & { shortLabel: string }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Button
+      label={fontScale > 1 ? shortLabel : label}
+      accessibilityLabel={label}
+      size="small"
+      style={styles.button}
+      {...buttonProps}
+    />
   );
 }
 
@@ -110,7 +134,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: spacing.xs,
+    padding: spacing.xs,
   },
   text: { flex: 1 },
   buttons: { flexDirection: 'row', gap: spacing.sm },

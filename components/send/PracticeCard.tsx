@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
 import {
   SegmentedControl,
@@ -80,12 +79,7 @@ export function PracticeCard({ practice }: { practice: Practice }) {
           style={styles.button}
         />
       </View>
-      {isRevealed && (
-        <>
-          <Divider />
-          <MorsePreview kind="practice" text={text} />
-        </>
-      )}
+      {isRevealed && <MorsePreview kind="practice" text={text} />}
     </Card>
   );
 }

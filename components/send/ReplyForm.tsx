@@ -86,7 +86,10 @@ export function ReplyForm({ station, ownCall, onSend }: ReplyFormProps) {
         />
       )}
       <View style={styles.outputRow}>
-        <ToneNote station={station} />
+        <SignalNote
+          station={station}
+          wpm={editor.usesReceivedSpeed ? receivedWpm : wpm}
+        />
         <OutputBadge route={outputRoute} />
       </View>
       <SendButton
@@ -99,23 +102,23 @@ export function ReplyForm({ station, ownCall, onSend }: ReplyFormProps) {
   );
 }
 
-function ToneNote({ station }: { station: ReplyStation }) {
+function SignalNote({ station, wpm }: { station: ReplyStation; wpm: number }) {
   const toneHz = getReplyToneHz(station);
   const offsetHz = Math.abs(Math.round(station.toneHz) - toneHz);
   return (
     <AppText
       variant="caption"
       color={offsetHz === 0 ? 'textMuted' : 'warning'}
-      style={styles.toneNote}
+      style={styles.signalNote}
     >
       {offsetHz === 0
-        ? `On their tone, ${toneHz} Hz`
-        : `${toneHz} Hz, which is ${offsetHz} Hz off their tone`}
+        ? `${wpm} WPM on their tone, ${toneHz} Hz`
+        : `${wpm} WPM at ${toneHz} Hz, ${offsetHz} Hz off their tone`}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
   outputRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  toneNote: { flex: 1 },
+  signalNote: { flex: 1 },
 });

@@ -63,7 +63,11 @@ function OutgoingText({ transmission }: { transmission: Transmission }) {
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
     >
-      <AppText variant="monoCaption" color="gold">
+      <AppText
+        variant="monoCaption"
+        color="gold"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      >
         {joinSymbols(symbols.slice(startIndex, pendingIndex))}
       </AppText>
       {joinSymbols(symbols.slice(pendingIndex))}

@@ -94,15 +94,16 @@ export class Transmitter {
       return devices;
     }
     await waitUnlessAborted(this.controller.signal, (resolve, reject) => {
-      this.options
-        .confirmAdapterOutput()
-        .then(
-          (isConfirmed) => (isConfirmed ? resolve() : this.stop('cancelled')),
-          reject,
-        );
+      this.requestConsent().then(resolve, reject);
     });
     // The user may have unplugged the adapter before answering.
     return audioSession.getDevices();
+  }
+
+  private async requestConsent(): Promise<void> {
+    if (!(await this.options.confirmAdapterOutput())) {
+      this.stop('cancelled');
+    }
   }
 
   private async transmit(devices: AudioDevices): Promise<void> {
@@ -119,7 +120,7 @@ export class Transmitter {
     try {
       while (this.endReason === null) {
         await this.playMessage();
-        // Stays set: a word still pending is committed as the next pass begins.
+        // Never reset: the next repetition makes the decoder commit its last word.
         this.isAwaitingReply = true;
         await this.waitForRepeat(devices);
       }

@@ -1,0 +1,195 @@
+import { screen } from '@testing-library/react-native';
+
+import { DEFAULT_SETTINGS } from '@/core/settings/settings';
+import { saveSettings } from '@/services/settings/settingsRepository';
+import { simulateSignal } from '@/simulation/simulateSignal';
+import {
+  advanceTime,
+  launchApp,
+  moveSlider,
+  openTab,
+  playAudio,
+  pressButton,
+  pressElement,
+  runAndFlush,
+  typeText,
+} from '@/test/appDriver';
+import { createFakeServices } from '@/test/fakes/createFakeServices';
+import { measurePlayedMarks } from '@/test/measureMarks';
+
+async function launchWithSettings(settings) {
+  const services = createFakeServices();
+  services.clock.monotonicStepMs = 0;
+  await saveSettings(services.settingsStorage, {
+    ...DEFAULT_SETTINGS,
+    ...settings,
+  });
+  return launchApp(services);
+}
+
+async function openSendScreen(settings = {}) {
+  const services = await launchWithSettings(settings);
+  await openTab('Send');
+  return services;
+}
+
+test('E at 20 WPM is a tone of 60 ms', async () => {
+  const services = await openSendScreen({ wpm: 12 });
+  await moveSlider('Speed', 20);
+  await typeText('Message text', 'E');
+
+  await pressButton('Send message');
+  await advanceTime(services, 1000);
+
+  expect(measurePlayedMarks(services.audioOutput)).toMatchObject([
+    { durationMs: expect.closeTo(60, 1) },
+  ]);
+});
+
+test('with Repeat at 10 s the message repeats after each 10 s until Stop', async () => {
+  const services = await openSendScreen({ repeatIntervalS: 30 });
+  await typeText('Message text', 'E');
+  await pressElement('switch', 'Repeat');
+  await moveSlider('Interval', 10);
+
+  await pressButton('Send message');
+  await advanceTime(services, 25_000);
+  await pressButton('Stop sending');
+  await advanceTime(services, 60_000);
+
+  const marks = measurePlayedMarks(services.audioOutput);
+  const pausesS = marks
+    .slice(1)
+    .map((mark, index) => (mark.startMs - marks[index].endMs) / 1000);
+  expect(pausesS).toEqual([expect.closeTo(10, 1), expect.closeTo(10, 1)]);
+  expect(screen.getByText('Repeat stopped')).toBeOnTheScreen();
+});
+
+test('Repeat with no session says that it is not listening and offers Start', async () => {
+  const services = await openSendScreen();
+  await pressElement('switch', 'Repeat');
+  expect(screen.getByText('Not listening for replies')).toBeOnTheScreen();
+
+  await pressButton('Start');
+
+  expect(services.audioInput.activeSource).toBe('mic');
+});
+
+test('pasted text is normalised and its rejected characters are named', async () => {
+  await openSendScreen();
+  await typeText('Message text', 'wx –5c\nhi!');
+  expect(screen.getByLabelText('Message text')).toHaveDisplayValue('WX -5C HI');
+  expect(
+    screen.getByText('Left out “!”, which cannot be sent.'),
+  ).toBeOnTheScreen();
+});
+
+test('the quick inserts build a message', async () => {
+  await openSendScreen({ ownCall: 'W9XYZ' });
+  for (const name of ['CQ', 'my call sign', 'RST', 'KN', 'SK']) {
+    await pressButton(`Insert ${name}`);
+  }
+  expect(screen.getByLabelText('Message text')).toHaveDisplayValue(
+    'CQ CQ CQ DE W9XYZ RST 599 <KN> <SK> ',
+  );
+});
+
+test('with no own call the call sign insert leads to Settings', async () => {
+  await openSendScreen();
+  await pressButton('Insert my call sign');
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test('the preview of 500 characters mounts a few and highlights the current one', async () => {
+  const services = await openSendScreen();
+  await typeText('Message text', `EA${'0'.repeat(498)}`);
+
+  await pressButton('Send message');
+  await advanceTime(services, 300);
+
+  expect(screen.getByRole('img', { selected: true })).toHaveAccessibleName(
+    'A: dit dah',
+  );
+  expect(screen.getAllByRole('img').length).toBeLessThan(20);
+});
+
+test('the screen names the route in use, not the one chosen', async () => {
+  const { audioSession } = await openSendScreen({ outputRoute: 'speaker' });
+  await runAndFlush(() => {
+    audioSession.setRoutesSelectable(false);
+    audioSession.setAdapterConnected(true);
+  });
+  expect(screen.getByLabelText('Output: Adapter')).toBeOnTheScreen();
+});
+
+describe('practice text', () => {
+  const GROUPS_PATTERN = /([A-Z\d]{5} ){3}/;
+
+  async function playGroups() {
+    const services = await openSendScreen();
+    await pressElement('radio', 'Practice');
+    await pressElement('radio', 'Groups');
+    await pressButton('Play');
+    await advanceTime(services, 500);
+  }
+
+  test('is hidden on Send and on Decode while it plays', async () => {
+    await playGroups();
+    expect(
+      screen.queryByText(GROUPS_PATTERN, { includeHiddenElements: true }),
+    ).toBeNull();
+    expect(screen.queryByLabelText('Morse preview')).toBeNull();
+  });
+
+  test('appears with its preview when revealed', async () => {
+    await playGroups();
+    await pressButton('Reveal');
+    expect(screen.getByText(GROUPS_PATTERN)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Morse preview')).toBeOnTheScreen();
+  });
+});
+
+describe('the Reply sheet', () => {
+  async function openReplySheet(settings) {
+    const services = await launchWithSettings(settings);
+    await pressButton(/^Start/);
+    await playAudio(
+      services,
+      simulateSignal({
+        text: 'CQ DE K1ABC',
+        wpm: 30,
+        toneHz: 650,
+        tailMs: 2500,
+      }),
+    );
+    await pressButton(/^K1ABC/);
+    await pressButton('Reply');
+    return services;
+  }
+
+  test('carries a corrected call sign into the next message and the log', async () => {
+    const services = await openReplySheet({ ownCall: 'W9XYZ' });
+    await typeText('Their call sign', 'k1abd');
+    await pressElement('radio', 'Exchange');
+    await pressButton('Send exchange');
+    await advanceTime(services, 20_000);
+    expect(screen.getByText(/^K1ABD DE W9XYZ TNX QSO/)).toBeOnTheScreen();
+
+    await pressButton('Send 73 and log');
+    await advanceTime(services, 20_000);
+
+    expect(screen.getByDisplayValue('K1ABD')).toBeOnTheScreen();
+  });
+
+  test('cannot send to an invalid call sign', async () => {
+    await openReplySheet({ ownCall: 'W9XYZ' });
+    await typeText('Their call sign', 'K1');
+    expect(screen.getByRole('button', { name: 'Send answer' })).toBeDisabled();
+  });
+
+  test('leads to Settings while no own call is set', async () => {
+    await openReplySheet();
+    await pressButton('Enter my call sign');
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
+});
