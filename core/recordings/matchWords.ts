@@ -6,7 +6,7 @@ const WINDOW_WORD_COUNT = 100;
 const ANCHOR_WORD_COUNT = 3;
 
 /** Indices of one word in the first and in the second text. */
-export type WordMatch = [firstIndex: number, secondIndex: number];
+type WordMatch = [firstIndex: number, secondIndex: number];
 
 /**
  * Returns the words that two texts have in common, in order. Phrases that occur

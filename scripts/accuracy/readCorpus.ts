@@ -12,7 +12,7 @@ const manifestSchema = z.array(
   }),
 );
 
-export interface CorpusEntry {
+interface CorpusEntry {
   file: string;
   filePath: string;
   condition: string;

@@ -151,3 +151,16 @@ test('words that the database refused are written once it has room', async () =>
   expect((await finishAndLoad()).session.preview).toBe('CQ DE K1ABC');
   expect(states).toEqual(['writeFailed', 'saving']);
 });
+
+test('a session that ended on a full disk is saved once the user makes room', async () => {
+  const { app, recorder } = await startSession();
+  app.services.databaseFile.isDiskFull = true;
+  recorder.appendWords(parseTranscript('CQ DE'));
+  await expect(recorder.finish()).rejects.toThrow('disk is full');
+  await app.services.clock.advance(60_000);
+  app.services.databaseFile.isDiskFull = false;
+  await app.services.clock.advance(5000);
+  expect((await loadDetail(app, recorder.sessionId)).session.preview).toBe(
+    'CQ DE',
+  );
+});

@@ -5,10 +5,12 @@ import type {
 } from '@/core/recordings/Session';
 import type { DetectedCall, TranscriptWord } from '@/core/transcript/types';
 import type { Database } from '@/services/database/Database';
-import type { Services } from '@/services/Services';
+import type { Unsubscribe } from '@/services/system/Unsubscribe';
 
 import { AudioRecorder, type SavingState } from './AudioRecorder';
+import { deleteSessions } from './deleteSessions';
 import { getRecordingFileName, getRecordingUri } from './recordingFile';
+import type { RecordingServices } from './RecordingServices';
 import { closeSession } from './sessionRepository';
 import { SessionRowWriter } from './SessionRowWriter';
 
@@ -16,11 +18,6 @@ export type { SavingState };
 
 /** While no word arrives, the row is updated, or retried, this often. */
 const CHECKPOINT_INTERVAL_MS = 5000;
-
-export type RecordingServices = Pick<
-  Services,
-  'clock' | 'createUuid' | 'fileStore'
->;
 
 interface SessionRecorderOptions {
   source: SessionSource;
@@ -43,6 +40,7 @@ export class SessionRecorder {
   private hasRowWriteFailed = false;
   private reportedState: SavingState = 'saving';
   private nextCheckpointMs = 0;
+  private cancelRetry: Unsubscribe | undefined;
 
   constructor(
     private readonly services: RecordingServices,
@@ -97,15 +95,35 @@ export class SessionRecorder {
     }
   }
 
-  /** After a rejection, recoverSessions closes the session at the next launch. */
+  /** Rejects if the rows cannot be written yet, and keeps retrying them. */
   async finish(): Promise<void> {
-    const endedAtMs = this.services.clock.getTimeMs();
     try {
       this.audio.close();
     } finally {
-      await this.rows.flush();
+      await this.closeRows(this.services.clock.getTimeMs());
     }
-    await closeSession(this.database, this.sessionId, endedAtMs);
+  }
+
+  /** Ends the session and deletes what was stored of it, even after `finish`. */
+  async discard(): Promise<void> {
+    this.cancelRetry?.();
+    this.audio.close();
+    // A write that is still queued would insert the row again.
+    await this.saveRows();
+    await deleteSessions(this.services, this.database, [this.sessionId]);
+  }
+
+  private async closeRows(endedAtMs: number): Promise<void> {
+    try {
+      await this.rows.flush();
+      await closeSession(this.database, this.sessionId, endedAtMs);
+    } catch (error) {
+      this.cancelRetry = this.services.clock.setTimer(
+        () => this.closeRows(endedAtMs).catch(() => undefined),
+        CHECKPOINT_INTERVAL_MS,
+      );
+      throw error;
+    }
   }
 
   private getProgress(): SessionProgress {

@@ -2,7 +2,7 @@ import type { Database } from '@/services/database/Database';
 import { TimeSlicer } from '@/services/system/TimeSlicer';
 
 import { getRecordingUri, getSessionFileName } from './recordingFile';
-import type { RecordingServices } from './SessionRecorder';
+import type { RecordingServices } from './RecordingServices';
 
 /** Matches the IDs in a JSON array, which has no limit on its length. */
 const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(?))';

@@ -10,11 +10,11 @@ import type { FileStore } from '@/services/files/FileStore';
 import type { Services } from '@/services/Services';
 import { TimeSlicer } from '@/services/system/TimeSlicer';
 
-import { deleteSessions } from './deleteSessions';
 import { ImportError } from './ImportError';
 import { openAudioFile } from './openAudioFile';
 import { computeRecordingBytes } from './recordingFile';
-import { SessionRecorder, type RecordingServices } from './SessionRecorder';
+import type { RecordingServices } from './RecordingServices';
+import { SessionRecorder } from './SessionRecorder';
 
 /** Decoding this much takes less than a frame on a phone. */
 const CHUNK_DURATION_MS = 100;
@@ -98,9 +98,7 @@ async function decodeIntoSession(
     await recorder.finish();
     return recorder.sessionId;
   } catch (error) {
-    // The session is deleted next, so it need not close cleanly.
-    await recorder.finish().catch(() => undefined);
-    await deleteSessions(services, database, [recorder.sessionId]);
+    await recorder.discard();
     throw error;
   }
 }

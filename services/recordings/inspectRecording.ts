@@ -5,7 +5,7 @@ import { getRecordingUri } from './recordingFile';
 
 export type AudioStatus = 'available' | 'notSaved' | 'missing' | 'damaged';
 
-export interface RecordingInfo {
+interface RecordingInfo {
   status: AudioStatus;
   /** Zero unless the audio is available. */
   durationMs: number;

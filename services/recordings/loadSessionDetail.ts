@@ -14,7 +14,7 @@ import { inspectRecording, type AudioStatus } from './inspectRecording';
 import { readSessionContent } from './sessionContentRepository';
 import { findSession, type StoredSession } from './sessionRepository';
 
-export interface Correction extends Omit<Comparison, 'rows'> {
+interface Correction extends Omit<Comparison, 'rows'> {
   callsigns: string[];
 }
 

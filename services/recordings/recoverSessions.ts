@@ -9,7 +9,7 @@ import {
   insertSessionContent,
   readAudioSegments,
 } from './sessionContentRepository';
-import type { RecordingServices } from './SessionRecorder';
+import type { RecordingServices } from './RecordingServices';
 import { closeSession, saveSession } from './sessionRepository';
 
 interface SessionRow {
