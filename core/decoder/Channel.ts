@@ -1,69 +1,157 @@
-import { Demodulator } from './evidence/Demodulator';
-import { KeyDetector } from './evidence/KeyDetector';
+import { EchoCanceller, RESIDUAL_POWER } from './echo/EchoCanceller';
+import { RoomTracker } from './echo/RoomTracker';
+import { KeyDetector, LOOKAHEAD_FRAMES } from './evidence/KeyDetector';
+import type { Levels } from './evidence/NoiseEstimator';
+import { alignToBlock, MAX_REREAD_FRAMES } from './frames';
+import type { LanguageState } from './language/LanguageState';
 import type { SearchWord } from './search/readWords';
 import { WordSearch } from './search/WordSearch';
-import { Squelch } from './Squelch';
+import { measureWord } from './squelch/measureWord';
+import { Squelch } from './squelch/Squelch';
 import type { BandHistory } from './tone/BandHistory';
-import { findNearestBin } from './tone/bins';
+import { Demodulator } from './tone/Demodulator';
+import type { Peak } from './tone/PeakFinder';
+import type { StationState } from './tone/StationSelector';
 
-/** Scales the power beside the tone to the noise that it implies at the tone, with a margin. */
-const BURST_GAIN = 0.5;
+export interface ChannelSettings {
+  beamWidth: number;
+  /** Amplitude at which evidence turns from gap to mark; null for automatic. */
+  manualThreshold: number | null;
+}
+
+/** Share of the distance to its peak that the filter moves in one block. */
+const TUNING_RATE = 0.3;
+/** A smaller tuning error costs nothing, and retuning does. */
+const TUNING_TOLERANCE_HZ = 2;
+/** The station's power is remembered through a pause, fading by 1 dB a second. */
+const POWER_DECAY_PER_BLOCK = 0.98;
 
 /** Copies one tone of the band, from `startFrame` on. */
 export class Channel {
-  readonly demodulator: Demodulator;
-  readonly detector: KeyDetector;
-  readonly search: WordSearch;
-  readonly squelch: Squelch;
+  private readonly demodulator: Demodulator;
+  private readonly roomTracker: RoomTracker;
+  private canceller: EchoCanceller | null = null;
+  private detector: KeyDetector;
+  private readonly search: WordSearch;
+  private readonly squelch: Squelch;
+  private readonly selectedFrame: number;
+  private peakPower: number;
+  /** The uncommitted words that would pass the squelch. */
+  provisionalWords: SearchWord[] = [];
 
   constructor(
     private readonly band: BandHistory,
-    toneHz: number,
-    readonly startFrame: number,
+    peak: Peak,
+    startFrame: number,
+    language?: LanguageState,
   ) {
-    this.demodulator = new Demodulator(band, toneHz, startFrame);
-    this.detector = new KeyDetector(this.demodulator.baseband, (frame) =>
-      this.measureBurstPower(frame),
+    this.demodulator = new Demodulator(band, peak.toneHz, startFrame);
+    this.roomTracker = new RoomTracker(this.demodulator.baseband);
+    this.detector = this.createDetector(startFrame);
+    this.search = new WordSearch(startFrame, 0, language);
+    this.squelch = new Squelch((word) =>
+      measureWord(word, this.detector.baseband, band, this.getToneHz()),
     );
-    this.search = new WordSearch(startFrame);
-    this.squelch = new Squelch(band, this.demodulator);
+    this.selectedFrame = band.frameCount;
+    this.peakPower = peak.power;
+  }
+
+  getToneHz(): number {
+    return this.demodulator.toneHz;
+  }
+
+  getLevels(): Levels {
+    return this.detector.levels;
+  }
+
+  /** The language model after the committed words. */
+  getLanguage(): LanguageState {
+    return this.search.committedLanguage;
+  }
+
+  getStationState(): StationState {
+    const { passedEndFrame } = this.squelch;
+    const hasProvisionalWords = this.provisionalWords.length > 0;
+    const activeFrame = hasProvisionalWords
+      ? this.search.getLastMarkFrame()
+      : passedEndFrame;
+    // The present as the search sees it, so that catching up is not silence.
+    const frame = this.detector.nextFrame + LOOKAHEAD_FRAMES;
+    return {
+      toneHz: this.getToneHz(),
+      power: this.peakPower,
+      hasCopied: activeFrame !== null,
+      idleFrames: frame - (activeFrame ?? this.selectedFrame),
+    };
+  }
+
+  /** Follows the station's drift and level. */
+  trackPeak({ toneHz, power }: Peak): void {
+    this.peakPower = Math.max(this.peakPower, power);
+    const errorHz = toneHz - this.getToneHz();
+    if (Math.abs(errorHz) > TUNING_TOLERANCE_HZ) {
+      this.demodulator.setTone(this.getToneHz() + TUNING_RATE * errorHz);
+    }
   }
 
   /** Decodes up to `maxBlockCount` blocks, and returns the words committed. */
-  advance(maxBlockCount: number): SearchWord[] {
+  advance(settings: ChannelSettings, maxBlockCount: number): SearchWord[] {
+    this.peakPower *= POWER_DECAY_PER_BLOCK;
     this.demodulator.update();
+    this.cancelEcho(maxBlockCount);
+
+    const { detector, search, squelch } = this;
+    detector.manualThreshold = settings.manualThreshold;
+    search.setBeamWidth(settings.beamWidth);
+    search.extraDelayFrames = this.roomTracker.isSearching() ? Infinity : 0;
     const words: SearchWord[] = [];
-    for (
-      let count = 0;
-      count < maxBlockCount && this.detector.hasBlock();
-      count++
-    ) {
+    for (let count = 0; count < maxBlockCount && detector.hasBlock(); count++) {
       words.push(
-        ...this.squelch.filterWords(
-          this.search.process(this.detector.detectBlock()),
-        ),
+        ...squelch.filterWords(search.process(detector.detectBlock())),
       );
     }
+    this.provisionalWords = squelch.previewWords(search.getProvisionalWords());
     return words;
   }
 
-  flush(): SearchWord[] {
-    return [
-      ...this.advance(Infinity),
+  /** Commits everything up to the detector's lookahead. */
+  flush(settings: ChannelSettings): SearchWord[] {
+    const words = [
+      ...this.advance(settings, Infinity),
       ...this.squelch.filterWords(this.search.flush()),
     ];
+    this.squelch.dropHeldWords();
+    this.provisionalWords = [];
+    return words;
   }
 
-  getProvisionalWords(): SearchWord[] {
-    return this.squelch.previewWords(this.search.getProvisionalWords());
+  private cancelEcho(maxBlockCount: number): void {
+    this.roomTracker.update();
+    const { room } = this.roomTracker;
+    if ((room === null) !== (this.canceller === null)) {
+      // Read everything after the last committed word again.
+      const startFrame = alignToBlock(
+        Math.max(
+          this.search.committedFrame,
+          this.band.frameCount - MAX_REREAD_FRAMES,
+        ),
+      );
+      this.canceller =
+        room && new EchoCanceller(this.demodulator.baseband, startFrame);
+      this.detector = this.createDetector(startFrame);
+      this.search.restart(startFrame);
+    }
+    if (!room) return;
+    this.canceller?.update(room, maxBlockCount);
+    this.detector.minNoisePower = RESIDUAL_POWER / room.gain ** 2;
   }
 
-  /** Static is on both sides of the tone, and a neighbour on one. */
-  private measureBurstPower(frame: number): number {
-    const powers = this.band.getSpectrum(frame);
-    const bin = findNearestBin(this.demodulator.toneHz);
-    const below = powers[bin - 3] + powers[bin - 4] + powers[bin - 5];
-    const above = powers[bin + 3] + powers[bin + 4] + powers[bin + 5];
-    return BURST_GAIN * Math.min(below, above);
+  private createDetector(startFrame: number): KeyDetector {
+    const { canceller, demodulator } = this;
+    return new KeyDetector(
+      canceller?.output ?? demodulator.baseband,
+      startFrame,
+      (frame) => demodulator.measureBurstPower(frame),
+    );
   }
 }

@@ -1,4 +1,5 @@
 import { HISTORY_FRAMES, HISTORY_MASK } from '@/core/decoder/frames';
+import { type ComplexArray, createComplexArray } from '@/core/dsp/complexArray';
 
 /** The followed tone as one complex sample a frame, in ring buffers. */
 export class Baseband {
@@ -17,5 +18,24 @@ export class Baseband {
     this.real[index] = real;
     this.imaginary[index] = imaginary;
     this.power[index] = real * real + imaginary * imaginary;
+  }
+
+  /** Returns a copy of `length` frames; those before `startFrame` are 0. */
+  readWindow(firstFrame: number, length: number): ComplexArray {
+    const window = createComplexArray(length);
+    for (let offset = 0; offset < length; offset++) {
+      const index = (firstFrame + offset) & HISTORY_MASK;
+      window.real[offset] = this.real[index];
+      window.imaginary[offset] = this.imaginary[index];
+    }
+    return window;
+  }
+
+  sumPower(firstFrame: number, endFrame: number): number {
+    const { power } = this;
+    let sum = 0;
+    for (let frame = firstFrame; frame < endFrame; frame++)
+      sum += power[frame & HISTORY_MASK];
+    return sum;
   }
 }

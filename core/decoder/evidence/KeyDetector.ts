@@ -1,6 +1,7 @@
 import { FRAMES_PER_BLOCK, HISTORY_MASK } from '@/core/decoder/frames';
 
 import type { Baseband } from './Baseband';
+import { CarrierTracker } from './CarrierTracker';
 import type { KeyEvidence } from './KeyEvidence';
 import { KeySmoother } from './KeySmoother';
 import {
@@ -41,6 +42,9 @@ export class KeyDetector {
   levels: Levels = { noisePower: 0, localNoisePower: 0, peakPower: 0 };
   /** Amplitude at which evidence turns from gap to mark; null for automatic. */
   manualThreshold: number | null = null;
+  minNoisePower = 0;
+  private readonly carrierTracker: CarrierTracker;
+  readonly baseband: Baseband;
   private readonly noiseEstimator: NoiseEstimator;
   private readonly coherentReference: PhaseReference;
   private readonly localReference: PhaseReference;
@@ -54,10 +58,14 @@ export class KeyDetector {
 
   /** `measureBurstPower` returns the broadband noise power in one frame. */
   constructor(
-    private readonly baseband: Baseband,
+    private readonly input: Baseband,
+    startFrame: number,
     private readonly measureBurstPower: (frame: number) => number,
   ) {
-    this.nextFrame = baseband.startFrame;
+    this.carrierTracker = new CarrierTracker(input, startFrame);
+    const baseband = this.carrierTracker.output;
+    this.baseband = baseband;
+    this.nextFrame = startFrame;
     this.noiseEstimator = new NoiseEstimator(baseband);
     this.coherentReference = new PhaseReference(baseband, COHERENT_REFERENCE);
     this.localReference = new PhaseReference(baseband, LOCAL_REFERENCE);
@@ -66,11 +74,12 @@ export class KeyDetector {
   hasBlock(): boolean {
     return (
       this.nextFrame + FRAMES_PER_BLOCK + LOOKAHEAD_FRAMES <=
-      this.baseband.endFrame
+      this.input.endFrame
     );
   }
 
   detectBlock(): KeyEvidence[] {
+    this.carrierTracker.update();
     if (this.nextFrame === this.baseband.startFrame) this.observeBlock();
     this.nextFrame += FRAMES_PER_BLOCK;
     this.observeBlock();
@@ -82,7 +91,8 @@ export class KeyDetector {
     const { nextFrame: startFrame, manualThreshold } = this;
     const endFrame = startFrame + FRAMES_PER_BLOCK + REFERENCE_LOOKAHEAD_FRAMES;
     this.levels = this.noiseEstimator.measureLevels(endFrame);
-    const { noisePower, localNoisePower } = this.levels;
+    const { localNoisePower } = this.levels;
+    const noisePower = Math.max(this.levels.noisePower, this.minNoisePower);
     const coherentPhases = this.coherentReference.estimateBlock(
       startFrame,
       endFrame,

@@ -34,6 +34,7 @@ const LEAK_POWER_RATIO = 0.03;
 /** An edge frame has half the amplitude, with this variance over the key-down power. */
 const EDGE_VARIANCE_RATIO = 0.1;
 
+const ECHO_VARIANCE_RATIO = 0.1;
 /** Nats of evidence from a frame at 0 or at twice a manual threshold. */
 const MANUAL_EVIDENCE_NATS = 6;
 
@@ -89,9 +90,11 @@ export function computeLikelihoods(
       : observation.localPhase;
     const gap =
       mode.echoRatio > 0
-        ? evaluateNoiseDensity(
+        ? evaluateCarrierDensity(
             power,
-            noisePower + mode.echoRatio * precedingPower,
+            phase,
+            Math.sqrt(mode.echoRatio * precedingPower),
+            noisePower + ECHO_VARIANCE_RATIO * precedingPower,
           )
         : noise;
     const leak = evaluateNoiseDensity(

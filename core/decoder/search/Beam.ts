@@ -2,13 +2,15 @@ import {
   EDGE_PRIOR,
   type KeyEvidence,
 } from '@/core/decoder/evidence/KeyEvidence';
+import type { LanguageState } from '@/core/decoder/language/LanguageState';
 import { clamp } from '@/core/dsp/statistics';
 
+import { evaluateSurvival, listBetweenWordOutcomes } from './durations';
 import type { Hypothesis } from './Hypothesis';
 import { createInitialLabel, type Label } from './Label';
 import { STRAY_MARK, WORD_GAP } from './segmentKinds';
 import type { Timing } from './Timing';
-import { allowSpeedChange, TIMING_PRIORS } from './timingPriors';
+import { TIMING_PRIORS } from './timingPriors';
 
 export const DEFAULT_BEAM_WIDTH = 200;
 /** Hypotheses this far below the best are dropped even from a beam with room. */
@@ -18,17 +20,9 @@ const MIN_STAY_EVIDENCE = 1e-2;
 /** An edge less probable than this is not tried. */
 const MIN_EDGE_PROBABILITY = 0.002;
 
-/** Share of word gaps that are pauses of any length. */
-const PAUSE_PROBABILITY = 0.15;
-const SPEED_CHANGE_PROBABILITY = 0.02;
-/** Probability that another operator sends after a pause. */
-const NEW_STATION_PROBABILITY = 0.2;
-/** A pause ends with at least this probability per frame. */
-const MIN_PAUSE_HAZARD = 0.003;
 /** Beliefs from different priors are merged after this many segments. */
 const SETTLING_SEGMENT_COUNT = 20;
 const SETTLED = -1;
-const STRAY_DENSITY = 0.2;
 
 /** The hypotheses that end the same label in the current frame, merged. */
 interface Ending {
@@ -54,12 +48,12 @@ export class Beam {
 
   constructor(
     public frame: number,
-    label = createInitialLabel(),
+    language: LanguageState,
     timing = TIMING_PRIORS[0].timing,
   ) {
     this.hypotheses = [
       {
-        label,
+        label: createInitialLabel(language),
         precedingKind: STRAY_MARK,
         startFrame: frame,
         dueFrame: frame,
@@ -105,46 +99,17 @@ export class Beam {
   }
 
   private endSegment(hypothesis: Hypothesis, weight: number): void {
-    const { label, timing } = hypothesis;
-    const frameCount = this.frame - hypothesis.startFrame;
-    if (label.kind === STRAY_MARK) {
-      this.addEnding(hypothesis, (weight * STRAY_DENSITY) / frameCount, timing);
-      return;
-    }
-    if (hypothesis.precedingKind === STRAY_MARK) {
-      this.endPause(
-        hypothesis,
-        weight * Math.max(MIN_PAUSE_HAZARD, 1 / (50 + frameCount)),
-      );
-      return;
-    }
-    const regularWeight =
-      weight * timing.evaluateDensity(label.kind, frameCount);
-    this.addEnding(hypothesis, regularWeight, null);
-    if (label.kind !== WORD_GAP) return;
-    if (regularWeight * SPEED_CHANGE_PROBABILITY > this.minWeight) {
+    const { label, timing, startFrame } = hypothesis;
+    if (label.kind < WORD_GAP) {
       this.addEnding(
         hypothesis,
-        regularWeight * SPEED_CHANGE_PROBABILITY,
-        allowSpeedChange(timing),
+        weight * timing.evaluateDensity(label.kind, this.frame - startFrame),
+        null,
       );
+      return;
     }
-    if (this.frame >= hypothesis.dueFrame) {
-      const expectedCount = hypothesis.dueFrame - hypothesis.startFrame;
-      const density = Math.max(
-        expectedCount / frameCount ** 2,
-        MIN_PAUSE_HAZARD,
-      );
-      this.endPause(hypothesis, weight * PAUSE_PROBABILITY * density);
-    }
-  }
-
-  private endPause(hypothesis: Hypothesis, weight: number): void {
-    const newStation =
-      hypothesis.timing.segmentCount === 0 ? 1 : NEW_STATION_PROBABILITY;
-    this.addEnding(hypothesis, weight * (1 - newStation), hypothesis.timing);
-    for (const { probability, timing } of TIMING_PRIORS) {
-      this.addEnding(hypothesis, weight * newStation * probability, timing);
+    for (const outcome of listBetweenWordOutcomes(hypothesis, this.frame)) {
+      this.addEnding(hypothesis, weight * outcome.probability, outcome.timing);
     }
   }
 
@@ -233,16 +198,4 @@ export class Beam {
       0.05,
     );
   }
-}
-
-function evaluateSurvival(hypothesis: Hypothesis, frame: number): number {
-  const { kind } = hypothesis.label;
-  if (kind === STRAY_MARK || hypothesis.precedingKind === STRAY_MARK) return 1;
-  const survival = hypothesis.timing.evaluateSurvival(
-    kind,
-    frame + 1 - hypothesis.startFrame,
-  );
-  return kind === WORD_GAP && survival < PAUSE_PROBABILITY
-    ? PAUSE_PROBABILITY
-    : survival;
 }

@@ -1,4 +1,4 @@
-import { LanguageState } from '@/core/decoder/language/LanguageState';
+import type { LanguageState } from '@/core/decoder/language/LanguageState';
 
 import { CODE_TREE, type CodeNode } from './codeTree';
 import {
@@ -19,7 +19,7 @@ export interface Transition {
 }
 
 /** Probability that the mark after a word gap starts no word. */
-const STRAY_MARK_PROBABILITY = 0.01;
+const STRAY_MARK_PROBABILITY = 0.0003;
 
 /**
  * A mark or gap at one position in one text. Labels form a tree that grows as
@@ -97,9 +97,6 @@ export class Label {
 }
 
 /** Returns the gap before the first word. */
-export function createInitialLabel(): Label {
-  return new Label(
-    WORD_GAP,
-    new TextNode(() => new LanguageState(), { previous: null }),
-  );
+export function createInitialLabel(language: LanguageState): Label {
+  return new Label(WORD_GAP, new TextNode(() => language, { previous: null }));
 }

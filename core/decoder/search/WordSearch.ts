@@ -1,10 +1,12 @@
 import type { KeyEvidence } from '@/core/decoder/evidence/KeyEvidence';
+import { LanguageState } from '@/core/decoder/language/LanguageState';
+import { getSymbolIndex } from '@/core/decoder/language/symbols';
 import { clamp } from '@/core/dsp/statistics';
 
 import { Beam } from './Beam';
 import type { Hypothesis } from './Hypothesis';
 import { readWords, type SearchWord } from './readWords';
-import { CHARACTER_GAP, WORD_GAP } from './segmentKinds';
+import { CHARACTER_GAP } from './segmentKinds';
 import type { WordNode } from './TextNode';
 
 /** A word is committed as soon as this share of the beam agrees on it. */
@@ -23,14 +25,16 @@ const TRUNCATION_PROBABILITY = 0.01;
 export class WordSearch {
   private beam: Beam;
   private committedWord: WordNode;
-  private committedFrame: number;
+  /** The audio before this frame has been committed. */
+  committedFrame: number;
 
   /** `extraDelayFrames` postpones every commit, for use on a recording. */
   constructor(
     startFrame: number,
-    private readonly extraDelayFrames = 0,
+    public extraDelayFrames = 0,
+    public committedLanguage = new LanguageState(),
   ) {
-    this.beam = new Beam(startFrame);
+    this.beam = new Beam(startFrame, committedLanguage);
     this.committedWord = this.findBest().label.text.word;
     this.committedFrame = startFrame;
   }
@@ -56,6 +60,11 @@ export class WordSearch {
     );
   }
 
+  /** Returns the end of the best reading's last mark. */
+  getLastMarkFrame(): number {
+    return this.findBest().lastMark?.endFrame ?? this.committedFrame;
+  }
+
   /** Commits the best reading of what is left, and goes on from a pause. */
   flush(): SearchWord[] {
     for (const hypothesis of this.beam.hypotheses) {
@@ -63,23 +72,28 @@ export class WordSearch {
         hypothesis.weight *= TRUNCATION_PROBABILITY;
     }
     const words = this.getProvisionalWords();
+    words.forEach((word) => this.rememberWord(word));
     this.restart(this.beam.frame);
     return words;
   }
 
   /** Drops what is not committed and goes on at `frame`, with the same speed and recent words. */
   restart(frame: number): void {
-    const { label, timing } = this.findBest();
+    const { timing } = this.findBest();
     const { width } = this.beam;
-    this.beam = new Beam(
-      frame,
-      label.kind === WORD_GAP ? label : undefined,
-      timing,
-    );
+    this.beam = new Beam(frame, this.committedLanguage, timing);
     this.beam.width = width;
     this.committedWord = this.findBest().label.text.word;
-    this.committedWord.previous = null;
     this.committedFrame = frame;
+  }
+
+  private rememberWord({ characters }: SearchWord): void {
+    this.committedLanguage = characters
+      .reduce(
+        (state, { symbol }) => state.appendSymbol(getSymbolIndex(symbol)),
+        this.committedLanguage,
+      )
+      .endWord();
   }
 
   private findBest(): Hypothesis {
@@ -128,6 +142,7 @@ export class WordSearch {
     candidate.previous = null;
     if (!word) return null;
     this.committedFrame = word.endFrame;
+    this.rememberWord(word);
     word.marks[0].previous = null;
     return word;
   }

@@ -11,6 +11,8 @@ import { SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
 
 import { BIN_COUNT, convertBinToHz } from './bins';
 
+export type FrameRange = [startFrame: number, endFrame: number];
+
 /** Enough for the CW band, and half the work of 8 kHz in every filter. */
 export const BAND_RATE_HZ = 4000;
 /** 40 ms: the Hann window's first null lies 50 Hz from a tone. */
@@ -69,19 +71,22 @@ export class BandHistory {
     return this.spectra[((frame & HISTORY_MASK) / FRAMES_PER_SPECTRUM) | 0];
   }
 
-  /** Returns the mean power of each bin over a non-empty range of frames. */
-  averageSpectra(startFrame: number, endFrame: number): Float64Array {
-    const means = new Float64Array(BIN_COUNT);
-    const weight = 1 / Math.ceil((endFrame - startFrame) / FRAMES_PER_SPECTRUM);
-    for (
-      let frame = startFrame;
-      frame < endFrame;
-      frame += FRAMES_PER_SPECTRUM
-    ) {
-      const powers = this.getSpectrum(frame);
-      for (let bin = 0; bin < BIN_COUNT; bin++)
-        means[bin] += weight * powers[bin];
+  /** Returns the mean power of each bin over `ranges`. */
+  averageSpectra(ranges: readonly FrameRange[]): Float64Array {
+    const sums = new Float64Array(BIN_COUNT);
+    let spectrumCount = 0;
+    for (const [startFrame, endFrame] of ranges) {
+      for (
+        let frame = startFrame;
+        frame < endFrame;
+        frame += FRAMES_PER_SPECTRUM
+      ) {
+        const powers = this.getSpectrum(frame + 1);
+        for (let bin = 0; bin < BIN_COUNT; bin++) sums[bin] += powers[bin];
+        spectrumCount++;
+      }
     }
-    return means;
+    for (let bin = 0; bin < BIN_COUNT; bin++) sums[bin] /= spectrumCount;
+    return sums;
   }
 }

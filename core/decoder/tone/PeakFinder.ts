@@ -12,8 +12,8 @@ export interface Peak {
 
 /** Two seconds lift a -12 dB signal well clear of the noise's variation. */
 const WINDOW_BLOCKS = 20;
-/** Power ratio of a peak to the floor beside it; four deviations of noise. */
-const MIN_PROMINENCE = 1.7;
+/** Height of a peak, in units of the floor beside it; four deviations of noise. */
+const MIN_PROMINENCE = 0.7;
 /** Keying changes the level within 100 ms, and fading does not. */
 const KEYING_LAG_FRAMES = 10;
 /** Squared change of amplitude over power: 0.5 at 5 WPM, 0 for a carrier. */
@@ -96,7 +96,10 @@ export class PeakFinder {
       Math.min(powers[bin + 2], powers[bin + 3], powers[bin + 4]),
       MIN_POWER,
     );
-    if (power < MIN_PROMINENCE * floor) return null;
+    // The noise varies more until the window has filled.
+    const filledShare = Math.min(1, this.blockCount / WINDOW_BLOCKS);
+    if ((power - floor) * Math.sqrt(filledShare) < MIN_PROMINENCE * floor)
+      return null;
     if (changes[bin] < MIN_MODULATION * power) return null;
     return {
       toneHz: convertBinToHz(bin + interpolatePeak(powers, bin)),

@@ -2,77 +2,105 @@ import { FRAMES_PER_BLOCK } from '@/core/decoder/frames';
 
 import type { Peak } from './PeakFinder';
 
-/** What the selector needs to know about the station being copied. */
-export interface FollowedStation {
+/** What the selector needs to know about the station being followed. */
+export interface StationState {
   toneHz: number;
-  /** Frame at which the tone was selected. */
-  selectedFrame: number;
-  /** End of its latest character; null until one has passed the squelch. */
-  lastActiveFrame: number | null;
   /** Recent power of its peak. */
   power: number;
+  /** Whether any of its text has passed the squelch. */
+  hasCopied: boolean;
+  /** Frames since its last Morse, or since it was selected if there was none. */
+  idleFrames: number;
 }
 
 /** A peak this near is inside the demodulator's filter, so it is the same channel. */
 export const SAME_TONE_HZ = 40;
-/** Silence after which a reply on another tone is followed. */
-const REPLY_WAIT_FRAMES = 150;
-/** Silence after which a neighbour, which sent during the over, is followed. */
+/** Silence that ends an over: after it, a reply on another tone is followed. */
+export const OVER_END_FRAMES = 120;
+/** Silence after which any other peak is followed, even a neighbour. */
 export const RELEASE_FRAMES = 700;
-/** A station just found gives way to one of this many times its power... */
-const EARLY_TAKEOVER_RATIO = 1.6;
-const EARLY_FRAMES = 300;
-/** ...and an established one to this many times. */
-const TAKEOVER_RATIO = 8;
-/** A peak that had this share of its power during the over is no reply. */
+/** A peak that had this share of its power during the over is a neighbour, not a reply. */
 const NEIGHBOR_POWER_RATIO = 0.1;
+/** A reply is at most 17 dB weaker; clicks and echoes of the station itself are more. */
+const MIN_REPLY_POWER_RATIO = 0.02;
+/** A tone that has given no text yet is left for one of this many times its power. */
+const UNCOPIED_TAKEOVER_RATIO = 1.5;
+/** A station is left during its over only for one of this many times its power... */
+const TAKEOVER_RATIO = 2;
+/** ...that has kept that up for longer than a short call would show in the peaks. */
+const TAKEOVER_FRAMES = 300;
+
+export function isSameTone(firstHz: number, secondHz: number): boolean {
+  return Math.abs(firstHz - secondHz) <= SAME_TONE_HZ;
+}
 
 export function findPeakNear(
   peaks: readonly Peak[],
   toneHz: number,
 ): Peak | undefined {
-  return peaks.find((peak) => Math.abs(peak.toneHz - toneHz) <= SAME_TONE_HZ);
+  return peaks.find((peak) => isSameTone(peak.toneHz, toneHz));
 }
 
 /** Decides when to leave the followed station for another peak. */
 export class StationSelector {
   /** The peaks of each recent block, latest first. */
   private readonly peakHistory: (readonly Peak[])[] = [];
+  /** The last tone that was followed for long and gave no text, such as a data signal. */
+  private rejectedToneHz = -Infinity;
 
-  /** Call once a block. Returns the peak to change to, if any. */
+  /** Call once a block, with the strongest peak first. Returns the peak to change to, if any. */
   selectPeak(
     peaks: readonly Peak[],
-    station: FollowedStation | null,
-    frame: number,
+    station: StationState | null,
   ): Peak | undefined {
     this.peakHistory.unshift(peaks);
-    this.peakHistory.splice(RELEASE_FRAMES / FRAMES_PER_BLOCK);
+    this.peakHistory.splice(RELEASE_FRAMES / FRAMES_PER_BLOCK + 1);
+    if (!findPeakNear(peaks, this.rejectedToneHz))
+      this.rejectedToneHz = -Infinity;
     if (!station) return peaks[0];
 
-    const { toneHz, lastActiveFrame } = station;
     const rivals = peaks.filter(
-      (peak) => Math.abs(peak.toneHz - toneHz) > SAME_TONE_HZ,
+      ({ toneHz }) =>
+        !isSameTone(toneHz, station.toneHz) &&
+        !isSameTone(toneHz, this.rejectedToneHz),
     );
-    if (lastActiveFrame === null) {
-      const power = findPeakNear(peaks, toneHz)?.power ?? 0;
-      return rivals.find((peak) => peak.power > EARLY_TAKEOVER_RATIO * power);
+    if (station.idleFrames > RELEASE_FRAMES && rivals.length > 0) {
+      this.rejectedToneHz = station.toneHz;
+      return rivals[0];
     }
-    const ratio =
-      frame - station.selectedFrame < EARLY_FRAMES
-        ? EARLY_TAKEOVER_RATIO
-        : TAKEOVER_RATIO;
-    const idleFrames = frame - lastActiveFrame;
+    if (!station.hasCopied) {
+      const power = findPeakNear(peaks, station.toneHz)?.power ?? 0;
+      return rivals.find(
+        (peak) => peak.power > UNCOPIED_TAKEOVER_RATIO * power,
+      );
+    }
     return rivals.find(
-      (peak) =>
-        peak.power > ratio * station.power ||
-        (idleFrames > REPLY_WAIT_FRAMES && this.isReply(peak, idleFrames)),
+      (peak) => this.isReply(peak, station) || this.isDominant(peak, station),
     );
   }
 
-  private isReply(peak: Peak, idleFrames: number): boolean {
-    const peaksDuringOver =
-      this.peakHistory[Math.floor(idleFrames / FRAMES_PER_BLOCK)] ?? [];
-    const earlierPower = findPeakNear(peaksDuringOver, peak.toneHz)?.power ?? 0;
-    return earlierPower < NEIGHBOR_POWER_RATIO * peak.power;
+  private isReply(peak: Peak, { idleFrames, power }: StationState): boolean {
+    if (
+      idleFrames < OVER_END_FRAMES ||
+      peak.power < MIN_REPLY_POWER_RATIO * power
+    )
+      return false;
+    return (
+      this.getPastPower(peak, idleFrames) < NEIGHBOR_POWER_RATIO * peak.power
+    );
+  }
+
+  private isDominant(peak: Peak, { power }: StationState): boolean {
+    return (
+      peak.power > TAKEOVER_RATIO * power &&
+      this.getPastPower(peak, TAKEOVER_FRAMES) >
+        NEIGHBOR_POWER_RATIO * peak.power
+    );
+  }
+
+  private getPastPower({ toneHz }: Peak, ageFrames: number): number {
+    const peaks =
+      this.peakHistory[Math.floor(ageFrames / FRAMES_PER_BLOCK)] ?? [];
+    return findPeakNear(peaks, toneHz)?.power ?? 0;
   }
 }

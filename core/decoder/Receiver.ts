@@ -1,0 +1,142 @@
+import { Channel, type ChannelSettings } from './Channel';
+import { alignToBlock, MAX_REREAD_FRAMES } from './frames';
+import type { LanguageState } from './language/LanguageState';
+import { DEFAULT_BEAM_WIDTH } from './search/Beam';
+import type { SearchWord } from './search/readWords';
+import type { BandHistory } from './tone/BandHistory';
+import { type Peak, PeakFinder } from './tone/PeakFinder';
+import {
+  findPeakNear,
+  isSameTone,
+  OVER_END_FRAMES,
+  RELEASE_FRAMES,
+  StationSelector,
+} from './tone/StationSelector';
+
+export interface ReceivedWord extends SearchWord {
+  toneHz: number;
+}
+
+/** Blocks decoded per block of input while a new channel catches up. */
+const CATCH_UP_BLOCKS = 8;
+/** How far a finger on the waterfall may miss a signal. */
+const LOCK_RANGE_HZ = 60;
+
+/** Keeps one channel on the station most worth copying. */
+export class Receiver {
+  readonly settings: ChannelSettings = {
+    beamWidth: DEFAULT_BEAM_WIDTH,
+    manualThreshold: null,
+  };
+  channel: Channel | null = null;
+  isLocked = false;
+  private readonly peakFinder: PeakFinder;
+  private readonly selector = new StationSelector();
+  private peaks: Peak[] = [];
+  private committedWords: ReceivedWord[] = [];
+  /** Carries the recent words over to the next station, which will repeat the calls. */
+  private language: LanguageState | undefined;
+  /** The audio before this frame has been copied. */
+  private copiedFrame = 0;
+  /** `copiedFrame` when the channel was opened. */
+  private copiedFrameBeforeChannel = 0;
+  /** The caller's clock may have jumped at this frame, so nothing before it is read again. */
+  private flushedFrame = 0;
+
+  constructor(private readonly band: BandHistory) {
+    this.peakFinder = new PeakFinder(band);
+  }
+
+  /** Takes in the band's latest block. */
+  processBlock(): void {
+    this.peaks = this.peakFinder.findPeaks();
+    const station = this.channel?.getStationState() ?? null;
+    const selectedPeak = this.selector.selectPeak(this.peaks, station);
+    const ownPeak = station && findPeakNear(this.peaks, station.toneHz);
+    if (selectedPeak && !this.isLocked) this.changeStation(selectedPeak);
+    else if (ownPeak) this.channel?.trackPeak(ownPeak);
+    else if (station && station.idleFrames > RELEASE_FRAMES && !this.isLocked)
+      this.closeChannel();
+
+    if (this.channel)
+      this.commitWords(
+        this.channel,
+        this.channel.advance(this.settings, CATCH_UP_BLOCKS),
+      );
+  }
+
+  /** Commits all pending text. No later channel reads the audio so far again. */
+  flush(): void {
+    if (this.channel)
+      this.commitWords(this.channel, this.channel.flush(this.settings));
+    this.copiedFrame = this.band.frameCount;
+    this.copiedFrameBeforeChannel = this.band.frameCount;
+    this.flushedFrame = this.band.frameCount;
+  }
+
+  /** Follows only the signal nearest `toneHz`, and reads its last seconds again. */
+  lockTone(toneHz: number): void {
+    this.isLocked = true;
+    const measureDistance = (peak: Peak) => Math.abs(peak.toneHz - toneHz);
+    const [peak = { toneHz, power: 0 }] = this.peaks
+      .filter((candidate) => measureDistance(candidate) <= LOCK_RANGE_HZ)
+      .sort(
+        (first, second) => measureDistance(first) - measureDistance(second),
+      );
+    if (this.channel && isSameTone(this.channel.getToneHz(), peak.toneHz))
+      return;
+    this.closeChannel();
+    this.openChannel(peak, this.flushedFrame);
+  }
+
+  /** Returns the words committed since the last call. */
+  takeCommittedWords(): ReceivedWord[] {
+    return this.committedWords.splice(0);
+  }
+
+  getProvisionalWords(): ReceivedWord[] {
+    return this.channel
+      ? addTone(this.channel, this.channel.provisionalWords)
+      : [];
+  }
+
+  private changeStation(peak: Peak): void {
+    // A station that takes over during an over has been sending beside the copied text.
+    const isTakeover =
+      (this.channel?.getStationState().idleFrames ?? Infinity) <
+      OVER_END_FRAMES;
+    this.closeChannel();
+    this.openChannel(
+      peak,
+      isTakeover ? this.copiedFrameBeforeChannel : this.copiedFrame,
+    );
+  }
+
+  private openChannel(peak: Peak, earliestFrame: number): void {
+    const startFrame = alignToBlock(
+      Math.max(earliestFrame, this.band.frameCount - MAX_REREAD_FRAMES),
+    );
+    this.channel = new Channel(this.band, peak, startFrame, this.language);
+    this.copiedFrameBeforeChannel = this.copiedFrame;
+  }
+
+  private closeChannel(): void {
+    const { channel } = this;
+    if (channel?.getStationState().hasCopied) {
+      this.commitWords(channel, channel.flush(this.settings));
+      this.language = channel.getLanguage();
+    }
+    this.channel = null;
+  }
+
+  private commitWords(channel: Channel, words: SearchWord[]): void {
+    for (const word of addTone(channel, words)) {
+      this.committedWords.push(word);
+      this.copiedFrame = Math.max(this.copiedFrame, word.endFrame);
+    }
+  }
+}
+
+function addTone(channel: Channel, words: SearchWord[]): ReceivedWord[] {
+  return words.map((word) => ({ ...word, toneHz: channel.getToneHz() }));
+}

@@ -1,0 +1,49 @@
+import { FRAME_MS } from './frames';
+import type { ReceivedWord } from './Receiver';
+import { WORD_GAP } from './search/segmentKinds';
+import type { DecodedWord } from './types';
+
+/** An over ends with a pause this long, which is also this many word gaps. */
+const OVER_PAUSE_MS = 3000;
+const OVER_PAUSE_WORD_GAPS = 2.5;
+/** More than a transmitter drifts from one word to the next. */
+const OTHER_STATION_HZ = 15;
+/** After a shorter pause, this ratio of speeds shows another operator on the same tone. */
+const OTHER_STATION_SPEED_RATIO = 1.25;
+const HANDOVER_PAUSE_MS = 1200;
+
+/** Converts frames to milliseconds from `offsetMs`, and marks the first word of each over. */
+export function describeWords(
+  words: readonly ReceivedWord[],
+  previousWord: DecodedWord | null,
+  offsetMs: number,
+): DecodedWord[] {
+  let previous = previousWord;
+  return words.map((word) => {
+    const startMs = word.startFrame * FRAME_MS + offsetMs;
+    previous = {
+      characters: word.characters,
+      startMs,
+      endMs: word.endFrame * FRAME_MS + offsetMs,
+      startsOver:
+        !previous || isNewOver(word, previous, startMs - previous.endMs),
+      wpm: word.wpm,
+      toneHz: word.toneHz,
+    };
+    return previous;
+  });
+}
+
+function isNewOver(
+  word: ReceivedWord,
+  previous: DecodedWord,
+  pauseMs: number,
+): boolean {
+  if (Math.abs(word.toneHz - previous.toneHz) > OTHER_STATION_HZ) return true;
+  const { timing } = word.marks[word.marks.length - 1];
+  const wordGapMs = Math.exp(timing.means[WORD_GAP]) * FRAME_MS;
+  if (pauseMs > Math.max(OVER_PAUSE_MS, OVER_PAUSE_WORD_GAPS * wordGapMs))
+    return true;
+  const speedRatio = Math.max(word.wpm / previous.wpm, previous.wpm / word.wpm);
+  return pauseMs > HANDOVER_PAUSE_MS && speedRatio > OTHER_STATION_SPEED_RATIO;
+}

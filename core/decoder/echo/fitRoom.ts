@@ -1,0 +1,133 @@
+import {
+  type ComplexArray,
+  computePowers,
+  createComplexArray,
+  rotateComplex,
+} from '@/core/dsp/complexArray';
+import { computeQuantile } from '@/core/dsp/statistics';
+import { MIN_POWER } from '@/core/decoder/frames';
+
+import { fitMarks, type MarkFit } from './fitMarks';
+import { fitResponse } from './fitResponse';
+import { PRECURSOR_COUNT, RoomResponse } from './RoomResponse';
+
+export interface RoomFit {
+  response: RoomResponse;
+  marks: MarkFit;
+}
+
+/** Index in a window of the first frame of its first mark, which follows silence. */
+export const ONSET_INDEX = 6;
+
+/** The key is down about half the time, so this quantile lies within the marks. */
+const MARK_QUANTILE = 0.85;
+/** The first mark is a dit or a dah, of unknown speed: both lengths are tried. */
+const ONSET_TAP_COUNTS = [7, 14];
+const SCREENING_ITERATIONS = 3;
+const FINAL_ITERATIONS = 4;
+const TRACKING_ITERATIONS = 2;
+/** Description length of a mark in nats: many short marks can fit anything. */
+const MARK_COST = 12;
+
+/** Returns the gain that brings the marks of `signal` to unit amplitude. */
+export function computeUnitGain(signal: ComplexArray): number {
+  return (
+    1 /
+    Math.sqrt(computeQuantile(computePowers(signal), MARK_QUANTILE) + MIN_POWER)
+  );
+}
+
+/**
+ * Blind deconvolution: alternates between the marks, given the room, and the
+ * room, given the marks. That has local minima, so it starts from several
+ * guesses. Yields after each iteration, for the caller to spread the work.
+ */
+export function* searchRoom(
+  heard: ComplexArray,
+  directFit: MarkFit,
+): Generator<void, RoomFit> {
+  const { phaseStep } = directFit;
+  let best = yield* iterateFit(heard, directFit, SCREENING_ITERATIONS);
+  for (const tapCount of ONSET_TAP_COUNTS) {
+    const response = readResponseFromOnset(heard, tapCount, phaseStep);
+    const fit = yield* iterateFit(
+      heard,
+      guessMarks(heard, response, phaseStep),
+      SCREENING_ITERATIONS,
+    );
+    if (computeCost(fit) < computeCost(best)) best = fit;
+  }
+  return yield* iterateFit(heard, best.marks, FINAL_ITERATIONS);
+}
+
+/** Follows a known room through a new window. */
+export function trackRoom(
+  heard: ComplexArray,
+  response: RoomResponse,
+  phaseStep: number,
+): Generator<void, RoomFit> {
+  return iterateFit(
+    heard,
+    guessMarks(heard, response, phaseStep),
+    TRACKING_ITERATIONS,
+  );
+}
+
+function* iterateFit(
+  heard: ComplexArray,
+  initialMarks: MarkFit,
+  iterationCount: number,
+): Generator<void, RoomFit> {
+  const source = rotateComplex(
+    initialMarks.keyed,
+    0,
+    1 / initialMarks.amplitude,
+  );
+  const response = fitResponse(heard, source);
+  const marks = fitMarks(
+    response.deconvolve(heard, source),
+    initialMarks.phaseStep,
+  );
+  yield;
+  return iterationCount > 1
+    ? yield* iterateFit(heard, marks, iterationCount - 1)
+    : { response, marks };
+}
+
+function guessMarks(
+  heard: ComplexArray,
+  response: RoomResponse,
+  phaseStep: number,
+): MarkFit {
+  const source = response.deconvolve(
+    heard,
+    createComplexArray(heard.real.length),
+  );
+  return fitMarks(rotateComplex(source, 0, computeUnitGain(source)), phaseStep);
+}
+
+/** A mark after silence shows the step response, whose differences are the taps. */
+function readResponseFromOnset(
+  { real, imaginary }: ComplexArray,
+  tapCount: number,
+  phaseStep: number,
+): RoomResponse {
+  const cosine = Math.cos(phaseStep);
+  const sine = Math.sin(phaseStep);
+  const taps = createComplexArray(tapCount);
+  for (let tap = 0; tap < tapCount; tap++) {
+    const now = ONSET_INDEX - PRECURSOR_COUNT + tap;
+    taps.real[tap] =
+      real[now] - real[now - 1] * cosine + imaginary[now - 1] * sine;
+    taps.imaginary[tap] =
+      imaginary[now] - real[now - 1] * sine - imaginary[now - 1] * cosine;
+  }
+  return new RoomResponse(taps);
+}
+
+export function computeCost({ marks }: Pick<RoomFit, 'marks'>): number {
+  return (
+    Math.log(marks.misfit) +
+    (MARK_COST * marks.markCount) / marks.keyed.real.length
+  );
+}

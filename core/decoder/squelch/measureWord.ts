@@ -1,0 +1,124 @@
+import type { Baseband } from '@/core/decoder/evidence/Baseband';
+import { FRAME_MS, HISTORY_MASK, MIN_POWER } from '@/core/decoder/frames';
+import type { Mark } from '@/core/decoder/search/Hypothesis';
+import type { SearchWord } from '@/core/decoder/search/readWords';
+import type { BandHistory, FrameRange } from '@/core/decoder/tone/BandHistory';
+import { BIN_COUNT, findNearestBin } from '@/core/decoder/tone/bins';
+import { computeSum } from '@/core/dsp/statistics';
+import { convertWpmToDitMs } from '@/core/morse/timing';
+
+/** What tells Morse from noise, speech and music. */
+export interface WordMeasures {
+  markCount: number;
+  markPower: number;
+  /** Energy of a dit over the noise density in the gaps. */
+  ditSnr: number;
+  /** Mean absolute error of the log durations. */
+  timingError: number;
+  /** Power of the strongest other tone that moves with or against the key, over ours. */
+  companionRatio: number;
+}
+
+/** Only the end of a longer word is measured: its start may have left the history. */
+const MAX_MEASURED_FRAMES = 400;
+/** Frames after the last mark that count as its gap. */
+const TRAILING_GAP_FRAMES = 20;
+/** Bins on each side that a tone's own main lobe covers. */
+const OWN_BIN_RADIUS = 2;
+/** An unrelated station's power differs by chance up to this much between marks and gaps. */
+const CHANCE_POWER_RATIO = 2;
+
+export function measureWord(
+  word: SearchWord,
+  baseband: Baseband,
+  band: BandHistory,
+  toneHz: number,
+): WordMeasures {
+  const marks = word.marks.filter(
+    (mark) => mark.endFrame > word.endFrame - MAX_MEASURED_FRAMES,
+  );
+  // The first frame of a mark or gap holds the edge.
+  const markRanges = marks.map((mark): FrameRange => [
+    Math.min(mark.startFrame + 1, mark.endFrame - 1),
+    mark.endFrame,
+  ]);
+  const gapRanges = marks.map((mark, index): FrameRange => [
+    mark.endFrame + 1,
+    marks[index + 1]?.startFrame ?? mark.endFrame + TRAILING_GAP_FRAMES,
+  ]);
+  const markPower = averageOverRanges(markRanges, (range) =>
+    measureCoherentEnergy(baseband, range),
+  );
+  const gapPower = averageOverRanges(gapRanges, (range) =>
+    baseband.sumPower(...range),
+  );
+  return {
+    markCount: word.marks.length,
+    markPower,
+    ditSnr:
+      (markPower / (gapPower + MIN_POWER)) *
+      (convertWpmToDitMs(word.wpm) / FRAME_MS),
+    timingError: measureTimingError(word.marks),
+    companionRatio: measureCompanionRatio(
+      band.averageSpectra(markRanges),
+      band.averageSpectra(gapRanges),
+      findNearestBin(toneHz),
+    ),
+  };
+}
+
+function averageOverRanges(
+  ranges: FrameRange[],
+  measureEnergy: (range: FrameRange) => number,
+): number {
+  return (
+    computeSum(ranges.map(measureEnergy)) /
+    computeSum(ranges.map((range) => range[1] - range[0]))
+  );
+}
+
+function measureCoherentEnergy(
+  { real, imaginary }: Baseband,
+  [startFrame, endFrame]: FrameRange,
+): number {
+  let sumReal = 0;
+  let sumImaginary = 0;
+  for (let frame = startFrame; frame < endFrame; frame++) {
+    sumReal += real[frame & HISTORY_MASK];
+    sumImaginary += imaginary[frame & HISTORY_MASK];
+  }
+  return (
+    (sumReal * sumReal + sumImaginary * sumImaginary) / (endFrame - startFrame)
+  );
+}
+
+function measureTimingError(marks: Mark[]): number {
+  const { means } = marks[marks.length - 1].timing;
+  let errorSum = 0;
+  marks.forEach(({ kind, precedingKind, startFrame, endFrame }, index) => {
+    errorSum += Math.abs(Math.log(endFrame - startFrame) - means[kind]);
+    if (index === 0) return;
+    errorSum += Math.abs(
+      Math.log(startFrame - marks[index - 1].endFrame) - means[precedingKind],
+    );
+  });
+  return errorSum / (2 * marks.length - 1);
+}
+
+/** Speech has harmonics during the marks, and a melody has other notes in the gaps. */
+function measureCompanionRatio(
+  inMarks: Float64Array,
+  inGaps: Float64Array,
+  toneBin: number,
+): number {
+  let companionPower = 0;
+  for (let bin = 0; bin < BIN_COUNT; bin++) {
+    if (Math.abs(bin - toneBin) <= OWN_BIN_RADIUS) continue;
+    companionPower = Math.max(
+      companionPower,
+      inMarks[bin] - CHANCE_POWER_RATIO * inGaps[bin],
+      inGaps[bin] - CHANCE_POWER_RATIO * inMarks[bin],
+    );
+  }
+  return companionPower / (inMarks[toneBin] + MIN_POWER);
+}
