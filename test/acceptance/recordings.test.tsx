@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { convertMsToSamples } from '@/core/dsp/sampleRate';
 import { encodePcm16Wav } from '@/core/wav/encodeWav';
+import { loadNodeModel } from '@/scripts/autocorrect/loadNodeModel';
+import { createAutocorrectEngine } from '@/services/autocorrect/createAutocorrectEngine';
 import { simulateSignal } from '@/simulation/simulateSignal';
 import {
   advanceTime,
@@ -15,6 +18,19 @@ import { flushPromises } from '@/test/flushPromises';
 
 const STATION = { wpm: 25, toneHz: 700, snrDb: 20 };
 const CALL = simulateSignal({ ...STATION, text: 'CQ DE K1ABD K' });
+
+/** The C of the first call sign fades out, so only its later repeats reveal it. */
+function simulateFadedCall() {
+  const signal = simulateSignal({
+    ...STATION,
+    text: 'CQ DE K1ABC K1ABC K1ABC K',
+    snrDb: -6,
+  });
+  const noise = signal.samples.slice(-convertMsToSamples(600));
+  const fadeEnd = convertMsToSamples(signal.words[2].endMs + 10);
+  signal.samples.set(noise, fadeEnd - noise.length);
+  return signal;
+}
 
 async function recordSession(services, signal = CALL) {
   await pressButton('Start');
@@ -53,6 +69,25 @@ test('Autocorrect runs, then shows its text beside the unchanged original', asyn
   expect(
     screen.getByRole('button', { name: /^K1ABC, United States/ }),
   ).toBeOnTheScreen();
+});
+
+test('the real model recovers a call sign that the live decoder got wrong', async () => {
+  const services = await launchApp();
+  services.autocorrectEngine = createAutocorrectEngine({
+    files: services.fileStore,
+    clock: services.clock,
+    loadModel: loadNodeModel,
+  });
+  const signal = simulateFadedCall();
+  await recordSession(services, signal);
+  await openLatestSession();
+
+  await pressButton('Autocorrect');
+  await finishBackgroundTask(services);
+  expect(
+    screen.getByLabelText('Received: CQ DE K1AB K1ABC K1ABC K'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText(`Corrected: ${signal.text}`)).toBeOnTheScreen();
 });
 
 test('an Autocorrect that fails after the user has left offers Retry', async () => {
