@@ -18,8 +18,9 @@ export type { LogbookStore };
 
 export function createLogbookStore(context: StoreContext): LogbookStore {
   const { services, database } = context;
-  return createStore<LogbookState>((set, _get, store) => ({
+  return createStore<LogbookState>((set, get, store) => ({
     revision: 0,
+    lastAddedContactId: null,
     activeTransfer: null,
     importReport: null,
     ...createTransferActions(context, store),
@@ -30,6 +31,11 @@ export function createLogbookStore(context: StoreContext): LogbookStore {
         createContact(details, identity, timeMs),
       ]);
       increaseRevision(store);
+    },
+
+    async addContact(details, identity) {
+      await get().saveContact(details, identity);
+      set({ lastAddedContactId: identity.id });
     },
 
     async deleteContact(contactId) {

@@ -10,12 +10,15 @@ import { LogbookErrorState } from '@/components/logbook/LogbookErrorState';
 import { LogbookFooter } from '@/components/logbook/LogbookFooter';
 import { Screen } from '@/components/Screen';
 import { useLogbookQuery } from '@/hooks/logbook/useLogbookQuery';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useStores } from '@/hooks/useStores';
 import { getLogbookStatistics } from '@/services/logbook/contactStatistics';
 
 export function LogbookScreen() {
   const { logbook } = useStores();
   const isBusy = useStore(logbook, (state) => state.activeTransfer !== null);
+  const lastAddedId = useStore(logbook, (state) => state.lastAddedContactId);
+  const isSearching = useIsKeyboardVisible();
   const statistics = useLogbookQuery(getLogbookStatistics);
   const isLoaded = statistics.status === 'success';
   const hasContacts = isLoaded && statistics.data.contactCount > 0;
@@ -30,13 +33,16 @@ export function LogbookScreen() {
     <Screen
       title="Logbook"
       actions={hasContacts && <IconButton {...importButtonProps} />}
-      footer={<LogbookFooter hasContacts={hasContacts} />}
+      footer={!isSearching && <LogbookFooter hasContacts={hasContacts} />}
     >
       {statistics.status === 'loading' && <LoadingState />}
       {statistics.status === 'error' && (
         <LogbookErrorState onRetry={statistics.retry} />
       )}
-      {hasContacts && <LogbookBrowser statistics={statistics.data} />}
+      {hasContacts && (
+        // The key resets a search or scroll position that would hide a new contact.
+        <LogbookBrowser key={lastAddedId} statistics={statistics.data} />
+      )}
       {isLoaded && !hasContacts && (
         <EmptyState
           icon="book-outline"

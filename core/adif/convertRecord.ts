@@ -32,9 +32,20 @@ const CONFIRMATION_FIELDS = [
 
 /** The fields whose values reach a Contact. */
 export const KEPT_FIELDS: ReadonlySet<string> = new Set([
-  ...['CALL', 'QSO_DATE', 'TIME_ON', 'BAND', 'FREQ', 'MODE'],
-  ...['RST_SENT', 'RST_RCVD', 'NAME', 'COMMENT', 'NOTES'],
-  ...['NAME_INTL', 'COMMENT_INTL', 'NOTES_INTL'],
+  'CALL',
+  'QSO_DATE',
+  'TIME_ON',
+  'BAND',
+  'FREQ',
+  'MODE',
+  'RST_SENT',
+  'RST_RCVD',
+  'NAME',
+  'COMMENT',
+  'NOTES',
+  'NAME_INTL',
+  'COMMENT_INTL',
+  'NOTES_INTL',
   ...CONFIRMATION_FIELDS,
 ]);
 

@@ -1,6 +1,6 @@
 import { AdifReader, isAdifText, type AdifFields } from './AdifReader';
 
-export interface AdifFile {
+interface AdifFile {
   isAdif: boolean;
   header: AdifFields;
   records: AdifFields[];

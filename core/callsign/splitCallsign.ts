@@ -1,6 +1,6 @@
 import { getCountryIndex } from './countryIndex';
 
-export interface CallsignParts {
+interface CallsignParts {
   /** The parts before the home call: `EA8` in `EA8/G4ABC/P`. */
   prefixes: string[];
   /** The call that the licence names: `G4ABC` in `EA8/G4ABC/P`. */

@@ -3,12 +3,11 @@ import { classifyToken } from './classifyToken';
 /** Replaces a character that was not copied clearly; no call contains it. */
 export const UNCERTAIN_SYMBOL = '*';
 
-/**
- * A prosign, a summit reference (W7A/MN-001), a run of call sign characters,
- * or one punctuation mark.
- */
-const TOKEN_PATTERN =
-  /<[A-Z]+>|\w{1,3}\/[A-Z]{2}-?\d{3}|[A-Z0-9*]+(\/[A-Z0-9*]+)*|\S/g;
+/** A prosign, a run of call sign characters, or one punctuation mark. */
+const TOKEN_PATTERN = /<[A-Z]+>|[A-Z0-9*]+(\/[A-Z0-9*]+)*|\S/g;
+
+/** A SOTA summit such as W7A/MN-001, which starts like a portable call. */
+const SUMMIT_REFERENCE_PATTERN = /^\w{1,3}\/[A-Z]{2}-?\d{3}/;
 
 /** A question mark this near the edge of a call replaces a character: K1A?C. */
 const INNER_QUESTION_MARK_PATTERN = /^\w?\?(?=\w)|\?(?=\w\w?\b)/g;
@@ -38,6 +37,7 @@ const JOINED_WORD_PATTERNS = [
  */
 export function tokenizeWord(word: string): string[] {
   const tokens = word
+    .replace(SUMMIT_REFERENCE_PATTERN, '')
     .replace(INNER_QUESTION_MARK_PATTERN, UNCERTAIN_SYMBOL)
     .match(TOKEN_PATTERN);
   return tokens?.flatMap(splitJoinedWords) ?? [];

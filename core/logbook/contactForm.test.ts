@@ -55,7 +55,11 @@ test('accepts the reports of an imported contact as they are', () => {
 
 test('whatever is accepted reads back unchanged from the form', () => {
   const fieldName = fc.constantFrom(
-    ...['callsign', 'qsoDateUtc', 'timeOnUtc', 'frequency', 'rstSent'],
+    'callsign',
+    'qsoDateUtc',
+    'timeOnUtc',
+    'frequency',
+    'rstSent',
   );
   const text = fc.oneof(
     fc.string({ unit: 'binary' }),

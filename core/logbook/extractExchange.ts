@@ -1,7 +1,7 @@
 import { extractName } from './exchange/extractName';
 import { extractReport } from './exchange/extractReport';
 
-export interface Exchange {
+interface Exchange {
   rstRcvd: string | null;
   /** In upper case, as it was sent. */
   name: string | null;

@@ -59,7 +59,7 @@ export function getUtcDateTime(timeMs: number): UtcDateTime {
   };
 }
 
-/** Runs for every imported record, where a luxon DateTime would double the cost. */
+/** Runs for every imported record, so it avoids the cost of a luxon DateTime. */
 export function convertToTimeMs({
   qsoDateUtc,
   timeOnUtc,

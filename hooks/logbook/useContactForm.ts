@@ -32,8 +32,10 @@ export function useContactForm({ isNew, identity, details }: ContactDraft) {
 
   async function saveDetails(newDetails: ContactDetails) {
     try {
-      // Writing an unchanged contact would count it as not yet exported.
-      if (isNew || isDirty) {
+      if (isNew) {
+        await logbook.getState().addContact(newDetails, identity);
+      } else if (isDirty) {
+        // Writing an unchanged contact would count it as not yet exported.
         await logbook.getState().saveContact(newDetails, identity);
       }
       services.haptics.playLightImpact();

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@/constants/limits';
 import type { Contact, Tuning } from '@/core/logbook/Contact';
 import { createSearchText } from '@/core/logbook/searchText';
 import { getUtcDateTime } from '@/core/logbook/utcDateTime';
@@ -16,7 +17,7 @@ import {
 export const CONTACT_BATCH_SIZE = 100;
 
 /** A radio is probably still on the frequency of a contact this recent. */
-const RECENT_CONTACT_AGE_MS = 60 * 60 * 1000;
+const RECENT_CONTACT_AGE_MS = 60 * MS_PER_MINUTE;
 
 /** The session may have been deleted, which must not fail the save. */
 const COLUMN_PLACEHOLDERS = CONTACT_COLUMNS.map((column) =>

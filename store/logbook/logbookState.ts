@@ -5,12 +5,14 @@ import type { ContactDetails, ContactIdentity } from '@/core/logbook/Contact';
 
 export type TransferKind = 'import' | 'export';
 
-export interface ContactActions {
+interface ContactActions {
   /** Adds the contact, or replaces the one with that id. Rejects on failure. */
   saveContact(
     details: ContactDetails,
     identity: ContactIdentity,
   ): Promise<void>;
+  /** As saveContact, and sets `lastAddedContactId`. */
+  addContact(details: ContactDetails, identity: ContactIdentity): Promise<void>;
   /** Rejects on failure. */
   deleteContact(contactId: string): Promise<void>;
 }
@@ -25,6 +27,7 @@ export interface TransferActions {
 export interface LogbookState extends ContactActions, TransferActions {
   /** Increases with each change to the Contact table, so that queries rerun. */
   revision: number;
+  lastAddedContactId: string | null;
   /** `progress` is 0 to 1. */
   activeTransfer: { kind: TransferKind; progress: number } | null;
   /** The result of the last import, until the user dismisses it. */

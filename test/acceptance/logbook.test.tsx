@@ -182,6 +182,12 @@ describe('after an import', () => {
     expect(getRowLabels()).toEqual([expect.stringMatching(/^G4ABC, /)]);
   });
 
+  test('an earlier search does not hide a new contact', async () => {
+    await typeText('Search contacts', 'england');
+    await logContact({ 'Call sign': 'JA1XYZ' });
+    expect(getRowLabels()).toContainEqual(expect.stringMatching(/^JA1XYZ, /));
+  });
+
   test('a contact with no reports can be confirmed', async () => {
     await pressButton(/^K1ABC, /);
     await pressElement('switch', 'Confirmed');
