@@ -64,7 +64,8 @@ export function TranscriptPlaceholder() {
       {status === 'idle' && (
         <Button
           label="Hear a sample"
-          icon="volume-medium-outline"
+          icon={hasLargeText ? undefined : 'volume-medium-outline'}
+          size={hasLargeText ? 'small' : 'medium'}
           variant="outline"
           onPress={playSample}
           style={styles.button}
@@ -80,7 +81,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   morse: { flexDirection: 'row', marginBottom: spacing.xs },
   text: { maxWidth: 280, textAlign: 'center' },

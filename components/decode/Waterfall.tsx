@@ -23,7 +23,11 @@ import { PanelText } from './PanelText';
 import { WaterfallPlot } from './WaterfallPlot';
 
 const AXIS_TONES_HZ = [400, 600, 800, 1000];
+const AXIS_LABEL_WIDTH = 48;
+const POINTER_SIZE = 6;
+
 const CENTER_TONE_HZ = (SPECTRUM_MIN_HZ + SPECTRUM_MAX_HZ) / 2;
+/** Screen reader actions, which move the lock by the width of a signal. */
 const ACTION_STEPS_HZ: Record<string, number> = {
   'Lock higher': 100,
   'Lock lower': -100,
@@ -114,9 +118,6 @@ function FrequencyAxis() {
 function getPositionStyle(toneHz: number): Pick<ViewStyle, 'left'> {
   return { left: `${100 * convertToneToFraction(toneHz)}%` };
 }
-
-const AXIS_LABEL_WIDTH = 48;
-const POINTER_SIZE = 6;
 
 const styles = StyleSheet.create({
   waterfall: {

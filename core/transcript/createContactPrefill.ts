@@ -1,6 +1,6 @@
 import { splitCallsign } from '@/core/callsign/splitCallsign';
 import type { ContactPrefill } from '@/core/logbook/ContactPrefill';
-import { extractExchange, type Exchange } from '@/core/logbook/extractExchange';
+import { extractExchange } from '@/core/logbook/extractExchange';
 
 import { splitOvers, type Over } from './overs';
 import type { MeasuredWord } from './types';
@@ -40,6 +40,6 @@ export function createContactPrefill(
   };
 }
 
-function readExchange(overs: Over[]): Exchange {
+function readExchange(overs: Over[]) {
   return extractExchange(overs.map((over) => over.text).join('\n'));
 }

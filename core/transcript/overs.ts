@@ -26,21 +26,21 @@ export function splitOvers(
   const ownHomeCall = splitCallsign(ownCall).homeCall;
   const overs: Over[] = [];
   for (const group of groupByTransmission(words)) {
-    const { words: overWords, namedSender, calls } = group;
+    const { namedSender, calls } = group;
     const recentOvers = overs
       .slice(-RECENT_OVER_COUNT)
       .filter((over) => over.sender !== null)
       .reverse();
-    const signal = readSignal(overWords);
+    const signal = readSignal(group.words);
     const sender =
-      overWords[0].direction === 'tx'
+      group.words[0].direction === 'tx'
         ? ownHomeCall
         : (namedSender ?? findSenderBySignal(signal, recentOvers));
     const addressee =
       calls.find((call) => call !== sender && call !== namedSender) ??
       findPartner(sender, recentOvers);
     overs.push({
-      text: getDisplayedText(overWords),
+      text: getDisplayedText(group.words),
       signal,
       sender,
       addressee,

@@ -13,7 +13,7 @@ import { SearchEffortController } from './SearchEffortController';
 import { TransmissionMute } from './TransmissionMute';
 
 /** What changes with every buffer and is shown, but never stored. */
-export interface LiveReadings {
+interface LiveReadings {
   provisionalWords: TranscriptWord[];
   signal: SignalStatus;
   spectrum: Float32Array;

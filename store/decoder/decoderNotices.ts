@@ -25,9 +25,8 @@ export const SAVING_NOTICES: Partial<Record<SavingState, Notice>> = {
 export const FAILURE_NOTICES: Record<DecodingFailure, Notice> = {
   closeFailed: {
     kind: 'error',
-    title: 'The end of this session was not saved',
-    message:
-      'Free some storage. What was saved earlier stays under Recordings.',
+    title: 'The end of this session is not saved yet',
+    message: 'Free some storage and keep Zerobeat open. It will then be saved.',
   },
   sampleFailed: {
     kind: 'error',

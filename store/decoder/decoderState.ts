@@ -15,6 +15,7 @@ const MAX_CALLSIGN_COUNT = 20;
 /** Over an hour at 20 WPM, which is longer than a contact. */
 const MAX_RECENT_WORD_COUNT = 1500;
 
+/** Larger than the jitter of the tone estimate. */
 const TONE_STEP_HZ = 5;
 
 /** While `paused` the Session is open, but a call or an app has the input. */

@@ -185,7 +185,9 @@ describe('a disk that fills', () => {
     const app = await createListeningHarness();
     app.databaseFile.isDiskFull = true;
     await app.getState().stop();
-    expect(app.getNoticeTitle()).toBe('The end of this session was not saved');
+    expect(app.getNoticeTitle()).toBe(
+      'The end of this session is not saved yet',
+    );
     expect(app.audioInput.activeSource).toBeNull();
   });
 });
