@@ -6,11 +6,8 @@ import {
   upsertContacts,
 } from '@/services/logbook/contactRepository';
 
-import {
-  increaseRevision,
-  type LogbookState,
-  type LogbookStore,
-} from './logbook/logbookState';
+import { increaseRevision } from './increaseRevision';
+import type { LogbookState, LogbookStore } from './logbook/logbookState';
 import { createTransferActions } from './logbook/transferActions';
 import type { StoreContext } from './StoreContext';
 

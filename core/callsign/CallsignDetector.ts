@@ -6,7 +6,7 @@ import { normalizeCallsign } from './parseCallsign';
 import { splitCallsign } from './splitCallsign';
 import { tokenizeWord, UNCERTAIN_SYMBOL } from './tokenizeWord';
 
-interface CallsignMention {
+export interface CallsignMention {
   callsign: string;
   /** True after DE or in a CQ, where a station identifies itself. */
   isSender: boolean;

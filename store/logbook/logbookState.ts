@@ -36,7 +36,3 @@ export interface LogbookState extends ContactActions, TransferActions {
 }
 
 export type LogbookStore = StoreApi<LogbookState>;
-
-export function increaseRevision(store: LogbookStore): void {
-  store.setState(({ revision }) => ({ revision: revision + 1 }));
-}

@@ -6,15 +6,15 @@ import { markContactsExported } from '@/services/logbook/contactRepository';
 import { getLogbookStatistics } from '@/services/logbook/contactStatistics';
 import type { TransferOptions } from '@/services/logbook/TransferOptions';
 import { CancellationError } from '@/services/system/TimeSlicer';
+import { increaseRevision } from '@/store/increaseRevision';
 import type { Notice } from '@/store/noticeStore';
 import { roundProgress } from '@/store/roundProgress';
 import type { StoreContext } from '@/store/StoreContext';
 
-import {
-  increaseRevision,
-  type LogbookStore,
-  type TransferActions,
-  type TransferKind,
+import type {
+  LogbookStore,
+  TransferActions,
+  TransferKind,
 } from './logbookState';
 import {
   describeExportFailure,
