@@ -1,8 +1,6 @@
 const UINT32_RANGE = 2 ** 32;
 /** 2^32 divided by the golden ratio: the increment of a Weyl sequence. */
 const WEYL_INCREMENT = 0x9e3779b9;
-const BYTE_SUM_MEAN = 4 * 127.5;
-const BYTE_SUM_DEVIATION = Math.sqrt((4 * (256 ** 2 - 1)) / 12);
 
 function hashInteger(value: number): number {
   let hash = Math.imul(value ^ (value >>> 16), 0x21f0aaad);
@@ -52,17 +50,6 @@ export class Random {
         return x * Math.sqrt((-2 * Math.log(radiusSquared)) / radiusSquared);
       }
     }
-  }
-
-  /** Unit variance from the sum of four random bytes: fast enough for audio. */
-  approximateGaussian(): number {
-    const bits = this.nextSeed() | 0;
-    const sum =
-      (bits & 255) +
-      ((bits >>> 8) & 255) +
-      ((bits >>> 16) & 255) +
-      (bits >>> 24);
-    return (sum - BYTE_SUM_MEAN) / BYTE_SUM_DEVIATION;
   }
 
   chance(probability: number): boolean {

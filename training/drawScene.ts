@@ -3,7 +3,7 @@ import { convertWpmToDitMs, WORD_GAP_UNITS } from '@/core/morse/timing';
 import { fillOver, type Station } from '@/simulation/conditions';
 import type { Random } from '@/simulation/Random';
 import type { ContactOptions } from '@/simulation/simulateContact';
-import type { NoiseOptions } from '@/simulation/simulateNoise';
+import { type NoiseOptions, simulateNoise } from '@/simulation/simulateNoise';
 import type { Channel, Room } from '@/simulation/types';
 
 import { drawShuffledText, drawStation } from './drawStation';
@@ -100,6 +100,21 @@ function drawNeighbor({ toneHz }: Station, random: Random): Station {
   };
 }
 
+function drawBandNoise(
+  recordings: Float32Array[],
+  snrDb: number,
+  random: Random,
+): Float32Array | undefined {
+  if (snrDb > 5 && snrDb < 25 && random.chance(0.08)) {
+    return simulateNoise(drawNoiseScene(random)).samples;
+  }
+  if (recordings.length === 0 || random.chance(0.88)) return undefined;
+  const recording = random.pick(recordings);
+  const length = Math.min(recording.length, 30 * SAMPLE_RATE_HZ);
+  const start = random.integer(0, recording.length - length);
+  return recording.subarray(start, start + length);
+}
+
 /** `bandNoises` are recordings that sometimes replace the white noise. */
 export function drawSignalScene(
   bandNoises: Float32Array[],
@@ -128,7 +143,8 @@ export function drawSignalScene(
 
   const scene: ContactOptions = {
     ...drawChannel(first.toneHz, random),
-    snrDb,
+    snrDb: random.chance(0.02) ? undefined : snrDb,
+    bandNoise: drawBandNoise(bandNoises, snrDb, random),
     room,
     overs: stations.map((station) =>
       fill(station, durationMs / stations.length),
@@ -143,14 +159,6 @@ export function drawSignalScene(
       durationMs * random.uniform(0.3, 1),
     );
     scene.interference = [{ ...neighbor, startMs: random.uniform(0, 3000) }];
-  }
-  if (bandNoises.length > 0 && random.chance(0.12)) {
-    const noise = random.pick(bandNoises);
-    const start = random.integer(
-      0,
-      Math.max(0, noise.length - 30 * SAMPLE_RATE_HZ),
-    );
-    scene.bandNoise = noise.subarray(start, start + 30 * SAMPLE_RATE_HZ);
   }
   return scene;
 }

@@ -8,6 +8,7 @@ import {
   ELEMENT_GAP,
   WORD_GAP,
 } from '@/core/autocorrect/keyStates';
+import { convertMsToSamples } from '@/core/dsp/sampleRate';
 import { MORSE_PATTERNS } from '@/core/morse/alphabet';
 import { applyChannel } from '@/simulation/channel/applyChannel';
 import { listMarks } from '@/simulation/keyText';
@@ -17,11 +18,12 @@ import {
   simulateContact,
 } from '@/simulation/simulateContact';
 import { simulateNoise } from '@/simulation/simulateNoise';
-import type { KeyedWord, SimulatedSignal } from '@/simulation/types';
+import type { Interval, KeyedWord, SimulatedSignal } from '@/simulation/types';
 
 import { drawNoiseScene, drawSignalScene } from './drawScene';
 
 const NOISE_EXAMPLE_FRACTION = 0.08;
+const MUTED_EXAMPLE_FRACTION = 0.08;
 /** Beyond this distance from the track a tone is hardly in the features. */
 const MAX_TRACKING_ERROR_HZ = 45;
 const MAX_MISSED_MARK_FRACTION = 0.05;
@@ -86,17 +88,34 @@ function isTracked(
   );
 }
 
+/** The app records digital silence in place of its own transmissions. */
+function muteOutside(
+  samples: Float32Array,
+  { startMs, endMs }: Interval,
+  random: Random,
+): void {
+  const drawMarginMs = () => random.logUniform(30, 2000);
+  samples.fill(0, 0, convertMsToSamples(Math.max(0, startMs - drawMarginMs())));
+  samples.fill(0, convertMsToSamples(endMs + drawMarginMs()));
+}
+
 /** Returns null for a scene whose label would not match its features. */
 export function simulateExample(
   bandNoises: Float32Array[],
   random: Random,
 ): Example | null {
+  const isMuted = random.chance(MUTED_EXAMPLE_FRACTION);
   if (random.chance(NOISE_EXAMPLE_FRACTION)) {
     const { samples } = simulateNoise(drawNoiseScene(random));
+    if (isMuted) muteOutside(samples, { startMs: 2000, endMs: 2100 }, random);
     return createExample(computeFeatureBlocks(samples), []);
   }
   const scene = drawSignalScene(bandNoises, random);
   const { samples, words } = simulateContact(scene);
+  if (isMuted) {
+    const { endMs } = words[words.length - 1];
+    muteOutside(samples, { startMs: words[0].startMs, endMs }, random);
+  }
   const blocks = computeFeatureBlocks(samples);
   return isTracked(scene, words, blocks) ? createExample(blocks, words) : null;
 }

@@ -7,12 +7,25 @@ import {
 
 import type { InferenceModel } from '@/services/autocorrect/InferenceModel';
 
+/** The loader always probes for WebGPU, and warns although we use the CPU. */
+async function loadRuntime(wasmDirectoryUrl: string): Promise<void> {
+  const { warn } = console;
+  console.warn = (message: unknown, ...details: unknown[]) => {
+    if (!String(message).includes('WebGPU')) warn(message, ...details);
+  };
+  try {
+    await loadLiteRt(wasmDirectoryUrl);
+  } finally {
+    console.warn = warn;
+  }
+}
+
 /** Runs a .tflite model in WebAssembly, in a browser or under Node. */
 export async function createLiteRtModel(
   wasmDirectoryUrl: string,
   modelBytes: Uint8Array,
 ): Promise<InferenceModel> {
-  await (getGlobalLiteRtPromise() ?? loadLiteRt(wasmDirectoryUrl));
+  await (getGlobalLiteRtPromise() ?? loadRuntime(wasmDirectoryUrl));
   const model = await loadAndCompile(modelBytes, { accelerator: 'wasm' });
   const [{ shape }] = model.getInputDetails();
 

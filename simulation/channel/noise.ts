@@ -30,7 +30,10 @@ export function addBandNoise(
   snrDb: number,
   noise: Float32Array,
 ): void {
-  const energy = noise.reduce((sum, sample) => sum + sample * sample, 0);
+  let energy = 0;
+  for (let index = 0; index < noise.length; index++) {
+    energy += noise[index] * noise[index];
+  }
   const gain =
     Math.sqrt((KEY_DOWN_POWER * noise.length) / energy) *
     convertDbToAmplitude(-snrDb);

@@ -16,6 +16,10 @@ const FFT_SIZE = 256;
 /** 0.12 Hz. */
 const STEP_HZ = HOP_RATE_HZ / FFT_SIZE;
 
+/** An echo makes rival peaks; one takes over only if it is this much higher. */
+const HOLD_RATIO = 2.5;
+const HOLD_RANGE_HZ = 1.5;
+
 const fft = new Fft(FFT_SIZE);
 const WINDOW = createHannWindow((2 * RADIUS_BLOCKS + 1) * HOPS_PER_BLOCK);
 
@@ -28,7 +32,11 @@ const real = new Float64Array(FFT_SIZE);
 const imaginary = new Float64Array(FFT_SIZE);
 
 /** Finds the strongest carrier in `bin`, from the bin's own time series. */
-function findCarrier(window: readonly (TrackedBlock | null)[], bin: number) {
+function findCarrier(
+  window: readonly (TrackedBlock | null)[],
+  bin: number,
+  previousHz: number,
+) {
   real.fill(0);
   imaginary.fill(0);
   window.forEach((block, blockIndex) => {
@@ -48,7 +56,9 @@ function findCarrier(window: readonly (TrackedBlock | null)[], bin: number) {
   for (let step = firstStep; step < endStep; step++) {
     // The series shows a frequency modulo its own sample rate.
     const index = step % FFT_SIZE;
-    const power = computePower(real[index], imaginary[index]);
+    const isHeld = Math.abs(step * STEP_HZ - previousHz) < HOLD_RANGE_HZ;
+    const power =
+      computePower(real[index], imaginary[index]) * (isHeld ? HOLD_RATIO : 1);
     if (power <= peak.power) continue;
     peak.power = power;
     peak.toneHz = step * STEP_HZ;
@@ -58,11 +68,12 @@ function findCarrier(window: readonly (TrackedBlock | null)[], bin: number) {
 
 /** Refines the tracked bin to a frequency that keeps the carrier's phase. */
 export function createFineTuningStage(): Stage<TrackedBlock, TunedBlock> {
+  let toneHz = 0;
   return createWindowStage(RADIUS_BLOCKS, ({ spectrogram, bin }, window) => {
-    const { toneHz } = [bin, bin - 1, bin + 1]
+    toneHz = [bin, bin - 1, bin + 1]
       .filter((candidate) => candidate >= 0 && candidate < BIN_COUNT)
-      .map((candidate) => findCarrier(window, candidate))
-      .reduce((best, peak) => (peak.power > best.power ? peak : best));
+      .map((candidate) => findCarrier(window, candidate, toneHz))
+      .reduce((best, peak) => (peak.power > best.power ? peak : best)).toneHz;
     return { samples: spectrogram.samples, toneHz };
   });
 }

@@ -1,0 +1,74 @@
+import { LiveDecoder } from '@/core/decoder/LiveDecoder';
+import { formatTranscript } from '@/core/transcript/text';
+import { countErrors } from '@/scripts/accuracy/scoreText';
+import { correctSamples } from '@/scripts/autocorrect/correctSamples';
+import { CONDITION_NAMES, simulateClip } from '@/simulation/conditions';
+import { simulateSignal } from '@/simulation/simulateSignal';
+
+const STATION = { text: 'CQ DE K1ABC K1ABC K', wpm: 24, toneHz: 700 };
+
+async function correctToText(samples) {
+  return formatTranscript(await correctSamples(samples));
+}
+
+test('a fluttering signal that the live decoder miscopies is recovered', async () => {
+  const { samples, text } = simulateSignal({
+    ...STATION,
+    fading: { rateHz: 15 },
+    snrDb: 0,
+    seed: 9,
+  });
+  const decoder = new LiveDecoder();
+  const liveWords = [...decoder.process(samples), ...decoder.flush()];
+
+  expect(formatTranscript(liveWords)).not.toBe(text);
+  expect(await correctToText(samples)).toBe(text);
+});
+
+test.each([
+  ['code groups that resemble words', 'THERF WHICS RADIJ ABOUM 5NNTV'],
+  ['similar call signs', 'K1ABC K1ABC DE K1ABD K1ABC K'],
+  ['misspelled words', 'THE WEATHIR IS NICE TODAX'],
+  ['punctuation and prosigns', 'QRL? 5/9, OK. = + <KN> <SK>'],
+  ['a single short word', 'TU'],
+])('clear %s come back unchanged', async (_, text) => {
+  const { samples } = simulateSignal({ ...STATION, text, wpm: 30, snrDb: 3 });
+
+  expect(await correctToText(samples)).toBe(text);
+});
+
+test.each([
+  ['no noise', (sample) => sample],
+  ['a level of -60 dBFS', (sample) => sample / 500],
+  ['a DC offset', (sample) => sample + 0.3],
+  ['clipping', (sample) => Math.max(-1, Math.min(1, 20 * sample))],
+])('%s does not change the text', async (_, distort) => {
+  const { samples, text } = simulateSignal(STATION);
+
+  expect(await correctToText(samples.map(distort))).toBe(text);
+});
+
+test('words carry their times, speed and tone', async () => {
+  const signal = simulateSignal({ ...STATION, snrDb: 10, leadMs: 30_000 });
+
+  const words = await correctSamples(signal.samples);
+
+  expect(words).toEqual(
+    signal.words.map(({ startMs, endMs }) =>
+      expect.objectContaining({
+        startMs: expect.closeTo(startMs, -2.2),
+        endMs: expect.closeTo(endMs, -2.2),
+        wpm: expect.closeTo(STATION.wpm, -1),
+        toneHz: expect.closeTo(STATION.toneHz, 0),
+      }),
+    ),
+  );
+});
+
+test.each(CONDITION_NAMES)('%s has at most one error', async (name) => {
+  const { samples, text } = simulateClip(name, 1, { durationMs: 7000 });
+
+  const errorCount = countErrors(text, await correctToText(samples));
+
+  expect(errorCount).toBeLessThanOrEqual(text === '' ? 0 : 1);
+});
