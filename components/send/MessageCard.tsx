@@ -38,7 +38,7 @@ export function MessageCard({ editor }: { editor: MessageEditor }) {
       <MessageField
         label="Message text"
         placeholder="Type a message"
-        draft={draft}
+        draft={isSending ? createDraft(draft.text) : draft}
         onDraftChange={updateDraft}
         onSelectionChange={(event) =>
           setCursorIndex(event.nativeEvent.selection.end)

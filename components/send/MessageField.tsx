@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TextField, type TextFieldProps } from '@/components/TextField';
@@ -41,8 +42,22 @@ function describeRejections({
 export function MessageField({
   draft,
   onDraftChange,
+  onSelectionChange,
   ...fieldProps
 }: MessageFieldProps) {
+  const [forcedSelection, setForcedSelection] =
+    useState<TextFieldProps['selection']>();
+
+  function handleChangeText(typedText: string) {
+    const editedDraft = applyEdit(draft.text, typedText);
+    const { text, cursorIndex } = editedDraft;
+    // A field whose text is replaced would otherwise lose its cursor position.
+    setForcedSelection(
+      text === typedText ? undefined : { start: cursorIndex, end: cursorIndex },
+    );
+    onDraftChange(editedDraft);
+  }
+
   return (
     <TextField
       {...fieldProps}
@@ -54,7 +69,12 @@ export function MessageField({
       submitBehavior="blurAndSubmit"
       value={draft.text}
       error={describeRejections(draft)}
-      onChangeText={(text) => onDraftChange(applyEdit(draft.text, text))}
+      selection={forcedSelection}
+      onChangeText={handleChangeText}
+      onSelectionChange={(event) => {
+        setForcedSelection(undefined);
+        onSelectionChange?.(event);
+      }}
       style={styles.field}
     />
   );

@@ -11,6 +11,8 @@ import {
 export interface MessageDraft extends NormalizedMessage {
   /** Characters that did not fit in MAX_MESSAGE_LENGTH. */
   overflowCount: number;
+  /** The end of the edit in `text`. */
+  cursorIndex: number;
 }
 
 /** An edit, widened to the boundaries of whole symbols. */
@@ -22,7 +24,12 @@ interface Replacement {
 }
 
 export function createDraft(text: string): MessageDraft {
-  return { text, rejectedSymbols: [], overflowCount: 0 };
+  return {
+    text,
+    rejectedSymbols: [],
+    overflowCount: 0,
+    cursorIndex: text.length,
+  };
 }
 
 /** A prosign counts as one character. */
@@ -123,8 +130,10 @@ export function applyEdit(
   );
   const insertedSymbols = splitSymbols(text);
   const capacity = MAX_MESSAGE_LENGTH - countCharacters(prefix + suffix);
+  const head = prefix + insertedSymbols.slice(0, capacity).join('');
   return {
-    text: prefix + insertedSymbols.slice(0, capacity).join('') + suffix,
+    text: head + suffix,
+    cursorIndex: head.length,
     rejectedSymbols,
     overflowCount: Math.max(0, insertedSymbols.length - capacity),
   };
@@ -138,7 +147,7 @@ export function insertPhrase(
   text: string,
   cursorIndex: number,
   phrase: string,
-): { draft: MessageDraft; cursorIndex: number } {
+): MessageDraft {
   const isBetweenWords = cursorIndex === 0 || text[cursorIndex - 1] === ' ';
   const index = isBetweenWords
     ? cursorIndex
@@ -147,8 +156,8 @@ export function insertPhrase(
   const editedText = head + text.slice(index).trimStart();
   if (countCharacters(editedText.trimEnd()) > MAX_MESSAGE_LENGTH) {
     const overflowCount = countCharacters(phrase);
-    return { draft: { ...createDraft(text), overflowCount }, cursorIndex };
+    return { ...createDraft(text), overflowCount, cursorIndex };
   }
   const symbols = splitSymbols(editedText).slice(0, MAX_MESSAGE_LENGTH);
-  return { draft: createDraft(symbols.join('')), cursorIndex: head.length };
+  return { ...createDraft(symbols.join('')), cursorIndex: head.length };
 }

@@ -97,7 +97,10 @@ test('any chunk equals the same range of the whole waveform', () => {
       (startIndex, sampleCount) =>
         source
           .renderSamples(startIndex, sampleCount)
-          .every((sample, index) => sample === waveform[startIndex + index]),
+          .every(
+            (sample, index) =>
+              Math.abs(sample - waveform[startIndex + index]) < 1e-6,
+          ),
     ),
     { seed: 1, numRuns: 500 },
   );

@@ -42,12 +42,18 @@ function renderMark(
     chunkStartIndex + chunk.length,
     Math.ceil(fallEndMs / msPerSample),
   );
+  // sin(x + w) = 2 cos(w) sin(x) − sin(x − w) saves a call for each sample.
+  const coefficient = 2 * Math.cos(radiansPerSample);
+  let previousSine = Math.sin((startIndex - 1) * radiansPerSample);
+  let sine = Math.sin(startIndex * radiansPerSample);
   for (let index = startIndex; index < endIndex; index++) {
     const timeMs = index * msPerSample;
     const msFromEdge = Math.min(timeMs - riseStartMs, fallEndMs - timeMs);
     const gain = msFromEdge < RAMP_MS ? getRampGain(msFromEdge) : 1;
-    chunk[index - chunkStartIndex] =
-      level * gain * Math.sin(index * radiansPerSample);
+    chunk[index - chunkStartIndex] = level * gain * sine;
+    const nextSine = coefficient * sine - previousSine;
+    previousSine = sine;
+    sine = nextSine;
   }
 }
 

@@ -33,11 +33,11 @@ export function useMessageEditor(): MessageEditor {
     },
     insertAtCursor(phrase) {
       const cursorIndex = cursorIndexRef.current ?? draft.text.length;
-      const insertion = insertPhrase(draft.text, cursorIndex, phrase);
+      const editedDraft = insertPhrase(draft.text, cursorIndex, phrase);
       if (cursorIndexRef.current !== null) {
-        cursorIndexRef.current = insertion.cursorIndex;
+        cursorIndexRef.current = editedDraft.cursorIndex;
       }
-      updateDraft(insertion.draft);
+      updateDraft(editedDraft);
     },
   };
 }

@@ -1,20 +1,17 @@
 import type { DecodedWord } from '@/core/decoder/types';
+import { MORSE_PATTERNS } from '@/core/morse/alphabet';
 
-/** Well above the 0.4 at which a character is drawn as unknown. */
-const MIN_MEAN_CONFIDENCE = 0.7;
-/** What one or two clicks or static crashes decode as. */
-const STRAY_SYMBOLS = new Set(['E', 'T', 'I', 'A', 'N', 'M']);
+const MIN_CONFIDENCE = 0.9;
+/**
+ * As many dits and dahs as a call sign as short as N2E. Static crashes can
+ * spell a shorter word, such as E, K or DE, with high confidence.
+ */
+const MIN_ELEMENT_COUNT = 8;
 
 /** Returns whether `word` is certain enough to end a repeated CQ. */
-export function isReply({
-  characters,
-}: Pick<DecodedWord, 'characters'>): boolean {
-  const confidenceSum = characters.reduce(
-    (sum, { confidence }) => sum + confidence,
-    0,
-  );
-  return (
-    confidenceSum >= MIN_MEAN_CONFIDENCE * characters.length &&
-    characters.some(({ symbol }) => !STRAY_SYMBOLS.has(symbol))
-  );
+export function isReply(word: DecodedWord): boolean {
+  const elementCount = word.characters
+    .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
+    .reduce((count, { symbol }) => count + MORSE_PATTERNS[symbol].length, 0);
+  return elementCount >= MIN_ELEMENT_COUNT;
 }
