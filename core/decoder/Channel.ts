@@ -1,3 +1,5 @@
+import { clamp } from '@/core/dsp/statistics';
+
 import { EchoCanceller, RESIDUAL_POWER } from './echo/EchoCanceller';
 import { RoomTracker } from './echo/RoomTracker';
 import { KeyDetector, LOOKAHEAD_FRAMES } from './evidence/KeyDetector';
@@ -25,6 +27,8 @@ const TUNING_RATE = 0.3;
 const TUNING_TOLERANCE_HZ = 2;
 /** The station's power is remembered through a pause, fading by 1 dB a second. */
 const POWER_DECAY_PER_BLOCK = 0.98;
+/** Marks that the squelch doubts count as the station's for this long. */
+const MAX_DOUBT_FRAMES = 200;
 
 /** Copies one tone of the band, from `startFrame` on. */
 export class Channel {
@@ -36,6 +40,8 @@ export class Channel {
   private readonly squelch: Squelch;
   private readonly selectedFrame: number;
   private peakPower: number;
+  /** End of the last character, committed or provisional, that passed the squelch. */
+  private lastCopyFrame: number | null = null;
   /** The uncommitted words that would pass the squelch. */
   provisionalWords: SearchWord[] = [];
 
@@ -70,18 +76,22 @@ export class Channel {
   }
 
   getStationState(): StationState {
-    const { passedEndFrame } = this.squelch;
-    const hasProvisionalWords = this.provisionalWords.length > 0;
-    const activeFrame = hasProvisionalWords
-      ? this.search.getLastMarkFrame()
-      : passedEndFrame;
+    const { lastCopyFrame } = this;
+    const activeFrame =
+      lastCopyFrame === null
+        ? this.selectedFrame
+        : clamp(
+            this.search.getLastMarkFrame(),
+            lastCopyFrame,
+            lastCopyFrame + MAX_DOUBT_FRAMES,
+          );
     // The present as the search sees it, so that catching up is not silence.
     const frame = this.detector.nextFrame + LOOKAHEAD_FRAMES;
     return {
       toneHz: this.getToneHz(),
       power: this.peakPower,
-      hasCopied: activeFrame !== null,
-      idleFrames: frame - (activeFrame ?? this.selectedFrame),
+      hasCopied: lastCopyFrame !== null,
+      idleFrames: frame - activeFrame,
     };
   }
 
@@ -111,6 +121,9 @@ export class Channel {
       );
     }
     this.provisionalWords = squelch.previewWords(search.getProvisionalWords());
+    this.lastCopyFrame =
+      this.provisionalWords[this.provisionalWords.length - 1]?.endFrame ??
+      squelch.passedEndFrame;
     return words;
   }
 

@@ -30,6 +30,8 @@ export class LiveDecoder {
   private offsetMs = 0;
   private isFlushed = true;
   private spectrumFrame = 0;
+  private wpm: number | null = null;
+  /** Null at the start and after our own transmission. */
   private lastWord: DecodedWord | null = null;
 
   /** Takes any number of samples and returns the words that they commit. */
@@ -46,6 +48,7 @@ export class LiveDecoder {
   skip(sampleCount: number): DecodedWord[] {
     const words = this.flush();
     this.offsetMs += convertSamplesToMs(sampleCount);
+    if (sampleCount > 0) this.lastWord = null;
     return words;
   }
 
@@ -75,14 +78,13 @@ export class LiveDecoder {
     const { channel, isLocked } = this.receiver;
     const isFollowing =
       channel && (isLocked || channel.getStationState().hasCopied);
-    const latestWord = this.lastWord ?? channel?.provisionalWords[0];
     return {
       ...readLevelMeter(
         this.band,
         isFollowing ? channel : null,
         this.manualLevels,
       ),
-      wpm: latestWord?.wpm ?? null,
+      wpm: this.wpm ?? channel?.provisionalWords[0]?.wpm ?? null,
       toneHz: isFollowing ? channel.getToneHz() : null,
     };
   }
@@ -103,7 +105,7 @@ export class LiveDecoder {
 
   /** Locks onto the signal nearest `toneHz` and reads its last seconds again; null for automatic. */
   setLockedTone(toneHz: number | null): void {
-    if (toneHz === null) this.receiver.isLocked = false;
+    if (toneHz === null) this.receiver.unlockTone();
     else this.receiver.lockTone(toneHz);
   }
 
@@ -129,6 +131,7 @@ export class LiveDecoder {
       this.offsetMs,
     );
     this.lastWord = words[words.length - 1] ?? this.lastWord;
+    this.wpm = this.lastWord?.wpm ?? this.wpm;
     return words;
   }
 }

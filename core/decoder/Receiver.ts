@@ -20,7 +20,7 @@ export interface ReceivedWord extends SearchWord {
 /** Blocks decoded per block of input while a new channel catches up. */
 const CATCH_UP_BLOCKS = 8;
 /** How far a finger on the waterfall may miss a signal. */
-const LOCK_RANGE_HZ = 60;
+const LOCK_RANGE_HZ = 70;
 
 /** Keeps one channel on the station most worth copying. */
 export class Receiver {
@@ -30,6 +30,8 @@ export class Receiver {
   };
   channel: Channel | null = null;
   isLocked = false;
+  /** The tone asked for, until a signal appears near it. */
+  private unmatchedLockHz: number | null = null;
   private readonly peakFinder: PeakFinder;
   private readonly selector = new StationSelector();
   private peaks: Peak[] = [];
@@ -50,6 +52,7 @@ export class Receiver {
   /** Takes in the band's latest block. */
   processBlock(): void {
     this.peaks = this.peakFinder.findPeaks();
+    this.matchLock();
     const station = this.channel?.getStationState() ?? null;
     const selectedPeak = this.selector.selectPeak(this.peaks, station);
     const ownPeak = station && findPeakNear(this.peaks, station.toneHz);
@@ -77,16 +80,13 @@ export class Receiver {
   /** Follows only the signal nearest `toneHz`, and reads its last seconds again. */
   lockTone(toneHz: number): void {
     this.isLocked = true;
-    const measureDistance = (peak: Peak) => Math.abs(peak.toneHz - toneHz);
-    const [peak = { toneHz, power: 0 }] = this.peaks
-      .filter((candidate) => measureDistance(candidate) <= LOCK_RANGE_HZ)
-      .sort(
-        (first, second) => measureDistance(first) - measureDistance(second),
-      );
-    if (this.channel && isSameTone(this.channel.getToneHz(), peak.toneHz))
-      return;
-    this.closeChannel();
-    this.openChannel(peak, this.flushedFrame);
+    this.unmatchedLockHz = toneHz;
+    if (!this.matchLock()) this.moveLock({ toneHz, power: 0 });
+  }
+
+  unlockTone(): void {
+    this.isLocked = false;
+    this.unmatchedLockHz = null;
   }
 
   /** Returns the words committed since the last call. */
@@ -98,6 +98,30 @@ export class Receiver {
     return this.channel
       ? addTone(this.channel, this.channel.provisionalWords)
       : [];
+  }
+
+  /** Moves a lock that has no signal yet to the nearest peak; false if there is none. */
+  private matchLock(): boolean {
+    const { unmatchedLockHz } = this;
+    if (unmatchedLockHz === null) return false;
+    const measureDistance = (peak: Peak) =>
+      Math.abs(peak.toneHz - unmatchedLockHz);
+    const [peak] = this.peaks
+      .filter((candidate) => measureDistance(candidate) <= LOCK_RANGE_HZ)
+      .sort(
+        (first, second) => measureDistance(first) - measureDistance(second),
+      );
+    if (!peak) return false;
+    this.unmatchedLockHz = null;
+    this.moveLock(peak);
+    return true;
+  }
+
+  private moveLock(peak: Peak): void {
+    if (this.channel && isSameTone(this.channel.getToneHz(), peak.toneHz))
+      return;
+    this.closeChannel();
+    this.openChannel(peak, this.flushedFrame);
   }
 
   private changeStation(peak: Peak): void {

@@ -8,9 +8,13 @@ const OVER_PAUSE_MS = 3000;
 const OVER_PAUSE_WORD_GAPS = 2.5;
 /** More than a transmitter drifts from one word to the next. */
 const OTHER_STATION_HZ = 15;
-/** After a shorter pause, this ratio of speeds shows another operator on the same tone. */
-const OTHER_STATION_SPEED_RATIO = 1.25;
-const HANDOVER_PAUSE_MS = 1200;
+/** A shorter pause is enough... */
+const HANDOVER_PAUSE_MS = 800;
+const HANDOVER_PAUSE_WORD_GAPS = 1.8;
+/** ...if the speed then differs by this ratio... */
+const OTHER_STATION_SPEED_RATIO = 1.15;
+/** ...or after one of these words. */
+const INVITATION_TO_SEND = /^(K|KN|BK|SK)$|(\+|<KN>|<BK>|<SK>)$/;
 
 /** Converts frames to milliseconds from `offsetMs`, and marks the first word of each over. */
 export function describeWords(
@@ -44,6 +48,14 @@ function isNewOver(
   const wordGapMs = Math.exp(timing.means[WORD_GAP]) * FRAME_MS;
   if (pauseMs > Math.max(OVER_PAUSE_MS, OVER_PAUSE_WORD_GAPS * wordGapMs))
     return true;
+  if (
+    pauseMs < Math.max(HANDOVER_PAUSE_MS, HANDOVER_PAUSE_WORD_GAPS * wordGapMs)
+  )
+    return false;
   const speedRatio = Math.max(word.wpm / previous.wpm, previous.wpm / word.wpm);
-  return pauseMs > HANDOVER_PAUSE_MS && speedRatio > OTHER_STATION_SPEED_RATIO;
+  const previousText = previous.characters.map(({ symbol }) => symbol).join('');
+  return (
+    speedRatio > OTHER_STATION_SPEED_RATIO ||
+    INVITATION_TO_SEND.test(previousText)
+  );
 }

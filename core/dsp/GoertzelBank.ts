@@ -1,50 +1,88 @@
 import { evaluateHann } from './kernels';
 
-/** Measures the power of a Hann-windowed frame at a list of frequencies. */
-export class GoertzelBank {
-  private readonly coefficients: number[];
-  private readonly window: Float64Array;
-  private readonly windowed: Float64Array;
+/** Filters run three at a time, which shares the loop's cost on Hermes. */
+const FILTERS_PER_PASS = 3;
 
-  /** `frequencies` are in cycles per sample. `windowLength` must be even. */
-  constructor(frequencies: number[], windowLength: number) {
-    this.coefficients = frequencies.map(
-      (frequency) => 2 * Math.cos(2 * Math.PI * frequency),
-    );
-    // Scaled so that a sine of amplitude A has power A².
-    this.window = new Float64Array(windowLength).map(
+/**
+ * Measures the power of a Hann-windowed frame in consecutive DFT bins. Bin k
+ * has k cycles in a frame. A sine of amplitude A has power A².
+ */
+export class GoertzelBank {
+  private readonly coefficients: Float64Array;
+  private readonly window: Float64Array;
+  private readonly folded: Float64Array;
+  private readonly powers: Float64Array;
+
+  /** `frameLength` must be a multiple of 4. */
+  constructor(
+    private readonly firstBin: number,
+    private readonly binCount: number,
+    frameLength: number,
+  ) {
+    this.powers = new Float64Array(binCount + 2 * FILTERS_PER_PASS);
+    this.coefficients = this.powers.map(
       (_, index) =>
-        (4 / windowLength) * evaluateHann((2 * index + 1) / windowLength - 1),
+        2 * Math.cos((2 * Math.PI * (firstBin + index)) / frameLength),
     );
-    this.windowed = new Float64Array(windowLength);
+    this.window = new Float64Array(frameLength).map(
+      (_, index) =>
+        (4 / frameLength) * evaluateHann((2 * index + 1) / frameLength - 1),
+    );
+    this.folded = new Float64Array(frameLength / 2);
   }
 
-  /** Writes one power per frequency to `powers`. */
-  measurePowers(frame: Float32Array, powers: Float64Array): void {
-    const { coefficients, window, windowed } = this;
-    const length = window.length;
-    for (let index = 0; index < length; index++) {
-      windowed[index] = window[index] * frame[index];
-    }
-    // Two filters and two samples a step: a third of the plain loop's time.
-    for (let binA = 0; binA < coefficients.length; binA += 2) {
-      const binB = Math.min(binA + 1, coefficients.length - 1);
-      const coefficientA = coefficients[binA];
-      const coefficientB = coefficients[binB];
-      let evenA = 0;
-      let oddA = 0;
-      let evenB = 0;
-      let oddB = 0;
-      for (let index = 0; index < length; index += 2) {
-        const evenSample = windowed[index];
-        const oddSample = windowed[index + 1];
-        evenA = evenSample - evenA + coefficientA * oddA;
-        evenB = evenSample - evenB + coefficientB * oddB;
-        oddA = oddSample - oddA + coefficientA * evenA;
-        oddB = oddSample - oddB + coefficientB * evenB;
+  /** Writes one power per bin to `output`. */
+  measurePowers(frame: Float32Array, output: Float64Array): void {
+    const { binCount, powers } = this;
+    for (let parity = 0; parity < 2; parity++) {
+      this.foldFrame(frame, (this.firstBin + parity) % 2 === 0 ? 1 : -1);
+      for (
+        let index = parity;
+        index < binCount;
+        index += 2 * FILTERS_PER_PASS
+      ) {
+        this.runFilters(index);
       }
-      powers[binA] = evenA * evenA + oddA * oddA - coefficientA * evenA * oddA;
-      powers[binB] = evenB * evenB + oddB * oddB - coefficientB * evenB * oddB;
     }
+    for (let index = 0; index < binCount; index++)
+      output[index] = powers[index];
+  }
+
+  /** Halves the work: even bins depend only on the sum of the frame's halves, and odd bins on their difference. */
+  private foldFrame(frame: Float32Array, sign: number): void {
+    const { window, folded } = this;
+    const { length } = folded;
+    for (let early = 0, late = length; early < length; early++, late++) {
+      folded[early] =
+        window[early] * frame[early] + sign * window[late] * frame[late];
+    }
+  }
+
+  private runFilters(index: number): void {
+    const { coefficients, folded, powers } = this;
+    const { length } = folded;
+    const coefficientA = coefficients[index];
+    const coefficientB = coefficients[index + 2];
+    const coefficientC = coefficients[index + 4];
+    // Each filter's state after an even and after an odd sample.
+    let evenA = 0;
+    let evenB = 0;
+    let evenC = 0;
+    let oddA = 0;
+    let oddB = 0;
+    let oddC = 0;
+    for (let position = 0; position < length; position += 2) {
+      const evenSample = folded[position];
+      const oddSample = folded[position + 1];
+      evenA = evenSample - evenA + coefficientA * oddA;
+      evenB = evenSample - evenB + coefficientB * oddB;
+      evenC = evenSample - evenC + coefficientC * oddC;
+      oddA = oddSample - oddA + coefficientA * evenA;
+      oddB = oddSample - oddB + coefficientB * evenB;
+      oddC = oddSample - oddC + coefficientC * evenC;
+    }
+    powers[index] = evenA * (evenA - coefficientA * oddA) + oddA * oddA;
+    powers[index + 2] = evenB * (evenB - coefficientB * oddB) + oddB * oddB;
+    powers[index + 4] = evenC * (evenC - coefficientC * oddC) + oddC * oddC;
   }
 }

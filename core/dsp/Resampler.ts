@@ -35,7 +35,8 @@ export class Resampler {
       TAPS_PER_STEP * Math.ceil((KERNEL_SPAN * ratio) / TAPS_PER_STEP);
     const leadCount = this.tapCount / 2 - 1;
     this.pending = new Float32Array(leadCount);
-    this.kernels = Array.from({ length: PHASE_COUNT }, (_, phase) =>
+    const phaseCount = Number.isInteger(ratio) ? 1 : PHASE_COUNT;
+    this.kernels = Array.from({ length: phaseCount }, (_, phase) =>
       createLowPassKernel(
         this.tapCount,
         CUTOFF_RATIO / ratio,

@@ -1,3 +1,6 @@
+/** Far above full scale: only a corrupt sample is larger. */
+const MAX_SAMPLE = 1e6;
+
 /** The latest `capacity` samples of a stream, preceded by zeros. */
 export class SampleHistory {
   /** Number of samples appended so far. */
@@ -9,13 +12,13 @@ export class SampleHistory {
     this.buffer = new Float32Array(2 * capacity);
   }
 
-  /** Stores 0 for a non-finite sample, which would spread to every average. */
+  /** Stores 0 for NaN or a corrupt sample, which would spread to every average. */
   append(samples: Float32Array): void {
     const { buffer, capacity } = this;
     let position = this.length % capacity;
     for (let index = 0; index < samples.length; index++) {
       const sample = samples[index];
-      const value = sample > -Infinity && sample < Infinity ? sample : 0;
+      const value = sample > -MAX_SAMPLE && sample < MAX_SAMPLE ? sample : 0;
       buffer[position] = value;
       buffer[position + capacity] = value;
       if (++position === capacity) position = 0;

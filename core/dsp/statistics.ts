@@ -2,13 +2,30 @@ export function clamp(value: number, min: number, max: number): number {
   return value < min ? min : value > max ? max : value;
 }
 
-/** Returns the value at rank `fraction` (0 to 1) of a non-empty list. */
+/** Returns the value at rank `fraction` (0 to 1), by quickselect; 0 for an empty list. */
 export function computeQuantile(
   values: ArrayLike<number>,
   fraction: number,
 ): number {
-  const sorted = new Float64Array(values).sort();
-  return sorted[Math.round(fraction * (sorted.length - 1))];
+  const list: number[] = [];
+  for (let index = 0; index < values.length; index++) list.push(values[index]);
+  const rank = Math.round(fraction * (list.length - 1));
+  for (let first = 0, last = list.length - 1; first < last;) {
+    const pivot = list[rank];
+    let low = first;
+    let high = last;
+    while (low <= high) {
+      while (list[low] < pivot) low++;
+      while (list[high] > pivot) high--;
+      if (low > high) break;
+      const lowValue = list[low];
+      list[low++] = list[high];
+      list[high--] = lowValue;
+    }
+    if (high < rank) first = low;
+    if (low > rank) last = high;
+  }
+  return list[rank] ?? 0;
 }
 
 export function computeSum(values: ArrayLike<number>): number {

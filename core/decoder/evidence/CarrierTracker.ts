@@ -10,6 +10,8 @@ import { Baseband } from './Baseband';
 const LAGS = [1, 2, 4, 8, 16, 32];
 /** Averages for two seconds: long enough at -12 dB, short enough for drift. */
 const CORRELATION_DECAY = 0.995;
+/** Frames below the mean power of the last 0.3 s count for less. */
+const MEAN_POWER_RATE = 0.03;
 
 const FULL_TURN = 2 * Math.PI;
 
@@ -23,7 +25,7 @@ export class CarrierTracker {
   private readonly realSums = new Float64Array(LAGS.length);
   private readonly imaginarySums = new Float64Array(LAGS.length);
   private phase = 0;
-  private phaseStep = 0;
+  private meanPower = 0;
 
   constructor(
     private readonly input: Baseband,
@@ -38,10 +40,10 @@ export class CarrierTracker {
     const { real, imaginary, endFrame } = this.input;
     for (let frame = output.endFrame; frame < endFrame; frame++)
       this.correlateFrame(frame);
-    this.phaseStep = this.estimatePhaseStep();
+    const phaseStep = this.estimatePhaseStep();
     while (output.endFrame < endFrame) {
       const index = output.endFrame & HISTORY_MASK;
-      this.phase = (this.phase + this.phaseStep) % FULL_TURN;
+      this.phase = (this.phase + phaseStep) % FULL_TURN;
       const cosine = Math.cos(this.phase);
       const sine = Math.sin(this.phase);
       output.append(
@@ -55,10 +57,12 @@ export class CarrierTracker {
     const { realSums, imaginarySums } = this;
     const { real, imaginary, power } = this.input;
     const now = frame & HISTORY_MASK;
+    this.meanPower += MEAN_POWER_RATE * (power[now] - this.meanPower);
     for (let index = 0; index < LAGS.length; index++) {
       const then = (frame - LAGS[index]) & HISTORY_MASK;
       // Normalised, so that a static crash or a stronger station leaves no trace.
-      const weight = 1 / (power[now] + power[then] + MIN_POWER);
+      const weight =
+        1 / (power[now] + power[then] + this.meanPower + MIN_POWER);
       realSums[index] =
         CORRELATION_DECAY * realSums[index] +
         weight * (real[now] * real[then] + imaginary[now] * imaginary[then]);

@@ -17,8 +17,8 @@ export interface Levels {
 
 const LONG_WINDOW_BLOCKS = 25;
 const LOCAL_WINDOW_BLOCKS = 5;
-/** The median of ten-frame means of squared Gaussian noise, over their mean. */
-const MEDIAN_TO_MEAN = 1;
+/** Noise seldom exceeds this many times a block's two quietest frames; distortion of marks does. */
+const MAX_NOISE_TO_TROUGH = 6;
 /** Whatever lies 27 dB below the peak is clicks, echo or another station. */
 const MAX_PEAK_TO_NOISE = 500;
 
@@ -43,7 +43,7 @@ export class NoiseEstimator {
     const peakPower = Math.max(...peakPowers);
     return {
       noisePower: Math.max(
-        computeQuantile(noisePowers, 0.5) / MEDIAN_TO_MEAN,
+        computeQuantile(noisePowers, 0.5),
         peakPower / MAX_PEAK_TO_NOISE,
         MIN_POWER,
       ),
@@ -59,6 +59,7 @@ export class NoiseEstimator {
     const { real, imaginary, power } = this.baseband;
     let quadratureSum = 0;
     let peakPower = 0;
+    let troughPower = Infinity;
     for (let count = 0; count < FRAMES_PER_BLOCK; count++) {
       const now = this.nextFrame++ & HISTORY_MASK;
       const before = (now - 1) & HISTORY_MASK;
@@ -69,12 +70,19 @@ export class NoiseEstimator {
       const axisPower = axisReal * axisReal + axisImaginary * axisImaginary;
       quadratureSum += (cross * cross) / (axisPower + MIN_POWER);
       if (power[now] > peakPower) peakPower = power[now];
+      troughPower = Math.min(troughPower, power[now] + power[after]);
     }
-    this.noisePowers.push((2 * quadratureSum) / FRAMES_PER_BLOCK);
-    this.peakPowers.push(peakPower);
-    if (this.noisePowers.length > LONG_WINDOW_BLOCKS) {
-      this.noisePowers.shift();
-      this.peakPowers.shift();
-    }
+    appendToWindow(this.peakPowers, peakPower);
+    // Digital silence says nothing about the noise that follows it.
+    if (peakPower < MIN_POWER) return;
+    const noisePower = (2 * quadratureSum) / FRAMES_PER_BLOCK;
+    appendToWindow(
+      this.noisePowers,
+      Math.min(noisePower, MAX_NOISE_TO_TROUGH * troughPower),
+    );
   }
+}
+
+function appendToWindow(window: number[], value: number): void {
+  if (window.push(value) > LONG_WINDOW_BLOCKS) window.shift();
 }

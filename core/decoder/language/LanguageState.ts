@@ -6,6 +6,8 @@ import { type Component, WordHistory } from './WordHistory';
 /** Any word may be cut short or run into the next, so timing has the last say. */
 const MIN_END_PROBABILITY = 0.01;
 const MAX_END_PROBABILITY = 0.99;
+/** Sending without word gaps must still be committed. */
+const MAX_WORD_LENGTH = 40;
 
 /**
  * The language model after some text: a mixture of sources of words, each
@@ -24,6 +26,7 @@ export class LanguageState {
 
   /** Probability that the word ends here. */
   getEndProbability(): number {
+    if (this.prefix.length >= MAX_WORD_LENGTH) return 1;
     let probability = 0;
     for (const { weight, node } of this.components) {
       const branch = node.symbols.indexOf(WORD_END);
@@ -59,6 +62,7 @@ export class LanguageState {
 
   /** Returns the state at the start of the next word. */
   endWord(): LanguageState {
+    if (this.prefix === '') return this;
     const components = normalizeWeights(this.advanceComponents(WORD_END));
     return new LanguageState(this.history.appendWord(this.prefix, components));
   }

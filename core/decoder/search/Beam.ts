@@ -5,24 +5,34 @@ import {
 import type { LanguageState } from '@/core/decoder/language/LanguageState';
 import { clamp } from '@/core/dsp/statistics';
 
-import { evaluateSurvival, listBetweenWordOutcomes } from './durations';
-import type { Hypothesis } from './Hypothesis';
-import { createInitialLabel, type Label } from './Label';
+import {
+  evaluateDensity,
+  evaluateSurvival,
+  listBetweenWordOutcomes,
+} from './durations';
+import { createHypothesis, type Hypothesis, recordSegment } from './Hypothesis';
+import { createInitialLabel, getTransitions, type Label } from './labels';
 import { STRAY_MARK, WORD_GAP } from './segmentKinds';
-import type { Timing } from './Timing';
+import { type Timing, updateTiming } from './timing';
 import { TIMING_PRIORS } from './timingPriors';
 
-export const DEFAULT_BEAM_WIDTH = 200;
+export const DEFAULT_BEAM_WIDTH = 100;
 /** Hypotheses this far below the best are dropped even from a beam with room. */
-const MIN_WEIGHT_RATIO = 1e-7;
-/** No frame is certain: its evidence rests on a model of the channel. */
-const MIN_STAY_EVIDENCE = 1e-2;
+const MIN_WEIGHT_RATIO = 1e-5;
+/** However full the beam, hypotheses this near the best are kept. */
+const MAX_WEIGHT_RATIO = 0.05;
+/** Limits of the pruning threshold's change in one frame. */
+const MIN_THRESHOLD_STEP = 0.7;
+const MAX_THRESHOLD_STEP = 4;
+/** No frame rules out that the key stays: its evidence rests on a model of the channel. */
+const MIN_STAY_PROBABILITY = 0.01;
 /** An edge less probable than this is not tried. */
-const MIN_EDGE_PROBABILITY = 0.002;
-
+const MIN_EDGE_PROBABILITY = 0.01;
 /** Beliefs from different priors are merged after this many segments. */
 const SETTLING_SEGMENT_COUNT = 20;
-const SETTLED = -1;
+const SETTLED_GROUP = -1;
+/** The search starts in a pause that is already longer than any word gap. */
+const INITIAL_PAUSE_FRAMES = 10_000;
 
 /** The hypotheses that end the same label in the current frame, merged. */
 interface Ending {
@@ -32,49 +42,62 @@ interface Ending {
   weight: number;
   /** The belief to go on with, or null to let `source` learn from its duration. */
   timing: Timing | null;
+  /** The belief's origin, or SETTLED_GROUP. */
   group: number;
+  /** The same label's ending for another group. */
+  next: Ending | undefined;
 }
 
 /**
  * Frame-synchronous beam search over texts and their timings. Weights are
- * probabilities relative to the best hypothesis.
+ * probabilities, rescaled in each frame so that the best is near 1.
  */
 export class Beam {
   hypotheses: Hypothesis[];
+  best: Hypothesis;
   width = DEFAULT_BEAM_WIDTH;
   private minWeight = MIN_WEIGHT_RATIO;
-  private bestWeight = 1;
-  private readonly endings = new Map<Label, Ending[]>();
+  private readonly endings: Ending[] = [];
+  private readonly endingsByLabel = new Map<Label, Ending>();
 
   constructor(
     public frame: number,
     language: LanguageState,
     timing = TIMING_PRIORS[0].timing,
   ) {
-    this.hypotheses = [
-      {
-        label: createInitialLabel(language),
-        precedingKind: STRAY_MARK,
-        startFrame: frame,
-        dueFrame: frame,
-        timing,
-        pathWeight: 1,
-        weight: 1,
-        lastMark: null,
-      },
-    ];
+    const label = createInitialLabel(language);
+    this.best = createHypothesis(
+      label,
+      STRAY_MARK,
+      frame - INITIAL_PAUSE_FRAMES,
+      timing,
+      1,
+      null,
+    );
+    this.hypotheses = [this.best];
   }
 
-  advance({ rise, fall }: KeyEvidence): void {
-    const scale = 1 / this.bestWeight;
-    const staysUp =
-      (scale * Math.max(1 - rise, MIN_STAY_EVIDENCE)) / (1 - EDGE_PRIOR);
-    const staysDown =
-      (scale * Math.max(1 - fall, MIN_STAY_EVIDENCE)) / (1 - EDGE_PRIOR);
-    const rises = rise < MIN_EDGE_PROBABILITY ? 0 : (scale * rise) / EDGE_PRIOR;
-    const falls = fall < MIN_EDGE_PROBABILITY ? 0 : (scale * fall) / EDGE_PRIOR;
+  advance(evidence: KeyEvidence): void {
+    this.extendSegments(evidence);
+    const { endings } = this;
+    if (endings.length > 0) {
+      for (let index = 0; index < endings.length; index++)
+        this.startSegments(endings[index]);
+      endings.length = 0;
+      this.endingsByLabel.clear();
+    }
+    this.prune();
+    this.frame++;
+  }
 
+  /** Lets every segment last another frame, and collects the endings of those that may not. */
+  private extendSegments({ rise, fall }: KeyEvidence): void {
     const { hypotheses, frame, minWeight } = this;
+    const scale = 1 / this.best.weight;
+    const staysUp = scale * weighStay(rise);
+    const staysDown = scale * weighStay(fall);
+    const rises = scale * weighEdge(rise);
+    const falls = scale * weighEdge(fall);
     for (let index = 0; index < hypotheses.length; index++) {
       const hypothesis = hypotheses[index];
       const { isMark } = hypothesis.label;
@@ -88,31 +111,27 @@ export class Beam {
           ? pathWeight
           : pathWeight * evaluateSurvival(hypothesis, frame);
     }
-    if (this.endings.size > 0) {
-      this.endings.forEach((endings) =>
-        endings.forEach((ending) => this.startSegments(ending)),
-      );
-      this.endings.clear();
-    }
-    this.prune();
-    this.frame++;
   }
 
   private endSegment(hypothesis: Hypothesis, weight: number): void {
-    const { label, timing, startFrame } = hypothesis;
-    if (label.kind < WORD_GAP) {
+    if (hypothesis.label.kind < WORD_GAP) {
       this.addEnding(
         hypothesis,
-        weight * timing.evaluateDensity(label.kind, this.frame - startFrame),
+        weight * evaluateDensity(hypothesis, this.frame),
         null,
       );
       return;
     }
-    for (const outcome of listBetweenWordOutcomes(hypothesis, this.frame)) {
-      this.addEnding(hypothesis, weight * outcome.probability, outcome.timing);
-    }
+    listBetweenWordOutcomes(
+      hypothesis,
+      this.frame,
+      this.minWeight / weight,
+    ).forEach((outcome) =>
+      this.addEnding(hypothesis, weight * outcome.probability, outcome.timing),
+    );
   }
 
+  /** Summing the weights integrates over where the segment began. */
   private addEnding(
     source: Hypothesis,
     weight: number,
@@ -120,12 +139,22 @@ export class Beam {
   ): void {
     if (weight < this.minWeight) return;
     const { segmentCount, origin } = timing ?? source.timing;
-    const group = segmentCount < SETTLING_SEGMENT_COUNT ? origin : SETTLED;
-    let endings = this.endings.get(source.label);
-    if (!endings) this.endings.set(source.label, (endings = []));
-    const ending = endings.find((candidate) => candidate.group === group);
+    const group =
+      segmentCount < SETTLING_SEGMENT_COUNT ? origin : SETTLED_GROUP;
+    const first = this.endingsByLabel.get(source.label);
+    let ending = first;
+    while (ending && ending.group !== group) ending = ending.next;
     if (!ending) {
-      endings.push({ source, sourceWeight: weight, weight, timing, group });
+      ending = {
+        source,
+        sourceWeight: weight,
+        weight,
+        timing,
+        group,
+        next: first,
+      };
+      this.endingsByLabel.set(source.label, ending);
+      this.endings.push(ending);
       return;
     }
     ending.weight += weight;
@@ -138,64 +167,58 @@ export class Beam {
 
   private startSegments(ending: Ending): void {
     const { frame } = this;
-    const { label, startFrame, precedingKind } = ending.source;
+    const { source } = ending;
+    const { kind } = source.label;
     const timing =
       ending.timing ??
-      ending.source.timing.observe(label.kind, frame - startFrame);
-    const previous = ending.source.lastMark;
-    const lastMark =
-      label.isMark && label.kind !== STRAY_MARK
-        ? {
-            kind: label.kind,
-            startFrame,
-            endFrame: frame,
-            precedingKind,
-            symbol: label.code.symbol,
-            timing,
-            previous,
-          }
-        : previous;
-    for (const transition of label.getTransitions()) {
-      const weight = ending.weight * transition.probability;
+      updateTiming(source.timing, kind, frame - source.startFrame);
+    const lastMark = recordSegment(source, frame, timing);
+    const transitions = getTransitions(source.label);
+    for (let index = 0; index < transitions.length; index++) {
+      const { label, probability } = transitions[index];
+      const weight = ending.weight * probability;
       if (weight < this.minWeight) continue;
-      const { kind } = transition.label;
-      this.hypotheses.push({
-        label: transition.label,
-        precedingKind: label.kind,
-        startFrame: frame,
-        dueFrame:
-          kind === STRAY_MARK
-            ? frame
-            : frame + Math.floor(Math.exp(timing.means[kind])),
-        timing,
-        pathWeight: weight,
-        weight,
-        lastMark,
-      });
+      this.hypotheses.push(
+        createHypothesis(label, kind, frame, timing, weight, lastMark),
+      );
     }
   }
 
-  /** Drops the improbable hypotheses, and steers `minWeight` towards a full beam. */
-  prune(): void {
+  /** Drops the improbable hypotheses. Feedback on the threshold keeps the width without sorting. */
+  private prune(): void {
     const { hypotheses } = this;
-    let bestWeight = 0;
-    for (let index = 0; index < hypotheses.length; index++) {
-      const { weight } = hypotheses[index];
-      if (weight > bestWeight) bestWeight = weight;
-    }
-    const minWeight = bestWeight * this.minWeight;
+    this.best = findBest(hypotheses);
+    const minWeight = this.best.weight * this.minWeight;
     let keptCount = 0;
     for (let index = 0; index < hypotheses.length; index++) {
       const hypothesis = hypotheses[index];
       if (hypothesis.weight >= minWeight) hypotheses[keptCount++] = hypothesis;
     }
     hypotheses.length = keptCount;
-    this.bestWeight = bestWeight;
     const fill = keptCount / this.width;
+    const step = clamp(fill * fill, MIN_THRESHOLD_STEP, MAX_THRESHOLD_STEP);
     this.minWeight = clamp(
-      this.minWeight * clamp(fill * fill, 0.7, 4),
+      this.minWeight * step,
       MIN_WEIGHT_RATIO,
-      0.05,
+      MAX_WEIGHT_RATIO,
     );
   }
+}
+
+export function findBest(hypotheses: readonly Hypothesis[]): Hypothesis {
+  let best = hypotheses[0];
+  for (let index = 1; index < hypotheses.length; index++) {
+    if (hypotheses[index].weight > best.weight) best = hypotheses[index];
+  }
+  return best;
+}
+
+function weighStay(edgeProbability: number): number {
+  return Math.max(1 - edgeProbability, MIN_STAY_PROBABILITY) / (1 - EDGE_PRIOR);
+}
+
+function weighEdge(edgeProbability: number): number {
+  return edgeProbability < MIN_EDGE_PROBABILITY
+    ? 0
+    : edgeProbability / EDGE_PRIOR;
 }

@@ -1,6 +1,6 @@
-import type { Label } from './Label';
-import type { SegmentKind } from './segmentKinds';
-import type { Timing } from './Timing';
+import type { Label, WordNode } from './labels';
+import { DAH, type SegmentKind, STRAY_MARK } from './segmentKinds';
+import { predictVariance, type Timing } from './timing';
 
 /** A finished mark on the path of a hypothesis, linked to the one before it. */
 export interface Mark {
@@ -13,6 +13,8 @@ export interface Mark {
   symbol: number | null;
   /** The belief after the mark. */
   timing: Timing;
+  /** The last complete word before the mark. */
+  precedingWord: WordNode;
   previous: Mark | null;
 }
 
@@ -23,10 +25,59 @@ export interface Hypothesis {
   startFrame: number;
   /** Frame from which the segment is longer than expected. */
   dueFrame: number;
+  /** Mean and inverse variance of the segment's log duration. */
+  logMean: number;
+  precision: number;
   timing: Timing;
   /** Probability of the path, before the current segment's duration is scored. */
   pathWeight: number;
   /** `pathWeight` times the probability that the segment lasts this long. */
   weight: number;
   lastMark: Mark | null;
+}
+
+export function createHypothesis(
+  label: Label,
+  precedingKind: SegmentKind,
+  startFrame: number,
+  timing: Timing,
+  weight: number,
+  lastMark: Mark | null,
+): Hypothesis {
+  // A stray mark may have any duration, so it borrows one that is never scored.
+  const kind = label.kind === STRAY_MARK ? DAH : label.kind;
+  const logMean = timing.means[kind];
+  const frameCount = Math.exp(logMean);
+  return {
+    label,
+    precedingKind,
+    startFrame,
+    dueFrame: startFrame + (frameCount | 0),
+    logMean,
+    precision: 1 / predictVariance(timing, kind, frameCount),
+    timing,
+    pathWeight: weight,
+    weight,
+    lastMark,
+  };
+}
+
+/** Returns `lastMark` for the hypotheses that follow `source` at `endFrame`. */
+export function recordSegment(
+  source: Hypothesis,
+  endFrame: number,
+  timing: Timing,
+): Mark | null {
+  const { label, startFrame, precedingKind, lastMark: previous } = source;
+  if (label.kind > DAH) return previous;
+  return {
+    kind: label.kind,
+    startFrame,
+    endFrame,
+    precedingKind,
+    symbol: label.code.symbol,
+    timing,
+    precedingWord: label.text.word,
+    previous,
+  };
 }

@@ -1,41 +1,44 @@
 import type { KeyEvidence } from '@/core/decoder/evidence/KeyEvidence';
 import { LanguageState } from '@/core/decoder/language/LanguageState';
 import { getSymbolIndex } from '@/core/decoder/language/symbols';
-import { clamp } from '@/core/dsp/statistics';
 
-import { Beam } from './Beam';
+import { Beam, findBest } from './Beam';
+import { measureConfidence } from './confidence';
 import type { Hypothesis } from './Hypothesis';
+import type { WordNode } from './labels';
 import { readWords, type SearchWord } from './readWords';
 import { CHARACTER_GAP } from './segmentKinds';
-import type { WordNode } from './TextNode';
 
-/** A word is committed as soon as this share of the beam agrees on it. */
-const COMMIT_AGREEMENT = 0.995;
-/** From this long after its end, less agreement will do... */
+/** A word is committed as soon as at most this share of the beam disagrees. */
+const MAX_DISSENT = 0.005;
+/** From this long after its end, more and more dissent is accepted... */
 const SOFT_DEADLINE_FRAMES = 50;
-/** ...and from this long after, a majority. */
+/** ...and from this long after, any. With the lookahead that is under 2 s. */
 const DEADLINE_FRAMES = 140;
 /** Wide spacing looks like one-letter words until a few have been heard. */
 const UNSETTLED_DEADLINE_FRAMES = 400;
 const UNSETTLED_SEGMENT_COUNT = 16;
 /** Probability that the input ends inside a character. */
 const TRUNCATION_PROBABILITY = 0.01;
+/** Lighter hypotheses, relative to the best, do not vote on provisional text. */
+const MIN_PROVISIONAL_VOTE = 0.02;
 
 /** Reads words from key evidence, and commits each one when the beam agrees on it. */
 export class WordSearch {
-  private beam: Beam;
-  private committedWord: WordNode;
   /** The audio before this frame has been committed. */
   committedFrame: number;
+  private beam: Beam;
 
-  /** `extraDelayFrames` postpones every commit, for use on a recording. */
+  /**
+   * `extraDelayFrames` postpones every commit. `committedLanguage` is the
+   * language model after the words committed so far.
+   */
   constructor(
     startFrame: number,
     public extraDelayFrames = 0,
     public committedLanguage = new LanguageState(),
   ) {
     this.beam = new Beam(startFrame, committedLanguage);
-    this.committedWord = this.findBest().label.text.word;
     this.committedFrame = startFrame;
   }
 
@@ -45,7 +48,7 @@ export class WordSearch {
 
   /** Takes the evidence of the next frames, about 100 ms, and returns the words committed. */
   process(frames: readonly KeyEvidence[]): SearchWord[] {
-    for (const evidence of frames) this.beam.advance(evidence);
+    frames.forEach((evidence) => this.beam.advance(evidence));
     const words: SearchWord[] = [];
     for (let word = this.commitWord(); word; word = this.commitWord())
       words.push(word);
@@ -53,38 +56,72 @@ export class WordSearch {
   }
 
   getProvisionalWords(): SearchWord[] {
-    return readWords(
-      this.findBest(),
-      this.beam.hypotheses,
-      this.committedFrame,
+    const { best, hypotheses } = this.beam;
+    return readVotedWords(
+      best,
+      hypotheses.filter(
+        ({ weight }) => weight > MIN_PROVISIONAL_VOTE * best.weight,
+      ),
     );
   }
 
   /** Returns the end of the best reading's last mark. */
   getLastMarkFrame(): number {
-    return this.findBest().lastMark?.endFrame ?? this.committedFrame;
+    return this.beam.best.lastMark?.endFrame ?? this.committedFrame;
   }
 
   /** Commits the best reading of what is left, and goes on from a pause. */
   flush(): SearchWord[] {
-    for (const hypothesis of this.beam.hypotheses) {
+    const { hypotheses, frame } = this.beam;
+    for (const hypothesis of hypotheses) {
       if (hypothesis.label.kind < CHARACTER_GAP)
         hypothesis.weight *= TRUNCATION_PROBABILITY;
     }
-    const words = this.getProvisionalWords();
+    const words = readVotedWords(findBest(hypotheses), hypotheses);
     words.forEach((word) => this.rememberWord(word));
-    this.restart(this.beam.frame);
+    this.restart(frame);
     return words;
   }
 
-  /** Drops what is not committed and goes on at `frame`, with the same speed and recent words. */
+  /** Drops what is not committed and goes on at `frame`, expecting the same speed. */
   restart(frame: number): void {
-    const { timing } = this.findBest();
-    const { width } = this.beam;
-    this.beam = new Beam(frame, this.committedLanguage, timing);
+    const { best, width } = this.beam;
+    this.beam = new Beam(frame, this.committedLanguage, best.timing);
     this.beam.width = width;
-    this.committedWord = this.findBest().label.text.word;
     this.committedFrame = frame;
+  }
+
+  private commitWord(): SearchWord | null {
+    const { best, hypotheses } = this.beam;
+    const candidate = findUncommittedWord(best);
+    if (!candidate) return null;
+
+    const supporters = hypotheses.filter(
+      (hypothesis) => findUncommittedWord(hypothesis) === candidate,
+    );
+    const dissent = 1 - sumWeights(supporters) / sumWeights(hypotheses);
+    if (dissent >= this.getMaxDissent(readVotedWords(best, [best])[0]))
+      return null;
+
+    const word = readVotedWords(best, hypotheses)[0];
+    this.beam.hypotheses = supporters;
+    this.rememberWord(word);
+    this.committedFrame = word.endFrame;
+    word.marks[0].precedingWord.hasCommittedSuccessor = true;
+    // Cutting the links to the past keeps memory flat.
+    candidate.previous = null;
+    word.marks[0].previous = null;
+    return word;
+  }
+
+  private getMaxDissent({ marks, endFrame }: SearchWord): number {
+    const age = this.beam.frame - endFrame - this.extraDelayFrames;
+    if (age < 0) return -Infinity;
+    const isSettled =
+      marks[marks.length - 1].timing.segmentCount >= UNSETTLED_SEGMENT_COUNT;
+    const deadline = isSettled ? DEADLINE_FRAMES : UNSETTLED_DEADLINE_FRAMES;
+    const remainingShare = (deadline - age) / (deadline - SOFT_DEADLINE_FRAMES);
+    return MAX_DISSENT ** Math.min(1, remainingShare);
   }
 
   private rememberWord({ characters }: SearchWord): void {
@@ -95,57 +132,20 @@ export class WordSearch {
       )
       .endWord();
   }
+}
 
-  private findBest(): Hypothesis {
-    return this.beam.hypotheses.reduce((best, other) =>
-      other.weight > best.weight ? other : best,
-    );
-  }
+function readVotedWords(
+  hypothesis: Hypothesis,
+  voters: readonly Hypothesis[],
+): SearchWord[] {
+  return readWords(hypothesis, (mark) => measureConfidence(mark, voters));
+}
 
-  /** Returns the first uncommitted word that `hypothesis` has completed. */
-  private findNextWord(hypothesis: Hypothesis): WordNode | null {
-    let word: WordNode | null = hypothesis.label.text.word;
-    while (word && word.previous !== this.committedWord) word = word.previous;
-    return word;
-  }
-
-  private commitWord(): SearchWord | null {
-    const best = this.findBest();
-    const candidate = this.findNextWord(best);
-    if (!candidate) return null;
-
-    const { hypotheses, frame } = this.beam;
-    const supporters = hypotheses.filter(
-      (hypothesis) => this.findNextWord(hypothesis) === candidate,
-    );
-    const agreement = sumWeights(supporters) / sumWeights(hypotheses);
-    const [draft] = readWords(best, [], this.committedFrame);
-    if (draft) {
-      const isSettled =
-        draft.marks[draft.marks.length - 1].timing.segmentCount >=
-        UNSETTLED_SEGMENT_COUNT;
-      const age = frame - draft.endFrame - this.extraDelayFrames;
-      const deadline = isSettled ? DEADLINE_FRAMES : UNSETTLED_DEADLINE_FRAMES;
-      const urgency = clamp(
-        (age - SOFT_DEADLINE_FRAMES) / (deadline - SOFT_DEADLINE_FRAMES),
-        0,
-        2,
-      );
-      const maxDissent = (1 - COMMIT_AGREEMENT) ** (1 - urgency);
-      if (age < 0 || 1 - agreement > maxDissent) return null;
-    }
-
-    const [word] = readWords(best, hypotheses, this.committedFrame);
-    this.beam.hypotheses = supporters;
-    this.beam.prune();
-    this.committedWord = candidate;
-    candidate.previous = null;
-    if (!word) return null;
-    this.committedFrame = word.endFrame;
-    this.rememberWord(word);
-    word.marks[0].previous = null;
-    return word;
-  }
+/** Returns the first complete word of `hypothesis` after the committed one, which has no `previous`. */
+function findUncommittedWord({ label }: Hypothesis): WordNode | null {
+  let { word } = label.text;
+  while (word.previous?.previous) word = word.previous;
+  return word.previous && word;
 }
 
 function sumWeights(hypotheses: readonly Hypothesis[]): number {

@@ -1,23 +1,21 @@
 import { getSymbolIndex } from '@/core/decoder/language/symbols';
 import { MORSE_PATTERNS } from '@/core/morse/alphabet';
 
-/** The dits and dahs of a character so far. */
+/** The dits and dahs of a character so far. Symbols are indices in SYMBOLS. */
 export interface CodeNode {
-  /** Index in SYMBOLS of the symbol with exactly this pattern. */
+  /** The symbol with exactly this pattern. */
   symbol: number | null;
-  /** The symbols whose patterns continue this one. */
-  longerSymbols: number[];
-  /** `symbol` and `longerSymbols` together. */
+  /** The symbols whose patterns start with this one. */
   symbols: number[];
-  /** The nodes after a dit and after a dah. */
-  children: [CodeNode | null, CodeNode | null];
+  afterDit: CodeNode | null;
+  afterDah: CodeNode | null;
 }
 
 const createNode = (): CodeNode => ({
   symbol: null,
-  longerSymbols: [],
   symbols: [],
-  children: [null, null],
+  afterDit: null,
+  afterDah: null,
 });
 
 function buildCodeTree(): CodeNode {
@@ -25,8 +23,7 @@ function buildCodeTree(): CodeNode {
   for (const [symbol, pattern] of Object.entries(MORSE_PATTERNS)) {
     let node = root;
     for (const element of pattern) {
-      node.longerSymbols.push(getSymbolIndex(symbol));
-      node = node.children[element === '.' ? 0 : 1] ??= createNode();
+      node = node[element === '.' ? 'afterDit' : 'afterDah'] ??= createNode();
       node.symbols.push(getSymbolIndex(symbol));
     }
     node.symbol = getSymbolIndex(symbol);

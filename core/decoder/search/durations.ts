@@ -1,6 +1,6 @@
 import type { Hypothesis } from './Hypothesis';
 import { STRAY_MARK, WORD_GAP } from './segmentKinds';
-import type { Timing } from './Timing';
+import { DEGREES_OF_FREEDOM, type Timing } from './timing';
 import { allowSpeedChange, TIMING_PRIORS } from './timingPriors';
 
 /** One explanation of a segment's duration. */
@@ -9,6 +9,10 @@ export interface Outcome {
   /** The belief to go on with, or null to learn from the duration. */
   timing: Timing | null;
 }
+
+/** Of Student's t distribution with DEGREES_OF_FREEDOM. */
+const DENSITY_AT_MEAN = 0.385;
+const ROUNDING_TOLERANCE_FRAMES = 0.3;
 
 /** Share of word gaps that are pauses of any length. */
 const PAUSE_PROBABILITY = 0.15;
@@ -23,20 +27,41 @@ const BREAK_IN_PROBABILITY = 0.002;
 /** A stray mark's duration is log-uniform, over about five nats. */
 const STRAY_DENSITY = 0.2;
 
-/** True for a stray mark, the gap after one, and the gap in which the search starts. */
-function hasAnyDuration({ label, precedingKind }: Hypothesis): boolean {
-  return label.kind === STRAY_MARK || precedingKind === STRAY_MARK;
+/** The density of a log duration of `frameCount`, relative to its maximum. */
+function evaluateKernel(
+  { logMean, precision }: Hypothesis,
+  frameCount: number,
+): number {
+  // Half a frame of error may be rounding alone.
+  const error =
+    Math.abs(Math.log(frameCount) - logMean) -
+    ROUNDING_TOLERANCE_FRAMES / frameCount;
+  if (error <= 0) return 1;
+  const ratio =
+    DEGREES_OF_FREEDOM / (DEGREES_OF_FREEDOM + error * error * precision);
+  return ratio ** ((DEGREES_OF_FREEDOM + 1) / 2);
 }
 
-/** Approximate probability that the segment of `hypothesis` lasts beyond `frame`. */
+/** Probability that the segment of `hypothesis` ends exactly at `frame`. */
+export function evaluateDensity(hypothesis: Hypothesis, frame: number): number {
+  const frameCount = frame - hypothesis.startFrame;
+  return (
+    (DENSITY_AT_MEAN *
+      Math.sqrt(hypothesis.precision) *
+      evaluateKernel(hypothesis, frameCount)) /
+    frameCount
+  );
+}
+
+/** Approximate probability that a segment past its `dueFrame` lasts beyond `frame`. */
 export function evaluateSurvival(
   hypothesis: Hypothesis,
   frame: number,
 ): number {
-  if (hasAnyDuration(hypothesis)) return 1;
   const { kind } = hypothesis.label;
-  const survival = hypothesis.timing.evaluateSurvival(
-    kind,
+  if (kind === STRAY_MARK) return 1;
+  const survival = evaluateKernel(
+    hypothesis,
     frame + 1 - hypothesis.startFrame,
   );
   return kind === WORD_GAP && survival < PAUSE_PROBABILITY
@@ -44,36 +69,40 @@ export function evaluateSurvival(
     : survival;
 }
 
-/** Lists the ways in which a word gap or stray mark can end at `frame`. */
+/** Lists the ways, above `minProbability`, in which a word gap or stray mark can end at `frame`. */
 export function listBetweenWordOutcomes(
   hypothesis: Hypothesis,
   frame: number,
+  minProbability: number,
 ): Outcome[] {
   const { label, timing, startFrame, dueFrame } = hypothesis;
   const frameCount = frame - startFrame;
   if (label.kind === STRAY_MARK)
     return [{ probability: STRAY_DENSITY / frameCount, timing }];
-  if (timing.segmentCount === 0) return listNewStations(MIN_PAUSE_HAZARD);
 
-  const regular = hasAnyDuration(hypothesis)
-    ? 0
-    : timing.evaluateDensity(WORD_GAP, frameCount);
   const pauseDensity = Math.max(
-    (dueFrame - startFrame) / frameCount ** 2,
+    (dueFrame - startFrame) / (frameCount * frameCount),
     MIN_PAUSE_HAZARD,
   );
   const pause = frame < dueFrame ? 0 : PAUSE_PROBABILITY * pauseDensity;
-  return [
+  if (timing.segmentCount === 0) return listNewStations(pause);
+
+  const regular = evaluateDensity(hypothesis, frame);
+  const outcomes: Outcome[] = [
     { probability: regular, timing: null },
     { probability: pause, timing },
-    {
-      probability: (regular + pause) * SPEED_CHANGE_PROBABILITY,
-      timing: allowSpeedChange(timing),
-    },
-    ...listNewStations(
-      regular * BREAK_IN_PROBABILITY + pause * NEW_STATION_PROBABILITY,
-    ),
   ];
+  const speedChange = (regular + pause) * SPEED_CHANGE_PROBABILITY;
+  if (speedChange > minProbability)
+    outcomes.push({
+      probability: speedChange,
+      timing: allowSpeedChange(timing),
+    });
+  const newStation =
+    regular * BREAK_IN_PROBABILITY + pause * NEW_STATION_PROBABILITY;
+  return newStation > minProbability
+    ? outcomes.concat(listNewStations(newStation))
+    : outcomes;
 }
 
 function listNewStations(probability: number): Outcome[] {

@@ -2,7 +2,7 @@ import { SYMBOLS } from '@/core/decoder/language/symbols';
 import type { DecodedCharacter } from '@/core/decoder/types';
 
 import type { Hypothesis, Mark } from './Hypothesis';
-import { ELEMENT_GAP, WORD_GAP } from './segmentKinds';
+import { ELEMENT_GAP, type SegmentKind, WORD_GAP } from './segmentKinds';
 import { estimateWpm } from './timingPriors';
 
 /** A word as the search read it. */
@@ -14,38 +14,32 @@ export interface SearchWord {
   wpm: number;
 }
 
-/** Two hypotheses mean the same character if it ends within this many frames. */
-const ALIGNMENT_TOLERANCE_FRAMES = 8;
-
-/** Calls `visit` with each mark after `sinceFrame`, latest first, and the kind of gap after it. */
-function visitMarks(
-  { label, precedingKind, lastMark }: Hypothesis,
-  sinceFrame: number,
-  visit: (mark: Mark, followingKind: number) => void,
-): void {
-  let followingKind = label.isMark ? precedingKind : label.kind;
-  for (
-    let mark = lastMark;
-    mark && mark.startFrame >= sinceFrame;
-    mark = mark.previous
-  ) {
-    visit(mark, followingKind);
-    followingKind = mark.precedingKind;
-  }
+/** Returns the kind of the gap after the last mark of `hypothesis`. */
+export function getLastGapKind({
+  label,
+  precedingKind,
+}: Hypothesis): SegmentKind {
+  return label.isMark ? precedingKind : label.kind;
 }
 
-/** Returns the words of `best` after `sinceFrame`, without its unfinished character. */
+/**
+ * Returns the uncommitted words of `hypothesis`, without an unfinished
+ * character. `getConfidence` is given the last mark of each character.
+ */
 export function readWords(
-  best: Hypothesis,
-  hypotheses: readonly Hypothesis[],
-  sinceFrame: number,
+  hypothesis: Hypothesis,
+  getConfidence: (mark: Mark) => number,
 ): SearchWord[] {
   const words: SearchWord[] = [];
-  const votes: { mark: Mark; character: DecodedCharacter }[] = [];
-  visitMarks(best, sinceFrame, (mark, followingKind) => {
-    if (followingKind !== ELEMENT_GAP && mark.symbol !== null) {
-      if (followingKind === WORD_GAP || words.length === 0) {
-        const { startFrame, endFrame } = mark;
+  let gapKind = getLastGapKind(hypothesis);
+  for (
+    let mark = hypothesis.lastMark;
+    mark && !mark.precedingWord.hasCommittedSuccessor;
+    mark = mark.previous
+  ) {
+    const { startFrame, endFrame, symbol } = mark;
+    if (gapKind !== ELEMENT_GAP && symbol !== null) {
+      if (gapKind === WORD_GAP || words.length === 0) {
         words.unshift({
           characters: [],
           marks: [],
@@ -54,31 +48,16 @@ export function readWords(
           wpm: estimateWpm(mark.timing),
         });
       }
-      const character = { symbol: SYMBOLS[mark.symbol], confidence: 0 };
-      words[0].characters.unshift(character);
-      votes.push({ mark, character });
+      words[0].characters.unshift({
+        symbol: SYMBOLS[symbol],
+        confidence: getConfidence(mark),
+      });
     }
-    if (words.length === 0) return;
-    words[0].marks.unshift(mark);
-    words[0].startFrame = mark.startFrame;
-  });
-
-  const voters = hypotheses.filter(({ weight }) => weight > best.weight * 1e-3);
-  const totalWeight = voters.reduce((sum, { weight }) => sum + weight, 0);
-  for (const voter of voters) {
-    visitMarks(voter, sinceFrame, ({ symbol, endFrame }, followingKind) => {
-      if (followingKind === ELEMENT_GAP) return;
-      const vote = votes.find(
-        ({ mark }) =>
-          mark.symbol === symbol &&
-          Math.abs(mark.endFrame - endFrame) <= ALIGNMENT_TOLERANCE_FRAMES,
-      );
-      if (vote)
-        vote.character.confidence = Math.min(
-          1,
-          vote.character.confidence + voter.weight / totalWeight,
-        );
-    });
+    if (words.length > 0) {
+      words[0].marks.unshift(mark);
+      words[0].startFrame = startFrame;
+    }
+    gapKind = mark.precedingKind;
   }
   return words;
 }

@@ -8,7 +8,3 @@ export const WORD_GAP = 4;
 export const STRAY_MARK = 5;
 
 export type SegmentKind = 0 | 1 | 2 | 3 | 4 | 5;
-
-export function isMark(kind: SegmentKind): boolean {
-  return kind <= DAH || kind === STRAY_MARK;
-}

@@ -1,8 +1,9 @@
 import { FRAME_MS } from '@/core/decoder/frames';
+import { computeSum } from '@/core/dsp/statistics';
 import { convertDitMsToWpm, convertWpmToDitMs } from '@/core/morse/timing';
 
 import { DIT, ELEMENT_GAP } from './segmentKinds';
-import { DURATION_COUNT, Timing } from './Timing';
+import type { Timing } from './timing';
 
 /** A way of sending. Deviations and jitters are of logarithms, so 0.1 is about 10 %. */
 interface SendingStyle {
@@ -59,7 +60,7 @@ const WORD_GAP_DEVIATION = 0.12;
 /** A keyer's weight setting lengthens each mark at the cost of the gap after it. */
 const WEIGHT_DEVIATION_UNITS = 0.15;
 /** Contest operators send reports about a third faster than calls. */
-const SPEED_CHANGE_DEVIATION = 0.25;
+const SPEED_CHANGE_VARIANCE = 0.06;
 
 function createPrior(style: SendingStyle, origin: number): Timing {
   const { dahUnits, characterGapUnits, spacingDeviation } = style;
@@ -82,23 +83,18 @@ function createPrior(style: SendingStyle, origin: number): Timing {
     [0, 0, 0, 0, WORD_GAP_DEVIATION],
   ];
   const ditFrames = convertWpmToDitMs(style.wpm) / FRAME_MS;
-  return new Timing(
-    units.map((unit) => Math.log(unit * ditFrames)),
-    Array.from({ length: DURATION_COUNT ** 2 }, (_, index) => {
-      const [row, column] = [
-        Math.floor(index / DURATION_COUNT),
-        index % DURATION_COUNT,
-      ];
-      return factors.reduce(
-        (sum, factor) => sum + factor[row] * factor[column],
-        0,
-      );
-    }),
-    style.elementJitter ** 2,
-    style.spaceJitter ** 2,
+  return {
+    means: units.map((unit) => Math.log(unit * ditFrames)),
+    covariance: units.flatMap((_, row) =>
+      units.map((__, column) =>
+        computeSum(factors.map((factor) => factor[row] * factor[column])),
+      ),
+    ),
+    elementJitter: style.elementJitter ** 2,
+    spaceJitter: style.spaceJitter ** 2,
     origin,
-    0,
-  );
+    segmentCount: 0,
+  };
 }
 
 /** The beliefs about a station that has not been heard yet. */
@@ -111,14 +107,14 @@ export const TIMING_PRIORS = [KEYER_STYLE, HAND_STYLE, FARNSWORTH_STYLE].map(
 
 /** Returns the belief about the same operator at an unknown new speed. */
 export function allowSpeedChange(timing: Timing): Timing {
-  return new Timing(
-    timing.means,
-    timing.covariance.map((value) => value + SPEED_CHANGE_DEVIATION ** 2),
-    timing.elementJitter,
-    timing.spaceJitter,
-    TIMING_PRIORS.length,
-    0,
-  );
+  return {
+    means: timing.means,
+    covariance: timing.covariance.map((value) => value + SPEED_CHANGE_VARIANCE),
+    elementJitter: timing.elementJitter,
+    spaceJitter: timing.spaceJitter,
+    origin: TIMING_PRIORS.length,
+    segmentCount: 0,
+  };
 }
 
 /** A dit and its gap together do not depend on the keyer's weight. */

@@ -1,3 +1,4 @@
+import type { Mark } from '@/core/decoder/search/Hypothesis';
 import type { SearchWord } from '@/core/decoder/search/readWords';
 import { clamp } from '@/core/dsp/statistics';
 
@@ -60,6 +61,8 @@ export class Squelch {
   private scoredEndFrame = 0;
   private stationPower = 0;
   private heldWords: readonly SearchWord[] = [];
+  /** The same provisional word is previewed in many blocks. */
+  private readonly measuresByLastMark = new WeakMap<Mark, WordMeasures>();
 
   constructor(
     private readonly measureWord: (word: SearchWord) => WordMeasures,
@@ -81,8 +84,16 @@ export class Squelch {
     this.heldWords = [];
   }
 
+  private getMeasures(word: SearchWord): WordMeasures {
+    const lastMark = word.marks[word.marks.length - 1];
+    const measures =
+      this.measuresByLastMark.get(lastMark) ?? this.measureWord(word);
+    this.measuresByLastMark.set(lastMark, measures);
+    return measures;
+  }
+
   private filterWord(word: SearchWord): readonly SearchWord[] {
-    const measures = this.measureWord(word);
+    const measures = this.getMeasures(word);
     const wordScore = scoreWord(measures, this.stationPower);
     const gapFrames = word.startFrame - this.scoredEndFrame;
     const decay = Math.exp(-gapFrames / SCORE_DECAY_FRAMES);

@@ -4,7 +4,7 @@ import type { Mark } from '@/core/decoder/search/Hypothesis';
 import type { SearchWord } from '@/core/decoder/search/readWords';
 import type { BandHistory, FrameRange } from '@/core/decoder/tone/BandHistory';
 import { BIN_COUNT, findNearestBin } from '@/core/decoder/tone/bins';
-import { computeSum } from '@/core/dsp/statistics';
+import { computeQuantile, computeSum } from '@/core/dsp/statistics';
 import { convertWpmToDitMs } from '@/core/morse/timing';
 
 /** What tells Morse from noise, speech and music. */
@@ -27,6 +27,8 @@ const TRAILING_GAP_FRAMES = 20;
 const OWN_BIN_RADIUS = 2;
 /** An unrelated station's power differs by chance up to this much between marks and gaps. */
 const CHANCE_POWER_RATIO = 2;
+/** Static is in every bin, and in the highest this many times as strong as in the median one. */
+const STATIC_PEAK_TO_MEDIAN = 2;
 
 export function measureWord(
   word: SearchWord,
@@ -111,14 +113,20 @@ function measureCompanionRatio(
   inGaps: Float64Array,
   toneBin: number,
 ): number {
-  let companionPower = 0;
+  const excesses: number[] = [];
   for (let bin = 0; bin < BIN_COUNT; bin++) {
     if (Math.abs(bin - toneBin) <= OWN_BIN_RADIUS) continue;
-    companionPower = Math.max(
-      companionPower,
-      inMarks[bin] - CHANCE_POWER_RATIO * inGaps[bin],
-      inGaps[bin] - CHANCE_POWER_RATIO * inMarks[bin],
+    excesses.push(
+      Math.max(
+        0,
+        inMarks[bin] - CHANCE_POWER_RATIO * inGaps[bin],
+        inGaps[bin] - CHANCE_POWER_RATIO * inMarks[bin],
+      ),
     );
   }
-  return companionPower / (inMarks[toneBin] + MIN_POWER);
+  const staticPower = STATIC_PEAK_TO_MEDIAN * computeQuantile(excesses, 0.5);
+  return (
+    Math.max(0, Math.max(...excesses) - staticPower) /
+    (inMarks[toneBin] + MIN_POWER)
+  );
 }

@@ -8,6 +8,7 @@ import { GoertzelBank } from '@/core/dsp/GoertzelBank';
 import { Resampler } from '@/core/dsp/Resampler';
 import { SampleHistory } from '@/core/dsp/SampleHistory';
 import { SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
+import { SPECTRUM_BIN_WIDTH_HZ } from '@/core/dsp/spectrum';
 
 import { BIN_COUNT, convertBinToHz } from './bins';
 
@@ -16,11 +17,19 @@ export type FrameRange = [startFrame: number, endFrame: number];
 /** Enough for the CW band, and half the work of 8 kHz in every filter. */
 export const BAND_RATE_HZ = 4000;
 /** 40 ms: the Hann window's first null lies 50 Hz from a tone. */
-export const WINDOW_SAMPLES = 160;
+export const WINDOW_SAMPLES = BAND_RATE_HZ / SPECTRUM_BIN_WIDTH_HZ;
 /** Windows overlap by half, which loses almost no sensitivity. */
 export const FRAMES_PER_SPECTRUM = 2;
 
 const FRAME_SAMPLES = BAND_RATE_HZ / FRAMES_PER_SECOND;
+
+function createSpectrumRing(): Float64Array[] {
+  const length = HISTORY_FRAMES / FRAMES_PER_SPECTRUM;
+  const storage = new Float64Array(length * BIN_COUNT);
+  return Array.from({ length }, (_, index) =>
+    storage.subarray(index * BIN_COUNT, (index + 1) * BIN_COUNT),
+  );
+}
 
 /** The last seconds of audio and their spectra. Frame n is centred on n × 10 ms. */
 export class BandHistory {
@@ -29,16 +38,11 @@ export class BandHistory {
   private readonly resampler = new Resampler(SAMPLE_RATE_HZ, BAND_RATE_HZ);
   private readonly audio = new SampleHistory(HISTORY_FRAMES * FRAME_SAMPLES);
   private readonly bank = new GoertzelBank(
-    Array.from(
-      { length: BIN_COUNT },
-      (_, bin) => convertBinToHz(bin) / BAND_RATE_HZ,
-    ),
+    convertBinToHz(0) / SPECTRUM_BIN_WIDTH_HZ,
+    BIN_COUNT,
     WINDOW_SAMPLES,
   );
-  private readonly spectra = Array.from(
-    { length: HISTORY_FRAMES / FRAMES_PER_SPECTRUM },
-    () => new Float64Array(BIN_COUNT),
-  );
+  private readonly spectra = createSpectrumRing();
 
   /** `samples` are at 8 kHz, and fewer than the history holds. */
   append(samples: Float32Array): void {

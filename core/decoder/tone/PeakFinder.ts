@@ -13,7 +13,7 @@ export interface Peak {
 /** Two seconds lift a -12 dB signal well clear of the noise's variation. */
 const WINDOW_BLOCKS = 20;
 /** Height of a peak, in units of the floor beside it; four deviations of noise. */
-const MIN_PROMINENCE = 0.7;
+const MIN_PROMINENCE = 0.65;
 /** Keying changes the level within 100 ms, and fading does not. */
 const KEYING_LAG_FRAMES = 10;
 /** Squared change of amplitude over power: 0.5 at 5 WPM, 0 for a carrier. */
@@ -53,19 +53,23 @@ export class PeakFinder {
   }
 
   private slideWindow(): void {
-    const index = this.blockCount++ % WINDOW_BLOCKS;
-    const oldest = this.blocks[index];
-    const latest = this.sumLatestBlock();
-    const { powers, changes } = this.totals;
-    for (let bin = 0; bin < BIN_COUNT; bin++) {
-      powers[bin] += latest.powers[bin] - oldest.powers[bin];
-      changes[bin] += latest.changes[bin] - oldest.changes[bin];
-    }
-    this.blocks[index] = latest;
+    const block = this.blocks[this.blockCount++ % WINDOW_BLOCKS];
+    this.addToTotals(block, -1);
+    this.sumLatestBlock(block);
+    this.addToTotals(block, 1);
   }
 
-  private sumLatestBlock(): BlockSums {
-    const { powers, changes } = createBlockSums();
+  private addToTotals(block: BlockSums, sign: number): void {
+    const { powers, changes } = this.totals;
+    for (let bin = 0; bin < BIN_COUNT; bin++) {
+      powers[bin] += sign * block.powers[bin];
+      changes[bin] += sign * block.changes[bin];
+    }
+  }
+
+  private sumLatestBlock({ powers, changes }: BlockSums): void {
+    powers.fill(0);
+    changes.fill(0);
     const weight = FRAMES_PER_SPECTRUM / (WINDOW_BLOCKS * FRAMES_PER_BLOCK);
     const endFrame = this.band.frameCount;
     for (
@@ -83,7 +87,6 @@ export class PeakFinder {
           weight * (power + earlierPower - 2 * Math.sqrt(power * earlierPower));
       }
     }
-    return { powers, changes };
   }
 
   private measurePeak(bin: number): Peak | null {
@@ -96,15 +99,36 @@ export class PeakFinder {
       Math.min(powers[bin + 2], powers[bin + 3], powers[bin + 4]),
       MIN_POWER,
     );
-    // The noise varies more until the window has filled.
-    const filledShare = Math.min(1, this.blockCount / WINDOW_BLOCKS);
-    if ((power - floor) * Math.sqrt(filledShare) < MIN_PROMINENCE * floor)
+    const prominence = (power - floor) / floor;
+    if (prominence < MIN_PROMINENCE) return null;
+    if (prominence * Math.sqrt(this.measureEvenness(bin)) < MIN_PROMINENCE)
       return null;
     if (changes[bin] < MIN_MODULATION * power) return null;
     return {
       toneHz: convertBinToHz(bin + interpolatePeak(powers, bin)),
       power: Math.min(power - floor, MODULATION_GAIN * changes[bin]),
     };
+  }
+
+  /**
+   * Returns the share of the window that the noise beside `bin` fills. A static
+   * crash, or noise after silence, averages less and has higher chance peaks.
+   */
+  private measureEvenness(bin: number): number {
+    let sum = 0;
+    let squareSum = 0;
+    for (let index = 0; index < WINDOW_BLOCKS; index++) {
+      const { powers } = this.blocks[index];
+      const power =
+        powers[bin - 3] +
+        powers[bin - 2] +
+        powers[bin + 2] +
+        powers[bin + 3] +
+        MIN_POWER;
+      sum += power;
+      squareSum += power * power;
+    }
+    return (sum * sum) / (squareSum * WINDOW_BLOCKS);
   }
 }
 
