@@ -59,6 +59,13 @@ describe('session', () => {
     expect(app.getLineTexts()).toEqual(overs.map((over) => over.text));
   });
 
+  test('a lock that is 45 Hz off a station snaps to it', async () => {
+    const app = await createListeningHarness();
+    app.getState().setLockedTone(655);
+    await app.playText('CQ TEST', { snrDb: 0 });
+    expect(app.getState().signal.toneHz).toBeCloseTo(700, -1);
+  });
+
   test('a locked tone copies a station 10 dB under a neighbour 100 Hz away', async () => {
     const app = await createListeningHarness();
     app.getState().setLockedTone(690);
@@ -123,6 +130,19 @@ describe('own transmission', () => {
     app.getState().endTransmission('W9XYZ');
     await app.playText('5NN 05');
     expect(app.getLineTexts()).toEqual(['CQ TEST', 'W9XYZ', '5NN 05']);
+  });
+
+  test('the reply to a short transmission is stored as a new over', async () => {
+    const app = await createListeningHarness();
+    await app.playText('TEST', { tailMs: 200 });
+    app.getState().beginTransmission();
+    await app.playText('R', { leadMs: 0, tailMs: 0 });
+    app.getState().endTransmission('R');
+    await app.playText('TU');
+    await app.getState().stop();
+    expect(await app.getRows('Session')).toMatchObject([
+      { transcript: 'TEST\nR\nTU' },
+    ]);
   });
 
   test('text sent after Stop counts for the log, but is not shown', async () => {
