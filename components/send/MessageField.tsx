@@ -45,16 +45,18 @@ export function MessageField({
   onSelectionChange,
   ...fieldProps
 }: MessageFieldProps) {
-  const [forcedSelection, setForcedSelection] =
-    useState<TextFieldProps['selection']>();
+  // A field loses its cursor position when the typed text is rewritten.
+  const [rewrittenDraft, setRewrittenDraft] = useState<MessageDraft | null>(
+    null,
+  );
+  const selection =
+    draft === rewrittenDraft
+      ? { start: draft.cursorIndex, end: draft.cursorIndex }
+      : undefined;
 
   function handleChangeText(typedText: string) {
     const editedDraft = applyEdit(draft.text, typedText);
-    const { text, cursorIndex } = editedDraft;
-    // A field whose text is replaced would otherwise lose its cursor position.
-    setForcedSelection(
-      text === typedText ? undefined : { start: cursorIndex, end: cursorIndex },
-    );
+    setRewrittenDraft(editedDraft.text === typedText ? null : editedDraft);
     onDraftChange(editedDraft);
   }
 
@@ -69,10 +71,10 @@ export function MessageField({
       submitBehavior="blurAndSubmit"
       value={draft.text}
       error={describeRejections(draft)}
-      selection={forcedSelection}
+      selection={selection}
       onChangeText={handleChangeText}
       onSelectionChange={(event) => {
-        setForcedSelection(undefined);
+        setRewrittenDraft(null);
         onSelectionChange?.(event);
       }}
       style={styles.field}
