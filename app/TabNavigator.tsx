@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { useTransmission } from '@/hooks/send/useTransmission';
-import { colors, fontSizes } from '@/theme/tokens';
+import { colors, fontSizes, spacing } from '@/theme/tokens';
 
 import type { TabParamList } from './routes';
 import { DecodeScreen } from './screens/DecodeScreen';
@@ -58,8 +58,10 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: fontSizes.xs, fontWeight: '700' },
+  label: { fontFamily: 'System', fontSize: fontSizes.xs, fontWeight: '700' },
   badge: {
+    end: -spacing.xl,
+    fontFamily: 'System',
     color: colors.background,
     backgroundColor: colors.gold,
     fontSize: fontSizes.xs,
