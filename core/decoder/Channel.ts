@@ -9,13 +9,20 @@ import type { LanguageState } from './language/LanguageState';
 import type { SearchWord } from './search/readWords';
 import { WordSearch } from './search/WordSearch';
 import { measureWord } from './squelch/measureWord';
-import { Squelch } from './squelch/Squelch';
+import { type LastCopy, Squelch } from './squelch/Squelch';
 import type { BandHistory } from './tone/BandHistory';
 import { Demodulator } from './tone/Demodulator';
 import type { Peak } from './tone/PeakFinder';
 import type { StationState } from './tone/StationSelector';
 
+/** What one channel hands to the next, whose station will repeat the same calls. */
+export interface ChannelMemory {
+  language: LanguageState;
+  lastCopy: LastCopy;
+}
+
 export interface ChannelSettings {
+  isLocked: boolean;
   beamWidth: number;
   /** Amplitude at which evidence turns from gap to mark; null for automatic. */
   manualThreshold: number | null;
@@ -40,8 +47,7 @@ export class Channel {
   private readonly squelch: Squelch;
   private readonly selectedFrame: number;
   private peakPower: number;
-  /** End of the last character, committed or provisional, that passed the squelch. */
-  private lastCopyFrame: number | null = null;
+  private lastWord: SearchWord | undefined;
   /** The uncommitted words that would pass the squelch. */
   provisionalWords: SearchWord[] = [];
 
@@ -49,14 +55,16 @@ export class Channel {
     private readonly band: BandHistory,
     peak: Peak,
     startFrame: number,
-    language?: LanguageState,
+    memory?: ChannelMemory,
   ) {
     this.demodulator = new Demodulator(band, peak.toneHz, startFrame);
     this.roomTracker = new RoomTracker(this.demodulator.baseband);
     this.detector = this.createDetector(startFrame);
-    this.search = new WordSearch(startFrame, 0, language);
-    this.squelch = new Squelch((word) =>
-      measureWord(word, this.detector.baseband, band, this.getToneHz()),
+    this.search = new WordSearch(startFrame, 0, memory?.language);
+    this.squelch = new Squelch(
+      (word) =>
+        measureWord(word, this.detector.baseband, band, this.getToneHz()),
+      memory?.lastCopy,
     );
     this.selectedFrame = band.frameCount;
     this.peakPower = peak.power;
@@ -70,27 +78,29 @@ export class Channel {
     return this.detector.levels;
   }
 
-  /** The language model after the committed words. */
-  getLanguage(): LanguageState {
-    return this.search.committedLanguage;
+  getMemory(): ChannelMemory {
+    return {
+      language: this.search.committedLanguage,
+      lastCopy: this.squelch.getLastCopy(),
+    };
   }
 
   getStationState(): StationState {
-    const { lastCopyFrame } = this;
-    const activeFrame =
-      lastCopyFrame === null
-        ? this.selectedFrame
-        : clamp(
-            this.search.getLastMarkFrame(),
-            lastCopyFrame,
-            lastCopyFrame + MAX_DOUBT_FRAMES,
-          );
+    const word =
+      this.provisionalWords[this.provisionalWords.length - 1] ?? this.lastWord;
+    const activeFrame = word
+      ? clamp(
+          this.search.getLastMarkFrame(),
+          word.endFrame,
+          word.endFrame + MAX_DOUBT_FRAMES,
+        )
+      : this.selectedFrame;
     // The present as the search sees it, so that catching up is not silence.
     const frame = this.detector.nextFrame + LOOKAHEAD_FRAMES;
     return {
       toneHz: this.getToneHz(),
       power: this.peakPower,
-      hasCopied: lastCopyFrame !== null,
+      hasCopied: word !== undefined,
       idleFrames: frame - activeFrame,
     };
   }
@@ -112,8 +122,9 @@ export class Channel {
 
     const { detector, search, squelch } = this;
     detector.manualThreshold = settings.manualThreshold;
+    squelch.isLocked = settings.isLocked;
     search.setBeamWidth(settings.beamWidth);
-    search.extraDelayFrames = this.roomTracker.isSearching() ? Infinity : 0;
+    search.extraDelayFrames = this.roomTracker.isUndecided() ? Infinity : 0;
     const words: SearchWord[] = [];
     for (let count = 0; count < maxBlockCount && detector.hasBlock(); count++) {
       words.push(
@@ -121,9 +132,7 @@ export class Channel {
       );
     }
     this.provisionalWords = squelch.previewWords(search.getProvisionalWords());
-    this.lastCopyFrame =
-      this.provisionalWords[this.provisionalWords.length - 1]?.endFrame ??
-      squelch.passedEndFrame;
+    this.lastWord = words[words.length - 1] ?? this.lastWord;
     return words;
   }
 

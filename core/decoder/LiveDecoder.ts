@@ -75,9 +75,9 @@ export class LiveDecoder {
   }
 
   getSignalStatus(): SignalStatus {
-    const { channel, isLocked } = this.receiver;
+    const { channel, settings } = this.receiver;
     const isFollowing =
-      channel && (isLocked || channel.getStationState().hasCopied);
+      channel && (settings.isLocked || channel.getStationState().hasCopied);
     return {
       ...readLevelMeter(
         this.band,

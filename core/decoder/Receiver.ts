@@ -1,6 +1,5 @@
-import { Channel, type ChannelSettings } from './Channel';
+import { Channel, type ChannelMemory, type ChannelSettings } from './Channel';
 import { alignToBlock, MAX_REREAD_FRAMES } from './frames';
-import type { LanguageState } from './language/LanguageState';
 import { DEFAULT_BEAM_WIDTH } from './search/Beam';
 import type { SearchWord } from './search/readWords';
 import type { BandHistory } from './tone/BandHistory';
@@ -19,25 +18,26 @@ export interface ReceivedWord extends SearchWord {
 
 /** Blocks decoded per block of input while a new channel catches up. */
 const CATCH_UP_BLOCKS = 8;
+/** A stronger station this near gets through the demodulator's filter. */
+const LEAKAGE_RANGE_HZ = 80;
 /** How far a finger on the waterfall may miss a signal. */
 const LOCK_RANGE_HZ = 70;
 
 /** Keeps one channel on the station most worth copying. */
 export class Receiver {
   readonly settings: ChannelSettings = {
+    isLocked: false,
     beamWidth: DEFAULT_BEAM_WIDTH,
     manualThreshold: null,
   };
   channel: Channel | null = null;
-  isLocked = false;
   /** The tone asked for, until a signal appears near it. */
   private unmatchedLockHz: number | null = null;
   private readonly peakFinder: PeakFinder;
   private readonly selector = new StationSelector();
   private peaks: Peak[] = [];
   private committedWords: ReceivedWord[] = [];
-  /** Carries the recent words over to the next station, which will repeat the calls. */
-  private language: LanguageState | undefined;
+  private memory: ChannelMemory | undefined;
   /** The audio before this frame has been copied. */
   private copiedFrame = 0;
   /** `copiedFrame` when the channel was opened. */
@@ -56,9 +56,14 @@ export class Receiver {
     const station = this.channel?.getStationState() ?? null;
     const selectedPeak = this.selector.selectPeak(this.peaks, station);
     const ownPeak = station && findPeakNear(this.peaks, station.toneHz);
-    if (selectedPeak && !this.isLocked) this.changeStation(selectedPeak);
+    if (selectedPeak && !this.settings.isLocked)
+      this.changeStation(selectedPeak);
     else if (ownPeak) this.channel?.trackPeak(ownPeak);
-    else if (station && station.idleFrames > RELEASE_FRAMES && !this.isLocked)
+    else if (
+      station &&
+      station.idleFrames > RELEASE_FRAMES &&
+      !this.settings.isLocked
+    )
       this.closeChannel();
 
     if (this.channel)
@@ -79,13 +84,13 @@ export class Receiver {
 
   /** Follows only the signal nearest `toneHz`, and reads its last seconds again. */
   lockTone(toneHz: number): void {
-    this.isLocked = true;
+    this.settings.isLocked = true;
     this.unmatchedLockHz = toneHz;
     if (!this.matchLock()) this.moveLock({ toneHz, power: 0 });
   }
 
   unlockTone(): void {
-    this.isLocked = false;
+    this.settings.isLocked = false;
     this.unmatchedLockHz = null;
   }
 
@@ -125,22 +130,25 @@ export class Receiver {
   }
 
   private changeStation(peak: Peak): void {
-    // A station that takes over during an over has been sending beside the copied text.
-    const isTakeover =
-      (this.channel?.getStationState().idleFrames ?? Infinity) <
-      OVER_END_FRAMES;
-    this.closeChannel();
-    this.openChannel(
-      peak,
-      isTakeover ? this.copiedFrameBeforeChannel : this.copiedFrame,
-    );
+    const station = this.channel?.getStationState();
+    if (!station || station.idleFrames >= OVER_END_FRAMES) {
+      this.closeChannel();
+      this.openChannel(peak, this.copiedFrame);
+    } else if (Math.abs(peak.toneHz - station.toneHz) < LEAKAGE_RANGE_HZ) {
+      // The old channel was hearing the new station already: its tail is read again.
+      this.openChannel(peak, this.copiedFrame);
+    } else {
+      // The new station has been sending beside the text that was copied.
+      this.closeChannel();
+      this.openChannel(peak, this.copiedFrameBeforeChannel);
+    }
   }
 
   private openChannel(peak: Peak, earliestFrame: number): void {
     const startFrame = alignToBlock(
       Math.max(earliestFrame, this.band.frameCount - MAX_REREAD_FRAMES),
     );
-    this.channel = new Channel(this.band, peak, startFrame, this.language);
+    this.channel = new Channel(this.band, peak, startFrame, this.memory);
     this.copiedFrameBeforeChannel = this.copiedFrame;
   }
 
@@ -148,7 +156,7 @@ export class Receiver {
     const { channel } = this;
     if (channel?.getStationState().hasCopied) {
       this.commitWords(channel, channel.flush(this.settings));
-      this.language = channel.getLanguage();
+      this.memory = channel.getMemory();
     }
     this.channel = null;
   }

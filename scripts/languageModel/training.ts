@@ -1,5 +1,8 @@
 import type { ExtendContext } from '@/core/decoder/language/contexts';
-import { formatWeightedWords } from '@/core/decoder/language/weightedWords';
+import {
+  formatWeightedWords,
+  type WeightedWord,
+} from '@/core/decoder/language/weightedWords';
 import {
   CALLSIGN_CLASS,
   classifyWord,
@@ -18,24 +21,41 @@ export function countWords(words: string[]): Map<string, number> {
   return counts;
 }
 
-/** Returns the weighted symbols after each context; '' ends the word. */
+/**
+ * Returns the weighted symbols after each context; '' ends the word. Each
+ * context borrows `smoothingCount` observations from those that end like it.
+ */
 export function trainContextModel(
   words: string[],
   extendContext: ExtendContext,
+  smoothingCount = 0,
 ): Record<string, string> {
   const symbolsByContext: Record<string, string[]> = {};
+  const symbolsByEnding: Record<string, string[]> = {};
   for (const word of words) {
     let context = '';
     for (const symbol of [...splitSymbols(word), '']) {
       (symbolsByContext[context] ??= []).push(symbol);
+      (symbolsByEnding[context.slice(-1)] ??= []).push(symbol);
       context = extendContext(context, symbol);
     }
   }
   return Object.fromEntries(
-    Object.entries(symbolsByContext).map(([context, symbols]) => [
-      context,
-      formatWeightedWords([...countWords(symbols)]),
-    ]),
+    Object.entries(symbolsByContext).map(([context, symbols]) => {
+      const counts = countWords(symbols);
+      const borrowed = symbolsByEnding[context.slice(-1)];
+      const weights = [...countWords(borrowed)].map(
+        ([symbol, count]): WeightedWord => [
+          symbol,
+          (counts.get(symbol) ?? 0) +
+            (smoothingCount * count) / borrowed.length,
+        ],
+      );
+      return [
+        context,
+        formatWeightedWords(weights.filter(([, weight]) => weight > 0)),
+      ];
+    }),
   );
 }
 

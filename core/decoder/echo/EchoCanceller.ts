@@ -8,7 +8,7 @@ import {
 
 import { fitMarks } from './fitMarks';
 import { TAP_COUNT } from './RoomResponse';
-import type { Room } from './RoomTracker';
+import type { Room } from './identifyRoom';
 
 /** With the response's taps this fills an FFT of 128. */
 const WINDOW_FRAMES = 96;
@@ -36,7 +36,7 @@ export class EchoCanceller {
   }
 
   /** Extends `output` by up to `maxBlockCount` blocks. */
-  update({ response, gain, phaseStep }: Room, maxBlockCount: number): void {
+  update({ response, gain, carrier }: Room, maxBlockCount: number): void {
     const { input, output } = this;
     for (
       let count = 0;
@@ -51,7 +51,7 @@ export class EchoCanceller {
         sliceComplex(this.keyed, FRAMES_PER_BLOCK, WINDOW_FRAMES),
         TAP_COUNT,
       );
-      this.keyed = fitMarks({ real, imaginary }, phaseStep).keyed;
+      this.keyed = fitMarks({ real, imaginary }, carrier).keyed;
       while (output.endFrame < this.windowEndFrame - CANCELLER_DELAY_FRAMES) {
         const index = output.endFrame - startFrame;
         const magnitude = Math.hypot(real[index], imaginary[index]);

@@ -7,7 +7,8 @@ import {
 import { computeQuantile } from '@/core/dsp/statistics';
 import { MIN_POWER } from '@/core/decoder/frames';
 
-import { fitMarks, type MarkFit } from './fitMarks';
+import { findCancelledCarrier } from './findCancelledCarrier';
+import { type Carrier, fitMarks, type MarkFit } from './fitMarks';
 import { fitResponse } from './fitResponse';
 import { PRECURSOR_COUNT, RoomResponse } from './RoomResponse';
 
@@ -44,31 +45,43 @@ export function computeUnitGain(signal: ComplexArray): number {
  */
 export function* searchRoom(
   heard: ComplexArray,
-  directFit: MarkFit,
+  carrier: Carrier,
 ): Generator<void, RoomFit> {
-  const { phaseStep } = directFit;
-  let best = yield* iterateFit(heard, directFit, SCREENING_ITERATIONS);
+  let best = yield* iterateFit(
+    heard,
+    fitMarks(heard, carrier),
+    SCREENING_ITERATIONS,
+  );
   for (const tapCount of ONSET_TAP_COUNTS) {
-    const response = readResponseFromOnset(heard, tapCount, phaseStep);
+    const response = readResponseFromOnset(heard, tapCount, carrier.phaseStep);
     const fit = yield* iterateFit(
       heard,
-      guessMarks(heard, response, phaseStep),
+      guessMarks(heard, response, carrier),
       SCREENING_ITERATIONS,
     );
-    if (computeCost(fit) < computeCost(best)) best = fit;
+    if (computeCost(fit.marks) < computeCost(best.marks)) best = fit;
   }
   return yield* iterateFit(heard, best.marks, FINAL_ITERATIONS);
+}
+
+/** The same for a room that cancels the carrier, where only a common phase ties the edges into marks. */
+export function* searchCancellingRoom(
+  heard: ComplexArray,
+  roughPhaseStep: number,
+): Generator<void, RoomFit> {
+  const phaseStep = findCancelledCarrier(heard, roughPhaseStep);
+  return yield* searchRoom(heard, { phaseStep, isContinuous: true });
 }
 
 /** Follows a known room through a new window. */
 export function trackRoom(
   heard: ComplexArray,
   response: RoomResponse,
-  phaseStep: number,
+  carrier: Carrier,
 ): Generator<void, RoomFit> {
   return iterateFit(
     heard,
-    guessMarks(heard, response, phaseStep),
+    guessMarks(heard, response, carrier),
     TRACKING_ITERATIONS,
   );
 }
@@ -86,7 +99,7 @@ function* iterateFit(
   const response = fitResponse(heard, source);
   const marks = fitMarks(
     response.deconvolve(heard, source),
-    initialMarks.phaseStep,
+    initialMarks.carrier,
   );
   yield;
   return iterationCount > 1
@@ -97,13 +110,13 @@ function* iterateFit(
 function guessMarks(
   heard: ComplexArray,
   response: RoomResponse,
-  phaseStep: number,
+  carrier: Carrier,
 ): MarkFit {
   const source = response.deconvolve(
     heard,
     createComplexArray(heard.real.length),
   );
-  return fitMarks(rotateComplex(source, 0, computeUnitGain(source)), phaseStep);
+  return fitMarks(rotateComplex(source, 0, computeUnitGain(source)), carrier);
 }
 
 /** A mark after silence shows the step response, whose differences are the taps. */
@@ -125,7 +138,7 @@ function readResponseFromOnset(
   return new RoomResponse(taps);
 }
 
-export function computeCost({ marks }: Pick<RoomFit, 'marks'>): number {
+export function computeCost(marks: MarkFit): number {
   return (
     Math.log(marks.misfit) +
     (MARK_COST * marks.markCount) / marks.keyed.real.length

@@ -11,7 +11,7 @@ const LAGS = [1, 2, 4, 8, 16, 32];
 /** Averages for two seconds: long enough at -12 dB, short enough for drift. */
 const CORRELATION_DECAY = 0.995;
 /** Frames below the mean power of the last 0.3 s count for less. */
-const MEAN_POWER_RATE = 0.03;
+const MEAN_POWER_RATE = 0;
 
 const FULL_TURN = 2 * Math.PI;
 

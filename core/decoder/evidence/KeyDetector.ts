@@ -14,7 +14,7 @@ import { PhaseReference, type PhaseReferenceOptions } from './PhaseReference';
 
 /** Spans several marks. */
 const COHERENT_REFERENCE: PhaseReferenceOptions = {
-  decay: 0.975,
+  decay: 0.96,
   concentrationGain: 1.5,
   maxConcentration: 60,
 };
@@ -22,7 +22,7 @@ const COHERENT_REFERENCE: PhaseReferenceOptions = {
 const LOCAL_REFERENCE: PhaseReferenceOptions = {
   decay: 0.6,
   concentrationGain: 0.6,
-  maxConcentration: 20,
+  maxConcentration: 8,
 };
 
 /** Frames after a block that its phase reference and noise estimate look at. */

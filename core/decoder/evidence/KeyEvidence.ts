@@ -10,4 +10,4 @@ export interface KeyEvidence {
  * `rise` and `fall` when the audio says nothing: a key that moves every 120 ms.
  * The search divides this prior out and puts Morse timing in its place.
  */
-export const EDGE_PRIOR = 0.08;
+export const EDGE_PRIOR = 0.06;

@@ -18,7 +18,7 @@ export interface Levels {
 const LONG_WINDOW_BLOCKS = 25;
 const LOCAL_WINDOW_BLOCKS = 5;
 /** Noise seldom exceeds this many times a block's two quietest frames; distortion of marks does. */
-const MAX_NOISE_TO_TROUGH = 6;
+const MAX_NOISE_TO_TROUGH = 20;
 /** Whatever lies 27 dB below the peak is clicks, echo or another station. */
 const MAX_PEAK_TO_NOISE = 500;
 

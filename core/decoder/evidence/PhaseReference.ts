@@ -1,4 +1,5 @@
 import { FRAMES_PER_BLOCK, HISTORY_MASK } from '@/core/decoder/frames';
+import { evaluateScaledBesselI0 } from '@/core/dsp/bessel';
 
 import type { Baseband } from './Baseband';
 
@@ -15,6 +16,8 @@ export interface PhaseReferenceOptions {
 export interface PhasePrior {
   /** Von Mises concentration; 0 when the phase is unknown. */
   concentration: number;
+  /** The scaled Bessel function of `concentration`, which every state needs. */
+  normalizer: number;
   /** The frame's component along the expected phase, in noise amplitudes. */
   projection: number;
 }
@@ -57,8 +60,10 @@ export class PhaseReference {
       const sumImaginary = this.pastImaginary + this.futureImaginary[offset];
       const sumPower =
         sumReal * sumReal + sumImaginary * sumImaginary + Number.EPSILON;
+      const concentration = 1 / (1 / (gain * sumPower) + 1 / maxConcentration);
       priors.push({
-        concentration: 1 / (1 / (gain * sumPower) + 1 / maxConcentration),
+        concentration,
+        normalizer: evaluateScaledBesselI0(concentration),
         projection:
           (real[index] * sumReal + imaginary[index] * sumImaginary) /
           (Math.sqrt(sumPower) * noiseAmplitude),

@@ -62,6 +62,30 @@ const FLUTTER_MODE: ChannelMode = {
   prior: 0.01,
 };
 
+/** Auroral flutter: amplitude and phase are new in almost every frame. */
+const SCATTER_MODE: ChannelMode = {
+  minSnrDb: 6,
+  maxSnrDb: 18,
+  stepDb: 4,
+  stepProbability: 0.005,
+  isCoherent: false,
+  ripple: 1.5,
+  echoRatio: 0,
+  prior: 0.01,
+};
+
+/** A loudspeaker near the phone. */
+const LIGHT_ECHO_MODE: ChannelMode = {
+  minSnrDb: 16.5,
+  maxSnrDb: 26.5,
+  stepDb: 2.5,
+  stepProbability: 0.005,
+  isCoherent: false,
+  ripple: 0.012,
+  echoRatio: 0.03,
+  prior: 0.05,
+};
+
 /** A loudspeaker heard across a room. */
 const ECHO_MODE: ChannelMode = {
   minSnrDb: 10,
@@ -89,5 +113,7 @@ export const CHANNEL_STATES: readonly ChannelState[] = [
   STEADY_MODE,
   INCOHERENT_MODE,
   FLUTTER_MODE,
+  SCATTER_MODE,
+  LIGHT_ECHO_MODE,
   ECHO_MODE,
 ].flatMap(listLevels);

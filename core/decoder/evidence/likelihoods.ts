@@ -26,15 +26,19 @@ export interface FrameLikelihoods {
 }
 
 /** Share of frames that no state explains, which bounds one frame's evidence. */
-const OUTLIER_PROBABILITY = 0.002;
+const OUTLIER_PROBABILITY = 0.005;
 /** Share of gap frames that hold clicks or a weaker station... */
 const LEAK_PROBABILITY = 0.1;
 /** ...and their power over the key-down power. */
 const LEAK_POWER_RATIO = 0.03;
 /** An edge frame has half the amplitude, with this variance over the key-down power. */
-const EDGE_VARIANCE_RATIO = 0.1;
+const EDGE_VARIANCE_RATIO = 0.15;
 
-const ECHO_VARIANCE_RATIO = 0.1;
+/** Variance of an echo's amplitude, over its expected power. */
+const ECHO_VARIANCE_RATIO = 0.5;
+/** A density this far below its maximum is far below that of an outlier. */
+const NEGLIGIBLE_EXPONENT = -12;
+
 /** Nats of evidence from a frame at 0 or at twice a manual threshold. */
 const MANUAL_EVIDENCE_NATS = 6;
 
@@ -50,7 +54,7 @@ export function createFrameLikelihoods(): FrameLikelihoods {
 /** Density of a carrier of `amplitude` with a von Mises phase, in complex Gaussian noise. */
 function evaluateCarrierDensity(
   power: number,
-  { concentration, projection }: PhasePrior,
+  { concentration, normalizer, projection }: PhasePrior,
   amplitude: number,
   variance: number,
 ): number {
@@ -62,14 +66,16 @@ function evaluateCarrierDensity(
   );
   const exponent =
     resultant - concentration - (power + amplitude * amplitude) / variance;
+  if (exponent < NEGLIGIBLE_EXPONENT) return 0;
   return (
     (Math.exp(exponent) * evaluateScaledBesselI0(resultant)) /
-    (evaluateScaledBesselI0(concentration) * variance)
+    (normalizer * variance)
   );
 }
 
 function evaluateNoiseDensity(power: number, variance: number): number {
-  return Math.exp(-power / variance) / variance;
+  const exponent = -power / variance;
+  return exponent < NEGLIGIBLE_EXPONENT ? 0 : Math.exp(exponent) / variance;
 }
 
 export function computeLikelihoods(
@@ -94,7 +100,7 @@ export function computeLikelihoods(
             power,
             phase,
             Math.sqrt(mode.echoRatio * precedingPower),
-            noisePower + ECHO_VARIANCE_RATIO * precedingPower,
+            noisePower + ECHO_VARIANCE_RATIO * mode.echoRatio * precedingPower,
           )
         : noise;
     const leak = evaluateNoiseDensity(

@@ -6,6 +6,7 @@ import { type Component, WordHistory } from './WordHistory';
 /** Any word may be cut short or run into the next, so timing has the last say. */
 const MIN_END_PROBABILITY = 0.01;
 const MAX_END_PROBABILITY = 0.99;
+const MIN_RANDOM_WEIGHT = 0.01;
 /** Sending without word gaps must still be committed. */
 const MAX_WORD_LENGTH = 40;
 
@@ -56,7 +57,7 @@ export class LanguageState {
     return new LanguageState(
       this.history,
       this.prefix + SYMBOLS[symbol],
-      this.advanceComponents(symbol),
+      keepRandomSource(normalizeWeights(this.advanceComponents(symbol))),
     );
   }
 
@@ -85,5 +86,12 @@ export class LanguageState {
 function normalizeWeights(components: Component[]): Component[] {
   const totalWeight = components.reduce((sum, { weight }) => sum + weight, 0);
   for (const component of components) component.weight /= totalWeight;
+  return components;
+}
+
+/** Bounds the cost of any symbol, so that the model never overrides a clear signal. */
+function keepRandomSource(components: Component[]): Component[] {
+  const random = components[components.length - 1];
+  random.weight = Math.max(random.weight, MIN_RANDOM_WEIGHT);
   return components;
 }

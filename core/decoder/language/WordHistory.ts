@@ -1,6 +1,10 @@
 import modelData from '@/data/generated/languageModel.json';
 
-import { extendShapeContext, extendSpellingContext } from './contexts';
+import {
+  extendLengthContext,
+  extendShapeContext,
+  extendSpellingContext,
+} from './contexts';
 import { createContextModel } from './createContextModel';
 import { LexiconNode } from './LexiconNode';
 import type { PrefixNode } from './PrefixNode';
@@ -16,14 +20,14 @@ export interface Component {
 
 /** Share of words that each source supplies, before anything has been copied. */
 const PRIOR_SHARES = {
-  successor: 0.2,
+  successor: 0.16,
   recent: 0.14,
-  traffic: 0.22,
+  traffic: 0.18,
   english: 0.2,
-  spelling: 0.05,
+  spelling: 0.1,
   callsign: 0.12,
   number: 0.04,
-  random: 0.03,
+  random: 0.06,
 };
 
 type Source = keyof typeof PRIOR_SHARES;
@@ -63,7 +67,7 @@ const CONTEXT_MODELS = {
   spelling: createContextModel(modelData.spelling, extendSpellingContext),
   callsign: createContextModel(modelData.callsign, extendShapeContext),
   number: createContextModel(modelData.number, extendShapeContext),
-  random: createContextModel({ '': modelData.random }, () => ''),
+  random: createContextModel(modelData.random, extendLengthContext),
 };
 
 /** What the words so far say about the next one. Immutable. */

@@ -1,7 +1,11 @@
 import type { Hypothesis } from './Hypothesis';
 import { STRAY_MARK, WORD_GAP } from './segmentKinds';
 import { DEGREES_OF_FREEDOM, type Timing } from './timing';
-import { allowSpeedChange, TIMING_PRIORS } from './timingPriors';
+import {
+  allowSpeedChange,
+  estimateUnitFrames,
+  TIMING_PRIORS,
+} from './timingPriors';
 
 /** One explanation of a segment's duration. */
 export interface Outcome {
@@ -11,9 +15,10 @@ export interface Outcome {
 }
 
 /** Of Student's t distribution with DEGREES_OF_FREEDOM. */
-const DENSITY_AT_MEAN = 0.385;
-const ROUNDING_TOLERANCE_FRAMES = 0.3;
+const DENSITY_AT_MEAN = 0.392;
 
+/** Words that are sent run together are shown so, however well they would read apart. */
+const MIN_WORD_GAP_UNITS = 4;
 /** Share of word gaps that are pauses of any length. */
 const PAUSE_PROBABILITY = 0.15;
 /** However long it has lasted, a pause ends with this probability per frame. */
@@ -32,11 +37,7 @@ function evaluateKernel(
   { logMean, precision }: Hypothesis,
   frameCount: number,
 ): number {
-  // Half a frame of error may be rounding alone.
-  const error =
-    Math.abs(Math.log(frameCount) - logMean) -
-    ROUNDING_TOLERANCE_FRAMES / frameCount;
-  if (error <= 0) return 1;
+  const error = Math.log(frameCount) - logMean;
   const ratio =
     DEGREES_OF_FREEDOM / (DEGREES_OF_FREEDOM + error * error * precision);
   return ratio ** ((DEGREES_OF_FREEDOM + 1) / 2);
@@ -45,12 +46,11 @@ function evaluateKernel(
 /** Probability that the segment of `hypothesis` ends exactly at `frame`. */
 export function evaluateDensity(hypothesis: Hypothesis, frame: number): number {
   const frameCount = frame - hypothesis.startFrame;
-  return (
-    (DENSITY_AT_MEAN *
-      Math.sqrt(hypothesis.precision) *
-      evaluateKernel(hypothesis, frameCount)) /
-    frameCount
-  );
+  const density =
+    DENSITY_AT_MEAN *
+    Math.sqrt(hypothesis.precision) *
+    evaluateKernel(hypothesis, frameCount);
+  return density / frameCount;
 }
 
 /** Approximate probability that a segment past its `dueFrame` lasts beyond `frame`. */
@@ -87,7 +87,9 @@ export function listBetweenWordOutcomes(
   const pause = frame < dueFrame ? 0 : PAUSE_PROBABILITY * pauseDensity;
   if (timing.segmentCount === 0) return listNewStations(pause);
 
-  const regular = evaluateDensity(hypothesis, frame);
+  const isTooShort =
+    frameCount < MIN_WORD_GAP_UNITS * estimateUnitFrames(timing);
+  const regular = isTooShort ? 0 : evaluateDensity(hypothesis, frame);
   const outcomes: Outcome[] = [
     { probability: regular, timing: null },
     { probability: pause, timing },

@@ -34,7 +34,7 @@ export const DURATION_COUNT = 5;
 export const DEGREES_OF_FREEDOM = 15;
 
 /** Variance, in frames², of a duration whose two edges are rounded to frames. */
-const ROUNDING_VARIANCE = 0.1;
+const ROUNDING_VARIANCE = 0.2;
 /** Even a machine's word gaps vary, where messages are joined. */
 const WORD_GAP_JITTER = 0.0064;
 /** Variance of the log speed's random walk, per segment and unit of jitter. */
@@ -54,8 +54,8 @@ const MAX_ELEMENT_JITTER = 0.05;
 const MIN_SPACE_JITTER = 0.0016;
 const MAX_SPACE_JITTER = 0.06;
 
-/** Limits within which the durations are still Morse, from 4 to 70 WPM. */
-const MIN_LOG_DIT = Math.log(1.7);
+/** Limits within which the durations are still Morse, from 4 to 60 WPM. */
+const MIN_LOG_DIT = Math.log(2);
 const MAX_LOG_DIT = Math.log(30);
 const MIN_DAH_RATIO = Math.log(2.1);
 const MAX_DAH_RATIO = Math.log(6.5);

@@ -18,8 +18,9 @@ interface SendingStyle {
   spaceJitter: number;
 }
 
-const KEYER_STYLE: SendingStyle = {
-  probability: 0.7,
+/** A computer or a memory keyer. */
+const MACHINE_STYLE: SendingStyle = {
+  probability: 0.5,
   wpm: 24,
   speedDeviation: 0.45,
   dahUnits: 3,
@@ -30,9 +31,22 @@ const KEYER_STYLE: SendingStyle = {
   spaceJitter: 0.1,
 };
 
+/** A keyer times the elements, and the operator the spaces. */
+const PADDLE_STYLE: SendingStyle = {
+  probability: 0.25,
+  wpm: 22,
+  speedDeviation: 0.35,
+  dahUnits: 3,
+  dahDeviation: 0.06,
+  characterGapUnits: 3.6,
+  spacingDeviation: 0.22,
+  elementJitter: 0.06,
+  spaceJitter: 0.22,
+};
+
 /** A straight key or a bug. */
 const HAND_STYLE: SendingStyle = {
-  probability: 0.22,
+  probability: 0.18,
   wpm: 18,
   speedDeviation: 0.4,
   dahUnits: 3.5,
@@ -44,7 +58,7 @@ const HAND_STYLE: SendingStyle = {
 };
 
 const FARNSWORTH_STYLE: SendingStyle = {
-  probability: 0.08,
+  probability: 0.07,
   wpm: 20,
   speedDeviation: 0.3,
   dahUnits: 3,
@@ -56,7 +70,7 @@ const FARNSWORTH_STYLE: SendingStyle = {
 };
 
 const WORD_GAP_RATIO = 2.25;
-const WORD_GAP_DEVIATION = 0.12;
+const WORD_GAP_DEVIATION = 0.15;
 /** A keyer's weight setting lengthens each mark at the cost of the gap after it. */
 const WEIGHT_DEVIATION_UNITS = 0.15;
 /** Contest operators send reports about a third faster than calls. */
@@ -98,12 +112,15 @@ function createPrior(style: SendingStyle, origin: number): Timing {
 }
 
 /** The beliefs about a station that has not been heard yet. */
-export const TIMING_PRIORS = [KEYER_STYLE, HAND_STYLE, FARNSWORTH_STYLE].map(
-  (style, index) => ({
-    probability: style.probability,
-    timing: createPrior(style, index),
-  }),
-);
+export const TIMING_PRIORS = [
+  MACHINE_STYLE,
+  PADDLE_STYLE,
+  HAND_STYLE,
+  FARNSWORTH_STYLE,
+].map((style, index) => ({
+  probability: style.probability,
+  timing: createPrior(style, index),
+}));
 
 /** Returns the belief about the same operator at an unknown new speed. */
 export function allowSpeedChange(timing: Timing): Timing {
@@ -118,7 +135,10 @@ export function allowSpeedChange(timing: Timing): Timing {
 }
 
 /** A dit and its gap together do not depend on the keyer's weight. */
-export function estimateWpm({ means }: Timing): number {
-  const ditFrames = (Math.exp(means[DIT]) + Math.exp(means[ELEMENT_GAP])) / 2;
-  return convertDitMsToWpm(ditFrames * FRAME_MS);
+export function estimateUnitFrames({ means }: Timing): number {
+  return (Math.exp(means[DIT]) + Math.exp(means[ELEMENT_GAP])) / 2;
+}
+
+export function estimateWpm(timing: Timing): number {
+  return convertDitMsToWpm(estimateUnitFrames(timing) * FRAME_MS);
 }

@@ -1,114 +1,114 @@
 import type { Mark } from '@/core/decoder/search/Hypothesis';
 import type { SearchWord } from '@/core/decoder/search/readWords';
+import { WORD_GAP } from '@/core/decoder/search/segmentKinds';
 import { clamp } from '@/core/dsp/statistics';
 
 import type { WordMeasures } from './measureWord';
+import { scoreWord } from './scoreWord';
 
-/** Scores are in nats for Morse. Words pass while their running sum is above this. */
-const OPEN_SCORE = 1.5;
-/** The sum is bounded, so that it can turn within a word or two. */
-const MAX_SCORE = 7;
-const MIN_SCORE = -5;
-/** Time constant with which silence returns the sum to 0. */
-const SCORE_DECAY_FRAMES = 300;
-/** A doubtful word waits this long for the next one to vouch for it... */
-const MAX_HOLD_FRAMES = 250;
-/** ...unless it scores below this. */
-const MIN_HOLD_SCORE = -1;
-
-/** Below this most of a copy is the language model's invention. */
-const MIN_DIT_SNR = 6;
-/** A word this far below the station's level is from a distant one... */
-const DISTANT_POWER_RATIO = 0.04;
-/** ...and must be easier to read to be worth showing. */
-const MIN_DISTANT_DIT_SNR = 20;
-const READABILITY_SCORE_PER_MARK = 1;
-/** Between what Morse (0.01) and speech or music (0.3 and more) show. */
-const NEUTRAL_COMPANION_RATIO = 0.08;
-const MAX_PURITY_SCORE = 2.5;
-/** Between a straight key (0.11) and speech (0.22). */
-const NEUTRAL_TIMING_ERROR = 0.14;
-const TIMING_SCORE_PER_MARK = 6;
-/** One or two marks fit some speed whatever their timing. */
-const MIN_MARK_COUNT = 3;
-
-function scoreWord(measures: WordMeasures, stationPower: number): number {
-  const { markCount, markPower, ditSnr, timingError, companionRatio } =
-    measures;
-  const isDistant = markPower < DISTANT_POWER_RATIO * stationPower;
-  const readability =
-    READABILITY_SCORE_PER_MARK *
-    markCount *
-    Math.log(ditSnr / (isDistant ? MIN_DISTANT_DIT_SNR : MIN_DIT_SNR));
-  const purity = clamp(
-    Math.log(NEUTRAL_COMPANION_RATIO / companionRatio),
-    -MAX_PURITY_SCORE,
-    MAX_PURITY_SCORE,
-  );
-  if (markCount < MIN_MARK_COUNT) return Math.min(readability, purity, 0);
-  const rhythm =
-    TIMING_SCORE_PER_MARK *
-    (markCount - 1) *
-    (NEUTRAL_TIMING_ERROR - timingError);
-  return Math.min(readability, purity + rhythm);
+/** Level and time of the last word that passed. */
+export interface LastCopy {
+  markPower: number;
+  endFrame: number;
 }
+
+interface SquelchState {
+  /** Running sum of the words' scores, in nats. */
+  score: number;
+  scoredEndFrame: number;
+  heldWords: readonly SearchWord[];
+  lastCopy: LastCopy;
+}
+
+/** Words pass while the running score is above this. */
+const OPEN_SCORE = 1.5;
+/** The score is bounded, so that it can turn within a word or two. */
+const MAX_SCORE = 8;
+const MIN_SCORE = -5;
+/** One word lost in a fade does not close the squelch. */
+const MIN_WORD_SCORE = -6;
+/** Time constant with which a pause returns the score to 0. */
+const SCORE_DECAY_FRAMES = 200;
+/** A doubtful word waits through a pause this long for the next one to vouch for it... */
+const MAX_HOLD_FRAMES = 200;
+/** ...unless it scores below this, or this many later ones wait too. */
+const MIN_HOLD_SCORE = -1.5;
+const MAX_HELD_WORD_COUNT = 4;
+/** Time constant with which a silent station's level is forgotten. */
+const STATION_MEMORY_FRAMES = 1500;
 
 /** Passes words for as long as they look like readable Morse on a pure tone. */
 export class Squelch {
-  /** End of the last word passed; null before the first. */
-  passedEndFrame: number | null = null;
-  private score = 0;
-  private scoredEndFrame = 0;
-  private stationPower = 0;
-  private heldWords: readonly SearchWord[] = [];
+  isLocked = false;
+  private readonly state: SquelchState;
   /** The same provisional word is previewed in many blocks. */
   private readonly measuresByLastMark = new WeakMap<Mark, WordMeasures>();
 
   constructor(
     private readonly measureWord: (word: SearchWord) => WordMeasures,
-  ) {}
+    lastCopy: LastCopy = { markPower: 0, endFrame: 0 },
+  ) {
+    this.state = { score: 0, scoredEndFrame: 0, heldWords: [], lastCopy };
+  }
+
+  getLastCopy(): LastCopy {
+    return this.state.lastCopy;
+  }
 
   /** Returns the words that pass, with any held back earlier that now do. */
   filterWords(words: readonly SearchWord[]): SearchWord[] {
-    return words.flatMap((word) => this.filterWord(word));
+    return words.flatMap((word) => this.filterWord(word, this.state));
   }
 
   /** Returns what `filterWords` would, without changing the squelch. */
   previewWords(words: readonly SearchWord[]): SearchWord[] {
-    return Object.assign(new Squelch(this.measureWord), this).filterWords(
-      words,
-    );
+    const state = { ...this.state };
+    return words.flatMap((word) => this.filterWord(word, state));
   }
 
   dropHeldWords(): void {
-    this.heldWords = [];
+    this.state.heldWords = [];
   }
 
-  private getMeasures(word: SearchWord): WordMeasures {
+  private filterWord(
+    word: SearchWord,
+    state: SquelchState,
+  ): readonly SearchWord[] {
     const lastMark = word.marks[word.marks.length - 1];
     const measures =
       this.measuresByLastMark.get(lastMark) ?? this.measureWord(word);
     this.measuresByLastMark.set(lastMark, measures);
-    return measures;
-  }
 
-  private filterWord(word: SearchWord): readonly SearchWord[] {
-    const measures = this.getMeasures(word);
-    const wordScore = scoreWord(measures, this.stationPower);
-    const gapFrames = word.startFrame - this.scoredEndFrame;
-    const decay = Math.exp(-gapFrames / SCORE_DECAY_FRAMES);
-    this.score = clamp(this.score * decay + wordScore, MIN_SCORE, MAX_SCORE);
-    this.scoredEndFrame = word.endFrame;
+    const { markPower, endFrame } = state.lastCopy;
+    const stationPower =
+      markPower * Math.exp((endFrame - word.endFrame) / STATION_MEMORY_FRAMES);
+    const { readability, likeness } = scoreWord(word, measures, {
+      stationPower,
+      isLocked: this.isLocked,
+    });
+    const wordScore = Math.max(MIN_WORD_SCORE, Math.min(readability, likeness));
+    const wordGapFrames = Math.exp(lastMark.timing.means[WORD_GAP]);
+    const pauseFrames = Math.max(
+      0,
+      word.startFrame - state.scoredEndFrame - wordGapFrames,
+    );
+    const score = state.score * Math.exp(-pauseFrames / SCORE_DECAY_FRAMES);
+    // Speech counts against the words after it. A fade does not.
+    const minScore = likeness < 0 ? MIN_SCORE : Math.min(score, 0);
+    state.score = clamp(score + wordScore, minScore, MAX_SCORE);
+    state.scoredEndFrame = word.endFrame;
 
     const candidates =
-      gapFrames > MAX_HOLD_FRAMES ? [word] : [...this.heldWords, word];
-    if (this.score < OPEN_SCORE) {
-      this.heldWords = wordScore < MIN_HOLD_SCORE ? [] : candidates.slice(-4);
+      pauseFrames > MAX_HOLD_FRAMES ? [word] : [...state.heldWords, word];
+    if (state.score < OPEN_SCORE) {
+      state.heldWords =
+        wordScore < MIN_HOLD_SCORE
+          ? []
+          : candidates.slice(-MAX_HELD_WORD_COUNT);
       return [];
     }
-    this.heldWords = [];
-    this.passedEndFrame = word.endFrame;
-    this.stationPower = measures.markPower;
+    state.heldWords = [];
+    state.lastCopy = { markPower: measures.markPower, endFrame: word.endFrame };
     return candidates;
   }
 }

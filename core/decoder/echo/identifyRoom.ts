@@ -1,0 +1,118 @@
+import {
+  type ComplexArray,
+  computePowers,
+  rotateComplex,
+} from '@/core/dsp/complexArray';
+import { computeQuantile, computeSum } from '@/core/dsp/statistics';
+
+import { estimatePhaseStep } from './estimatePhaseStep';
+import { type Carrier, fitMarks, type MarkFit } from './fitMarks';
+import {
+  computeCost,
+  computeUnitGain,
+  type RoomFit,
+  searchCancellingRoom,
+  searchRoom,
+  trackRoom,
+} from './fitRoom';
+import type { RoomResponse } from './RoomResponse';
+
+/** All that is needed to remove a room's echo from the baseband. */
+export interface Room {
+  response: RoomResponse;
+  /** Scales the baseband to the level that `response` was fitted at. */
+  gain: number;
+  carrier: Carrier;
+}
+
+/** Below this misfit, beyond that of the noise, the key detector copes without help. */
+const MIN_DIRECT_MISFIT = 0.035;
+/** With the key up half the time, this quantile of the power is a quarter of the noise... */
+const NOISE_QUANTILE = 0.1;
+const NOISE_TO_QUANTILE = 4;
+/** ...but an echo raises it too, so the noise explains at most this much misfit. */
+const MAX_NOISE_MISFIT = 0.1;
+/** A fit this good needs no further attempt... */
+const GOOD_MISFIT = 0.055;
+/** ...and one worse than this is a wrong local minimum. */
+const MAX_MISFIT = 0.08;
+/** Nats per frame that a room must save to be believed. */
+const MIN_COST_GAIN = 0.6;
+const MIN_MARK_COUNT = 3;
+
+/**
+ * Returns the room that explains `window`, or null if there is no echo or it
+ * cannot be resolved. Yields after each iteration of the fit.
+ */
+export function* identifyRoom(
+  window: ComplexArray,
+  knownRoom: Room | null,
+): Generator<void, Room | null> {
+  const gain = computeUnitGain(window);
+  const heard = rotateComplex(window, 0, gain);
+  const phaseStep = estimatePhaseStep(heard);
+  const directFit = fitMarks(heard, { phaseStep, isContinuous: false });
+  if (
+    !knownRoom &&
+    directFit.misfit < MIN_DIRECT_MISFIT + estimateNoiseMisfit(heard)
+  )
+    return null;
+
+  // A generator does nothing until it is run.
+  const attempts = [
+    searchRoom(heard, directFit.carrier),
+    searchCancellingRoom(heard, phaseStep),
+  ];
+  if (knownRoom)
+    attempts.unshift(trackRoom(heard, knownRoom.response, knownRoom.carrier));
+  let best: RoomFit | undefined;
+  for (const attempt of attempts) {
+    const fit = yield* attempt;
+    if (!best || computeCost(fit.marks) < computeCost(best.marks)) best = fit;
+    if (best.marks.misfit < GOOD_MISFIT) break;
+  }
+  if (!best || !isConvincing(best.marks, heard, directFit)) return null;
+  return { response: best.response, gain, carrier: best.marks.carrier };
+}
+
+function estimateNoiseMisfit(heard: ComplexArray): number {
+  const powers = computePowers(heard);
+  const noisePower =
+    NOISE_TO_QUANTILE * computeQuantile(powers, NOISE_QUANTILE);
+  return Math.min(
+    MAX_NOISE_MISFIT,
+    (noisePower * powers.length) / computeSum(powers),
+  );
+}
+
+function isConvincing(
+  marks: MarkFit,
+  heard: ComplexArray,
+  directFit: MarkFit,
+): boolean {
+  if (marks.markCount < MIN_MARK_COUNT || marks.misfit > MAX_MISFIT)
+    return false;
+  // A fading signal fits badly at first too, but then needs only better marks, and no room.
+  const withoutRoom = { ...marks, misfit: measureMisfit(heard, marks.keyed) };
+  return (
+    computeCost(marks) <
+    Math.min(computeCost(directFit), computeCost(withoutRoom)) - MIN_COST_GAIN
+  );
+}
+
+/** Share of the energy of `first` that no multiple of `second` explains. */
+function measureMisfit(first: ComplexArray, second: ComplexArray): number {
+  let real = 0;
+  let imaginary = 0;
+  first.real.forEach((value, index) => {
+    real +=
+      value * second.real[index] +
+      first.imaginary[index] * second.imaginary[index];
+    imaginary +=
+      first.imaginary[index] * second.real[index] -
+      value * second.imaginary[index];
+  });
+  const energyProduct =
+    computeSum(computePowers(first)) * computeSum(computePowers(second));
+  return 1 - (real * real + imaginary * imaginary) / energyProduct;
+}
