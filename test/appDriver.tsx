@@ -80,6 +80,15 @@ export function advanceTime(services, durationMs) {
   return runAndFlush(() => services.clock.advance(durationMs));
 }
 
+/** Import and Autocorrect keep the phone awake for as long as they run. */
+export function finishBackgroundTask(services) {
+  return runAndFlush(async () => {
+    while (services.keepAwake.activeTags.size > 0) {
+      await flushPromises();
+    }
+  });
+}
+
 /** Lays every view out and completes transitions, so that closed sheets unmount. */
 export async function finishTransitions() {
   const event = {

@@ -2,19 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { convertMsToSamples } from '@/core/dsp/sampleRate';
 import { encodePcm16Wav } from '@/core/wav/encodeWav';
-import { loadNodeModel } from '@/scripts/autocorrect/loadNodeModel';
-import { createAutocorrectEngine } from '@/services/autocorrect/createAutocorrectEngine';
 import { simulateSignal } from '@/simulation/simulateSignal';
 import {
   advanceTime,
+  finishBackgroundTask,
   finishTransitions,
   launchApp,
   playAudio,
   pressButton,
   restartApp,
-  runAndFlush,
 } from '@/test/appDriver';
-import { flushPromises } from '@/test/flushPromises';
+import { createRealEngine } from '@/test/createRealEngine';
 
 const STATION = { wpm: 25, toneHz: 700, snrDb: 20 };
 const CALL = simulateSignal({ ...STATION, text: 'CQ DE K1ABD K' });
@@ -43,15 +41,6 @@ async function openLatestSession() {
   await pressButton(/UTC · Microphone/);
 }
 
-/** Import and Autocorrect keep the phone awake for as long as they run. */
-function finishBackgroundTask(services) {
-  return runAndFlush(async () => {
-    while (services.keepAwake.activeTags.size > 0) {
-      await flushPromises();
-    }
-  });
-}
-
 test('Autocorrect runs, then shows its text beside the unchanged original', async () => {
   const services = await launchApp();
   services.autocorrectEngine.text = 'CQ DE K1ABC K';
@@ -73,11 +62,7 @@ test('Autocorrect runs, then shows its text beside the unchanged original', asyn
 
 test('the real model recovers a call sign that the live decoder got wrong', async () => {
   const services = await launchApp();
-  services.autocorrectEngine = createAutocorrectEngine({
-    files: services.fileStore,
-    clock: services.clock,
-    loadModel: loadNodeModel,
-  });
+  services.autocorrectEngine = createRealEngine(services);
   const signal = simulateFadedCall();
   await recordSession(services, signal);
   await openLatestSession();
