@@ -22,8 +22,7 @@ export async function createPreviewServices(
     ...portableServices,
     audioInput: createSimulatedInput(hardware),
     audioOutput: {
-      openStream: async (_route, onChunkEnded) =>
-        new WebAudioStream(onChunkEnded),
+      openStream: async (onChunkEnded) => new WebAudioStream(onChunkEnded),
     },
     audioPlayback: createBrowserPlayback(fileStore),
     audioSession: createSimulatedSession(hardware),

@@ -1,5 +1,3 @@
-import { resolveOutputRoute } from '@/services/audio/resolveRoutes';
-
 import type { StoreContext } from './StoreContext';
 
 /**
@@ -12,7 +10,7 @@ export async function confirmSpeakerOutput({
 }: StoreContext): Promise<boolean> {
   // The devices store can be one polling interval out of date.
   const devices = await services.audioSession.getDevices();
-  if (resolveOutputRoute('speaker', devices) === 'speaker') {
+  if (!devices.hasAdapterOutput) {
     return true;
   }
   return confirmations.getState().requestConfirmation({

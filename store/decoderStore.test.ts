@@ -209,7 +209,6 @@ describe('sample', () => {
 
   test('does not reach an adapter unless the user agrees', async () => {
     const app = await createDecoderHarness();
-    app.audioSession.setRoutesSelectable(false);
     app.audioSession.setAdapterConnected(true);
     const request = app.getState().playSample();
     await flushPromises();

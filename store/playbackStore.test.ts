@@ -58,7 +58,6 @@ test.each([
 );
 
 test('a recording does not reach an adapter if the user declines', async () => {
-  app.services.audioSession.setRoutesSelectable(false);
   app.services.audioSession.setAdapterConnected(true);
   await answerQuestion(app, playback.getState().play(), false);
   expect(players).toEqual([]);

@@ -126,3 +126,16 @@ describe('while decoding', () => {
     expect(app.services.audioOutput.streams.length).toBe(59);
   });
 });
+
+test('the audio focus is held during the pause, so that a call is reported', async () => {
+  const app = await createRepeatingApp();
+  await callFor(app, IN_FIRST_PAUSE_MS);
+  expect(app.services.audioSession.focusHolderCount).toBe(1);
+});
+
+test('Stop releases the audio focus', async () => {
+  const app = await createRepeatingApp();
+  await callFor(app, IN_FIRST_PAUSE_MS);
+  await app.sender.getState().stop();
+  expect(app.services.audioSession.focusHolderCount).toBe(0);
+});

@@ -12,13 +12,8 @@ const REPLY = {
   conversation: createConversation({ callsign: 'K1ABC', wpm: 20, toneHz: 700 }),
 };
 
-async function createApp({
-  outputRoute = 'speaker',
-  hasAdapter = true,
-  canSelectOutput = false,
-} = {}) {
+async function createApp({ outputRoute = 'speaker', hasAdapter = true } = {}) {
   const app = await createSenderHarness({ outputRoute, ownCall: 'W9XYZ' });
-  app.services.audioSession.setRoutesSelectable(canSelectOutput);
   app.services.audioSession.setAdapterConnected(hasAdapter);
   return app;
 }
@@ -62,15 +57,6 @@ describe('with Adapter chosen', () => {
     },
   );
 
-  test('practice text goes to the speaker where the platform allows it', async () => {
-    const app = await createApp({
-      outputRoute: 'adapter',
-      canSelectOutput: true,
-    });
-    await sendFor(app, PRACTICE);
-    expect(getSoundedRoutes(app)).toEqual(['speaker']);
-  });
-
   test('choosing Speaker stops the transmission', async () => {
     const app = await createApp({ outputRoute: 'adapter' });
     await sendFor(app, MESSAGE);
@@ -80,7 +66,7 @@ describe('with Adapter chosen', () => {
   });
 });
 
-describe('where the platform routes all sound to the adapter', () => {
+describe('with an adapter connected', () => {
   test.each(
     [
       [MESSAGE, 'speaker'],

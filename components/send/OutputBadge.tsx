@@ -26,7 +26,7 @@ export function OutputBadge({ route }: { route: OutputRoute }) {
   const devices = useStore(useStores().audioDevices);
   const isMissing = route === 'adapter' && !devices.hasAdapterOutput;
   const { label, icon, color } =
-    APPEARANCES[isMissing ? 'missing' : resolveOutputRoute(route, devices)];
+    APPEARANCES[isMissing ? 'missing' : resolveOutputRoute(devices)];
 
   return (
     <View

@@ -15,7 +15,7 @@ const OUTPUT_OPTIONS: SegmentOption<OutputRoute>[] = [
   { value: 'adapter', label: 'Adapter' },
 ];
 
-/** Always selectable, because it also says whether Send is meant for the radio. */
+/** The platform picks the output; this says whether Send is meant for the radio. */
 export function OutputRouteSetting() {
   const devices = useStore(useStores().audioDevices);
   const [outputRoute, setOutputRoute] = useSetting('outputRoute');
@@ -41,7 +41,7 @@ function describeOutput(preferred: OutputRoute, devices: AudioDevices): string {
       ? 'Sent Morse keys your radio through VOX'
       : 'No adapter is connected, so nothing can be sent.';
   }
-  return devices.hasAdapterOutput && !devices.canSelectOutput
+  return devices.hasAdapterOutput
     ? 'This phone picks the output itself. It is using the adapter, so Zerobeat asks before it plays.'
     : 'Where sent Morse is played';
 }

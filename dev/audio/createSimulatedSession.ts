@@ -15,6 +15,13 @@ export function createSimulatedSession(hardware: HardwareStore): AudioSession {
         }
       }),
 
+    async acquireFocus() {
+      if (hardware.getState().isCallActive) {
+        throw new Error('A phone call holds the audio focus');
+      }
+      return async () => {};
+    },
+
     addInterruptionListener: (listener) =>
       hardware.subscribe((state, previous) => {
         if (state.isCallActive !== previous.isCallActive) {
@@ -29,6 +36,5 @@ function getDevices(state: HardwareState): AudioDevices {
     hasAdapterInput: state.isAdapterConnected,
     hasAdapterOutput: state.isAdapterConnected,
     canSelectInput: state.canSelectInput,
-    canSelectOutput: false,
   };
 }

@@ -1,5 +1,3 @@
-import type { OutputRoute } from '@/core/settings/settings';
-
 /** Plays queued chunks of mono PCM without gaps, from the first `enqueue`. */
 export interface OutputStream {
   readonly sampleRateHz: number;
@@ -12,11 +10,8 @@ export interface OutputStream {
 
 export interface AudioOutput {
   /**
-   * `route` applies only if `AudioDevices.canSelectOutput`. `onChunkEnded` is
-   * called each time a queued chunk has been played, and never after `close`.
+   * `onChunkEnded` is called each time a queued chunk has been played, and never
+   * after `close`.
    */
-  openStream(
-    route: OutputRoute,
-    onChunkEnded: () => void,
-  ): Promise<OutputStream>;
+  openStream(onChunkEnded: () => void): Promise<OutputStream>;
 }

@@ -11,7 +11,6 @@ export interface PlaybackListener {
 
 /** No method may be called after `release`. */
 export interface FilePlayer {
-  /** Plays from the speaker if `AudioDevices.canSelectOutput`. */
   play(): Promise<void>;
   pause(): void;
   seekTo(positionMs: number): Promise<void>;

@@ -13,13 +13,7 @@ export function resolveInputSource(
   return devices.canSelectInput ? preferred : 'adapter';
 }
 
-/** Returns the output that audio really reaches when `preferred` is requested. */
-export function resolveOutputRoute(
-  preferred: OutputRoute,
-  devices: AudioDevices,
-): OutputRoute {
-  if (!devices.hasAdapterOutput) {
-    return 'speaker';
-  }
-  return devices.canSelectOutput ? preferred : 'adapter';
+/** Returns the output that audio really reaches. */
+export function resolveOutputRoute(devices: AudioDevices): OutputRoute {
+  return devices.hasAdapterOutput ? 'adapter' : 'speaker';
 }

@@ -35,7 +35,6 @@ export class SamplePlayback {
     );
     try {
       await playPcm(services, {
-        route: 'speaker',
         signal: this.abortController.signal,
         createSource: createSampleContact,
         onProgress: (playedMs) => this.decodeUntil(playedMs),

@@ -86,7 +86,7 @@ export class Transmitter {
     const { audioSession } = this.services;
     const { route } = this.options;
     const devices = await audioSession.getDevices();
-    if (resolveOutputRoute(route, devices) === route) {
+    if (resolveOutputRoute(devices) === route) {
       return devices;
     }
     if (route === 'adapter') {
@@ -118,6 +118,17 @@ export class Transmitter {
     ];
     services.keepAwake.activate('sending');
     try {
+      await this.playRepetitions(devices);
+    } finally {
+      services.keepAwake.deactivate('sending');
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    }
+  }
+
+  private async playRepetitions(devices: AudioDevices): Promise<void> {
+    // Without the focus, a phone call between two repetitions is not reported.
+    const releaseFocus = await this.services.audioSession.acquireFocus();
+    try {
       while (this.endReason === null) {
         await this.playMessage();
         // Never reset: the next repetition makes the decoder commit its last word.
@@ -125,8 +136,7 @@ export class Transmitter {
         await this.waitForRepeat(devices);
       }
     } finally {
-      services.keepAwake.deactivate('sending');
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      await releaseFocus();
     }
   }
 
@@ -138,7 +148,6 @@ export class Transmitter {
     receiver.beginTransmission();
     try {
       playedMs = await playPcm(this.services, {
-        route: options.route,
         signal: this.controller.signal,
         createSource: (sampleRateHz) =>
           createToneSource(keying.marks, { toneHz, level, sampleRateHz }),

@@ -14,7 +14,6 @@ function startPlayback(durationS) {
     Float32Array.from({ length }, (_, index) => startIndex + index),
   );
   const result = playPcm(services, {
-    route: 'speaker',
     signal: controller.signal,
     createSource: (sampleRateHz) => ({
       sampleCount: durationS * sampleRateHz,

@@ -1,5 +1,4 @@
 import type { PcmSource } from '@/core/morse/synthesis';
-import type { OutputRoute } from '@/core/settings/settings';
 import type { OutputStream } from '@/services/audio/AudioOutput';
 import type { Services } from '@/services/Services';
 import type { Clock } from '@/services/system/Clock';
@@ -14,7 +13,6 @@ const QUEUED_CHUNK_COUNT = 10;
 const PROGRESS_INTERVAL_MS = 50;
 
 interface PlayOptions {
-  route: OutputRoute;
   signal: AbortSignal;
   createSource(sampleRateHz: number): PcmSource;
   onProgress(playedMs: number): void;
@@ -79,12 +77,10 @@ function startProgressTimer(clock: Clock, onTick: () => void): Unsubscribe {
  */
 export async function playPcm(
   { audioOutput, clock }: Pick<Services, 'audioOutput' | 'clock'>,
-  { route, signal, createSource, onProgress }: PlayOptions,
+  { signal, createSource, onProgress }: PlayOptions,
 ): Promise<number> {
   let queue: ChunkQueue | undefined;
-  const stream = await audioOutput.openStream(route, () =>
-    queue?.replaceEndedChunk(),
-  );
+  const stream = await audioOutput.openStream(() => queue?.replaceEndedChunk());
   const getPlayedMs = () =>
     (1000 * stream.getPlayedSampleCount()) / stream.sampleRateHz;
   const stopTimer = startProgressTimer(clock, () => onProgress(getPlayedMs()));

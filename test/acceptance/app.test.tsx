@@ -134,7 +134,7 @@ describe('Settings', () => {
 
   test('an input that the platform picks is shown as such', async () => {
     const services = createFakeServices();
-    services.audioSession.setRoutesSelectable(false);
+    services.audioSession.setInputSelectable(false);
     services.audioSession.setAdapterConnected(true);
 
     await openSettings(services);

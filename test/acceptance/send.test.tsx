@@ -116,7 +116,6 @@ test('the preview of 500 characters mounts a few and highlights the current one'
 test('the screen names the route in use, not the one chosen', async () => {
   const { audioSession } = await openSendScreen({ outputRoute: 'speaker' });
   await runAndFlush(() => {
-    audioSession.setRoutesSelectable(false);
     audioSession.setAdapterConnected(true);
   });
   expect(screen.getByLabelText('Output: Adapter')).toBeOnTheScreen();

@@ -79,15 +79,14 @@ export class FakeAudioOutput {
     private audioSession,
   ) {}
 
-  async openStream(route, onChunkEnded) {
+  async openStream(onChunkEnded) {
     if (this.audioSession.isInterrupted) {
       throw new Error('The audio session is interrupted');
     }
-    const actualRoute = resolveOutputRoute(route, this.audioSession.devices);
     const stream = new FakeOutputStream(
       this.clock,
       this.sampleRateHz,
-      actualRoute,
+      resolveOutputRoute(this.audioSession.devices),
       onChunkEnded,
     );
     this.streams.push(stream);

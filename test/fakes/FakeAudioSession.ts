@@ -5,9 +5,9 @@ export class FakeAudioSession {
     hasAdapterInput: false,
     hasAdapterOutput: false,
     canSelectInput: true,
-    canSelectOutput: true,
   };
   isInterrupted = false;
+  focusHolderCount = 0;
   #deviceListeners = new ListenerSet();
   #interruptionListeners = new ListenerSet();
 
@@ -17,6 +17,16 @@ export class FakeAudioSession {
 
   addDevicesListener(listener) {
     return this.#deviceListeners.add(listener);
+  }
+
+  async acquireFocus() {
+    if (this.isInterrupted) {
+      throw new Error('The audio session is interrupted');
+    }
+    this.focusHolderCount++;
+    return async () => {
+      this.focusHolderCount--;
+    };
   }
 
   addInterruptionListener(listener) {
@@ -30,11 +40,10 @@ export class FakeAudioSession {
     });
   }
 
-  /** False behaves as Android does: a connected adapter takes both routes. */
-  setRoutesSelectable(isSelectable) {
+  /** False behaves as Android does: a connected adapter is always the input. */
+  setInputSelectable(isSelectable) {
     this.#updateDevices({
       canSelectInput: isSelectable,
-      canSelectOutput: isSelectable,
     });
   }
 

@@ -158,7 +158,7 @@ describe('stop', () => {
   });
 
   test('leaves the audio focus to a stream that is still open', async () => {
-    await audioOutput.openStream('speaker', jest.fn());
+    await audioOutput.openStream(jest.fn());
     await audioInput.start('mic', captureListener);
 
     await audioInput.stop();

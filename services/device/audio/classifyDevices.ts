@@ -64,7 +64,5 @@ export function classifyDevices(info: AudioDevicesInfo): AudioDevices {
       (category) => !INTERNAL_OUTPUT_CATEGORIES.includes(category),
     ),
     canSelectInput: CAN_SELECT_INPUT,
-    // The library has no output override on either platform.
-    canSelectOutput: false,
   };
 }

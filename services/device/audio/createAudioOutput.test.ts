@@ -14,7 +14,7 @@ beforeEach(() => {
 });
 
 async function openStream() {
-  const stream = await audioOutput.openStream('speaker', onChunkEnded);
+  const stream = await audioOutput.openStream(onChunkEnded);
   return { stream, context: audioHardware.contexts.at(-1) };
 }
 

@@ -15,7 +15,7 @@ export function createAudioOutput(
   deviceMonitor: DeviceMonitor,
 ): AudioOutput {
   return {
-    async openStream(_route, onChunkEnded) {
+    async openStream(onChunkEnded) {
       await focus.acquire('output');
       let context: AudioContext | undefined;
 

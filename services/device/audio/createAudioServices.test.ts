@@ -47,7 +47,7 @@ describe('device changes', () => {
   });
 
   test('are reported during sending while timers are suspended', async () => {
-    const stream = await fixture.audioOutput.openStream('speaker', jest.fn());
+    const stream = await fixture.audioOutput.openStream(jest.fn());
     stream.enqueue(new Float32Array(100));
 
     audioHardware.setAdapterConnected(true);
@@ -60,7 +60,7 @@ describe('device changes', () => {
   test('are reported before a new stream can play', async () => {
     audioHardware.setAdapterConnected(true);
 
-    await fixture.audioOutput.openStream('speaker', jest.fn());
+    await fixture.audioOutput.openStream(jest.fn());
 
     expect(onDevices.mock.calls).toEqual([[WITH_ADAPTER]]);
   });

@@ -32,6 +32,10 @@ export function createAudioServices(appLifecycle: AppLifecycle): AudioServices {
     audioSession: {
       getDevices: () => deviceMonitor.refreshDevices(),
       addDevicesListener: (listener) => deviceMonitor.addListener(listener),
+      async acquireFocus() {
+        await focus.acquire('output');
+        return () => focus.release('output');
+      },
       addInterruptionListener: (listener) =>
         focus.addInterruptionListener(listener),
     },
