@@ -42,7 +42,7 @@ async function startDecoding(settings = {}) {
 
 async function decodeText(text) {
   const services = await startDecoding();
-  await playAudio(services, createSignal(text));
+  await playAudio(services, createSignal(text, { wpm: 30 }));
   return services;
 }
 
@@ -171,7 +171,7 @@ describe('rendering', () => {
   const spyOnLineRenders = () => jest.spyOn(textMetrics, 'useTextMetrics');
 
   test('the waterfall moves without a render of the transcript', async () => {
-    const services = await decodeText('CQ DE K1ABC');
+    const services = await decodeText('CQ');
     const lineRenders = spyOnLineRenders();
     await playAudio(services, {
       samples: new Float32Array(8000),
