@@ -2,8 +2,23 @@ const commonConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(build|dist|android|ios)/'],
   // A global lookup in Jest's sandbox is too slow for the DSP loops.
-  sandboxInjectedGlobals: ['Math'],
+  sandboxInjectedGlobals: [
+    'Math',
+    'Error',
+    'Object',
+    'Float32Array',
+    'Float64Array',
+  ],
 };
+
+/** Many times faster than Babel, for code that needs none of its plugins. */
+const SUCRASE = [
+  '@sucrase/jest-plugin',
+  { jsxRuntime: 'automatic', production: true },
+];
+const SUCRASE_PACKAGES =
+  '@gluestack-|@legendapp|@litertjs|@react-native-aria|@react-navigation|@shopify';
+const BABEL_PACKAGES = 'react-native|@react-native|expo|@expo|@gorhom';
 
 const ADAPTER_TESTS = '<rootDir>/services/device/**/*.test.ts';
 
@@ -12,7 +27,7 @@ const nodeProject = {
   displayName: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/services/device/'],
-  transform: { '\\.[jt]s$': '<rootDir>/test/esbuildTransformer.js' },
+  transform: { '\\.[jt]s$': SUCRASE },
   transformIgnorePatterns: ['/node_modules/(?!@litertjs)'],
 };
 
@@ -26,8 +41,9 @@ const createPhoneProject = (platform) => ({
     'react-native-gesture-handler/jestSetup.js',
     '<rootDir>/test/setup.ts',
   ],
+  transform: { [`/node_modules/(${SUCRASE_PACKAGES}).*\.[jt]sx?$`]: SUCRASE },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gluestack-|@legendapp|@gorhom|@shopify|@litertjs))',
+    `/node_modules/(?!${SUCRASE_PACKAGES}|${BABEL_PACKAGES})`,
     '/node_modules/@react-native/babel-preset/',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
   ],

@@ -19,3 +19,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // Reanimated enumerates the plain objects that a worklet captures, and the
 // DevMenu getter of react-native throws under Jest.
 Object.setPrototypeOf(jest.requireActual('react-native'), {});
+
+// React captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 8;
