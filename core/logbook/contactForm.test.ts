@@ -1,14 +1,18 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 
 import { createDetails } from '@/test/logbookFixtures';
 
 import { createContactFormSchema, createFormValues } from './contactForm';
 
 function parseForm(typedValues, initial = createDetails()) {
-  return createContactFormSchema(initial).safeParse({
+  const result = v.safeParse(createContactFormSchema(initial), {
     ...createFormValues(initial),
     ...typedValues,
   });
+  return result.success
+    ? { data: result.output }
+    : { invalidFields: result.issues.map(v.getDotPath) };
 }
 
 test('an untouched form gives its details back', () => {
@@ -43,9 +47,7 @@ test.each([
   ['rstRcvd', '59'],
   ['rstRcvd', ''],
 ])('reports an invalid %s "%s" at that field', (name, text) => {
-  expect(parseForm({ [name]: text }).error.issues).toMatchObject([
-    { path: [name] },
-  ]);
+  expect(parseForm({ [name]: text }).invalidFields).toEqual([name]);
 });
 
 test('accepts the reports of an imported contact as they are', () => {

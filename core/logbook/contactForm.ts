@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {
   MAX_CALLSIGN_LENGTH,
@@ -42,14 +42,17 @@ function createFieldSchema<Value>(
   parse: (text: string) => Value | null,
   message: string,
 ) {
-  return z.transform((text: string, context): Value => {
-    const value = parse(text);
-    if (value === null) {
-      context.issues.push({ code: 'custom', message, input: text });
-      return z.NEVER;
-    }
-    return value;
-  });
+  return v.pipe(
+    v.string(),
+    v.rawTransform<string, Value>(({ dataset, addIssue, NEVER }) => {
+      const value = parse(dataset.value);
+      if (value === null) {
+        addIssue({ message });
+        return NEVER;
+      }
+      return value;
+    }),
+  );
 }
 
 /** An imported report may be empty or like `579K`. It is valid until edited. */
@@ -62,8 +65,8 @@ function createRstSchema(initialRst: string) {
 
 /** Validates the ContactFormValues of a form that opened with `initial`. */
 export function createContactFormSchema(initial: ContactDetails) {
-  return z.pipe(
-    z.object({
+  return v.pipe(
+    v.object({
       callsign: createFieldSchema(parseCallsign, ERROR_MESSAGES.callsign),
       qsoDateUtc: createFieldSchema(parseDate, ERROR_MESSAGES.date),
       timeOnUtc: createFieldSchema(parseTime, ERROR_MESSAGES.time),
@@ -71,14 +74,14 @@ export function createContactFormSchema(initial: ContactDetails) {
         (text) => (text.trim() === '' ? 'unknown' : parseFrequency(text)),
         ERROR_MESSAGES.frequency,
       ),
-      band: z.nullable(z.string()),
+      band: v.nullable(v.string()),
       rstSent: createRstSchema(initial.rstSent),
       rstRcvd: createRstSchema(initial.rstRcvd),
-      name: z.string().check(z.trim()),
-      notes: z.string().check(z.trim()),
-      confirmed: z.boolean(),
+      name: v.pipe(v.string(), v.trim()),
+      notes: v.pipe(v.string(), v.trim()),
+      confirmed: v.boolean(),
     }),
-    z.transform(({ frequency, ...details }): ContactDetails =>
+    v.transform(({ frequency, ...details }): ContactDetails =>
       frequency === 'unknown'
         ? { ...details, freqMHz: null }
         : { ...details, freqMHz: frequency, band: findBandName(frequency) },

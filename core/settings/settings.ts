@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {
   MANUAL_GAIN_DB_RANGE,
@@ -11,36 +11,36 @@ import {
 } from '@/constants/limits';
 
 function createRangeSchema({ min, max }: NumericRange) {
-  return z.number().check(z.gte(min), z.lte(max));
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 }
 
 /** Each field's rule and its default, which replaces a missing or invalid value. */
-const settingsSchema = z.object({
+const settingsSchema = v.object({
   /** Empty until the user sets it. */
-  ownCall: z.catch(z.string(), ''),
-  wpm: z.catch(createRangeSchema(SEND_WPM_RANGE), 20),
-  toneHz: z.catch(createRangeSchema(SEND_TONE_HZ_RANGE), 700),
-  inputSource: z.catch(z.enum(['mic', 'adapter']), 'mic'),
-  outputRoute: z.catch(z.enum(['speaker', 'adapter']), 'speaker'),
-  autoGain: z.catch(z.boolean(), true),
-  manualGainDb: z.catch(createRangeSchema(MANUAL_GAIN_DB_RANGE), 20),
-  manualThreshold: z.catch(createRangeSchema(MANUAL_THRESHOLD_RANGE), 0.5),
-  repeatIntervalS: z.catch(createRangeSchema(REPEAT_INTERVAL_S_RANGE), 10),
-  autoSaveAudio: z.catch(z.boolean(), true),
-  farnsworthSpacing: z.catch(z.boolean(), false),
+  ownCall: v.fallback(v.string(), ''),
+  wpm: v.fallback(createRangeSchema(SEND_WPM_RANGE), 20),
+  toneHz: v.fallback(createRangeSchema(SEND_TONE_HZ_RANGE), 700),
+  inputSource: v.fallback(v.picklist(['mic', 'adapter']), 'mic'),
+  outputRoute: v.fallback(v.picklist(['speaker', 'adapter']), 'speaker'),
+  autoGain: v.fallback(v.boolean(), true),
+  manualGainDb: v.fallback(createRangeSchema(MANUAL_GAIN_DB_RANGE), 20),
+  manualThreshold: v.fallback(createRangeSchema(MANUAL_THRESHOLD_RANGE), 0.5),
+  repeatIntervalS: v.fallback(createRangeSchema(REPEAT_INTERVAL_S_RANGE), 10),
+  autoSaveAudio: v.fallback(v.boolean(), true),
+  farnsworthSpacing: v.fallback(v.boolean(), false),
   /** Overall speed with Farnsworth spacing; characters keep `wpm`. */
-  farnsworthWpm: z.catch(createRangeSchema(SEND_WPM_RANGE), 10),
-  outputLevel: z.catch(createRangeSchema(OUTPUT_LEVEL_RANGE), 0.8),
-  voxLeadIn: z.catch(z.boolean(), false),
+  farnsworthWpm: v.fallback(createRangeSchema(SEND_WPM_RANGE), 10),
+  outputLevel: v.fallback(createRangeSchema(OUTPUT_LEVEL_RANGE), 0.8),
+  voxLeadIn: v.fallback(v.boolean(), false),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;
 export type InputSource = Settings['inputSource'];
 export type OutputRoute = Settings['outputRoute'];
 
 /** Throws unless `value` is an object. Keeps each valid field. */
 export function parseSettings(value: unknown): Settings {
-  return settingsSchema.parse(value);
+  return v.parse(settingsSchema, value);
 }
 
 export const DEFAULT_SETTINGS = parseSettings({});

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { StackActions } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -24,7 +24,7 @@ export function useContactForm({ isNew, identity, details }: ContactDraft) {
   const schema = useMemo(() => createContactFormSchema(details), [details]);
   const form = useForm({
     defaultValues: createFormValues(details),
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
     mode: 'onTouched',
   });
   const { isDirty } = form.formState;

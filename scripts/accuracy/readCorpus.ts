@@ -1,14 +1,14 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import * as z from 'zod';
+import * as v from 'valibot';
 
-const manifestSchema = z.array(
-  z.object({
-    file: z.string(),
-    condition: z.string(),
-    text: z.string(),
-    split: z.string().optional(),
+const manifestSchema = v.array(
+  v.object({
+    file: v.string(),
+    condition: v.string(),
+    text: v.string(),
+    split: v.optional(v.string()),
   }),
 );
 
@@ -49,17 +49,21 @@ export function readPeers(directory: string): Peer[] {
       name: path.basename(fileName, '.json'),
       texts: readJson(
         path.join(peersDirectory, fileName),
-        z.record(z.string(), z.string()),
+        v.record(v.string(), v.string()),
       ),
     }));
 }
 
-function readJson<Value>(filePath: string, schema: z.ZodType<Value>): Value {
-  const result = schema.safeParse(JSON.parse(readFileSync(filePath, 'utf8')));
+function readJson<Value>(
+  filePath: string,
+  schema: v.GenericSchema<Value>,
+): Value {
+  const result = v.safeParse(
+    schema,
+    JSON.parse(readFileSync(filePath, 'utf8')),
+  );
   if (!result.success) {
-    throw new Error(
-      `${filePath} is invalid:\n${z.prettifyError(result.error)}`,
-    );
+    throw new Error(`${filePath} is invalid:\n${v.summarize(result.issues)}`);
   }
-  return result.data;
+  return result.output;
 }
