@@ -15,7 +15,10 @@ import { useDiscardPrompt } from './useDiscardPrompt';
 
 type WriteAction = 'save' | 'delete';
 
-const OPEN_LOGBOOK = StackActions.popTo('Tabs', { screen: 'Logbook' });
+/** The tab navigator ignores a params object that it has already handled. */
+function createLogbookAction() {
+  return StackActions.popTo('Tabs', { screen: 'Logbook' });
+}
 
 /** The Contact Editor's form state and actions. Both actions end on the Logbook. */
 export function useContactForm({ isNew, identity, details }: ContactDraft) {
@@ -42,7 +45,7 @@ export function useContactForm({ isNew, identity, details }: ContactDraft) {
       notices
         .getState()
         .showNotice({ kind: 'success', title: 'Contact saved' });
-      leaveWithoutPrompt(OPEN_LOGBOOK);
+      leaveWithoutPrompt(createLogbookAction());
     } catch {
       setFailedAction('save');
     }
@@ -60,7 +63,7 @@ export function useContactForm({ isNew, identity, details }: ContactDraft) {
     }
     try {
       await logbook.getState().deleteContact(identity.id);
-      leaveWithoutPrompt(OPEN_LOGBOOK);
+      leaveWithoutPrompt(createLogbookAction());
     } catch {
       setFailedAction('delete');
     }

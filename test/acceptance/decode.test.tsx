@@ -9,6 +9,7 @@ import { simulateSignal } from '@/simulation/simulateSignal';
 import {
   advanceTime,
   launchApp,
+  openTab,
   playAudio,
   pressButton,
   runAndFlush,
@@ -111,6 +112,19 @@ test('a chip leads to a prefilled contact, which is listed under today', async (
   await pressButton('Save contact');
   expect(screen.getByText(/Fri 8 Jan 2027/)).toBeOnTheScreen();
   expect(getButton(/^K1ABC, United States, /)).toBeOnTheScreen();
+});
+
+test('a second contact from a chip also ends on the Logbook', async () => {
+  await decodeText('DE K1ABC');
+
+  for (let count = 0; count < 2; count++) {
+    await openTab('Decode');
+    await pressButton(/^K1ABC, /);
+    await pressButton('Log contact');
+    await pressButton('Save contact');
+  }
+
+  expect(screen.getByRole('heading', { name: 'Logbook' })).toBeOnTheScreen();
 });
 
 test('six taps and no typing lead from a CQ to a saved contact', async () => {
