@@ -20,7 +20,12 @@ afterEach(() => rmSync(path.dirname(outputPath), { recursive: true }));
 function runEncode(commandArguments) {
   return spawnSync(
     process.execPath,
-    ['--import', 'tsx', 'scripts/encode.ts', ...commandArguments, outputPath],
+    [
+      'scripts/runBundled.js',
+      'scripts/encode.ts',
+      ...commandArguments,
+      outputPath,
+    ],
     { encoding: 'utf8' },
   );
 }

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { createTemporaryDirectory } from './createTemporaryDirectory';
+import { createTemporaryDirectory } from '@/scripts/node/createTemporaryDirectory';
 import { runExpo } from './runExpo';
 
 const PLATFORMS = ['android', 'ios'];

@@ -6,7 +6,7 @@ import path from 'node:path';
 
 import { convertWpmToDitMs } from '@/core/morse/timing';
 
-import { createTemporaryDirectory } from './createTemporaryDirectory';
+import { createTemporaryDirectory } from '@/scripts/node/createTemporaryDirectory';
 
 const TEXT =
   'THE QUICK BROWN FOX JUMPS OVER THE LAZY DOG 0123456789 . , ? / = + - <SK> <KN>';

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
-import { createTemporaryDirectory } from './createTemporaryDirectory';
+import { createTemporaryDirectory } from '@/scripts/node/createTemporaryDirectory';
 import { readReleasePermissions } from './readReleasePermissions';
 import { runExpo } from './runExpo';
 
