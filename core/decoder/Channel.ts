@@ -34,6 +34,10 @@ const TUNING_RATE = 0.3;
 const TUNING_TOLERANCE_HZ = 2;
 /** The station's power is remembered through a pause, fading by 1 dB a second. */
 const POWER_DECAY_PER_BLOCK = 0.98;
+/** A rise of the peak power by this ratio is the arrival of another station. */
+const ARRIVAL_POWER_RATIO = 15;
+/** Peak of noise alone, over its mean power. */
+const NOISE_PEAK_RATIO = 6;
 /** Marks that the squelch doubts count as the station's for this long. */
 const MAX_DOUBT_FRAMES = 200;
 
@@ -127,9 +131,7 @@ export class Channel {
     search.extraDelayFrames = this.roomTracker.isUndecided() ? Infinity : 0;
     const words: SearchWord[] = [];
     for (let count = 0; count < maxBlockCount && detector.hasBlock(); count++) {
-      words.push(
-        ...squelch.filterWords(search.process(detector.detectBlock())),
-      );
+      words.push(...squelch.filterWords(this.searchBlock()));
     }
     this.provisionalWords = squelch.previewWords(search.getProvisionalWords());
     this.lastWord = words[words.length - 1] ?? this.lastWord;
@@ -145,6 +147,25 @@ export class Channel {
     this.squelch.dropHeldWords();
     this.provisionalWords = [];
     return words;
+  }
+
+  private searchBlock(): SearchWord[] {
+    const { detector, search } = this;
+    const { nextFrame, levels: earlierLevels } = detector;
+    const evidence = detector.detectBlock();
+    const earlierPower = Math.max(
+      earlierLevels.peakPower,
+      earlierLevels.noisePower * NOISE_PEAK_RATIO,
+    );
+    const isCopying =
+      nextFrame - (this.lastWord?.endFrame ?? -Infinity) < MAX_DOUBT_FRAMES;
+    // Whatever was faintly heard must not run into the first word of a strong station.
+    if (
+      !isCopying &&
+      detector.levels.peakPower > ARRIVAL_POWER_RATIO * earlierPower
+    )
+      search.restart(nextFrame);
+    return search.process(evidence);
   }
 
   private cancelEcho(maxBlockCount: number): void {

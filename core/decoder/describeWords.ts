@@ -1,6 +1,5 @@
 import { FRAME_MS } from './frames';
 import type { ReceivedWord } from './Receiver';
-import { WORD_GAP } from './search/segmentKinds';
 import type { DecodedWord } from './types';
 
 /** An over ends with a pause this long, which is also this many word gaps. */
@@ -44,8 +43,7 @@ function isNewOver(
   pauseMs: number,
 ): boolean {
   if (Math.abs(word.toneHz - previous.toneHz) > OTHER_STATION_HZ) return true;
-  const { timing } = word.marks[word.marks.length - 1];
-  const wordGapMs = Math.exp(timing.means[WORD_GAP]) * FRAME_MS;
+  const wordGapMs = word.wordGapFrames * FRAME_MS;
   if (pauseMs > Math.max(OVER_PAUSE_MS, OVER_PAUSE_WORD_GAPS * wordGapMs))
     return true;
   if (

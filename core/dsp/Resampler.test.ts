@@ -1,10 +1,6 @@
-import { Resampler } from './Resampler';
+import { createSine } from '@/test/decoderFixtures';
 
-function createSine(toneHz, rateHz, sampleCount) {
-  return new Float32Array(sampleCount).map((_, index) =>
-    Math.sin((2 * Math.PI * toneHz * index) / rateHz),
-  );
-}
+import { Resampler } from './Resampler';
 
 function findPeak(samples) {
   return Math.max(...samples.slice(20).map(Math.abs));

@@ -1,18 +1,51 @@
 import type { ComplexArray } from './complexArray';
 
+interface FftTables {
+  cosines: Float64Array;
+  sines: Float64Array;
+  reversedIndices: Uint32Array;
+}
+
+const tablesByLength = new Map<number, FftTables>();
+
+function getTables(length: number): FftTables {
+  let tables = tablesByLength.get(length);
+  if (!tables) {
+    const angles = new Float64Array(length / 2).map(
+      (_, index) => (-2 * Math.PI * index) / length,
+    );
+    const reversedIndices = new Uint32Array(length);
+    for (let index = 1; index < length; index++) {
+      reversedIndices[index] =
+        (reversedIndices[index >> 1] + (index & 1) * length) >> 1;
+    }
+    tables = {
+      cosines: angles.map(Math.cos),
+      sines: angles.map(Math.sin),
+      reversedIndices,
+    };
+    tablesByLength.set(length, tables);
+  }
+  return tables;
+}
+
 /** In-place radix-2 Fourier transform. The length must be a power of two. */
 export function applyFft({ real, imaginary }: ComplexArray): void {
   const { length } = real;
-  permuteBitReversed(real);
-  permuteBitReversed(imaginary);
-  for (let span = 1; span < length; span *= 2) {
-    const stepCosine = Math.cos(Math.PI / span);
-    const stepSine = -Math.sin(Math.PI / span);
-    let cosine = 1;
-    let sine = 0;
-    for (let offset = 0; offset < span; offset++) {
-      for (let low = offset; low < length; low += 2 * span) {
+  const { cosines, sines, reversedIndices } = getTables(length);
+  permuteValues(real, reversedIndices);
+  permuteValues(imaginary, reversedIndices);
+  for (
+    let span = 1, stride = length >> 1;
+    span < length;
+    span *= 2, stride >>= 1
+  ) {
+    for (let start = 0; start < length; start += 2 * span) {
+      for (let offset = 0; offset < span; offset++) {
+        const low = start + offset;
         const high = low + span;
+        const cosine = cosines[offset * stride];
+        const sine = sines[offset * stride];
         const productReal = real[high] * cosine - imaginary[high] * sine;
         const productImaginary = real[high] * sine + imaginary[high] * cosine;
         real[high] = real[low] - productReal;
@@ -20,9 +53,6 @@ export function applyFft({ real, imaginary }: ComplexArray): void {
         real[low] += productReal;
         imaginary[low] += productImaginary;
       }
-      const nextCosine = cosine * stepCosine - sine * stepSine;
-      sine = cosine * stepSine + sine * stepCosine;
-      cosine = nextCosine;
     }
   }
 }
@@ -35,16 +65,15 @@ export function applyUnscaledInverseFft({
   applyFft({ real: imaginary, imaginary: real });
 }
 
-function permuteBitReversed(values: Float64Array): void {
-  const { length } = values;
-  for (let index = 1, reversed = 0; index < length; index++) {
-    let bit = length >> 1;
-    for (; reversed & bit; bit >>= 1) reversed ^= bit;
-    reversed ^= bit;
-    if (index < reversed) {
-      const value = values[index];
-      values[index] = values[reversed];
-      values[reversed] = value;
-    }
+function permuteValues(
+  values: Float64Array,
+  reversedIndices: Uint32Array,
+): void {
+  for (let index = values.length - 1; index > 0; index--) {
+    const reversed = reversedIndices[index];
+    if (index >= reversed) continue;
+    const value = values[index];
+    values[index] = values[reversed];
+    values[reversed] = value;
   }
 }

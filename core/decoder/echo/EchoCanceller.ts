@@ -15,8 +15,10 @@ const WINDOW_FRAMES = 96;
 /** A frame is output once most of its echo has arrived. */
 export const CANCELLER_DELAY_FRAMES = 20;
 
+/** Below this share of a mark's amplitude the output is squared, which shrinks what echo is left. */
 const EXPANDER_KNEE = 0.7;
-export const RESIDUAL_POWER = 0.03;
+/** Power of what is left even then, over a mark's. It is not white, so it cannot be measured as noise. */
+export const RESIDUAL_POWER = 0.05;
 
 /**
  * Removes a known room's echo from a baseband. The window slides a block at a

@@ -7,7 +7,7 @@ import { identifyRoom, type Room } from './identifyRoom';
 /** With the response's taps this fills an FFT of 256. */
 const WINDOW_FRAMES = 224;
 /** The first onset is examined twice, at first in this shorter window. */
-const FIRST_WINDOW_FRAMES = 150;
+const FIRST_WINDOW_FRAMES = 120;
 /** An onset is this many frames of mark after this many of silence... */
 const ONSET_FRAMES = 3;
 const QUIET_FRAMES = 8;
@@ -22,7 +22,7 @@ const WAIT_STEP_FRAMES = 40;
 const MAX_SEARCH_WAIT_FRAMES = 1500;
 const MAX_TRACKING_WAIT_FRAMES = 250;
 /** A known room is dropped after this many windows in a row that it does not explain. */
-const MAX_FAILURE_COUNT = 4;
+const MAX_FAILURE_COUNT = 3;
 
 /** Watches a baseband for room echo, and keeps an estimate of the room. */
 export class RoomTracker {

@@ -37,7 +37,7 @@ interface FittedMark extends Run {
 }
 
 /** Cost of an edge, in frames at full amplitude: it suppresses one-frame glitches. */
-const EDGE_COST = 0.2;
+const EDGE_COST = 0.14;
 /** Overshoot is no better evidence of a mark than full amplitude is. */
 const MAX_AMPLITUDE = 1.2;
 /** A soft decision around half amplitude lets a wrong one recover in the next iteration. */

@@ -22,10 +22,12 @@ export const ONSET_INDEX = 6;
 
 /** The key is down about half the time, so this quantile lies within the marks. */
 const MARK_QUANTILE = 0.85;
-/** The first mark is a dit or a dah, of unknown speed: both lengths are tried. */
-const ONSET_TAP_COUNTS = [7, 14];
-const SCREENING_ITERATIONS = 3;
-const FINAL_ITERATIONS = 4;
+/** The first guess is the signal as heard; a gain below 1 keeps echo out of its marks. */
+const DIRECT_GAIN = 0.8;
+/** The first mark is a dit or a dah, of unknown speed: several lengths are tried. */
+const ONSET_TAP_COUNTS = [4, 7, 11, 16];
+const SCREENING_ITERATIONS = 2;
+const FINAL_ITERATIONS = 6;
 const TRACKING_ITERATIONS = 2;
 /** Description length of a mark in nats: many short marks can fit anything. */
 const MARK_COST = 12;
@@ -47,21 +49,23 @@ export function* searchRoom(
   heard: ComplexArray,
   carrier: Carrier,
 ): Generator<void, RoomFit> {
-  let best = yield* iterateFit(
-    heard,
-    fitMarks(heard, carrier),
-    SCREENING_ITERATIONS,
-  );
-  for (const tapCount of ONSET_TAP_COUNTS) {
-    const response = readResponseFromOnset(heard, tapCount, carrier.phaseStep);
-    const fit = yield* iterateFit(
-      heard,
-      guessMarks(heard, response, carrier),
-      SCREENING_ITERATIONS,
+  const guesses = [
+    fitMarks(rotateComplex(heard, 0, DIRECT_GAIN), carrier),
+    ...ONSET_TAP_COUNTS.map((tapCount) =>
+      guessMarks(
+        heard,
+        readResponseFromOnset(heard, tapCount, carrier.phaseStep),
+        carrier,
+      ),
+    ),
+  ];
+  const screened: MarkFit[] = [];
+  for (const guess of guesses)
+    screened.push(
+      (yield* iterateFit(heard, guess, SCREENING_ITERATIONS)).marks,
     );
-    if (computeCost(fit.marks) < computeCost(best.marks)) best = fit;
-  }
-  return yield* iterateFit(heard, best.marks, FINAL_ITERATIONS);
+  screened.sort((first, second) => computeCost(first) - computeCost(second));
+  return yield* iterateFit(heard, screened[0], FINAL_ITERATIONS);
 }
 
 /** The same for a room that cancels the carrier, where only a common phase ties the edges into marks. */

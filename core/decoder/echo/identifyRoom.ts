@@ -36,6 +36,8 @@ const MAX_NOISE_MISFIT = 0.1;
 const GOOD_MISFIT = 0.055;
 /** ...and one worse than this is a wrong local minimum. */
 const MAX_MISFIT = 0.08;
+/** A known room is kept while it leaves at most this share of the direct misfit. */
+const KEEP_MISFIT_RATIO = 0.4;
 /** Nats per frame that a room must save to be believed. */
 const MIN_COST_GAIN = 0.6;
 const MIN_MARK_COUNT = 3;
@@ -71,7 +73,15 @@ export function* identifyRoom(
     if (!best || computeCost(fit.marks) < computeCost(best.marks)) best = fit;
     if (best.marks.misfit < GOOD_MISFIT) break;
   }
-  if (!best || !isConvincing(best.marks, heard, directFit)) return null;
+  if (!best) return null;
+  const { misfit } = best.marks;
+  if (
+    knownRoom &&
+    misfit > GOOD_MISFIT &&
+    misfit < KEEP_MISFIT_RATIO * directFit.misfit
+  )
+    return knownRoom;
+  if (!isConvincing(best.marks, heard, directFit)) return null;
   return { response: best.response, gain, carrier: best.marks.carrier };
 }
 

@@ -8,8 +8,9 @@ import {
   computeLikelihoods,
   computeManualLikelihoods,
   createFrameLikelihoods,
+  type Observation,
 } from './likelihoods';
-import { type Levels, NoiseEstimator } from './NoiseEstimator';
+import { type BurstMeter, type Levels, NoiseEstimator } from './NoiseEstimator';
 import { PhaseReference, type PhaseReferenceOptions } from './PhaseReference';
 
 /** Spans several marks. */
@@ -32,6 +33,8 @@ export const LOOKAHEAD_FRAMES = FRAMES_PER_BLOCK + REFERENCE_LOOKAHEAD_FRAMES;
 
 /** The local noise estimate varies by this much in steady noise. */
 const LOCAL_NOISE_MARGIN = 1.3;
+/** Keeps the product of a block's likelihoods from underflowing. */
+const MAX_NORMALIZED_POWER = 1e5;
 /** Decay per frame of echo power: a reverberation time of 0.5 s. */
 const ECHO_DECAY = 0.76;
 
@@ -42,6 +45,7 @@ export class KeyDetector {
   levels: Levels = { noisePower: 0, localNoisePower: 0, peakPower: 0 };
   /** Amplitude at which evidence turns from gap to mark; null for automatic. */
   manualThreshold: number | null = null;
+  /** Noise that the input is known to hold, whatever is measured. */
   minNoisePower = 0;
   private readonly carrierTracker: CarrierTracker;
   readonly baseband: Baseband;
@@ -56,17 +60,16 @@ export class KeyDetector {
   );
   private precedingPower = 0;
 
-  /** `measureBurstPower` returns the broadband noise power in one frame. */
   constructor(
     private readonly input: Baseband,
     startFrame: number,
-    private readonly measureBurstPower: (frame: number) => number,
+    private readonly measureBurstPower: BurstMeter,
   ) {
     this.carrierTracker = new CarrierTracker(input, startFrame);
     const baseband = this.carrierTracker.output;
     this.baseband = baseband;
     this.nextFrame = startFrame;
-    this.noiseEstimator = new NoiseEstimator(baseband);
+    this.noiseEstimator = new NoiseEstimator(baseband, measureBurstPower);
     this.coherentReference = new PhaseReference(baseband, COHERENT_REFERENCE);
     this.localReference = new PhaseReference(baseband, LOCAL_REFERENCE);
   }
@@ -88,49 +91,57 @@ export class KeyDetector {
 
   /** Replaces the older block of `frames` with the block at `nextFrame`. */
   private observeBlock(): void {
-    const { nextFrame: startFrame, manualThreshold } = this;
-    const endFrame = startFrame + FRAMES_PER_BLOCK + REFERENCE_LOOKAHEAD_FRAMES;
-    this.levels = this.noiseEstimator.measureLevels(endFrame);
-    const { localNoisePower } = this.levels;
-    const noisePower = Math.max(this.levels.noisePower, this.minNoisePower);
-    const coherentPhases = this.coherentReference.estimateBlock(
-      startFrame,
-      endFrame,
-      noisePower,
+    const { nextFrame, manualThreshold } = this;
+    this.levels = this.noiseEstimator.measureLevels(
+      nextFrame + LOOKAHEAD_FRAMES,
     );
-    const localPhases = this.localReference.estimateBlock(
-      startFrame,
-      endFrame,
-      noisePower,
-    );
-    const blockNoisePower = Math.max(
-      noisePower,
-      localNoisePower / LOCAL_NOISE_MARGIN,
-    );
-
+    const observations = this.createObservations();
     const block = this.frames.splice(0, FRAMES_PER_BLOCK);
     block.forEach((likelihoods, offset) => {
-      const frame = startFrame + offset;
-      const power = this.baseband.power[frame & HISTORY_MASK];
       if (manualThreshold === null) {
-        const observation = {
-          power: power / noisePower,
-          noisePower:
-            Math.max(blockNoisePower, this.measureBurstPower(frame)) /
-            noisePower,
-          precedingPower: this.precedingPower / noisePower,
-          coherentPhase: coherentPhases[offset],
-          localPhase: localPhases[offset],
-        };
-        computeLikelihoods(observation, likelihoods);
+        computeLikelihoods(observations[offset], likelihoods);
       } else {
+        const power = this.baseband.power[(nextFrame + offset) & HISTORY_MASK];
         computeManualLikelihoods(
           Math.sqrt(power) / manualThreshold,
           likelihoods,
         );
       }
-      this.precedingPower += (1 - ECHO_DECAY) * (power - this.precedingPower);
     });
     this.frames.push(...block);
+  }
+
+  private createObservations(): Observation[] {
+    const { nextFrame: startFrame, levels } = this;
+    const endFrame = startFrame + LOOKAHEAD_FRAMES;
+    const noisePower = Math.max(levels.noisePower, this.minNoisePower);
+    const blockNoisePower = Math.max(
+      noisePower,
+      levels.localNoisePower / LOCAL_NOISE_MARGIN,
+    );
+    const normalize = (power: number) =>
+      Math.min(power / noisePower, MAX_NORMALIZED_POWER);
+    const localPhases = this.localReference.estimateBlock(
+      startFrame,
+      endFrame,
+      noisePower,
+    );
+    return this.coherentReference
+      .estimateBlock(startFrame, endFrame, noisePower)
+      .map((coherentPhase, offset) => {
+        const frame = startFrame + offset;
+        const power = this.baseband.power[frame & HISTORY_MASK];
+        const { precedingPower } = this;
+        this.precedingPower += (1 - ECHO_DECAY) * (power - precedingPower);
+        return {
+          power: normalize(power),
+          noisePower: normalize(
+            Math.max(blockNoisePower, this.measureBurstPower(frame)),
+          ),
+          precedingPower: normalize(precedingPower),
+          coherentPhase,
+          localPhase: localPhases[offset],
+        };
+      });
   }
 }

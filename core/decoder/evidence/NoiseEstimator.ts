@@ -7,6 +7,9 @@ import { computeQuantile } from '@/core/dsp/statistics';
 
 import type { Baseband } from './Baseband';
 
+/** Returns the power of broadband static in one frame. */
+export type BurstMeter = (frame: number) => number;
+
 export interface Levels {
   /** Noise power over the last seconds. */
   noisePower: number;
@@ -15,10 +18,15 @@ export interface Levels {
   peakPower: number;
 }
 
+/** Medians over 2.5 s and over 0.5 s. */
 const LONG_WINDOW_BLOCKS = 25;
 const LOCAL_WINDOW_BLOCKS = 5;
+/** 2 in gaps; less in marks, where the adjacent frames' noise adds to the quadrature. */
+const NOISE_TO_QUADRATURE = 1.8;
 /** Noise seldom exceeds this many times a block's two quietest frames; distortion of marks does. */
 const MAX_NOISE_TO_TROUGH = 20;
+/** A peak that is not this far above the static beside it is static too. */
+const MIN_PEAK_TO_BURST = 5;
 /** Whatever lies 27 dB below the peak is clicks, echo or another station. */
 const MAX_PEAK_TO_NOISE = 500;
 
@@ -32,7 +40,10 @@ export class NoiseEstimator {
   private readonly peakPowers: number[] = [];
   private nextFrame: number;
 
-  constructor(private readonly baseband: Baseband) {
+  constructor(
+    private readonly baseband: Baseband,
+    private readonly measureBurstPower: BurstMeter,
+  ) {
     this.nextFrame = baseband.startFrame;
   }
 
@@ -56,31 +67,51 @@ export class NoiseEstimator {
   }
 
   private measureBlock(): void {
-    const { real, imaginary, power } = this.baseband;
+    const { power } = this.baseband;
     let quadratureSum = 0;
-    let peakPower = 0;
     let troughPower = Infinity;
+    let peakPower = 0;
+    let peakFrame = this.nextFrame;
     for (let count = 0; count < FRAMES_PER_BLOCK; count++) {
-      const now = this.nextFrame++ & HISTORY_MASK;
-      const before = (now - 1) & HISTORY_MASK;
-      const after = (now + 1) & HISTORY_MASK;
-      const axisReal = real[before] + real[after];
-      const axisImaginary = imaginary[before] + imaginary[after];
-      const cross = imaginary[now] * axisReal - real[now] * axisImaginary;
-      const axisPower = axisReal * axisReal + axisImaginary * axisImaginary;
-      quadratureSum += (cross * cross) / (axisPower + MIN_POWER);
-      if (power[now] > peakPower) peakPower = power[now];
-      troughPower = Math.min(troughPower, power[now] + power[after]);
+      const frame = this.nextFrame++;
+      const framePower = power[frame & HISTORY_MASK];
+      quadratureSum += measureQuadraturePower(this.baseband, frame);
+      troughPower = Math.min(
+        troughPower,
+        framePower + power[(frame + 1) & HISTORY_MASK],
+      );
+      if (framePower > peakPower) {
+        peakPower = framePower;
+        peakFrame = frame;
+      }
     }
-    appendToWindow(this.peakPowers, peakPower);
+    const isStatic =
+      peakPower < MIN_PEAK_TO_BURST * this.measureBurstPower(peakFrame);
+    appendToWindow(this.peakPowers, isStatic ? 0 : peakPower);
     // Digital silence says nothing about the noise that follows it.
     if (peakPower < MIN_POWER) return;
-    const noisePower = (2 * quadratureSum) / FRAMES_PER_BLOCK;
+    const noisePower = (NOISE_TO_QUADRATURE * quadratureSum) / FRAMES_PER_BLOCK;
     appendToWindow(
       this.noisePowers,
       Math.min(noisePower, MAX_NOISE_TO_TROUGH * troughPower),
     );
   }
+}
+
+function measureQuadraturePower(
+  { real, imaginary }: Baseband,
+  frame: number,
+): number {
+  const now = frame & HISTORY_MASK;
+  const before = (frame - 1) & HISTORY_MASK;
+  const after = (frame + 1) & HISTORY_MASK;
+  const axisReal = real[before] + real[after];
+  const axisImaginary = imaginary[before] + imaginary[after];
+  const cross = imaginary[now] * axisReal - real[now] * axisImaginary;
+  return (
+    (cross * cross) /
+    (axisReal * axisReal + axisImaginary * axisImaginary + MIN_POWER)
+  );
 }
 
 function appendToWindow(window: number[], value: number): void {

@@ -6,6 +6,7 @@ import { type Component, WordHistory } from './WordHistory';
 /** Any word may be cut short or run into the next, so timing has the last say. */
 const MIN_END_PROBABILITY = 0.01;
 const MAX_END_PROBABILITY = 0.99;
+/** Every prefix may still be a code group, with at least this probability. */
 const MIN_RANDOM_WEIGHT = 0.01;
 /** Sending without word gaps must still be committed. */
 const MAX_WORD_LENGTH = 40;
@@ -91,7 +92,7 @@ function normalizeWeights(components: Component[]): Component[] {
 
 /** Bounds the cost of any symbol, so that the model never overrides a clear signal. */
 function keepRandomSource(components: Component[]): Component[] {
-  const random = components[components.length - 1];
-  random.weight = Math.max(random.weight, MIN_RANDOM_WEIGHT);
+  const random = components.find(({ source }) => source === 'random');
+  if (random) random.weight = Math.max(random.weight, MIN_RANDOM_WEIGHT);
   return components;
 }

@@ -9,13 +9,19 @@ import { createContextModel } from './createContextModel';
 import { LexiconNode } from './LexiconNode';
 import type { PrefixNode } from './PrefixNode';
 import { parseWeightedWords, type WeightedWord } from './weightedWords';
-import { classifyWord } from './wordClasses';
+import { CALLSIGN_CLASS, classifyWord } from './wordClasses';
 
 /** One term of the mixture: a source of words and its share of the prefix. */
 export interface Component {
   source: Source;
   weight: number;
   node: PrefixNode;
+}
+
+interface RecentWord {
+  word: string;
+  weight: number;
+  previousWord: string;
 }
 
 /** Share of words that each source supplies, before anything has been copied. */
@@ -45,6 +51,7 @@ const RECENT_WORD_COUNT = 40;
 const REPEATED_PAIR_BOOST = 8;
 /** Extra weight of a recent call sign, the word most often repeated. */
 const REPEATED_CALLSIGN_BOOST = 4;
+/** Extra weight of the last word: reports and names are sent twice. */
 const IMMEDIATE_REPEAT_BOOST = 2;
 
 const SUCCESSORS: Readonly<Record<string, string | undefined>> =
@@ -73,7 +80,7 @@ const CONTEXT_MODELS = {
 /** What the words so far say about the next one. Immutable. */
 export class WordHistory {
   constructor(
-    private readonly recentWords: readonly string[] = [],
+    private readonly recentWords: readonly RecentWord[] = [],
     private readonly shares: Shares = PRIOR_SHARES,
   ) {}
 
@@ -87,13 +94,17 @@ export class WordHistory {
     for (const { source, weight } of components) {
       shares[source] += ADAPTATION_RATE * weight;
     }
-    const recentWords = this.recentWords.concat(word).slice(-RECENT_WORD_COUNT);
+    const weight =
+      classifyWord(word) === CALLSIGN_CLASS ? REPEATED_CALLSIGN_BOOST : 1;
+    const recentWords = this.recentWords
+      .concat({ word, weight, previousWord: this.getLastWord() })
+      .slice(-RECENT_WORD_COUNT);
     return new WordHistory(recentWords, shares);
   }
 
   /** Returns the mixture at the start of the next word, not normalised. */
   createComponents(): Component[] {
-    const lastWord = this.recentWords[this.recentWords.length - 1] ?? '';
+    const lastWord = this.getLastWord();
     const wordClass = classifyWord(lastWord);
     const roots: Record<Source, PrefixNode> = {
       ...CONTEXT_MODELS,
@@ -111,18 +122,19 @@ export class WordHistory {
   }
 
   private weighRecentWords(lastWord: string): WeightedWord[] {
-    return (
-      this.recentWords
-        .map((word, index, words): WeightedWord => {
-          let weight =
-            classifyWord(word) === '<CALL>' ? REPEATED_CALLSIGN_BOOST : 1;
-          if (index > 0 && words[index - 1] === lastWord)
-            weight *= REPEATED_PAIR_BOOST;
-          if (index === words.length - 1) weight *= IMMEDIATE_REPEAT_BOOST;
-          return [word, weight];
-        })
-        // Stray letters are mostly errors, which must not reinforce themselves.
-        .filter((entry) => entry[0].length > 1)
-    );
+    const entries: WeightedWord[] = [];
+    this.recentWords.forEach(({ word, weight, previousWord }, index, words) => {
+      // Stray letters are mostly errors, which must not reinforce themselves.
+      if (word.length === 1) return;
+      const pairBoost = previousWord === lastWord ? REPEATED_PAIR_BOOST : 1;
+      const repeatBoost =
+        index === words.length - 1 ? IMMEDIATE_REPEAT_BOOST : 1;
+      entries.push([word, weight * pairBoost * repeatBoost]);
+    });
+    return entries;
+  }
+
+  private getLastWord(): string {
+    return this.recentWords[this.recentWords.length - 1]?.word ?? '';
   }
 }

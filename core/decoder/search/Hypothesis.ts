@@ -44,7 +44,7 @@ export function createHypothesis(
   weight: number,
   lastMark: Mark | null,
 ): Hypothesis {
-  // A stray mark may have any duration, so it borrows one that is never scored.
+  // A stray mark may have any duration beyond a dah's.
   const kind = label.kind === STRAY_MARK ? DAH : label.kind;
   const logMean = timing.means[kind];
   const frameCount = Math.exp(logMean);
@@ -80,4 +80,12 @@ export function recordSegment(
     precedingWord: label.text.word,
     previous,
   };
+}
+
+/** Returns the kind of the gap after the last mark of `hypothesis`. */
+export function getLastGapKind({
+  label,
+  precedingKind,
+}: Hypothesis): SegmentKind {
+  return label.isMark ? precedingKind : label.kind;
 }

@@ -3,10 +3,9 @@ import { LanguageState } from '@/core/decoder/language/LanguageState';
 import { getSymbolIndex } from '@/core/decoder/language/symbols';
 
 import { Beam, findBest } from './Beam';
-import { measureConfidence } from './confidence';
-import type { Hypothesis } from './Hypothesis';
+import type { Hypothesis, Mark } from './Hypothesis';
 import type { WordNode } from './labels';
-import { readWords, type SearchWord } from './readWords';
+import { groupMarks, readWords, type SearchWord } from './readWords';
 import { CHARACTER_GAP } from './segmentKinds';
 
 /** A word is committed as soon as at most this share of the beam disagrees. */
@@ -57,7 +56,7 @@ export class WordSearch {
 
   getProvisionalWords(): SearchWord[] {
     const { best, hypotheses } = this.beam;
-    return readVotedWords(
+    return readWords(
       best,
       hypotheses.filter(
         ({ weight }) => weight > MIN_PROVISIONAL_VOTE * best.weight,
@@ -77,7 +76,7 @@ export class WordSearch {
       if (hypothesis.label.kind < CHARACTER_GAP)
         hypothesis.weight *= TRUNCATION_PROBABILITY;
     }
-    const words = readVotedWords(findBest(hypotheses), hypotheses);
+    const words = readWords(findBest(hypotheses), hypotheses);
     words.forEach((word) => this.rememberWord(word));
     this.restart(frame);
     return words;
@@ -100,10 +99,9 @@ export class WordSearch {
       (hypothesis) => findUncommittedWord(hypothesis) === candidate,
     );
     const dissent = 1 - sumWeights(supporters) / sumWeights(hypotheses);
-    if (dissent >= this.getMaxDissent(readVotedWords(best, [best])[0]))
-      return null;
+    if (dissent >= this.getMaxDissent(groupMarks(best)[0].marks)) return null;
 
-    const word = readVotedWords(best, hypotheses)[0];
+    const word = readWords(best, hypotheses)[0];
     this.beam.hypotheses = supporters;
     this.rememberWord(word);
     this.committedFrame = word.endFrame;
@@ -114,11 +112,11 @@ export class WordSearch {
     return word;
   }
 
-  private getMaxDissent({ marks, endFrame }: SearchWord): number {
+  private getMaxDissent(marks: Mark[]): number {
+    const { endFrame, timing } = marks[marks.length - 1];
     const age = this.beam.frame - endFrame - this.extraDelayFrames;
     if (age < 0) return -Infinity;
-    const isSettled =
-      marks[marks.length - 1].timing.segmentCount >= UNSETTLED_SEGMENT_COUNT;
+    const isSettled = timing.segmentCount >= UNSETTLED_SEGMENT_COUNT;
     const deadline = isSettled ? DEADLINE_FRAMES : UNSETTLED_DEADLINE_FRAMES;
     const remainingShare = (deadline - age) / (deadline - SOFT_DEADLINE_FRAMES);
     return MAX_DISSENT ** Math.min(1, remainingShare);
@@ -132,13 +130,6 @@ export class WordSearch {
       )
       .endWord();
   }
-}
-
-function readVotedWords(
-  hypothesis: Hypothesis,
-  voters: readonly Hypothesis[],
-): SearchWord[] {
-  return readWords(hypothesis, (mark) => measureConfidence(mark, voters));
 }
 
 /** Returns the first complete word of `hypothesis` after the committed one, which has no `previous`. */

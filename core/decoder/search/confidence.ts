@@ -1,29 +1,54 @@
-import type { Hypothesis, Mark } from './Hypothesis';
-import { getLastGapKind } from './readWords';
+import { getLastGapKind, type Hypothesis, type Mark } from './Hypothesis';
 import { ELEMENT_GAP } from './segmentKinds';
 
 /** Two hypotheses mean the same character if it ends within this many frames. */
 const ALIGNMENT_TOLERANCE_FRAMES = 8;
-/**
- * The beam has pruned some alternatives and trusts its models, so its odds are
- * too high. This power of them matches the share of characters that are right.
- */
-const ODDS_EXPONENT = 1;
-const ODDS_FACTOR = 1;
+/** Stands for the dissent of the hypotheses that were pruned. */
+const MIN_DISSENT = 1e-4;
+/** Beyond this, poor timing says no more about errors. */
+const MAX_TIMING_ERROR = 0.2;
 
-/** Returns the probability that the character which ends with `mark` is right. */
-export function measureConfidence(
-  mark: Mark,
-  hypotheses: readonly Hypothesis[],
+/**
+ * The beam trusts its models, so its odds are too high. These weights are a
+ * logistic regression of "the character is right" on 31,000 decoded characters.
+ */
+const CALIBRATION = {
+  intercept: 0.5,
+  characterLogOdds: 0.35,
+  /** Of the word's weakest character: errors come in bursts. */
+  wordLogOdds: 0.37,
+  timingError: -20,
+};
+
+/** Returns the probability that each character of a word, given by its last mark, is right. */
+export function estimateConfidences(
+  finalMarks: readonly Mark[],
+  voters: readonly Hypothesis[],
+  timingError: number,
+): number[] {
+  const logOdds = finalMarks.map((mark) => measureLogOdds(mark, voters));
+  const wordTerm =
+    CALIBRATION.intercept +
+    CALIBRATION.wordLogOdds * Math.min(...logOdds) +
+    CALIBRATION.timingError * Math.min(timingError, MAX_TIMING_ERROR);
+  return logOdds.map(
+    (value) =>
+      1 / (1 + Math.exp(-wordTerm - CALIBRATION.characterLogOdds * value)),
+  );
+}
+
+function measureLogOdds(
+  finalMark: Mark,
+  voters: readonly Hypothesis[],
 ): number {
   let support = 0;
-  let dissent = 0;
-  for (let index = 0; index < hypotheses.length; index++) {
-    const hypothesis = hypotheses[index];
-    if (hasCharacter(hypothesis, mark)) support += hypothesis.weight;
-    else dissent += hypothesis.weight;
+  let total = 0;
+  for (let index = 0; index < voters.length; index++) {
+    const voter = voters[index];
+    total += voter.weight;
+    if (hasCharacter(voter, finalMark)) support += voter.weight;
   }
-  return 1 / (1 + ODDS_FACTOR * (dissent / support) ** ODDS_EXPONENT);
+  return Math.log(support / (total * (1 + MIN_DISSENT) - support));
 }
 
 function hasCharacter(

@@ -18,7 +18,7 @@ export interface Outcome {
 const DENSITY_AT_MEAN = 0.392;
 
 /** Words that are sent run together are shown so, however well they would read apart. */
-const MIN_WORD_GAP_UNITS = 4;
+const MIN_WORD_GAP_UNITS = 4.3;
 /** Share of word gaps that are pauses of any length. */
 const PAUSE_PROBABILITY = 0.15;
 /** However long it has lasted, a pause ends with this probability per frame. */
@@ -29,7 +29,10 @@ const SPEED_CHANGE_PROBABILITY = 0.02;
 const NEW_STATION_PROBABILITY = 0.2;
 /** ...and after an ordinary word gap, which is also the way out of a wrong belief. */
 const BREAK_IN_PROBABILITY = 0.002;
-/** A stray mark's duration is log-uniform, over about five nats. */
+/** A faster operator may reply this soon, within a slow one's word gap. */
+const MIN_HANDOVER_FRAMES = 50;
+/** A stray mark lasts at least this many dahs, log-uniformly over five nats. */
+const MIN_STRAY_DAHS = 2;
 const STRAY_DENSITY = 0.2;
 
 /** The density of a log duration of `frameCount`, relative to its maximum. */
@@ -40,7 +43,9 @@ function evaluateKernel(
   const error = Math.log(frameCount) - logMean;
   const ratio =
     DEGREES_OF_FREEDOM / (DEGREES_OF_FREEDOM + error * error * precision);
-  return ratio ** ((DEGREES_OF_FREEDOM + 1) / 2);
+  // The power (DEGREES_OF_FREEDOM + 1) / 2, which is 8, without Math.pow.
+  const square = ratio * ratio;
+  return square * square * square * square;
 }
 
 /** Probability that the segment of `hypothesis` ends exactly at `frame`. */
@@ -77,8 +82,11 @@ export function listBetweenWordOutcomes(
 ): Outcome[] {
   const { label, timing, startFrame, dueFrame } = hypothesis;
   const frameCount = frame - startFrame;
-  if (label.kind === STRAY_MARK)
-    return [{ probability: STRAY_DENSITY / frameCount, timing }];
+  if (label.kind === STRAY_MARK) {
+    return frameCount > MIN_STRAY_DAHS * (dueFrame - startFrame)
+      ? [{ probability: STRAY_DENSITY / frameCount, timing }]
+      : [];
+  }
 
   const pauseDensity = Math.max(
     (dueFrame - startFrame) / (frameCount * frameCount),
@@ -100,8 +108,11 @@ export function listBetweenWordOutcomes(
       probability: speedChange,
       timing: allowSpeedChange(timing),
     });
+  const handover =
+    frameCount < MIN_HANDOVER_FRAMES ? 0 : PAUSE_PROBABILITY * MIN_PAUSE_HAZARD;
   const newStation =
-    regular * BREAK_IN_PROBABILITY + pause * NEW_STATION_PROBABILITY;
+    regular * BREAK_IN_PROBABILITY +
+    Math.max(pause, handover) * NEW_STATION_PROBABILITY;
   return newStation > minProbability
     ? outcomes.concat(listNewStations(newStation))
     : outcomes;

@@ -46,7 +46,7 @@ interface Transition {
 }
 
 /** Probability that the mark after a word gap starts no word. */
-const STRAY_MARK_PROBABILITY = 0.0001;
+const STRAY_MARK_PROBABILITY = 0.03;
 
 const NOT_PREDICTED: readonly number[] = [];
 

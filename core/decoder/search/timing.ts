@@ -36,7 +36,7 @@ export const DEGREES_OF_FREEDOM = 15;
 /** Variance, in frames², of a duration whose two edges are rounded to frames. */
 const ROUNDING_VARIANCE = 0.2;
 /** Even a machine's word gaps vary, where messages are joined. */
-const WORD_GAP_JITTER = 0.0064;
+const WORD_GAP_JITTER = 0.01;
 /** Variance of the log speed's random walk, per segment and unit of jitter. */
 const SPEED_DRIFT_RATIO = 0.01;
 /** The same for each duration on its own. */

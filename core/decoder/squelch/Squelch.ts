@@ -1,6 +1,5 @@
 import type { Mark } from '@/core/decoder/search/Hypothesis';
 import type { SearchWord } from '@/core/decoder/search/readWords';
-import { WORD_GAP } from '@/core/decoder/search/segmentKinds';
 import { clamp } from '@/core/dsp/statistics';
 
 import type { WordMeasures } from './measureWord';
@@ -87,10 +86,9 @@ export class Squelch {
       isLocked: this.isLocked,
     });
     const wordScore = Math.max(MIN_WORD_SCORE, Math.min(readability, likeness));
-    const wordGapFrames = Math.exp(lastMark.timing.means[WORD_GAP]);
     const pauseFrames = Math.max(
       0,
-      word.startFrame - state.scoredEndFrame - wordGapFrames,
+      word.startFrame - state.scoredEndFrame - word.wordGapFrames,
     );
     const score = state.score * Math.exp(-pauseFrames / SCORE_DECAY_FRAMES);
     // Speech counts against the words after it. A fade does not.
@@ -100,11 +98,13 @@ export class Squelch {
 
     const candidates =
       pauseFrames > MAX_HOLD_FRAMES ? [word] : [...state.heldWords, word];
-    if (state.score < OPEN_SCORE) {
+    const isOpen = state.score >= OPEN_SCORE;
+    // An unreadable word is a fade if the station goes on, and noise if it has stopped.
+    if (!isOpen || readability < 0) {
       state.heldWords =
-        wordScore < MIN_HOLD_SCORE
-          ? []
-          : candidates.slice(-MAX_HELD_WORD_COUNT);
+        isOpen || wordScore > MIN_HOLD_SCORE
+          ? candidates.slice(-MAX_HELD_WORD_COUNT)
+          : [];
       return [];
     }
     state.heldWords = [];

@@ -1,6 +1,5 @@
 import type { Baseband } from '@/core/decoder/evidence/Baseband';
 import { FRAME_MS, HISTORY_MASK, MIN_POWER } from '@/core/decoder/frames';
-import type { Mark } from '@/core/decoder/search/Hypothesis';
 import type { SearchWord } from '@/core/decoder/search/readWords';
 import type { BandHistory, FrameRange } from '@/core/decoder/tone/BandHistory';
 import { BIN_COUNT, findNearestBin } from '@/core/decoder/tone/bins';
@@ -9,12 +8,9 @@ import { convertWpmToDitMs } from '@/core/morse/timing';
 
 /** What tells Morse from noise, speech and music. */
 export interface WordMeasures {
-  markCount: number;
   markPower: number;
   /** Energy of a dit over the noise density in the gaps. */
   ditSnr: number;
-  /** Mean absolute error of the log durations. */
-  timingError: number;
   /** Power of the strongest other tone that moves with or against the key, over ours. */
   companionRatio: number;
 }
@@ -55,12 +51,10 @@ export function measureWord(
     baseband.sumPower(...range),
   );
   return {
-    markCount: word.marks.length,
     markPower,
     ditSnr:
       (markPower / (gapPower + MIN_POWER)) *
       (convertWpmToDitMs(word.wpm) / FRAME_MS),
-    timingError: measureTimingError(word.marks),
     companionRatio: measureCompanionRatio(
       band.averageSpectra(markRanges),
       band.averageSpectra(gapRanges),
@@ -92,19 +86,6 @@ function measureCoherentEnergy(
   return (
     (sumReal * sumReal + sumImaginary * sumImaginary) / (endFrame - startFrame)
   );
-}
-
-function measureTimingError(marks: Mark[]): number {
-  const { means } = marks[marks.length - 1].timing;
-  let errorSum = 0;
-  marks.forEach(({ kind, precedingKind, startFrame, endFrame }, index) => {
-    errorSum += Math.abs(Math.log(endFrame - startFrame) - means[kind]);
-    if (index === 0) return;
-    errorSum += Math.abs(
-      Math.log(startFrame - marks[index - 1].endFrame) - means[precedingKind],
-    );
-  });
-  return errorSum / (2 * marks.length - 1);
 }
 
 /** Speech has harmonics during the marks, and a melody has other notes in the gaps. */

@@ -56,7 +56,7 @@ export function scoreWord(
   const rhythm =
     RHYTHM_SCORE_PER_MARK *
     (word.marks.length - 1) *
-    (neutralError - measures.timingError);
+    (neutralError - word.timingError);
   return { readability, likeness: purity + rhythm };
 }
 

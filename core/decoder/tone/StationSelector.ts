@@ -21,8 +21,8 @@ export const OVER_END_FRAMES = 120;
 export const RELEASE_FRAMES = 700;
 /** A peak that had this share of its power during the over is a neighbour, not a reply. */
 const NEIGHBOR_POWER_RATIO = 0.1;
-/** A reply is at most 17 dB weaker; clicks and echoes of the station itself are more. */
-const MIN_REPLY_POWER_RATIO = 0.02;
+/** Another station is at most 17 dB weaker; clicks and echoes of the station itself are more. */
+const MIN_RIVAL_POWER_RATIO = 0.02;
 /** A tone that has given no text yet is left for one of this many times its power. */
 const UNCOPIED_TAKEOVER_RATIO = 1.5;
 /** A station is left during its over only for one of this many times its power... */
@@ -55,37 +55,33 @@ export class StationSelector {
   ): Peak | undefined {
     this.peakHistory.unshift(peaks);
     this.peakHistory.splice(RELEASE_FRAMES / FRAMES_PER_BLOCK + 1);
-    if (!findPeakNear(peaks, this.rejectedToneHz))
-      this.rejectedToneHz = -Infinity;
+    const ownPower =
+      (station && findPeakNear(peaks, station.toneHz)?.power) ?? 0;
+    if (ownPower === 0) this.rejectedToneHz = -Infinity;
     if (!station) return peaks[0];
 
     const rivals = peaks.filter(
-      ({ toneHz }) =>
+      ({ toneHz, power }) =>
         !isSameTone(toneHz, station.toneHz) &&
-        !isSameTone(toneHz, this.rejectedToneHz),
+        !isSameTone(toneHz, this.rejectedToneHz) &&
+        power >
+          MIN_RIVAL_POWER_RATIO *
+            (station.hasCopied ? station.power : ownPower),
     );
     if (station.idleFrames > RELEASE_FRAMES && rivals.length > 0) {
-      this.rejectedToneHz = station.toneHz;
+      this.rejectedToneHz = ownPower > 0 ? station.toneHz : -Infinity;
       return rivals[0];
     }
-    if (!station.hasCopied) {
-      const power = findPeakNear(peaks, station.toneHz)?.power ?? 0;
-      return rivals.find(
-        (peak) => peak.power > UNCOPIED_TAKEOVER_RATIO * power,
-      );
-    }
-    return rivals.find(
-      (peak) => this.isReply(peak, station) || this.isDominant(peak, station),
+    return rivals.find((peak) =>
+      station.hasCopied
+        ? this.isReply(peak, station) || this.isDominant(peak, station)
+        : peak.power > UNCOPIED_TAKEOVER_RATIO * ownPower,
     );
   }
 
-  private isReply(peak: Peak, { idleFrames, power }: StationState): boolean {
-    if (
-      idleFrames < OVER_END_FRAMES ||
-      peak.power < MIN_REPLY_POWER_RATIO * power
-    )
-      return false;
+  private isReply(peak: Peak, { idleFrames }: StationState): boolean {
     return (
+      idleFrames >= OVER_END_FRAMES &&
       this.getPastPower(peak, idleFrames) < NEIGHBOR_POWER_RATIO * peak.power
     );
   }

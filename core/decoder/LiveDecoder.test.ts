@@ -1,0 +1,219 @@
+import { SPECTRUM_BIN_COUNT } from '@/core/dsp/spectrum';
+import { simulateClip } from '@/simulation/conditions';
+import { simulateSignal } from '@/simulation/simulateSignal';
+import {
+  decodeText,
+  decodeWords,
+  formatWords,
+  splitIntoChunks,
+} from '@/test/decoderFixtures';
+
+import { LiveDecoder } from './LiveDecoder';
+
+const OVER = { text: 'CQ DE K1ABC', wpm: 20, toneHz: 700, snrDb: 30 };
+const SIGNAL = simulateSignal(OVER);
+
+/** Returns a decoder that has heard SIGNAL up to `timeMs`. */
+function listenUntil(timeMs) {
+  const decoder = new LiveDecoder();
+  decoder.process(SIGNAL.samples.subarray(0, 8 * timeMs));
+  return decoder;
+}
+
+/** Counts the objects and array elements that `root` keeps alive. */
+function measureReachableSize(root) {
+  const objects = new Set([root]);
+  let size = 0;
+  for (const object of objects) {
+    // The lexicons are shared by all decoders, and bounded by their word lists.
+    if (object.constructor?.name === 'LexiconNode') continue;
+    size += 1 + (object.length ?? 0) * Number(Symbol.iterator in object);
+    if (ArrayBuffer.isView(object)) continue;
+    for (const value of object instanceof Map
+      ? object.values()
+      : Object.values(object)) {
+      if (typeof value === 'object' && value !== null) objects.add(value);
+    }
+  }
+  return size;
+}
+
+describe('words', () => {
+  test('carry their time, speed and tone', () => {
+    expect(decodeWords(SIGNAL.samples)).toMatchObject(
+      SIGNAL.words.map(({ startMs, endMs }, index) => ({
+        startMs: expect.closeTo(startMs, -1.5),
+        endMs: expect.closeTo(endMs, -1.5),
+        startsOver: index === 0,
+        wpm: expect.closeTo(20, 0),
+        toneHz: expect.closeTo(700, -1),
+      })),
+    );
+  });
+
+  test.each([1, 97, 5000])(
+    'do not depend on a buffer length of %d',
+    (bufferLength) => {
+      const decoder = new LiveDecoder();
+
+      const words = splitIntoChunks(SIGNAL.samples, bufferLength).flatMap(
+        (buffer) => decoder.process(buffer),
+      );
+
+      expect([...words, ...decoder.flush()]).toEqual(
+        decodeWords(SIGNAL.samples),
+      );
+    },
+  );
+
+  test('are provisional while they are being sent', () => {
+    const letterB = SIGNAL.words[2].characters[3];
+
+    expect(
+      formatWords(listenUntil(letterB.marks[3].endMs).getProvisionalWords()),
+    ).toBe('K1A');
+  });
+
+  test('are still copied at the lowest search effort', () => {
+    const decoder = new LiveDecoder();
+    decoder.setSearchEffort(0);
+
+    expect(
+      decodeText(simulateSignal({ ...OVER, snrDb: -3 }).samples, decoder),
+    ).toBe(OVER.text);
+  });
+});
+
+describe('skip', () => {
+  const endMs = Math.round(SIGNAL.words[2].endMs);
+
+  test('commits the pending word, and keeps tone and speed', () => {
+    const decoder = listenUntil(endMs);
+
+    expect(formatWords(decoder.skip(8000))).toBe('K1ABC');
+    expect(decoder.getSignalStatus()).toMatchObject({
+      wpm: expect.closeTo(20, 0),
+      toneHz: expect.closeTo(700, -1),
+    });
+  });
+
+  test('advances the time, and starts a new over', () => {
+    const decoder = listenUntil(endMs);
+    for (let count = 0; count < 5; count++) decoder.skip(800);
+
+    expect(decodeWords(SIGNAL.samples, decoder)[0]).toMatchObject({
+      startMs: expect.closeTo(endMs + 500 + SIGNAL.words[0].startMs, -1.5),
+      startsOver: true,
+    });
+  });
+});
+
+describe('status', () => {
+  test('has no tone or speed before the first signal', () => {
+    expect(new LiveDecoder().getSignalStatus()).toEqual({
+      level: 0,
+      threshold: 0.5,
+      wpm: null,
+      toneHz: null,
+    });
+  });
+
+  test('the level is above the threshold in a dah, and below it in a word gap', () => {
+    const [, secondWord, thirdWord] = SIGNAL.words;
+    const inDah = listenUntil(thirdWord.startMs + 180).getSignalStatus();
+    const inGap = listenUntil(secondWord.endMs + 300).getSignalStatus();
+
+    expect([inDah.level, inDah.threshold, inGap.level]).toEqual(
+      [1, 0.5, 0].map((value) => expect.closeTo(value, 0.7)),
+    );
+  });
+
+  test('the spectrum peaks at the tone', () => {
+    const spectrum = listenUntil(2000).readSpectrum();
+
+    expect(spectrum).toHaveLength(SPECTRUM_BIN_COUNT);
+    expect(300 + 25 * spectrum.indexOf(1)).toBe(700);
+  });
+});
+
+describe('tone lock', () => {
+  const neighbor = {
+    text: 'TEST DL1XYZ DL1XYZ',
+    wpm: 26,
+    toneHz: 800,
+    levelDb: 10,
+  };
+  const { samples } = simulateSignal({
+    ...OVER,
+    snrDb: 10,
+    tailMs: 3000,
+    interference: [neighbor],
+  });
+
+  test('copies a station 10 dB weaker than a neighbour 100 Hz away', () => {
+    const decoder = new LiveDecoder();
+    decoder.setLockedTone(700);
+
+    expect(decodeText(samples, decoder)).toBe(OVER.text);
+  });
+
+  test('snaps to the nearest signal and reads its last seconds again', () => {
+    const decoder = new LiveDecoder();
+    decoder.process(samples.subarray(0, 32_000));
+
+    decoder.setLockedTone(650);
+
+    expect(
+      decodeText(samples.subarray(32_000), decoder).split('\n').pop(),
+    ).toBe(OVER.text);
+  });
+
+  test('on the station being copied repeats nothing', () => {
+    const decoder = listenUntil(5000);
+
+    decoder.setLockedTone(710);
+
+    expect(decodeText(SIGNAL.samples.subarray(40_000), decoder)).toBe('K1ABC');
+  });
+
+  test('once released, leaves the strongest station to be copied', () => {
+    const decoder = new LiveDecoder();
+    decoder.setLockedTone(700);
+
+    decoder.setLockedTone(null);
+
+    expect(decodeText(samples, decoder)).toBe(neighbor.text);
+  });
+});
+
+test.each([
+  [0, 0.25, OVER.text],
+  [0, 0.8, ''],
+  [10, 0.8, OVER.text],
+  [-20, 0.25, ''],
+])(
+  'a manual gain of %d dB and threshold of %d turn a tone at 0.5 into "%s"',
+  (gainDb, threshold, expected) => {
+    const decoder = new LiveDecoder();
+    decoder.setManualLevels({ gainDb, threshold });
+
+    expect(decodeText(SIGNAL.samples, decoder)).toBe(expected);
+    expect(decoder.getSignalStatus().threshold).toBe(threshold);
+  },
+);
+
+test.each(['noise-minus-9db', 'no-signal-white'])(
+  'memory does not grow while locked on %s',
+  (conditionName) => {
+    const { samples } = simulateClip(conditionName, 1);
+    const decoder = new LiveDecoder();
+    decoder.setLockedTone(decodeWords(samples)[0]?.toneHz ?? 700);
+
+    const sizes = Array.from({ length: 10 }, () => {
+      decoder.process(samples);
+      return measureReachableSize(decoder);
+    });
+
+    expect(sizes[9]).toBeLessThan(1.01 * sizes[3]);
+  },
+);
