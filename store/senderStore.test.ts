@@ -163,3 +163,31 @@ describe('a reply', () => {
     },
   );
 });
+
+describe('the next session', () => {
+  async function sendAnswer({ sender, services }) {
+    sender.getState().sendReply(createConversation(STATION), 'answer');
+    await services.clock.advance(20_000);
+  }
+
+  async function stopDuringContact() {
+    const app = await createSenderHarness({ ownCall: 'W9XYZ' });
+    await app.decoder.getState().start();
+    await sendAnswer(app);
+    await app.decoder.getState().stop();
+    return app;
+  }
+
+  test('ends a conversation that was left at Stop', async () => {
+    const app = await stopDuringContact();
+    await app.decoder.getState().start();
+    expect(app.sender.getState().conversation).toBeNull();
+  });
+
+  test('keeps a conversation that was continued after Stop', async () => {
+    const app = await stopDuringContact();
+    await sendAnswer(app);
+    await app.decoder.getState().start();
+    expect(app.sender.getState().conversation.nextKind).toBe('exchange');
+  });
+});

@@ -100,6 +100,28 @@ function reportEnd(
   }
 }
 
+/**
+ * Ends a conversation that was left at Stop when the next transcript begins,
+ * since its reports are gone and its bar would hide the new call signs.
+ */
+function endAbandonedConversations(
+  decoder: DecoderStore,
+  sender: SenderStore,
+): void {
+  let conversationAtStop: Conversation | null = null;
+  decoder.subscribe((state, previous) => {
+    const { conversation, setConversation } = sender.getState();
+    if (previous.sessionId !== null && state.sessionId === null) {
+      conversationAtStop = conversation;
+    } else if (
+      state.transcriptSessionId !== previous.transcriptSessionId &&
+      conversation === conversationAtStop
+    ) {
+      setConversation(null);
+    }
+  });
+}
+
 export function createSenderStore(
   context: StoreContext,
   decoder: DecoderStore,
@@ -171,5 +193,6 @@ export function createSenderStore(
       activeRun?.transmitter.stop('routeChanged');
     }
   });
+  endAbandonedConversations(decoder, store);
   return store;
 }

@@ -44,6 +44,11 @@ test.each([
   ).toBe(expectedKind);
 });
 
+test('the sign-off ends a conversation that is already logged', () => {
+  const conversation = { ...createConversation(STATION), isLogged: true };
+  expect(advanceConversation(conversation, 'signOff')).toBeNull();
+});
+
 test.each([
   [320, 400],
   [653.4, 653],

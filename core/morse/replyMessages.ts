@@ -58,10 +58,14 @@ export function createConversation(station: ReplyStation): Conversation {
   };
 }
 
+/** Returns null if nothing is left to send or to log. */
 export function advanceConversation(
   conversation: Conversation,
   sentKind: ReplyKind,
-): Conversation {
+): Conversation | null {
+  if (sentKind === 'signOff' && conversation.isLogged) {
+    return null;
+  }
   const nextKind = FOLLOWING_KINDS[sentKind];
   return nextKind === undefined ? conversation : { ...conversation, nextKind };
 }
