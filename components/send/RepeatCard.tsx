@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
@@ -7,12 +8,21 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useStores } from '@/hooks/useStores';
 
 export function RepeatCard() {
+  const navigation = useNavigation();
   const { decoder, sender } = useStores();
   const isRepeatEnabled = useStore(sender, (state) => state.isRepeatEnabled);
   const isListening = useStore(
     decoder,
     (state) => state.status === 'listening',
   );
+
+  async function startListening() {
+    await decoder.getState().start();
+    // Decode explains the fault and offers its remedy.
+    if (decoder.getState().fault !== null) {
+      navigation.navigate('Tabs', { screen: 'Decode' });
+    }
+  }
 
   return (
     <Card>
@@ -33,7 +43,7 @@ export function RepeatCard() {
         <Banner
           kind="warning"
           title="Not listening for replies"
-          action={{ label: 'Start', onPress: decoder.getState().start }}
+          action={{ label: 'Start', onPress: startListening }}
         />
       )}
     </Card>

@@ -75,6 +75,18 @@ test('Repeat with no session says that it is not listening and offers Start', as
   expect(services.audioInput.activeSource).toBe('mic');
 });
 
+test('Start under Repeat leads to the reason if the microphone is refused', async () => {
+  const services = await openSendScreen();
+  services.audioInput.isPermissionAllowed = false;
+  await pressElement('switch', 'Repeat');
+
+  await pressButton('Start');
+
+  expect(
+    screen.getByText('Microphone access needed to decode'),
+  ).toBeOnTheScreen();
+});
+
 test('pasted text is normalised and its rejected characters are named', async () => {
   await openSendScreen();
   await typeText('Message text', 'wx –5c\nhi!');
