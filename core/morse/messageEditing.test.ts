@@ -64,6 +64,10 @@ describe('applyEdit', () => {
     });
   });
 
+  test('the overflow of a very long paste is counted in full', () => {
+    expect(applyEdit('', 'E'.repeat(100_000)).overflowCount).toBe(99_500);
+  });
+
   test('a prosign counts as one character of the limit', () => {
     const text = 'E'.repeat(499);
     expect(applyEdit(text, `${text}<SK>`).text).toBe(`${text}<SK>`);

@@ -7,6 +7,9 @@ import {
   type NormalizedMessage,
 } from './normalizeMessage';
 
+/** The rest of a longer paste counts as overflow without being examined. */
+const MAX_EXAMINED_LENGTH = 10 * MAX_MESSAGE_LENGTH;
+
 /** A message after an edit, with what that edit could not add. */
 export interface MessageDraft extends NormalizedMessage {
   /** Characters that did not fit in MAX_MESSAGE_LENGTH. */
@@ -125,8 +128,9 @@ export function applyEdit(
 ): MessageDraft {
   const replacement = findReplacement(previousText, editedText);
   const { prefix, suffix } = replacement;
+  const insertedText = repairProsigns(replacement);
   const { text, rejectedSymbols } = normalizeMessage(
-    repairProsigns(replacement),
+    insertedText.slice(0, MAX_EXAMINED_LENGTH),
   );
   const insertedSymbols = splitSymbols(text);
   const capacity = MAX_MESSAGE_LENGTH - countCharacters(prefix + suffix);
@@ -135,7 +139,9 @@ export function applyEdit(
     text: head + suffix,
     cursorIndex: head.length,
     rejectedSymbols,
-    overflowCount: Math.max(0, insertedSymbols.length - capacity),
+    overflowCount:
+      Math.max(0, insertedSymbols.length - capacity) +
+      Math.max(0, insertedText.length - MAX_EXAMINED_LENGTH),
   };
 }
 
