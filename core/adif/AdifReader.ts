@@ -1,4 +1,8 @@
-import { findValueEnd, MAX_TAG_LENGTH } from './findValueEnd';
+import {
+  findValueEnd,
+  findValueEndBeforeTag,
+  MAX_TAG_LENGTH,
+} from './findValueEnd';
 
 /** Values by upper-case field name. */
 export type AdifFields = Partial<Record<string, string>>;
@@ -15,12 +19,18 @@ export interface AdifRecord {
 const TAG_PATTERN = /<([^<>:]{1,80})(?:: ?(\d{1,6}) ?(?::[^<>]{0,20})?)?>/g;
 const WORD_CHARACTER_PATTERN = /\w/;
 
+const MAX_BYTES_PER_CODE_UNIT = 3;
+/** A length that exceeds its value's by more than this is not a miscount. */
+const MAX_LENGTH_ERROR = 256;
+
 /** Reads ADIF (.adi) text in chunks of any size, in memory that does not grow. */
 export class AdifReader {
   header: AdifFields = {};
   private unreadText = '';
   private record = createEmptyRecord();
   private finishedRecords: AdifRecord[] = [];
+  /** False after a length that is far too large: no later value may hold a tag. */
+  private areLengthsReliable = true;
 
   /** Returns the records that end in `chunk`, or that an earlier call held back. */
   read(chunk: string, isLastChunk: boolean): AdifRecord[] {
@@ -48,11 +58,21 @@ export class AdifReader {
       if (!isLastChunk && index + 2 * length + MAX_TAG_LENGTH > text.length) {
         return tag.index;
       }
-      const endIndex = findValueEnd(text, index, length);
+      const endIndex = this.findFieldEnd(text, index, length);
       this.addField(name, text.slice(index, endIndex), text.charAt(endIndex));
       index = endIndex;
     }
     return Math.max(index, text.length - MAX_TAG_LENGTH);
+  }
+
+  private findFieldEnd(text: string, index: number, length: number): number {
+    if (!this.areLengthsReliable) {
+      return findValueEndBeforeTag(text, index, length);
+    }
+    const endIndex = findValueEnd(text, index, length);
+    this.areLengthsReliable =
+      length <= MAX_BYTES_PER_CODE_UNIT * (endIndex - index) + MAX_LENGTH_ERROR;
+    return endIndex;
   }
 
   private readMarker(name: string): void {

@@ -25,7 +25,7 @@ const LENGTH_CONVENTIONS = [
 
 /** What follows a value: the next tag, or a comment as LoTW writes it. */
 const VALUE_BOUNDARY_PATTERN = /\s*<[^<>]+>|\s+\/\//y;
-const FIELD_OR_EOR_PATTERN = /<(\w+:\d+(:\w)?|EOR)>/i;
+const FIELD_OR_EOR_PATTERN = /<(\w+:\d+(:\w)?|EOR)>/gi;
 
 /** The longest tag, with its length and type indicator. */
 export const MAX_TAG_LENGTH = 128;
@@ -57,6 +57,23 @@ export function findValueEnd(
     .slice(startIndex, endIndex + MAX_TAG_LENGTH)
     .search(FIELD_OR_EOR_PATTERN);
   return tagOffset < 0 ? endIndex : Math.min(endIndex, startIndex + tagOffset);
+}
+
+/**
+ * As findValueEnd, but the value ends at the next tag at the latest, so the
+ * cost does not grow with `declaredLength`.
+ */
+export function findValueEndBeforeTag(
+  text: string,
+  startIndex: number,
+  declaredLength: number,
+): number {
+  FIELD_OR_EOR_PATTERN.lastIndex = startIndex;
+  const tagEndIndex = FIELD_OR_EOR_PATTERN.test(text)
+    ? FIELD_OR_EOR_PATTERN.lastIndex
+    : text.length;
+  const valueAndTag = text.slice(startIndex, tagEndIndex);
+  return startIndex + findValueEnd(valueAndTag, 0, declaredLength);
 }
 
 function advanceBy(

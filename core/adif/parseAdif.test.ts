@@ -56,6 +56,15 @@ test('keeps the fields after a byte that is not UTF-8', () => {
   ]);
 });
 
+test('after a length that is far too large, each value ends at the next tag', () => {
+  const text = '<NAME:90000>Al<EOR><NAME:17>Ed<EOR><NAME:2>Jo<EOR>';
+  expect(parseText(text).records).toEqual([
+    { NAME: 'Al' },
+    { NAME: 'Ed' },
+    { NAME: 'Jo' },
+  ]);
+});
+
 test('counts a last record that is cut short', () => {
   expect(parseText('<CALL:5>K1ABC<EOR><CALL:5>G4A')).toMatchObject({
     records: [{ CALL: 'K1ABC' }],
