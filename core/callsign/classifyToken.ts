@@ -16,11 +16,12 @@ const ANY_CALL_PATTERN = /^([A-Z0-9]{1,2}|3DA)[0-9][A-Z0-9]*[A-Z]$/;
 const AMBIGUOUS_PATTERNS = [
   // A report or a 73 joined to a neighbouring word: UR5NN, TU73EE, 5N9TU.
   /^(R|RR|UR|TU|BK|G[AEMLN]|VY|FB)([3-5][1-9N][9N]|73)(K|BK|TU|EE|ES|GL|SK)?$/,
+  /^(ES|VY|TU)73(CUL|OM|GL|TU|SK|EE)$/,
   /^(IS|ES|OM|HR|OK)5NN$|^5N9(K|BK|TU)$/,
   // A quantity joined to the preceding word: HR100W, UP10M.
   /^(HR|ES|IS|UP|ON|AT|WX|CQ)\d{2,4}(W|M|CM|FT|C|F|WPM|YRS)$/,
   // The size of a wire antenna, and a digital mode.
-  /^([2-4]X\d{2}M|JS8CALL)$/,
+  /^([2-4]X\d{2}M|JS8CALL|JT65[ABC])$/,
   // A grid square: FN31PR.
   /^[A-R]{2}\d{2}[A-X]{2}(\d{2}[A-X]{2})?$/,
   // A rig: FT991A, TS590SG, K3S.

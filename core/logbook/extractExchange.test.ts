@@ -32,6 +32,8 @@ describe('report', () => {
     'UR SIGS ARE 559 WID QSB',
     'W9XYZ GM 55N 55N MA BK',
     '559TU',
+    'UR 55N/55N',
+    'RST 559/123',
   ])('finds 559 in "%s"', (text) => {
     expect(getReport(text)).toBe('559');
   });
@@ -84,6 +86,7 @@ describe('name', () => {
     'NAME E BOB',
     'NAME BOBBOB',
     'NAMEIS BOB',
+    'NAMEBOB BOB',
     'NAME ROB BOB BOB',
     'NAME B?B BOB',
     'NAME BOD EEEEEEE BOB',
@@ -106,6 +109,8 @@ describe('name', () => {
     'TNX FB OP ES 73',
     'OP K1ABC',
     'NAME IS',
+    'SRI NAME NOT COPIED',
+    'NAME PLEASE',
   ])('guesses nothing from "%s"', (text) => {
     expect(getName(text)).toBeNull();
   });

@@ -9,6 +9,10 @@ interface Exchange {
 
 /** A word and the error signal (eight dits, more or less) that cancels it. */
 const CANCELLED_WORD_PATTERN = /[A-Z0-9?]{1,20} ?(<HH>|E{5,}|( E){5,}\b)/g;
+/** A label joined to a name, whose repeat shows where it starts: NAMEBOB BOB. */
+const JOINED_NAME_PATTERN = /\b(NAME(?:HR)?(?:IS)?|OP)(?=([A-Z]{2,15}) \2\b)/g;
+/** A report with a slash before its repeat or serial number: 579/001. */
+const SLASHED_REPORT_PATTERN = /(^|[^\d.])([1-5][1-9N][9N])\//g;
 /** A prosign, a word with any `?` or decimals, or a separator between topics. */
 const WORD_PATTERN = /<[A-Z]+>|[A-Z0-9?]+([./]\d+)*|[=+\n]/g;
 
@@ -22,6 +26,8 @@ export function extractExchange(text: string): Exchange {
     text
       .toUpperCase()
       .replace(CANCELLED_WORD_PATTERN, ' ')
+      .replace(JOINED_NAME_PATTERN, '$1 ')
+      .replace(SLASHED_REPORT_PATTERN, '$1$2=')
       .match(WORD_PATTERN) ?? [];
   return { rstRcvd: extractReport(words), name: extractName(words) };
 }

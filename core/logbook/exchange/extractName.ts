@@ -4,7 +4,7 @@ import { selectByMajority, type RepeatGroup } from './selectByMajority';
 const MAX_STATEMENT_WORD_COUNT = 8;
 
 const NAME_LABEL_PATTERN = /^((MY)?NAME(HR)?(IS)?|OPR?|NM|HANDLE|HNDL)$/;
-/** After these the label refers to us or to a category: `UR NAME`, `FB OP`. */
+/** After these the label refers to us or to a category: `UR NAME`, `GUD OP`. */
 const OTHER_PERSON_PATTERN =
   /^(UR|YOUR|HIS|HER|XYL|DOG|PARK|SUMMIT|DR|GUD|GOOD|NICE|NEW|CW|SINGLE|MULTI|FER|FOR|THE)$/;
 /** A single letter between the label and the name is noise. */
@@ -17,7 +17,9 @@ const NON_NAMES = new Set(
   `ABT AGE AGN AND ANT AR AT BK BT BTU CALL CFM CL CPY CQ CU CUAGN CUL DE DR DX
   EE ES FB FER FOR FROM GA GB GE GL GM GN HI HOW HPE HW IN KN LOC MY NR NW OF OK
   OM ON OP PSE PWR RIG RPRT RPT RR RST SINCE SK SKCC SO SRI TEMP THE TKS TNX TO
-  TU UR VY WAS WITH WX`.split(/\s+/),
+  TU UR VY WAS WITH WX AGAIN LOST MISSED NOT PLEASE PLS SAME THANKS YOUR`.split(
+    /\s+/,
+  ),
 );
 const Q_CODE_PATTERN = /^Q[RST][A-Z]$/;
 
