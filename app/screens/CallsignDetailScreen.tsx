@@ -10,15 +10,16 @@ import { ContactList } from '@/components/logbook/ContactList';
 import { LogbookErrorState } from '@/components/logbook/LogbookErrorState';
 import { Screen } from '@/components/Screen';
 import { useContactPages } from '@/hooks/logbook/useContactPages';
+import { useEditorNavigation } from '@/hooks/logbook/useEditorNavigation';
 import { useLogbookQuery } from '@/hooks/logbook/useLogbookQuery';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 import { getCallsignStatistics } from '@/services/logbook/contactStatistics';
 
 export function CallsignDetailScreen({
-  navigation,
   route,
 }: NativeStackScreenProps<RootStackParamList, 'CallsignDetail'>) {
   const { callsign } = route.params;
+  const { openEditor } = useEditorNavigation();
   return (
     <Screen
       title="Call sign"
@@ -26,9 +27,7 @@ export function CallsignDetailScreen({
         <Button
           label="Log contact"
           icon="add"
-          onPress={() =>
-            navigation.navigate('ContactEditor', { prefill: { callsign } })
-          }
+          onPress={() => openEditor({ prefill: { callsign } })}
         />
       }
     >

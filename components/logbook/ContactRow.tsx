@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import type { Contact } from '@/core/logbook/Contact';
+import { useEditorNavigation } from '@/hooks/logbook/useEditorNavigation';
 import { spacing } from '@/theme/tokens';
 
 import { describeContact, formatTuning } from './contactText';
@@ -27,15 +27,13 @@ export function ContactRow({
   endCaption,
   ...accessibilityProps
 }: ContactRowProps) {
-  const navigation = useNavigation();
+  const { openEditor } = useEditorNavigation();
   const tuning = formatTuning(contact);
   return (
     <Touchable
       {...accessibilityProps}
       aria-label={describeContact(contact)}
-      onPress={() =>
-        navigation.navigate('ContactEditor', { contactId: contact.id })
-      }
+      onPress={() => openEditor({ contactId: contact.id })}
       style={styles.row}
     >
       <View style={styles.line}>

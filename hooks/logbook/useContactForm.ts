@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { StackActions } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -12,15 +11,11 @@ import { useStores } from '@/hooks/useStores';
 
 import type { ContactDraft } from './useContactDraft';
 import { useDiscardPrompt } from './useDiscardPrompt';
+import { useEditorNavigation } from './useEditorNavigation';
 
 type WriteAction = 'save' | 'delete';
 
-/** The tab navigator ignores a params object that it has already handled. */
-function createLogbookAction() {
-  return StackActions.popTo('Tabs', { screen: 'Logbook' });
-}
-
-/** The Contact Editor's form state and actions. Both actions end on the Logbook. */
+/** The Contact Editor's form state and actions. Both actions close it. */
 export function useContactForm({ isNew, identity, details }: ContactDraft) {
   const { confirmations, logbook, notices, services } = useStores();
   const [failedAction, setFailedAction] = useState<WriteAction | null>(null);
@@ -32,6 +27,7 @@ export function useContactForm({ isNew, identity, details }: ContactDraft) {
   });
   const { isDirty } = form.formState;
   const leaveWithoutPrompt = useDiscardPrompt(isDirty);
+  const { createCloseAction } = useEditorNavigation();
 
   async function saveDetails(newDetails: ContactDetails) {
     try {
@@ -45,7 +41,7 @@ export function useContactForm({ isNew, identity, details }: ContactDraft) {
       notices
         .getState()
         .showNotice({ kind: 'success', title: 'Contact saved' });
-      leaveWithoutPrompt(createLogbookAction());
+      leaveWithoutPrompt(createCloseAction());
     } catch {
       setFailedAction('save');
     }
@@ -63,7 +59,7 @@ export function useContactForm({ isNew, identity, details }: ContactDraft) {
     }
     try {
       await logbook.getState().deleteContact(identity.id);
-      leaveWithoutPrompt(createLogbookAction());
+      leaveWithoutPrompt(createCloseAction());
     } catch {
       setFailedAction('delete');
     }

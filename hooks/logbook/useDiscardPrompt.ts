@@ -36,6 +36,10 @@ export function useDiscardPrompt(
   });
 
   return (action) => {
+    // A second or slow save can end after the screen has been left.
+    if (!navigation.isFocused()) {
+      return;
+    }
     isPromptSuppressedRef.current = true;
     navigation.dispatch(action);
     isPromptSuppressedRef.current = false;

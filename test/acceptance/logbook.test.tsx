@@ -195,6 +195,25 @@ describe('after an import', () => {
     expect(getRowLabels()[0]).toMatch(/^K1ABC, .*, confirmed$/);
   });
 
+  test('deleting a contact reached from an editor keeps that editor', async () => {
+    await openEditor({ 'Call sign': 'K1ABC', Name: 'Bob' });
+    await pressButton('Statistics of K1ABC');
+    await pressButton(/^K1ABC, /);
+    await pressButton('Delete contact');
+    await pressButton('Delete');
+    await pressButton('Back');
+    await finishTransitions();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bob');
+  });
+
+  test('Call Sign Detail returns to the editor that has the contact open', async () => {
+    await pressButton(/^K1ABC, /);
+    await typeText('Name', 'Bob');
+    await pressButton('Statistics of K1ABC');
+    await pressButton(/^K1ABC, /);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bob');
+  });
+
   test('a saved export clears the count of contacts not yet exported', async () => {
     expect(screen.getByText('2 contacts not yet exported')).toBeOnTheScreen();
     await pressButton('Export ADIF');
