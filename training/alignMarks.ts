@@ -1,8 +1,8 @@
-import { FRAME_MS } from '@/core/autocorrect/blocks';
 import {
   FEATURE_COUNT,
   type FeatureBlock,
 } from '@/core/autocorrect/frontEnd/features';
+import { FRAME_MS } from '@/core/decoder/frames';
 import { keyText, listMarks } from '@/simulation/keyText';
 import { Random } from '@/simulation/Random';
 import type { Interval, KeyedWord } from '@/simulation/types';

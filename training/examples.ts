@@ -7,7 +7,7 @@ import {
   DIT,
   ELEMENT_GAP,
   WORD_GAP,
-} from '@/core/autocorrect/keyStates';
+} from '@/core/decoder/search/segmentKinds';
 import { convertMsToSamples } from '@/core/dsp/sampleRate';
 import { MORSE_PATTERNS } from '@/core/morse/alphabet';
 import { applyChannel } from '@/simulation/channel/applyChannel';

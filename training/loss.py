@@ -4,11 +4,14 @@ import numpy as np
 import tensorflow as tf
 
 from dataset import EDGE_OFFSETS
-from network import STATE_COUNT
+from network import STATE_COUNT, STEPS_PER_BLOCK
+
+# In nats per block. Examples far above it are beyond copying.
+LOSS_SCALE = 0.5
 
 
-def compute_loss(transitions, batch):
-    """Returns the negative log-likelihood of `batch`.
+def compute_example_losses(transitions, batch):
+    """Returns the negative log-likelihood of each example of `batch`.
 
     The exact time of an edge does not change the text, so the likelihood is
     summed over the allowed steps of each edge. Their ranges are disjoint, which
@@ -20,17 +23,32 @@ def compute_loss(transitions, batch):
         indices = (steps * STATE_COUNT + sources) * STATE_COUNT + targets
         return tf.gather(flat_transitions, indices)
 
-    all_steps = tf.range(tf.size(batch.states, out_type=tf.int64))
-    stay_total = tf.reduce_sum(gather_transitions(all_steps, batch.states, batch.states))
+    example_count, step_count, _, _ = tf.unstack(tf.shape(transitions, tf.int64))
+    all_steps = tf.range(example_count * step_count)
+    stays = gather_transitions(all_steps, batch.states, batch.states)
+    stay_totals = tf.reduce_sum(tf.reshape(stays, [example_count, -1]), axis=1)
 
     before, after = batch.edge_states[:, :1], batch.edge_states[:, 1:]
     stay_before = gather_transitions(batch.edge_steps, before, before)
     stay_after = gather_transitions(batch.edge_steps, after, after)
-    # The change of stay_total when the edge moves from its label to each step.
+    # The change of stay_totals when the edge moves from its label to each step.
     shift_gain = tf.cumsum(stay_before - stay_after, axis=1, exclusive=True)
     shift_gain -= tf.gather(shift_gain, np.flatnonzero(EDGE_OFFSETS == 0), axis=1)
     edge_gain = (
         gather_transitions(batch.edge_steps, before, after) - stay_after + shift_gain
     )
     edge_gain = tf.where(batch.is_allowed, edge_gain, -1e9)
-    return -stay_total - tf.reduce_sum(tf.reduce_logsumexp(edge_gain, axis=1))
+    edge_totals = tf.math.unsorted_segment_sum(
+        tf.reduce_logsumexp(edge_gain, axis=1),
+        batch.edge_steps[:, 0] // step_count,
+        example_count,
+    )
+    return -stay_totals - edge_totals
+
+
+def compute_loss(transitions, batch):
+    """Sums the examples' losses, compressed so that hopeless ones count less."""
+    block_count = tf.cast(tf.shape(transitions)[1] // STEPS_PER_BLOCK, tf.float32)
+    scale = LOSS_SCALE * block_count
+    losses = compute_example_losses(transitions, batch)
+    return scale * tf.reduce_sum(tf.math.log1p(losses / scale))

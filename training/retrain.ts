@@ -5,7 +5,7 @@ import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { MODEL_PATH } from '@/scripts/autocorrect/loadNodeModel';
 import { reportFailure, resolveArgumentPath } from '@/scripts/node/commandLine';
@@ -16,28 +16,33 @@ import { writeShard } from './writeShard';
 const SHARD_DIRECTORY = 'build/training';
 const LAYOUT_PATH = 'data/generated/autocorrectModel.json';
 
-const countSchema = z.coerce.number().int().positive();
-const directorySchema = z.string().transform(resolveArgumentPath).optional();
-const optionsSchema = z.object({
-  noise: directorySchema,
-  corpus: directorySchema,
-  hours: countSchema.default(170),
-  steps: countSchema.default(18_000),
-  python: z.string().default('python'),
+const countSchema = v.pipe(
+  v.string(),
+  v.transform(Number),
+  v.integer(),
+  v.minValue(1),
+);
+const directorySchema = v.pipe(v.string(), v.transform(resolveArgumentPath));
+const optionsSchema = v.object({
+  noise: v.optional(directorySchema),
+  corpus: v.optional(directorySchema),
+  hours: v.optional(countSchema, '175'),
+  steps: v.optional(countSchema, '18000'),
+  python: v.optional(v.string(), 'python'),
 });
 
-function parseOptions(): z.infer<typeof optionsSchema> {
+function parseOptions(): v.InferOutput<typeof optionsSchema> {
   const { values } = parseArgs({
     options: Object.fromEntries(
-      Object.keys(optionsSchema.shape).map((name) => [
+      Object.keys(optionsSchema.entries).map((name) => [
         name,
         { type: 'string' },
       ]),
     ),
   });
-  const result = optionsSchema.safeParse(values);
-  if (!result.success) throw new Error(z.prettifyError(result.error));
-  return result.data;
+  const result = v.safeParse(optionsSchema, values);
+  if (!result.success) throw new Error(v.summarize(result.issues));
+  return result.output;
 }
 
 function retrainModel(): void {

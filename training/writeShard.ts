@@ -11,7 +11,7 @@ import { augmentRecording, simulateExample } from './examples';
 import type { RealAudio } from './readRealAudio';
 
 const SHARD_DURATION_MS = 3_600_000;
-const RECORDED_EXAMPLE_FRACTION = 0.1;
+const RECORDED_EXAMPLE_FRACTION = 0.18;
 /** Features are stored as int8, which makes an hour 9 MB. */
 const FEATURE_SCALE = 127 / FEATURE_LIMIT;
 

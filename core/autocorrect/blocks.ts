@@ -1,7 +1,7 @@
+import { FRAME_MS } from '@/core/decoder/frames';
 import { convertMsToSamples } from '@/core/dsp/sampleRate';
 
 /** Interval of the baseband samples and of the features. */
-export const FRAME_MS = 10;
 export const FRAME_LENGTH = convertMsToSamples(FRAME_MS);
 
 /** A block is the unit of work of every stage, and has one tone frequency. */

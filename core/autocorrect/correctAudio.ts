@@ -3,14 +3,13 @@ import type { DecodedWord } from '@/core/decoder/types';
 import { convertSamplesToMs } from '@/core/dsp/sampleRate';
 
 import { BLOCK_MS } from './blocks';
-import { describeWord } from './describeWord';
 import { extractFeatures } from './frontEnd/extractFeatures';
 import type { FeatureBlock } from './frontEnd/features';
 import { NetworkStream, type RunModel } from './NetworkStream';
 import { LiveCopy } from './search/LiveCopy';
 import { PrefixSearch } from './search/PrefixSearch';
-import type { DecidedSymbol } from './search/trace';
 import { SEARCH_WEIGHTS, type SearchWeights } from './search/weights';
+import { Transcriber } from './Transcriber';
 
 export interface CorrectionOptions {
   runModel: RunModel;
@@ -33,8 +32,10 @@ export async function correctAudio(
 ): Promise<void> {
   const liveCopy = new LiveCopy(weights);
   const network = new NetworkStream(runModel);
-  const search = new PrefixSearch(weights, liveCopy);
-  let lastWord: DecodedWord | undefined;
+  const transcriber = new Transcriber(
+    new PrefixSearch(weights, liveCopy),
+    onWord,
+  );
   // Reading and searching count half each, as the search runs behind.
   let processedMs = 0;
 
@@ -48,23 +49,19 @@ export async function correctAudio(
     liveCopy.appendWords(decoder.flush());
   }
 
-  function emitWord(symbols: DecidedSymbol[]): void {
-    lastWord = describeWord(symbols, lastWord);
-    onWord(lastWord);
-  }
-
   async function processFeatures(features: FeatureBlock | null): Promise<void> {
     for (const block of await network.process(features)) {
-      search.process(block).forEach(emitWord);
+      transcriber.process(block);
       processedMs += BLOCK_MS / 2;
       await onCheckpoint?.(processedMs);
     }
   }
 
-  for (const features of extractFeatures(decodeLive())) {
+  const getToneHint = (timeMs: number) => liveCopy.getToneHz(timeMs);
+  for (const features of extractFeatures(decodeLive(), getToneHint)) {
     await onCheckpoint?.(processedMs);
     if (features) await processFeatures(features);
   }
   while (network.hasPendingBlocks()) await processFeatures(null);
-  search.flush().forEach(emitWord);
+  transcriber.flush();
 }

@@ -1,4 +1,4 @@
-import { Fft } from '@/core/autocorrect/frontEnd/Fft';
+import { applyFft, applyUnscaledInverseFft } from '@/core/dsp/fft';
 
 /** Overlap-add convolution, truncated to the length of `samples`. */
 export function convolve(
@@ -6,12 +6,11 @@ export function convolve(
   response: Float32Array,
 ): Float32Array {
   const size = 2 ** Math.ceil(Math.log2(3 * response.length));
-  const fft = new Fft(size);
   const blockLength = size - response.length;
   const responseReal = new Float64Array(size);
   const responseImaginary = new Float64Array(size);
   responseReal.set(response);
-  fft.transform(responseReal, responseImaginary);
+  applyFft({ real: responseReal, imaginary: responseImaginary });
 
   const output = new Float32Array(samples.length + 2 * size);
   const real = new Float64Array(size);
@@ -21,7 +20,7 @@ export function convolve(
     const middle = start + blockLength;
     real.fill(0).set(samples.subarray(start, middle));
     imaginary.fill(0).set(samples.subarray(middle, middle + blockLength));
-    fft.transform(real, imaginary);
+    applyFft({ real, imaginary });
     for (let bin = 0; bin < size; bin++) {
       const productReal =
         real[bin] * responseReal[bin] - imaginary[bin] * responseImaginary[bin];
@@ -29,7 +28,7 @@ export function convolve(
         real[bin] * responseImaginary[bin] + imaginary[bin] * responseReal[bin];
       real[bin] = productReal;
     }
-    fft.transform(imaginary, real);
+    applyUnscaledInverseFft({ real, imaginary });
     for (let index = 0; index < size; index++) {
       output[start + index] += real[index] / size;
       output[middle + index] += imaginary[index] / size;

@@ -3,12 +3,12 @@ import {
   FRAME_LENGTH,
   FRAMES_PER_BLOCK,
 } from '@/core/autocorrect/blocks';
+import { createWindowStage, type Stage } from '@/core/autocorrect/stage';
 import { SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
 
 import { computePower } from './computePower';
 import type { TunedBlock } from './fineTuning';
 import { createHannWindow } from './spectrogram';
-import { createWindowStage, type Stage } from './stage';
 
 /**
  * The bands on both sides of the tone show interference, static and speech,

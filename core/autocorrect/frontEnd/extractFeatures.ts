@@ -1,17 +1,19 @@
 import { BLOCK_LENGTH } from '@/core/autocorrect/blocks';
+import type { Stage } from '@/core/autocorrect/stage';
 
 import { createBasebandStage } from './baseband';
 import { createFeatureStage, type FeatureBlock } from './features';
 import { createFineTuningStage } from './fineTuning';
 import { createSpectrogramStage } from './spectrogram';
-import type { Stage } from './stage';
 import { createToneScoreStage } from './toneScores';
-import { createToneTrackStage } from './toneTrack';
+import { createToneTrackStage, type GetToneHint } from './toneTrack';
 
-function createFrontEnd(): Stage<Float32Array, FeatureBlock> {
+function createFrontEnd(
+  getToneHint?: GetToneHint,
+): Stage<Float32Array, FeatureBlock> {
   const computeSpectrogram = createSpectrogramStage();
   const scoreTones = createToneScoreStage();
-  const trackTone = createToneTrackStage();
+  const trackTone = createToneTrackStage(getToneHint);
   const refineTone = createFineTuningStage();
   const mixToBaseband = createBasebandStage();
   const computeFeatures = createFeatureStage();
@@ -27,8 +29,9 @@ function createFrontEnd(): Stage<Float32Array, FeatureBlock> {
  */
 export function* extractFeatures(
   chunks: Iterable<Float32Array>,
+  getToneHint?: GetToneHint,
 ): Generator<FeatureBlock | null> {
-  const runStages = createFrontEnd();
+  const runStages = createFrontEnd(getToneHint);
   let pendingCount = 0;
   const processBlock = (input: Float32Array | null) => {
     const output = runStages(input);

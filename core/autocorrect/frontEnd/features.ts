@@ -1,8 +1,8 @@
 import { FRAMES_PER_BLOCK } from '@/core/autocorrect/blocks';
+import { createWindowStage, type Stage } from '@/core/autocorrect/stage';
 
 import { type BasebandBlock, SIDEBAND_COUNT } from './baseband';
 import { computePower } from './computePower';
-import { createWindowStage, type Stage } from './stage';
 import { TriangularAverager } from './TriangularAverager';
 
 /** Radii of triangular averages, in frames. Matched to dits of any speed. */

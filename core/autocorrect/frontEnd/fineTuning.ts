@@ -1,5 +1,7 @@
+import { createWindowStage, type Stage } from '@/core/autocorrect/stage';
+import { applyFft } from '@/core/dsp/fft';
+
 import { computePower } from './computePower';
-import { Fft } from './Fft';
 import {
   BIN_COUNT,
   convertBinToHz,
@@ -7,7 +9,6 @@ import {
   HOP_RATE_HZ,
   HOPS_PER_BLOCK,
 } from './spectrogram';
-import { createWindowStage, type Stage } from './stage';
 import type { TrackedBlock } from './toneTrack';
 
 /** 2.2 s resolve a carrier at -12 dB, and still follow a drifting one. */
@@ -20,7 +21,6 @@ const STEP_HZ = HOP_RATE_HZ / FFT_SIZE;
 const HOLD_RATIO = 2.5;
 const HOLD_RANGE_HZ = 1.5;
 
-const fft = new Fft(FFT_SIZE);
 const WINDOW = createHannWindow((2 * RADIUS_BLOCKS + 1) * HOPS_PER_BLOCK);
 
 export interface TunedBlock {
@@ -48,7 +48,7 @@ function findCarrier(
       imaginary[index] = WINDOW[index] * block.spectrogram.imaginary[source];
     }
   });
-  fft.transform(real, imaginary);
+  applyFft({ real, imaginary });
 
   const peak = { power: 0, toneHz: convertBinToHz(bin) };
   const firstStep = Math.round(convertBinToHz(bin - 0.5) / STEP_HZ);

@@ -1,9 +1,9 @@
 import { BLOCK_LENGTH } from '@/core/autocorrect/blocks';
+import { createWindowStage, type Stage } from '@/core/autocorrect/stage';
+import { applyFft } from '@/core/dsp/fft';
+import { evaluateHann } from '@/core/dsp/kernels';
 import { SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
 import { SPECTRUM_MAX_HZ, SPECTRUM_MIN_HZ } from '@/core/dsp/spectrum';
-
-import { Fft } from './Fft';
-import { createWindowStage, type Stage } from './stage';
 
 /** 64 ms: about one dit at ordinary speeds. */
 const WINDOW_LENGTH = 512;
@@ -32,13 +32,11 @@ export function convertBinToHz(bin: number): number {
 }
 
 export function createHannWindow(length: number): Float32Array {
-  return Float32Array.from(
-    { length },
-    (_, index) => Math.sin((Math.PI * (index + 0.5)) / length) ** 2,
+  return Float32Array.from({ length }, (_, index) =>
+    evaluateHann((2 * index + 1) / length - 1),
   );
 }
 
-const fft = new Fft(WINDOW_LENGTH);
 const WINDOW = createHannWindow(WINDOW_LENGTH);
 
 /** Computes the complex short-time spectrum of each block of samples. */
@@ -61,7 +59,7 @@ export function createSpectrogramStage(): Stage<
         first[index] = WINDOW[index] * history[start + index];
         second[index] = WINDOW[index] * history[start + HOP_LENGTH + index];
       }
-      fft.transform(first, second);
+      applyFft({ real: first, imaginary: second });
       for (let bin = 0; bin < BIN_COUNT; bin++) {
         const positive = FIRST_BIN + bin;
         const negative = WINDOW_LENGTH - positive;

@@ -1,11 +1,12 @@
+import { createWindowStage, type Stage } from '@/core/autocorrect/stage';
+
 import {
   BIN_COUNT,
   HOPS_PER_BLOCK,
   type SpectrogramBlock,
 } from './spectrogram';
-import { createWindowStage, type Stage } from './stage';
 
-/** No dah lasts this long to either side, so what does is a steady carrier. */
+/** No dah lasts this long, so a tone that does is a steady carrier. */
 const CARRIER_RADIUS_BLOCKS = 3;
 /** ±78 Hz: wider than a keyed tone, but within a narrow receiver filter. */
 const NOISE_RADIUS_BINS = 5;
@@ -62,21 +63,34 @@ function computeLocalMedian(powers: Float32Array, bin: number): number {
   return nearbyPowers[nearbyPowers.length >> 1];
 }
 
+function findMinPower(blocks: (PowerBlock | null)[], bin: number): number {
+  let minPower = Infinity;
+  for (const block of blocks) {
+    minPower = Math.min(minPower, block ? block.minPowers[bin] : 0);
+  }
+  return minPower;
+}
+
 /** Removes steady carriers, noise and static from each bin's power. */
 function measureKeyedPowers(
   { spectrogram, meanPowers }: PowerBlock,
   window: readonly (PowerBlock | null)[],
 ): KeyedPowerBlock {
+  const past = window.slice(0, CARRIER_RADIUS_BLOCKS);
+  const future = window.slice(CARRIER_RADIUS_BLOCKS + 1);
   const keyedPowers = new Float32Array(BIN_COUNT);
   const activities = new Float32Array(BIN_COUNT);
   let strongestBin = 0;
   let noisePower = 0;
   for (let bin = 0; bin < BIN_COUNT; bin++) {
-    let steadyPower = Infinity;
-    for (const block of window) {
-      if (block) steadyPower = Math.min(steadyPower, block.minPowers[bin]);
-    }
-    const amplitude = Math.sqrt(meanPowers[bin]) - Math.sqrt(steadyPower);
+    const steadyPower = Math.max(
+      findMinPower(past, bin),
+      findMinPower(future, bin),
+    );
+    const amplitude = Math.max(
+      0,
+      Math.sqrt(meanPowers[bin]) - Math.sqrt(steadyPower),
+    );
     const medianPower = computeLocalMedian(meanPowers, bin);
     keyedPowers[bin] = Math.max(
       0,

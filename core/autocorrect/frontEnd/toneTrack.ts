@@ -1,5 +1,11 @@
-import { BIN_COUNT, type SpectrogramBlock } from './spectrogram';
-import { createWindowStage, type Stage } from './stage';
+import { BLOCK_MS } from '@/core/autocorrect/blocks';
+import { createWindowStage, type Stage } from '@/core/autocorrect/stage';
+
+import {
+  BIN_COUNT,
+  convertBinToHz,
+  type SpectrogramBlock,
+} from './spectrogram';
 import type { ScoredBlock } from './toneScores';
 
 /** Costs are in units of one block of a clear signal. */
@@ -12,6 +18,13 @@ const ACTIVITY_DISTANCES = [2, 3, 4, 5];
 const ACTIVITY_RADIUS_BLOCKS = Math.max(...ACTIVITY_DISTANCES);
 /** The track of a block is decided after this much more audio: 7.7 s. */
 const DECISION_DELAY_BLOCKS = 24;
+
+/** Decides between rival stations, but does not hide one that is alone. */
+const HINT_BONUS = 0.7;
+const HINT_RANGE_HZ = 25;
+
+/** Returns the tone that is known to carry text at `timeMs`, if any. */
+export type GetToneHint = (timeMs: number) => number | undefined;
 
 export interface TrackedBlock {
   spectrogram: SpectrogramBlock;
@@ -31,9 +44,11 @@ function computeInterruptionCost(
   direction: 1 | -1,
 ): number {
   let activitySum = 0;
+  // Beyond the recording, a station goes on as it was last seen.
+  let block = window[ACTIVITY_RADIUS_BLOCKS];
   for (const distance of ACTIVITY_DISTANCES) {
-    const block = window[ACTIVITY_RADIUS_BLOCKS + direction * distance];
-    if (block) activitySum += block.activities[bin];
+    block = window[ACTIVITY_RADIUS_BLOCKS + direction * distance] ?? block;
+    activitySum += block?.activities[bin] ?? 0;
   }
   return (INTERRUPTION_COST * activitySum) / ACTIVITY_DISTANCES.length;
 }
@@ -46,10 +61,15 @@ function findMaxIndex(values: Float64Array): number {
   return maxIndex;
 }
 
-function createTrellisStage(): Stage<ScoredBlock, TrellisBlock> {
+function createTrellisStage(
+  getToneHint?: GetToneHint,
+): Stage<ScoredBlock, TrellisBlock> {
   let totals = new Float64Array(BIN_COUNT);
+  let timeMs = BLOCK_MS / 2;
 
   return createWindowStage(ACTIVITY_RADIUS_BLOCKS, (center, window) => {
+    const hintHz = getToneHint?.(timeMs) ?? Infinity;
+    timeMs += BLOCK_MS;
     const exitTotals = totals.map(
       (total, bin) =>
         total - JUMP_COST - computeInterruptionCost(window, bin, 1),
@@ -67,7 +87,8 @@ function createTrellisStage(): Stage<ScoredBlock, TrellisBlock> {
         bestTotal = total;
         previousBins[bin] = source;
       }
-      return bestTotal + center.scores[bin];
+      const isHinted = Math.abs(convertBinToHz(bin) - hintHz) < HINT_RANGE_HZ;
+      return bestTotal + center.scores[bin] + (isHinted ? HINT_BONUS : 0);
     });
     const { spectrogram } = center;
     return { spectrogram, previousBins, bestBin: findMaxIndex(totals) };
@@ -87,8 +108,10 @@ function traceBack(
 }
 
 /** Finds the best path through the bins' scores, by the Viterbi algorithm. */
-export function createToneTrackStage(): Stage<ScoredBlock, TrackedBlock> {
-  const extendTrellis = createTrellisStage();
+export function createToneTrackStage(
+  getToneHint?: GetToneHint,
+): Stage<ScoredBlock, TrackedBlock> {
+  const extendTrellis = createTrellisStage(getToneHint);
   const decideBin = createWindowStage(DECISION_DELAY_BLOCKS, traceBack);
   return (block) => decideBin(extendTrellis(block));
 }

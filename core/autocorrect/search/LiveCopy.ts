@@ -1,4 +1,5 @@
-import type { DecodedWord } from '@/core/decoder/types';
+import { BLOCK_MS } from '@/core/autocorrect/blocks';
+import type { DecodedCharacter, DecodedWord } from '@/core/decoder/types';
 import { getWordText } from '@/core/transcript/text';
 
 import { computeEndUnits } from './nominalTiming';
@@ -8,14 +9,17 @@ import type { SearchWeights } from './weights';
 const TIME_TOLERANCE_UNITS = 2;
 /** Shorter words recur by chance. */
 const MIN_REPEATED_WORD_LENGTH = 3;
+/** The live decoder's surest characters are wrong about this often. */
+const MIN_ERROR_PROBABILITY = 1e-3;
 
 interface LiveWord {
   text: string;
   startMs: number;
   endMs: number;
+  toneHz: number;
   toleranceMs: number;
   minConfidence: number;
-  characters: { symbol: string; confidence: number; endMs: number }[];
+  characters: (DecodedCharacter & { certainty: number; endMs: number })[];
 }
 
 /**
@@ -36,10 +40,13 @@ export class LiveCopy {
         text: getWordText(word),
         startMs,
         endMs,
+        toneHz: word.toneHz,
         toleranceMs: TIME_TOLERANCE_UNITS * ditMs,
         minConfidence: Math.min(...characters.map((item) => item.confidence)),
-        characters: characters.map((character, index) => ({
-          ...character,
+        characters: characters.map(({ symbol, confidence }, index) => ({
+          symbol,
+          confidence,
+          certainty: -Math.log(1 - confidence + MIN_ERROR_PROBABILITY),
           endMs: startMs + endUnits[index] * ditMs,
         })),
       });
@@ -52,22 +59,28 @@ export class LiveCopy {
     );
   }
 
+  getToneHz(timeMs: number): number | undefined {
+    return this.words.find(
+      ({ startMs, endMs }) =>
+        timeMs > startMs - BLOCK_MS / 2 && timeMs < endMs + BLOCK_MS / 2,
+    )?.toneHz;
+  }
+
   /** Log-weight of reading `symbol` as ending at `timeMs`. */
   scoreSymbol(symbol: string, timeMs: number, endsWord: boolean): number {
-    const { liveSymbolBonus, liveBoundaryBonus } = this.weights;
+    const { liveSymbol, liveBoundaryBonus } = this.weights;
     for (const { startMs, toleranceMs, characters } of this.words) {
       if (startMs > timeMs) break;
-      const index = characters.findIndex(
-        (character) =>
-          character.symbol === symbol &&
-          Math.abs(character.endMs - timeMs) < toleranceMs,
-      );
-      if (index < 0) continue;
-      const hasSameBoundary = endsWord === (index === characters.length - 1);
-      return (
-        characters[index].confidence *
-        (liveSymbolBonus + (hasSameBoundary ? liveBoundaryBonus : 0))
-      );
+      for (let index = 0; index < characters.length; index++) {
+        const character = characters[index];
+        if (character.symbol !== symbol) continue;
+        if (Math.abs(character.endMs - timeMs) > toleranceMs) continue;
+        const hasSameBoundary = endsWord === (index === characters.length - 1);
+        return (
+          liveSymbol * character.certainty +
+          (hasSameBoundary ? liveBoundaryBonus * character.confidence : 0)
+        );
+      }
     }
     return 0;
   }

@@ -1,6 +1,11 @@
-import { DAH, DIT, ELEMENT_GAP, WORD_GAP } from '@/core/autocorrect/keyStates';
-import type { LanguageState } from '@/core/decoder/language/LanguageState';
+import { LanguageState } from '@/core/decoder/language/LanguageState';
 import { getSymbolIndex } from '@/core/decoder/language/symbols';
+import {
+  DAH,
+  DIT,
+  ELEMENT_GAP,
+  WORD_GAP,
+} from '@/core/decoder/search/segmentKinds';
 import { MORSE_PATTERNS } from '@/core/morse/alphabet';
 
 import type { SearchWeights } from './weights';
@@ -9,11 +14,11 @@ const SYMBOLS_BY_PATTERN = new Map(
   Object.entries(MORSE_PATTERNS).map(([symbol, pattern]) => [pattern, symbol]),
 );
 
-/** Weight of dropping a pattern that is no symbol: a sender's slip. */
-const UNKNOWN_PATTERN_WEIGHT = 1e-4;
+/** Score of dropping a pattern that is no symbol: a sender's slip. */
+const UNKNOWN_PATTERN_LOG_WEIGHT = -10;
 
 /** The language model's predictions after some text, computed once. */
-export class Context {
+class Context {
   private symbolProbabilities?: ArrayLike<number>;
   private language?: LanguageState;
 
@@ -61,8 +66,13 @@ export interface Prefix {
   context: Context;
   /** The symbol that the last gap completed. */
   symbol?: string;
-  /** The language model's factor for the last mark or gap. */
-  weight: number;
+  /** The language model's score for the last mark or gap. */
+  logWeight: number;
+}
+
+export function createEmptyPrefix(): Prefix {
+  const context = new Context(() => new LanguageState());
+  return { state: WORD_GAP, pattern: '', context, logWeight: 0 };
 }
 
 /** Appends a mark or gap of the kind `state` to `prefix`. */
@@ -71,32 +81,31 @@ export function extendPrefix(
   state: number,
   weights: SearchWeights,
 ): Prefix {
-  if (state === ELEMENT_GAP) return { state, pattern, context, weight: 1 };
+  if (state === ELEMENT_GAP) return { state, pattern, context, logWeight: 0 };
   if (state === DIT || state === DAH) {
     const element = state === DIT ? '.' : '-';
-    return { state, pattern: pattern + element, context, weight: 1 };
+    return { state, pattern: pattern + element, context, logWeight: 0 };
   }
 
   const endsWord = state === WORD_GAP;
   const symbol = SYMBOLS_BY_PATTERN.get(pattern);
   const next = symbol ? context.appendSymbol(symbol) : context;
-  let weight = UNKNOWN_PATTERN_WEIGHT;
+  let logWeight = UNKNOWN_PATTERN_LOG_WEIGHT;
   if (symbol) {
     const endProbability = next.getEndProbability();
-    weight =
-      context.getSymbolProbability(symbol) ** weights.symbol *
-      (endsWord ? endProbability : 1 - endProbability) ** weights.boundary *
-      Math.exp(
-        pattern.length * weights.elementBonus +
-          weights.symbolBonus +
-          (endsWord ? weights.wordBonus : 0),
-      );
+    logWeight =
+      weights.symbol * Math.log(context.getSymbolProbability(symbol)) +
+      weights.boundary *
+        Math.log(endsWord ? endProbability : 1 - endProbability) +
+      weights.elementBonus * pattern.length +
+      weights.symbolBonus +
+      (endsWord ? weights.wordBonus : 0);
   }
   return {
     state,
     pattern: '',
     context: endsWord ? next.endWord() : next,
     symbol,
-    weight,
+    logWeight,
   };
 }

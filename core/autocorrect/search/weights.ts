@@ -8,8 +8,10 @@ export interface SearchWeights {
   elementBonus: number;
   symbolBonus: number;
   wordBonus: number;
-  /** For a symbol that the live decoder is sure of at the same time. */
-  liveSymbolBonus: number;
+  /** Factor on all of the above where the signal is clear. */
+  clearLanguageScale: number;
+  /** Factor on -ln(1 - confidence) of the live decoder's equal symbol. */
+  liveSymbol: number;
   /** For ending, or not ending, a word as the live decoder does. */
   liveBoundaryBonus: number;
   /** For a word that is sent again shortly afterwards. */
@@ -18,12 +20,13 @@ export interface SearchWeights {
 
 /** Fitted on simulated clips and on the training recordings. */
 export const SEARCH_WEIGHTS: SearchWeights = {
-  symbol: 0.8,
-  boundary: 0.7,
-  elementBonus: 0.8,
-  symbolBonus: 0.6,
+  symbol: 0.75,
+  boundary: 0.9,
+  elementBonus: 0.6,
+  symbolBonus: 1.1,
   wordBonus: 0.9,
-  liveSymbolBonus: 0.5,
-  liveBoundaryBonus: 0,
-  repetitionBonus: 2,
+  clearLanguageScale: 0.3,
+  liveSymbol: 0.6,
+  liveBoundaryBonus: 1.3,
+  repetitionBonus: 3,
 };

@@ -1,12 +1,12 @@
 /**
- * Takes one block and gives one block, after a fixed delay. Null stands for
- * the blocks before the start and after the end of the recording.
+ * Takes one item and gives one item, after a fixed delay. Null stands for
+ * the items before the start and after the end of the recording.
  */
 export type Stage<Input, Output> = (input: Input | null) => Output | null;
 
 /**
- * A stage that sees `radius` blocks of the past and of the future: `center`
- * is `window[radius]`. `compute` runs once per block, in order.
+ * A stage that sees `radius` items of the past and of the future: `center`
+ * is `window[radius]`. `compute` runs once per item, in order.
  */
 export function createWindowStage<Input, Output>(
   radius: number,
