@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createMemorySource } from '@/core/wav/ByteSource';
 import { WavReader } from '@/core/wav/WavReader';
 
-export interface MonoAudio {
+interface MonoAudio {
   samples: Float32Array;
   sampleRateHz: number;
 }

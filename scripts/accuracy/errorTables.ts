@@ -1,8 +1,9 @@
 import { MS_PER_MINUTE } from '@/constants/limits';
+import { computeSum } from '@/core/dsp/statistics';
 
+import { computeMean } from './computeMean';
 import { formatNumber, formatTable } from './formatTable';
 import type { ClipResult } from './measureClip';
-import { computeMean, computeSum } from './statistics';
 
 /** One column of a table: our engine or a peer. */
 export interface Decoder {

@@ -2,7 +2,7 @@ import { detectCallsigns } from '@/core/callsign/detectCallsigns';
 import { Resampler } from '@/core/dsp/Resampler';
 import { formatTranscript } from '@/core/transcript/text';
 import type { AudioSource } from '@/core/wav/AudioSource';
-import { computeMean } from '@/scripts/accuracy/statistics';
+import { computeMean } from '@/scripts/accuracy/computeMean';
 import { correctSamples } from '@/scripts/autocorrect/correctSamples';
 
 import type { DecodeResult } from './engines';

@@ -12,9 +12,8 @@ import { openDatabase } from '@/services/database/openDatabase';
 import { exportAdif } from '@/services/logbook/exportAdif';
 import { importAdif } from '@/services/logbook/importAdif';
 import { systemClock } from '@/services/system/systemClock';
-
-import { reportFailure, resolveArgumentPath } from './node/commandLine';
-import { createNodeSqlConnection } from './node/createNodeSqlConnection';
+import { reportFailure, resolveArgumentPath } from '@/scripts/node/commandLine';
+import { createNodeSqlConnection } from '@/scripts/node/createNodeSqlConnection';
 
 const USAGE = 'Usage: npm run check:adif -- [--export] FILE.adi...';
 

@@ -4,8 +4,7 @@
 import { readFileSync } from 'node:fs';
 
 import { lookupCountry } from '@/core/callsign/lookupCountry';
-
-import { resolveArgumentPath } from './node/commandLine';
+import { resolveArgumentPath } from '@/scripts/node/commandLine';
 
 interface LookupCase {
   callsign: string;
