@@ -1,4 +1,4 @@
-import { BLOCK_MS, STEP_MS, STEPS_PER_BLOCK } from '@/core/autocorrect/blocks';
+import { BLOCK_MS, STEP_MS } from '@/core/autocorrect/blocks';
 import { extractFeatures } from '@/core/autocorrect/frontEnd/extractFeatures';
 import type { FeatureBlock } from '@/core/autocorrect/frontEnd/features';
 import {
@@ -38,10 +38,7 @@ export function computeFeatureBlocks(samples: Float32Array): FeatureBlock[] {
   return [...extractFeatures([samples])].filter((block) => block !== null);
 }
 
-function createExample(
-  blocks: FeatureBlock[],
-  words: KeyedWord[],
-): Example | null {
+export function listKeyEdges(words: KeyedWord[]): Example['edges'] {
   const edges: Example['edges'] = [];
   let step = -1;
   const addEdge = (timeMs: number, state: number) => {
@@ -58,7 +55,11 @@ function createExample(
       });
     });
   }
-  return step < blocks.length * STEPS_PER_BLOCK ? { blocks, edges } : null;
+  return edges;
+}
+
+function createExample(blocks: FeatureBlock[], words: KeyedWord[]): Example {
+  return { blocks, edges: listKeyEdges(words) };
 }
 
 /** A label is valid only if the front end followed the labelled stations. */
@@ -124,7 +125,7 @@ export function simulateExample(
 export function augmentRecording(
   { samples, sampleRateHz, words }: SimulatedSignal,
   random: Random,
-): Example | null {
+): Example {
   const waveform = { samples: samples.slice(), sampleRateHz };
   // The first pass only brings the peak to 6 dB below the SNR's reference.
   applyChannel(waveform, {}, random);

@@ -5,6 +5,19 @@ import type { InferenceModel } from '@/services/autocorrect/InferenceModel';
 
 import { loadNodeModel } from './loadNodeModel';
 
+/** Leaves the choice of text to the network, to measure its share. */
+export const NETWORK_ONLY_WEIGHTS: SearchWeights = {
+  symbol: 0,
+  boundary: 0,
+  elementBonus: 0,
+  symbolBonus: 0,
+  wordBonus: 0,
+  clearLanguageScale: 0,
+  liveSymbol: 0,
+  liveBoundaryBonus: 0,
+  repetitionBonus: 0,
+};
+
 let modelPromise: Promise<InferenceModel> | undefined;
 
 /** Runs Autocorrect on 8 kHz `samples` under Node. */

@@ -4,9 +4,9 @@ import { computeQuantile } from '@/core/dsp/statistics';
 import type { Prefix } from './Prefix';
 import type { Trace } from './trace';
 
-const BEAM_WIDTH = 96;
+const BEAM_WIDTH = 64;
 /** A hypothesis is pruned below this fraction of the beam's probability. */
-const MIN_PROBABILITY = 1e-6;
+const MIN_PROBABILITY = 3e-6;
 
 export class Hypothesis {
   /** Summed over all timings of `prefix`. Zero outside the beam. */
@@ -17,7 +17,7 @@ export class Hypothesis {
   trace: Trace | null = null;
   symbolStartMs = 0;
   /** By key state. Reusing them is what merges the timings of a prefix. */
-  successors: (Hypothesis | undefined)[] = [];
+  successors: (Hypothesis | undefined)[] | null = null;
 
   constructor(readonly prefix: Prefix) {}
 }
@@ -105,12 +105,11 @@ export class Beam {
       const hypothesis = hypotheses[index];
       const isKept = hypothesis.nextProbability >= threshold;
       if (isKept) hypotheses[keptCount++] = hypothesis;
+      else hypothesis.successors = null;
       hypothesis.probability = isKept ? hypothesis.nextProbability / total : 0;
       hypothesis.nextProbability = 0;
       hypothesis.maxContribution = 0;
     }
     hypotheses.length = keptCount;
-    // A long silence would otherwise retain every false start.
-    if (keptCount === 1) hypotheses[0].successors.length = 0;
   }
 }

@@ -21,6 +21,7 @@ const UNKNOWN_PATTERN_LOG_WEIGHT = -10;
 class Context {
   private symbolProbabilities?: ArrayLike<number>;
   private language?: LanguageState;
+  private lastSuccessor?: Context;
 
   /** Most contexts are pruned unused, so `createLanguage` runs on demand. */
   constructor(
@@ -39,11 +40,16 @@ class Context {
   }
 
   appendSymbol(symbol: string): Context {
-    const language = this.getLanguage();
-    return new Context(
-      () => language.appendSymbol(getSymbolIndex(symbol)),
-      this.word + symbol,
-    );
+    // A symbol is followed by a character gap and then by a word gap.
+    const word = this.word + symbol;
+    if (this.lastSuccessor?.word !== word) {
+      const language = this.getLanguage();
+      this.lastSuccessor = new Context(
+        () => language.appendSymbol(getSymbolIndex(symbol)),
+        word,
+      );
+    }
+    return this.lastSuccessor;
   }
 
   endWord(): Context {

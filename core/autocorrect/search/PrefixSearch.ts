@@ -64,6 +64,7 @@ export class PrefixSearch {
     state: number,
     probability: number,
   ): void => {
+    source.successors ??= new Array(KEY_STATE_COUNT);
     const target = (source.successors[state] ??= new Hypothesis(
       extendPrefix(source.prefix, state, this.weights),
     ));

@@ -1,5 +1,4 @@
 import { computeSum } from '@/core/dsp/statistics';
-import { getWordText } from '@/core/transcript/text';
 
 import type { Beam } from './Beam';
 import {
@@ -54,16 +53,19 @@ export class WordDecider {
       return { ...symbol, confidence };
     });
 
-    const text = getWordText({ characters: word });
-    this.beam.retain(
-      (_, index) =>
-        getWordText({ characters: getFirstWord(readings[index]) }) === text,
-    );
+    this.beam.retain((_, index) => beginsWithWord(readings[index], word));
     // Releases the words before this one.
     for (const [first] of readings) if (first) first.previous = null;
     this.decidedCount += word.length;
     return decided;
   }
+}
+
+function beginsWithWord(reading: Trace[], word: Trace[]): boolean {
+  return (
+    getFirstWord(reading).length === word.length &&
+    word.every(({ symbol }, index) => symbol === reading[index].symbol)
+  );
 }
 
 function hasSymbol(reading: Trace[], { symbol, endMs }: Trace): boolean {
