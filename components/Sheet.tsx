@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     borderRadius: radii.xl,
   },
-  handle: { backgroundColor: colors.textMuted },
+  handle: { width: spacing.xxl, backgroundColor: colors.textMuted },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: {
     flexDirection: 'row',
