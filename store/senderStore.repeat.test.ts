@@ -1,21 +1,17 @@
 import { simulateNoise } from '@/simulation/simulateNoise';
 import { simulateSignal } from '@/simulation/simulateSignal';
-import { createSenderHarness } from '@/test/createSenderHarness';
+import { createSenderHarness, sendRequest } from '@/test/createSenderHarness';
 import { measurePlayedMarks } from '@/test/measureMarks';
 
 const IN_FIRST_DAH_MS = 90;
 const IN_FIRST_PAUSE_MS = 1000;
+const MESSAGE = { kind: 'message', text: 'T' };
 const REPLY = { text: 'K1ABC', wpm: 22, toneHz: 620, snrDb: 6 };
 
 async function createRepeatingApp(settings) {
   const app = await createSenderHarness(settings);
   app.sender.getState().setRepeatEnabled(true);
   return app;
-}
-
-async function callFor({ sender, services }, durationMs) {
-  sender.getState().send({ kind: 'message', text: 'T' });
-  await services.clock.advance(durationMs);
 }
 
 describe.each([
@@ -36,7 +32,7 @@ describe.each([
     ],
   ])('%s ends Repeat and says why', async (_, causeEvent, message) => {
     const app = await createRepeatingApp();
-    await callFor(app, elapsedMs);
+    await sendRequest(app, MESSAGE, elapsedMs);
 
     causeEvent(app);
     await app.services.clock.advance(30_000);
@@ -53,7 +49,7 @@ describe.each([
 
   test('switching Repeat off lets the message finish and sends no other', async () => {
     const app = await createRepeatingApp();
-    await callFor(app, elapsedMs);
+    await sendRequest(app, MESSAGE, elapsedMs);
     app.sender.getState().setRepeatEnabled(false);
     await app.services.clock.advance(30_000);
     expect(measurePlayedMarks(app.services.audioOutput)).toMatchObject([
@@ -66,13 +62,13 @@ test('the countdown shows each second of the interval', async () => {
   const app = await createRepeatingApp({ repeatIntervalS: 5 });
   const countdownValues = new Set();
   app.sender.subscribe(({ countdownS }) => countdownValues.add(countdownS));
-  await callFor(app, 5200);
+  await sendRequest(app, MESSAGE, 5200);
   expect([...countdownValues]).toEqual([null, 5, 4, 3, 2, 1]);
 });
 
 test('a new speed applies from the next repetition', async () => {
   const app = await createRepeatingApp();
-  await callFor(app, IN_FIRST_DAH_MS);
+  await sendRequest(app, MESSAGE, IN_FIRST_DAH_MS);
   app.settings.getState().updateSettings({ wpm: 40 });
   await app.services.clock.advance(11_000);
   expect(
@@ -83,10 +79,9 @@ test('a new speed applies from the next repetition', async () => {
 });
 
 test('practice text is never repeated', async () => {
-  const { sender, services } = await createRepeatingApp();
-  sender.getState().send({ kind: 'practice', text: 'T' });
-  await services.clock.advance(30_000);
-  expect(services.audioOutput.streams).toHaveLength(1);
+  const app = await createRepeatingApp();
+  await sendRequest(app, { kind: 'practice', text: 'T' }, 30_000);
+  expect(app.services.audioOutput.streams).toHaveLength(1);
 });
 
 describe('while decoding', () => {
@@ -96,7 +91,7 @@ describe('while decoding', () => {
   ])('a reply %s ends Repeat', async (_, leadMs) => {
     const app = await createRepeatingApp();
     await app.decoder.getState().start();
-    await callFor(app, 0);
+    await sendRequest(app, MESSAGE, 0);
     await app.services.audioInput.playAudio(
       simulateSignal({ ...REPLY, leadMs, tailMs: 2500 }),
     );
@@ -112,14 +107,14 @@ describe('while decoding', () => {
     await app.services.audioInput.playAudio(
       simulateSignal({ ...REPLY, tailMs: 100 }),
     );
-    await callFor(app, IN_FIRST_PAUSE_MS);
+    await sendRequest(app, MESSAGE, IN_FIRST_PAUSE_MS);
     expect(app.sender.getState().countdownS).toBe(10);
   });
 
   test('ten minutes of band noise with static crashes do not end Repeat', async () => {
     const app = await createRepeatingApp();
     await app.decoder.getState().start();
-    await callFor(app, 0);
+    await sendRequest(app, MESSAGE, 0);
     await app.services.audioInput.playAudio(
       simulateNoise({ durationMs: 600_000, staticCrashesPerS: 1 }),
     );
@@ -129,13 +124,13 @@ describe('while decoding', () => {
 
 test('the audio focus is held during the pause, so that a call is reported', async () => {
   const app = await createRepeatingApp();
-  await callFor(app, IN_FIRST_PAUSE_MS);
+  await sendRequest(app, MESSAGE, IN_FIRST_PAUSE_MS);
   expect(app.services.audioSession.focusHolderCount).toBe(1);
 });
 
 test('Stop releases the audio focus', async () => {
   const app = await createRepeatingApp();
-  await callFor(app, IN_FIRST_PAUSE_MS);
+  await sendRequest(app, MESSAGE, IN_FIRST_PAUSE_MS);
   await app.sender.getState().stop();
   expect(app.services.audioSession.focusHolderCount).toBe(0);
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createConversation } from '@/core/morse/replyMessages';
-import { createSenderHarness } from '@/test/createSenderHarness';
+import { createSenderHarness, sendRequest } from '@/test/createSenderHarness';
 
 const MESSAGE = { kind: 'message', text: 'CQ' };
 const PRACTICE = { kind: 'practice', text: 'CQ' };
@@ -18,11 +18,6 @@ async function createApp({ outputRoute = 'speaker', hasAdapter = true } = {}) {
   return app;
 }
 
-async function sendFor({ sender, services }, request, durationMs = 500) {
-  sender.getState().send(request);
-  await services.clock.advance(durationMs);
-}
-
 /** Returns the real route of each stream that has made a sound. */
 function getSoundedRoutes({ services }) {
   return services.audioOutput.streams
@@ -35,7 +30,7 @@ describe('with Adapter chosen', () => {
     'a $kind goes to the adapter',
     async (request) => {
       const app = await createApp({ outputRoute: 'adapter' });
-      await sendFor(app, request);
+      await sendRequest(app, request);
       expect(getSoundedRoutes(app)).toEqual(['adapter']);
     },
   );
@@ -47,19 +42,17 @@ describe('with Adapter chosen', () => {
         outputRoute: 'adapter',
         hasAdapter: false,
       });
-      await sendFor(app, request);
+      await sendRequest(app, request);
       const notice =
         app.sender.getState().endNotice ?? app.notices.getState().latestNotice;
-      expect([getSoundedRoutes(app), notice.title]).toEqual([
-        [],
-        'No adapter connected',
-      ]);
+      expect(getSoundedRoutes(app)).toEqual([]);
+      expect(notice.title).toBe('No adapter connected');
     },
   );
 
   test('choosing Speaker stops the transmission', async () => {
     const app = await createApp({ outputRoute: 'adapter' });
-    await sendFor(app, MESSAGE);
+    await sendRequest(app, MESSAGE);
     app.settings.getState().updateSettings({ outputRoute: 'speaker' });
     await app.services.clock.advance(0);
     expect(app.services.audioOutput.streams[0].isClosed).toBe(true);
@@ -79,11 +72,9 @@ describe('with an adapter connected', () => {
     'a $request.kind with $outputRoute chosen asks before any sound',
     async ({ request, outputRoute }) => {
       const app = await createApp({ outputRoute });
-      await sendFor(app, request);
-      expect([
-        getSoundedRoutes(app),
-        app.confirmations.getState().pendingRequest,
-      ]).toEqual([[], expect.anything()]);
+      await sendRequest(app, request);
+      expect(app.confirmations.getState().pendingRequest).not.toBeNull();
+      expect(getSoundedRoutes(app)).toEqual([]);
     },
   );
 
@@ -95,7 +86,7 @@ describe('with an adapter connected', () => {
     'the answer $isConfirmed with hasAdapter $hasAdapter plays on $routes',
     async ({ isConfirmed, hasAdapter, routes }) => {
       const app = await createApp();
-      await sendFor(app, MESSAGE);
+      await sendRequest(app, MESSAGE);
       app.services.audioSession.setAdapterConnected(hasAdapter);
       app.confirmations.getState().answerRequest(isConfirmed);
       await app.services.clock.advance(500);
@@ -119,13 +110,11 @@ test.each([
   'sending to the $outputRoute stops with $message',
   async ({ outputRoute, hasAdapter, message }) => {
     const app = await createApp({ outputRoute, hasAdapter });
-    await sendFor(app, MESSAGE);
+    await sendRequest(app, MESSAGE);
     app.services.audioSession.setAdapterConnected(!hasAdapter);
     await app.services.clock.advance(0);
-    expect([
-      app.services.audioOutput.streams[0].isClosed,
-      app.sender.getState().endNotice.message,
-    ]).toEqual([true, message]);
+    expect(app.services.audioOutput.streams[0].isClosed).toBe(true);
+    expect(app.sender.getState().endNotice.message).toBe(message);
   },
 );
 
@@ -133,7 +122,7 @@ test('Repeat notices an adapter that no listener has reported yet', async () => 
   const app = await createApp({ hasAdapter: false });
   const { audioSession, clock } = app.services;
   app.sender.getState().setRepeatEnabled(true);
-  await sendFor(app, MESSAGE, 5000);
+  await sendRequest(app, MESSAGE, 5000);
   audioSession.devices = { ...audioSession.devices, hasAdapterOutput: true };
   await clock.advance(30_000);
   expect(getSoundedRoutes(app)).toEqual(['speaker']);

@@ -2,15 +2,11 @@ import { createConversation } from '@/core/morse/replyMessages';
 import {
   createSenderHarness,
   getTranscriptLines,
+  sendRequest,
 } from '@/test/createSenderHarness';
 import { measurePlayedMarks, measureToneHz } from '@/test/measureMarks';
 
 const STATION = { callsign: 'K1ABC', wpm: 30, toneHz: 550 };
-
-async function sendFor({ sender, services }, request, durationMs) {
-  sender.getState().send(request);
-  await services.clock.advance(durationMs);
-}
 
 function getMarkDurationsMs({ services }) {
   return measurePlayedMarks(services.audioOutput).map((mark) =>
@@ -18,20 +14,22 @@ function getMarkDurationsMs({ services }) {
   );
 }
 
-test('sending with no session creates none and leaves the microphone off', async () => {
+test('sending creates no session', async () => {
   const app = await createSenderHarness();
-  await sendFor(app, { kind: 'message', text: 'E' }, 100);
-  expect(getMarkDurationsMs(app)).toEqual([60]);
-  expect([
-    app.decoder.getState().sessionId,
-    app.services.audioInput.activeSource,
-  ]).toEqual([null, null]);
+  await sendRequest(app, { kind: 'message', text: 'E' }, 100);
+  expect(await app.database.getRows('SELECT * FROM Session')).toEqual([]);
+});
+
+test('sending leaves the microphone off', async () => {
+  const app = await createSenderHarness();
+  await sendRequest(app, { kind: 'message', text: 'T' }, 100);
+  expect(app.services.audioInput.activeSource).toBeNull();
 });
 
 test('a second Send during a transmission does nothing', async () => {
   const app = await createSenderHarness();
   app.sender.getState().send({ kind: 'message', text: 'T' });
-  await sendFor(app, { kind: 'message', text: 'E' }, 1000);
+  await sendRequest(app, { kind: 'message', text: 'E' }, 1000);
   expect(getMarkDurationsMs(app)).toEqual([180]);
 });
 
@@ -42,7 +40,7 @@ test.each([
   '%i ms into a dah the screen is kept awake: %s',
   async (elapsedMs, isExpected) => {
     const app = await createSenderHarness();
-    await sendFor(app, { kind: 'message', text: 'T' }, elapsedMs);
+    await sendRequest(app, { kind: 'message', text: 'T' }, elapsedMs);
     expect(app.services.keepAwake.activeTags.has('sending')).toBe(isExpected);
   },
 );
@@ -54,7 +52,7 @@ test.each([
   'with the lead-in on, the %s "E" has marks of %j ms',
   async (kind, expectedDurationsMs) => {
     const app = await createSenderHarness({ voxLeadIn: true });
-    await sendFor(app, { kind, text: 'E' }, 1000);
+    await sendRequest(app, { kind, text: 'E' }, 1000);
     expect(getMarkDurationsMs(app)).toEqual(expectedDurationsMs);
   },
 );
@@ -69,28 +67,31 @@ test.each([
       farnsworthSpacing,
       farnsworthWpm: 10,
     });
-    await sendFor(app, { kind: 'practice', text: 'EE' }, 1000);
+    await sendRequest(app, { kind: 'practice', text: 'EE' }, 1000);
     const [first, second] = measurePlayedMarks(app.services.audioOutput);
     expect(second.startMs - first.endMs).toBeCloseTo(expectedGapMs, 0);
   },
 );
 
-test('the test tone is steady for 5 s at the output level', async () => {
+test('the test tone is steady for 5 s', async () => {
+  const app = await createSenderHarness();
+  await sendRequest(app, { kind: 'testTone' }, 6000);
+  expect(getMarkDurationsMs(app)).toEqual([5000]);
+});
+
+test('the test tone peaks at the output level', async () => {
   const app = await createSenderHarness({ outputLevel: 0.3 });
-  await sendFor(app, { kind: 'testTone' }, 6000);
+  await sendRequest(app, { kind: 'testTone' }, 6000);
   const peak = Math.max(
     ...app.services.audioOutput.streams[0].getPlayedSamples(),
   );
-  expect([getMarkDurationsMs(app), peak]).toEqual([
-    [5000],
-    expect.closeTo(0.3),
-  ]);
+  expect(peak).toBeCloseTo(0.3);
 });
 
 test('an output that does not open is reported', async () => {
   const app = await createSenderHarness();
   app.services.audioSession.setInterrupted(true);
-  await sendFor(app, { kind: 'message', text: 'E' }, 0);
+  await sendRequest(app, { kind: 'message', text: 'E' }, 0);
   expect(app.sender.getState()).toMatchObject({
     transmission: null,
     endNotice: { title: 'The sound could not play' },
@@ -116,7 +117,7 @@ describe('the transcript of an open session', () => {
   ])('%s', async (_, kind, elapsedMs, expectedLines) => {
     const app = await createSenderHarness();
     await app.decoder.getState().start();
-    await sendFor(app, { kind, text: 'TU <SK>' }, elapsedMs);
+    await sendRequest(app, { kind, text: 'TU <SK>' }, elapsedMs);
     await app.sender.getState().stop();
     expect(getTranscriptLines(app)).toEqual(expectedLines);
   });

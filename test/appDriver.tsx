@@ -1,6 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
+import { DEFAULT_SETTINGS } from '@/core/settings/settings';
+import { saveSettings } from '@/services/settings/settingsRepository';
 
 import { createFakeServices, killApp } from './fakes/createFakeServices';
 import { flushPromises } from './flushPromises';
@@ -32,6 +34,17 @@ export async function launchApp(services = createFakeServices()) {
   render(<App services={services} />);
   await runAndFlush();
   return services;
+}
+
+/** Launches the real app with `settings` saved, and returns its services. */
+export async function launchWithSettings(settings = {}) {
+  const services = createFakeServices();
+  services.clock.monotonicStepMs = 0;
+  await saveSettings(services.settingsStorage, {
+    ...DEFAULT_SETTINGS,
+    ...settings,
+  });
+  return launchApp(services);
 }
 
 /** Kills the app, launches it again and returns the new services. */

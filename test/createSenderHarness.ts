@@ -13,6 +13,16 @@ export async function createSenderHarness(settings = {}) {
   return stores;
 }
 
+/** Starts to send `request`, then lets `elapsedMs` pass. */
+export async function sendRequest(
+  { sender, services },
+  request,
+  elapsedMs = 500,
+) {
+  sender.getState().send(request);
+  await services.clock.advance(elapsedMs);
+}
+
 /** Returns each line on the Decode screen, prefixed with its direction. */
 export function getTranscriptLines({ decoder }) {
   return decoder

@@ -69,10 +69,8 @@ test.each([1, 2, 2.5, 4, 5])(
       1000,
     );
     const expectedGain = Math.sin((Math.PI * offsetMs) / 10) ** 2;
-    expect([envelope[48 * offsetMs], envelope[48 * (65 - offsetMs)]]).toEqual([
-      expect.closeTo(expectedGain, 2),
-      expect.closeTo(expectedGain, 2),
-    ]);
+    expect(envelope[48 * offsetMs]).toBeCloseTo(expectedGain, 2);
+    expect(envelope[48 * (65 - offsetMs)]).toBeCloseTo(expectedGain, 2);
   },
 );
 

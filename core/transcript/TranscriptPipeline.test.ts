@@ -82,5 +82,5 @@ test('the muted start of a buffer is silent in the audio for the recording', () 
     8000,
     25,
   );
-  expect([audio.lastIndexOf(0), audio.indexOf(0.5)]).toEqual([199, 200]);
+  expect(audio).toEqual(new Float32Array(800).fill(0.5, 200));
 });

@@ -1,16 +1,19 @@
 import { areWordsDrawnAlike, getDisplayedSymbol, getShade } from './confidence';
 
 test.each([
-  [1, 'certain', 'K'],
-  [0.8, 'likely', 'K'],
-  [0.4, 'doubtful', 'K'],
-  [0.39, 'uncertain', '?'],
-])('a K of confidence %d is drawn %s as %s', (confidence, shade, symbol) => {
-  const character = { symbol: 'K', confidence };
-  expect([getShade(character), getDisplayedSymbol(character)]).toEqual([
-    shade,
-    symbol,
-  ]);
+  [1, 'certain'],
+  [0.8, 'likely'],
+  [0.4, 'doubtful'],
+  [0.39, 'uncertain'],
+])('a confidence of %d has the shade %s', (confidence, expectedShade) => {
+  expect(getShade({ symbol: 'K', confidence })).toBe(expectedShade);
+});
+
+test.each([
+  [0.4, 'K'],
+  [0.39, '?'],
+])('a K of confidence %d is drawn as %s', (confidence, expectedSymbol) => {
+  expect(getDisplayedSymbol({ symbol: 'K', confidence })).toBe(expectedSymbol);
 });
 
 test.each([

@@ -53,9 +53,9 @@ test('listFiles gives the name, size and modification time', () => {
   writeFile([1, 2, 3]);
   utimesSync(path.join(rootDirectory, 'document/recordings', FILE_NAME), 5, 5);
 
-  const [{ name, sizeBytes, modifiedAtMs }] = fileStore.listFiles('recordings');
-
-  expect([name, sizeBytes, modifiedAtMs]).toEqual([FILE_NAME, 3, 5000]);
+  expect(fileStore.listFiles('recordings')).toMatchObject([
+    { name: FILE_NAME, sizeBytes: 3, modifiedAtMs: 5000 },
+  ]);
 });
 
 test('createFile replaces an existing file', () => {

@@ -40,11 +40,17 @@ test('plays every sample once and in order', async () => {
   ).toHaveLength(24_800);
 });
 
-test('closes the stream when the last sample has been played, and no sooner', async () => {
-  const { clock, result, stream } = startPlayback(3.1);
-  await clock.advance(3100);
-  expect([await result, stream.isClosed]).toEqual([3100, true]);
-});
+test.each([
+  [3099, false],
+  [3100, true],
+])(
+  'after %i ms of 3100 the stream is closed: %s',
+  async (elapsedMs, isClosed) => {
+    const { clock, stream } = startPlayback(3.1);
+    await clock.advance(elapsedMs);
+    expect(stream.isClosed).toBe(isClosed);
+  },
+);
 
 test('renders at most 3 s ahead', async () => {
   const { clock, renderSamples } = startPlayback(3600);
@@ -69,11 +75,18 @@ test.each([
 );
 
 test('reports progress until it is aborted', async () => {
-  const { clock, controller, onProgress, result } = startPlayback(8);
+  const { clock, controller, onProgress } = startPlayback(8);
   await clock.advance(1020);
   controller.abort();
   await clock.advance(1000);
-  expect([await result, onProgress.mock.lastCall]).toEqual([1020, [1000]]);
+  expect(onProgress).toHaveBeenLastCalledWith(1000);
+});
+
+test('resolves to the time played before it was aborted', async () => {
+  const { clock, controller, result } = startPlayback(8);
+  await clock.advance(1020);
+  controller.abort();
+  expect(await result).toBe(1020);
 });
 
 test('plays nothing if it is aborted while the stream opens', async () => {

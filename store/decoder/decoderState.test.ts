@@ -14,7 +14,8 @@ function getChips(callsigns) {
 test('the screen keeps only the latest lines', () => {
   const words = parseTranscript('TU\n'.repeat(MAX_LINE_COUNT + 5));
   const { lines } = extendTranscript(EMPTY_TRANSCRIPT, words);
-  expect([lines.length, lines[0].id]).toEqual([MAX_LINE_COUNT, 5]);
+  expect(lines).toHaveLength(MAX_LINE_COUNT);
+  expect(lines[0].id).toBe(5);
 });
 
 test('the two calls of a contact do not swap their chips', () => {

@@ -1,21 +1,19 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { ContactEditorScreen } from '@/app/screens/ContactEditorScreen';
-import { DEFAULT_SETTINGS } from '@/core/settings/settings';
 import * as textMetrics from '@/hooks/transcript/useTextMetrics';
-import { saveSettings } from '@/services/settings/settingsRepository';
 import { simulateContact } from '@/simulation/simulateContact';
 import { simulateSignal } from '@/simulation/simulateSignal';
 import {
   advanceTime,
   launchApp,
+  launchWithSettings,
   openTab,
   playAudio,
   pressButton,
   runAndFlush,
   typeText,
 } from '@/test/appDriver';
-import { createFakeServices } from '@/test/fakes/createFakeServices';
 
 const MAX_LATENCY_MS = 2000;
 
@@ -30,13 +28,8 @@ function createSignal(text, options = {}) {
 }
 
 async function startDecoding(settings = {}) {
-  const services = createFakeServices();
+  const services = await launchWithSettings(settings);
   services.audioOutput.sampleRateHz = 8000;
-  await saveSettings(services.settingsStorage, {
-    ...DEFAULT_SETTINGS,
-    ...settings,
-  });
-  await launchApp(services);
   await pressButton('Start');
   return services;
 }

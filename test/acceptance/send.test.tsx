@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { DEFAULT_SETTINGS } from '@/core/settings/settings';
-import { saveSettings } from '@/services/settings/settingsRepository';
 import { simulateSignal } from '@/simulation/simulateSignal';
 import {
   advanceTime,
-  launchApp,
+  launchWithSettings,
   moveSlider,
   openTab,
   playAudio,
@@ -14,18 +12,7 @@ import {
   runAndFlush,
   typeText,
 } from '@/test/appDriver';
-import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { measurePlayedMarks } from '@/test/measureMarks';
-
-async function launchWithSettings(settings) {
-  const services = createFakeServices();
-  services.clock.monotonicStepMs = 0;
-  await saveSettings(services.settingsStorage, {
-    ...DEFAULT_SETTINGS,
-    ...settings,
-  });
-  return launchApp(services);
-}
 
 async function openSendScreen(settings = {}) {
   const services = await launchWithSettings(settings);
