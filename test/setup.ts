@@ -22,3 +22,15 @@ Object.setPrototypeOf(jest.requireActual('react-native'), {});
 
 // React captures a stack for each element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 8;
+
+// The preset's mock would record each of React's million readings of the time.
+performance.now = Date.now;
+
+// gluestack imports SafeAreaView, and a sheet has no native handle under Jest.
+const LIBRARY_WARNING_PATTERN = /^SafeAreaView|scrollable node handle/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_WARNING_PATTERN.test(message)) {
+    printWarning(message, ...details);
+  }
+};
