@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-export type QueryResult<Data> =
+type QueryResult<Data> =
   | { status: 'loading' }
   | { status: 'error'; error: unknown }
   | { status: 'success'; data: Data };

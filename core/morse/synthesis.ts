@@ -9,7 +9,7 @@ export interface PcmSource {
   renderSamples(startIndex: number, sampleCount: number): Float32Array;
 }
 
-export interface ToneOptions {
+interface ToneOptions {
   toneHz: number;
   /** Peak amplitude as a fraction of full scale. */
   level: number;

@@ -10,7 +10,7 @@ export interface AppLifecycle {
   addForegroundListener(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
-export type KeepAwakeTag =
+type KeepAwakeTag =
   'decoding' | 'sending' | 'autocorrect' | 'import' | 'logbook';
 
 /** The screen stays on while any tag is active. */
