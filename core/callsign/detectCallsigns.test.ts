@@ -73,6 +73,7 @@ test.each([
   ['a report', 'UR5NN'],
   ['a report', 'TU5NN'],
   ['a report', '5NN 5NN5NN RST5NN 599TU UR57N'],
+  ['an S-meter reading', 'S9PLUS S7QRN'],
   ['a rig', 'RIG FT991A'],
   ['a rig', 'USING TS590SG TS590SG ES FT-817ND ES FTDX101D'],
   ['a rig', 'RIG HR IS DRAKE R4C R4C'],

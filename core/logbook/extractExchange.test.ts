@@ -32,6 +32,8 @@ describe('report', () => {
     'UR SIGS ARE 559 WID QSB',
     'W9XYZ GM 55N 55N MA BK',
     '559TU',
+    'UR 559 W QSB',
+    'RST 559QSB',
     'UR 55N/55N',
     'RST 559/123',
   ])('finds 559 in "%s"', (text) => {
@@ -86,6 +88,8 @@ describe('name', () => {
     'NAME E BOB',
     'NAME BOBBOB',
     'NAMEIS BOB',
+    'NAME BOB = EX NAVY OP LOVE CW',
+    'NAME BOB QTH TAOS NM USA',
     'NAMEBOB BOB',
     'NAME ROB BOB BOB',
     'NAME B?B BOB',
@@ -97,6 +101,10 @@ describe('name', () => {
 
   test.each(['AL', 'ED', 'ANN', 'JOJO'])('keeps the name %s', (name) => {
     expect(getName(`OP ${name} ${name} HW`)).toBe(name);
+  });
+
+  test('does not take a state for a miscopy of the name', () => {
+    expect(getName('OP VAL VA VA')).toBe('VAL');
   });
 
   test.each([
@@ -111,6 +119,7 @@ describe('name', () => {
     'NAME IS',
     'SRI NAME NOT COPIED',
     'NAME PLEASE',
+    'TU 55N NM NM BK',
   ])('guesses nothing from "%s"', (text) => {
     expect(getName(text)).toBeNull();
   });

@@ -3,7 +3,9 @@ import { selectByMajority, type RepeatGroup } from './selectByMajority';
 /** Filler words, the name and its repeats fit in this many words. */
 const MAX_STATEMENT_WORD_COUNT = 8;
 
-const NAME_LABEL_PATTERN = /^((MY)?NAME(HR)?(IS)?|OPR?|NM|HANDLE|HNDL)$/;
+const NAME_LABEL_PATTERN = /^(MY)?NAME(HR)?(IS)?$/;
+/** These have other uses too, as in `NAVY OP`, so NAME takes precedence. */
+const OPERATOR_LABEL_PATTERN = /^(OPR?|HANDLE|HNDL)$/;
 /** After these the label refers to us or to a category: `UR NAME`, `GUD OP`. */
 const OTHER_PERSON_PATTERN =
   /^(UR|YOUR|HIS|HER|XYL|DOG|PARK|SUMMIT|DR|GUD|GOOD|NICE|NEW|CW|SINGLE|MULTI|FER|FOR|THE)$/;
@@ -25,8 +27,18 @@ const Q_CODE_PATTERN = /^Q[RST][A-Z]$/;
 
 /** Returns the name that `words` introduce with NAME or OP, or null. */
 export function extractName(words: string[]): string | null {
+  return (
+    findLabelledName(words, NAME_LABEL_PATTERN) ??
+    findLabelledName(words, OPERATOR_LABEL_PATTERN)
+  );
+}
+
+function findLabelledName(
+  words: string[],
+  labelPattern: RegExp,
+): string | null {
   const groups = words.map((word, index) =>
-    NAME_LABEL_PATTERN.test(word) &&
+    labelPattern.test(word) &&
     !OTHER_PERSON_PATTERN.test(words[index - 1] ?? '')
       ? readNameCopies(
           words.slice(index + 1, index + 1 + MAX_STATEMENT_WORD_COUNT),
@@ -55,6 +67,10 @@ function isName(word: string): boolean {
 
 /** True if the common start and end make up over half of the longer word. */
 function isCopyOf(word: string, original: string): boolean {
+  // In `OP VAL VA VA` the two letters are the state.
+  if (word.length === 2) {
+    return word === original;
+  }
   const commonLength =
     countLeadingMatches([...word], [...original]) +
     countLeadingMatches([...word].reverse(), [...original].reverse());

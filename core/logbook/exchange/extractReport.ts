@@ -16,7 +16,7 @@ const UNIT_PATTERN = /^(W|WATTS?|WTS|MW|[KM]HZ|M|MTRS?|FT|FEET|KM|MILES|ASL)$/;
 
 /** A report joined to its label, its repeat or the word after it. */
 const JOINED_REPORT_PATTERN =
-  /^(R|TU|FB|G[AEM])?(UR)?(RST)?(IS)?([1-5][1-9N][9N])(\5)*(K|BK|TU)?$/;
+  /^(R|TU|FB|G[AEM])?(UR)?(RST)?(IS)?([1-5][1-9N][9N])(\5)*(K|BK|TU|QSB|QR[MN])?$/;
 /** A contest report joined to the serial number, zone or state. */
 const JOINED_CONTEST_PATTERN = /^(5NN|599(?=\d{3}|0\d|[A-Z]{2}))(\w+)$/;
 /** A labelled report whose digits were sent as separate words. */
@@ -89,7 +89,8 @@ function isOtherNumber(context: string, nextToken: string): boolean {
   return (
     ACKNOWLEDGEMENT_PATTERN.test(context) ||
     OTHER_LABEL_PATTERN.test(context) ||
-    UNIT_PATTERN.test(nextToken)
+    // In `RST 579 W QSB` the W means with.
+    (UNIT_PATTERN.test(nextToken) && !REPORT_LABEL_PATTERN.test(context))
   );
 }
 
