@@ -6,10 +6,13 @@ import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { formatDate } from '@/core/logbook/utcDateTime';
 import type { CallsignStatistics } from '@/services/logbook/contactStatistics';
-import { fontSizes, spacing } from '@/theme/tokens';
+import { fontSizes, MAX_CHROME_FONT_SCALE, spacing } from '@/theme/tokens';
 
 import { CountryLine } from './CountryLine';
 import { StatisticsRow } from './StatisticsRow';
+
+/** At the largest size, a longer call sign wraps on a small phone. */
+const MAX_LARGE_CALLSIGN_LENGTH = 10;
 
 interface CallsignSummaryProps {
   callsign: string;
@@ -25,7 +28,14 @@ export function CallsignSummary({
   return (
     <Card glow="accent">
       <View>
-        <AppText variant="readout" color="accent" style={styles.callsign}>
+        <AppText
+          variant="readout"
+          color="accent"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          style={
+            callsign.length <= MAX_LARGE_CALLSIGN_LENGTH && styles.largeCallsign
+          }
+        >
           {callsign}
         </AppText>
         <CountryLine callsign={callsign} />
@@ -63,7 +73,7 @@ export function CallsignSummary({
 }
 
 const styles = StyleSheet.create({
-  callsign: { fontSize: fontSizes.xxl },
+  largeCallsign: { fontSize: fontSizes.xxl },
   bands: { gap: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -8,7 +8,7 @@ import { formatDateTime, formatMegahertz } from './contactText';
 
 /** A contact on Call Sign Detail, where its call and country are known. */
 export function HistoryRow({ contact }: { contact: Contact }) {
-  const { rstSent, rstRcvd, name, freqMHz } = contact;
+  const { rstSent, rstRcvd, name, freqMHz, band } = contact;
   const exchange = [
     rstSent && `Sent ${rstSent}`,
     rstRcvd && `Rcvd ${rstRcvd}`,
@@ -20,7 +20,8 @@ export function HistoryRow({ contact }: { contact: Contact }) {
     <ContactRow
       contact={contact}
       startCaption={exchange || 'No reports logged'}
-      endCaption={freqMHz === null ? '' : formatMegahertz(freqMHz)}
+      // With no band, the badge already shows the frequency.
+      endCaption={band && freqMHz ? formatMegahertz(freqMHz) : ''}
     >
       <AppText variant="label" style={styles.title}>
         {formatDateTime(contact)}

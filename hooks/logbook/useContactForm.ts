@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { ContactDetails } from '@/core/logbook/Contact';
@@ -13,12 +13,10 @@ import type { ContactDraft } from './useContactDraft';
 import { useDiscardPrompt } from './useDiscardPrompt';
 import { useEditorNavigation } from './useEditorNavigation';
 
-type WriteAction = 'save' | 'delete';
-
 /** The Contact Editor's form state and actions. Both actions close it. */
 export function useContactForm({ isNew, identity, details }: ContactDraft) {
   const { confirmations, logbook, notices, services } = useStores();
-  const [failedAction, setFailedAction] = useState<WriteAction | null>(null);
+  const { showNotice } = notices.getState();
   const schema = useMemo(() => createContactFormSchema(details), [details]);
   const form = useForm({
     defaultValues: createFormValues(details),
@@ -38,12 +36,15 @@ export function useContactForm({ isNew, identity, details }: ContactDraft) {
         await logbook.getState().saveContact(newDetails, identity);
       }
       services.haptics.playLightImpact();
-      notices
-        .getState()
-        .showNotice({ kind: 'success', title: 'Contact saved' });
+      showNotice({ kind: 'success', title: 'Contact saved' });
       leaveWithoutPrompt(createCloseAction());
     } catch {
-      setFailedAction('save');
+      showNotice({
+        kind: 'error',
+        title: 'Contact not saved',
+        message:
+          'What you entered is still here. Free some storage and try again.',
+      });
     }
   }
 
@@ -61,13 +62,16 @@ export function useContactForm({ isNew, identity, details }: ContactDraft) {
       await logbook.getState().deleteContact(identity.id);
       leaveWithoutPrompt(createCloseAction());
     } catch {
-      setFailedAction('delete');
+      showNotice({
+        kind: 'error',
+        title: 'Contact not deleted',
+        message: 'Free some storage and try again.',
+      });
     }
   }
 
   return {
     form,
-    failedAction,
     saveContact: form.handleSubmit(saveDetails),
     deleteContact,
   };

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
@@ -18,8 +19,17 @@ interface BandPickerProps {
 }
 
 export function BandPicker({ value, onChange }: BandPickerProps) {
+  const listRef = useRef<ScrollView>(null);
+  const [initialBand] = useState(value);
+
+  function scrollToOption({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const x = Math.max(0, layout.x - layout.width);
+    listRef.current?.scrollTo({ x, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={listRef}
       horizontal
       role="radiogroup"
       aria-label="Band"
@@ -37,6 +47,7 @@ export function BandPicker({ value, onChange }: BandPickerProps) {
             aria-label={band}
             aria-checked={isSelected}
             onPress={() => onChange(isSelected ? null : band)}
+            onLayout={band === initialBand ? scrollToOption : undefined}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
             <AppText

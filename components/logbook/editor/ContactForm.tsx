@@ -1,6 +1,5 @@
 import { FormProvider, Controller } from 'react-hook-form';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
@@ -13,17 +12,6 @@ import { CallsignCard } from './CallsignCard';
 import { FieldPair } from './FieldPair';
 import { FormTextField } from './FormTextField';
 import { TuningCard } from './TuningCard';
-
-const FAILURE_MESSAGES = {
-  save: {
-    title: 'Contact not saved',
-    message: 'What you entered is still here. Free some storage and try again.',
-  },
-  delete: {
-    title: 'Contact not deleted',
-    message: 'Free some storage and try again.',
-  },
-};
 
 /** Separators are optional in a date and a time, so digits are enough. */
 const DIGIT_FIELD_PROPS = { isCode: true, keyboardType: 'number-pad' } as const;
@@ -40,8 +28,7 @@ interface ContactFormProps {
 }
 
 export function ContactForm({ title, draft }: ContactFormProps) {
-  const { form, failedAction, saveContact, deleteContact } =
-    useContactForm(draft);
+  const { form, saveContact, deleteContact } = useContactForm(draft);
 
   return (
     <Screen
@@ -58,12 +45,7 @@ export function ContactForm({ title, draft }: ContactFormProps) {
         )
       }
       footer={
-        <>
-          {failedAction && (
-            <Banner kind="error" {...FAILURE_MESSAGES[failedAction]} />
-          )}
-          <Button label="Save contact" icon="checkmark" onPress={saveContact} />
-        </>
+        <Button label="Save contact" icon="checkmark" onPress={saveContact} />
       }
     >
       <FormProvider {...form}>
@@ -102,7 +84,13 @@ export function ContactForm({ title, draft }: ContactFormProps) {
             autoCapitalize="words"
             autoCorrect={false}
           />
-          <FormTextField name="notes" label="Notes" multiline />
+          <FormTextField
+            name="notes"
+            label="Notes"
+            multiline
+            // Otherwise iOS does not move the field above the keyboard.
+            scrollEnabled={false}
+          />
           <Controller
             control={form.control}
             name="confirmed"
