@@ -10,8 +10,11 @@ import { formatElapsedTime } from '@/core/recordings/formatSession';
 import type { PlaybackStore } from '@/store/playbackStore';
 import { MAX_CHROME_FONT_SCALE, spacing } from '@/theme/tokens';
 
-/** Without a step, the Android slider has only 128 positions. */
-const SEEK_STEP_MS = 100;
+/**
+ * Without a step, the Android slider has only 128 positions. The count is
+ * fixed because the slider allocates an array of all steps in each render.
+ */
+const SEEK_STEP_COUNT = 1000;
 
 interface PlayerCardProps {
   playback: PlaybackStore;
@@ -40,7 +43,11 @@ export function PlayerCard({ playback, durationMs }: PlayerCardProps) {
         <Slider
           label="Playback position"
           valueText={`${positionText} of ${durationText}`}
-          range={{ min: 0, max: durationMs, step: SEEK_STEP_MS }}
+          range={{
+            min: 0,
+            max: durationMs,
+            step: Math.ceil(durationMs / SEEK_STEP_COUNT),
+          }}
           value={drag?.startMs ?? positionMs}
           onSlidingStart={() =>
             setDrag({ startMs: positionMs, currentMs: positionMs })
