@@ -11,16 +11,20 @@ import {
   runAndFlush,
   typeText,
 } from '@/test/appDriver';
-import { createAdifText } from '@/test/logbookFixtures';
+import { killApp } from '@/test/fakes/createFakeServices';
+import { createAdifText, createLogbookHarness } from '@/test/logbookFixtures';
 
 const EMPTY_TEXT = 'No contacts yet. Log one from the decoder or tap +';
 
 let services;
 
-beforeEach(async () => {
-  services = await launchApp();
+/** Launches the app with these contacts in its database. */
+async function openLogbook(...overridesByContact) {
+  const harness = await createLogbookHarness();
+  await harness.saveContacts(...overridesByContact);
+  services = await launchApp(killApp(harness.services));
   await openTab('Logbook');
-});
+}
 
 /** `fields` maps the label of each field to its text. */
 async function openEditor(fields) {
@@ -41,12 +45,14 @@ function getRowLabels() {
     .map((row) => row.props.accessibilityLabel);
 }
 
-test('a fresh install shows the empty state and disables Export', () => {
+test('a fresh install shows the empty state and disables Export', async () => {
+  await openLogbook();
   expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Export ADIF' })).toBeDisabled();
 });
 
 test('Save tapped twice lists one contact under its UTC date', async () => {
+  await openLogbook();
   await openEditor({ 'Call sign': ' k1abc ', Frequency: '14025' });
   const saveButton = screen.getByRole('button', { name: 'Save contact' });
   await runAndFlush(() => {
@@ -60,7 +66,7 @@ test('Save tapped twice lists one contact under its UTC date', async () => {
 });
 
 test('Call Sign Detail counts three contacts and one confirmed', async () => {
-  await logContact({ 'Call sign': 'K1ABC' });
+  await openLogbook({ callsign: 'K1ABC', freqMHz: null, band: '20m' });
   await logContact({ 'Call sign': 'K1ABC' });
   await openEditor({ 'Call sign': 'K1ABC' });
   await pressElement('radio', '40m');
@@ -71,12 +77,14 @@ test('Call Sign Detail counts three contacts and one confirmed', async () => {
 
   expect(screen.getByLabelText('Contacts: 3')).toBeOnTheScreen();
   expect(screen.getByLabelText('Confirmed: 1')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Bands worked: 40m')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Bands worked: 40m, 20m')).toBeOnTheScreen();
 });
 
 test('Export shares an .adi file of two records with byte lengths', async () => {
-  await logContact({ 'Call sign': 'DL1AB', Name: 'Jürgen' });
-  await logContact({ 'Call sign': 'K1ABC' });
+  await openLogbook(
+    { callsign: 'DL1AB', name: 'Jürgen' },
+    { callsign: 'K1ABC' },
+  );
 
   await pressButton('Export ADIF');
 
@@ -92,7 +100,7 @@ test('Export shares an .adi file of two records with byte lengths', async () => 
 });
 
 test('a deleted contact is gone after a restart', async () => {
-  await logContact({ 'Call sign': 'K1ABC' });
+  await openLogbook({ callsign: 'K1ABC' });
   await pressButton(/^K1ABC, /);
   await pressButton('Delete contact');
   await pressButton('Delete');
@@ -103,7 +111,16 @@ test('a deleted contact is gone after a restart', async () => {
   expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
 });
 
+test('the editor offers the frequency of a contact in the last hour', async () => {
+  await openLogbook({ freqMHz: 7.03, band: '40m' });
+  await advanceTime(services, 59 * 60_000);
+  await openEditor({});
+  expect(screen.getByLabelText('Frequency')).toHaveDisplayValue('7.030');
+});
+
 describe('the editor', () => {
+  beforeEach(() => openLogbook());
+
   test('shows the country and the frequency back as they are typed', async () => {
     await openEditor({ 'Call sign': 'ea8/g4abc', Frequency: '14,025' });
     expect(screen.getByText('Canary Islands')).toBeOnTheScreen();
@@ -119,13 +136,6 @@ describe('the editor', () => {
   test('explains an invalid field instead of saving', async () => {
     await logContact({ 'Call sign': 'K1ABC', 'RST sent': '699' });
     expect(screen.getByRole('alert')).toHaveTextContent(/R is 1 to 5/);
-  });
-
-  test('offers the frequency of a contact in the last hour', async () => {
-    await logContact({ 'Call sign': 'K1ABC', Frequency: '7030' });
-    await advanceTime(services, 59 * 60_000);
-    await openEditor({});
-    expect(screen.getByLabelText('Frequency')).toHaveDisplayValue('7.030');
   });
 
   test('keeps unsaved edits when the user declines to discard them', async () => {
@@ -154,6 +164,7 @@ describe('the editor', () => {
 
 describe('after an import', () => {
   beforeEach(async () => {
+    await openLogbook();
     const text = createAdifText([
       { CALL: 'G4ABC', QSO_DATE: '20261231' },
       { CALL: 'K1ABC', QTH: 'Boston' },

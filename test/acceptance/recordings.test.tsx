@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { convertMsToSamples } from '@/core/dsp/sampleRate';
 import { encodePcm16Wav } from '@/core/wav/encodeWav';
 import { simulateSignal } from '@/simulation/simulateSignal';
+import { createStoreContext } from '@/store/StoreContext';
 import {
   advanceTime,
   finishBackgroundTask,
@@ -13,6 +14,8 @@ import {
   restartApp,
 } from '@/test/appDriver';
 import { createRealEngine } from '@/test/createRealEngine';
+import { createFakeServices, killApp } from '@/test/fakes/createFakeServices';
+import { recordSession } from '@/test/sessionFixtures';
 
 const STATION = { wpm: 25, toneHz: 700, snrDb: 20 };
 const CALL = simulateSignal({ ...STATION, text: 'CQ DE K1ABD K' });
@@ -30,10 +33,10 @@ function simulateFadedCall() {
   return signal;
 }
 
-async function recordSession(services, signal = CALL) {
-  await pressButton('Start');
-  await playAudio(services, signal);
-  await pressButton('Stop');
+async function launchWithSession(text = CALL.text) {
+  const context = await createStoreContext(createFakeServices());
+  await recordSession(context, text);
+  return launchApp(killApp(context.services));
 }
 
 async function openLatestSession() {
@@ -42,9 +45,8 @@ async function openLatestSession() {
 }
 
 test('Autocorrect runs, then shows its text beside the unchanged original', async () => {
-  const services = await launchApp();
+  const services = await launchWithSession();
   services.autocorrectEngine.text = 'CQ DE K1ABC K';
-  await recordSession(services);
   await openLatestSession();
 
   await pressButton('Autocorrect');
@@ -64,7 +66,9 @@ test('the real model recovers a call sign that the live decoder got wrong', asyn
   const services = await launchApp();
   services.autocorrectEngine = createRealEngine(services);
   const signal = simulateFadedCall();
-  await recordSession(services, signal);
+  await pressButton('Start');
+  await playAudio(services, signal);
+  await pressButton('Stop');
   await openLatestSession();
 
   await pressButton('Autocorrect');
@@ -76,9 +80,8 @@ test('the real model recovers a call sign that the live decoder got wrong', asyn
 });
 
 test('an Autocorrect that fails after the user has left offers Retry', async () => {
-  const services = await launchApp();
+  const services = await launchWithSession();
   services.autocorrectEngine.error = new Error('Inference failed');
-  await recordSession(services);
   await openLatestSession();
   await pressButton('Autocorrect');
   await pressButton('Back');
@@ -94,8 +97,7 @@ test('an Autocorrect that fails after the user has left offers Retry', async () 
 });
 
 test('a deleted recording and its file are gone after a restart', async () => {
-  const services = await launchApp();
-  await recordSession(services);
+  const services = await launchWithSession();
   await openLatestSession();
   await pressButton('Delete recording');
   await pressButton('Delete');
@@ -130,6 +132,14 @@ test('tapping a word plays it, also after saving was paused', async () => {
   expect(leadInMs).toBeLessThan(300);
 });
 
+test('the seek bar of a long recording has at most 1,000 steps', async () => {
+  await launchWithSession('E '.repeat(101));
+  await openLatestSession();
+  const { maximumValue, step } =
+    screen.getByLabelText('Playback position').props;
+  expect(maximumValue / step).toBeLessThanOrEqual(1000);
+});
+
 test('an imported file opens as a session whose transcript can be shared', async () => {
   const services = await launchApp();
   services.filePicker.setNextFile(
@@ -147,8 +157,7 @@ test('an imported file opens as a session whose transcript can be shared', async
 });
 
 test('a session whose audio file is missing says so and stays readable', async () => {
-  const services = await launchApp();
-  await recordSession(services);
+  const services = await launchWithSession();
   const { fileStore } = services;
   const [file] = fileStore.listFiles('recordings');
   fileStore.deleteFile(fileStore.getUri('recordings', file.name));
@@ -159,7 +168,7 @@ test('a session whose audio file is missing says so and stays readable', async (
 });
 
 test('Settings shows the storage that "Delete all recordings" frees', async () => {
-  await recordSession(await launchApp());
+  await launchWithSession();
   await pressButton('Settings');
   expect(screen.getByText('0.1 MB')).toBeOnTheScreen();
 
