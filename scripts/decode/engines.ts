@@ -48,7 +48,12 @@ export function getEngine(name: string): Engine {
       // Imported on demand, since the live engine needs no inference runtime.
       return async (audio) =>
         (await import('./runAutocorrect')).runAutocorrect(audio);
+    case 'network':
+      return async (audio) =>
+        (await import('./runAutocorrect')).runNetwork(audio);
     default:
-      throw new Error(`--engine must be live or autocorrect, got "${name}"`);
+      throw new Error(
+        `--engine must be live, autocorrect or network, got "${name}"`,
+      );
   }
 }

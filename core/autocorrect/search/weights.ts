@@ -26,7 +26,7 @@ export const SEARCH_WEIGHTS: SearchWeights = {
   symbolBonus: 1.1,
   wordBonus: 0.9,
   clearLanguageScale: 0.3,
-  liveSymbol: 0.6,
-  liveBoundaryBonus: 1.3,
+  liveSymbol: 0.4,
+  liveBoundaryBonus: 0.8,
   repetitionBonus: 3,
 };
