@@ -26,7 +26,7 @@ function simulateFadedCall() {
     text: 'CQ DE K1ABC K1ABC K',
     fading: { rateHz: 0.7 },
     snrDb: 0,
-    seed: 21,
+    seed: 30,
   });
 }
 
