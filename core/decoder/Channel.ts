@@ -4,7 +4,6 @@ import { EchoCanceller, RESIDUAL_POWER } from './echo/EchoCanceller';
 import { RoomTracker } from './echo/RoomTracker';
 import { KeyDetector, LOOKAHEAD_FRAMES } from './evidence/KeyDetector';
 import type { Levels } from './evidence/NoiseEstimator';
-import { alignToBlock, MAX_REREAD_FRAMES } from './frames';
 import type { LanguageState } from './language/LanguageState';
 import type { SearchWord } from './search/readWords';
 import { WordSearch } from './search/WordSearch';
@@ -23,6 +22,8 @@ export interface ChannelMemory {
 
 export interface ChannelSettings {
   isLocked: boolean;
+  /** Off while the band holds speech, which would keep the costly search running. */
+  searchesForRoom: boolean;
   beamWidth: number;
   /** Amplitude at which evidence turns from gap to mark; null for automatic. */
   manualThreshold: number | null;
@@ -122,13 +123,15 @@ export class Channel {
   advance(settings: ChannelSettings, maxBlockCount: number): SearchWord[] {
     this.peakPower *= POWER_DECAY_PER_BLOCK;
     this.demodulator.update();
+    if (settings.searchesForRoom) this.roomTracker.update();
     this.cancelEcho(maxBlockCount);
 
     const { detector, search, squelch } = this;
     detector.manualThreshold = settings.manualThreshold;
     squelch.isLocked = settings.isLocked;
     search.setBeamWidth(settings.beamWidth);
-    search.extraDelayFrames = this.roomTracker.isUndecided() ? Infinity : 0;
+    search.extraDelayFrames =
+      settings.searchesForRoom && this.roomTracker.isUndecided() ? Infinity : 0;
     const words: SearchWord[] = [];
     for (let count = 0; count < maxBlockCount && detector.hasBlock(); count++) {
       words.push(...squelch.filterWords(this.searchBlock()));
@@ -163,22 +166,17 @@ export class Channel {
     if (
       !isCopying &&
       detector.levels.peakPower > ARRIVAL_POWER_RATIO * earlierPower
-    )
+    ) {
       search.restart(nextFrame);
+    }
     return search.process(evidence);
   }
 
   private cancelEcho(maxBlockCount: number): void {
-    this.roomTracker.update();
     const { room } = this.roomTracker;
     if ((room === null) !== (this.canceller === null)) {
       // Read everything after the last committed word again.
-      const startFrame = alignToBlock(
-        Math.max(
-          this.search.committedFrame,
-          this.band.frameCount - MAX_REREAD_FRAMES,
-        ),
-      );
+      const startFrame = this.band.findRereadStart(this.search.committedFrame);
       this.canceller =
         room && new EchoCanceller(this.demodulator.baseband, startFrame);
       this.detector = this.createDetector(startFrame);

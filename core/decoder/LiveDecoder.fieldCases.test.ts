@@ -57,12 +57,23 @@ test.each([
   ['with characters at 20 WPM and gaps at 8 WPM', { farnsworthWpm: 8 }],
   ['from a bug key', { key: 'bug', wpm: 28 }],
   ['behind a 250 Hz filter with AGC', NARROW_RECEIVER],
+  [
+    'beside hum 20 Hz away and 15 dB down',
+    { carrier: { toneHz: 720, levelDb: -15 } },
+  ],
 ])('copies an over %s', (_, changes) => {
   expect(decodeOver(changes)).toBe(OVER.text);
 });
 
-test.each(['TU', 'R'])('copies %s alone at 30 WPM', (text) => {
+test.each(['TU', 'R', 'HI'])('copies %s alone at 30 WPM', (text) => {
   expect(decodeOver({ text, wpm: 30, leadMs: 5000, tailMs: 5000 })).toBe(text);
+});
+
+test.each([
+  ['single letters', { text: 'A B C D E F' }],
+  ['code groups with gaps at 5 WPM', { text: '1M23A 9IB0F', farnsworthWpm: 5 }],
+])('keeps the spacing of %s', (_, changes) => {
+  expect(decodeOver(changes)).toBe(changes.text);
 });
 
 test('silence alone commits the last word', () => {
@@ -77,6 +88,7 @@ test.each([
     { toneHz: 800, levelDb: -8, wpm: 28 },
   ],
   ['65 Hz away and stronger', { toneHz: 635, levelDb: 6 }],
+  ['80 Hz away', { toneHz: 780 }],
   ['on the same tone', {}],
 ])('a reply %s is copied on its own line', (_, changes) => {
   const reply = { ...OVER, text: 'DE W9XYZ W9XYZ K', ...changes };

@@ -1,7 +1,18 @@
+import {
+  array,
+  assert,
+  constantFrom,
+  integer,
+  property,
+  record,
+} from 'fast-check';
+
 import { SPECTRUM_BIN_COUNT } from '@/core/dsp/spectrum';
 import { simulateClip } from '@/simulation/conditions';
+import { Random } from '@/simulation/Random';
 import { simulateSignal } from '@/simulation/simulateSignal';
 import {
+  createSine,
   decodeText,
   decodeWords,
   formatWords,
@@ -217,3 +228,51 @@ test.each(['noise-minus-9db', 'no-signal-white'])(
     expect(sizes[9]).toBeLessThan(1.01 * sizes[3]);
   },
 );
+
+test('any mixture of tones, noise, silence, skips and locks gives well-formed output', () => {
+  const burst = record({
+    toneHz: integer({ min: 0, max: 1500 }),
+    amplitude: constantFrom(0, 1e-6, 0.001, 1, 1000),
+    noiseAmplitude: constantFrom(0, 0, 1e-6, 1),
+    sampleCount: integer({ min: 1, max: 3000 }),
+    action: constantFrom(
+      'process',
+      'process',
+      'process',
+      'process',
+      'skip',
+      'lock',
+    ),
+  });
+  const isProbability = (value) => value >= 0 && value <= 1;
+
+  assert(
+    property(array(burst, { minLength: 30, maxLength: 30 }), (bursts) => {
+      const decoder = new LiveDecoder();
+      const random = new Random(1);
+      return bursts.every(
+        ({ toneHz, amplitude, noiseAmplitude, sampleCount, action }) => {
+          if (action === 'skip') decoder.skip(sampleCount);
+          if (action === 'lock') decoder.setLockedTone(toneHz);
+          const samples = createSine(toneHz, 8000, sampleCount, amplitude).map(
+            (sample) => sample + noiseAmplitude * random.gaussian(),
+          );
+          const confidences = [
+            ...decoder.process(samples),
+            ...decoder.getProvisionalWords(),
+          ]
+            .flatMap((word) => word.characters)
+            .map((character) => character.confidence);
+          const { level, threshold } = decoder.getSignalStatus();
+          return [
+            level,
+            threshold,
+            ...confidences,
+            ...decoder.readSpectrum(),
+          ].every(isProbability);
+        },
+      );
+    }),
+    { seed: 1, numRuns: 25 },
+  );
+});

@@ -21,7 +21,10 @@ const MIN_BEAM_WIDTH = 24;
 /** A spectrum averages at most the last second. */
 const MAX_SPECTRUM_FRAMES = 100;
 
-/** Decodes Morse from 8 kHz audio as it arrives. docs/decoder.md explains the method. */
+/**
+ * Decodes Morse from 8 kHz audio as it arrives. docs/decoder.md explains the
+ * method.
+ */
 export class LiveDecoder {
   private readonly band = new BandHistory();
   private readonly receiver = new Receiver(this.band);
@@ -44,7 +47,10 @@ export class LiveDecoder {
     return this.takeCommittedWords();
   }
 
-  /** Replaces `process` while we transmit: commits what is pending, and keeps tone and speed. */
+  /**
+   * Replaces `process` while we transmit: commits what is pending, and keeps
+   * tone and speed.
+   */
   skip(sampleCount: number): DecodedWord[] {
     const words = this.flush();
     this.offsetMs += convertSamplesToMs(sampleCount);
@@ -89,7 +95,10 @@ export class LiveDecoder {
     };
   }
 
-  /** Returns SPECTRUM_BIN_COUNT display values, 0 to 1, over the frames since the last call. */
+  /**
+   * Returns SPECTRUM_BIN_COUNT display values, 0 to 1, over the frames since
+   * the last call.
+   */
   readSpectrum(): Float32Array {
     const endFrame = this.band.frameCount;
     const frameCount = clamp(
@@ -103,7 +112,10 @@ export class LiveDecoder {
     );
   }
 
-  /** Locks onto the signal nearest `toneHz` and reads its last seconds again; null for automatic. */
+  /**
+   * Locks onto the signal nearest `toneHz` and reads its last seconds again;
+   * null for automatic.
+   */
   setLockedTone(toneHz: number | null): void {
     if (toneHz === null) this.receiver.unlockTone();
     else this.receiver.lockTone(toneHz);

@@ -1,5 +1,4 @@
 import { Channel, type ChannelMemory, type ChannelSettings } from './Channel';
-import { alignToBlock, MAX_REREAD_FRAMES } from './frames';
 import { DEFAULT_BEAM_WIDTH } from './search/Beam';
 import type { SearchWord } from './search/readWords';
 import type { BandHistory } from './tone/BandHistory';
@@ -19,7 +18,7 @@ export interface ReceivedWord extends SearchWord {
 /** Blocks decoded per block of input while a new channel catches up. */
 const CATCH_UP_BLOCKS = 8;
 /** A stronger station this near gets through the demodulator's filter. */
-const LEAKAGE_RANGE_HZ = 80;
+const LEAKAGE_RANGE_HZ = 95;
 /** How far a finger on the waterfall may miss a signal. */
 const LOCK_RANGE_HZ = 70;
 
@@ -27,6 +26,7 @@ const LOCK_RANGE_HZ = 70;
 export class Receiver {
   readonly settings: ChannelSettings = {
     isLocked: false,
+    searchesForRoom: true,
     beamWidth: DEFAULT_BEAM_WIDTH,
     manualThreshold: null,
   };
@@ -42,7 +42,10 @@ export class Receiver {
   private copiedFrame = 0;
   /** `copiedFrame` when the channel was opened. */
   private copiedFrameBeforeChannel = 0;
-  /** The caller's clock may have jumped at this frame, so nothing before it is read again. */
+  /**
+   * The caller's clock may have jumped at this frame, so nothing before it is
+   * read again.
+   */
   private flushedFrame = 0;
 
   constructor(private readonly band: BandHistory) {
@@ -53,30 +56,20 @@ export class Receiver {
   processBlock(): void {
     this.peaks = this.peakFinder.findPeaks();
     this.matchLock();
-    const station = this.channel?.getStationState() ?? null;
-    const selectedPeak = this.selector.selectPeak(this.peaks, station);
-    const ownPeak = station && findPeakNear(this.peaks, station.toneHz);
-    if (selectedPeak && !this.settings.isLocked)
-      this.changeStation(selectedPeak);
-    else if (ownPeak) this.channel?.trackPeak(ownPeak);
-    else if (
-      station &&
-      station.idleFrames > RELEASE_FRAMES &&
-      !this.settings.isLocked
-    )
-      this.closeChannel();
-
-    if (this.channel)
-      this.commitWords(
-        this.channel,
-        this.channel.advance(this.settings, CATCH_UP_BLOCKS),
-      );
+    this.steerChannel();
+    const { channel, settings } = this;
+    settings.searchesForRoom =
+      settings.isLocked || !this.selector.isBandCluttered();
+    if (channel) {
+      this.commitWords(channel, channel.advance(settings, CATCH_UP_BLOCKS));
+    }
   }
 
   /** Commits all pending text. No later channel reads the audio so far again. */
   flush(): void {
-    if (this.channel)
+    if (this.channel) {
       this.commitWords(this.channel, this.channel.flush(this.settings));
+    }
     this.copiedFrame = this.band.frameCount;
     this.copiedFrameBeforeChannel = this.band.frameCount;
     this.flushedFrame = this.band.frameCount;
@@ -105,7 +98,24 @@ export class Receiver {
       : [];
   }
 
-  /** Moves a lock that has no signal yet to the nearest peak; false if there is none. */
+  private steerChannel(): void {
+    const { isLocked } = this.settings;
+    const station = this.channel?.getStationState() ?? null;
+    const selectedPeak = this.selector.selectPeak(
+      isLocked ? [] : this.peaks,
+      station,
+    );
+    const ownPeak = station && findPeakNear(this.peaks, station.toneHz);
+    const isSilent = station && station.idleFrames > RELEASE_FRAMES;
+    if (selectedPeak) this.changeStation(selectedPeak);
+    else if (ownPeak) this.channel?.trackPeak(ownPeak);
+    else if (isSilent && !isLocked) this.closeChannel();
+  }
+
+  /**
+   * Moves a lock that has no signal yet to the nearest peak; false if there is
+   * none.
+   */
   private matchLock(): boolean {
     const { unmatchedLockHz } = this;
     if (unmatchedLockHz === null) return false;
@@ -123,8 +133,9 @@ export class Receiver {
   }
 
   private moveLock(peak: Peak): void {
-    if (this.channel && isSameTone(this.channel.getToneHz(), peak.toneHz))
+    if (this.channel && isSameTone(this.channel.getToneHz(), peak.toneHz)) {
       return;
+    }
     this.closeChannel();
     this.openChannel(peak, this.flushedFrame);
   }
@@ -145,9 +156,7 @@ export class Receiver {
   }
 
   private openChannel(peak: Peak, earliestFrame: number): void {
-    const startFrame = alignToBlock(
-      Math.max(earliestFrame, this.band.frameCount - MAX_REREAD_FRAMES),
-    );
+    const startFrame = this.band.findRereadStart(earliestFrame);
     this.channel = new Channel(this.band, peak, startFrame, this.memory);
     this.copiedFrameBeforeChannel = this.copiedFrame;
   }

@@ -2,6 +2,8 @@ import { FRAME_MS } from './frames';
 import type { ReceivedWord } from './Receiver';
 import type { DecodedWord } from './types';
 
+type TimedWord = Omit<ReceivedWord, 'marks' | 'timingError'>;
+
 /** An over ends with a pause this long, which is also this many word gaps. */
 const OVER_PAUSE_MS = 3000;
 const OVER_PAUSE_WORD_GAPS = 2.5;
@@ -15,9 +17,12 @@ const OTHER_STATION_SPEED_RATIO = 1.15;
 /** ...or after one of these words. */
 const INVITATION_TO_SEND = /^(K|KN|BK|SK)$|(\+|<KN>|<BK>|<SK>)$/;
 
-/** Converts frames to milliseconds from `offsetMs`, and marks the first word of each over. */
+/**
+ * Converts frames to milliseconds from `offsetMs`, and marks the first word of
+ * each over.
+ */
 export function describeWords(
-  words: readonly ReceivedWord[],
+  words: readonly TimedWord[],
   previousWord: DecodedWord | null,
   offsetMs: number,
 ): DecodedWord[] {
@@ -38,18 +43,20 @@ export function describeWords(
 }
 
 function isNewOver(
-  word: ReceivedWord,
+  word: TimedWord,
   previous: DecodedWord,
   pauseMs: number,
 ): boolean {
   if (Math.abs(word.toneHz - previous.toneHz) > OTHER_STATION_HZ) return true;
   const wordGapMs = word.wordGapFrames * FRAME_MS;
-  if (pauseMs > Math.max(OVER_PAUSE_MS, OVER_PAUSE_WORD_GAPS * wordGapMs))
+  if (pauseMs > Math.max(OVER_PAUSE_MS, OVER_PAUSE_WORD_GAPS * wordGapMs)) {
     return true;
+  }
   if (
     pauseMs < Math.max(HANDOVER_PAUSE_MS, HANDOVER_PAUSE_WORD_GAPS * wordGapMs)
-  )
+  ) {
     return false;
+  }
   const speedRatio = Math.max(word.wpm / previous.wpm, previous.wpm / word.wpm);
   const previousText = previous.characters.map(({ symbol }) => symbol).join('');
   return (

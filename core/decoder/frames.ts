@@ -12,11 +12,3 @@ export const HISTORY_MASK = HISTORY_FRAMES - 1;
 
 /** -140 dBFS: stands in for the noise power of digital silence. */
 export const MIN_POWER = 1e-14;
-
-/** How far back a new tone, or a newly resolved room, is read. */
-export const MAX_REREAD_FRAMES = 450;
-
-/** Returns the first block boundary at or after `frame`. */
-export function alignToBlock(frame: number): number {
-  return Math.ceil(frame / FRAMES_PER_BLOCK) * FRAMES_PER_BLOCK;
-}

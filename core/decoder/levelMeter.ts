@@ -15,14 +15,20 @@ function getManualGain({ gainDb }: ManualLevels): number {
   return 10 ** (gainDb / 20);
 }
 
-/** Returns the tone amplitude that reaches the manual threshold after the manual gain. */
+/**
+ * Returns the tone amplitude that reaches the manual threshold after the manual
+ * gain.
+ */
 export function computeManualThreshold(levels: ManualLevels): number {
   return (
     Math.max(levels.threshold, MIN_MANUAL_THRESHOLD) / getManualGain(levels)
   );
 }
 
-/** Returns the followed tone's power, floor and peak; without one, those of the loudest bin. */
+/**
+ * Returns the followed tone's power, floor and peak; without one, those of the
+ * loudest bin.
+ */
 function measurePowers(band: BandHistory, channel: Channel | null) {
   const spectrum = band.getSpectrum(band.frameCount - 1);
   if (channel) {
@@ -39,7 +45,10 @@ function measurePowers(band: BandHistory, channel: Channel | null) {
   return { power, noisePower, peakPower: noisePower / IDLE_NOISE_LEVEL ** 2 };
 }
 
-/** The automatic gain brings the peak to 1, and its threshold lies midway from floor to peak. */
+/**
+ * The automatic gain brings the peak to 1, and its threshold lies midway from
+ * floor to peak.
+ */
 export function readLevelMeter(
   band: BandHistory,
   channel: Channel | null,

@@ -44,11 +44,15 @@ export class GoertzelBank {
         this.runFilters(index);
       }
     }
-    for (let index = 0; index < binCount; index++)
+    for (let index = 0; index < binCount; index++) {
       output[index] = powers[index];
+    }
   }
 
-  /** Halves the work: even bins depend only on the sum of the frame's halves, and odd bins on their difference. */
+  /**
+   * Halves the work: even bins depend only on the sum of the frame's halves,
+   * and odd bins on their difference.
+   */
   private foldFrame(frame: Float32Array, sign: number): void {
     const { window, folded } = this;
     const { length } = folded;

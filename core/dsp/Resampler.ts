@@ -19,7 +19,7 @@ export class Resampler {
   private readonly kernels: Float64Array[];
   private pending: Float32Array;
   /** Offset of the next output in `pending`, in 1 / outputRateHz samples. */
-  private position = 0;
+  private remainder = 0;
 
   constructor(
     private readonly inputRateHz: number,
@@ -54,21 +54,30 @@ export class Resampler {
     input.set(this.pending);
     input.set(samples, this.pending.length);
 
-    let position = this.position;
+    let start = 0;
+    let { remainder } = this;
     const endPosition = (input.length - this.tapCount + 1) * outputRateHz;
-    const outputCount = Math.ceil((endPosition - position) / inputRateHz);
+    const outputCount = Math.ceil((endPosition - remainder) / inputRateHz);
     const output = new Float32Array(Math.max(0, outputCount));
+    const wholeStep = Math.floor(inputRateHz / outputRateHz);
+    const remainderStep = inputRateHz % outputRateHz;
+    const phaseScale = PHASE_COUNT / outputRateHz;
     for (let index = 0; index < outputCount; index++) {
-      const start = (position / outputRateHz) | 0;
-      const remainder = position - start * outputRateHz;
-      const phase = ((remainder * PHASE_COUNT) / outputRateHz) | 0;
-      output[index] = applyKernel(kernels[phase], input, start);
-      position += inputRateHz;
+      output[index] = applyKernel(
+        kernels[(remainder * phaseScale) | 0],
+        input,
+        start,
+      );
+      start += wholeStep;
+      remainder += remainderStep;
+      if (remainder >= outputRateHz) {
+        remainder -= outputRateHz;
+        start++;
+      }
     }
 
-    const consumedCount = Math.floor(position / outputRateHz);
-    this.pending = input.slice(consumedCount);
-    this.position = position - consumedCount * outputRateHz;
+    this.pending = input.subarray(start);
+    this.remainder = remainder;
     return output;
   }
 }

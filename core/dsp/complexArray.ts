@@ -4,9 +4,11 @@ export interface ComplexArray {
 }
 
 export function createComplexArray(length: number): ComplexArray {
+  // Allocating a buffer is the main cost, so both parts share one.
+  const storage = new Float64Array(2 * length);
   return {
-    real: new Float64Array(length),
-    imaginary: new Float64Array(length),
+    real: storage.subarray(0, length),
+    imaginary: storage.subarray(length),
   };
 }
 

@@ -2,7 +2,10 @@ export function clamp(value: number, min: number, max: number): number {
   return value < min ? min : value > max ? max : value;
 }
 
-/** Returns the value at rank `fraction` (0 to 1), by quickselect; 0 for an empty list. */
+/**
+ * Returns the value at rank `fraction` (0 to 1), by quickselect; 0 for an empty
+ * list.
+ */
 export function computeQuantile(
   values: ArrayLike<number>,
   fraction: number,

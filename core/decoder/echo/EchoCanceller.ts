@@ -15,9 +15,15 @@ const WINDOW_FRAMES = 96;
 /** A frame is output once most of its echo has arrived. */
 export const CANCELLER_DELAY_FRAMES = 20;
 
-/** Below this share of a mark's amplitude the output is squared, which shrinks what echo is left. */
+/**
+ * Below this share of a mark's amplitude the output is squared, which shrinks
+ * what echo is left.
+ */
 const EXPANDER_KNEE = 0.7;
-/** Power of what is left even then, over a mark's. It is not white, so it cannot be measured as noise. */
+/**
+ * Power of what is left even then, over a mark's. It is not white, so it cannot
+ * be measured as noise.
+ */
 export const RESIDUAL_POWER = 0.05;
 
 /**

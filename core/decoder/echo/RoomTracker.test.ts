@@ -26,7 +26,7 @@ function trackFirstOnset(amplitudes) {
 }
 
 test.each([
-  ['fill the gaps', { 3: 0.4, 7: 0.4, 12: 0.2 }],
+  ['fill the gaps', { 4: 0.5, 9: 0.3 }],
   ['cancel the carrier', { 2: -0.4, 5: -0.3, 9: -0.2 }],
 ])('the key is recovered from reflections that %s', (_, reflections) => {
   const { baseband, room } = trackFirstOnset(addReflections(reflections));

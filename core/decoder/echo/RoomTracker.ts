@@ -1,5 +1,5 @@
 import type { Baseband } from '@/core/decoder/evidence/Baseband';
-import { FRAMES_PER_BLOCK } from '@/core/decoder/frames';
+import { FRAMES_PER_BLOCK, HISTORY_FRAMES } from '@/core/decoder/frames';
 
 import { ONSET_INDEX } from './fitRoom';
 import { identifyRoom, type Room } from './identifyRoom';
@@ -17,11 +17,17 @@ const MIN_ONSET_RATIO = 16;
 const MIN_ONSET_POWER_RATIO = 0.2;
 /** Bounds the work in one block to about 10 ms on Hermes. */
 const ITERATIONS_PER_BLOCK = 4;
-/** Step of the wait between windows: it doubles on failure, and grows steadily on success. */
+/**
+ * Step of the wait between windows: it doubles on failure, and grows steadily
+ * on success.
+ */
 const WAIT_STEP_FRAMES = 40;
 const MAX_SEARCH_WAIT_FRAMES = 1500;
 const MAX_TRACKING_WAIT_FRAMES = 250;
-/** A known room is dropped after this many windows in a row that it does not explain. */
+/**
+ * A known room is dropped after this many windows in a row that it does not
+ * explain.
+ */
 const MAX_FAILURE_COUNT = 3;
 
 /** Watches a baseband for room echo, and keeps an estimate of the room. */
@@ -39,7 +45,10 @@ export class RoomTracker {
     this.scanFrame = baseband.startFrame + QUIET_FRAMES + 1;
   }
 
-  /** True while the first onset is examined: the result may still change the first word. */
+  /**
+   * True while the first onset is examined: the result may still change the
+   * first word.
+   */
   isUndecided(): boolean {
     const hasOnset = this.scanFrame < this.baseband.endFrame - FRAMES_PER_BLOCK;
     return (
@@ -61,6 +70,10 @@ export class RoomTracker {
 
   private startTask(): Generator<void, Room | null> | null {
     const { baseband } = this;
+    this.scanFrame = Math.max(
+      this.scanFrame,
+      baseband.endFrame - HISTORY_FRAMES + WINDOW_FRAMES,
+    );
     const length =
       this.examinedCount === 0 ? FIRST_WINDOW_FRAMES : WINDOW_FRAMES;
     for (

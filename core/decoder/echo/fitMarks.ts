@@ -40,11 +40,17 @@ interface FittedMark extends Run {
 const EDGE_COST = 0.14;
 /** Overshoot is no better evidence of a mark than full amplitude is. */
 const MAX_AMPLITUDE = 1.2;
-/** A soft decision around half amplitude lets a wrong one recover in the next iteration. */
+/**
+ * A soft decision around half amplitude lets a wrong one recover in the next
+ * iteration.
+ */
 const DECISION_SLOPE = 2;
 /** How far a mark keeps its own amplitude, for fading, instead of the mean. */
 const OWN_AMPLITUDE_SHARE = 0.5;
-/** Damps the frequency correction while there are only a few short marks, in frames². */
+/**
+ * Damps the frequency correction while there are only a few short marks, in
+ * frames².
+ */
 const MIN_TIME_SPREAD = 50;
 
 /** Fits marks of about unit amplitude to `signal`. */

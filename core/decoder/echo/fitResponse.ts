@@ -17,6 +17,9 @@ const RIDGES = Array.from(
   (_, tap) => RIDGE * Math.exp(Math.max(0, tap - PRECURSOR_COUNT) / DECAY_TAPS),
 );
 
+/** Workspace: allocating it took as long as solving it. */
+const NORMAL_EQUATIONS = RIDGES.map(() => createComplexArray(TAP_COUNT + 1));
+
 /** Returns the least-squares response that turns `source` into `heard`. */
 export function fitResponse(
   heard: ComplexArray,
@@ -25,20 +28,18 @@ export function fitResponse(
   const { length } = source.real;
   const { real, imaginary } = sliceComplex(source, 0, length + PRECURSOR_COUNT);
   const crossCorrelation = correlate(source, heard, -PRECURSOR_COUNT);
-  const firstRow = correlate(source, source, 0);
-  const rows = [
-    sliceComplex(
-      { ...firstRow, imaginary: firstRow.imaginary.map((value) => -value) },
-      0,
-      TAP_COUNT + 1,
-    ),
-  ];
+  const autocorrelation = correlate(source, source, 0);
+  const rows = NORMAL_EQUATIONS;
+  for (let column = 0; column < TAP_COUNT; column++) {
+    rows[0].real[column] = autocorrelation.real[column];
+    rows[0].imaginary[column] = -autocorrelation.imaginary[column];
+  }
 
   // Each further row of the normal equations is the one above, without the
   // product that the longer delay shifts out of the window.
   for (let row = 1; row < TAP_COUNT; row++) {
     const above = rows[row - 1];
-    const current = createComplexArray(TAP_COUNT + 1);
+    const current = rows[row];
     const firstReal = real[real.length - row];
     const firstImaginary = imaginary[real.length - row];
     for (let column = row; column < TAP_COUNT; column++) {
@@ -53,7 +54,6 @@ export function fitResponse(
         firstReal * secondImaginary +
         firstImaginary * secondReal;
     }
-    rows.push(current);
   }
   rows.forEach((row, tap) => {
     row.real[tap] += RIDGES[tap];

@@ -20,15 +20,24 @@ export interface RoomFit {
 /** Index in a window of the first frame of its first mark, which follows silence. */
 export const ONSET_INDEX = 6;
 
+/** A fit this good needs no further attempt. */
+export const GOOD_MISFIT = 0.055;
+
 /** The key is down about half the time, so this quantile lies within the marks. */
 const MARK_QUANTILE = 0.85;
-/** The first guess is the signal as heard; a gain below 1 keeps echo out of its marks. */
+/**
+ * The first guess is the signal as heard; a gain below 1 keeps echo out of its
+ * marks.
+ */
 const DIRECT_GAIN = 0.8;
 /** The first mark is a dit or a dah, of unknown speed: several lengths are tried. */
 const ONSET_TAP_COUNTS = [4, 7, 11, 16];
+/** For each guess, for the best of them, and for a known room. */
 const SCREENING_ITERATIONS = 2;
 const FINAL_ITERATIONS = 6;
 const TRACKING_ITERATIONS = 2;
+/** Iteration stops once the misfit changes by less than this share. */
+const CONVERGENCE_TOLERANCE = 0.02;
 /** Description length of a mark in nats: many short marks can fit anything. */
 const MARK_COST = 12;
 
@@ -49,26 +58,25 @@ export function* searchRoom(
   heard: ComplexArray,
   carrier: Carrier,
 ): Generator<void, RoomFit> {
-  const guesses = [
-    fitMarks(rotateComplex(heard, 0, DIRECT_GAIN), carrier),
-    ...ONSET_TAP_COUNTS.map((tapCount) =>
-      guessMarks(
-        heard,
-        readResponseFromOnset(heard, tapCount, carrier.phaseStep),
-        carrier,
-      ),
-    ),
-  ];
-  const screened: MarkFit[] = [];
-  for (const guess of guesses)
-    screened.push(
-      (yield* iterateFit(heard, guess, SCREENING_ITERATIONS)).marks,
+  const directGuess = fitMarks(rotateComplex(heard, 0, DIRECT_GAIN), carrier);
+  let best = yield* iterateFit(heard, directGuess, SCREENING_ITERATIONS);
+  for (const tapCount of ONSET_TAP_COUNTS) {
+    if (best.marks.misfit < GOOD_MISFIT) break;
+    const response = readResponseFromOnset(heard, tapCount, carrier.phaseStep);
+    const fit = yield* iterateFit(
+      heard,
+      guessMarks(heard, response, carrier),
+      SCREENING_ITERATIONS,
     );
-  screened.sort((first, second) => computeCost(first) - computeCost(second));
-  return yield* iterateFit(heard, screened[0], FINAL_ITERATIONS);
+    if (computeCost(fit.marks) < computeCost(best.marks)) best = fit;
+  }
+  return yield* iterateFit(heard, best.marks, FINAL_ITERATIONS);
 }
 
-/** The same for a room that cancels the carrier, where only a common phase ties the edges into marks. */
+/**
+ * The same for a room that cancels the carrier, where only a common phase ties
+ * the edges into marks.
+ */
 export function* searchCancellingRoom(
   heard: ComplexArray,
   roughPhaseStep: number,
@@ -106,7 +114,9 @@ function* iterateFit(
     initialMarks.carrier,
   );
   yield;
-  return iterationCount > 1
+  const hasConverged =
+    Math.abs(marks.misfit / initialMarks.misfit - 1) < CONVERGENCE_TOLERANCE;
+  return iterationCount > 1 && !hasConverged
     ? yield* iterateFit(heard, marks, iterationCount - 1)
     : { response, marks };
 }

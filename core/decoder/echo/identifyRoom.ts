@@ -3,19 +3,21 @@ import {
   computePowers,
   rotateComplex,
 } from '@/core/dsp/complexArray';
-import { computeQuantile, computeSum } from '@/core/dsp/statistics';
+import { computeSum } from '@/core/dsp/statistics';
 
 import { estimatePhaseStep } from './estimatePhaseStep';
 import { type Carrier, fitMarks, type MarkFit } from './fitMarks';
 import {
   computeCost,
   computeUnitGain,
+  GOOD_MISFIT,
+  ONSET_INDEX,
   type RoomFit,
   searchCancellingRoom,
   searchRoom,
   trackRoom,
 } from './fitRoom';
-import type { RoomResponse } from './RoomResponse';
+import { PRECURSOR_COUNT, type RoomResponse } from './RoomResponse';
 
 /** All that is needed to remove a room's echo from the baseband. */
 export interface Room {
@@ -27,14 +29,9 @@ export interface Room {
 
 /** Below this misfit, beyond that of the noise, the key detector copes without help. */
 const MIN_DIRECT_MISFIT = 0.035;
-/** With the key up half the time, this quantile of the power is a quarter of the noise... */
-const NOISE_QUANTILE = 0.1;
-const NOISE_TO_QUANTILE = 4;
-/** ...but an echo raises it too, so the noise explains at most this much misfit. */
-const MAX_NOISE_MISFIT = 0.1;
-/** A fit this good needs no further attempt... */
-const GOOD_MISFIT = 0.055;
-/** ...and one worse than this is a wrong local minimum. */
+/** A signal that fits better than this has not lost its carrier. */
+const MIN_CANCELLED_MISFIT = 0.2;
+/** A fit worse than this is a wrong local minimum. */
 const MAX_MISFIT = 0.08;
 /** A known room is kept while it leaves at most this share of the direct misfit. */
 const KEEP_MISFIT_RATIO = 0.4;
@@ -57,16 +54,18 @@ export function* identifyRoom(
   if (
     !knownRoom &&
     directFit.misfit < MIN_DIRECT_MISFIT + estimateNoiseMisfit(heard)
-  )
+  ) {
     return null;
+  }
 
   // A generator does nothing until it is run.
-  const attempts = [
-    searchRoom(heard, directFit.carrier),
-    searchCancellingRoom(heard, phaseStep),
-  ];
-  if (knownRoom)
+  const attempts = [searchRoom(heard, directFit.carrier)];
+  if (directFit.misfit > MIN_CANCELLED_MISFIT) {
+    attempts.push(searchCancellingRoom(heard, phaseStep));
+  }
+  if (knownRoom) {
     attempts.unshift(trackRoom(heard, knownRoom.response, knownRoom.carrier));
+  }
   let best: RoomFit | undefined;
   for (const attempt of attempts) {
     const fit = yield* attempt;
@@ -79,19 +78,20 @@ export function* identifyRoom(
     knownRoom &&
     misfit > GOOD_MISFIT &&
     misfit < KEEP_MISFIT_RATIO * directFit.misfit
-  )
+  ) {
     return knownRoom;
+  }
   if (!isConvincing(best.marks, heard, directFit)) return null;
   return { response: best.response, gain, carrier: best.marks.carrier };
 }
 
+/** The frames before the onset hold only noise. */
 function estimateNoiseMisfit(heard: ComplexArray): number {
   const powers = computePowers(heard);
-  const noisePower =
-    NOISE_TO_QUANTILE * computeQuantile(powers, NOISE_QUANTILE);
-  return Math.min(
-    MAX_NOISE_MISFIT,
-    (noisePower * powers.length) / computeSum(powers),
+  const quietCount = ONSET_INDEX - PRECURSOR_COUNT;
+  return (
+    (computeSum(powers.subarray(0, quietCount)) / quietCount) *
+    (powers.length / computeSum(powers))
   );
 }
 
@@ -100,8 +100,9 @@ function isConvincing(
   heard: ComplexArray,
   directFit: MarkFit,
 ): boolean {
-  if (marks.markCount < MIN_MARK_COUNT || marks.misfit > MAX_MISFIT)
+  if (marks.markCount < MIN_MARK_COUNT || marks.misfit > MAX_MISFIT) {
     return false;
+  }
   // A fading signal fits badly at first too, but then needs only better marks, and no room.
   const withoutRoom = { ...marks, misfit: measureMisfit(heard, marks.keyed) };
   return (

@@ -34,8 +34,9 @@ export class Baseband {
   sumPower(firstFrame: number, endFrame: number): number {
     const { power } = this;
     let sum = 0;
-    for (let frame = firstFrame; frame < endFrame; frame++)
+    for (let frame = firstFrame; frame < endFrame; frame++) {
       sum += power[frame & HISTORY_MASK];
+    }
     return sum;
   }
 }

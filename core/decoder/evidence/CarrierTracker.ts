@@ -1,8 +1,4 @@
-import {
-  FRAMES_PER_SECOND,
-  HISTORY_MASK,
-  MIN_POWER,
-} from '@/core/decoder/frames';
+import { HISTORY_MASK, MIN_POWER } from '@/core/decoder/frames';
 
 import { Baseband } from './Baseband';
 
@@ -10,8 +6,12 @@ import { Baseband } from './Baseband';
 const LAGS = [1, 2, 4, 8, 16, 32];
 /** Averages for two seconds: long enough at -12 dB, short enough for drift. */
 const CORRELATION_DECAY = 0.995;
-/** Frames below the mean power of the last 0.3 s count for less. */
-const MEAN_POWER_RATE = 0;
+/**
+ * Frames count by their power up to this many times the recent mean, so that
+ * marks outweigh a carrier in the gaps.
+ */
+const MEAN_POWER_WEIGHT = 4;
+const MEAN_POWER_RATE = 0.03;
 
 const FULL_TURN = 2 * Math.PI;
 
@@ -38,8 +38,9 @@ export class CarrierTracker {
   update(): void {
     const { output } = this;
     const { real, imaginary, endFrame } = this.input;
-    for (let frame = output.endFrame; frame < endFrame; frame++)
+    for (let frame = output.endFrame; frame < endFrame; frame++) {
       this.correlateFrame(frame);
+    }
     const phaseStep = this.estimatePhaseStep();
     while (output.endFrame < endFrame) {
       const index = output.endFrame & HISTORY_MASK;
@@ -62,7 +63,11 @@ export class CarrierTracker {
       const then = (frame - LAGS[index]) & HISTORY_MASK;
       // Normalised, so that a static crash or a stronger station leaves no trace.
       const weight =
-        1 / (power[now] + power[then] + this.meanPower + MIN_POWER);
+        1 /
+        (power[now] +
+          power[then] +
+          MEAN_POWER_WEIGHT * this.meanPower +
+          MIN_POWER);
       realSums[index] =
         CORRELATION_DECAY * realSums[index] +
         weight * (real[now] * real[then] + imaginary[now] * imaginary[then]);

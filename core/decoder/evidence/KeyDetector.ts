@@ -42,7 +42,13 @@ const ECHO_DECAY = 0.76;
 export class KeyDetector {
   /** First frame of the next block. */
   nextFrame: number;
-  levels: Levels = { noisePower: 0, localNoisePower: 0, peakPower: 0 };
+  levels: Levels = {
+    noisePower: 0,
+    localNoisePower: 0,
+    steadyPower: 0,
+    peakPower: 0,
+    localPeakPower: 0,
+  };
   /** Amplitude at which evidence turns from gap to mark; null for automatic. */
   manualThreshold: number | null = null;
   /** Noise that the input is known to hold, whatever is measured. */
@@ -139,6 +145,8 @@ export class KeyDetector {
             Math.max(blockNoisePower, this.measureBurstPower(frame)),
           ),
           precedingPower: normalize(precedingPower),
+          steadyPower: normalize(levels.steadyPower),
+          nearbyPeakPower: normalize(levels.localPeakPower),
           coherentPhase,
           localPhase: localPhases[offset],
         };

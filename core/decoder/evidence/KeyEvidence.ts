@@ -7,7 +7,7 @@ export interface KeyEvidence {
 }
 
 /**
- * `rise` and `fall` when the audio says nothing: a key that moves every 120 ms.
+ * `rise` and `fall` when the audio says nothing: a key that moves every 170 ms.
  * The search divides this prior out and puts Morse timing in its place.
  */
 export const EDGE_PRIOR = 0.06;

@@ -15,16 +15,32 @@ export interface Levels {
   noisePower: number;
   /** Noise power around the current block; higher while a receiver's AGC recovers. */
   localNoisePower: number;
+  /** Power that is there even in the gaps, such as hum or a carrier. */
+  steadyPower: number;
   peakPower: number;
+  localPeakPower: number;
 }
 
 /** Medians over 2.5 s and over 0.5 s. */
 const LONG_WINDOW_BLOCKS = 25;
 const LOCAL_WINDOW_BLOCKS = 5;
-/** 2 in gaps; less in marks, where the adjacent frames' noise adds to the quadrature. */
+/**
+ * 2 in gaps; less in marks, where the adjacent frames' noise adds to the
+ * quadrature.
+ */
 const NOISE_TO_QUADRATURE = 1.8;
-/** Noise seldom exceeds this many times a block's two quietest frames; distortion of marks does. */
+/**
+ * Noise seldom exceeds this many times a block's two quietest frames;
+ * distortion of marks does.
+ */
 const MAX_NOISE_TO_TROUGH = 20;
+/**
+ * A steady tone has no quadrature, so it is counted as noise of this many times
+ * its power.
+ */
+const STEADY_TONE_MARGIN = 2;
+/** Even slow Morse has a gap in this share of blocks. */
+const GAP_QUANTILE = 0.1;
 /** A peak that is not this far above the static beside it is static too. */
 const MIN_PEAK_TO_BURST = 5;
 /** Whatever lies 27 dB below the peak is clicks, echo or another station. */
@@ -38,6 +54,8 @@ const MAX_PEAK_TO_NOISE = 500;
 export class NoiseEstimator {
   private readonly noisePowers: number[] = [];
   private readonly peakPowers: number[] = [];
+  /** Energy of the two quietest adjacent frames of each block. */
+  private readonly troughPowers: number[] = [];
   private nextFrame: number;
 
   constructor(
@@ -52,9 +70,12 @@ export class NoiseEstimator {
     const { noisePowers, peakPowers } = this;
     while (this.nextFrame + FRAMES_PER_BLOCK < endFrame) this.measureBlock();
     const peakPower = Math.max(...peakPowers);
+    const steadyPower = computeQuantile(this.troughPowers, GAP_QUANTILE) / 2;
     return {
+      steadyPower,
       noisePower: Math.max(
         computeQuantile(noisePowers, 0.5),
+        STEADY_TONE_MARGIN * steadyPower,
         peakPower / MAX_PEAK_TO_NOISE,
         MIN_POWER,
       ),
@@ -63,6 +84,7 @@ export class NoiseEstimator {
         0.5,
       ),
       peakPower,
+      localPeakPower: Math.max(...peakPowers.slice(-LOCAL_WINDOW_BLOCKS)),
     };
   }
 
@@ -90,6 +112,7 @@ export class NoiseEstimator {
     appendToWindow(this.peakPowers, isStatic ? 0 : peakPower);
     // Digital silence says nothing about the noise that follows it.
     if (peakPower < MIN_POWER) return;
+    appendToWindow(this.troughPowers, troughPower);
     const noisePower = (NOISE_TO_QUADRATURE * quadratureSum) / FRAMES_PER_BLOCK;
     appendToWindow(
       this.noisePowers,

@@ -1,4 +1,8 @@
-import { FRAMES_PER_BLOCK, HISTORY_MASK } from '@/core/decoder/frames';
+import {
+  FRAMES_PER_BLOCK,
+  HISTORY_MASK,
+  MIN_POWER,
+} from '@/core/decoder/frames';
 import { evaluateScaledBesselI0 } from '@/core/dsp/bessel';
 
 import type { Baseband } from './Baseband';
@@ -18,8 +22,8 @@ export interface PhasePrior {
   concentration: number;
   /** The scaled Bessel function of `concentration`, which every state needs. */
   normalizer: number;
-  /** The frame's component along the expected phase, in noise amplitudes. */
-  projection: number;
+  /** Cosine of the angle between the frame and the expected phase. */
+  alignment: number;
 }
 
 /** Frames are limited to this power over the noise, so that no crash sets the phase. */
@@ -49,7 +53,6 @@ export class PhaseReference {
   ): PhasePrior[] {
     const { real, imaginary, power } = this.baseband;
     const { decay, concentrationGain, maxConcentration } = this.options;
-    const noiseAmplitude = Math.sqrt(noisePower);
     const gain = (concentrationGain * (1 - decay * decay)) / 2;
     this.sumFuture(startFrame, endFrame, noisePower);
 
@@ -64,9 +67,9 @@ export class PhaseReference {
       priors.push({
         concentration,
         normalizer: evaluateScaledBesselI0(concentration),
-        projection:
+        alignment:
           (real[index] * sumReal + imaginary[index] * sumImaginary) /
-          (Math.sqrt(sumPower) * noiseAmplitude),
+          Math.sqrt(sumPower * (power[index] + MIN_POWER)),
       });
       const weight = computeWeight(power[index], noisePower);
       this.pastReal = decay * this.pastReal + weight * real[index];

@@ -1,5 +1,5 @@
 /** One way in which the path from the key to the decoder can behave. */
-export interface ChannelMode {
+interface ChannelMode {
   /** Key-down power over the noise in one frame, lowest and highest level. */
   minSnrDb: number;
   maxSnrDb: number;
@@ -12,19 +12,26 @@ export interface ChannelMode {
   ripple: number;
   /** Share of the preceding frames' power that comes back as echo. */
   echoRatio: number;
+  /** A mark has at least this share of the peak power around it. */
+  minPeakShare: number;
   /** Probability of this mode after a sudden change. */
   prior: number;
 }
 
 /** A mode at one level. */
-export interface ChannelState {
+interface ChannelState {
   mode: ChannelMode;
+  /** 0 for the mode's weakest state. */
+  level: number;
   /** Key-down amplitude, in noise amplitudes. */
   amplitude: number;
   prior: number;
   /** Probability per frame of trading places with the next state. */
   stepProbability: number;
 }
+
+/** Only flutter changes the level by more than 17 dB in a quarter of a second. */
+const MIN_PEAK_SHARE = 0.02;
 
 /** A weak signal on a quiet path, where knowing the phase is worth 2 dB. */
 const STEADY_MODE: ChannelMode = {
@@ -35,6 +42,7 @@ const STEADY_MODE: ChannelMode = {
   isCoherent: true,
   ripple: 0.005,
   echoRatio: 0,
+  minPeakShare: MIN_PEAK_SHARE,
   prior: 0.3,
 };
 
@@ -47,6 +55,7 @@ const INCOHERENT_MODE: ChannelMode = {
   isCoherent: false,
   ripple: 0.01,
   echoRatio: 0,
+  minPeakShare: MIN_PEAK_SHARE,
   prior: 0.3,
 };
 
@@ -59,6 +68,7 @@ const FLUTTER_MODE: ChannelMode = {
   isCoherent: false,
   ripple: 0.06,
   echoRatio: 0,
+  minPeakShare: 0,
   prior: 0.01,
 };
 
@@ -71,6 +81,7 @@ const SCATTER_MODE: ChannelMode = {
   isCoherent: false,
   ripple: 1.5,
   echoRatio: 0,
+  minPeakShare: 0,
   prior: 0.01,
 };
 
@@ -83,6 +94,7 @@ const LIGHT_ECHO_MODE: ChannelMode = {
   isCoherent: false,
   ripple: 0.012,
   echoRatio: 0.03,
+  minPeakShare: MIN_PEAK_SHARE,
   prior: 0.05,
 };
 
@@ -95,6 +107,7 @@ const ECHO_MODE: ChannelMode = {
   isCoherent: false,
   ripple: 0.06,
   echoRatio: 0.2,
+  minPeakShare: MIN_PEAK_SHARE,
   prior: 0.05,
 };
 
@@ -103,6 +116,7 @@ function listLevels(mode: ChannelMode): ChannelState[] {
     Math.round((mode.maxSnrDb - mode.minSnrDb) / mode.stepDb) + 1;
   return Array.from({ length: levelCount }, (_, level) => ({
     mode,
+    level,
     amplitude: 10 ** ((mode.minSnrDb + level * mode.stepDb) / 20),
     prior: mode.prior / levelCount,
     stepProbability: level < levelCount - 1 ? mode.stepProbability : 0,

@@ -11,6 +11,9 @@ export interface Observation {
   noisePower: number;
   /** Decaying average of the preceding frames' power. */
   precedingPower: number;
+  steadyPower: number;
+  /** Highest power within about 0.25 s, static aside. */
+  nearbyPeakPower: number;
   coherentPhase: PhasePrior;
   localPhase: PhasePrior;
 }
@@ -31,6 +34,8 @@ const OUTLIER_PROBABILITY = 0.005;
 const LEAK_PROBABILITY = 0.1;
 /** ...and their power over the key-down power. */
 const LEAK_POWER_RATIO = 0.03;
+/** A mark is this far above any steady tone in the gaps. */
+const MIN_MARK_TO_STEADY = 6;
 /** An edge frame has half the amplitude, with this variance over the key-down power. */
 const EDGE_VARIANCE_RATIO = 0.15;
 
@@ -38,6 +43,9 @@ const EDGE_VARIANCE_RATIO = 0.15;
 const ECHO_VARIANCE_RATIO = 0.5;
 /** A density this far below its maximum is far below that of an outlier. */
 const NEGLIGIBLE_EXPONENT = -12;
+
+/** Keeps a square that rounds below zero from becoming NaN. */
+const ROUNDING_MARGIN = 1e-9;
 
 /** Nats of evidence from a frame at 0 or at twice a manual threshold. */
 const MANUAL_EVIDENCE_NATS = 6;
@@ -51,21 +59,26 @@ export function createFrameLikelihoods(): FrameLikelihoods {
   };
 }
 
-/** Density of a carrier of `amplitude` with a von Mises phase, in complex Gaussian noise. */
+/**
+ * Density of a carrier of `amplitude` with a von Mises phase, in complex
+ * Gaussian noise.
+ */
 function evaluateCarrierDensity(
-  power: number,
-  { concentration, normalizer, projection }: PhasePrior,
+  magnitude: number,
+  { concentration, normalizer, alignment }: PhasePrior,
   amplitude: number,
   variance: number,
 ): number {
-  const gain = (2 * amplitude) / variance;
+  const evidence = (2 * amplitude * magnitude) / variance;
   const resultant = Math.sqrt(
     concentration * concentration +
-      gain * (gain * power + 2 * concentration * projection) +
-      Number.EPSILON,
+      evidence * (evidence + 2 * concentration * alignment) +
+      ROUNDING_MARGIN,
   );
   const exponent =
-    resultant - concentration - (power + amplitude * amplitude) / variance;
+    resultant -
+    concentration -
+    (magnitude * magnitude + amplitude * amplitude) / variance;
   if (exponent < NEGLIGIBLE_EXPONENT) return 0;
   return (
     (Math.exp(exponent) * evaluateScaledBesselI0(resultant)) /
@@ -82,49 +95,64 @@ export function computeLikelihoods(
   observation: Observation,
   output: FrameLikelihoods,
 ): void {
-  const { power, noisePower, precedingPower } = observation;
+  const { power, noisePower, nearbyPeakPower } = observation;
+  const magnitude = Math.sqrt(power);
   const outlier =
-    (OUTLIER_PROBABILITY * noisePower) / (noisePower + power) ** 2;
-  const noise = evaluateNoiseDensity(power, noisePower);
-  output.silence = noise + outlier;
+    (OUTLIER_PROBABILITY * noisePower) /
+    ((noisePower + power) * (noisePower + power));
+  const { gap, mark, edge } = output;
+  output.silence = outlier + evaluateNoiseDensity(power, noisePower);
 
+  const minMarkPower = MIN_MARK_TO_STEADY * observation.steadyPower;
+  let emptyGap = 0;
   for (let index = 0; index < CHANNEL_STATES.length; index++) {
-    const { mode, amplitude } = CHANNEL_STATES[index];
+    const { mode, level, amplitude } = CHANNEL_STATES[index];
+    if (level === 0) {
+      emptyGap = evaluateEchoDensity(observation, mode.echoRatio);
+    }
     const markPower = amplitude * amplitude;
+    if (
+      markPower < minMarkPower ||
+      markPower < mode.minPeakShare * nearbyPeakPower
+    ) {
+      gap[index] = output.silence;
+      mark[index] = 0;
+      edge[index] = 0;
+      continue;
+    }
     const phase = mode.isCoherent
       ? observation.coherentPhase
       : observation.localPhase;
-    const gap =
-      mode.echoRatio > 0
-        ? evaluateCarrierDensity(
-            power,
-            phase,
-            Math.sqrt(mode.echoRatio * precedingPower),
-            noisePower + ECHO_VARIANCE_RATIO * mode.echoRatio * precedingPower,
-          )
-        : noise;
     const leak = evaluateNoiseDensity(
       power,
       noisePower + LEAK_POWER_RATIO * markPower,
     );
-    output.gap[index] = outlier + gap + LEAK_PROBABILITY * (leak - gap);
-    output.mark[index] =
+    const markVariance = noisePower + mode.ripple * markPower;
+    const edgeVariance = noisePower + EDGE_VARIANCE_RATIO * markPower;
+    gap[index] = outlier + emptyGap + LEAK_PROBABILITY * (leak - emptyGap);
+    mark[index] =
       outlier +
-      evaluateCarrierDensity(
-        power,
-        phase,
-        amplitude,
-        noisePower + mode.ripple * markPower,
-      );
-    output.edge[index] =
+      evaluateCarrierDensity(magnitude, phase, amplitude, markVariance);
+    edge[index] =
       outlier +
-      evaluateCarrierDensity(
-        power,
-        phase,
-        amplitude / 2,
-        noisePower + EDGE_VARIANCE_RATIO * markPower,
-      );
+      evaluateCarrierDensity(magnitude, phase, amplitude / 2, edgeVariance);
   }
+}
+
+/** Density of a gap that holds noise and the echo of the preceding frames. */
+function evaluateEchoDensity(
+  { power, noisePower, precedingPower, localPhase }: Observation,
+  echoRatio: number,
+): number {
+  if (echoRatio === 0) return evaluateNoiseDensity(power, noisePower);
+  const echoPower = echoRatio * precedingPower;
+  const variance = noisePower + ECHO_VARIANCE_RATIO * echoPower;
+  return evaluateCarrierDensity(
+    Math.sqrt(power),
+    localPhase,
+    Math.sqrt(echoPower),
+    variance,
+  );
 }
 
 /** Likelihoods that turn from gap to mark where `levelOverThreshold` passes 1. */

@@ -48,8 +48,9 @@ export class LanguageState {
     }
     masses[WORD_END] = 0;
     const totalMass = computeSum(masses);
-    for (let symbol = 0; symbol < masses.length; symbol++)
+    for (let symbol = 0; symbol < masses.length; symbol++) {
       masses[symbol] /= totalMass;
+    }
     return masses;
   }
 

@@ -33,6 +33,7 @@ const PRIOR_SHARES = {
   spelling: 0.1,
   callsign: 0.12,
   number: 0.04,
+  letter: 0.015,
   random: 0.06,
 };
 
@@ -110,13 +111,15 @@ export class WordHistory {
       ...CONTEXT_MODELS,
       successor: getLexicon(SUCCESSORS[wordClass] ?? ''),
       recent: new LexiconNode(this.weighRecentWords(lastWord)),
+      letter: getLexicon(modelData.letter),
       traffic: getLexicon(modelData.traffic),
       english: getLexicon(modelData.english),
     };
-    const callsignRatio = CALLSIGN_RATIOS[wordClass] ?? 1;
+    const shares = { ...this.shares };
+    shares.callsign *= CALLSIGN_RATIOS[wordClass] ?? 1;
     return SOURCES.map((source) => ({
       source,
-      weight: this.shares[source] * (source === 'callsign' ? callsignRatio : 1),
+      weight: shares[source],
       node: roots[source],
     })).filter(({ node }) => node.symbols.length > 0);
   }

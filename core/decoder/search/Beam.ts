@@ -5,16 +5,13 @@ import {
 import type { LanguageState } from '@/core/decoder/language/LanguageState';
 import { clamp } from '@/core/dsp/statistics';
 
-import {
-  evaluateDensity,
-  evaluateSurvival,
-  listBetweenWordOutcomes,
-} from './durations';
+import { evaluateDensity, evaluateSurvival } from './durations';
 import { createHypothesis, type Hypothesis, recordSegment } from './Hypothesis';
 import { createInitialLabel, getTransitions, type Label } from './labels';
 import { STRAY_MARK, WORD_GAP } from './segmentKinds';
 import { type Timing, updateTiming } from './timing';
 import { TIMING_PRIORS } from './timingPriors';
+import { listBetweenWordOutcomes } from './wordGapOutcomes';
 
 export const DEFAULT_BEAM_WIDTH = 100;
 /** Hypotheses this far below the best are dropped even from a beam with room. */
@@ -24,7 +21,10 @@ const MAX_WEIGHT_RATIO = 0.05;
 /** Limits of the pruning threshold's change in one frame. */
 const MIN_THRESHOLD_STEP = 0.7;
 const MAX_THRESHOLD_STEP = 4;
-/** No frame rules out that the key stays: its evidence rests on a model of the channel. */
+/**
+ * No frame rules out that the key stays: its evidence rests on a model of the
+ * channel.
+ */
 const MIN_STAY_PROBABILITY = 0.01;
 /** An edge less probable than this is not tried. */
 const MIN_EDGE_PROBABILITY = 0.002;
@@ -81,8 +81,9 @@ export class Beam {
     this.extendSegments(evidence);
     const { endings } = this;
     if (endings.length > 0) {
-      for (let index = 0; index < endings.length; index++)
+      for (let index = 0; index < endings.length; index++) {
         this.startSegments(endings[index]);
+      }
       endings.length = 0;
       this.endingsByLabel.clear();
     }
@@ -90,7 +91,10 @@ export class Beam {
     this.frame++;
   }
 
-  /** Lets every segment last another frame, and collects the endings of those that may not. */
+  /**
+   * Lets every segment last another frame, and collects the endings of those
+   * that may not.
+   */
   private extendSegments({ rise, fall }: KeyEvidence): void {
     const { hypotheses, frame, minWeight } = this;
     const scale = 1 / this.best.weight;
@@ -102,8 +106,9 @@ export class Beam {
       const hypothesis = hypotheses[index];
       const { isMark } = hypothesis.label;
       const edge = isMark ? falls : rises;
-      if (hypothesis.weight * edge > minWeight)
+      if (hypothesis.weight * edge > minWeight) {
         this.endSegment(hypothesis, hypothesis.pathWeight * edge);
+      }
       const pathWeight = hypothesis.pathWeight * (isMark ? staysDown : staysUp);
       hypothesis.pathWeight = pathWeight;
       hypothesis.weight =
@@ -184,7 +189,10 @@ export class Beam {
     }
   }
 
-  /** Drops the improbable hypotheses. Feedback on the threshold keeps the width without sorting. */
+  /**
+   * Drops the improbable hypotheses. Feedback on the threshold keeps the width
+   * without sorting.
+   */
   private prune(): void {
     const { hypotheses } = this;
     this.best = findBest(hypotheses);

@@ -17,6 +17,8 @@ const DEADLINE_FRAMES = 140;
 /** Wide spacing looks like one-letter words until a few have been heard. */
 const UNSETTLED_DEADLINE_FRAMES = 400;
 const UNSETTLED_SEGMENT_COUNT = 16;
+/** A gap this many character gaps long is midway to a word gap. */
+const DECISIVE_CHARACTER_GAPS = 1.5;
 /** Probability that the input ends inside a character. */
 const TRUNCATION_PROBABILITY = 0.01;
 /** Lighter hypotheses, relative to the best, do not vote on provisional text. */
@@ -45,12 +47,16 @@ export class WordSearch {
     this.beam.width = width;
   }
 
-  /** Takes the evidence of the next frames, about 100 ms, and returns the words committed. */
+  /**
+   * Takes the evidence of the next frames, about 100 ms, and returns the words
+   * committed.
+   */
   process(frames: readonly KeyEvidence[]): SearchWord[] {
     frames.forEach((evidence) => this.beam.advance(evidence));
     const words: SearchWord[] = [];
-    for (let word = this.commitWord(); word; word = this.commitWord())
+    for (let word = this.commitWord(); word; word = this.commitWord()) {
       words.push(word);
+    }
     return words;
   }
 
@@ -73,8 +79,9 @@ export class WordSearch {
   flush(): SearchWord[] {
     const { hypotheses, frame } = this.beam;
     for (const hypothesis of hypotheses) {
-      if (hypothesis.label.kind < CHARACTER_GAP)
+      if (hypothesis.label.kind < CHARACTER_GAP) {
         hypothesis.weight *= TRUNCATION_PROBABILITY;
+      }
     }
     const words = readWords(findBest(hypotheses), hypotheses);
     words.forEach((word) => this.rememberWord(word));
@@ -118,7 +125,11 @@ export class WordSearch {
     if (age < 0) return -Infinity;
     const isSettled = timing.segmentCount >= UNSETTLED_SEGMENT_COUNT;
     const deadline = isSettled ? DEADLINE_FRAMES : UNSETTLED_DEADLINE_FRAMES;
-    const remainingShare = (deadline - age) / (deadline - SOFT_DEADLINE_FRAMES);
+    // With wide spacing it takes longer to know that the word has ended.
+    const gapFrames =
+      DECISIVE_CHARACTER_GAPS * Math.exp(timing.means[CHARACTER_GAP]);
+    const lateFrames = age - Math.max(SOFT_DEADLINE_FRAMES, gapFrames);
+    const remainingShare = 1 - lateFrames / (deadline - SOFT_DEADLINE_FRAMES);
     return MAX_DISSENT ** Math.min(1, remainingShare);
   }
 
@@ -132,7 +143,10 @@ export class WordSearch {
   }
 }
 
-/** Returns the first complete word of `hypothesis` after the committed one, which has no `previous`. */
+/**
+ * Returns the first complete word of `hypothesis` after the committed one,
+ * which has no `previous`.
+ */
 function findUncommittedWord({ label }: Hypothesis): WordNode | null {
   let { word } = label.text;
   while (word.previous?.previous) word = word.previous;

@@ -20,7 +20,10 @@ const CALIBRATION = {
   timingError: -20,
 };
 
-/** Returns the probability that each character of a word, given by its last mark, is right. */
+/**
+ * Returns the probability that each character of a word, given by its last
+ * mark, is right.
+ */
 export function estimateConfidences(
   finalMarks: readonly Mark[],
   voters: readonly Hypothesis[],

@@ -11,7 +11,10 @@ import {
   WORD_GAP,
 } from './segmentKinds';
 
-/** Stands for a sequence of complete words: hypotheses that agree on it share the object. */
+/**
+ * Stands for a sequence of complete words: hypotheses that agree on it share
+ * the object.
+ */
 export interface WordNode {
   /** Null once this word is committed. */
   previous: WordNode | null;
@@ -88,31 +91,35 @@ function sumProbabilities(
   symbols: readonly number[],
 ): number {
   let sum = 0;
-  for (let index = 0; index < symbols.length; index++)
+  for (let index = 0; index < symbols.length; index++) {
     sum += symbolProbabilities[symbols[index]];
+  }
   return sum;
 }
 
 function listMarks(gap: Label): Transition[] {
   const { kind, text, code } = gap;
   if (kind === WORD_GAP) text.language = text.language.endWord();
-  if (kind !== ELEMENT_GAP)
+  if (kind !== ELEMENT_GAP) {
     text.symbolProbabilities = text.language.predictSymbols();
+  }
 
   const { afterDit, afterDah } = code;
   const ditMass = afterDit ? sumProbabilities(text, afterDit.symbols) : 0;
   const dahMass = afterDah ? sumProbabilities(text, afterDah.symbols) : 0;
   const transitions: Transition[] = [];
-  if (afterDit)
+  if (afterDit) {
     transitions.push({
       label: createLabel(DIT, text, afterDit),
       probability: ditMass / (ditMass + dahMass),
     });
-  if (afterDah)
+  }
+  if (afterDah) {
     transitions.push({
       label: createLabel(DAH, text, afterDah),
       probability: dahMass / (ditMass + dahMass),
     });
+  }
   if (kind === WORD_GAP) {
     const label = createLabel(STRAY_MARK, text, code);
     label.transitions = [{ label: gap, probability: 1 }];

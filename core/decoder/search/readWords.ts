@@ -63,8 +63,9 @@ export function groupMarks(hypothesis: Hypothesis): MarkGroup[] {
     mark = mark.previous
   ) {
     if (gapKind !== ELEMENT_GAP && mark.symbol !== null) {
-      if (gapKind === WORD_GAP || groups.length === 0)
+      if (gapKind === WORD_GAP || groups.length === 0) {
         groups.unshift({ marks: [], finalMarks: [], symbols: [] });
+      }
       groups[0].finalMarks.unshift(mark);
       groups[0].symbols.unshift(SYMBOLS[mark.symbol]);
     }

@@ -1,4 +1,4 @@
-/** The first five index a Timing's durations. */
+// The first five index a Timing's durations and the Autocorrect model's outputs.
 export const DIT = 0;
 export const DAH = 1;
 export const ELEMENT_GAP = 2;

@@ -21,6 +21,8 @@ export interface Timing {
   readonly elementJitter: number;
   /** The same for the longer gaps, which a keyer leaves to the operator. */
   readonly spaceJitter: number;
+  /** Added for word gaps, which vary most. */
+  readonly wordGapJitter: number;
   /** Identifies the prior that this belief started from. */
   readonly origin: number;
   /** Segments observed since then. */
@@ -28,15 +30,16 @@ export interface Timing {
 }
 
 /** Dit, dah and the three gaps. */
-export const DURATION_COUNT = 5;
+const DURATION_COUNT = 5;
 
-/** Durations follow Student's t distribution, whose tails forgive a slip of the hand. */
+/**
+ * Durations follow Student's t distribution, whose tails forgive a slip of the
+ * hand.
+ */
 export const DEGREES_OF_FREEDOM = 15;
 
 /** Variance, in frames², of a duration whose two edges are rounded to frames. */
 const ROUNDING_VARIANCE = 0.2;
-/** Even a machine's word gaps vary, where messages are joined. */
-const WORD_GAP_JITTER = 0.01;
 /** Variance of the log speed's random walk, per segment and unit of jitter. */
 const SPEED_DRIFT_RATIO = 0.01;
 /** The same for each duration on its own. */
@@ -73,7 +76,7 @@ export function predictVariance(
   return (
     timing.covariance[kind * (DURATION_COUNT + 1)] +
     (kind >= CHARACTER_GAP ? timing.spaceJitter : timing.elementJitter) +
-    (kind === WORD_GAP ? WORD_GAP_JITTER : 0) +
+    (kind === WORD_GAP ? timing.wordGapJitter : 0) +
     ROUNDING_VARIANCE / (frameCount * frameCount)
   );
 }
@@ -116,6 +119,7 @@ export function updateTiming(
     spaceJitter: isSpace
       ? clamp(newJitter, MIN_SPACE_JITTER, MAX_SPACE_JITTER)
       : spaceJitter,
+    wordGapJitter: timing.wordGapJitter,
     origin: timing.origin,
     segmentCount: segmentCount + 1,
   };

@@ -1,4 +1,3 @@
-import { DAH, DIT } from '@/core/decoder/search/segmentKinds';
 import { MORSE_PATTERNS } from '@/core/morse/alphabet';
 import { formatWords } from '@/test/decoderFixtures';
 
@@ -18,7 +17,8 @@ function createWords(...entries) {
     characters: [...text].map((symbol) => ({ symbol, confidence: 1 })),
     marks: [...text].flatMap((symbol) =>
       [...MORSE_PATTERNS[symbol]].map((element) => ({
-        kind: element === '.' ? DIT : DAH,
+        startFrame: 0,
+        endFrame: element === '.' ? 3 : 9,
       })),
     ),
     startFrame: 100 * index,
@@ -33,7 +33,7 @@ const createSquelch = () => new Squelch((word) => word);
 test.each([
   ['passes a clear word at once', [['TU', CLEAR]], 'TU'],
   [
-    'drops dits with nothing after them',
+    'drops click-like dits with nothing after them',
     [
       ['E', CLEAR],
       ['SH', CLEAR],

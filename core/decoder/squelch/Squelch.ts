@@ -28,7 +28,10 @@ const MIN_SCORE = -5;
 const MIN_WORD_SCORE = -6;
 /** Time constant with which a pause returns the score to 0. */
 const SCORE_DECAY_FRAMES = 200;
-/** A doubtful word waits through a pause this long for the next one to vouch for it... */
+/**
+ * A doubtful word waits through a pause this long for the next one to vouch for
+ * it...
+ */
 const MAX_HOLD_FRAMES = 200;
 /** ...unless it scores below this, or this many later ones wait too. */
 const MIN_HOLD_SCORE = -1.5;

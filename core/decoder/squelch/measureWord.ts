@@ -11,7 +11,10 @@ export interface WordMeasures {
   markPower: number;
   /** Energy of a dit over the noise density in the gaps. */
   ditSnr: number;
-  /** Power of the strongest other tone that moves with or against the key, over ours. */
+  /**
+   * Power of the strongest other tone that moves with or against the key, over
+   * ours.
+   */
   companionRatio: number;
 }
 
@@ -21,9 +24,15 @@ const MAX_MEASURED_FRAMES = 400;
 const TRAILING_GAP_FRAMES = 20;
 /** Bins on each side that a tone's own main lobe covers. */
 const OWN_BIN_RADIUS = 2;
-/** An unrelated station's power differs by chance up to this much between marks and gaps. */
+/**
+ * An unrelated station's power differs by chance up to this much between marks
+ * and gaps.
+ */
 const CHANCE_POWER_RATIO = 2;
-/** Static is in every bin, and in the highest this many times as strong as in the median one. */
+/**
+ * Static is in every bin, and in the highest this many times as strong as in
+ * the median one.
+ */
 const STATIC_PEAK_TO_MEDIAN = 2;
 
 export function measureWord(

@@ -1,10 +1,9 @@
 import type { SearchWord } from '@/core/decoder/search/readWords';
-import { DAH } from '@/core/decoder/search/segmentKinds';
 import { clamp, computeSum } from '@/core/dsp/statistics';
 
 import type { WordMeasures } from './measureWord';
 
-export interface ScoringContext {
+interface ScoringContext {
   /** Mark power of the station last copied; 0 if there is none. */
   stationPower: number;
   /** The user has pointed at this tone, so other tones are no reason to doubt it. */
@@ -28,10 +27,15 @@ const MAX_PURITY_SCORE = 2.5;
 /** Between a straight key (0.11) and speech (0.22). */
 const NEUTRAL_TIMING_ERROR = 0.14;
 /** On a pure tone, poor timing is a poor operator: tolerance per nat of purity. */
-const PURITY_TIMING_TOLERANCE = 0.025;
+const PURE_TIMING_TOLERANCE = 0.025;
+/**
+ * In a weak signal the search puts edges where they suit it, so an impure tone
+ * must fit better: by this over the dit SNR, per nat.
+ */
+const EDGE_FREEDOM = 1;
 const RHYTHM_SCORE_PER_MARK = 6;
-/** Fewer marks fit some speed whatever their timing. */
-const MIN_MARK_COUNT = 3;
+/** The tone filter spreads a click over this many frames. */
+const MAX_CLICK_FRAMES = 3;
 
 /** Returns the evidence, in nats, that `word` can be read and that it is Morse. */
 export function scoreWord(
@@ -45,19 +49,34 @@ export function scoreWord(
     context.isLocked ? 0 : -MAX_PURITY_SCORE,
     MAX_PURITY_SCORE,
   );
-  // Any series of clicks reads as dits.
-  const isDistinctive =
-    word.marks.length >= MIN_MARK_COUNT &&
-    word.marks.some(({ kind }) => kind === DAH);
-  if (!isDistinctive) return { readability, likeness: Math.min(purity, 0) };
+  if (!isDistinctive(word)) {
+    return { readability, likeness: Math.min(purity, 0) };
+  }
 
-  const neutralError =
-    NEUTRAL_TIMING_ERROR + PURITY_TIMING_TOLERANCE * Math.max(0, purity);
-  const rhythm =
-    RHYTHM_SCORE_PER_MARK *
-    (word.marks.length - 1) *
-    (neutralError - word.timingError);
-  return { readability, likeness: purity + rhythm };
+  return {
+    readability,
+    likeness: purity + scoreRhythm(word, measures.ditSnr, purity),
+  };
+}
+
+function scoreRhythm(
+  { marks, timingError }: SearchWord,
+  ditSnr: number,
+  purity: number,
+): number {
+  const tolerance = purity > 0 ? PURE_TIMING_TOLERANCE : EDGE_FREEDOM / ditSnr;
+  const neutralError = NEUTRAL_TIMING_ERROR + tolerance * purity;
+  return (
+    RHYTHM_SCORE_PER_MARK * (marks.length - 1) * (neutralError - timingError)
+  );
+}
+
+/** One mark may be any beep, and a series of clicks reads as fast dits. */
+function isDistinctive({ marks }: SearchWord): boolean {
+  const frameCount = computeSum(
+    marks.map((mark) => mark.endFrame - mark.startFrame),
+  );
+  return marks.length > 1 && frameCount > MAX_CLICK_FRAMES * marks.length;
 }
 
 function scoreReadability(

@@ -21,6 +21,9 @@ export const WINDOW_SAMPLES = BAND_RATE_HZ / SPECTRUM_BIN_WIDTH_HZ;
 /** Windows overlap by half, which loses almost no sensitivity. */
 export const FRAMES_PER_SPECTRUM = 2;
 
+/** How far back a new tone, or a newly resolved room, is read. */
+const MAX_REREAD_FRAMES = 450;
+
 const FRAME_SAMPLES = BAND_RATE_HZ / FRAMES_PER_SECOND;
 
 function createSpectrumRing(): Float64Array[] {
@@ -63,6 +66,15 @@ export class BandHistory {
     }
     this.frameCount = endFrame;
     return true;
+  }
+
+  /**
+   * Returns the first block boundary from `earliestFrame` on that is recent
+   * enough to read again.
+   */
+  findRereadStart(earliestFrame: number): number {
+    const frame = Math.max(earliestFrame, this.frameCount - MAX_REREAD_FRAMES);
+    return Math.ceil(frame / FRAMES_PER_BLOCK) * FRAMES_PER_BLOCK;
   }
 
   getWindow(frame: number): Float32Array {

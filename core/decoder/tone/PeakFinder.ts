@@ -11,13 +11,17 @@ export interface Peak {
 }
 
 /** Two seconds lift a -12 dB signal well clear of the noise's variation. */
-const WINDOW_BLOCKS = 20;
+export const PEAK_WINDOW_FRAMES = 200;
+const WINDOW_BLOCKS = PEAK_WINDOW_FRAMES / FRAMES_PER_BLOCK;
 /** Height of a peak, in units of the floor beside it; four deviations of noise. */
 const MIN_PROMINENCE = 0.65;
+/** Not even speech or static reaches this height by chance. */
+const CERTAIN_PROMINENCE = 5;
 /** Keying changes the level within 100 ms, and fading does not. */
 const KEYING_LAG_FRAMES = 10;
 /** Squared change of amplitude over power: 0.5 at 5 WPM, 0 for a carrier. */
 const MIN_MODULATION = 0.15;
+/** Turns that change into the keyed power, for a tone on top of a carrier. */
 const MODULATION_GAIN = 2;
 
 interface BlockSums {
@@ -70,7 +74,7 @@ export class PeakFinder {
   private sumLatestBlock({ powers, changes }: BlockSums): void {
     powers.fill(0);
     changes.fill(0);
-    const weight = FRAMES_PER_SPECTRUM / (WINDOW_BLOCKS * FRAMES_PER_BLOCK);
+    const weight = FRAMES_PER_SPECTRUM / PEAK_WINDOW_FRAMES;
     const endFrame = this.band.frameCount;
     for (
       let frame = endFrame - FRAMES_PER_BLOCK;
@@ -101,8 +105,10 @@ export class PeakFinder {
     );
     const prominence = (power - floor) / floor;
     if (prominence < MIN_PROMINENCE) return null;
-    if (prominence * Math.sqrt(this.measureEvenness(bin)) < MIN_PROMINENCE)
+    const chanceProminence = MIN_PROMINENCE / this.measureEvenness(bin);
+    if (prominence < Math.min(chanceProminence, CERTAIN_PROMINENCE)) {
       return null;
+    }
     if (changes[bin] < MIN_MODULATION * power) return null;
     return {
       toneHz: convertBinToHz(bin + interpolatePeak(powers, bin)),

@@ -26,9 +26,9 @@ test.each([
 ])('%s', (_, otherPeaksDuringOver, idleFrames, expected) => {
   const selector = createSelectorAfter([OWN_PEAK, ...otherPeaksDuringOver]);
 
-  expect(selector.selectPeak([WEAK_PEAK], { ...STATION, idleFrames })).toBe(
-    expected,
-  );
+  expect(
+    selector.selectPeak([OWN_PEAK, WEAK_PEAK], { ...STATION, idleFrames }),
+  ).toBe(expected);
 });
 
 test.each([
@@ -56,6 +56,23 @@ test('does not return to a strong tone that gave no text', () => {
     }),
   ).toBe(OWN_PEAK);
   expect(
-    selector.selectPeak(peaks, { ...STATION, hasCopied: false }),
+    selector.selectPeak(peaks, {
+      ...STATION,
+      hasCopied: false,
+      idleFrames: 100,
+    }),
   ).toBeUndefined();
+});
+
+test('after several changes without text, waits for a peak that stays', () => {
+  const selector = new StationSelector();
+  for (const toneHz of [400, 500, 600]) {
+    selector.selectPeak([{ toneHz, power: 1 }], null);
+  }
+
+  const selections = Array.from({ length: 20 }, () =>
+    selector.selectPeak([OWN_PEAK], null),
+  );
+
+  expect(selections.indexOf(OWN_PEAK)).toBe(19);
 });

@@ -7,7 +7,10 @@ import { MARGIN_BINS } from './bins';
 /** Power ratio between display values 1 and 0: 30 dB. */
 const DISPLAY_RANGE = 1000;
 
-/** Maps bin powers to display values, 0 at the band's median or 30 dB below its peak. */
+/**
+ * Maps bin powers to display values, 0 at the band's median or 30 dB below its
+ * peak.
+ */
 export function scaleSpectrum(powers: Float64Array): Float32Array {
   const inBand = powers.subarray(MARGIN_BINS, MARGIN_BINS + SPECTRUM_BIN_COUNT);
   const floor = Math.max(
