@@ -140,3 +140,10 @@ test('garbled text gives a valid report and name, or none', () => {
     { seed: 1, numRuns: 1000 },
   );
 });
+
+test.each([
+  ['UR 579 NM JOE JOE', 'JOE'],
+  ['QTH TAOS NM USA USA', null],
+])('NM in "%s" gives the name %s', (text, expected) => {
+  expect(extractExchange(text).name).toBe(expected);
+});

@@ -11,6 +11,8 @@ interface Exchange {
 const CANCELLED_WORD_PATTERN = /[A-Z0-9?]{1,20} ?(<HH>|E{5,}|( E){5,}\b)/g;
 /** A label joined to a name, whose repeat shows where it starts: NAMEBOB BOB. */
 const JOINED_NAME_PATTERN = /\b(NAME(?:HR)?(?:IS)?|OP)(?=([A-Z]{2,15}) \2\b)/g;
+/** NM is also New Mexico, so it is a label only before a repeated name. */
+const SHORT_LABEL_PATTERN = /\bNM(?= (?:HR )?(?:IS )?([A-Z]{3,15}) \1\b)/g;
 /** A report with a slash before its repeat or serial number: 579/001. */
 const SLASHED_REPORT_PATTERN = /(^|[^\d.])([1-5][1-9N][9N])\//g;
 /** A prosign, a word with any `?` or decimals, or a separator between topics. */
@@ -27,6 +29,7 @@ export function extractExchange(text: string): Exchange {
       .toUpperCase()
       .replace(CANCELLED_WORD_PATTERN, ' ')
       .replace(JOINED_NAME_PATTERN, '$1 ')
+      .replace(SHORT_LABEL_PATTERN, 'OP')
       .replace(SLASHED_REPORT_PATTERN, '$1$2=')
       .match(WORD_PATTERN) ?? [];
   return { rstRcvd: extractReport(words), name: extractName(words) };
