@@ -4,6 +4,9 @@ const commonConfig = {
   // A global lookup in Jest's sandbox is too slow for the DSP loops.
   sandboxInjectedGlobals: [
     'Math',
+    'Number',
+    'Infinity',
+    'Array',
     'Error',
     'Object',
     'Float32Array',
@@ -41,7 +44,7 @@ const createPhoneProject = (platform) => ({
     'react-native-gesture-handler/jestSetup.js',
     '<rootDir>/test/setup.ts',
   ],
-  transform: { [`/node_modules/(${SUCRASE_PACKAGES}).*\.[jt]sx?$`]: SUCRASE },
+  transform: { [`/node_modules/(${SUCRASE_PACKAGES}).*\\.[jt]sx?$`]: SUCRASE },
   transformIgnorePatterns: [
     `/node_modules/(?!${SUCRASE_PACKAGES}|${BABEL_PACKAGES})`,
     '/node_modules/@react-native/babel-preset/',
