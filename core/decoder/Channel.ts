@@ -39,6 +39,8 @@ const POWER_DECAY_PER_BLOCK = 0.98;
 const ARRIVAL_POWER_RATIO = 15;
 /** Peak of noise alone, over its mean power. */
 const NOISE_PEAK_RATIO = 6;
+/** The first word waits this long for the room search, which may still change it. */
+const ROOM_WAIT_FRAMES = 140;
 /** Marks that the squelch doubts count as the station's for this long. */
 const MAX_DOUBT_FRAMES = 200;
 
@@ -131,7 +133,9 @@ export class Channel {
     squelch.isLocked = settings.isLocked;
     search.setBeamWidth(settings.beamWidth);
     search.extraDelayFrames =
-      settings.searchesForRoom && this.roomTracker.isUndecided() ? Infinity : 0;
+      settings.searchesForRoom && this.roomTracker.isUndecided()
+        ? ROOM_WAIT_FRAMES
+        : 0;
     const words: SearchWord[] = [];
     for (let count = 0; count < maxBlockCount && detector.hasBlock(); count++) {
       words.push(...squelch.filterWords(this.searchBlock()));

@@ -25,7 +25,7 @@ const MAX_THRESHOLD_STEP = 4;
  * No frame rules out that the key stays: its evidence rests on a model of the
  * channel.
  */
-const MIN_STAY_PROBABILITY = 0.01;
+const MIN_STAY_PROBABILITY = 0.004;
 /** An edge less probable than this is not tried. */
 const MIN_EDGE_PROBABILITY = 0.002;
 /** Beliefs from different priors are merged after this many segments. */

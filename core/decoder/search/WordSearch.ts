@@ -13,9 +13,9 @@ const MAX_DISSENT = 0.005;
 /** From this long after its end, more and more dissent is accepted... */
 const SOFT_DEADLINE_FRAMES = 50;
 /** ...and from this long after, any. With the lookahead that is under 2 s. */
-const DEADLINE_FRAMES = 140;
+const DEADLINE_FRAMES = 120;
 /** Wide spacing looks like one-letter words until a few have been heard. */
-const UNSETTLED_DEADLINE_FRAMES = 400;
+const UNSETTLED_DEADLINE_FRAMES = 250;
 const UNSETTLED_SEGMENT_COUNT = 16;
 /** A gap this many character gaps long is midway to a word gap. */
 const DECISIVE_CHARACTER_GAPS = 1.5;

@@ -5,19 +5,17 @@ import { ELEMENT_GAP } from './segmentKinds';
 const ALIGNMENT_TOLERANCE_FRAMES = 8;
 /** Stands for the dissent of the hypotheses that were pruned. */
 const MIN_DISSENT = 1e-4;
-/** Beyond this, poor timing says no more about errors. */
-const MAX_TIMING_ERROR = 0.2;
 
 /**
  * The beam trusts its models, so its odds are too high. These weights are a
- * logistic regression of "the character is right" on 31,000 decoded characters.
+ * logistic regression of "the character is right" on 46,000 decoded characters.
  */
 const CALIBRATION = {
-  intercept: 0.5,
-  characterLogOdds: 0.35,
+  intercept: -0.1,
+  characterLogOdds: 0.26,
   /** Of the word's weakest character: errors come in bursts. */
-  wordLogOdds: 0.37,
-  timingError: -20,
+  wordLogOdds: 0.43,
+  timingError: -10,
 };
 
 /**
@@ -33,7 +31,7 @@ export function estimateConfidences(
   const wordTerm =
     CALIBRATION.intercept +
     CALIBRATION.wordLogOdds * Math.min(...logOdds) +
-    CALIBRATION.timingError * Math.min(timingError, MAX_TIMING_ERROR);
+    CALIBRATION.timingError * timingError;
   return logOdds.map(
     (value) =>
       1 / (1 + Math.exp(-wordTerm - CALIBRATION.characterLogOdds * value)),

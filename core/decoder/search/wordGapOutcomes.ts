@@ -25,7 +25,7 @@ interface Outcome {
  * Words that are sent run together are shown so, however well they would read
  * apart.
  */
-const MIN_WORD_GAP_UNITS = 4.3;
+const MIN_WORD_GAP_UNITS = 4.5;
 const MIN_WORD_GAP_CHARACTER_GAPS = 1.2;
 /**
  * While Farnsworth spacing is still unknown, its first gap is taken for a
@@ -49,9 +49,11 @@ const STRAY_DENSITY = 0.2;
  * Probability that a pause after one letter is a Farnsworth character gap after
  * all...
  */
-const WIDE_SPACING_PROBABILITY = 0.02;
+const WIDE_SPACING_PROBABILITY = 0.4;
 /** ...which is at most this long, at 3 WPM overall. */
 const MAX_CHARACTER_GAP_FRAMES = 300;
+/** After a station's first character, the Farnsworth prior covers that case. */
+const FIRST_CHARACTER_SEGMENTS = 10;
 
 /**
  * Lists the ways, above `minProbability`, in which a word gap or stray mark can
@@ -62,7 +64,7 @@ export function listBetweenWordOutcomes(
   frame: number,
   minProbability: number,
 ): Outcome[] {
-  const { label, timing, startFrame, dueFrame, lastMark } = hypothesis;
+  const { label, timing, startFrame, dueFrame } = hypothesis;
   const frameCount = frame - startFrame;
   const expectedCount = dueFrame - startFrame;
   if (label.kind === STRAY_MARK) {
@@ -90,11 +92,7 @@ export function listBetweenWordOutcomes(
       timing: allowSpeedChange(timing),
     });
   }
-  if (
-    pause > minProbability &&
-    frameCount < MAX_CHARACTER_GAP_FRAMES &&
-    endsOneLetterWord(lastMark)
-  ) {
+  if (pause > minProbability && couldBeCharacterGap(hypothesis, frameCount)) {
     outcomes.push({
       probability: pause * WIDE_SPACING_PROBABILITY,
       timing: widenSpacing(timing, frameCount),
@@ -129,8 +127,14 @@ function listNewStations(probability: number): Outcome[] {
   }));
 }
 
-function endsOneLetterWord(lastMark: Mark | null): boolean {
+function couldBeCharacterGap(
+  { timing, lastMark }: Hypothesis,
+  frameCount: number,
+): boolean {
+  if (frameCount > MAX_CHARACTER_GAP_FRAMES) return false;
+  if (timing.segmentCount < FIRST_CHARACTER_SEGMENTS) return false;
   let mark = lastMark;
   while (mark?.precedingKind === ELEMENT_GAP) mark = mark.previous;
-  return mark?.precedingKind === WORD_GAP;
+  const followsOneLetter = mark?.precedingKind === WORD_GAP;
+  return followsOneLetter;
 }

@@ -18,7 +18,7 @@ const DISTANT_POWER_RATIO = 0.04;
 const MIN_DISTANT_DIT_SNR = 25;
 const READABILITY_SCORE_PER_MARK = 0.6;
 /** Cost of each character that is expected to be wrong. */
-const ERROR_COST = 3;
+const ERROR_COST = 2;
 
 /** Between what Morse (0.01) and speech or music (0.3 and more) show. */
 const NEUTRAL_COMPANION_RATIO = 0.08;
@@ -49,7 +49,7 @@ export function scoreWord(
     context.isLocked ? 0 : -MAX_PURITY_SCORE,
     MAX_PURITY_SCORE,
   );
-  if (!isDistinctive(word)) {
+  if (!isDistinctive(word, purity)) {
     return { readability, likeness: Math.min(purity, 0) };
   }
 
@@ -71,12 +71,15 @@ function scoreRhythm(
   );
 }
 
-/** One mark may be any beep, and a series of clicks reads as fast dits. */
-function isDistinctive({ marks }: SearchWord): boolean {
+/** One mark may be any beep, two may be notes, and clicks read as fast dits. */
+function isDistinctive({ marks }: SearchWord, purity: number): boolean {
+  const minMarkCount = purity < MAX_PURITY_SCORE ? 3 : 2;
   const frameCount = computeSum(
     marks.map((mark) => mark.endFrame - mark.startFrame),
   );
-  return marks.length > 1 && frameCount > MAX_CLICK_FRAMES * marks.length;
+  return (
+    marks.length >= minMarkCount && frameCount > MAX_CLICK_FRAMES * marks.length
+  );
 }
 
 function scoreReadability(
