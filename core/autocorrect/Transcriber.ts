@@ -16,10 +16,12 @@ import {
   type SpacedSymbol,
   SPACING_RADIUS_SYMBOLS,
 } from './spacing';
+import { createSquelchStage, SQUELCH_RADIUS_SYMBOLS } from './squelch';
 
 /** Turns the network's output into words, which it passes to `onWord`. */
 export class Transcriber {
   private readonly rateBlock = createAmbiguityStage();
+  private readonly gateSymbol = createSquelchStage();
   private readonly respaceSymbol = createSpacingStage();
   private symbols: SpacedSymbol[] = [];
   private lastWord: DecodedWord | null = null;
@@ -32,18 +34,26 @@ export class Transcriber {
   process(block: TransitionBlock | null): void {
     const rated = this.rateBlock(block);
     if (!rated) return;
-    for (const symbol of this.search.process(rated)) this.appendSymbol(symbol);
+    for (const symbol of this.search.process(rated)) this.filterSymbol(symbol);
   }
 
   flush(): void {
     for (let count = 0; count < AMBIGUITY_RADIUS_BLOCKS; count++) {
       this.process(null);
     }
-    for (const symbol of this.search.flush()) this.appendSymbol(symbol);
+    for (const symbol of this.search.flush()) this.filterSymbol(symbol);
+    for (let count = 0; count < SQUELCH_RADIUS_SYMBOLS; count++) {
+      this.filterSymbol(null);
+    }
     for (let count = 0; count < SPACING_RADIUS_SYMBOLS; count++) {
       this.appendSymbol(null);
     }
     this.endWord();
+  }
+
+  private filterSymbol(decided: DecidedSymbol | null): void {
+    const gated = this.gateSymbol(decided);
+    if (gated?.isMorse) this.appendSymbol(gated.symbol);
   }
 
   private appendSymbol(decided: DecidedSymbol | null): void {

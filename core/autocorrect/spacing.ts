@@ -8,10 +8,13 @@ import { createWindowStage, type Stage } from './stage';
 /** More symbols than a word has, so a window of text includes a word gap. */
 export const SPACING_RADIUS_SYMBOLS = 18;
 const SAME_STATION_HZ = 20;
-/** Spacing counts as stretched if the short gaps exceed this many dits... */
+/** Even in text of short words, the gap of this rank is a character gap. */
+const SHORT_GAP_RANK = 0.15;
+/** Spacing counts as stretched if the short gaps exceed this many dits. */
 const MIN_STRETCHED_GAP_UNITS = 4.7;
-/** ...and there are this many gaps to tell from. */
+/** Gaps needed to tell two kinds apart, and to see that they are all alike. */
 const MIN_GAP_COUNT = 8;
+const MIN_DRILL_GAP_COUNT = 3;
 /** Relative to the short gaps. Between these, the search's choice stands. */
 const MAX_CHARACTER_GAP_RATIO = 1.25;
 const MIN_WORD_GAP_RATIO = 1.9;
@@ -20,6 +23,32 @@ export interface SpacedSymbol extends DecidedSymbol {
   /** The station's dit and word gap around this symbol. */
   ditMs: number;
   wordGapMs: number;
+}
+
+/** Returns whether `gapMs` separates words, or undefined if `gapsMs` cannot tell. */
+function classifyGap(
+  gapMs: number,
+  gapsMs: number[],
+  ditMs: number,
+): boolean | undefined {
+  if (gapsMs.length < MIN_DRILL_GAP_COUNT) return undefined;
+  const shortGapMs = computeQuantile(gapsMs, SHORT_GAP_RANK);
+  const shortGapUnits = shortGapMs / ditMs;
+  if (shortGapUnits < MIN_STRETCHED_GAP_UNITS) return undefined;
+
+  const minWordGapMs = MIN_WORD_GAP_RATIO * shortGapMs;
+  if (gapMs > minWordGapMs) return true;
+  if (Math.max(...gapsMs) > minWordGapMs) {
+    const isCharacterGap =
+      gapsMs.length >= MIN_GAP_COUNT &&
+      gapMs < MAX_CHARACTER_GAP_RATIO * shortGapMs;
+    return isCharacterGap ? false : undefined;
+  }
+  // Even gaps: single symbols as in a drill, or one Farnsworth word.
+  const isDrill =
+    gapsMs.length >= SPACING_RADIUS_SYMBOLS ||
+    Math.abs(shortGapUnits - WORD_GAP_UNITS) < 1;
+  return isDrill ? true : undefined;
 }
 
 function respaceSymbol(
@@ -38,27 +67,13 @@ function respaceSymbol(
     ),
     0.5,
   );
-  const shortGapMs =
+  const gapMs = gapsMs[symbols.indexOf(center) - 1] ?? Infinity;
+  const startsWord = classifyGap(gapMs, gapsMs, ditMs) ?? center.startsWord;
+  const characterGapMs =
     gapsMs.length < MIN_GAP_COUNT
       ? CHARACTER_GAP_UNITS * ditMs
-      : computeQuantile(gapsMs, 0.15);
-
-  let { startsWord } = center;
-  const gapMs = gapsMs[symbols.indexOf(center) - 1] ?? Infinity;
-  if (shortGapMs > MIN_STRETCHED_GAP_UNITS * ditMs) {
-    const isWordGap = (lengthMs: number) =>
-      lengthMs > MIN_WORD_GAP_RATIO * shortGapMs;
-    if (!gapsMs.some(isWordGap)) {
-      // Evenly spaced single symbols, as in a drill.
-      startsWord ||= gapsMs.length >= SPACING_RADIUS_SYMBOLS;
-    } else if (
-      isWordGap(gapMs) ||
-      gapMs < MAX_CHARACTER_GAP_RATIO * shortGapMs
-    ) {
-      startsWord = isWordGap(gapMs);
-    }
-  }
-  const wordGapMs = (shortGapMs * WORD_GAP_UNITS) / CHARACTER_GAP_UNITS;
+      : computeQuantile(gapsMs, SHORT_GAP_RANK);
+  const wordGapMs = (characterGapMs * WORD_GAP_UNITS) / CHARACTER_GAP_UNITS;
   return { ...center, startsWord, ditMs, wordGapMs };
 }
 

@@ -7,6 +7,9 @@ import type { SearchWeights } from './weights';
 
 /** Half the distance between the ends of two Es, the closest two symbols. */
 const TIME_TOLERANCE_UNITS = 2;
+/** A word vouches for a station within these distances. */
+const STATION_RANGE_HZ = 40;
+const STATION_RANGE_MS = 6000;
 /** Shorter words recur by chance. */
 const MIN_REPEATED_WORD_LENGTH = 3;
 /** The live decoder's surest characters are wrong about this often. */
@@ -53,9 +56,19 @@ export class LiveCopy {
     }
   }
 
-  discardBefore(timeMs: number): void {
+  /** Discards the words that the search at `timeMs` no longer needs. */
+  discardOldWords(timeMs: number): void {
     this.words = this.words.filter(
-      (word) => word.endMs + word.toleranceMs >= timeMs,
+      ({ endMs }) => endMs > timeMs - STATION_RANGE_MS,
+    );
+  }
+
+  hasStation(toneHz: number, timeMs: number): boolean {
+    return this.words.some(
+      (word) =>
+        Math.abs(word.toneHz - toneHz) < STATION_RANGE_HZ &&
+        timeMs > word.startMs - STATION_RANGE_MS &&
+        timeMs < word.endMs + STATION_RANGE_MS,
     );
   }
 
@@ -69,8 +82,9 @@ export class LiveCopy {
   /** Log-weight of reading `symbol` as ending at `timeMs`. */
   scoreSymbol(symbol: string, timeMs: number, endsWord: boolean): number {
     const { liveSymbol, liveBoundaryBonus } = this.weights;
-    for (const { startMs, toleranceMs, characters } of this.words) {
+    for (const { startMs, endMs, toleranceMs, characters } of this.words) {
       if (startMs > timeMs) break;
+      if (endMs + toleranceMs < timeMs) continue;
       for (let index = 0; index < characters.length; index++) {
         const character = characters[index];
         if (character.symbol !== symbol) continue;

@@ -24,6 +24,7 @@ export class PrefixSearch {
   private readonly decider = new WordDecider(this.beam);
   private timeMs = 0;
   private toneHz = 0;
+  private isConfirmed = false;
   private languageScale = 1;
 
   constructor(
@@ -37,7 +38,8 @@ export class PrefixSearch {
     this.toneHz = toneHz;
     this.languageScale =
       clearLanguageScale + (1 - clearLanguageScale) * ambiguity;
-    this.liveCopy.discardBefore(this.timeMs);
+    this.isConfirmed = this.liveCopy.hasStation(toneHz, this.timeMs);
+    this.liveCopy.discardOldWords(this.timeMs);
     this.advanceBeam(transitions);
     return this.decider.decideWords(this.timeMs);
   }
@@ -98,6 +100,7 @@ export class PrefixSearch {
       startMs: source.symbolStartMs,
       endMs: this.timeMs,
       toneHz: this.toneHz,
+      isConfirmed: this.isConfirmed,
     };
   }
 }

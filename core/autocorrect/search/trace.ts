@@ -8,6 +8,8 @@ export interface Trace {
   startMs: number;
   endMs: number;
   toneHz: number;
+  /** Whether the live decoder heard a station near this tone and time. */
+  isConfirmed: boolean;
 }
 
 export interface DecidedSymbol extends Trace {
