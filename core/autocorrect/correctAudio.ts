@@ -30,7 +30,7 @@ export async function correctAudio(
     weights = SEARCH_WEIGHTS,
   }: CorrectionOptions,
 ): Promise<void> {
-  const liveCopy = new LiveCopy(weights);
+  const liveCopy = new LiveCopy();
   const network = new NetworkStream(runModel);
   const transcriber = new Transcriber(
     new PrefixSearch(weights, liveCopy),

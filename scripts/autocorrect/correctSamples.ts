@@ -15,6 +15,7 @@ export const NETWORK_ONLY_WEIGHTS: SearchWeights = {
   clearLanguageScale: 0,
   liveSymbol: 0,
   liveBoundaryBonus: 0,
+  clearWordGapBonus: 0,
   repetitionBonus: 0,
 };
 

@@ -3,7 +3,6 @@ import type { DecodedCharacter, DecodedWord } from '@/core/decoder/types';
 import { getWordText } from '@/core/transcript/text';
 
 import { computeEndUnits } from './nominalTiming';
-import type { SearchWeights } from './weights';
 
 /** Half the distance between the ends of two Es, the closest two symbols. */
 const TIME_TOLERANCE_UNITS = 2;
@@ -15,6 +14,13 @@ const MIN_REPEATED_WORD_LENGTH = 3;
 /** The live decoder's surest characters are wrong about this often. */
 const MIN_ERROR_PROBABILITY = 1e-3;
 
+interface LiveSymbol extends DecodedCharacter {
+  /** -ln P(the symbol is wrong). */
+  certainty: number;
+  endMs: number;
+  endsWord: boolean;
+}
+
 interface LiveWord {
   text: string;
   startMs: number;
@@ -22,7 +28,7 @@ interface LiveWord {
   toneHz: number;
   toleranceMs: number;
   minConfidence: number;
-  characters: (DecodedCharacter & { certainty: number; endMs: number })[];
+  symbols: LiveSymbol[];
 }
 
 /**
@@ -31,8 +37,6 @@ interface LiveWord {
  */
 export class LiveCopy {
   private words: LiveWord[] = [];
-
-  constructor(private readonly weights: SearchWeights) {}
 
   appendWords(words: DecodedWord[]): void {
     for (const word of words) {
@@ -46,11 +50,12 @@ export class LiveCopy {
         toneHz: word.toneHz,
         toleranceMs: TIME_TOLERANCE_UNITS * ditMs,
         minConfidence: Math.min(...characters.map((item) => item.confidence)),
-        characters: characters.map(({ symbol, confidence }, index) => ({
+        symbols: characters.map(({ symbol, confidence }, index) => ({
           symbol,
           confidence,
           certainty: -Math.log(1 - confidence + MIN_ERROR_PROBABILITY),
           endMs: startMs + endUnits[index] * ditMs,
+          endsWord: index === characters.length - 1,
         })),
       });
     }
@@ -79,28 +84,21 @@ export class LiveCopy {
     )?.toneHz;
   }
 
-  /** Log-weight of reading `symbol` as ending at `timeMs`. */
-  scoreSymbol(symbol: string, timeMs: number, endsWord: boolean): number {
-    const { liveSymbol, liveBoundaryBonus } = this.weights;
-    for (const { startMs, endMs, toleranceMs, characters } of this.words) {
+  /** Returns the live decoder's `symbol` that ends at about `timeMs`, if any. */
+  findSymbol(symbol: string, timeMs: number): LiveSymbol | undefined {
+    for (const { startMs, endMs, toleranceMs, symbols } of this.words) {
       if (startMs > timeMs) break;
       if (endMs + toleranceMs < timeMs) continue;
-      for (let index = 0; index < characters.length; index++) {
-        const character = characters[index];
-        if (character.symbol !== symbol) continue;
-        if (Math.abs(character.endMs - timeMs) > toleranceMs) continue;
-        const hasSameBoundary = endsWord === (index === characters.length - 1);
-        return (
-          liveSymbol * character.certainty +
-          (hasSameBoundary ? liveBoundaryBonus * character.confidence : 0)
-        );
+      for (const item of symbols) {
+        const isSimultaneous = Math.abs(item.endMs - timeMs) <= toleranceMs;
+        if (isSimultaneous && item.symbol === symbol) return item;
       }
     }
-    return 0;
+    return undefined;
   }
 
-  /** Log-weight of reading the word `text` as ending at `timeMs`. */
-  scoreWord(text: string, timeMs: number): number {
+  /** Confidence that the word `text` is sent again after `timeMs`. */
+  getRepetitionConfidence(text: string, timeMs: number): number {
     if (text.length < MIN_REPEATED_WORD_LENGTH) return 0;
     let confidence = 0;
     for (const word of this.words) {
@@ -108,6 +106,6 @@ export class LiveCopy {
         confidence = Math.max(confidence, word.minConfidence);
       }
     }
-    return confidence * this.weights.repetitionBonus;
+    return confidence;
   }
 }

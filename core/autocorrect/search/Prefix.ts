@@ -10,7 +10,7 @@ import { MORSE_PATTERNS } from '@/core/morse/alphabet';
 
 import type { SearchWeights } from './weights';
 
-const SYMBOLS_BY_PATTERN = new Map(
+export const SYMBOLS_BY_PATTERN = new Map(
   Object.entries(MORSE_PATTERNS).map(([symbol, pattern]) => [pattern, symbol]),
 );
 

@@ -3,15 +3,29 @@ import {
   KEY_STATE_COUNT,
   TRANSITION_COUNT,
 } from '@/core/autocorrect/keyStates';
-import { WORD_GAP } from '@/core/decoder/search/segmentKinds';
+import {
+  CHARACTER_GAP,
+  ELEMENT_GAP,
+  WORD_GAP,
+} from '@/core/decoder/search/segmentKinds';
 
 import type { RatedBlock } from './ambiguity';
 import { Beam, Hypothesis } from './Beam';
 import type { LiveCopy } from './LiveCopy';
-import { createEmptyPrefix, extendPrefix } from './Prefix';
+import {
+  createEmptyPrefix,
+  extendPrefix,
+  type Prefix,
+  SYMBOLS_BY_PATTERN,
+} from './Prefix';
 import type { DecidedSymbol, Trace } from './trace';
 import type { SearchWeights } from './weights';
 import { WordDecider } from './WordDecider';
+
+/** Chance that a sender left no gap where the live decoder ends a symbol. */
+const RUN_TOGETHER_PROBABILITY = 1e-3;
+/** Makes a little doubt, of either decoder, cancel `clearWordGapBonus`. */
+const CLARITY_EXPONENT = 3;
 
 /** One step in which every state leads to a word gap. */
 const FINAL_TRANSITIONS = new Float32Array(TRANSITION_COUNT).map((_, index) =>
@@ -25,7 +39,7 @@ export class PrefixSearch {
   private timeMs = 0;
   private toneHz = 0;
   private isConfirmed = false;
-  private languageScale = 1;
+  private ambiguity = 0;
 
   constructor(
     private readonly weights: SearchWeights,
@@ -34,10 +48,8 @@ export class PrefixSearch {
 
   /** Returns the symbols of the words that this block decides. */
   process({ toneHz, transitions, ambiguity }: RatedBlock): DecidedSymbol[] {
-    const { clearLanguageScale } = this.weights;
     this.toneHz = toneHz;
-    this.languageScale =
-      clearLanguageScale + (1 - clearLanguageScale) * ambiguity;
+    this.ambiguity = ambiguity;
     this.isConfirmed = this.liveCopy.hasStation(toneHz, this.timeMs);
     this.liveCopy.discardOldWords(this.timeMs);
     this.advanceBeam(transitions);
@@ -66,14 +78,17 @@ export class PrefixSearch {
     state: number,
     probability: number,
   ): void => {
+    if (state === ELEMENT_GAP && this.isLiveSymbolEnd(source)) {
+      const splitProbability = probability * RUN_TOGETHER_PROBABILITY;
+      this.followTransition(source, CHARACTER_GAP, splitProbability);
+    }
     source.successors ??= new Array(KEY_STATE_COUNT);
     const target = (source.successors[state] ??= new Hypothesis(
       extendPrefix(source.prefix, state, this.weights),
     ));
     const { symbol, logWeight } = target.prefix;
     const score = symbol
-      ? this.languageScale * logWeight +
-        this.scoreLiveCopy(source, symbol, state)
+      ? this.scoreSymbol(source, target.prefix, symbol)
       : logWeight;
     const weight = score === 0 ? 1 : Math.exp(score);
     if (!this.beam.addContribution(target, probability * weight)) return;
@@ -82,13 +97,44 @@ export class PrefixSearch {
       source.prefix.pattern === '' ? this.timeMs : source.symbolStartMs;
   };
 
-  private scoreLiveCopy(source: Hypothesis, symbol: string, state: number) {
-    const { liveCopy, timeMs } = this;
-    const endsWord = state === WORD_GAP;
-    const wordScore = endsWord
-      ? liveCopy.scoreWord(source.prefix.context.word + symbol, timeMs)
-      : 0;
-    return liveCopy.scoreSymbol(symbol, timeMs, endsWord) + wordScore;
+  private isLiveSymbolEnd({ prefix }: Hypothesis): boolean {
+    const symbol = SYMBOLS_BY_PATTERN.get(prefix.pattern);
+    return Boolean(symbol && this.liveCopy.findSymbol(symbol, this.timeMs));
+  }
+
+  /** Log-weight of ending `symbol` now, for agreeing with the live decoder. */
+  private scoreAgreement(symbol: string, endsWord: boolean): number {
+    const { weights } = this;
+    const live = this.liveCopy.findSymbol(symbol, this.timeMs);
+    if (!live) return 0;
+    const symbolScore = weights.liveSymbol * live.certainty;
+    if (live.endsWord !== endsWord) return symbolScore;
+    const clarity =
+      ((1 - this.ambiguity) * live.confidence) ** CLARITY_EXPONENT;
+    return (
+      symbolScore +
+      weights.liveBoundaryBonus * live.confidence +
+      (endsWord ? weights.clearWordGapBonus * clarity : 0)
+    );
+  }
+
+  private scoreSymbol(
+    source: Hypothesis,
+    target: Prefix,
+    symbol: string,
+  ): number {
+    const { clearLanguageScale, repetitionBonus } = this.weights;
+    const languageScale =
+      clearLanguageScale + (1 - clearLanguageScale) * this.ambiguity;
+    const endsWord = target.state === WORD_GAP;
+    const score =
+      languageScale * target.logWeight + this.scoreAgreement(symbol, endsWord);
+    if (!endsWord) return score;
+    const word = source.prefix.context.word + symbol;
+    return (
+      score +
+      repetitionBonus * this.liveCopy.getRepetitionConfidence(word, this.timeMs)
+    );
   }
 
   private extendTrace(source: Hypothesis, symbol: string): Trace {

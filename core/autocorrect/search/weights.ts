@@ -14,19 +14,22 @@ export interface SearchWeights {
   liveSymbol: number;
   /** For ending, or not ending, a word as the live decoder does. */
   liveBoundaryBonus: number;
+  /** Added for its word gaps in a clear signal, which are seldom wrong. */
+  clearWordGapBonus: number;
   /** For a word that is sent again shortly afterwards. */
   repetitionBonus: number;
 }
 
 /** Fitted on simulated clips and on the training recordings. */
 export const SEARCH_WEIGHTS: SearchWeights = {
-  symbol: 0.75,
+  symbol: 0.9,
   boundary: 0.9,
   elementBonus: 0.6,
-  symbolBonus: 1.1,
+  symbolBonus: 1.2,
   wordBonus: 0.9,
-  clearLanguageScale: 0.3,
-  liveSymbol: 0.4,
-  liveBoundaryBonus: 0.8,
+  clearLanguageScale: 0.35,
+  liveSymbol: 0.5,
+  liveBoundaryBonus: 1,
+  clearWordGapBonus: 6,
   repetitionBonus: 3,
 };
