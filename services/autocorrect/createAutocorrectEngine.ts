@@ -1,5 +1,6 @@
 import { correctAudio } from '@/core/autocorrect/correctAudio';
 import { Resampler } from '@/core/dsp/Resampler';
+import { convertMsToSamples } from '@/core/dsp/sampleRate';
 import { getWordText } from '@/core/transcript/text';
 import type { AudioSource } from '@/core/wav/AudioSource';
 import { WavReader } from '@/core/wav/WavReader';
@@ -11,7 +12,8 @@ import type { AutocorrectEngine } from './AutocorrectEngine';
 import type { InferenceModel, LoadInferenceModel } from './InferenceModel';
 
 /** Audio per unit of work, which then takes less than a frame on a phone. */
-const CHUNK_DURATION_MS = 80;
+const CHUNK_LENGTH = convertMsToSamples(100);
+const READ_DURATION_MS = 1000;
 
 interface EngineServices {
   files: Pick<FileStore, 'openForReading'>;
@@ -21,8 +23,11 @@ interface EngineServices {
 
 function* readResampledChunks(audio: AudioSource): Generator<Float32Array> {
   const resampler = new Resampler(audio.sampleRateHz);
-  for (const chunk of audio.readChunks(CHUNK_DURATION_MS)) {
-    yield resampler.process(chunk);
+  for (const input of audio.readChunks(READ_DURATION_MS)) {
+    const samples = resampler.process(input);
+    for (let start = 0; start < samples.length; start += CHUNK_LENGTH) {
+      yield samples.subarray(start, start + CHUNK_LENGTH);
+    }
   }
 }
 

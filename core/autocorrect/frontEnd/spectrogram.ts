@@ -37,32 +37,49 @@ export function createHannWindow(length: number): Float32Array {
   );
 }
 
-const WINDOW = createHannWindow(WINDOW_LENGTH);
+/** The band ends below 2 kHz, so the transform runs at half the sample rate. */
+const FFT_SIZE = WINDOW_LENGTH / 2;
+const WINDOW = createHannWindow(FFT_SIZE);
+const HALF_BAND_TAP_COUNT = 7;
+
+/** Halves the sample rate behind a half-band filter. */
+function decimate(input: Float32Array, output: Float32Array): void {
+  for (let index = 0, start = 0; index < output.length; index++, start += 2) {
+    output[index] =
+      input[start + 3] +
+      (9 / 16) * (input[start + 2] + input[start + 4]) -
+      (1 / 16) * (input[start] + input[start + 6]);
+  }
+}
 
 /** Computes the complex short-time spectrum of each block of samples. */
 export function createSpectrogramStage(): Stage<
   Float32Array,
   SpectrogramBlock
 > {
-  const history = new Float32Array(HOP_LENGTH + BLOCK_LENGTH);
-  const first = new Float64Array(WINDOW_LENGTH);
-  const second = new Float64Array(WINDOW_LENGTH);
+  const overlapLength = HOP_LENGTH + HALF_BAND_TAP_COUNT;
+  const history = new Float32Array(overlapLength + BLOCK_LENGTH);
+  const decimated = new Float32Array((HOP_LENGTH + BLOCK_LENGTH) / 2);
+  const first = new Float64Array(FFT_SIZE);
+  const second = new Float64Array(FFT_SIZE);
 
   return createWindowStage(0, (samples) => {
-    history.copyWithin(0, BLOCK_LENGTH).set(samples, HOP_LENGTH);
+    history.copyWithin(0, BLOCK_LENGTH).set(samples, overlapLength);
+    decimate(history, decimated);
     const real = new Float32Array(BIN_COUNT * HOPS_PER_BLOCK);
     const imaginary = new Float32Array(BIN_COUNT * HOPS_PER_BLOCK);
     // One complex transform takes two real windows; symmetry separates them.
     for (let hop = 0; hop < HOPS_PER_BLOCK; hop += 2) {
-      const start = hop * HOP_LENGTH;
-      for (let index = 0; index < WINDOW_LENGTH; index++) {
-        first[index] = WINDOW[index] * history[start + index];
-        second[index] = WINDOW[index] * history[start + HOP_LENGTH + index];
+      const firstStart = (hop * FFT_SIZE) >> 1;
+      const secondStart = firstStart + (FFT_SIZE >> 1);
+      for (let index = 0; index < FFT_SIZE; index++) {
+        first[index] = WINDOW[index] * decimated[firstStart + index];
+        second[index] = WINDOW[index] * decimated[secondStart + index];
       }
       applyFft({ real: first, imaginary: second });
       for (let bin = 0; bin < BIN_COUNT; bin++) {
         const positive = FIRST_BIN + bin;
-        const negative = WINDOW_LENGTH - positive;
+        const negative = FFT_SIZE - positive;
         const index = bin * HOPS_PER_BLOCK + hop;
         real[index] = first[positive] + first[negative];
         imaginary[index] = second[positive] - second[negative];

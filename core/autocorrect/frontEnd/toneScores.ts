@@ -56,11 +56,21 @@ function measurePowers(spectrogram: SpectrogramBlock): PowerBlock {
   return { spectrogram, meanPowers, minPowers };
 }
 
+const sortedPowers = new Float32Array(2 * NOISE_RADIUS_BINS + 1);
+
+/** Sorts by insertion, since allocating for each bin costs more than sorting. */
 function computeLocalMedian(powers: Float32Array, bin: number): number {
-  const nearbyPowers = powers
-    .slice(Math.max(0, bin - NOISE_RADIUS_BINS), bin + NOISE_RADIUS_BINS + 1)
-    .sort();
-  return nearbyPowers[nearbyPowers.length >> 1];
+  const firstBin = Math.max(0, bin - NOISE_RADIUS_BINS);
+  const count = Math.min(powers.length, bin + NOISE_RADIUS_BINS + 1) - firstBin;
+  for (let length = 0; length < count; length++) {
+    const power = powers[firstBin + length];
+    let index = length;
+    for (; index > 0 && sortedPowers[index - 1] > power; index--) {
+      sortedPowers[index] = sortedPowers[index - 1];
+    }
+    sortedPowers[index] = power;
+  }
+  return sortedPowers[count >> 1];
 }
 
 function findMinPower(blocks: (PowerBlock | null)[], bin: number): number {
