@@ -88,7 +88,7 @@ export interface Interval {
   endMs: number;
 }
 
-export interface KeyedCharacter {
+interface KeyedCharacter {
   symbol: string;
   marks: Interval[];
 }

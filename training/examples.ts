@@ -28,7 +28,7 @@ const MUTED_EXAMPLE_FRACTION = 0.08;
 const MAX_TRACKING_ERROR_HZ = 45;
 const MAX_MISSED_MARK_FRACTION = 0.05;
 
-export interface Example {
+interface Example {
   blocks: FeatureBlock[];
   /** The step at which each key state begins. The first follows a word gap. */
   edges: [step: number, state: number][];

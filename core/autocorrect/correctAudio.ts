@@ -5,13 +5,14 @@ import { convertSamplesToMs } from '@/core/dsp/sampleRate';
 import { BLOCK_MS } from './blocks';
 import { extractFeatures } from './frontEnd/extractFeatures';
 import type { FeatureBlock } from './frontEnd/features';
+import { LiveFallback } from './LiveFallback';
 import { NetworkStream, type RunModel } from './NetworkStream';
 import { LiveCopy } from './search/LiveCopy';
 import { PrefixSearch } from './search/PrefixSearch';
 import { SEARCH_WEIGHTS, type SearchWeights } from './search/weights';
 import { Transcriber } from './Transcriber';
 
-export interface CorrectionOptions {
+interface CorrectionOptions {
   runModel: RunModel;
   /** Receives each word once it is final, in order. */
   onWord: (word: DecodedWord) => void;
@@ -31,22 +32,28 @@ export async function correctAudio(
   }: CorrectionOptions,
 ): Promise<void> {
   const liveCopy = new LiveCopy();
+  const fallback = new LiveFallback(onWord);
   const network = new NetworkStream(runModel);
   const transcriber = new Transcriber(
     new PrefixSearch(weights, liveCopy),
-    onWord,
+    (word) => fallback.emitWord(word),
   );
   // Reading and searching count half each, as the search runs behind.
   let processedMs = 0;
 
+  function appendLiveWords(words: DecodedWord[]): void {
+    liveCopy.appendWords(words);
+    fallback.appendLiveWords(words);
+  }
+
   function* decodeLive(): Generator<Float32Array> {
     const decoder = new LiveDecoder();
     for (const chunk of chunks) {
-      liveCopy.appendWords(decoder.process(chunk));
+      appendLiveWords(decoder.process(chunk));
       processedMs += convertSamplesToMs(chunk.length) / 2;
       yield chunk;
     }
-    liveCopy.appendWords(decoder.flush());
+    appendLiveWords(decoder.flush());
   }
 
   async function processFeatures(features: FeatureBlock | null): Promise<void> {
@@ -64,4 +71,5 @@ export async function correctAudio(
   }
   while (network.hasPendingBlocks()) await processFeatures(null);
   transcriber.flush();
+  fallback.flush();
 }

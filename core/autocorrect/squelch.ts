@@ -8,7 +8,7 @@ const PASSAGE_RANGE_MS = 20_000;
 
 export const SQUELCH_RADIUS_SYMBOLS = MIN_PASSAGE_SYMBOLS + 3;
 
-export interface GatedSymbol {
+interface GatedSymbol {
   symbol: DecidedSymbol;
   isMorse: boolean;
 }

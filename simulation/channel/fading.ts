@@ -4,7 +4,7 @@ import type { Fading } from '@/simulation/types';
 /** Enough scattered paths for a nearly Gaussian sum. */
 const PATH_COUNT = 12;
 
-export interface ComplexGain {
+interface ComplexGain {
   real: number;
   imaginary: number;
 }
