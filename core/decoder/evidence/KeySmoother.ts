@@ -123,8 +123,13 @@ function stepForward(
   const { gap, mark, edge } = frame;
   const { up: laterUp, down: laterDown } = later;
   const { up, down } = weights;
-  const upTotal = computeSum(up);
-  const scale = 1 / (upTotal + computeSum(down) + weights.silence);
+  let upTotal = 0;
+  let downTotal = 0;
+  for (let state = 0; state < STATE_COUNT; state++) {
+    upTotal += up[state];
+    downTotal += down[state];
+  }
+  const scale = 1 / (upTotal + downTotal + weights.silence);
   const jumps =
     JUMP_PROBABILITY * upTotal + START_PROBABILITY * weights.silence;
   diffuseLevels(weights);

@@ -1,4 +1,5 @@
 import { evaluateScaledBesselI0 } from '@/core/dsp/bessel';
+import { evaluateDecay } from '@/core/dsp/decay';
 import { clamp } from '@/core/dsp/statistics';
 
 import { CHANNEL_STATES } from './channelStates';
@@ -41,9 +42,6 @@ const EDGE_VARIANCE_RATIO = 0.15;
 
 /** Variance of an echo's amplitude, over its expected power. */
 const ECHO_VARIANCE_RATIO = 0.5;
-/** A density this far below its maximum is far below that of an outlier. */
-const NEGLIGIBLE_EXPONENT = -12;
-
 /** Keeps a square that rounds below zero from becoming NaN. */
 const ROUNDING_MARGIN = 1e-9;
 
@@ -75,20 +73,17 @@ function evaluateCarrierDensity(
       evidence * (evidence + 2 * concentration * alignment) +
       ROUNDING_MARGIN,
   );
-  const exponent =
-    resultant -
-    concentration -
-    (magnitude * magnitude + amplitude * amplitude) / variance;
-  if (exponent < NEGLIGIBLE_EXPONENT) return 0;
-  return (
-    (Math.exp(exponent) * evaluateScaledBesselI0(resultant)) /
-    (normalizer * variance)
+  const decay = evaluateDecay(
+    (magnitude * magnitude + amplitude * amplitude) / variance +
+      concentration -
+      resultant,
   );
+  if (decay === 0) return 0;
+  return (decay * evaluateScaledBesselI0(resultant)) / (normalizer * variance);
 }
 
 function evaluateNoiseDensity(power: number, variance: number): number {
-  const exponent = -power / variance;
-  return exponent < NEGLIGIBLE_EXPONENT ? 0 : Math.exp(exponent) / variance;
+  return evaluateDecay(power / variance) / variance;
 }
 
 export function computeLikelihoods(

@@ -1,5 +1,5 @@
 import { evaluateDensity, PAUSE_PROBABILITY } from './durations';
-import type { Hypothesis, Mark } from './Hypothesis';
+import type { Hypothesis } from './Hypothesis';
 import {
   CHARACTER_GAP,
   ELEMENT_GAP,

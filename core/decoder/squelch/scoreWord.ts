@@ -34,6 +34,8 @@ const PURE_TIMING_TOLERANCE = 0.025;
  */
 const EDGE_FREEDOM = 1;
 const RHYTHM_SCORE_PER_MARK = 6;
+/** 0 dB at 30 WPM. A decaying note leaves more than that in its gaps. */
+const CLEAR_DIT_SNR = 100;
 /** The tone filter spreads a click over this many frames. */
 const MAX_CLICK_FRAMES = 3;
 
@@ -49,7 +51,9 @@ export function scoreWord(
     context.isLocked ? 0 : -MAX_PURITY_SCORE,
     MAX_PURITY_SCORE,
   );
-  if (!isDistinctive(word, purity)) {
+  const isClear =
+    purity === MAX_PURITY_SCORE && measures.ditSnr > CLEAR_DIT_SNR;
+  if (!isDistinctive(word, isClear)) {
     return { readability, likeness: Math.min(purity, 0) };
   }
 
@@ -72,8 +76,8 @@ function scoreRhythm(
 }
 
 /** One mark may be any beep, two may be notes, and clicks read as fast dits. */
-function isDistinctive({ marks }: SearchWord, purity: number): boolean {
-  const minMarkCount = purity < MAX_PURITY_SCORE ? 3 : 2;
+function isDistinctive({ marks }: SearchWord, isClear: boolean): boolean {
+  const minMarkCount = isClear ? 2 : 3;
   const frameCount = computeSum(
     marks.map((mark) => mark.endFrame - mark.startFrame),
   );
