@@ -18,6 +18,8 @@ const MIN_DRILL_GAP_COUNT = 3;
 /** Relative to the short gaps. Between these, the search's choice stands. */
 const MAX_CHARACTER_GAP_RATIO = 1.25;
 const MIN_WORD_GAP_RATIO = 1.9;
+/** Error of a measured gap that was keyed as a standard word gap. */
+const WORD_GAP_TOLERANCE_UNITS = 1.2;
 
 export interface SpacedSymbol extends DecidedSymbol {
   /** The station's dit and word gap around this symbol. */
@@ -47,7 +49,7 @@ function classifyGap(
   // Even gaps: single symbols as in a drill, or one Farnsworth word.
   const isDrill =
     gapsMs.length >= SPACING_RADIUS_SYMBOLS ||
-    Math.abs(shortGapUnits - WORD_GAP_UNITS) < 1;
+    Math.abs(shortGapUnits - WORD_GAP_UNITS) < WORD_GAP_TOLERANCE_UNITS;
   return isDrill ? true : undefined;
 }
 
@@ -68,7 +70,11 @@ function respaceSymbol(
     0.5,
   );
   const gapMs = gapsMs[symbols.indexOf(center) - 1] ?? Infinity;
-  const startsWord = classifyGap(gapMs, gapsMs, ditMs) ?? center.startsWord;
+  const isLiveWordGap =
+    Boolean(window[SPACING_RADIUS_SYMBOLS - 1]?.endsLiveWord) &&
+    gapMs > (WORD_GAP_UNITS - WORD_GAP_TOLERANCE_UNITS) * ditMs;
+  const startsWord =
+    classifyGap(gapMs, gapsMs, ditMs) ?? (center.startsWord || isLiveWordGap);
   const characterGapMs =
     gapsMs.length < MIN_GAP_COUNT
       ? CHARACTER_GAP_UNITS * ditMs
@@ -79,7 +85,8 @@ function respaceSymbol(
 
 /**
  * Settles the word boundaries of Farnsworth text. Its gaps last seconds, so
- * the network sees too few of them at once to tell the two kinds apart.
+ * the network sees too few of them at once to tell the two kinds apart. Also
+ * keeps each full-length word gap that the live decoder found.
  */
 export function createSpacingStage(): Stage<DecidedSymbol, SpacedSymbol> {
   return createWindowStage(SPACING_RADIUS_SYMBOLS, respaceSymbol);

@@ -15,7 +15,6 @@ export const NETWORK_ONLY_WEIGHTS: SearchWeights = {
   clearLanguageScale: 0,
   liveSymbol: 0,
   liveBoundaryBonus: 0,
-  clearWordGapBonus: 0,
   repetitionBonus: 0,
 };
 

@@ -24,8 +24,6 @@ import { WordDecider } from './WordDecider';
 
 /** Chance that a sender left no gap where the live decoder ends a symbol. */
 const RUN_TOGETHER_PROBABILITY = 1e-3;
-/** Makes a little doubt, of either decoder, cancel `clearWordGapBonus`. */
-const CLARITY_EXPONENT = 3;
 
 /** One step in which every state leads to a word gap. */
 const FINAL_TRANSITIONS = new Float32Array(TRANSITION_COUNT).map((_, index) =>
@@ -107,15 +105,11 @@ export class PrefixSearch {
     const { weights } = this;
     const live = this.liveCopy.findSymbol(symbol, this.timeMs);
     if (!live) return 0;
-    const symbolScore = weights.liveSymbol * live.certainty;
-    if (live.endsWord !== endsWord) return symbolScore;
-    const clarity =
-      ((1 - this.ambiguity) * live.confidence) ** CLARITY_EXPONENT;
-    return (
-      symbolScore +
-      weights.liveBoundaryBonus * live.confidence +
-      (endsWord ? weights.clearWordGapBonus * clarity : 0)
-    );
+    const boundaryScore =
+      live.endsWord === endsWord
+        ? weights.liveBoundaryBonus * live.confidence
+        : 0;
+    return weights.liveSymbol * live.certainty + boundaryScore;
   }
 
   private scoreSymbol(
@@ -147,6 +141,8 @@ export class PrefixSearch {
       endMs: this.timeMs,
       toneHz: this.toneHz,
       isConfirmed: this.isConfirmed,
+      endsLiveWord:
+        this.liveCopy.findSymbol(symbol, this.timeMs)?.endsWord ?? false,
     };
   }
 }

@@ -10,6 +10,8 @@ export interface Trace {
   toneHz: number;
   /** Whether the live decoder heard a station near this tone and time. */
   isConfirmed: boolean;
+  /** Whether it read this symbol too, as the last of a word. */
+  endsLiveWord: boolean;
 }
 
 export interface DecidedSymbol extends Trace {

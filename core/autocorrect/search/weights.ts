@@ -14,8 +14,6 @@ export interface SearchWeights {
   liveSymbol: number;
   /** For ending, or not ending, a word as the live decoder does. */
   liveBoundaryBonus: number;
-  /** Added for its word gaps in a clear signal, which are seldom wrong. */
-  clearWordGapBonus: number;
   /** For a word that is sent again shortly afterwards. */
   repetitionBonus: number;
 }
@@ -27,9 +25,8 @@ export const SEARCH_WEIGHTS: SearchWeights = {
   elementBonus: 0.6,
   symbolBonus: 1.2,
   wordBonus: 0.9,
-  clearLanguageScale: 0.35,
-  liveSymbol: 0.5,
+  clearLanguageScale: 0.45,
+  liveSymbol: 0.6,
   liveBoundaryBonus: 1,
-  clearWordGapBonus: 6,
   repetitionBonus: 3,
 };
