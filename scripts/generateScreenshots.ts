@@ -72,10 +72,9 @@ async function callCq(page: Page): Promise<void> {
 
 async function correctWeakSignal(page: Page): Promise<void> {
   await page.getByLabel('Decode tab').click();
-  await clickButton(page, /^Clear/);
   await selectPanelOption(page, 'Scenario', 'Weak and hand-sent');
   await clickButton(page, 'Start');
-  await decodeUntil(page, 'RST');
+  await decodeUntil(page, 'LONDON');
   await clickButton(page, 'Stop');
   await clickButton(page, 'Recordings');
   await page.getByRole('button', { name: /UTC/ }).first().click();
