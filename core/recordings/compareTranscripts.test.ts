@@ -41,6 +41,12 @@ test.each([
     'DE K1ABC K',
     ['DE [K1ABD] K | DE [K1ABC] K'],
   ],
+  [
+    'a line that the correction divides',
+    'XGE DR OM',
+    'K1ABC\nGE DR OM',
+    [' | [K1ABC]', '[XGE] DR OM | [GE] DR OM'],
+  ],
   ['a removed word', 'CQ E CQ', 'CQ CQ', ['CQ [E] CQ | CQ CQ']],
   ['joined words', 'DE K1 ABC', 'DE K1ABC', ['DE [K1] [ABC] | DE [K1ABC]']],
   [

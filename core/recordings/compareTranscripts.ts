@@ -100,14 +100,30 @@ function arrangeRows(
     createAddedRow,
   );
   return leadingRows.concat(
-    lines.flatMap((original) => {
-      const corrected = groupIntoLines(original.words.flatMap(takeWordsAt));
-      return [
-        { original, corrected: corrected[0] ?? null },
-        ...corrected.slice(1).map(createAddedRow),
-      ];
-    }),
+    lines.flatMap((original) =>
+      pairWithLongestLine(
+        original,
+        groupIntoLines(original.words.flatMap(takeWordsAt)),
+      ),
+    ),
   );
+}
+
+/** The correction may divide one original line into several. */
+function pairWithLongestLine(
+  original: TranscriptLine,
+  correctedLines: TranscriptLine[],
+): TranscriptRow[] {
+  if (correctedLines.length === 0) {
+    return [{ original, corrected: null }];
+  }
+  const longestLine = correctedLines.reduce((longest, line) =>
+    line.words.length > longest.words.length ? line : longest,
+  );
+  return correctedLines.map((corrected) => ({
+    original: corrected === longestLine ? original : null,
+    corrected,
+  }));
 }
 
 function createAddedRow(corrected: TranscriptLine): TranscriptRow {
