@@ -11,7 +11,7 @@ import { LogbookErrorState } from '@/components/logbook/LogbookErrorState';
 import { Screen } from '@/components/Screen';
 import { useContactPages } from '@/hooks/logbook/useContactPages';
 import { useEditorNavigation } from '@/hooks/logbook/useEditorNavigation';
-import { useLogbookQuery } from '@/hooks/logbook/useLogbookQuery';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 import { getCallsignStatistics } from '@/services/logbook/contactStatistics';
 
@@ -37,7 +37,8 @@ export function CallsignDetailScreen({
 }
 
 function CallsignDetail({ callsign }: { callsign: string }) {
-  const statistics = useLogbookQuery(
+  const statistics = useDatabaseQuery(
+    'logbook',
     useCallback(
       (executor: SqlExecutor) => getCallsignStatistics(executor, callsign),
       [callsign],

@@ -9,7 +9,7 @@ import { LogbookBrowser } from '@/components/logbook/LogbookBrowser';
 import { LogbookErrorState } from '@/components/logbook/LogbookErrorState';
 import { LogbookFooter } from '@/components/logbook/LogbookFooter';
 import { Screen } from '@/components/Screen';
-import { useLogbookQuery } from '@/hooks/logbook/useLogbookQuery';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useStores } from '@/hooks/useStores';
 import { getLogbookStatistics } from '@/services/logbook/contactStatistics';
@@ -19,7 +19,7 @@ export function LogbookScreen() {
   const isBusy = useStore(logbook, (state) => state.activeTransfer !== null);
   const lastAddedId = useStore(logbook, (state) => state.lastAddedContactId);
   const isSearching = useIsKeyboardVisible();
-  const statistics = useLogbookQuery(getLogbookStatistics);
+  const statistics = useDatabaseQuery('logbook', getLogbookStatistics);
   const isLoaded = statistics.status === 'success';
   const hasContacts = isLoaded && statistics.data.contactCount > 0;
   const importButtonProps = {

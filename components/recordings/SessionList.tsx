@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
-import { useRecordingsQuery } from '@/hooks/recordings/useRecordingsQuery';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import {
   listSessions,
   measureStorageUsage,
@@ -16,8 +16,8 @@ import { describeStorageUsage } from './sessionLabels';
 import { SessionRow } from './SessionRow';
 
 export function SessionList() {
-  const sessions = useRecordingsQuery(listSessions);
-  const usage = useRecordingsQuery(measureStorageUsage);
+  const sessions = useDatabaseQuery('recordings', listSessions);
+  const usage = useDatabaseQuery('recordings', measureStorageUsage);
   if (sessions.status === 'loading' || usage.status === 'loading') {
     return <LoadingState />;
   }

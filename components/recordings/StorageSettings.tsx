@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { SettingRow } from '@/components/SettingRow';
 import { formatStorageSize } from '@/core/recordings/formatSession';
 import { formatCount } from '@/core/text/formatCount';
-import { useRecordingsQuery } from '@/hooks/recordings/useRecordingsQuery';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useStores } from '@/hooks/useStores';
 import { measureStorageUsage } from '@/services/recordings/sessionRepository';
 
@@ -14,7 +14,7 @@ const PENDING_DESCRIPTIONS = {
 
 export function StorageSettings() {
   const { recordings } = useStores();
-  const usage = useRecordingsQuery(measureStorageUsage);
+  const usage = useDatabaseQuery('recordings', measureStorageUsage);
   const isLoaded = usage.status === 'success';
   return (
     <>

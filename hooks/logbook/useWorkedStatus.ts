@@ -3,12 +3,12 @@ import { useCallback } from 'react';
 import type { WorkedStatus } from '@/core/logbook/Contact';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 import { getWorkedStatus } from '@/services/logbook/contactStatistics';
-
-import { useLogbookQuery } from './useLogbookQuery';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 /** Returns null until the logbook has answered. */
 export function useWorkedStatus(callsign: string): WorkedStatus | null {
-  const result = useLogbookQuery(
+  const result = useDatabaseQuery(
+    'logbook',
     useCallback(
       (executor: SqlExecutor) => getWorkedStatus(executor, callsign),
       [callsign],
