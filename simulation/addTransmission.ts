@@ -1,5 +1,6 @@
+import { convertDbToAmplitude } from '@/core/dsp/decibels';
+
 import { createFadingProcess } from './channel/fading';
-import { convertDbToAmplitude } from './decibels';
 import { listMarks } from './keyText';
 import type { Random } from './Random';
 import type { KeyedWord, Transmission, Waveform } from './types';

@@ -4,13 +4,11 @@ import {
   convertWpmToDitMs,
   DAH_UNITS,
   ELEMENT_GAP_UNITS,
-  WORD_GAP_UNITS,
+  WORD_GAP_RATIO,
 } from '@/core/morse/timing';
 
 import type { Random } from './Random';
 import type { Interval, KeyedWord, Keying, KeyProfile, KeyType } from './types';
-
-const WORD_GAP_RATIO = WORD_GAP_UNITS / CHARACTER_GAP_UNITS;
 
 const KEY_PROFILES: Record<KeyType, KeyProfile> = {
   machine: {

@@ -1,3 +1,4 @@
+import { convertDbToAmplitude } from '@/core/dsp/decibels';
 import { clamp } from '@/core/dsp/statistics';
 
 import type { Channel } from './Channel';
@@ -11,17 +12,14 @@ const IDLE_NOISE_LEVEL = 0.15;
 /** A threshold of 0 would make every frame a mark. */
 const MIN_MANUAL_THRESHOLD = 0.01;
 
-function getManualGain({ gainDb }: ManualLevels): number {
-  return 10 ** (gainDb / 20);
-}
-
 /**
  * Returns the tone amplitude that reaches the manual threshold after the manual
  * gain.
  */
 export function computeManualThreshold(levels: ManualLevels): number {
   return (
-    Math.max(levels.threshold, MIN_MANUAL_THRESHOLD) / getManualGain(levels)
+    Math.max(levels.threshold, MIN_MANUAL_THRESHOLD) /
+    convertDbToAmplitude(levels.gainDb)
   );
 }
 
@@ -56,7 +54,7 @@ export function readLevelMeter(
 ): Pick<SignalStatus, 'level' | 'threshold'> {
   const { power, noisePower, peakPower } = measurePowers(band, channel);
   const gain = manualLevels
-    ? getManualGain(manualLevels)
+    ? convertDbToAmplitude(manualLevels.gainDb)
     : 1 / Math.sqrt(peakPower + MIN_POWER);
   const convertToLevel = (value: number) =>
     clamp(gain * Math.sqrt(Math.abs(value)), 0, 1);

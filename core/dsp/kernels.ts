@@ -1,3 +1,5 @@
+import { computeSum } from './statistics';
+
 /** Hann window: 1 at `position` 0, falling to 0 at -1 and 1. */
 export function evaluateHann(position: number): number {
   return Math.abs(position) < 1 ? 0.5 + 0.5 * Math.cos(Math.PI * position) : 0;
@@ -17,6 +19,6 @@ export function createLowPassKernel(
     const sinc = angle === 0 ? 1 : Math.sin(angle) / angle;
     return sinc * evaluateHann((2 * (index - center)) / tapCount);
   });
-  const gain = kernel.reduce((sum, tap) => sum + tap, 0);
+  const gain = computeSum(kernel);
   return kernel.map((tap) => tap / gain);
 }

@@ -36,3 +36,8 @@ export function computeSum(values: ArrayLike<number>): number {
   for (let index = 0; index < values.length; index++) sum += values[index];
   return sum;
 }
+
+/** NaN for no values. */
+export function computeMean(values: ArrayLike<number>): number {
+  return computeSum(values) / values.length;
+}

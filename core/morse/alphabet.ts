@@ -56,6 +56,9 @@ export const MORSE_PATTERNS: Readonly<Record<string, string>> = {
   '<SOS>': '...---...',
 };
 
+export const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+export const DIGITS = [...'0123456789'];
+
 /** Splits `text` into characters, keeping each prosign such as `<KN>` whole. */
 export function splitSymbols(text: string): string[] {
   return text.match(/<[A-Z]+>|[^]/gu) ?? [];

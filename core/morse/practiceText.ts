@@ -1,9 +1,8 @@
+import { DIGITS, LETTERS } from './alphabet';
+
 /** Short enough to copy by ear in one pass: 30 s at 10 WPM. */
 const ITEM_COUNT = 5;
 const GROUP_LENGTH = 5;
-
-const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
-const DIGITS = [...'0123456789'];
 
 /** Words of a usual contact and of plain English; every letter occurs. */
 const WORDS = `

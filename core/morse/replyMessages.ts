@@ -3,6 +3,7 @@ import {
   SEND_WPM_RANGE,
   type NumericRange,
 } from '@/constants/limits';
+import { clamp } from '@/core/dsp/statistics';
 
 const CALLSIGN_FIELD = '{callsign}';
 const OWN_CALL_FIELD = '{ownCall}';
@@ -97,7 +98,7 @@ export function setReplyText(
 }
 
 function roundIntoRange(value: number, { min, max }: NumericRange): number {
-  return Math.min(max, Math.max(min, Math.round(value)));
+  return clamp(Math.round(value), min, max);
 }
 
 /** On a sideband radio the tone sets the frequency, so it matches theirs. */

@@ -1,4 +1,6 @@
+import { convertDbToAmplitude } from '@/core/dsp/decibels';
 import { SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
+import { clamp } from '@/core/dsp/statistics';
 
 /** 30 dB lifts input at -60 dBFS into the range where µ-law is most precise. */
 const MAX_GAIN = 32;
@@ -31,12 +33,12 @@ export class SlowGain {
 
   private chooseGain(block: Float32Array): number {
     const peak = findPeak(block);
-    const targetGain = Math.max(1, Math.min(MIN_OUTPUT_PEAK / peak, MAX_GAIN));
+    const targetGain = clamp(MIN_OUTPUT_PEAK / peak, 1, MAX_GAIN);
     const currentGain = this.gain ?? targetGain;
     const maxRiseDb = (RISE_DB_PER_S * block.length) / SAMPLE_RATE_HZ;
     const raisedGain = Math.min(
       targetGain,
-      currentGain * 10 ** (maxRiseDb / 20),
+      currentGain * convertDbToAmplitude(maxRiseDb),
     );
     return Math.min(Math.max(currentGain, raisedGain), MAX_OUTPUT_PEAK / peak);
   }

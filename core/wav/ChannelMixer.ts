@@ -1,3 +1,5 @@
+import { computeMean } from '@/core/dsp/statistics';
+
 /**
  * A channel counts as inverted when its covariance with the first is this many
  * standard errors below zero, which independent noise does not reach.
@@ -24,14 +26,6 @@ class PolarityDetector {
     const threshold = -INVERSION_STANDARD_ERRORS * Math.sqrt(squaredProductSum);
     return productSum < threshold ? -1 : 1;
   }
-}
-
-function computeMean(samples: Float32Array): number {
-  let sum = 0;
-  for (let index = 0; index < samples.length; index++) {
-    sum += samples[index];
-  }
-  return sum / samples.length;
 }
 
 /**

@@ -1,3 +1,5 @@
+import { clamp } from '@/core/dsp/statistics';
+
 import { PCM_FORMAT_TAG, SAMPLE_ENCODINGS } from './sampleEncodings';
 
 const MAX_INT16 = 0x7fff;
@@ -61,7 +63,7 @@ export function encodePcm16(samples: Float32Array): Uint8Array {
   const { bytesPerSample } = SAMPLE_ENCODINGS.pcm16;
   const view = new DataView(new ArrayBuffer(samples.length * bytesPerSample));
   for (let index = 0; index < samples.length; index++) {
-    const clipped = Math.max(-1, Math.min(1, samples[index]));
+    const clipped = clamp(samples[index], -1, 1);
     view.setInt16(
       index * bytesPerSample,
       Math.round(clipped * MAX_INT16),

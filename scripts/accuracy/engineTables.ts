@@ -1,7 +1,10 @@
 import { MIN_READABLE_CONFIDENCE } from '@/core/transcript/confidence';
-import { computeQuantile, computeSum } from '@/core/dsp/statistics';
+import {
+  computeMean,
+  computeQuantile,
+  computeSum,
+} from '@/core/dsp/statistics';
 
-import { computeMean } from './computeMean';
 import { formatNumber, formatTable } from './formatTable';
 import type { ClipResult } from './measureClip';
 import { normalizeText } from './scoreText';

@@ -1,7 +1,6 @@
 import { MS_PER_MINUTE } from '@/constants/limits';
-import { computeSum } from '@/core/dsp/statistics';
+import { computeMean, computeSum } from '@/core/dsp/statistics';
 
-import { computeMean } from './computeMean';
 import { formatNumber, formatTable } from './formatTable';
 import type { ClipResult } from './measureClip';
 

@@ -1,9 +1,9 @@
+import { computeMean } from '@/core/dsp/statistics';
 import type { SearchWeights } from '@/core/autocorrect/search/weights';
 import { detectCallsigns } from '@/core/callsign/detectCallsigns';
 import { Resampler } from '@/core/dsp/Resampler';
 import { formatTranscript } from '@/core/transcript/text';
 import type { AudioSource } from '@/core/wav/AudioSource';
-import { computeMean } from '@/scripts/accuracy/computeMean';
 import {
   correctSamples,
   NETWORK_ONLY_WEIGHTS,

@@ -1,4 +1,4 @@
-import { convertDbToAmplitude } from '@/simulation/decibels';
+import { convertDbToAmplitude } from '@/core/dsp/decibels';
 import type { Random } from '@/simulation/Random';
 import type { Waveform } from '@/simulation/types';
 

@@ -1,6 +1,7 @@
+import { DIGITS, LETTERS } from '@/core/morse/alphabet';
 import type { Random } from '@/simulation/Random';
 
-import { DIGITS, drawCharacters, LETTERS } from './characters';
+import { drawCharacters } from './characters';
 
 /** The most active countries appear more than once. */
 const WORLD_PREFIXES = `

@@ -1,6 +1,7 @@
+import { DIGITS, LETTERS } from '@/core/morse/alphabet';
 import type { Random } from '@/simulation/Random';
 
-import { DIGITS, drawCharacters, LETTERS } from './characters';
+import { drawCharacters } from './characters';
 import { expandRule } from './expandRule';
 
 export const TEXT_KINDS = [

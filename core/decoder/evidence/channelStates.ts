@@ -1,3 +1,5 @@
+import { convertDbToAmplitude } from '@/core/dsp/decibels';
+
 /** One way in which the path from the key to the decoder can behave. */
 interface ChannelMode {
   /** Key-down power over the noise in one frame, lowest and highest level. */
@@ -117,7 +119,7 @@ function listLevels(mode: ChannelMode): ChannelState[] {
   return Array.from({ length: levelCount }, (_, level) => ({
     mode,
     level,
-    amplitude: 10 ** ((mode.minSnrDb + level * mode.stepDb) / 20),
+    amplitude: convertDbToAmplitude(mode.minSnrDb + level * mode.stepDb),
     prior: mode.prior / levelCount,
     stepProbability: level < levelCount - 1 ? mode.stepProbability : 0,
   }));

@@ -1,3 +1,5 @@
+import { computeSum } from '@/core/dsp/statistics';
+
 import type { PrefixNode } from './PrefixNode';
 import { readSymbolAt, SYMBOLS } from './symbols';
 import type { WeightedWord } from './weightedWords';
@@ -29,7 +31,7 @@ export class LexiconNode implements PrefixNode {
     const weights = this.branchWords.map((branch) =>
       branch.reduce((sum, entry) => sum + entry[1], 0),
     );
-    const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
+    const totalWeight = computeSum(weights);
     this.probabilities = weights.map((weight) => weight / totalWeight);
     this.children = weights.map(() => undefined);
   }

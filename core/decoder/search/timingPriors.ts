@@ -5,7 +5,7 @@ import {
   convertDitMsToWpm,
   convertWpmToDitMs,
   DAH_UNITS,
-  WORD_GAP_UNITS,
+  WORD_GAP_RATIO,
 } from '@/core/morse/timing';
 
 import { CHARACTER_GAP, DIT, ELEMENT_GAP } from './segmentKinds';
@@ -90,7 +90,6 @@ const FARNSWORTH_STYLE: SendingStyle = {
   spaceJitter: 0.07,
 };
 
-const WORD_GAP_RATIO = WORD_GAP_UNITS / CHARACTER_GAP_UNITS;
 /** A keyer's weight setting lengthens each mark at the cost of the gap after it. */
 const WEIGHT_DEVIATION_UNITS = 0.15;
 /** Of the log speed: contest operators send reports about a third faster than calls. */

@@ -3,6 +3,7 @@ import {
   SPECTRUM_BIN_WIDTH_HZ,
   SPECTRUM_MIN_HZ,
 } from '@/core/dsp/spectrum';
+import { clamp } from '@/core/dsp/statistics';
 
 /** Bins beyond each end of the band, to measure the noise beside any tone. */
 export const MARGIN_BINS = 5;
@@ -15,5 +16,5 @@ export function convertBinToHz(bin: number): number {
 /** Returns the bin inside the band that is nearest to `toneHz`. */
 export function findNearestBin(toneHz: number): number {
   const bin = Math.round((toneHz - SPECTRUM_MIN_HZ) / SPECTRUM_BIN_WIDTH_HZ);
-  return MARGIN_BINS + Math.max(0, Math.min(SPECTRUM_BIN_COUNT - 1, bin));
+  return MARGIN_BINS + clamp(bin, 0, SPECTRUM_BIN_COUNT - 1);
 }
