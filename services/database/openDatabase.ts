@@ -55,7 +55,9 @@ async function migrateSchema(
 ): Promise<void> {
   for (let version = fromVersion; version < MIGRATIONS.length; version++) {
     await database.runTransaction(async (transaction) => {
-      await transaction.runScript(MIGRATIONS[version]);
+      for (const runStep of MIGRATIONS[version]) {
+        await runStep(transaction);
+      }
       await transaction.runScript(`PRAGMA user_version = ${version + 1}`);
     });
   }

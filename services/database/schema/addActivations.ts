@@ -1,0 +1,4 @@
+import type { MigrationStep } from './MigrationStep';
+
+export const addActivations: MigrationStep = (transaction) =>
+  transaction.runScript('');

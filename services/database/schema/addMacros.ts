@@ -1,0 +1,4 @@
+import type { MigrationStep } from './MigrationStep';
+
+export const addMacros: MigrationStep = (transaction) =>
+  transaction.runScript('');
