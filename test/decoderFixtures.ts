@@ -24,7 +24,7 @@ export function formatWords(words) {
   return words
     .map(
       (word) =>
-        (word.startsOver ? '\n' : ' ') +
+        (word.isOverStart ? '\n' : ' ') +
         word.characters.map(({ symbol }) => symbol).join(''),
     )
     .join('')

@@ -35,10 +35,10 @@ export class CallsignDetector {
    * before, but for `ownCall` in any portable form.
    */
   addWord(
-    word: Pick<TranscriptWord, 'characters' | 'startsOver'>,
+    word: Pick<TranscriptWord, 'characters' | 'isOverStart'>,
     ownCall: string,
   ): CallsignMention[] {
-    if (word.startsOver) {
+    if (word.isOverStart) {
       this.addToHistory(OVER_BOUNDARY);
     }
     const text = word.characters

@@ -55,7 +55,7 @@ describe('words', () => {
       SIGNAL.words.map(({ startMs, endMs }, index) => ({
         startMs: expect.closeTo(startMs, -1.5),
         endMs: expect.closeTo(endMs, -1.5),
-        startsOver: index === 0,
+        isOverStart: index === 0,
         wpm: expect.closeTo(20, 0),
         toneHz: expect.closeTo(700, -1),
       })),
@@ -114,7 +114,7 @@ describe('skip', () => {
 
     expect(decodeWords(SIGNAL.samples, decoder)[0]).toMatchObject({
       startMs: expect.closeTo(endMs + 500 + SIGNAL.words[0].startMs, -1.5),
-      startsOver: true,
+      isOverStart: true,
     });
   });
 });

@@ -33,7 +33,7 @@ export function describeWords(
       characters: word.characters,
       startMs,
       endMs: word.endFrame * FRAME_MS + offsetMs,
-      startsOver:
+      isOverStart:
         !previous || isNewOver(word, previous, startMs - previous.endMs),
       wpm: word.wpm,
       toneHz: word.toneHz,

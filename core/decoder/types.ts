@@ -12,7 +12,7 @@ export interface DecodedWord {
   /** End of the last mark, from the decoder's first sample. */
   endMs: number;
   /** True for the first word of an over: another station or a long pause. */
-  startsOver: boolean;
+  isOverStart: boolean;
   wpm: number;
   toneHz: number;
 }

@@ -72,8 +72,8 @@ function alignDifference(difference: Difference): AlignedWord[] {
 function alignInsertion(difference: Difference): AlignedWord[] {
   const { added, previousOriginal, nextOriginal, nextCorrected } = difference;
   const overStartIndex =
-    nextCorrected?.startsOver === false
-      ? added.findLastIndex((word) => word.startsOver)
+    nextCorrected?.isOverStart === false
+      ? added.findLastIndex((word) => word.isOverStart)
       : -1;
   return added.map((word, index) => ({
     word,

@@ -61,7 +61,7 @@ function copyPosition(
   audioStartMs: number,
 ): void {
   word.atMs = original?.atMs ?? audioStartMs;
-  word.startsOver &&= edit === 'insertion' || original?.startsOver === true;
+  word.isOverStart &&= edit === 'insertion' || original?.isOverStart === true;
 }
 
 function findChangedWords(

@@ -42,7 +42,7 @@ export function formatSessionText(
   const transcript = words
     .map((word) => {
       const linePrefix = word.direction === 'tx' ? '\nSent: ' : '\n';
-      return (word.startsOver ? linePrefix : ' ') + getWordText(word);
+      return (word.isOverStart ? linePrefix : ' ') + getWordText(word);
     })
     .join('');
   return [

@@ -22,7 +22,7 @@ test.each([
   [{ symbol: 'C', confidence: 1 }, false],
 ])('areWordsDrawnAlike for a certain K and %j is %s', (character, expected) => {
   const [first, second] = [{ symbol: 'K', confidence: 1 }, character].map(
-    (value) => [{ characters: [value], startsOver: false }],
+    (value) => [{ characters: [value], isOverStart: false }],
   );
   expect(areWordsDrawnAlike(first, second)).toBe(expected);
 });

@@ -40,7 +40,7 @@ export function areWordsDrawnAlike(
   );
 }
 
-function getAppearanceKey({ characters, startsOver }: TranscriptWord): string {
+function getAppearanceKey({ characters, isOverStart }: TranscriptWord): string {
   const symbols = characters.map(getDisplayedSymbol);
-  return [startsOver, ...symbols, ...characters.map(getShade)].join();
+  return [isOverStart, ...symbols, ...characters.map(getShade)].join();
 }

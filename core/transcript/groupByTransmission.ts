@@ -33,16 +33,16 @@ export function groupByTransmission(
   const detector = new CallsignDetector();
   const groups: Token[][] = [];
   for (const word of words) {
-    const startsOver =
+    const isOverStart =
       groups.length === 0 || isOverEnded(groups[groups.length - 1], word);
-    if (startsOver) {
+    if (isOverStart) {
       groups.push([]);
     }
     groups[groups.length - 1].push({
       word,
       text: getDisplayedText([word]),
       mentions: detector.addWord(
-        { characters: word.characters, startsOver },
+        { characters: word.characters, isOverStart },
         '',
       ),
     });
@@ -53,7 +53,7 @@ export function groupByTransmission(
 function isOverEnded(tokens: Token[], nextWord: MeasuredWord): boolean {
   const { word, text } = tokens[tokens.length - 1];
   return (
-    nextWord.startsOver ||
+    nextWord.isOverStart ||
     nextWord.direction !== word.direction ||
     // As the first word, BK opens an over.
     (tokens.length > 1 && INVITATION_PATTERN.test(text))

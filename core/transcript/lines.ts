@@ -41,7 +41,7 @@ function canContinueLine(line: TranscriptLine, word: TranscriptWord): boolean {
     wordCount >= PARAGRAPH_WORD_COUNT &&
     PARAGRAPH_END_PATTERN.test(getWordText(lastWord));
   return (
-    !word.startsOver &&
+    !word.isOverStart &&
     word.direction === lastWord.direction &&
     wordCount < MAX_LINE_WORD_COUNT &&
     !endsParagraph

@@ -19,10 +19,10 @@ export function getDisplayedText(
 
 /** Returns the text of `words`, one over a line. */
 export function formatTranscript(
-  words: readonly Pick<TranscriptWord, 'characters' | 'startsOver'>[],
+  words: readonly Pick<TranscriptWord, 'characters' | 'isOverStart'>[],
 ): string {
   return words
-    .map((word) => (word.startsOver ? '\n' : ' ') + getWordText(word))
+    .map((word) => (word.isOverStart ? '\n' : ' ') + getWordText(word))
     .join('')
     .trimStart();
 }
@@ -41,7 +41,7 @@ export function parseTranscript(
         confidence: 1,
       })),
       atMs,
-      startsOver: wordIndex === 0,
+      isOverStart: wordIndex === 0,
     })),
   );
 }

@@ -9,7 +9,7 @@ export interface TranscriptWord {
   /** Start of the word, from the start of the session. */
   atMs: number;
   /** True for the first word of an over, which begins a new line. */
-  startsOver: boolean;
+  isOverStart: boolean;
 }
 
 /** A received word that still carries the decoder's measurements. */

@@ -50,7 +50,7 @@ export function createAutocorrectEngine({
         await correctAudio(readResampledChunks(audio), {
           runModel: (input) => model.run(input),
           onWord(word) {
-            text += (word.startsOver ? '\n' : ' ') + getWordText(word);
+            text += (word.isOverStart ? '\n' : ' ') + getWordText(word);
           },
           onCheckpoint(processedMs) {
             onProgress(Math.min(1, processedMs / audio.durationMs));

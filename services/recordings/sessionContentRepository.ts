@@ -68,7 +68,7 @@ async function insertWord(
       Math.min(...confidences),
       JSON.stringify(confidences),
       Math.round(word.atMs),
-      Number(word.startsOver),
+      Number(word.isOverStart),
     ],
   );
 }
@@ -113,6 +113,6 @@ function convertToWord(event: TranscriptEventRow): TranscriptWord {
       confidence: confidences[index],
     })),
     atMs: event.atMs,
-    startsOver: event.startsOver === 1,
+    isOverStart: event.startsOver === 1,
   };
 }
