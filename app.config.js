@@ -28,6 +28,8 @@ module.exports = {
     },
   },
   plugins: [
+    // An app built with Xcode 27 crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-dev-client',
     [
       'expo-splash-screen',
@@ -43,6 +45,9 @@ module.exports = {
         iosMicrophonePermission:
           'Zerobeat listens to the microphone or your radio adapter to decode Morse code. The audio stays on this phone.',
         androidFSTypes: ['microphone'],
+        // Removal from Recents leaves the JS runtime and its capture running,
+        // so the notification that shows and stops the capture must stay too.
+        androidFSStopWithTask: false,
         androidPermissions: [
           'android.permission.RECORD_AUDIO',
           'android.permission.POST_NOTIFICATIONS',

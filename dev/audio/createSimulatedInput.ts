@@ -57,8 +57,9 @@ function startCapture(
   const stopTimer = startBufferTimer(() => {
     const { isCallActive, isPermissionRefused, inputSpeed } =
       hardware.getState();
+    // The signal goes on while a phone call has the input.
+    const chunk = loop.readNext(BUFFER_DURATION_MS * inputSpeed);
     if (!isCallActive && !isPermissionRefused) {
-      const chunk = loop.readNext(BUFFER_DURATION_MS * inputSpeed);
       listener.onSamples(chunk.samples, chunk.sampleRateHz);
     }
   });
@@ -68,7 +69,12 @@ function startCapture(
       loop.close();
       loop = new SignalLoop(state.scenario.createSignal());
     }
-    loop.setAudible(isMonitored(state));
+    if (
+      state.scenario !== previous.scenario ||
+      isMonitored(state) !== isMonitored(previous)
+    ) {
+      loop.setAudible(isMonitored(state));
+    }
     if (state.isPermissionRefused && !previous.isPermissionRefused) {
       listener.onError(new Error('Recording permission was revoked'));
     }

@@ -3,8 +3,11 @@ import type { InputSource } from '@/core/settings/settings';
 export interface CaptureListener {
   /** Mono PCM. The buffer length and the rate may change between calls. */
   onSamples(samples: Float32Array, sampleRateHz: number): void;
-  /** Capture has failed. The caller must call `restart` or `stop`. */
-  onError(error: Error): void;
+  /**
+   * Capture has failed or stalled, or `onSamples` has thrown. The caller must
+   * call `restart` or `stop`.
+   */
+  onError(error: unknown): void;
   /** The user pressed Stop on Android's notification. The caller must call `stop`. */
   onStopRequested(): void;
 }

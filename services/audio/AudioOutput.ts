@@ -11,7 +11,11 @@ export interface OutputStream {
 export interface AudioOutput {
   /**
    * `onChunkEnded` is called each time a queued chunk has been played, and never
-   * after `close`.
+   * after `close`. `onError` reports a stalled output or an exception from
+   * `onChunkEnded`; the caller must then close the stream.
    */
-  openStream(onChunkEnded: () => void): Promise<OutputStream>;
+  openStream(
+    onChunkEnded: () => void,
+    onError?: (error: unknown) => void,
+  ): Promise<OutputStream>;
 }

@@ -110,11 +110,11 @@ export class AudioCapture {
   private createInputListener(): CaptureListener {
     return {
       onSamples: (samples, sampleRateHz) => {
-        this.hasDeliveredSamples = true;
         // Android keeps delivering during a call, which must not be recorded.
         if (!this.isInterrupted) {
           this.listener.onSamples(samples, sampleRateHz);
         }
+        this.hasDeliveredSamples = true;
       },
       onError: () => this.handleError(),
       onStopRequested: this.listener.onStopRequested,
@@ -126,6 +126,10 @@ export class AudioCapture {
    * unless the input failed before its first buffer and would do so in a loop.
    */
   private handleError(): void {
+    // iOS delivers nothing during a call, whose end restarts the input.
+    if (this.isInterrupted) {
+      return;
+    }
     if (this.hasDeliveredSamples) {
       this.restart();
     } else {

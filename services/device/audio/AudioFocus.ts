@@ -29,6 +29,8 @@ const SESSION_OPTIONS: Record<AudioUse, SessionOptions> = {
  * Other apps are never told to resume, since a radio may be connected by then.
  */
 export class AudioFocus {
+  /** Awaited when the last holder has gone: iOS needs its engine stopped first. */
+  onBeforeDeactivation: (() => Promise<void>) | null = null;
   private readonly holderCounts = { capture: 0, output: 0 };
   private readonly isInterrupted = createStore<boolean>(() => false);
   private readonly queue = new SerialQueue();
@@ -75,6 +77,7 @@ export class AudioFocus {
     return this.queue.enqueue(async () => {
       this.holderCounts[use]--;
       if (!this.isHeld()) {
+        await this.onBeforeDeactivation?.();
         AudioManager.observeAudioInterruptions(false);
         this.isInterrupted.setState(false);
         // A session that stays active with no stream has no effect.
@@ -90,7 +93,7 @@ export class AudioFocus {
     return this.queue.enqueue(() => this.activateSession('output'));
   }
 
-  private isHeld(): boolean {
+  isHeld(): boolean {
     return this.holderCounts.capture + this.holderCounts.output > 0;
   }
 

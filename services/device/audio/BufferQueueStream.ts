@@ -11,7 +11,7 @@ import { QueueTimeline } from './QueueTimeline';
 
 interface StreamListener {
   onChunkEnded(): void;
-  /** The output is silent, and the context can be closed. */
+  /** The output is silent, and the context can be released. */
   onDrained(): Promise<void>;
 }
 
@@ -63,6 +63,8 @@ export class BufferQueueStream implements OutputStream {
     await this.stopSourceAfter(CLOSE_DURATION_S);
     this.source.onBufferEnded = null;
     this.source.onEnded = null;
+    this.source.disconnect();
+    this.output.disconnect();
     await this.listener.onDrained();
   }
 

@@ -89,11 +89,44 @@ describe('start', () => {
   test('reports a failure of the running recorder', async () => {
     await audioInput.start('mic', captureListener);
 
-    audioHardware.recorder.emitError('ErrorInternal');
+    audioHardware.recorder.failInput('ErrorInternal');
+    await jest.advanceTimersByTimeAsync(2000);
 
-    expect(captureListener.onError).toHaveBeenCalledWith(
-      new Error('ErrorInternal'),
+    expect(captureListener.onError).toHaveBeenCalled();
+  });
+
+  test('reports no failure while buffers arrive', async () => {
+    await audioInput.start('mic', captureListener);
+
+    for (let count = 0; count < 50; count++) {
+      audioHardware.recorder.emitBuffer();
+      await jest.advanceTimersByTimeAsync(100);
+    }
+
+    expect(captureListener.onError).not.toHaveBeenCalled();
+  });
+
+  test('reports an exception from onSamples', async () => {
+    const error = new Error('listener failed');
+    captureListener.onSamples.mockImplementation(() => {
+      throw error;
+    });
+    await audioInput.start('mic', captureListener);
+
+    audioHardware.recorder.emitBuffer();
+
+    expect(captureListener.onError).toHaveBeenCalledWith(error);
+  });
+
+  test('delivers a signal that is on the right channel only', async () => {
+    await audioInput.start('mic', captureListener);
+
+    audioHardware.recorder.emitBuffer(
+      new Float32Array(4800),
+      new Float32Array(4800).fill(1),
     );
+
+    expect(captureListener.onSamples.mock.calls[0][0][0]).toBe(0.5);
   });
 
   test('shows a notification whose button requests a stop, on Android only', async () => {

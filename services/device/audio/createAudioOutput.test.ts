@@ -6,15 +6,22 @@ jest.mock('react-native-audio-api', () =>
 );
 jest.mock('expo-audio', () => jest.requireActual('@/test/libraries/expoAudio'));
 
-let audioInput, audioOutput, captureListener, onChunkEnded;
+let audioInput,
+  audioOutput,
+  captureListener,
+  setForeground,
+  onChunkEnded,
+  onError;
 
 beforeEach(() => {
-  ({ audioInput, audioOutput, captureListener } = createAudioFixture());
+  ({ audioInput, audioOutput, captureListener, setForeground } =
+    createAudioFixture());
   onChunkEnded = jest.fn();
+  onError = jest.fn();
 });
 
 async function openStream() {
-  const stream = await audioOutput.openStream(onChunkEnded);
+  const stream = await audioOutput.openStream(onChunkEnded, onError);
   return { stream, context: audioHardware.contexts.at(-1) };
 }
 
@@ -114,5 +121,76 @@ test('leaves a running capture untouched, even if closed twice', async () => {
   await closeStream(playback);
 
   expect(audioHardware.category).toBe('playAndRecord');
-  expect(audioHardware.listHeldResources()).toEqual(resources);
+  expect(audioHardware.listHeldResources()).toEqual([...resources, 'context']);
+});
+
+test('uses one context for successive streams', async () => {
+  await closeStream(await openStream());
+  await closeStream(await openStream());
+
+  expect(audioHardware.contexts).toHaveLength(1);
+});
+
+test('cuts capture at most once for any number of streams', async () => {
+  await audioInput.start('mic', captureListener);
+
+  await closeStream(await openStream());
+  await closeStream(await openStream());
+
+  expect(audioHardware.captureCutCount).toBeLessThanOrEqual(1);
+});
+
+test('leaves no node of a closed stream in the context', async () => {
+  const playback = await openStream();
+
+  await closeStream(playback);
+
+  expect(playback.context.destination.inputs.size).toBe(0);
+});
+
+test('closes an idle context in the background', async () => {
+  const playback = await openStream();
+  await closeStream(playback);
+
+  setForeground(false);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(playback.context.state).toBe('closed');
+});
+
+test('reports an audio clock that has stalled for 2 s', async () => {
+  await openStream();
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test('plays again after a stall, while capture holds the focus', async () => {
+  await audioInput.start('mic', captureListener);
+  const stalled = await openStream();
+  audioHardware.isEngineStopped = true;
+  await jest.advanceTimersByTimeAsync(2000);
+  await Promise.all([
+    stalled.stream.close(),
+    jest.advanceTimersByTimeAsync(200),
+  ]);
+
+  const { stream, context } = await openStream();
+  stream.enqueue(Float32Array.of(1));
+
+  expect(context.renderFrames(1)).toEqual([1]);
+});
+
+test('reports an exception from onChunkEnded', async () => {
+  const error = new Error('listener failed');
+  onChunkEnded.mockImplementation(() => {
+    throw error;
+  });
+  const { stream, context } = await openStream();
+
+  stream.enqueue(new Float32Array(100));
+  context.renderFrames(100);
+
+  expect(onError).toHaveBeenCalledWith(error);
 });

@@ -6,6 +6,7 @@ import { createAudioOutput } from './createAudioOutput';
 import { DeviceAudioInput } from './DeviceAudioInput';
 import { DeviceMonitor } from './DeviceMonitor';
 import { ExpoFilePlayer } from './ExpoFilePlayer';
+import { SharedAudioContext } from './SharedAudioContext';
 
 type AudioServices = Pick<
   Services,
@@ -16,6 +17,11 @@ type AudioServices = Pick<
 export function createAudioServices(appLifecycle: AppLifecycle): AudioServices {
   const focus = new AudioFocus(appLifecycle);
   const deviceMonitor = new DeviceMonitor();
+  const sharedContext = new SharedAudioContext(
+    focus,
+    deviceMonitor,
+    appLifecycle,
+  );
 
   async function prepareFilePlayback(): Promise<void> {
     await focus.prepareFilePlayback();
@@ -24,7 +30,7 @@ export function createAudioServices(appLifecycle: AppLifecycle): AudioServices {
 
   return {
     audioInput: new DeviceAudioInput(focus, deviceMonitor),
-    audioOutput: createAudioOutput(focus, deviceMonitor),
+    audioOutput: createAudioOutput(sharedContext, deviceMonitor),
     audioPlayback: {
       createPlayer: (uri, listener) =>
         new ExpoFilePlayer(uri, listener, prepareFilePlayback),

@@ -1,16 +1,22 @@
+import { Platform } from 'react-native';
 import { AudioManager, AudioRecorder } from 'react-native-audio-api';
 
 import type { InputSource } from '@/core/settings/settings';
+import { ChannelMixer } from '@/core/wav/ChannelMixer';
 import type { CaptureListener } from '@/services/audio/AudioInput';
 
 import { CAN_SELECT_INPUT, findInput } from './classifyDevices';
+import { readAudioBuffer } from './readAudioBuffer';
+import { STALL_TIMEOUT_MS, watchForStall } from './watchForStall';
 
 const CAPTURE_FORMAT = {
   // The usual hardware rate. Android's resampler aliases at a lower one.
   sampleRate: 48_000,
   // 100 ms, the interval at which the screen updates.
   bufferLength: 4800,
-  channelCount: 1,
+  // For one channel Android mixes, but iOS drops the right one, which some
+  // interfaces use.
+  channelCount: Platform.OS === 'ios' ? 2 : 1,
 };
 
 /** Starts one native recorder, and resolves to a function that stops it. */
@@ -22,17 +28,36 @@ export async function startRecorder(
     await selectInput(source);
   }
   const recorder = new AudioRecorder();
+  const mixer = new ChannelMixer();
+  let bufferCount = 0;
   recorder.onError(({ message }) => listener.onError(new Error(message)));
-  recorder.onAudioReady(CAPTURE_FORMAT, ({ buffer }) =>
-    listener.onSamples(buffer.getChannelData(0), buffer.sampleRate),
-  );
+  recorder.onAudioReady(CAPTURE_FORMAT, ({ buffer }) => {
+    bufferCount++;
+    // The library discards an exception from any of its callbacks.
+    try {
+      const { channels, sampleRateHz } = readAudioBuffer(buffer);
+      listener.onSamples(mixer.mixToMono(channels), sampleRateHz);
+    } catch (error) {
+      listener.onError(error);
+    }
+  });
 
   const result = await recorder.start();
   if (result.status === 'error') {
     await stopRecorder(recorder);
     throw new Error(`Cannot capture from ${source}: ${result.message}`);
   }
-  return () => stopRecorder(recorder);
+  const stopWatching = watchForStall(
+    () => bufferCount,
+    () =>
+      listener.onError(
+        new Error(`No buffer from ${source} for ${STALL_TIMEOUT_MS} ms`),
+      ),
+  );
+  return () => {
+    stopWatching();
+    return stopRecorder(recorder);
+  };
 }
 
 /** Leaves the choice to the system if `source` has just been unplugged. */

@@ -1,5 +1,5 @@
 import { createBuffer } from './AudioContext';
-import { audioHardware, IS_IOS } from './audioHardware';
+import { audioHardware, invokeHandler, IS_IOS } from './audioHardware';
 
 function findStartFailure() {
   if (audioHardware.recorder) {
@@ -12,6 +12,12 @@ function findStartFailure() {
     return 'Audio input format is unavailable';
   }
   return audioHardware.isDeviceBusy ? 'Failed to open audio stream' : null;
+}
+
+function convertToMono(left, right) {
+  return IS_IOS
+    ? left
+    : left.map((sample, index) => (sample + right[index]) / 2);
 }
 
 /** Like the library, resolves to an error result and never rejects. */
@@ -43,6 +49,7 @@ export class AudioRecorder {
       return { status: 'error', message };
     }
     audioHardware.recorder = this;
+    audioHardware.isEngineStopped = false;
     return { status: 'success' };
   }
 
@@ -54,14 +61,27 @@ export class AudioRecorder {
     return { status: 'success' };
   }
 
-  emitBuffer() {
+  /** Delivers one buffer of a stereo input; by default a silent one. */
+  emitBuffer(left = new Float32Array(this.#format.bufferLength), right = left) {
+    if (audioHardware.isEngineStopped) {
+      return;
+    }
     const { channelCount, bufferLength, sampleRate } = this.#format;
-    this.#onAudioReady?.({
-      buffer: createBuffer(channelCount, bufferLength, sampleRate),
-    });
+    const buffer = createBuffer(channelCount, bufferLength, sampleRate);
+    const channels =
+      channelCount === 2 ? [left, right] : [convertToMono(left, right)];
+    channels.forEach((samples, index) =>
+      buffer.getChannelData(index).set(samples),
+    );
+    invokeHandler(this.#onAudioReady, { buffer });
   }
 
-  emitError(message) {
-    this.#onError?.({ message });
+  /** Android reports a failed input. iOS only stops its engine. */
+  failInput(message) {
+    if (IS_IOS) {
+      audioHardware.isEngineStopped = true;
+    } else {
+      invokeHandler(this.#onError, { message });
+    }
   }
 }

@@ -17,6 +17,15 @@ const PORTS = Platform.select({
 
 export const IS_IOS = Platform.OS === 'ios';
 
+/** Like the library, discards an exception from `handler`. */
+export function invokeHandler(handler, payload) {
+  try {
+    handler?.(payload);
+  } catch (error) {
+    audioHardware.discardedErrors.push(error);
+  }
+}
+
 const describePort = (category) => ({ id: category, name: category, category });
 
 /** The native state behind the mock of react-native-audio-api. */
@@ -38,13 +47,18 @@ export const audioHardware = {
       notification: null,
       recorder: null,
       contexts: [],
+      // iOS only: one engine runs both the recorder and every context.
+      isEngineStopped: false,
+      captureCutCount: 0,
+      discardedErrors: [],
     });
   },
 
   addListener(eventName, listener) {
     return {
       remove: this.events.add(
-        ({ name, payload }) => name === eventName && listener(payload),
+        ({ name, payload }) =>
+          name === eventName && invokeHandler(listener, payload),
       ),
     };
   },
@@ -69,6 +83,7 @@ export const audioHardware = {
     if (type === 'began') {
       this.isSessionActive = false;
     }
+    this.isEngineStopped = IS_IOS && type === 'began';
     if (this.isObservingInterruptions) {
       this.emitEvent('interruption', { type, shouldResume: type === 'ended' });
     }
@@ -108,7 +123,7 @@ export const audioHardware = {
       notification: this.notification,
       focus: this.isObservingInterruptions,
       session: this.isSessionActive,
-      context: this.contexts.some((context) => context.state !== 'closed'),
+      context: this.contexts.some((context) => context.state === 'running'),
     })
       .filter(([, isHeld]) => isHeld)
       .map(([name]) => name);
