@@ -1,9 +1,10 @@
 import { GluestackUIProvider } from '@gluestack-ui/themed';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback } from 'react';
+import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,10 +13,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmationDialog } from '@/components/ConfirmationDialog';
 import { LoadingState } from '@/components/LoadingState';
 import { NoticeToast } from '@/components/NoticeToast';
-import { useQuery } from '@/hooks/useQuery';
+import { DoubleTapGuard } from '@/core/input/DoubleTapGuard';
+import { DoubleTapGuardContext } from '@/hooks/useGuardedPress';
+import { useLaunch } from '@/hooks/useLaunch';
 import { StoresContext } from '@/hooks/useStores';
 import type { Services } from '@/services/Services';
-import { createStores } from '@/store/createStores';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 import { gluestackConfig } from '@/theme/gluestackConfig';
 import { navigationTheme } from '@/theme/navigationTheme';
@@ -30,12 +32,15 @@ interface AppProps {
 }
 
 export function App({ services }: AppProps) {
+  const [doubleTapGuard] = useState(() => new DoubleTapGuard());
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <GluestackUIProvider config={gluestackConfig} colorMode="dark">
           <StatusBar style="light" />
-          <AppContent services={services} />
+          <DoubleTapGuardContext value={doubleTapGuard}>
+            <AppContent services={services} />
+          </DoubleTapGuardContext>
         </GluestackUIProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
@@ -44,9 +49,7 @@ export function App({ services }: AppProps) {
 
 function AppContent({ services }: AppProps) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const launch = useQuery(
-    useCallback(() => createStores(services), [services]),
-  );
+  const launch = useLaunch(services);
 
   if (launch.status === 'loading' || !(areFontsLoaded || fontError)) {
     return <LoadingState />;
@@ -54,22 +57,26 @@ function AppContent({ services }: AppProps) {
   if (launch.status === 'error') {
     return <LaunchErrorScreen error={launch.error} onRetry={launch.retry} />;
   }
-  const stores = launch.data;
+  const { stores } = launch;
   return (
     <StoresContext value={stores}>
-      <ErrorBoundary
-        FallbackComponent={RenderErrorScreen}
-        // The fallback has no Stop button, so nothing may stay on the air.
-        onError={() => stores.sender.getState().stop()}
-      >
-        <NavigationContainer theme={navigationTheme}>
-          <BottomSheetModalProvider>
-            <RootNavigator />
-          </BottomSheetModalProvider>
-        </NavigationContainer>
-        <ConfirmationDialog />
-      </ErrorBoundary>
-      <NoticeToast />
+      <QueryClientProvider client={stores.queryClient}>
+        <NoticeToast>
+          {' '}
+          <ErrorBoundary
+            FallbackComponent={RenderErrorScreen}
+            // The fallback has no Stop button, so nothing may stay on the air.
+            onError={() => stores.sender.getState().stop()}
+          >
+            <NavigationContainer theme={navigationTheme}>
+              <BottomSheetModalProvider>
+                <RootNavigator />
+              </BottomSheetModalProvider>
+            </NavigationContainer>
+            <ConfirmationDialog />
+          </ErrorBoundary>
+        </NoticeToast>
+      </QueryClientProvider>
     </StoresContext>
   );
 }

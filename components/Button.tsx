@@ -1,6 +1,7 @@
 import { Button as GluestackButton, ButtonText } from '@gluestack-ui/themed';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useGuardedPress } from '@/hooks/useGuardedPress';
 import {
   applyOpacity,
   colors,
@@ -37,12 +38,13 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
+  const handlePress = useGuardedPress(() => onPress(), label, isDisabled);
   const contentColor = variant === 'solid' ? 'background' : color;
   return (
     <GluestackButton
       aria-label={accessibilityLabel}
       isDisabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={StyleSheet.flatten([
         styles[size],
         getSurfaceStyle(variant, color),

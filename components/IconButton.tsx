@@ -1,5 +1,6 @@
 import { Button as GluestackButton } from '@gluestack-ui/themed';
 
+import { useGuardedPress } from '@/hooks/useGuardedPress';
 import { colors, type ColorName } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
@@ -22,12 +23,13 @@ export function IconButton({
   color = variant === 'solid' ? 'accent' : 'textSecondary',
   isDisabled = false,
 }: IconButtonProps) {
+  const handlePress = useGuardedPress(() => onPress(), label, isDisabled);
   const isSolid = variant === 'solid';
   return (
     <GluestackButton
       aria-label={label}
       isDisabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={isSolid ? { backgroundColor: colors[color] } : undefined}
     >
       <Icon name={icon} color={isSolid ? 'background' : color} size="lg" />

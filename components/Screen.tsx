@@ -11,17 +11,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   colors,
+  HEADER_HEIGHT,
   MAX_CHROME_FONT_SCALE,
   spacing,
-  TOUCH_TARGET_SIZE,
 } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ToastHeightContext } from './ToastHeightContext';
 
 interface ScreenProps {
   title: string;
-  /** IconButtons at the end of the header. */
+  /** HeaderButtons at the end of the header. */
   actions?: ReactNode;
   /** Stays under the thumb, above the keyboard and the home bar. */
   footer?: ReactNode;
@@ -40,6 +41,7 @@ export function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const toastHeight = use(ToastHeightContext);
   const safeAreaStyle = {
     paddingTop: insets.top,
     // The tab bar covers the bottom inset.
@@ -69,6 +71,7 @@ export function Screen({
           </AppText>
           {actions}
         </View>
+        <View style={{ height: toastHeight }} />
         {isScrollable ? (
           <ScrollView
             contentContainerStyle={styles.scrollContent}
@@ -91,7 +94,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: TOUCH_TARGET_SIZE + spacing.md,
+    height: HEADER_HEIGHT,
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
   },

@@ -3,13 +3,15 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   colors,
+  HEADER_HEIGHT,
   opacities,
   radii,
   spacing,
@@ -18,6 +20,7 @@ import {
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ToastHeightContext } from './ToastHeightContext';
 
 interface SheetProps {
   isOpen: boolean;
@@ -42,6 +45,7 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
+  const toastHeight = use(ToastHeightContext);
 
   useEffect(() => {
     if (isOpen) {
@@ -78,16 +82,22 @@ export function Sheet({
       ref={modalRef}
       // An accessible container would hide its controls from VoiceOver.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + spacing.lg}
+      topInset={insets.top + HEADER_HEIGHT + toastHeight}
       keyboardBlurBehavior="restore"
       backdropComponent={SheetBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={onClose}
           style={[
             styles.content,
             { paddingBottom: insets.bottom + spacing.lg },
@@ -106,10 +116,20 @@ export function Sheet({
   );
 }
 
+/** The library's background and handle present themselves as sliders. */
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
       {...props}
+      accessibilityLabel="Dismiss"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={opacities.backdrop}
@@ -119,12 +139,20 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
 
 const styles = StyleSheet.create({
   background: {
+    pointerEvents: 'none',
     backgroundColor: colors.raised,
     borderWidth: 1,
     borderColor: colors.borderStrong,
     borderRadius: radii.xl,
   },
-  handle: { width: spacing.xxl, backgroundColor: colors.textMuted },
+  handle: {
+    alignSelf: 'center',
+    width: spacing.xxl,
+    height: spacing.xs,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.textMuted,
+  },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: {
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useGuardedPress } from '@/hooks/useGuardedPress';
 import { opacities, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -13,11 +14,21 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** Makes a row, card or chip a touch target that shows when it is pressed. */
-export function Touchable({ style, ...pressableProps }: TouchableProps) {
+export function Touchable({
+  style,
+  onPress,
+  ...pressableProps
+}: TouchableProps) {
+  const handlePress = useGuardedPress(
+    (event) => onPress?.(event),
+    pressableProps['aria-label'],
+    Boolean(pressableProps.disabled),
+  );
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      onPress={handlePress}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

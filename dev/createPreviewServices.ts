@@ -7,6 +7,7 @@ import { createBrowserPlayback } from './audio/createBrowserPlayback';
 import { createSimulatedInput } from './audio/createSimulatedInput';
 import { createSimulatedSession } from './audio/createSimulatedSession';
 import { WebAudioStream } from './audio/WebAudioStream';
+import { createSimulatedScreenReader } from './createSimulatedScreenReader';
 import { BrowserFileStore } from './files/BrowserFileStore';
 import { createBrowserPicker } from './files/createBrowserPicker';
 import { createDownloadSharing } from './files/createDownloadSharing';
@@ -34,6 +35,7 @@ export async function createPreviewServices(
     compressedAudioDecoder: createBrowserDecoder(fileStore),
     filePicker: createBrowserPicker(fileStore),
     fileStore,
+    screenReader: createSimulatedScreenReader(hardware),
     sharing: createDownloadSharing(fileStore),
     systemSettings: {
       // Stands for a user who allows the microphone there and comes back.

@@ -16,6 +16,8 @@ export interface HardwareState {
   diskState: DiskState;
   /** True on iOS. Android always captures from a connected adapter. */
   canSelectInput: boolean;
+  isScreenReaderEnabled: boolean;
+  lastAnnouncement: string;
 }
 
 export type HardwareStore = StoreApi<HardwareState>;
@@ -30,5 +32,7 @@ export function createHardwareStore(): HardwareStore {
     isCallActive: false,
     diskState: 'normal',
     canSelectInput: false,
+    isScreenReaderEnabled: false,
+    lastAnnouncement: '',
   }));
 }

@@ -11,9 +11,11 @@ import type { Sharing } from './files/Sharing';
 import type { Clock } from './system/Clock';
 import type {
   AppLifecycle,
+  Clipboard,
   Haptics,
   KeepAwake,
   KeyValueStorage,
+  ScreenReader,
   SystemSettings,
 } from './system/facilities';
 
@@ -25,12 +27,14 @@ export interface Services {
   audioPlayback: AudioPlayback;
   audioSession: AudioSession;
   autocorrectEngine: AutocorrectEngine;
+  clipboard: Clipboard;
   clock: Clock;
   compressedAudioDecoder: CompressedAudioDecoder;
   filePicker: FilePicker;
   fileStore: FileStore;
   haptics: Haptics;
   keepAwake: KeepAwake;
+  screenReader: ScreenReader;
   settingsStorage: KeyValueStorage;
   sharing: Sharing;
   systemSettings: SystemSettings;

@@ -1,7 +1,10 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import type { Database } from '@/services/database/Database';
 import { openDatabase } from '@/services/database/openDatabase';
 import type { Services } from '@/services/Services';
 
+import { createAnnouncerStore, type AnnouncerStore } from './announcerStore';
 import {
   createAudioDevicesStore,
   type AudioDevicesStore,
@@ -10,6 +13,7 @@ import {
   createConfirmationStore,
   type ConfirmationStore,
 } from './confirmationStore';
+import { createQueryClient } from './createQueryClient';
 import { createNoticeStore, type NoticeStore } from './noticeStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
@@ -17,10 +21,12 @@ import { createSettingsStore, type SettingsStore } from './settingsStore';
 export interface StoreContext {
   services: Services;
   database: Database;
+  queryClient: QueryClient;
   settings: SettingsStore;
   notices: NoticeStore;
   confirmations: ConfirmationStore;
   audioDevices: AudioDevicesStore;
+  announcer: AnnouncerStore;
 }
 
 export async function createStoreContext(
@@ -35,9 +41,15 @@ export async function createStoreContext(
   return {
     services,
     database,
+    queryClient: createQueryClient(),
     settings,
     notices,
     confirmations: createConfirmationStore(),
     audioDevices,
+    announcer: await createAnnouncerStore(services.screenReader, {
+      audioDevices,
+      notices,
+      settings,
+    }),
   };
 }

@@ -6,12 +6,16 @@ export interface Notice {
   kind: NoticeKind;
   title: string;
   message?: string;
+  /** A button on the toast, such as Undo. */
+  action?: { label: string; onPress: () => void };
 }
 
 interface NoticeState {
+  /** Null once its toast has gone. */
   latestNotice: Notice | null;
-  /** Shows `notice` as a toast over any screen. */
+  /** Shows `notice` as a toast on any screen. */
   showNotice(notice: Notice): void;
+  dismissNotice(): void;
 }
 
 export type NoticeStore = StoreApi<NoticeState>;
@@ -21,5 +25,6 @@ export function createNoticeStore(): NoticeStore {
     latestNotice: null,
     // The copy makes a repeated notice a new state, which is shown again.
     showNotice: (notice) => set({ latestNotice: { ...notice } }),
+    dismissNotice: () => set({ latestNotice: null }),
   }));
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/core/input/DoubleTapGuard';
 import { DEFAULT_SETTINGS } from '@/core/settings/settings';
 import { saveSettings } from '@/services/settings/settingsRepository';
 
@@ -54,16 +55,24 @@ export function restartApp(services) {
   return launchApp(nextServices);
 }
 
-/** Presses the topmost match, so a sheet or dialog wins over its screen. */
-export function pressElement(role, name) {
+/**
+ * Presses the topmost match, so a sheet or dialog wins over its screen.
+ * `delayMs` of UI time pass first; by default the press is no double tap.
+ */
+export async function pressElement(
+  role,
+  name,
+  delayMs = DOUBLE_TAP_INTERVAL_MS,
+) {
+  await act(async () => jest.advanceTimersByTime(delayMs));
   const element = screen.getAllByRole(role, { name }).at(-1);
   return runAndFlush(() => {
     fireEvent.press(element);
   });
 }
 
-export function pressButton(name) {
-  return pressElement('button', name);
+export function pressButton(name, delayMs) {
+  return pressElement('button', name, delayMs);
 }
 
 export function openTab(name) {

@@ -60,6 +60,7 @@ export const opacities = {
 } as const;
 
 export const TOUCH_TARGET_SIZE = 44;
+export const HEADER_HEIGHT = TOUCH_TARGET_SIZE + spacing.md;
 
 /** Limit on the system text scale in headers and tabs, which cannot scroll. */
 export const MAX_CHROME_FONT_SCALE = 1.3;

@@ -32,10 +32,14 @@ const settingsSchema = v.object({
   farnsworthWpm: v.fallback(createRangeSchema(SEND_WPM_RANGE), 10),
   outputLevel: v.fallback(createRangeSchema(OUTPUT_LEVEL_RANGE), 0.8),
   voxLeadIn: v.fallback(v.boolean(), false),
+  alphabet: v.fallback(v.picklist(['latin', 'cyrillic', 'wabun']), 'latin'),
+  /** Allows screen reader announcements while all sound goes to an adapter. */
+  announceWithAdapter: v.fallback(v.boolean(), false),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
 export type InputSource = Settings['inputSource'];
+export type Alphabet = Settings['alphabet'];
 export type OutputRoute = Settings['outputRoute'];
 
 /** Throws unless `value` is an object. Keeps each valid field. */

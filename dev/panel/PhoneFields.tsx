@@ -52,6 +52,14 @@ export function PhoneFields({ hardware }: { hardware: HardwareStore }) {
         options={ROUTING_OPTIONS}
         onChange={(canSelectInput) => hardware.setState({ canSelectInput })}
       />
+      <CheckboxField
+        label="Screen reader on"
+        value={state.isScreenReaderEnabled}
+        onChange={(isScreenReaderEnabled) =>
+          hardware.setState({ isScreenReaderEnabled })
+        }
+      />
+      {state.isScreenReaderEnabled && <output>{state.lastAnnouncement}</output>}
     </fieldset>
   );
 }

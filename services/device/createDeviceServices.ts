@@ -10,6 +10,7 @@ import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
 import { loadTfliteModel } from './loadTfliteModel';
 import { portableServices } from './portableServices';
+import { screenReader } from './screenReader';
 import { sharing } from './sharing';
 
 export function createDeviceServices(): Services {
@@ -24,6 +25,7 @@ export function createDeviceServices(): Services {
     compressedAudioDecoder,
     filePicker,
     fileStore,
+    screenReader,
     sharing,
     systemSettings: { open: () => Linking.openSettings() },
   };

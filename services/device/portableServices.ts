@@ -5,6 +5,7 @@ import type { Services } from '@/services/Services';
 import { systemClock } from '@/services/system/systemClock';
 
 import { appLifecycle } from './appLifecycle';
+import { clipboard } from './clipboard';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { openSqlConnection } from './openSqlConnection';
@@ -12,6 +13,7 @@ import { openSqlConnection } from './openSqlConnection';
 /** The adapters whose libraries need no phone hardware or file system. */
 export const portableServices = {
   appLifecycle,
+  clipboard,
   clock: systemClock,
   haptics,
   keepAwake,

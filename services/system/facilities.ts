@@ -11,7 +11,7 @@ export interface AppLifecycle {
 }
 
 type KeepAwakeTag =
-  'decoding' | 'sending' | 'autocorrect' | 'import' | 'logbook';
+  'decoding' | 'sending' | 'autocorrect' | 'import' | 'logbook' | 'learning';
 
 /** The screen stays on while any tag is active. */
 export interface KeepAwake {
@@ -26,4 +26,16 @@ export interface Haptics {
 export interface SystemSettings {
   /** Opens this app's page in the system settings. */
   open(): Promise<void>;
+}
+
+export interface Clipboard {
+  copyText(text: string): Promise<void>;
+}
+
+/** VoiceOver or TalkBack. */
+export interface ScreenReader {
+  isEnabled(): Promise<boolean>;
+  addEnabledListener(listener: (isEnabled: boolean) => void): Unsubscribe;
+  /** Speaks `text` on the current audio output, after the speech in progress. */
+  announce(text: string): void;
 }

@@ -13,9 +13,11 @@ import { FakeFileStore } from './FakeFileStore';
 import { FakeSharing } from './FakeSharing';
 import {
   FakeAppLifecycle,
+  FakeClipboard,
   FakeHaptics,
   FakeKeepAwake,
   FakeKeyValueStorage,
+  FakeScreenReader,
   FakeSystemSettings,
 } from './systemFakes';
 
@@ -33,12 +35,14 @@ export function createFakeServices() {
     audioPlayback: new FakeAudioPlayback(fileStore, audioInput),
     audioSession,
     autocorrectEngine: new FakeAutocorrectEngine(clock, fileStore),
+    clipboard: new FakeClipboard(),
     clock,
     compressedAudioDecoder: new FakeCompressedAudioDecoder(),
     filePicker: new FakeFilePicker(fileStore),
     fileStore,
     haptics: new FakeHaptics(),
     keepAwake: new FakeKeepAwake(),
+    screenReader: new FakeScreenReader(),
     settingsStorage: new FakeKeyValueStorage(),
     sharing: new FakeSharing(fileStore),
     systemSettings: new FakeSystemSettings(),

@@ -54,3 +54,34 @@ export class FakeSystemSettings {
     this.openCount++;
   }
 }
+
+export class FakeClipboard {
+  text = null;
+
+  async copyText(text) {
+    this.text = text;
+  }
+}
+
+export class FakeScreenReader {
+  announcements = [];
+  #isEnabled = false;
+  #listeners = new ListenerSet();
+
+  async isEnabled() {
+    return this.#isEnabled;
+  }
+
+  addEnabledListener(listener) {
+    return this.#listeners.add(listener);
+  }
+
+  announce(text) {
+    this.announcements.push(text);
+  }
+
+  setEnabled(isEnabled) {
+    this.#isEnabled = isEnabled;
+    this.#listeners.emit(isEnabled);
+  }
+}

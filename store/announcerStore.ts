@@ -1,0 +1,56 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ScreenReader } from '@/services/system/facilities';
+
+import type { AudioDevicesStore } from './audioDevicesStore';
+import type { NoticeStore } from './noticeStore';
+import type { SettingsStore } from './settingsStore';
+
+interface AnnouncerState {
+  isScreenReaderEnabled: boolean;
+  /** False without a screen reader, or if speech could key a radio unasked. */
+  canAnnounce(): boolean;
+  /** Has the screen reader speak `text`, if `canAnnounce`. */
+  announce(text: string): void;
+}
+
+export type AnnouncerStore = StoreApi<AnnouncerState>;
+
+interface AnnouncerContext {
+  audioDevices: AudioDevicesStore;
+  notices: NoticeStore;
+  settings: SettingsStore;
+}
+
+/** The one path to the screen reader. It also announces every notice. */
+export async function createAnnouncerStore(
+  screenReader: ScreenReader,
+  { audioDevices, notices, settings }: AnnouncerContext,
+): Promise<AnnouncerStore> {
+  const isScreenReaderEnabled = await screenReader.isEnabled();
+  const store = createStore<AnnouncerState>((_set, get) => ({
+    isScreenReaderEnabled,
+
+    canAnnounce: () =>
+      get().isScreenReaderEnabled &&
+      (!audioDevices.getState().hasAdapterOutput ||
+        settings.getState().values.announceWithAdapter),
+
+    announce(text) {
+      if (get().canAnnounce()) {
+        screenReader.announce(text);
+      }
+    },
+  }));
+
+  screenReader.addEnabledListener((isEnabled) =>
+    store.setState({ isScreenReaderEnabled: isEnabled }),
+  );
+  notices.subscribe(({ latestNotice }) => {
+    if (latestNotice) {
+      const { title, message } = latestNotice;
+      store.getState().announce(message ? `${title}. ${message}` : title);
+    }
+  });
+  return store;
+}
