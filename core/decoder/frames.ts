@@ -12,3 +12,9 @@ export const HISTORY_MASK = HISTORY_FRAMES - 1;
 
 /** -140 dBFS: stands in for the noise power of digital silence. */
 export const MIN_POWER = 1e-14;
+
+/** Sample rate of the wide baseband, where a dit at 100 WPM lasts 2.4 samples. */
+export const WIDE_SAMPLES_PER_FRAME = 2;
+
+/** From `startFrame` up to, and not including, `endFrame`. */
+export type FrameRange = [startFrame: number, endFrame: number];

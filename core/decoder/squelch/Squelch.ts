@@ -2,7 +2,7 @@ import type { Mark } from '@/core/decoder/search/Hypothesis';
 import type { SearchWord } from '@/core/decoder/search/readWords';
 import { clamp } from '@/core/dsp/statistics';
 
-import type { WordMeasures } from './measureWord';
+import type { WordMeasures } from './measureMarks';
 import { scoreWord } from './scoreWord';
 
 /** Level and time of the last word that passed. */
@@ -51,6 +51,10 @@ export class Squelch {
     lastCopy: LastCopy = { markPower: 0, endFrame: 0 },
   ) {
     this.state = { score: 0, scoredEndFrame: 0, heldWords: [], lastCopy };
+  }
+
+  getScore(): number {
+    return this.state.score;
   }
 
   getLastCopy(): LastCopy {

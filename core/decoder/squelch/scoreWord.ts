@@ -1,7 +1,7 @@
 import type { SearchWord } from '@/core/decoder/search/readWords';
 import { clamp, computeSum } from '@/core/dsp/statistics';
 
-import type { WordMeasures } from './measureWord';
+import type { WordMeasures } from './measureMarks';
 
 interface ScoringContext {
   /** Mark power of the station last copied; 0 if there is none. */
