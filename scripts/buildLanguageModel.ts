@@ -15,7 +15,6 @@ import {
   classifyWord,
   NUMBER_CLASS,
 } from '@/core/decoder/language/wordClasses';
-import { computeSum } from '@/core/dsp/statistics';
 import { searchGlossary } from '@/core/glossary/glossary';
 import { splitSymbols } from '@/core/morse/alphabet';
 import { Random } from '@/simulation/Random';
@@ -45,11 +44,6 @@ const MIN_TRAFFIC_COUNT = 20;
 const GLOSSARY_COUNT = 40;
 /** Keeps names and foreign words possible. */
 const SPELLING_SMOOTHING_COUNT = 10;
-/** Odds that a code group ends after 0, 1, 2... characters. */
-const GROUP_END_ODDS = [0, 0.05, 0.08, 0.1, 0.15, 1.5, 0.4];
-/** In a code group, relative to a letter. */
-const RANDOM_PUNCTUATION_WEIGHT = 0.4;
-const RANDOM_PROSIGN_WEIGHT = 0.1;
 
 function generateOvers(): string[][] {
   const random = new Random(1);
@@ -90,26 +84,6 @@ function weighTrafficWords(words: string[]): WeightedWord[] {
     .map(([word, count]) => [word, count ** TRAFFIC_COUNT_EXPONENT]);
 }
 
-/** Code groups: letters and digits alike, mostly five of them. */
-function createRandomModel(): Record<string, string> {
-  const symbols = SYMBOLS.slice(1).map((symbol): WeightedWord => {
-    if (/^\w$/.test(symbol)) return [symbol, 1];
-    return [
-      symbol,
-      symbol.length === 1 ? RANDOM_PUNCTUATION_WEIGHT : RANDOM_PROSIGN_WEIGHT,
-    ];
-  });
-  const totalWeight = computeSum(symbols.map(([, weight]) => weight));
-  return Object.fromEntries(
-    GROUP_END_ODDS.map((odds, length) => [
-      'a'.repeat(length),
-      formatWeightedWords(
-        odds > 0 ? [...symbols, ['', odds * totalWeight]] : symbols,
-      ),
-    ]),
-  );
-}
-
 const overs = generateOvers();
 const words = overs.flat();
 const englishWords = readEnglishWords();
@@ -127,7 +101,6 @@ const model = {
       1,
     ]),
   ),
-  random: createRandomModel(),
   spelling: trainContextModel(
     englishWords.map(([word]) => word),
     extendSpellingContext,

@@ -1,10 +1,7 @@
 import modelData from '@/data/generated/languageModel.json';
 
-import {
-  extendLengthContext,
-  extendShapeContext,
-  extendSpellingContext,
-} from './contexts';
+import { CODE_GROUP_MODELS } from './codeGroupModels';
+import { extendShapeContext, extendSpellingContext } from './contexts';
 import { createContextModel } from './createContextModel';
 import { LexiconNode } from './LexiconNode';
 import type { PrefixNode } from './PrefixNode';
@@ -75,7 +72,7 @@ const CONTEXT_MODELS = {
   spelling: createContextModel(modelData.spelling, extendSpellingContext),
   callsign: createContextModel(modelData.callsign, extendShapeContext),
   number: createContextModel(modelData.number, extendShapeContext),
-  random: createContextModel(modelData.random, extendLengthContext),
+  random: CODE_GROUP_MODELS.latin,
 };
 
 /** What the words so far say about the next one. Immutable. */

@@ -13,7 +13,3 @@ export const extendShapeContext: ExtendContext = (context, symbol) =>
   context === ''
     ? symbol
     : (context + symbol).replace(/[A-Z]/g, 'a').replace(/\d/g, '0');
-
-/** Context of code groups: one `a` for each character, up to six. */
-export const extendLengthContext: ExtendContext = (context) =>
-  `${context}a`.slice(0, 6);

@@ -1,7 +1,15 @@
-import { MORSE_PATTERNS, splitSymbols } from '@/core/morse/alphabet';
+import {
+  MORSE_PATTERNS,
+  splitSymbols,
+  UNKNOWN_SYMBOL,
+} from '@/core/morse/alphabet';
 
 /** The language model and the search refer to a symbol by its index here. */
-export const SYMBOLS: readonly string[] = [' ', ...Object.keys(MORSE_PATTERNS)];
+export const SYMBOLS: readonly string[] = [
+  ' ',
+  ...Object.keys(MORSE_PATTERNS),
+  UNKNOWN_SYMBOL,
+];
 
 /** Index of the space, which ends a word. */
 export const WORD_END = 0;
