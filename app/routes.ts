@@ -15,8 +15,10 @@ export type RootStackParamList = {
   CallsignDetail: { callsign: string };
   ContactEditor: { contactId: string } | { prefill: ContactPrefill };
   Glossary: undefined;
+  Macros: undefined;
   Settings: undefined;
   About: undefined;
+  Licenses: undefined;
 };
 
 declare global {

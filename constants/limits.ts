@@ -4,6 +4,11 @@ export interface NumericRange {
   step: number;
 }
 
+export const SERIAL_NUMBER_RANGE: NumericRange = {
+  min: 1,
+  max: 99_999,
+  step: 1,
+};
 export const SEND_WPM_RANGE: NumericRange = { min: 5, max: 40, step: 1 };
 export const SEND_TONE_HZ_RANGE: NumericRange = {
   min: 400,

@@ -1,8 +1,13 @@
 import { SwitchRow } from '@/components/SwitchRow';
+import type { Settings } from '@/core/settings/settings';
 import { useSetting } from '@/hooks/useSetting';
 
+type BooleanSetting = {
+  [Key in keyof Settings]: Settings[Key] extends boolean ? Key : never;
+}[keyof Settings];
+
 interface SettingSwitchProps {
-  setting: 'autoGain' | 'autoSaveAudio' | 'farnsworthSpacing' | 'voxLeadIn';
+  setting: BooleanSetting;
   title: string;
   description?: string;
   isDisabled?: boolean;

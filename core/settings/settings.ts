@@ -7,6 +7,7 @@ import {
   REPEAT_INTERVAL_S_RANGE,
   SEND_TONE_HZ_RANGE,
   SEND_WPM_RANGE,
+  SERIAL_NUMBER_RANGE,
   type NumericRange,
 } from '@/constants/limits';
 
@@ -18,6 +19,8 @@ function createRangeSchema({ min, max }: NumericRange) {
 const settingsSchema = v.object({
   /** Empty until the user sets it. */
   ownCall: v.fallback(v.string(), ''),
+  ownName: v.fallback(v.string(), ''),
+  ownQth: v.fallback(v.string(), ''),
   wpm: v.fallback(createRangeSchema(SEND_WPM_RANGE), 20),
   toneHz: v.fallback(createRangeSchema(SEND_TONE_HZ_RANGE), 700),
   inputSource: v.fallback(v.picklist(['mic', 'adapter']), 'mic'),
@@ -32,6 +35,15 @@ const settingsSchema = v.object({
   farnsworthWpm: v.fallback(createRangeSchema(SEND_WPM_RANGE), 10),
   outputLevel: v.fallback(createRangeSchema(OUTPUT_LEVEL_RANGE), 0.8),
   voxLeadIn: v.fallback(v.boolean(), false),
+  macroSet: v.fallback(
+    v.picklist(['conversation', 'activation', 'contest']),
+    'conversation',
+  ),
+  nextSerial: v.fallback(
+    v.pipe(createRangeSchema(SERIAL_NUMBER_RANGE), v.integer()),
+    1,
+  ),
+  matchesReceivedSpeed: v.fallback(v.boolean(), true),
   alphabet: v.fallback(v.picklist(['latin', 'cyrillic', 'wabun']), 'latin'),
   /** Allows screen reader announcements while all sound goes to an adapter. */
   announceWithAdapter: v.fallback(v.boolean(), false),
