@@ -1,16 +1,24 @@
-import { isUncertain } from '@/core/transcript/confidence';
+import { getParsableText } from '@/core/transcript/text';
 import type { TranscriptWord } from '@/core/transcript/types';
 
 import { classifyToken, type CallsignKind } from './classifyToken';
-import { normalizeCallsign } from './parseCallsign';
-import { splitCallsign } from './splitCallsign';
-import { tokenizeWord, UNCERTAIN_SYMBOL } from './tokenizeWord';
+import { tokenizeWord } from './tokenizeWord';
 
 export interface CallsignMention {
   callsign: string;
   /** True after DE or in a CQ, where a station identifies itself. */
   isSender: boolean;
+  /** The word that contains the call. */
+  word: TranscriptWord;
 }
+
+interface Detection {
+  mentions: CallsignMention[];
+  /** The previous word, if the new one starts with the error sign. */
+  retractedWord: TranscriptWord | null;
+}
+
+const ERROR_SIGN = '<HH>';
 
 /** A repeat counts within about two minutes of text at 30 WPM. */
 const MAX_HISTORY_LENGTH = 64;
@@ -25,41 +33,48 @@ const LABEL_PATTERN =
 const LABEL_MODIFIER_PATTERN = /^(IS|HR|HERE|A|AN|MY|OLD|NEW)$/;
 const CLOSING_WORDS = ['K', 'KN', 'BK', 'AR', 'TU', 'UP', 'DE'];
 
-/** Finds call signs in a stream of received words, in constant memory. */
+/** Finds call signs in the words of one station, in constant memory. */
 export class CallsignDetector {
   /** The latest tokens, newest first. */
   private readonly history: string[] = [OVER_BOUNDARY];
+  private previous: { word: TranscriptWord; tokenCount: number } | null = null;
 
-  /**
-   * Returns each call sign that `word` establishes, also one that was returned
-   * before, but for `ownCall` in any portable form.
-   */
-  addWord(
-    word: Pick<TranscriptWord, 'characters' | 'isOverStart'>,
-    ownCall: string,
-  ): CallsignMention[] {
+  /** Returns each call sign that `word` establishes, repeats included. */
+  addWord(word: TranscriptWord): Detection {
+    const text = getParsableText(word);
+    const retractedWord = text.startsWith(ERROR_SIGN)
+      ? this.retractPreviousWord()
+      : null;
     if (word.isOverStart) {
       this.addToHistory(OVER_BOUNDARY);
     }
-    const text = word.characters
-      .map((character) =>
-        isUncertain(character) ? UNCERTAIN_SYMBOL : character.symbol,
-      )
-      .join('');
 
+    const tokens = tokenizeWord(text.split(ERROR_SIGN).pop() ?? '');
     const mentions: CallsignMention[] = [];
-    for (const token of tokenizeWord(text)) {
+    tokens.forEach((token, index) => {
       const mention =
-        token === 'DE' ? this.findAddressee() : this.findMention(token);
-      if (mention && !isSameStation(mention.callsign, ownCall)) {
+        token === 'DE'
+          ? this.findAddressee(index > 0 ? word : this.previous?.word)
+          : this.findMention(token, word);
+      if (mention && !mention.word.isCut) {
         mentions.push(mention);
       }
       this.addToHistory(token);
-    }
-    return mentions;
+    });
+    this.previous = { word, tokenCount: tokens.length };
+    return { mentions, retractedWord };
   }
 
-  private findMention(token: string): CallsignMention | null {
+  /** Removes its tokens, so that the corrected call follows DE or CQ again. */
+  private retractPreviousWord(): TranscriptWord | null {
+    this.history.splice(0, this.previous?.tokenCount ?? 0);
+    return this.previous?.word ?? null;
+  }
+
+  private findMention(
+    token: string,
+    word: TranscriptWord,
+  ): CallsignMention | null {
     const kind = classifyToken(token);
     if (kind === null || this.isRepeatWithClosingWord(token)) {
       return null;
@@ -68,7 +83,7 @@ export class CallsignDetector {
       this.getPrecedingToken(token) === 'DE' ||
       CQ_PATTERN.test(this.getPrecedingToken(token, CQ_MODIFIER_PATTERN));
     return isSender || this.isEstablished(token, kind)
-      ? { callsign: token, isSender }
+      ? { callsign: token, isSender, word }
       : null;
   }
 
@@ -82,14 +97,18 @@ export class CallsignDetector {
   }
 
   /** The token before DE is the station being called. */
-  private findAddressee(): CallsignMention | null {
+  private findAddressee(
+    word: TranscriptWord | undefined,
+  ): CallsignMention | null {
     const [token] = this.history;
     const kind = classifyToken(token);
     const isAddressee =
       kind === 'ambiguous'
         ? this.getPrecedingToken(token) === OVER_BOUNDARY
         : kind !== null;
-    return isAddressee ? { callsign: token, isSender: false } : null;
+    return isAddressee && word
+      ? { callsign: token, isSender: false, word }
+      : null;
   }
 
   /** True for the last word of `W1AW W1AWK`. */
@@ -114,11 +133,4 @@ export class CallsignDetector {
     this.history.unshift(token);
     this.history.splice(MAX_HISTORY_LENGTH);
   }
-}
-
-function isSameStation(callsign: string, ownCall: string): boolean {
-  return (
-    splitCallsign(callsign).homeCall ===
-    splitCallsign(normalizeCallsign(ownCall)).homeCall
-  );
 }

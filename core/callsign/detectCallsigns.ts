@@ -1,6 +1,7 @@
+import { buildTranscript } from '@/core/transcript/buildTranscript';
 import { parseTranscript } from '@/core/transcript/text';
 
-import { CallsignDetector } from './CallsignDetector';
+import { haveSameHomeCall } from './compareCallsigns';
 import { normalizeCallsign } from './parseCallsign';
 
 /**
@@ -11,9 +12,9 @@ export function detectCallsigns(
   text: string,
   ownCall?: string | null,
 ): string[] {
-  const detector = new CallsignDetector();
-  const mentions = parseTranscript(
-    text.replace(/\S+/g, normalizeCallsign),
-  ).flatMap((word) => detector.addWord(word, ownCall ?? ''));
-  return [...new Set(mentions.map((mention) => mention.callsign))];
+  const words = parseTranscript(text.replace(/\S+/g, normalizeCallsign));
+  const normalizedOwnCall = normalizeCallsign(ownCall ?? '');
+  return buildTranscript(words)
+    .calls.map(({ callsign }) => callsign)
+    .filter((callsign) => !haveSameHomeCall(callsign, normalizedOwnCall));
 }

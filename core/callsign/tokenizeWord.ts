@@ -1,7 +1,6 @@
-import { classifyToken } from './classifyToken';
+import { UNCERTAIN_SYMBOL } from '@/core/transcript/text';
 
-/** Replaces a character that was not copied clearly; no call contains it. */
-export const UNCERTAIN_SYMBOL = '*';
+import { classifyToken } from './classifyToken';
 
 /** A prosign, a run of call sign characters, or one punctuation mark. */
 const TOKEN_PATTERN = /<[A-Z]+>|[A-Z0-9*]+(\/[A-Z0-9*]+)*|\S/g;

@@ -1,4 +1,5 @@
 import { CallsignDetector } from '@/core/callsign/CallsignDetector';
+import { haveSameHomeCall } from '@/core/callsign/compareCallsigns';
 import { LiveDecoder } from '@/core/decoder/LiveDecoder';
 import type { DecodedWord } from '@/core/decoder/types';
 import { Resampler } from '@/core/dsp/Resampler';
@@ -86,8 +87,9 @@ export class TranscriptPipeline {
     words.forEach((word) => this.addToTotals(word));
     const calls = words.flatMap((word) =>
       this.callsignDetector
-        .addWord(word, this.ownCall)
-        .map(({ callsign }) => ({ callsign, atMs: word.atMs })),
+        .addWord(word)
+        .mentions.filter(({ callsign }) => !haveSameHomeCall(callsign, this.ownCall))
+        .map(({ callsign }) => ({ callsign, atMs: word.atMs, isCertain: true })),
     );
     return { audio, words, calls };
   }
@@ -100,5 +102,5 @@ export class TranscriptPipeline {
 }
 
 function createReceivedWord(word: DecodedWord): ReceivedWord {
-  return { ...word, direction: 'rx', atMs: Math.round(word.startMs) };
+  return { isCut: false, stationId: 0, snrDb: null, ...word, isSelected: true, direction: 'rx', atMs: Math.round(word.startMs) };
 }

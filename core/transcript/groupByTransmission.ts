@@ -41,10 +41,7 @@ export function groupByTransmission(
     groups[groups.length - 1].push({
       word,
       text: getDisplayedText([word]),
-      mentions: detector.addWord(
-        { characters: word.characters, isOverStart },
-        '',
-      ),
+      mentions: detector.addWord({ ...word, isOverStart }).mentions,
     });
   }
   return groups.flatMap(splitAtNewSenders).map(createGroup);

@@ -51,7 +51,7 @@ export function splitOvers(
 
 function readSignal(words: MeasuredWord[]): SignalReading | null {
   const { wpm, toneHz } = words[words.length - 1];
-  return wpm === undefined || toneHz === undefined ? null : { wpm, toneHz };
+  return wpm === null || toneHz === null ? null : { wpm, toneHz };
 }
 
 /** Returns null if the two stations of a contact sound alike. */

@@ -1,11 +1,25 @@
 import { splitSymbols } from '@/core/morse/alphabet';
 
-import { getDisplayedSymbol } from './confidence';
+import { getDisplayedSymbol, isUncertain } from './confidence';
 import type { Direction, TranscriptWord } from './types';
+
+/** Replaces a character that was not copied clearly; no call contains it. */
+export const UNCERTAIN_SYMBOL = '*';
 
 /** Returns the best guess for each character, whatever its confidence. */
 export function getWordText(word: Pick<TranscriptWord, 'characters'>): string {
   return word.characters.map((character) => character.symbol).join('');
+}
+
+/** Returns the text for parsers, in which `?` is always a question mark. */
+export function getParsableText(
+  word: Pick<TranscriptWord, 'characters'>,
+): string {
+  return word.characters
+    .map((character) =>
+      isUncertain(character) ? UNCERTAIN_SYMBOL : character.symbol,
+    )
+    .join('');
 }
 
 /** Returns `words` on one line as they are drawn: uncertain characters as "?". */
@@ -41,7 +55,14 @@ export function parseTranscript(
         confidence: 1,
       })),
       atMs,
+      endMs: null,
       isOverStart: wordIndex === 0,
+      isCut: false,
+      isSelected: true,
+      stationId: null,
+      toneHz: null,
+      wpm: null,
+      snrDb: null,
     })),
   );
 }

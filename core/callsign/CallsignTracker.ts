@@ -1,0 +1,138 @@
+import { setMostRecent } from '@/core/collections/setMostRecent';
+import type { DetectedCall, TranscriptWord } from '@/core/transcript/types';
+
+import { CallsignDetector, type CallsignMention } from './CallsignDetector';
+import { areSimilarCallsigns } from './compareCallsigns';
+import { computeCopyConfidence, isConfirmedBy } from './copyConfidence';
+
+/** A call that is no longer listed. */
+export interface CallsignRemoval {
+  callsign: string;
+  /** The clearer copy, or null after the error sign. */
+  replacement: string | null;
+}
+
+export interface CallsignChanges {
+  /** In the word just added. A miscopy has the call that it was merged into. */
+  mentions: CallsignMention[];
+  retractedWord: TranscriptWord | null;
+  /** Calls that are new, or whose `isCertain` has changed. */
+  changedCalls: DetectedCall[];
+  removals: CallsignRemoval[];
+}
+
+interface CallRecord {
+  call: DetectedCall;
+  /** The latest words that contain the call, oldest first. */
+  copies: TranscriptWord[];
+}
+
+/** Bounds memory. The call that was heard least recently is dropped. */
+const MAX_CALL_COUNT = 300;
+const MAX_STATION_COUNT = 64;
+const MAX_COPY_COUNT = 4;
+/** Longer than an over and its answer. */
+const MERGE_WINDOW_MS = 5 * 60_000;
+
+/** Collects the call signs of every station, in constant memory. */
+export class CallsignTracker {
+  /** Both maps are ordered from least to most recently used. */
+  private readonly detectors = new Map<number | null, CallsignDetector>();
+  private readonly records = new Map<string, CallRecord>();
+
+  /** Takes the received words, those of each station in order. */
+  addWord(word: TranscriptWord): CallsignChanges {
+    const detector =
+      this.detectors.get(word.stationId) ?? new CallsignDetector();
+    setMostRecent(this.detectors, word.stationId, detector, MAX_STATION_COUNT);
+    const { mentions, retractedWord } = detector.addWord(word);
+    const changes: CallsignChanges = {
+      mentions: [],
+      retractedWord,
+      changedCalls: [],
+      removals: [],
+    };
+    if (retractedWord) {
+      this.removeCopy(retractedWord, changes);
+    }
+    mentions.forEach((mention) => this.addMention(mention, changes));
+    return changes;
+  }
+
+  private removeCopy(word: TranscriptWord, changes: CallsignChanges): void {
+    for (const [callsign, record] of this.records) {
+      record.copies = record.copies.filter((copy) => copy !== word);
+      if (record.copies.length === 0) {
+        this.records.delete(callsign);
+        changes.removals.push({ callsign, replacement: null });
+      }
+    }
+  }
+
+  private addMention(mention: CallsignMention, changes: CallsignChanges): void {
+    const previousCall = this.records.get(mention.callsign)?.call;
+    const record = this.addCopy(mention);
+    const variants = [...this.findSimilarRecords(mention), record];
+    const { call: clearestCall } = variants.reduce(selectClearerRecord);
+    for (const { call } of variants) {
+      if (call !== clearestCall && !call.isCertain) {
+        this.records.delete(call.callsign);
+        changes.removals.push({
+          callsign: call.callsign,
+          replacement: clearestCall.callsign,
+        });
+      }
+    }
+
+    const isListed = this.records.has(mention.callsign);
+    changes.mentions.push(
+      isListed ? mention : { ...mention, callsign: clearestCall.callsign },
+    );
+    if (isListed && record.call !== previousCall) {
+      changes.changedCalls.push(record.call);
+    }
+  }
+
+  private addCopy({ callsign, word }: CallsignMention): CallRecord {
+    const record = this.records.get(callsign) ?? {
+      call: { callsign, atMs: word.atMs, isCertain: false },
+      copies: [],
+    };
+    // The call before DE is mentioned a second time when DE arrives.
+    if (!record.copies.includes(word)) {
+      record.copies = [...record.copies, word].slice(-MAX_COPY_COUNT);
+    }
+    if (!record.call.isCertain && isConfirmedBy(record.copies)) {
+      record.call = { ...record.call, isCertain: true };
+    }
+    setMostRecent(this.records, callsign, record, MAX_CALL_COUNT);
+    return record;
+  }
+
+  /** Returns the other recent calls of the station that may be the same call. */
+  private findSimilarRecords({
+    callsign,
+    word,
+  }: CallsignMention): CallRecord[] {
+    const isRecentCopy = ({ stationId, atMs }: TranscriptWord) =>
+      stationId === word.stationId && word.atMs - atMs <= MERGE_WINDOW_MS;
+    return [...this.records.values()].filter(
+      ({ call, copies }) =>
+        call.callsign !== callsign &&
+        copies.some(isRecentCopy) &&
+        areSimilarCallsigns(call.callsign, callsign),
+    );
+  }
+}
+
+function selectClearerRecord(first: CallRecord, second: CallRecord) {
+  return scoreRecord(second) > scoreRecord(first) ? second : first;
+}
+
+/** Ranks every certain call above every uncertain one. */
+function scoreRecord({ call, copies }: CallRecord): number {
+  return copies.reduce(
+    (score, word) => score + computeCopyConfidence(word),
+    call.isCertain ? MAX_COPY_COUNT : 0,
+  );
+}

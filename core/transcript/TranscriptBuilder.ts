@@ -1,0 +1,198 @@
+import type { CallsignMention } from '@/core/callsign/CallsignDetector';
+import {
+  CallsignTracker,
+  type CallsignChanges,
+} from '@/core/callsign/CallsignTracker';
+import { haveSameHomeCall } from '@/core/callsign/compareCallsigns';
+
+import { findSender, findSenderChangeIndex } from './findSender';
+import { OverDraft } from './OverDraft';
+import { convertToTimeMs, countPausesBefore } from './sessionTime';
+import type {
+  DetectedCall,
+  Pause,
+  Station,
+  Transcript,
+  TranscriptWord,
+} from './types';
+
+/** A bulletin never ends its over, and each word costs time in its length. */
+const MAX_OVER_WORD_COUNT = 200;
+/** Reaches back over one contact. */
+const RECENT_OVER_COUNT = 12;
+/** After this silence, a station's call may appear on another tone. */
+const CALLSIGN_HOLD_MS = 60_000;
+
+/** The newest drafts of one station, newest first. */
+type RecentDrafts = OverDraft[];
+
+/** Derives a Transcript word by word: the one path to overs, live and saved. */
+export class TranscriptBuilder {
+  private readonly tracker = new CallsignTracker();
+  private readonly drafts: OverDraft[] = [];
+  private readonly draftsByStation = new Map<number | null, RecentDrafts>();
+  private readonly calls = new Map<string, DetectedCall>();
+  private cachedCalls: DetectedCall[] | null = null;
+  private pauses: readonly Pause[] = [];
+  private lastSentDraft: OverDraft | null = null;
+  private nextOverId = 0;
+  private wordCount = 0;
+
+  constructor(
+    /** Wall-clock time of session time 0, or null if it is unknown. */
+    private readonly startTimeMs: number | null,
+    /** Is never taken for the sender of a received over. */
+    public ownCall = '',
+  ) {}
+
+  /** Must precede the words that follow `pause`. */
+  addPause(pause: Pause): void {
+    this.pauses = [...this.pauses, pause];
+  }
+
+  /** Takes the words of each station in order. Stations may interleave. */
+  addWord(word: TranscriptWord): void {
+    this.wordCount++;
+    if (word.direction === 'tx') {
+      this.addSentWord(word);
+    } else {
+      this.addReceivedWord(word);
+    }
+  }
+
+  /** Keeps memory flat by dropping the oldest overs, stations and calls. */
+  trim(maxWordCount: number, maxCallCount: number): void {
+    while (this.wordCount > maxWordCount) {
+      const [draft] = this.drafts.splice(0, 1);
+      const [{ stationId }] = draft.words;
+      this.wordCount -= draft.words.length;
+      if (this.draftsByStation.get(stationId)?.[0] === draft) {
+        this.draftsByStation.delete(stationId);
+      }
+    }
+    while (this.calls.size > maxCallCount) {
+      const [oldestCallsign] = this.calls.keys();
+      this.calls.delete(oldestCallsign);
+      this.cachedCalls = null;
+    }
+  }
+
+  /** An over keeps its identity until it changes, as does the list of calls. */
+  getTranscript(): Transcript {
+    this.cachedCalls ??= [...this.calls.values()];
+    return {
+      overs: this.drafts.map((draft) => draft.getOver()),
+      stations: [...this.draftsByStation.values()].flatMap(createStation),
+      calls: this.cachedCalls,
+      pauses: this.pauses,
+      startTimeMs: this.startTimeMs,
+    };
+  }
+
+  private addSentWord(word: TranscriptWord): void {
+    if (word.isOverStart || this.lastSentDraft === null) {
+      this.lastSentDraft = this.insertDraft(word.atMs);
+    }
+    this.lastSentDraft.addWord(word, []);
+  }
+
+  private addReceivedWord(word: TranscriptWord): void {
+    const changes = this.tracker.addWord(word);
+    const recentDrafts = this.draftsByStation.get(word.stationId) ?? [];
+    this.draftsByStation.set(word.stationId, recentDrafts);
+    this.applyCallsignChanges(changes, recentDrafts);
+
+    const startIndex = this.findOverStart(recentDrafts, word, changes.mentions);
+    if (startIndex !== null) {
+      const previous: OverDraft | undefined = recentDrafts[0];
+      const draft = this.insertDraft((previous?.words[startIndex] ?? word).atMs);
+      previous?.moveWords(startIndex, draft);
+      recentDrafts.unshift(draft);
+      recentDrafts.splice(RECENT_OVER_COUNT);
+    }
+
+    const [draft, ...earlierDrafts] = recentDrafts;
+    draft.addWord(word, changes.mentions);
+    draft.setSender(
+      findSender(draft, earlierDrafts, (callsign) =>
+        this.isKnownElsewhere(callsign, word),
+      ),
+    );
+  }
+
+  /**
+   * Returns null if `word` continues its station's over. Otherwise returns the
+   * number of words that stay in that over.
+   */
+  private findOverStart(
+    [draft]: RecentDrafts,
+    word: TranscriptWord,
+    mentions: CallsignMention[],
+  ): number | null {
+    if (draft === undefined) {
+      return 0;
+    }
+    const hasEnded =
+      word.isOverStart ||
+      draft.words.length >= MAX_OVER_WORD_COUNT ||
+      draft.origin.pauseCount < countPausesBefore(this.pauses, word.atMs);
+    return hasEnded
+      ? draft.words.length
+      : findSenderChangeIndex(draft, mentions);
+  }
+
+  private insertDraft(atMs: number): OverDraft {
+    const { pauses, startTimeMs } = this;
+    const draft = new OverDraft({
+      id: this.nextOverId++,
+      atMs,
+      timeMs: convertToTimeMs({ pauses, startTimeMs }, atMs),
+      pauseCount: countPausesBefore(pauses, atMs),
+    });
+    // A slow station's word becomes final after a later word of a fast one.
+    const index = this.drafts.findLastIndex(({ origin }) => origin.atMs <= atMs);
+    this.drafts.splice(index + 1, 0, draft);
+    return draft;
+  }
+
+  private applyCallsignChanges(
+    { retractedWord, changedCalls, removals }: CallsignChanges,
+    recentDrafts: RecentDrafts,
+  ): void {
+    if (retractedWord) {
+      recentDrafts[0]?.removeMentions(retractedWord);
+    }
+    for (const removal of removals) {
+      recentDrafts.forEach((draft) => draft.replaceCallsign(removal));
+      this.calls.delete(removal.callsign);
+      this.cachedCalls = null;
+    }
+    for (const call of changedCalls) {
+      this.calls.set(call.callsign, call);
+      this.cachedCalls = null;
+    }
+  }
+
+  private isKnownElsewhere(callsign: string, word: TranscriptWord): boolean {
+    return (
+      haveSameHomeCall(callsign, this.ownCall) ||
+      [...this.draftsByStation].some(
+        ([stationId, [{ sender, words }]]) =>
+          stationId !== word.stationId &&
+          sender === callsign &&
+          word.atMs - words[words.length - 1].atMs <= CALLSIGN_HOLD_MS,
+      )
+    );
+  }
+}
+
+/** Returns no station for the unmeasured words of schema 1. */
+function createStation(recentDrafts: RecentDrafts): Station[] {
+  const latestOver = recentDrafts[0].getOver();
+  const { stationId, toneHz, wpm } = latestOver;
+  if (stationId === null || toneHz === null || wpm === null) {
+    return [];
+  }
+  const callsign = recentDrafts.find(({ sender }) => sender)?.sender ?? null;
+  return [{ id: stationId, callsign, toneHz, wpm, latestOver }];
+}

@@ -1,0 +1,21 @@
+import type { Pause, SessionTimes } from './types';
+
+/** Counts the pauses at or before the session time `atMs`. */
+export function countPausesBefore(
+  pauses: readonly Pause[],
+  atMs: number,
+): number {
+  return pauses.findLastIndex((pause) => pause.atMs <= atMs) + 1;
+}
+
+/** Returns the wall-clock time of the session time `atMs`, if it is known. */
+export function convertToTimeMs(
+  { startTimeMs, pauses }: SessionTimes,
+  atMs: number,
+): number | null {
+  if (startTimeMs === null) {
+    return null;
+  }
+  const pause: Pause | undefined = pauses[countPausesBefore(pauses, atMs) - 1];
+  return pause ? pause.endTimeMs + atMs - pause.atMs : startTimeMs + atMs;
+}
