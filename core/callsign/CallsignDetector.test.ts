@@ -8,7 +8,9 @@ function addWords(text) {
       symbol: symbol.toUpperCase(),
       confidence: /[a-z,]/.test(symbol) ? 0.39 : 0.9,
     }));
-    return detector.addWord({ characters, isOverStart: false }, 'W9XYZ');
+    return detector
+      .addWord({ characters, isOverStart: false })
+      .mentions.map(({ callsign, isSender }) => ({ callsign, isSender }));
   });
 }
 

@@ -105,7 +105,9 @@ export class TranscriptBuilder {
     const startIndex = this.findOverStart(recentDrafts, word, changes.mentions);
     if (startIndex !== null) {
       const previous: OverDraft | undefined = recentDrafts[0];
-      const draft = this.insertDraft((previous?.words[startIndex] ?? word).atMs);
+      const draft = this.insertDraft(
+        (previous?.words[startIndex] ?? word).atMs,
+      );
       previous?.moveWords(startIndex, draft);
       recentDrafts.unshift(draft);
       recentDrafts.splice(RECENT_OVER_COUNT);
@@ -150,7 +152,9 @@ export class TranscriptBuilder {
       pauseCount: countPausesBefore(pauses, atMs),
     });
     // A slow station's word becomes final after a later word of a fast one.
-    const index = this.drafts.findLastIndex(({ origin }) => origin.atMs <= atMs);
+    const index = this.drafts.findLastIndex(
+      ({ origin }) => origin.atMs <= atMs,
+    );
     this.drafts.splice(index + 1, 0, draft);
     return draft;
   }

@@ -88,8 +88,14 @@ export class TranscriptPipeline {
     const calls = words.flatMap((word) =>
       this.callsignDetector
         .addWord(word)
-        .mentions.filter(({ callsign }) => !haveSameHomeCall(callsign, this.ownCall))
-        .map(({ callsign }) => ({ callsign, atMs: word.atMs, isCertain: true })),
+        .mentions.filter(
+          ({ callsign }) => !haveSameHomeCall(callsign, this.ownCall),
+        )
+        .map(({ callsign }) => ({
+          callsign,
+          atMs: word.atMs,
+          isCertain: true,
+        })),
     );
     return { audio, words, calls };
   }
@@ -102,5 +108,13 @@ export class TranscriptPipeline {
 }
 
 function createReceivedWord(word: DecodedWord): ReceivedWord {
-  return { isCut: false, stationId: 0, snrDb: null, ...word, isSelected: true, direction: 'rx', atMs: Math.round(word.startMs) };
+  return {
+    isCut: false,
+    stationId: 0,
+    snrDb: null,
+    ...word,
+    isSelected: true,
+    direction: 'rx',
+    atMs: Math.round(word.startMs),
+  };
 }

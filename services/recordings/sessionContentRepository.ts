@@ -1,50 +1,89 @@
-import { splitSymbols } from '@/core/morse/alphabet';
 import type { AudioSegment } from '@/core/recordings/audioTimeline';
-import { getWordText } from '@/core/transcript/text';
 import type {
   DetectedCall,
-  Direction,
+  Pause,
   TranscriptWord,
 } from '@/core/transcript/types';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 
-/** The rows that belong to a session, each list in order of time. */
+import {
+  convertRowToWord,
+  convertWordToRow,
+  WORD_COLUMNS,
+  type WordRow,
+} from './wordRows';
+
+/** Short enough that the writes of a live session run between two pages. */
+const PAGE_ROW_COUNT = 2000;
+
+const INSERT_WORD = `
+  INSERT INTO TranscriptEvent (sessionId, isProvisional, ${WORD_COLUMNS.join()})
+  VALUES (?, ?, ${WORD_COLUMNS.map(() => '?').join()})`;
+
+/** The rows that belong to a session, each list in order of arrival. */
 export interface SessionContent {
+  /** Of every station. */
   words: TranscriptWord[];
   calls: DetectedCall[];
   segments: AudioSegment[];
+  pauses: Pause[];
 }
 
-interface TranscriptEventRow {
-  direction: Direction;
-  text: string;
-  /** A JSON array with one number for each symbol of `text`. */
-  characterConfidences: string;
-  atMs: number;
-  startsOver: number;
+export interface SessionChanges extends Partial<SessionContent> {
+  /** Deleted before `calls` are inserted. */
+  removedCallsigns?: string[];
 }
 
 export async function insertSessionContent(
   executor: SqlExecutor,
   sessionId: string,
-  { words, calls, segments }: SessionContent,
+  changes: SessionChanges,
 ): Promise<void> {
-  for (const word of words) {
-    await insertWord(executor, sessionId, word);
+  for (const word of changes.words ?? []) {
+    await insertWord(executor, sessionId, word, false);
   }
-  for (const { callsign, atMs } of calls) {
+  for (const callsign of changes.removedCallsigns ?? []) {
     await executor.run(
-      `INSERT OR IGNORE INTO DetectedCall (sessionId, callsign, firstSeenMs)
-       VALUES (?, ?, ?)`,
-      [sessionId, callsign, Math.round(atMs)],
+      'DELETE FROM DetectedCall WHERE sessionId = ? AND callsign = ?',
+      [sessionId, callsign],
     );
   }
-  for (const { audioStartMs, sessionStartMs } of segments) {
+  for (const { callsign, atMs, isCertain } of changes.calls ?? []) {
+    await executor.run(
+      `INSERT INTO DetectedCall (sessionId, callsign, firstSeenMs, isCertain)
+       VALUES (?, ?, ?, ?)
+       ON CONFLICT DO UPDATE SET isCertain = isCertain OR excluded.isCertain`,
+      [sessionId, callsign, atMs, Number(isCertain)],
+    );
+  }
+  for (const { audioStartMs, sessionStartMs } of changes.segments ?? []) {
     await executor.run(
       `INSERT OR REPLACE INTO AudioSegment (sessionId, audioStartMs, sessionStartMs)
        VALUES (?, ?, ?)`,
       [sessionId, Math.round(audioStartMs), Math.round(sessionStartMs)],
     );
+  }
+  for (const { atMs, startTimeMs, endTimeMs } of changes.pauses ?? []) {
+    await executor.run(
+      `INSERT INTO Pause (sessionId, atMs, startTimeMs, endTimeMs)
+       VALUES (?, ?, ?, ?)`,
+      [sessionId, atMs, startTimeMs, endTimeMs],
+    );
+  }
+}
+
+/** Provisional rows outlive a session only if the app is killed. */
+export async function replaceProvisionalWords(
+  executor: SqlExecutor,
+  sessionId: string,
+  words: readonly TranscriptWord[],
+): Promise<void> {
+  await executor.run(
+    'DELETE FROM TranscriptEvent WHERE sessionId = ? AND isProvisional = 1',
+    [sessionId],
+  );
+  for (const word of words) {
+    await insertWord(executor, sessionId, word, true);
   }
 }
 
@@ -52,45 +91,27 @@ async function insertWord(
   executor: SqlExecutor,
   sessionId: string,
   word: TranscriptWord,
+  isProvisional: boolean,
 ): Promise<void> {
-  // Rounding down keeps an uncertain character below the threshold.
-  const confidences = word.characters.map(
-    ({ confidence }) => Math.floor(confidence * 100) / 100,
-  );
-  await executor.run(
-    `INSERT INTO TranscriptEvent (
-       sessionId, direction, text, confidence, characterConfidences, atMs, startsOver
-     ) VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [
-      sessionId,
-      word.direction,
-      getWordText(word),
-      Math.min(...confidences),
-      JSON.stringify(confidences),
-      Math.round(word.atMs),
-      Number(word.isOverStart),
-    ],
-  );
+  const row = convertWordToRow(word);
+  await executor.run(INSERT_WORD, [
+    sessionId,
+    Number(isProvisional),
+    ...WORD_COLUMNS.map((column) => row[column]),
+  ]);
 }
 
 export async function readSessionContent(
   executor: SqlExecutor,
   sessionId: string,
 ): Promise<SessionContent> {
-  const [events, calls, segments] = await Promise.all([
-    executor.getRows<TranscriptEventRow>(
-      `SELECT direction, text, characterConfidences, atMs, startsOver
-       FROM TranscriptEvent WHERE sessionId = ? ORDER BY id`,
-      [sessionId],
-    ),
-    executor.getRows<DetectedCall>(
-      `SELECT callsign, firstSeenMs AS atMs
-       FROM DetectedCall WHERE sessionId = ? ORDER BY id`,
-      [sessionId],
-    ),
+  const [words, calls, segments, pauses] = await Promise.all([
+    readWords(executor, sessionId),
+    readCalls(executor, sessionId),
     readAudioSegments(executor, sessionId),
+    readPauses(executor, sessionId),
   ]);
-  return { words: events.map(convertToWord), calls, segments };
+  return { words, calls, segments, pauses };
 }
 
 export function readAudioSegments(
@@ -104,15 +125,44 @@ export function readAudioSegments(
   );
 }
 
-function convertToWord(event: TranscriptEventRow): TranscriptWord {
-  const confidences: number[] = JSON.parse(event.characterConfidences);
-  return {
-    direction: event.direction,
-    characters: splitSymbols(event.text).map((symbol, index) => ({
-      symbol,
-      confidence: confidences[index],
-    })),
-    atMs: event.atMs,
-    isOverStart: event.startsOver === 1,
-  };
+export function readPauses(
+  executor: SqlExecutor,
+  sessionId: string,
+): Promise<Pause[]> {
+  return executor.getRows<Pause>(
+    `SELECT atMs, startTimeMs, endTimeMs
+     FROM Pause WHERE sessionId = ? ORDER BY id`,
+    [sessionId],
+  );
+}
+
+async function readWords(
+  executor: SqlExecutor,
+  sessionId: string,
+): Promise<TranscriptWord[]> {
+  const words: TranscriptWord[] = [];
+  let page: (WordRow & { id: number })[] = [];
+  do {
+    page = await executor.getRows(
+      `SELECT id, ${WORD_COLUMNS.join()} FROM TranscriptEvent
+       WHERE sessionId = ? AND id > ? ORDER BY id LIMIT ${PAGE_ROW_COUNT}`,
+      [sessionId, page[page.length - 1]?.id ?? 0],
+    );
+    words.push(...page.map(convertRowToWord));
+  } while (page.length === PAGE_ROW_COUNT);
+  return words;
+}
+
+async function readCalls(
+  executor: SqlExecutor,
+  sessionId: string,
+): Promise<DetectedCall[]> {
+  const rows = await executor.getRows<
+    Omit<DetectedCall, 'isCertain'> & { isCertain: number }
+  >(
+    `SELECT callsign, firstSeenMs AS atMs, isCertain
+     FROM DetectedCall WHERE sessionId = ? ORDER BY id`,
+    [sessionId],
+  );
+  return rows.map((row) => ({ ...row, isCertain: row.isCertain === 1 }));
 }
