@@ -10,7 +10,11 @@ import { saveSession } from './sessionRepository';
 
 /** Holds a session's new rows until a transaction has committed them. */
 export class SessionRowWriter {
-  readonly pending: SessionContent = { words: [], calls: [], segments: [] };
+  readonly pending: Omit<SessionContent, 'pauses'> = {
+    words: [],
+    calls: [],
+    segments: [],
+  };
   private readonly queue = new SerialQueue();
   private nextFlush: Promise<void> | null = null;
 
