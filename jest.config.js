@@ -20,7 +20,7 @@ const SUCRASE = [
   { jsxRuntime: 'automatic', production: true },
 ];
 const SUCRASE_PACKAGES =
-  '@gluestack-|@legendapp|@litertjs|@react-native-aria|@react-navigation|@shopify';
+  '@exodus|@gluestack-|@legendapp|@litertjs|@react-native-aria|@react-navigation|@shopify';
 const BABEL_PACKAGES = 'react-native|@react-native|expo|@expo|@gorhom';
 
 const ADAPTER_TESTS = '<rootDir>/services/device/**/*.test.ts';
@@ -31,7 +31,7 @@ const nodeProject = {
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/services/device/'],
   transform: { '\\.[jt]s$': SUCRASE },
-  transformIgnorePatterns: ['/node_modules/(?!@litertjs)'],
+  transformIgnorePatterns: ['/node_modules/(?!@exodus|@litertjs)'],
 };
 
 const createPhoneProject = (platform) => ({

@@ -5,6 +5,7 @@ import { AboutScreen } from './screens/AboutScreen';
 import { CallsignDetailScreen } from './screens/CallsignDetailScreen';
 import { ContactEditorScreen } from './screens/ContactEditorScreen';
 import { GlossaryScreen } from './screens/GlossaryScreen';
+import { LicensesScreen } from './screens/LicensesScreen';
 import { RecordingsScreen } from './screens/RecordingsScreen';
 import { SessionDetailScreen } from './screens/SessionDetailScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
@@ -23,6 +24,7 @@ export function RootNavigator() {
       <Stack.Screen name="Glossary" component={GlossaryScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
     </Stack.Navigator>
   );
 }

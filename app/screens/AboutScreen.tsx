@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { LinkRow } from '@/components/LinkRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { SettingRow } from '@/components/SettingRow';
@@ -10,6 +13,7 @@ import packageManifest from '@/package.json';
 import { spacing } from '@/theme/tokens';
 
 export function AboutScreen() {
+  const navigation = useNavigation();
   return (
     <Screen title="About" isScrollable>
       <Card glow="accent" style={styles.summary}>
@@ -32,6 +36,12 @@ export function AboutScreen() {
         {CREDITS.map((credit) => (
           <SettingRow key={credit.title} {...credit} />
         ))}
+        <Divider />
+        <LinkRow
+          title="Open-source licences"
+          description="Every library in the app, among them FFmpeg under the LGPL"
+          onPress={() => navigation.navigate('Licenses')}
+        />
       </Section>
     </Screen>
   );

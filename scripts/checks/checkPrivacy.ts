@@ -1,4 +1,5 @@
-// Generates the native projects and checks that no data can leave the phone.
+// Generates the native projects and checks that no data can leave the phone,
+// and that they have the entries which launch and capture depend on.
 import assert from 'node:assert/strict';
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
@@ -44,6 +45,7 @@ function checkAndroid(): void {
   assert.match(manifest, /android:allowBackup="false"/);
   assert.match(manifest, /dataExtractionRules="@xml\/data_extraction_rules"/);
   assert.match(manifest, /android:foregroundServiceType="microphone"/);
+  assert.match(manifest, /android:stopWithTask="false"/);
   assert.match(
     readProjectFile('android/app/src/main/res/xml/data_extraction_rules.xml'),
     /<cloud-backup>\s*<exclude[^]*<device-transfer>\s*<exclude/,
@@ -61,6 +63,7 @@ function checkIos(): void {
     /icloud|ubiquity/i,
   );
   const infoPlist = readProjectFile('ios/Zerobeat/Info.plist');
+  assert.match(infoPlist, /UIApplicationSceneManifest/);
   assert.match(infoPlist, /NSMicrophoneUsageDescription/);
   assert.match(infoPlist, /UIBackgroundModes<\/key>\s*<array>\s*<string>audio/);
   console.log('iOS: Documents is excluded from backups; no iCloud entitlement');
