@@ -1,4 +1,8 @@
-import { MORSE_PATTERNS, splitSymbols } from '@/core/morse/alphabet';
+import {
+  decodePattern,
+  MORSE_PATTERNS,
+  splitSymbols,
+} from '@/core/morse/alphabet';
 import {
   CHARACTER_GAP_UNITS,
   convertWpmToDitMs,
@@ -47,7 +51,21 @@ const KEY_PROFILES: Record<KeyType, KeyProfile> = {
     spaceJitter: 0.15,
     speedJitter: 0,
   },
+  erratic: {
+    dahUnits: [2, 6],
+    elementGapUnits: [0.6, 2],
+    characterGapUnits: [2.2, 6],
+    wordGapRatio: [1.7, 3],
+    ditJitter: 0.2,
+    dahJitter: 0.17,
+    spaceJitter: 0.2,
+    speedJitter: 0.06,
+  },
 };
+
+const MIN_CHARACTER_GAP_RATIO = 1.5;
+/** Jitter shortens no mark or gap below this. */
+const MIN_DURATION_UNITS = 0.25;
 
 /** PARIS has 50 units, of which 19 are character and word gaps. */
 const UNITS_PER_WORD = 50;
@@ -60,10 +78,19 @@ function computeSpaceScale({ wpm, farnsworthWpm = wpm }: Keying): number {
   return 1 + addedUnits / SPACE_UNITS_PER_WORD;
 }
 
+function getPattern(symbol: string): string {
+  if (MORSE_PATTERNS[symbol]) return MORSE_PATTERNS[symbol];
+  if (symbol.length === 1) {
+    throw new Error(`symbol "${symbol}" has no Morse pattern`);
+  }
+  return [...symbol.slice(1, -1)].map(getPattern).join('');
+}
+
 /** Keys words one after another with one operator's timing. */
 class Operator {
   private readonly profile: KeyProfile;
   private readonly dahUnits: number;
+  private readonly elementGapUnits: number;
   private readonly characterGapUnits: number;
   private readonly wordGapUnits: number;
   private logSpeedError = 0;
@@ -76,9 +103,14 @@ class Operator {
     const { key = 'machine' } = keying;
     this.profile = typeof key === 'string' ? KEY_PROFILES[key] : key;
     this.dahUnits = random.uniform(...this.profile.dahUnits);
-    this.characterGapUnits =
+    this.elementGapUnits = this.profile.elementGapUnits
+      ? random.logUniform(...this.profile.elementGapUnits)
+      : ELEMENT_GAP_UNITS;
+    this.characterGapUnits = Math.max(
       random.uniform(...this.profile.characterGapUnits) *
-      computeSpaceScale(keying);
+        computeSpaceScale(keying),
+      MIN_CHARACTER_GAP_RATIO * this.elementGapUnits,
+    );
     this.wordGapUnits =
       this.characterGapUnits * random.uniform(...this.profile.wordGapRatio);
   }
@@ -92,18 +124,18 @@ class Operator {
     const startMs = this.timeMs;
     const characters = splitSymbols(text).map((symbol, index) => {
       if (index > 0) this.keyGap(this.characterGapUnits, spaceJitter);
-      return { symbol, marks: this.keySymbol(symbol) };
+      const pattern = getPattern(symbol);
+      const marks = this.keyPattern(pattern);
+      return { symbol: decodePattern(pattern), pattern, marks };
     });
     return { text, startMs, endMs: this.timeMs, characters };
   }
 
-  private keySymbol(symbol: string): Interval[] {
-    const pattern = MORSE_PATTERNS[symbol];
-    if (!pattern) throw new Error(`symbol "${symbol}" has no Morse pattern`);
+  private keyPattern(pattern: string): Interval[] {
     const { ditJitter, dahJitter } = this.profile;
     return [...pattern].map((element, index) => {
       const jitter = element === '.' ? ditJitter : dahJitter;
-      if (index > 0) this.keyGap(ELEMENT_GAP_UNITS, jitter);
+      if (index > 0) this.keyGap(this.elementGapUnits, jitter);
       return this.keyMark(element === '.' ? 1 : this.dahUnits, jitter);
     });
   }
@@ -120,8 +152,13 @@ class Operator {
 
   private advanceTime(units: number, jitter: number): void {
     const logError = this.logSpeedError + jitter * this.random.gaussian();
+    const { additiveJitterUnits } = this.profile;
+    const errorUnits = additiveJitterUnits
+      ? additiveJitterUnits * this.random.gaussian()
+      : 0;
     this.timeMs +=
-      units * convertWpmToDitMs(this.keying.wpm) * Math.exp(logError);
+      Math.max(MIN_DURATION_UNITS, units * Math.exp(logError) + errorUnits) *
+      convertWpmToDitMs(this.keying.wpm);
   }
 }
 
@@ -140,4 +177,11 @@ export function listMarks(words: KeyedWord[]): Interval[] {
   return words
     .flatMap((word) => word.characters)
     .flatMap((character) => character.marks);
+}
+
+/** Returns the text that `words` decode to. */
+export function formatKeyedWords(words: KeyedWord[]): string {
+  return words
+    .map(({ characters }) => characters.map(({ symbol }) => symbol).join(''))
+    .join(' ');
 }

@@ -1,7 +1,7 @@
 import { addTransmission } from './addTransmission';
 import { applyChannel } from './channel/applyChannel';
 import { createSilence } from './createSilence';
-import { keyText } from './keyText';
+import { formatKeyedWords, keyText } from './keyText';
 import { Random } from './Random';
 import type { Channel, Padding, SimulatedSignal, Transmission } from './types';
 
@@ -30,7 +30,7 @@ export function simulateContact(options: ContactOptions): SimulatedSignal {
   applyChannel(waveform, options, random);
   return {
     ...waveform,
-    text: overs.map((over) => over.text).join('\n'),
+    text: wordsByOver.map(formatKeyedWords).join('\n'),
     words: wordsByOver.flat(),
   };
 }

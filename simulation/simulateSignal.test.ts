@@ -70,3 +70,34 @@ test('a narrow filter suppresses a station outside its passband', () => {
 test('a symbol without a Morse pattern is rejected', () => {
   expect(() => simulateSignal({ ...STATION, text: 'A#' })).toThrow('"#"');
 });
+
+test('letters in angle brackets are keyed as one pattern', () => {
+  const { text, words } = simulateSignal({ ...STATION, text: 'A<OO> <SS>' });
+
+  expect(text).toBe('A* <HH>');
+  expect(words[0].characters[1].pattern).toBe('------');
+});
+
+test('decayMs lowers the end of a mark, and releaseMs prolongs it', () => {
+  const dah = { ...STATION, text: 'T', wpm: 10 };
+  const decaying = simulateSignal({ ...dah, decayMs: 100 });
+  const released = simulateSignal({ ...dah, releaseMs: 30 });
+
+  expect(
+    measurePower(decaying, 710, 730) / measurePower(decaying, 610, 630),
+  ).toBeCloseTo(Math.exp(-2));
+  expect(measurePower(released, 880, 900)).toBeGreaterThan(0.01);
+});
+
+test.each([
+  ['a harmonic', { harmonicGains: [0, 1] }, 2100],
+  ['a glide', { glide: { startMs: 0, durationMs: 100, offsetHz: 300 } }, 1000],
+])('%s moves power to its frequency', (_, settings, centerHz) => {
+  const filter = { centerHz, bandwidthHz: 50 };
+  const dah = { ...STATION, text: 'T', wpm: 3, snrDb: 20, filter };
+  const signal = simulateSignal({ ...dah, ...settings });
+
+  expect(
+    measurePower(signal, 900, 1600) / measurePower(signal, 0, 450),
+  ).toBeGreaterThan(1000);
+});

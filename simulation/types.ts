@@ -1,10 +1,13 @@
-export type KeyType = 'machine' | 'paddle' | 'straight' | 'bug';
+export type KeyType = 'machine' | 'paddle' | 'straight' | 'bug' | 'erratic';
 
 type Range = readonly [min: number, max: number];
 
 /** Ranges are drawn once per operator. Jitters are log-normal deviations. */
 export interface KeyProfile {
   dahUnits: Range;
+  /** Omitted: one dit. */
+  elementGapUnits?: Range;
+  /** Is raised to at least 1.5 element gaps. */
   characterGapUnits: Range;
   wordGapRatio: Range;
   ditJitter: number;
@@ -12,6 +15,8 @@ export interface KeyProfile {
   spaceJitter: number;
   /** Deviation of the speed from word to word. */
   speedJitter: number;
+  /** Deviation of an error that is added to every mark and gap, in dits. */
+  additiveJitterUnits?: number;
 }
 
 export interface Fading {
@@ -22,7 +27,10 @@ export interface Fading {
 }
 
 export interface Keying {
-  /** Symbols of MORSE_PATTERNS, words separated by white space. */
+  /**
+   * Symbols of MORSE_PATTERNS, words separated by white space. Other letters in
+   * angle brackets are keyed without character gaps: `<OO>` is six dahs.
+   */
   text: string;
   wpm: number;
   /** The default, `machine`, has exact timing. */
@@ -38,13 +46,31 @@ export interface Transmission extends Keying {
   toneHz: number;
   /** Relative to the level that `Channel.snrDb` refers to. */
   levelDb?: number;
-  /** `restarting` begins each mark at phase 0, as a keyed oscillator does. */
-  phase?: 'continuous' | 'restarting';
+  /** A keyed oscillator begins each mark at phase 0, or at a `random` one. */
+  phase?: 'continuous' | 'restarting' | 'random';
   fading?: Fading;
   driftHzPerS?: number;
   /** Frequency error at the start of each mark; it decays within the mark. */
   chirpHz?: number;
+  /** A change of the tone while the receiver is tuned. */
+  glide?: Glide;
+  /** Deviations from mark to mark, as when Morse is whistled or hummed. */
+  toneJitterHz?: number;
+  levelJitterDb?: number;
+  /** Amplitudes of harmonics 2, 3 and so on. A buzzer is `[0, 1 / 3, 0, 1 / 5]`. */
+  harmonicGains?: readonly number[];
   rampMs?: number;
+  /** Time constant of the amplitude's decay within a mark. Omitted: none. */
+  decayMs?: number;
+  /** Time constant of its decay after a mark, in place of the falling ramp. */
+  releaseMs?: number;
+}
+
+export interface Glide {
+  /** From the first mark. */
+  startMs: number;
+  durationMs: number;
+  offsetHz: number;
 }
 
 export interface Room {
@@ -70,11 +96,17 @@ export interface Channel {
   bandNoise?: Float32Array;
   interference?: (Transmission & { startMs?: number })[];
   carrier?: { toneHz: number; levelDb: number };
+  /** Mains hum: `levelDb` at `toneHz`, with harmonics that fall off slowly. */
+  hum?: { toneHz: number; levelDb: number };
   staticCrashesPerS?: number;
   filter?: Filter;
   /** Time constant of the receiver's gain recovery. Omitted: no AGC. */
   agcDecayMs?: number;
   room?: Room;
+  /** A phone's noise suppression: attenuates all below this level by 30 dB. */
+  gateLevelDb?: number;
+  /** How far the peak exceeds the level at which the input clips. */
+  clippingDb?: number;
 }
 
 /** Silence before the first mark and after the last. */
@@ -89,7 +121,9 @@ export interface Interval {
 }
 
 interface KeyedCharacter {
+  /** What `pattern` decodes to. */
   symbol: string;
+  pattern: string;
   marks: Interval[];
 }
 
@@ -104,7 +138,7 @@ export interface Waveform {
 }
 
 export interface SimulatedSignal extends Waveform {
-  /** One over a line. */
+  /** What a decoder should read, one over a line. */
   text: string;
   words: KeyedWord[];
 }

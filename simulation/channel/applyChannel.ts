@@ -1,3 +1,5 @@
+import { convertDbToAmplitude } from '@/core/dsp/decibels';
+import { clamp } from '@/core/dsp/statistics';
 import { addTransmission } from '@/simulation/addTransmission';
 import { keyText } from '@/simulation/keyText';
 import type { Random } from '@/simulation/Random';
@@ -6,22 +8,25 @@ import type { Channel, Waveform } from '@/simulation/types';
 import {
   addBandNoise,
   addCarrier,
+  addHum,
   addStaticCrashes,
   addWhiteNoise,
 } from './noise';
-import { applyAgc, applyFilter } from './receiver';
+import { applyAgc, applyFilter, applyNoiseGate } from './receiver';
 import { applyRoom } from './room';
 
 const OUTPUT_PEAK = 0.5;
 
-function normalizePeak(samples: Float32Array): void {
+/** Scales the peak to OUTPUT_PEAK, after clipping its top `clippingDb`. */
+function normalizePeak(samples: Float32Array, clippingDb = 0): void {
   let peak = 0;
   for (let index = 0; index < samples.length; index++) {
     peak = Math.max(peak, Math.abs(samples[index]));
   }
   if (peak === 0) return;
+  const gain = (convertDbToAmplitude(clippingDb) * OUTPUT_PEAK) / peak;
   for (let index = 0; index < samples.length; index++) {
-    samples[index] *= OUTPUT_PEAK / peak;
+    samples[index] = clamp(gain * samples[index], -OUTPUT_PEAK, OUTPUT_PEAK);
   }
 }
 
@@ -31,13 +36,14 @@ export function applyChannel(
   channel: Channel,
   random: Random,
 ): void {
-  const { snrDb, carrier, staticCrashesPerS, filter, agcDecayMs, room } =
+  const { snrDb, carrier, hum, staticCrashesPerS, filter, agcDecayMs, room } =
     channel;
   for (const station of channel.interference ?? []) {
     const words = keyText(station, station.startMs ?? 0, random);
     addTransmission(waveform, station, words, random);
   }
   if (carrier) addCarrier(waveform, carrier.toneHz, carrier.levelDb);
+  if (hum) addHum(waveform, hum.toneHz, hum.levelDb, random);
   if (snrDb !== undefined) {
     if (channel.bandNoise) addBandNoise(waveform, snrDb, channel.bandNoise);
     else addWhiteNoise(waveform, snrDb, random);
@@ -46,5 +52,8 @@ export function applyChannel(
   if (filter) applyFilter(waveform, filter);
   if (agcDecayMs) applyAgc(waveform, agcDecayMs);
   if (room) applyRoom(waveform, room, random);
-  normalizePeak(waveform.samples);
+  if (channel.gateLevelDb !== undefined) {
+    applyNoiseGate(waveform, channel.gateLevelDb);
+  }
+  normalizePeak(waveform.samples, channel.clippingDb);
 }

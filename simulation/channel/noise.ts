@@ -5,6 +5,7 @@ import type { Waveform } from '@/simulation/types';
 const SNR_BANDWIDTH_HZ = 2500;
 /** Power of a tone of amplitude 1. */
 const KEY_DOWN_POWER = 0.5;
+const MAX_HUM_HZ = 1500;
 
 function computeNoiseDeviation(snrDb: number, sampleRateHz: number): number {
   const bandwidthRatio = sampleRateHz / 2 / SNR_BANDWIDTH_HZ;
@@ -70,10 +71,34 @@ export function addCarrier(
   { samples, sampleRateHz }: Waveform,
   toneHz: number,
   levelDb: number,
+  phase = 0,
 ): void {
   const amplitude = convertDbToAmplitude(levelDb);
   const phaseStep = (2 * Math.PI * toneHz) / sampleRateHz;
+  const coefficient = 2 * Math.cos(phaseStep);
+  let previous = amplitude * Math.sin(phase - phaseStep);
+  let current = amplitude * Math.sin(phase);
   for (let index = 0; index < samples.length; index++) {
-    samples[index] += amplitude * Math.sin(phaseStep * index);
+    samples[index] += current;
+    const next = coefficient * current - previous;
+    previous = current;
+    current = next;
+  }
+}
+
+export function addHum(
+  waveform: Waveform,
+  toneHz: number,
+  levelDb: number,
+  random: Random,
+): void {
+  const slopeDbPerOctave = random.uniform(2, 6);
+  for (let harmonic = 1; harmonic * toneHz < MAX_HUM_HZ; harmonic++) {
+    addCarrier(
+      waveform,
+      harmonic * toneHz,
+      levelDb - slopeDbPerOctave * Math.log2(harmonic),
+      random.uniform(0, 2 * Math.PI),
+    );
   }
 }

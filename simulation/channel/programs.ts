@@ -1,8 +1,10 @@
 import type { Random } from '@/simulation/Random';
 import type { Waveform } from '@/simulation/types';
 
+import { addDataSignal, DATA_MODES, type DataMode } from './dataModes';
+
 /** Harmonics above the decoder's band would only cost time. */
-const MAX_HARMONIC_HZ = 1600;
+const MAX_HARMONIC_HZ = 3700;
 const FORMANT_WIDTH_HZ = 90;
 const MAJOR_SCALE_SEMITONES = [0, 2, 4, 5, 7, 9, 11, 12, 14, 16, 17, 19];
 
@@ -51,6 +53,40 @@ function drawNote(basePitchHz: number, random: Random): Sound {
   };
 }
 
+/** A vibraphone or a bell: nearly one sinusoid, from a small set of pitches. */
+function drawStruckNote(basePitchHz: number, random: Random): Sound {
+  const semitones = random.pick(MAJOR_SCALE_SEMITONES.slice(0, 5));
+  const pitchHz = 4 * basePitchHz * 2 ** (semitones / 12);
+  const intervalS = random.pick([0.2, 0.4, 0.4, 0.8]);
+  const decayCount = random.uniform(1, 4);
+  return {
+    durationS: intervalS * random.uniform(0.6, 2),
+    intervalS,
+    startPitchHz: pitchHz,
+    endPitchHz: pitchHz,
+    getEnvelope: (progress) =>
+      Math.min(100 * progress, 1, 10 * (1 - progress)) *
+      Math.exp(-decayCount * progress),
+    getHarmonicGain: (frequencyHz) => (pitchHz / frequencyHz) ** 4,
+  };
+}
+
+function drawBirdCall(basePitchHz: number, random: Random): Sound {
+  const durationS = random.logUniform(0.04, 0.35);
+  const startPitchHz = 11 * basePitchHz * random.uniform(0.93, 1.07);
+  const pauseS = random.chance(0.15)
+    ? random.uniform(0.5, 2)
+    : random.uniform(0.03, 0.15);
+  return {
+    durationS,
+    intervalS: durationS + pauseS,
+    startPitchHz,
+    endPitchHz: startPitchHz * random.uniform(0.85, 1.15),
+    getEnvelope: (progress) => Math.sin(Math.PI * progress),
+    getHarmonicGain: (frequencyHz) => (startPitchHz / frequencyHz) ** 4,
+  };
+}
+
 function addSound(
   { samples, sampleRateHz }: Waveform,
   sound: Sound,
@@ -68,24 +104,54 @@ function addSound(
     const progress = (index - startIndex) / length;
     const pitchHz = startPitchHz + (endPitchHz - startPitchHz) * progress;
     phase += (2 * Math.PI * pitchHz) / sampleRateHz;
+    const coefficient = 2 * Math.cos(phase);
+    let previous = 0;
+    let current = Math.sin(phase);
     let sum = 0;
     for (let harmonic = 0; harmonic < gains.length; harmonic++) {
-      sum += gains[harmonic] * Math.sin((harmonic + 1) * phase);
+      sum += gains[harmonic] * current;
+      const next = coefficient * current - previous;
+      previous = current;
+      current = next;
     }
     samples[index] += sound.getEnvelope(progress) * sum;
   }
 }
 
-const SOUND_SOURCES = { speech: drawSyllable, music: drawNote };
+const SOUND_SOURCES = {
+  speech: drawSyllable,
+  music: drawNote,
+  'struck-notes': drawStruckNote,
+  birdsong: drawBirdCall,
+};
 
-export type Program = keyof typeof SOUND_SOURCES;
+export type Program = keyof typeof SOUND_SOURCES | DataMode;
 
-/** Adds intermittent tonal sound that is not Morse. */
+export const PROGRAMS = [
+  ...Object.keys(SOUND_SOURCES),
+  ...DATA_MODES,
+] as Program[];
+
+function isDataMode(program: Program): program is DataMode {
+  return !(program in SOUND_SOURCES);
+}
+
+/** Adds a tonal signal that is not Morse. `toneHz` applies to data modes. */
 export function addProgram(
   waveform: Waveform,
   program: Program,
   random: Random,
+  toneHz?: number,
 ): void {
+  if (isDataMode(program)) {
+    addDataSignal(
+      waveform,
+      program,
+      toneHz ?? random.logUniform(450, 2200),
+      random,
+    );
+    return;
+  }
   const basePitchHz = random.logUniform(90, 240);
   for (let index = 0; index < waveform.samples.length;) {
     const sound = SOUND_SOURCES[program](basePitchHz, random);

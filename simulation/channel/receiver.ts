@@ -1,3 +1,4 @@
+import { convertDbToAmplitude } from '@/core/dsp/decibels';
 import type { Filter, Waveform } from '@/simulation/types';
 
 /** Quality factors of the two sections of a 4th-order Butterworth filter. */
@@ -5,6 +6,8 @@ const BUTTERWORTH_QUALITY_FACTORS = [0.5412, 1.3066];
 const AGC_ATTACK_MS = 2;
 /** Limits the gain to 60 dB, so that digital silence stays finite. */
 const AGC_MIN_LEVEL = 1e-3;
+const GATE_RESPONSE_MS = 6;
+const GATE_CLOSED_GAIN = convertDbToAmplitude(-30);
 
 function applyLowPass(values: Float32Array, cutoffRadians: number): void {
   const cosine = Math.cos(cutoffRadians);
@@ -66,5 +69,22 @@ export function applyAgc(
   for (let index = 0; index < samples.length; index++) {
     updateLevel(samples[index]);
     samples[index] /= level;
+  }
+}
+
+/** Attenuates the audio while it is weaker than a tone of `levelDb`. */
+export function applyNoiseGate(
+  { samples, sampleRateHz }: Waveform,
+  levelDb: number,
+): void {
+  const thresholdPower = convertDbToAmplitude(levelDb) ** 2 / 2;
+  const smoothing = 1000 / (GATE_RESPONSE_MS * sampleRateHz);
+  let power = 0;
+  let gain = GATE_CLOSED_GAIN;
+  for (let index = 0; index < samples.length; index++) {
+    power += smoothing * (samples[index] * samples[index] - power);
+    gain +=
+      smoothing * ((power > thresholdPower ? 1 : GATE_CLOSED_GAIN) - gain);
+    samples[index] *= gain;
   }
 }
