@@ -10,7 +10,7 @@ test('reads the report and the name of a typical over', () => {
     extractExchange(
       'W9XYZ DE K1ABC GM JOHN TNX FER CALL = UR RST 579 579 = NAME BOB BOB = QTH BOSTON = HW? <KN>',
     ),
-  ).toEqual({ rstRcvd: '579', name: 'BOB' });
+  ).toMatchObject({ rstRcvd: '579', name: 'BOB', qth: 'BOSTON' });
 });
 
 describe('report', () => {
@@ -134,7 +134,7 @@ test('garbled text gives a valid report and name, or none', () => {
     fc.property(fc.string({ unit: fragment }), (text) => {
       const { rstRcvd, name } = extractExchange(text);
       expect(`${rstRcvd} ${name}`).toMatch(
-        /^(null|[1-5][1-9]{2}) (null|[A-Z]+)$/,
+        /^(null|[1-5][1-9]{2}) (null|[A-Z ]+)$/,
       );
     }),
     { seed: 1, numRuns: 1000 },
@@ -146,4 +146,47 @@ test.each([
   ['QTH TAOS NM USA USA', null],
 ])('NM in "%s" gives the name %s', (text, expected) => {
   expect(extractExchange(text).name).toBe(expected);
+});
+
+test.each([
+  ['QTH BOSTON BOSTON NAME BOB', 'BOSTON', null],
+  ['QTH IS NR LEEDS LEEDS ES', 'LEEDS', null],
+  ['QTH NEW YORK NEW YORK =', 'NEW YORK', null],
+  ['QTH NEW YORK NY NEW YORK NY', 'NEW YORK', 'NY'],
+  ['QTH SALT LAKE CITY, UT HW?', 'SALT LAKE CITY', 'UT'],
+  ['QTH ST. LOUIS MO', 'ST LOUIS', 'MO'],
+  ['QTH DAYTON OHIO OP BOB', 'DAYTON', 'OH'],
+  ['QTH PORTLAND OR PORTLAND OR', 'PORTLAND', 'OR'],
+  ['QTH TULSA, OK RIG K3', 'TULSA', 'OK'],
+  ['QTH RIO DE JANEIRO =', 'RIO DE JANEIRO', null],
+  ['QTH PARIS, FRANCE', 'PARIS', null],
+  ['QTH 20 KM N OF OSLO OSLO', 'OSLO', null],
+  ['QTH BO*TON BOSTON', 'BOSTON', null],
+  ['QTH BOSTN <HH> BOSTON DE K1ABC', 'BOSTON', null],
+  ['QTH MA MA', null, 'MA'],
+  ['QTH BOSTON BOSTEN', null, null],
+  ['UR QTH CHICAGO', null, null],
+  ['QTH?', null, null],
+])('"%s" gives the town %s and the state %s', (text, qth, state) => {
+  expect(extractExchange(text)).toMatchObject({ qth, state });
+});
+
+test.each([
+  ['P2P US-4011 US-4011', 'US-4011'],
+  ['AT K-1234 BK', 'K-1234'],
+  ['559 US4011', 'US-4011'],
+  ['PARK US-4T1N', 'US-4019'],
+  ['P2P DE 0123', 'DE-0123'],
+  ['US-4011 ES US-4012', 'US-4011'],
+  ['REF DLFF-0123', 'DLFF-0123'],
+  ['S2S W7A/MN-001', 'W7A/MN-001'],
+  ['ON G/LD001 K', 'G/LD-001'],
+  ['S2S W4G NG001', 'W4G/NG-001'],
+  ['US-4011 US-4012', null],
+  ['US-40*1', null],
+  ['US-4011?', null],
+  ['RIG IC-7300 ES FT-1000', null],
+  ['DE F/DL1AT', null],
+])('"%s" gives the reference %s', (text, expected) => {
+  expect(extractExchange(text).reference).toBe(expected);
 });

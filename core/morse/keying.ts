@@ -1,4 +1,5 @@
 import { MORSE_PATTERNS, splitSymbols } from './alphabet';
+import { PROSIGN_ALIASES } from './normalizeMessage';
 import {
   CHARACTER_GAP_UNITS,
   convertWpmToDitMs,
@@ -33,7 +34,7 @@ export interface Keying {
   durationMs: number;
 }
 
-interface KeyingOptions {
+export interface KeyingOptions {
   wpm: number;
   /** Overall speed, reached by stretching the gaps. Ignored above `wpm`. */
   farnsworthWpm?: number;
@@ -94,10 +95,12 @@ class Keyer {
 
 /** Returns the symbols that `text` is sent as: one space between words. */
 function splitMessage(text: string): string[] {
-  return splitSymbols(text.trim().replace(/ +/g, ' '));
+  return splitSymbols(text.trim().replace(/ +/g, ' ')).map(
+    (symbol) => PROSIGN_ALIASES[symbol] ?? symbol,
+  );
 }
 
-/** `text` must consist of spaces and keys of MORSE_PATTERNS. */
+/** `text` must consist of spaces, keys of MORSE_PATTERNS and prosigns. */
 export function createKeying(text: string, options: KeyingOptions): Keying {
   const keyer = new Keyer(options);
   const symbols = splitMessage(text).map((symbol, index, allSymbols) =>
@@ -131,6 +134,22 @@ export function countEndedIntervals(
     }
   }
   return lowerBound;
+}
+
+/** Returns the shortest start of `keying` that ends on a character after `timeMs`. */
+export function truncateKeying(keying: Keying, timeMs: number): Keying {
+  const { marks, symbols } = keying;
+  const index = countEndedIntervals(symbols, timeMs);
+  const lastIndex = symbols[index]?.symbol === ' ' ? index + 1 : index;
+  if (lastIndex >= symbols.length) {
+    return keying;
+  }
+  const durationMs = symbols[lastIndex].endMs;
+  return {
+    marks: marks.slice(0, countEndedIntervals(marks, durationMs)),
+    symbols: symbols.slice(0, lastIndex + 1),
+    durationMs,
+  };
 }
 
 export function joinSymbols(symbols: readonly KeyedSymbol[]): string {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { applyEdit, countCharacters, insertPhrase } from './messageEditing';
+import { applyEdit, countCharacters, getSendableText, insertPhrase, measureSentLength } from './messageEditing';
 import { normalizeMessage } from './normalizeMessage';
 
 describe('applyEdit', () => {
@@ -35,6 +35,19 @@ describe('applyEdit', () => {
       rejectedSymbols: [],
       overflowCount: 0,
     });
+  });
+
+  test.each([
+    ['73 <sk>', '73 <SK>'],
+    ['<AR><BK>', '<AR><BK>'],
+    ['<SX', 'SX'],
+    ['<<KN>', '<KN>'],
+  ])('typing "%s" key by key gives "%s"', (keys, expectedText) => {
+    const typedText = [...keys].reduce(
+      (text, key) => applyEdit(text, text + key).text,
+      '',
+    );
+    expect(typedText).toBe(expectedText);
   });
 
   test('a rejected character leaves the text as it was', () => {
@@ -101,7 +114,7 @@ describe('applyEdit', () => {
             inserted.join('') +
             previousText.slice(index + removedLength);
           const { text } = applyEdit(previousText, editedText);
-          expect(normalizeMessage(text).rejectedSymbols).toEqual([]);
+          expect(normalizeMessage(getSendableText(text)).rejectedSymbols).toEqual([]);
           expect(countCharacters(text)).toBeLessThanOrEqual(500);
         },
       ),
@@ -141,4 +154,8 @@ describe('insertPhrase', () => {
     const text = 'E'.repeat(494);
     expect(insertPhrase(text, 494, 'W9XYZ').text).toBe(`${text} W9XYZ`);
   });
+});
+
+test('measureSentLength counts a prosign whole and repeated spaces as typed', () => {
+  expect(measureSentLength(' TU  <AR> K', 'TU +')).toBe(' TU  <AR>'.length);
 });

@@ -10,6 +10,10 @@ import {
 /** The rest of a longer paste counts as overflow without being examined. */
 const MAX_EXAMINED_LENGTH = 10 * MAX_MESSAGE_LENGTH;
 
+/** The start of a prosign that is being typed key by key. */
+const OPEN_PROSIGN_PATTERN = /<[A-Z]{0,3}$/i;
+const UNCLOSED_BRACKET_PATTERN = /<(?![A-Z]+>)/g;
+
 /** A message after an edit, with what that edit could not add. */
 export interface MessageDraft extends NormalizedMessage {
   /** Characters that did not fit in MAX_MESSAGE_LENGTH. */
@@ -33,6 +37,38 @@ export function createDraft(text: string): MessageDraft {
     overflowCount: 0,
     cursorIndex: text.length,
   };
+}
+
+/** Returns the `text` of a draft with any unfinished prosign as plain letters. */
+export function getSendableText(text: string): string {
+  return text.replace(UNCLOSED_BRACKET_PATTERN, '');
+}
+
+/** Returns the `text` of a draft up to any prosign that is still being typed. */
+export function getFinishedText(text: string): string {
+  return text.split(UNCLOSED_BRACKET_PATTERN)[0];
+}
+
+/** Returns the length of the start of `text` that `sentText` was keyed from. */
+export function measureSentLength(text: string, sentText: string): number {
+  let remainingCount = countCharacters(sentText.replace(/ /g, ''));
+  let length = 0;
+  for (const symbol of splitSymbols(text)) {
+    if (remainingCount === 0) {
+      break;
+    }
+    length += symbol.length;
+    remainingCount -= symbol === ' ' ? 0 : 1;
+  }
+  return length;
+}
+
+/** Splits `text` before an ending that more keys can turn into a prosign. */
+function splitOpenProsign(text: string): [head: string, openProsign: string] {
+  const ending = OPEN_PROSIGN_PATTERN.exec(text)?.[0].toUpperCase() ?? '';
+  return SENDABLE_PROSIGNS.some((prosign) => prosign.startsWith(ending))
+    ? [text.slice(0, text.length - ending.length), ending]
+    : [text, ''];
 }
 
 /** A prosign counts as one character. */
@@ -120,19 +156,23 @@ function repairProsigns({ removedSymbols, insertedText }: Replacement): string {
 
 /**
  * Applies the rules of Send to a text field's change from `previousText`, which
- * must be valid. Only inserted text is ever rejected or cut.
+ * must be that of a draft. Only inserted text is ever rejected or cut.
  */
 export function applyEdit(
   previousText: string,
   editedText: string,
 ): MessageDraft {
   const replacement = findReplacement(previousText, editedText);
-  const { prefix, suffix } = replacement;
-  const insertedText = repairProsigns(replacement);
+  const [closedPrefix, earlierKeys] = splitOpenProsign(replacement.prefix);
+  const [insertedText, openProsign] = splitOpenProsign(
+    earlierKeys + repairProsigns(replacement),
+  );
+  const prefix = getSendableText(closedPrefix);
+  const suffix = getSendableText(replacement.suffix);
   const { text, rejectedSymbols } = normalizeMessage(
     insertedText.slice(0, MAX_EXAMINED_LENGTH),
   );
-  const insertedSymbols = splitSymbols(text);
+  const insertedSymbols = splitSymbols(text + openProsign);
   const capacity = MAX_MESSAGE_LENGTH - countCharacters(prefix + suffix);
   const head = prefix + insertedSymbols.slice(0, capacity).join('');
   return {

@@ -25,7 +25,7 @@ test.each([
   ['Jürgen', 'JRGEN', ['Ü']],
   ['Ju\u0308rgen', 'JRGEN', ['Ü']],
   ['73📻', '73', ['📻']],
-  ['<AS>K', 'K', ['<AS>']],
+  ['<XY>K', 'K', ['<XY>']],
   ['<K', 'K', ['<']],
 ])('names the rejected characters of %s', (input, text, rejectedSymbols) => {
   expect(normalizeMessage(input)).toEqual({ text, rejectedSymbols });

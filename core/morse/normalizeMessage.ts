@@ -1,9 +1,26 @@
 import { normalizeTypedText } from '@/core/text/normalizeTypedText';
 
-import { MORSE_PATTERNS, splitSymbols } from './alphabet';
+import { MORSE_PATTERNS, SENDABLE_CHARACTERS, splitSymbols } from './alphabet';
 
-/** The prosigns that Send accepts. Most overs end with one of them. */
-export const SENDABLE_PROSIGNS = ['<KN>', '<SK>'];
+/** Other names of a prosign, with the symbol that has its pattern. */
+export const PROSIGN_ALIASES: Readonly<Record<string, string>> = {
+  '<AR>': '+',
+  '<BT>': '=',
+  '<CT>': '<KA>',
+  '<VA>': '<SK>',
+  '<VE>': '<SN>',
+};
+
+export const SENDABLE_PROSIGNS = Object.keys({
+  ...MORSE_PATTERNS,
+  ...PROSIGN_ALIASES,
+}).filter((symbol) => symbol.startsWith('<'));
+
+const SENDABLE_SYMBOLS = new Set([
+  ' ',
+  ...SENDABLE_CHARACTERS,
+  ...SENDABLE_PROSIGNS,
+]);
 
 /** Soft hyphens and emoji variation selectors, which have no glyph to name. */
 const FORMATTING_CHARACTERS = /\u00AD|\uFE0F/g;
@@ -30,9 +47,7 @@ function replaceTypography(text: string): string {
 }
 
 function isSendable(symbol: string): boolean {
-  return symbol.length === 1
-    ? symbol === ' ' || symbol in MORSE_PATTERNS
-    : SENDABLE_PROSIGNS.includes(symbol);
+  return SENDABLE_SYMBOLS.has(symbol);
 }
 
 /** Converts typed or pasted text to the upper-case symbols that Send accepts. */

@@ -1,0 +1,101 @@
+import { hasReport } from '@/core/operating/exchange/readExchange';
+import type { Turn } from '@/core/operating/exchange/types';
+import { OWN_STATION, type Statement } from '@/core/operating/types';
+
+/** After a sign-off and this much silence, any report belongs to a new contact. */
+const MAX_RESUME_GAP_MS = 5 * 60_000;
+
+/** Consecutive statements of one side of a contact. */
+export interface ContactTurn extends Turn {
+  isSent: boolean;
+  statements: Statement[];
+}
+
+interface Contact {
+  turns: ContactTurn[];
+  /** The call that led to the first report, or else the first turn. */
+  openingTurn: ContactTurn | null;
+}
+
+/** Returns the turns between us and any of `homeCalls`. */
+function collectTurns(
+  statements: readonly Statement[],
+  homeCalls: string[],
+): ContactTurn[] {
+  const isStation = (call: string | null) => homeCalls.includes(call ?? '');
+  const turns: ContactTurn[] = [];
+  // Either side has signed off, or has turned to other stations.
+  let hasEnded = false;
+  let isTurnOpen = false;
+
+  for (const statement of statements) {
+    const { sender, addressee, kind, text, over } = statement;
+    const isSent = sender === OWN_STATION;
+    if (!isSent && !isStation(sender)) {
+      continue;
+    }
+    if (isSent ? !isStation(addressee) : addressee !== OWN_STATION) {
+      hasEnded = true;
+      isTurnOpen = false;
+      continue;
+    }
+    const previous: ContactTurn | undefined = turns[turns.length - 1];
+    const gapMs = over.atMs - (previous?.statements[0].over.atMs ?? 0);
+    if (isTurnOpen && previous.isSent === isSent && gapMs < MAX_RESUME_GAP_MS) {
+      previous.text += ` ${text}`;
+      previous.statements.push(statement);
+    } else {
+      const prompt = previous?.isSent === isSent ? '' : previous?.text;
+      const isPresumed = hasEnded;
+      turns.push({ isSent, text, prompt, isPresumed, statements: [statement] });
+      hasEnded = false;
+    }
+    hasEnded ||= kind === 'signOff';
+    isTurnOpen = kind !== 'signOff' || text === 'TU';
+  }
+  return turns;
+}
+
+function isCallTurn({ statements }: ContactTurn): boolean {
+  return statements.every(({ kind }) => kind === 'call');
+}
+
+function getStartMs({ statements }: ContactTurn): number {
+  return statements[0].over.atMs;
+}
+
+/**
+ * Returns the last contact with a station. One contact has one report each way,
+ * so another begins with a report that follows a sign-off and a new call. A call
+ * that nobody answers begins none.
+ */
+export function findLatestContact(
+  statements: readonly Statement[],
+  homeCalls: string[],
+): Contact {
+  const turns = collectTurns(statements, homeCalls);
+  let startIndex = 0;
+  let openingTurn: ContactTurn | null = null;
+  let callIndex: number | null = null;
+  let hasEnded = false;
+
+  turns.forEach((turn, index) => {
+    hasEnded ||= turn.isPresumed === true;
+    const gapMs = index > 0 ? getStartMs(turn) - getStartMs(turns[index - 1]) : 0;
+    const isOpening = isCallTurn(turn) || (hasEnded && gapMs > MAX_RESUME_GAP_MS);
+    if (isOpening && (hasEnded || openingTurn === null)) {
+      callIndex = index;
+    }
+    if ((openingTurn === null || callIndex !== null) && hasReport(turn.text)) {
+      startIndex = openingTurn === null ? 0 : (callIndex ?? index);
+      openingTurn = turns[callIndex ?? index];
+      callIndex = null;
+      hasEnded = false;
+    }
+    turn.isPresumed = hasEnded && openingTurn !== null;
+  });
+  return {
+    turns: turns.slice(startIndex),
+    openingTurn: openingTurn ?? turns[callIndex ?? 0] ?? null,
+  };
+}

@@ -1,0 +1,188 @@
+import { classifyToken } from '@/core/callsign/classifyToken';
+import { tokenizeWord } from '@/core/callsign/tokenizeWord';
+import { hasReport } from '@/core/operating/exchange/readExchange';
+import { STATE_CODES } from '@/core/operating/exchange/states';
+import { isKeyword } from '@/core/operating/exchange/vocabulary';
+import type { Statement } from '@/core/operating/types';
+
+/** What the text of a statement says about who sent it to whom. */
+export interface ParsedStatement extends Pick<Statement, 'text' | 'kind'> {
+  /** Each call after DE, or in a CQ. */
+  signatures: string[];
+  /** The call before DE. */
+  calledSign: string | null;
+  /** The calls that open the text, which may be either station's. */
+  leadingCalls: string[];
+  /** The call after the closing words, which may be either station's. */
+  trailingCall: string | null;
+  /** A questioned or incomplete call that opens the text: `DEF?`, `N4`. */
+  fragment: string | null;
+}
+
+const INVITATION_PATTERN = /^(K|KN|BK)$|<(KN|BK)>$/;
+const CQ_PATTERN = /^((CQ)+|QRZ\??)$/;
+/** `TNX FER ANSWERING MY CQ` calls nobody. */
+const DETERMINER_PATTERN = /^(MY|UR|YOUR|THE|A|FER|FOR|CALLING|CLG|IN)$/;
+const CLOSING_PATTERN = /^(TU|TNX|7[23]|GL|EE?|SK|<SK>|QSL|CFM|NW|NOW|QRZ\??)$/;
+const OPENING_PATTERN =
+  /^(R+|BK|<BK>|<KA>|TU|TNX|QSL|CFM|OK|SRI|PSE|G[AEM]|NW|NOW|ES|DR|AGN|QRZ|[EIT=?*]|EE)$/;
+const PROCEDURE_PATTERN =
+  /^(DE|KN|BK|AR|PSE|P2P|S2S|QRP|DX|<(KN|BK|KA)>|[A-QS-Z+=*/])$/;
+/** What follows the call of a station that is being answered. */
+const ANSWER_PATTERN = /^(UR|G[AEM]|RST|[1-5E][1-9N][9N]|\?)$/;
+const SIGN_OFF_PATTERN =
+  /(^| )(?!(AGE|TEMP|IS|ABT|NR|[5E]NN|599) )(\S+ )(7[23]|<?SK>?|CL)( |$)|^(7[23]|<?SK>?)( |$)/;
+const THANKS_PATTERN = /^(TU|TNX|EE)$/;
+/** Thanks end a contact only in an over this short: `R TU K1ABC EE`. */
+const MAX_THANKS_TOKEN_COUNT = 4;
+/** The start or the end of a call, with any uncertain character. */
+const FRAGMENT_PATTERN =
+  /^([A-Z*]{1,2}\d[A-Z*]*|\d[A-Z]{2,3}|[A-Z]{1,2}\*[A-Z]{2,3})$/;
+const NON_FRAGMENT_PATTERN = /^(P2P|S2S|2FER|S\d|[\dTAEN*]+|\w*5NN|\w+[5\d]N)$/;
+
+function isCall(token = ''): boolean {
+  const kind = classifyToken(token);
+  return kind !== null && kind !== 'ambiguous' && !/^(P2P|S2S)$/.test(token);
+}
+
+/** Beside DE, any word with a digit is meant as a call, however garbled. */
+function resemblesCall(token = ''): boolean {
+  return token.length > 3 ? /[A-Z]\d|\*/.test(token) : isCall(token);
+}
+
+function isCqAt(words: string[], index: number): boolean {
+  return (
+    CQ_PATTERN.test(words[index]) &&
+    !DETERMINER_PATTERN.test(words[index - 1]) &&
+    words[index + 1] !== 'ZONE'
+  );
+}
+
+/** True where the sender turns to another station, or hands over to it. */
+function isStatementStart(
+  words: string[],
+  index: number,
+  precedingWords: string[],
+): boolean {
+  const previousWord = words[index - 1];
+  // As the first word, BK opens an over.
+  if (precedingWords.length > 1 && INVITATION_PATTERN.test(previousWord)) {
+    return !INVITATION_PATTERN.test(words[index]) || index < words.length - 1;
+  }
+  if (isCqAt(words, index)) {
+    return !precedingWords.some((word) => CQ_PATTERN.test(word) || isCall(word))
+      ? true
+      : hasReport(precedingWords.join(' '));
+  }
+  if (!CLOSING_PATTERN.test(previousWord)) {
+    return false;
+  }
+  const [call, ...rest] = words.slice(index, index + 3).flatMap(tokenizeWord);
+  return (
+    isCall(call) &&
+    ANSWER_PATTERN.test(rest.find((token) => token !== call) ?? '')
+  );
+}
+
+/** Splits the text of an over into statements, and finds the calls in each. */
+export function parseOver(text: string): ParsedStatement[] {
+  const words = text.toUpperCase().match(/\S+/g) ?? [];
+  const groups: string[][] = [];
+  words.forEach((word, index) => {
+    if (
+      index === 0 ||
+      isStatementStart(words, index, groups[groups.length - 1])
+    ) {
+      groups.push([]);
+    }
+    groups[groups.length - 1].push(word);
+  });
+  return groups.map(parseStatement);
+}
+
+function parseStatement(words: string[]): ParsedStatement {
+  const text = words.join(' ');
+  const tokens = words.flatMap(tokenizeWord);
+  const kind = classifyStatement(tokens, text);
+  const deIndexes = tokens.flatMap((token, index) =>
+    token === 'DE' && resemblesCall(tokens[index + 1]) ? [index] : [],
+  );
+  const signatures =
+    deIndexes.length === 0 && kind === 'cq'
+      ? tokens.filter(isCall)
+      : deIndexes.map((index) => readSignature(tokens, index + 1));
+  return {
+    text,
+    kind,
+    signatures: signatures.filter((call) => classifyToken(call) !== null),
+    calledSign:
+      deIndexes.map((index) => tokens[index - 1]).find(resemblesCall) ?? null,
+    trailingCall: findTrailingCall(tokens),
+    ...readOpening(tokens),
+  };
+}
+
+/** Takes the repeat of a call whose first copy is garbled. */
+function readSignature(tokens: string[], index: number): string {
+  return classifyToken(tokens[index]) === null && isCall(tokens[index + 1])
+    ? tokens[index + 1]
+    : tokens[index];
+}
+
+function classifyStatement(tokens: string[], text: string): Statement['kind'] {
+  const content = tokens.filter(
+    (token) => !PROCEDURE_PATTERN.test(token) && !resemblesCall(token),
+  );
+  const isContestCq =
+    content.includes('TEST') &&
+    content.every((token) => /^(TEST|TU|R)$/.test(token));
+  if (isContestCq || tokens.some((_, index) => isCqAt(tokens, index))) {
+    return 'cq';
+  }
+  if (content.length === 0 && tokens.some(isCall)) {
+    return 'call';
+  }
+  const isThanks =
+    tokens.length <= MAX_THANKS_TOKEN_COUNT &&
+    content.some((token) => THANKS_PATTERN.test(token)) &&
+    content.every((token) => OPENING_PATTERN.test(token));
+  return isThanks || SIGN_OFF_PATTERN.test(text) ? 'signOff' : 'message';
+}
+
+function findTrailingCall(tokens: string[]): string | null {
+  const [lastToken, previousToken] = tokens
+    .filter((token) => !/^(K|KN|BK|EE?|UP|\+|<\w+>)$/.test(token))
+    .filter((token, index, rest) => token !== rest[index - 1])
+    .reverse();
+  // A call after the report signs it, unless it is a cut number such as T2N.
+  const isSigned =
+    CLOSING_PATTERN.test(previousToken) ||
+    (lastToken?.length > 3 &&
+      (/\d/.test(previousToken) || STATE_CODES.has(previousToken)));
+  return isSigned && isCall(lastToken) ? lastToken : null;
+}
+
+function readOpening(
+  tokens: string[],
+): Pick<ParsedStatement, 'leadingCalls' | 'fragment'> {
+  const startIndex = tokens.findIndex(
+    (token) => !OPENING_PATTERN.test(token) && !/^(P2P|S2S|QRP)$/.test(token),
+  );
+  const opening = startIndex < 0 ? [] : tokens.slice(startIndex);
+  const endIndex = opening.findIndex((token) => !resemblesCall(token));
+  const leadingCalls = opening
+    .slice(0, endIndex < 0 ? undefined : endIndex)
+    .filter(isCall);
+  const [first = '', second] = opening;
+  const isQuestioned =
+    second === '?' && !isKeyword(first) && /^[A-Z]{1,3}$|\d[A-Z]/.test(first);
+  const isIncomplete =
+    leadingCalls.length === 0 && FRAGMENT_PATTERN.test(first);
+  // N4 is also the cut number 94.
+  const isOtherWord =
+    NON_FRAGMENT_PATTERN.test(first) &&
+    !(/^[NAE]\d/.test(first) && ANSWER_PATTERN.test(second));
+  return (isQuestioned || isIncomplete) && !isOtherWord
+    ? { leadingCalls: [], fragment: first }
+    : { leadingCalls: [...new Set(leadingCalls)], fragment: null };
+}
