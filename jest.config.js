@@ -20,7 +20,7 @@ const SUCRASE = [
   { jsxRuntime: 'automatic', production: true },
 ];
 const SUCRASE_PACKAGES =
-  '@exodus|@gluestack-|@legendapp|@litertjs|@react-native-aria|@react-navigation|@shopify';
+  '@exodus|@gluestack-|@legendapp|@litertjs|@react-native-aria|@react-navigation|@shopify|mediabunny';
 const BABEL_PACKAGES = 'react-native|@react-native|expo|@expo|@gorhom';
 
 const ADAPTER_TESTS = '<rootDir>/services/device/**/*.test.ts';

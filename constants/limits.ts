@@ -43,5 +43,5 @@ export const MAX_ADIF_IMPORT_BYTES = 50 * BYTES_PER_MB;
 export const MS_PER_MINUTE = 60_000;
 /** A WAV file is read in chunks, so only its transcript needs memory. */
 export const MAX_WAV_IMPORT_MINUTES = 8 * 60;
-/** MP3 and the like are decoded whole, at 46 MB a minute for 48 kHz stereo. */
-export const MAX_COMPRESSED_IMPORT_MINUTES = 6;
+/** The demuxer of a compressed file keeps an index of its packets in memory. */
+export const MAX_COMPRESSED_IMPORT_MINUTES = 2 * 60;
