@@ -65,3 +65,15 @@ test.each([
 test('a search does not match inside a word of a meaning', () => {
   expect(searchTokens('eather')).toEqual([]);
 });
+
+test.each([
+  ['interference', 'QRM'],
+  ['noise', 'QRN'],
+  ['fade', 'QSB'],
+  ['slower', 'QRS'],
+  ['callsign', 'CALL'],
+  ['error', '<HH>'],
+  ['where', 'QTH'],
+])('a search for the everyday word %s finds %s', (query, expected) => {
+  expect(searchTokens(query)).toContain(expected);
+});

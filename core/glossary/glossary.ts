@@ -1,6 +1,12 @@
+import { UNKNOWN_SYMBOL } from '@/core/morse/alphabet';
 import glossaryData from '@/data/glossary.json';
 
-import type { AbbrevEntry, GlossaryCategory, GlossaryTerm } from './types';
+import type {
+  AbbrevEntry,
+  GlossaryCategory,
+  GlossaryTerm,
+  TranscriptTerm,
+} from './types';
 
 const CATEGORIES: readonly GlossaryCategory[] = [
   'qCode',
@@ -20,8 +26,11 @@ export function findEntry(token: string): AbbrevEntry | null {
 }
 
 /** Returns the token as it was sent, with its question mark if it had one. */
-export function getTermText({ entry, isQuestion }: GlossaryTerm): string {
-  return isQuestion ? `${entry.token}?` : entry.token;
+export function getTermText(term: TranscriptTerm): string {
+  if ('pattern' in term) {
+    return UNKNOWN_SYMBOL;
+  }
+  return term.isQuestion ? `${term.entry.token}?` : term.entry.token;
 }
 
 /** An entry without its own question is asked in the words of its first sense. */
@@ -34,7 +43,7 @@ export function getTermMeaning({ entry, isQuestion }: GlossaryTerm): string {
 
 /**
  * Returns the entries that match `query`: the exact token first, then tokens
- * that start with it, then meanings with a word that starts with it. An empty
+ * that start with it, then meanings and keywords with a word that starts with it. An empty
  * `query` matches every entry.
  */
 export function searchGlossary(query: string): AbbrevEntry[] {
@@ -42,8 +51,10 @@ export function searchGlossary(query: string): AbbrevEntry[] {
   const matchers: ((entry: AbbrevEntry) => boolean)[] = [
     (entry) => createSearchKey(entry.token) === key,
     (entry) => createSearchKey(entry.token).startsWith(key),
-    ({ meaning, question = '' }) =>
-      ` ${createSearchKey(`${meaning} ${question}`)}`.includes(` ${key}`),
+    ({ meaning, question = '', keywords = '' }) =>
+      ` ${createSearchKey(`${meaning} ${question} ${keywords}`)}`.includes(
+        ` ${key}`,
+      ),
   ];
   return [...new Set(matchers.flatMap((matcher) => ENTRIES.filter(matcher)))];
 }

@@ -1,7 +1,7 @@
 import { parseTranscript } from '@/core/transcript/text';
 
 import { getTermText } from './glossary';
-import { splitTerms } from './splitTerms';
+import { isQuestionMarkWord, splitTerms } from './splitTerms';
 
 function findTerms(text, uncertainIndex = -1) {
   const characters = parseTranscript(text)[0].characters.map(
@@ -33,4 +33,27 @@ test('an uncertain question mark does not make a question', () => {
 
 test('a token with an uncertain character is not a term', () => {
   expect(findTerms('QRL', 1)).toEqual([null]);
+});
+
+test('a question mark in the next word makes a question', () => {
+  const [word, nextWord] = parseTranscript('QTH ?');
+
+  const [{ term }] = splitTerms(
+    word.characters,
+    isQuestionMarkWord(nextWord.characters),
+  );
+
+  expect(getTermText(term)).toBe('QTH?');
+});
+
+test('an unknown pattern is a term, and the text beside it is none', () => {
+  const characters = [
+    ...parseTranscript('QRP')[0].characters,
+    { symbol: '*', pattern: '--.--.-', confidence: 1 },
+  ];
+
+  expect(splitTerms(characters).map(({ term }) => term)).toEqual([
+    null,
+    { pattern: '--.--.-' },
+  ]);
 });
