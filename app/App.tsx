@@ -1,18 +1,13 @@
 import { GluestackUIProvider } from '@gluestack-ui/themed';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ConfirmationDialog } from '@/components/ConfirmationDialog';
 import { LoadingState } from '@/components/LoadingState';
-import { NoticeToast } from '@/components/NoticeToast';
 import { DoubleTapGuard } from '@/core/input/DoubleTapGuard';
 import { DoubleTapGuardContext } from '@/hooks/useGuardedPress';
 import { useLaunch } from '@/hooks/useLaunch';
@@ -20,12 +15,10 @@ import { StoresContext } from '@/hooks/useStores';
 import type { Services } from '@/services/Services';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 import { gluestackConfig } from '@/theme/gluestackConfig';
-import { navigationTheme } from '@/theme/navigationTheme';
 import { colors } from '@/theme/tokens';
 
-import { RootNavigator } from './RootNavigator';
+import { AppShell } from './AppShell';
 import { LaunchErrorScreen } from './screens/LaunchErrorScreen';
-import { RenderErrorScreen } from './screens/RenderErrorScreen';
 
 interface AppProps {
   services: Services;
@@ -61,21 +54,7 @@ function AppContent({ services }: AppProps) {
   return (
     <StoresContext value={stores}>
       <QueryClientProvider client={stores.queryClient}>
-        <NoticeToast>
-          {' '}
-          <ErrorBoundary
-            FallbackComponent={RenderErrorScreen}
-            // The fallback has no Stop button, so nothing may stay on the air.
-            onError={() => stores.sender.getState().stop()}
-          >
-            <NavigationContainer theme={navigationTheme}>
-              <BottomSheetModalProvider>
-                <RootNavigator />
-              </BottomSheetModalProvider>
-            </NavigationContainer>
-            <ConfirmationDialog />
-          </ErrorBoundary>
-        </NoticeToast>
+        <AppShell />
       </QueryClientProvider>
     </StoresContext>
   );

@@ -80,6 +80,7 @@ export const typography = {
     textTransform: 'uppercase',
   },
   mono: { fontSize: fontSizes.md, fontFamily: fonts.mono },
+  monoBold: { fontSize: fontSizes.md, fontFamily: fonts.monoBold },
   monoCaption: { fontSize: fontSizes.sm, fontFamily: fonts.mono },
   callsign: { fontSize: fontSizes.lg, fontFamily: fonts.monoBold },
   readout: { fontSize: fontSizes.xl, fontFamily: fonts.monoBold },

@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { OutputRouteSetting } from '@/components/send/OutputRouteSetting';
 import { RadioSettings } from '@/components/send/RadioSettings';
+import { AlphabetSetting } from '@/components/settings/AlphabetSetting';
 import { GainSettings } from '@/components/settings/GainSettings';
 import { InputSourceSetting } from '@/components/settings/InputSourceSetting';
 import { OwnCallCard } from '@/components/settings/OwnCallCard';
@@ -31,6 +32,8 @@ export function SettingsScreen() {
         <RadioSettings />
       </Section>
       <Section title="Decoding">
+        <AlphabetSetting />
+        <Divider />
         <GainSettings />
       </Section>
       <Section title="Recordings">
@@ -42,13 +45,14 @@ export function SettingsScreen() {
         <Divider />
         <StorageSettings />
       </Section>
-      <Section title="More">
-        <LinkRow
-          title="Glossary"
-          description="Q-codes, abbreviations and prosigns"
-          onPress={() => navigation.navigate('Glossary')}
+      <Section title="Screen reader">
+        <SettingSwitch
+          setting="announceWithAdapter"
+          title="Announce with an adapter"
+          description="For headphones. Into a radio, VOX could put the speech on the air."
         />
-        <Divider />
+      </Section>
+      <Section title="More">
         <LinkRow
           title="About Zerobeat"
           description="Version, privacy and credits"

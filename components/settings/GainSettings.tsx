@@ -2,6 +2,7 @@ import { AppText } from '@/components/AppText';
 import { Divider } from '@/components/Divider';
 import { useSetting } from '@/hooks/useSetting';
 
+import { LevelPreview } from './LevelPreview';
 import { SettingSlider } from './SettingSlider';
 import { SettingSwitch } from './SettingSwitch';
 
@@ -20,6 +21,7 @@ export function GainSettings() {
           <AppText role="heading" variant="overline" color="textMuted">
             Advanced
           </AppText>
+          <LevelPreview />
           <SettingSlider
             setting="manualGainDb"
             title="Gain"

@@ -11,21 +11,26 @@ function parseOwnCall(text: string): string | null {
   return text.trim() === '' ? '' : parseCallsign(text);
 }
 
-/** Saves the call sign as it is typed, whenever it is valid. */
+/**
+ * Saves the call sign as it is typed. While it is invalid, the call sign from
+ * before the edit is in force.
+ */
 export function OwnCallCard() {
   const [ownCall, setOwnCall] = useSetting('ownCall');
   const [text, setText] = useState(ownCall);
+  const [callBeforeEdit, setCallBeforeEdit] = useState(ownCall);
   const [isEditing, setIsEditing] = useState(false);
   const isInvalid = parseOwnCall(text) === null;
 
   function handleChangeText(newText: string) {
     setText(newText);
     // Keeping the last valid prefix would put a wrong call on the air.
-    setOwnCall(parseOwnCall(newText) ?? '');
+    setOwnCall(parseOwnCall(newText) ?? callBeforeEdit);
   }
 
   function handleBlur() {
     setIsEditing(false);
+    setCallBeforeEdit(ownCall);
     setText(parseOwnCall(text) ?? text);
   }
 
@@ -46,7 +51,7 @@ export function OwnCallCard() {
         }
         error={
           isInvalid && !isEditing
-            ? 'Not saved. Use 3 to 15 letters and digits, such as K1ABC.'
+            ? `Not saved${ownCall && `, so it stays ${ownCall}`}. Use 3 to 15 letters and digits, such as K1ABC.`
             : undefined
         }
       />

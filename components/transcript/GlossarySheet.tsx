@@ -2,10 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { getSpokenPattern, MorseMarks } from '@/components/MorseMarks';
 import { MorseSymbol } from '@/components/send/MorseSymbol';
 import { Sheet } from '@/components/Sheet';
 import { getTermMeaning, getTermText } from '@/core/glossary/glossary';
-import type { GlossaryCategory, GlossaryTerm } from '@/core/glossary/types';
+import type {
+  GlossaryCategory,
+  GlossaryTerm,
+  TranscriptTerm,
+  UnknownPattern,
+} from '@/core/glossary/types';
 import { splitSymbols } from '@/core/morse/alphabet';
 import { useLastNonNull } from '@/hooks/useLastNonNull';
 import { spacing } from '@/theme/tokens';
@@ -17,7 +23,7 @@ const CATEGORY_LABELS: Record<GlossaryCategory, string> = {
 };
 
 interface GlossarySheetProps {
-  term: GlossaryTerm | null;
+  term: TranscriptTerm | null;
   onClose: () => void;
   /** Further actions, shown under the meaning. */
   children?: ReactNode;
@@ -32,9 +38,33 @@ export function GlossarySheet({ term, onClose, children }: GlossarySheetProps) {
       title={shownTerm ? getTermText(shownTerm) : ''}
       titleVariant="readout"
     >
-      {shownTerm && <TermDefinition {...shownTerm} />}
+      {shownTerm &&
+        ('entry' in shownTerm ? (
+          <TermDefinition {...shownTerm} />
+        ) : (
+          <PatternView {...shownTerm} />
+        ))}
       {children}
     </Sheet>
+  );
+}
+
+function PatternView({ pattern }: UnknownPattern) {
+  return (
+    <>
+      <View style={styles.meaning}>
+        <AppText variant="overline" color="accent">
+          Unknown symbol
+        </AppText>
+        <AppText color="textSecondary">
+          These dits and dahs are no character of this alphabet. They may be a
+          slip, or two characters run together.
+        </AppText>
+      </View>
+      <View accessible role="img" aria-label={getSpokenPattern(pattern)}>
+        <MorseMarks pattern={pattern} />
+      </View>
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -7,10 +7,12 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { DecodedCharacter } from '@/core/decoder/types';
+import { getShownCharacters } from '@/core/plainWords/presentWord';
 import { getDisplayedSymbol, getShade } from '@/core/transcript/confidence';
 import type { TranscriptWord } from '@/core/transcript/types';
 import { colors } from '@/theme/tokens';
 
+import { AlphabetContext } from './AlphabetContext';
 import { getShadeBackground, SHADE_OPACITIES } from './shadeStyles';
 
 /** Shorter than a character at 50 WPM. */
@@ -23,9 +25,10 @@ interface ProvisionalWordProps {
 
 /** A word that is still arriving. Its shades follow the decoder's confidence. */
 export function ProvisionalWord({ word, textStyle }: ProvisionalWordProps) {
+  const characters = getShownCharacters(word, use(AlphabetContext));
   return (
     <View style={styles.word}>
-      {word.characters.map((character, index) => (
+      {characters.map((character, index) => (
         <FadingCharacter
           key={index}
           character={character}

@@ -1,27 +1,41 @@
-import { memo } from 'react';
-import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { memo, use } from 'react';
+import {
+  StyleSheet,
+  Text,
+  View,
+  type StyleProp,
+  type TextStyle,
+} from 'react-native';
 
 import { Touchable } from '@/components/Touchable';
 import type { DecodedCharacter } from '@/core/decoder/types';
 import { getTermText } from '@/core/glossary/glossary';
 import { splitTerms, type WordSegment } from '@/core/glossary/splitTerms';
-import type { GlossaryTerm } from '@/core/glossary/types';
+import type { TranscriptTerm } from '@/core/glossary/types';
+import {
+  getShownCharacters,
+  isCallsignOrReport,
+} from '@/core/plainWords/presentWord';
 import { getDisplayedSymbol, getShade } from '@/core/transcript/confidence';
+import { getWordText } from '@/core/transcript/text';
 import type { TranscriptWord } from '@/core/transcript/types';
 import type { TextMetrics } from '@/hooks/transcript/useTextMetrics';
 import {
   applyOpacity,
   colors,
+  fonts,
   opacities,
   spacing,
   TOUCH_TARGET_SIZE,
   type ColorName,
 } from '@/theme/tokens';
 
+import { AlphabetContext } from './AlphabetContext';
 import { getShadeStyle } from './shadeStyles';
+import { WordPressContext } from './WordPressContext';
 
 export interface WordHandlers {
-  onTermPress: (term: GlossaryTerm, word: TranscriptWord) => void;
+  onTermPress: (term: TranscriptTerm, word: TranscriptWord) => void;
   /** Makes the text between glossary terms pressable too. */
   onWordPress?: (word: TranscriptWord) => void;
 }
@@ -30,20 +44,23 @@ interface SettledWordProps extends WordHandlers {
   word: TranscriptWord;
   metrics: TextMetrics;
   highlightColor?: ColorName;
+  /** The next word is a question mark, which makes a term here a question. */
+  isQuestionMarkNext?: boolean;
 }
 
-export function getTermLabel(term: GlossaryTerm): string {
+export function getTermLabel(term: TranscriptTerm): string {
   return `Meaning of ${getTermText(term)}`;
 }
 
-/** A final word: static text, with its glossary terms underlined. */
+/** A final word. Call signs and reports are bold, and terms are underlined. */
 export const SettledWord = memo(function SettledWord(props: SettledWordProps) {
-  const { word, highlightColor } = props;
+  const { word, highlightColor, isQuestionMarkNext } = props;
+  const characters = getShownCharacters(word, use(AlphabetContext));
   const backgroundColor =
     highlightColor && applyOpacity(highlightColor, opacities.tint);
   return (
     <View style={[styles.word, { backgroundColor }]}>
-      {splitTerms(word.characters).map((segment, index) => (
+      {splitTerms(characters, isQuestionMarkNext).map((segment, index) => (
         <Segment key={index} {...props} {...segment} />
       ))}
     </View>
@@ -59,33 +76,42 @@ function Segment({
   onTermPress,
   onWordPress,
 }: SettledWordProps & WordSegment) {
-  const isSent = word.direction === 'tx';
-  const color = highlightColor ?? (isSent ? 'gold' : 'textPrimary');
+  const onTextPress = use(WordPressContext);
+  const isEmphasized = isCallsignOrReport(characters);
+  const receivedColor = isEmphasized ? 'accent' : 'textPrimary';
   const text = (
     <ShadedText
       characters={characters}
-      color={color}
-      style={metrics.textStyle}
+      color={
+        highlightColor ?? (word.direction === 'tx' ? 'gold' : receivedColor)
+      }
+      style={[metrics.textStyle, isEmphasized && styles.emphasis]}
     />
   );
-  if (!term && !onWordPress) {
+  if (!term && !onWordPress && !onTextPress) {
     return text;
   }
-  const underlineColor = applyOpacity(
-    isSent ? 'gold' : 'accent',
-    opacities.outline,
-  );
+
+  function handlePress() {
+    if (onTextPress) {
+      onTextPress(getWordText({ characters }));
+    } else if (term) {
+      onTermPress(term, word);
+    } else {
+      onWordPress?.(word);
+    }
+  }
+
+  const opensTerm = term !== null && !onTextPress;
   return (
     <Touchable
-      aria-label={term ? getTermLabel(term) : undefined}
+      aria-label={opensTerm ? getTermLabel(term) : undefined}
       hitSlop={getHitSlop(characters.length, metrics)}
-      onPress={() => (term ? onTermPress(term, word) : onWordPress?.(word))}
+      onPress={handlePress}
       style={styles.segment}
     >
       {text}
-      {term && (
-        <View style={[styles.underline, { backgroundColor: underlineColor }]} />
-      )}
+      {opensTerm && <View style={styles.underline} />}
     </Touchable>
   );
 }
@@ -93,7 +119,7 @@ function Segment({
 interface ShadedTextProps {
   characters: DecodedCharacter[];
   color: ColorName;
-  style: TextStyle;
+  style: StyleProp<TextStyle>;
 }
 
 function ShadedText({ characters, color, style }: ShadedTextProps) {
@@ -135,6 +161,7 @@ const styles = StyleSheet.create({
     borderRadius: spacing.xs,
   },
   segment: { flexShrink: 1, minHeight: 0 },
+  emphasis: { fontFamily: fonts.monoBold },
   // Android cannot colour a text decoration, and a bright one clutters the copy.
   underline: {
     position: 'absolute',
@@ -142,5 +169,6 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: '12%',
     height: 1,
+    backgroundColor: applyOpacity('textSecondary', opacities.outline),
   },
 });

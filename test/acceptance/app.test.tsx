@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { MIGRATIONS } from '@/services/database/schema/migrations';
 import {
   launchApp,
+  launchWithSettings,
   moveSlider,
   pressButton,
   pressElement,
@@ -114,6 +115,27 @@ describe('Settings', () => {
     );
 
     expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+  });
+
+  test('an invalid edit leaves the saved own call sign', async () => {
+    const services = await launchWithSettings({ ownCall: 'W9XYZ' });
+    await pressButton('Settings');
+    await typeText('Your call sign', 'W9XYZ/');
+
+    await restartApp(services);
+    await pressButton('Settings');
+
+    expect(screen.getByLabelText('Your call sign')).toHaveDisplayValue('W9XYZ');
+  });
+
+  test('turning auto gain off shows the level bar', async () => {
+    await openSettings();
+
+    await pressElement('switch', 'Auto gain and threshold');
+
+    expect(
+      screen.getByLabelText('Signal level and threshold'),
+    ).toBeOnTheScreen();
   });
 
   test('a slider shows its new value', async () => {
