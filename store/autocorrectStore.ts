@@ -12,6 +12,7 @@ import { SerialQueue } from '@/services/system/SerialQueue';
 import { CancellationError } from '@/services/system/TimeSlicer';
 
 import type { Notice } from './noticeStore';
+import { refreshSession } from './recordings/recordingQueries';
 import { roundProgress } from './roundProgress';
 import type { StoreContext } from './StoreContext';
 
@@ -26,8 +27,6 @@ interface AutocorrectJob {
 interface AutocorrectStoreState {
   /** The latest job of each session since launch; newer than any loaded row. */
   jobs: Partial<Record<string, AutocorrectJob>>;
-  /** Increases whenever a correction has been saved. */
-  revision: number;
   /** Jobs run one at a time. Resolves when this one ends; never rejects. */
   startJob(session: SessionSummary): Promise<void>;
   /** Resolves once the job, if there is one, has released the recording. */
@@ -56,30 +55,27 @@ interface ActiveJob {
   completion?: Promise<void>;
 }
 
-export function createAutocorrectStore({
-  services,
-  database,
-  notices,
-}: StoreContext): AutocorrectStore {
+export function createAutocorrectStore(
+  context: StoreContext,
+): AutocorrectStore {
+  const { services, database, notices } = context;
   const { showNotice } = notices.getState();
   const queue = new SerialQueue();
   const activeJobs = new Map<string, ActiveJob>();
   const store = createStore<AutocorrectStoreState>(() => ({
     jobs: {},
-    revision: 0,
     startJob,
     cancelJob,
   }));
 
   function publishJob(sessionId: string, state: JobState, progress = 0): void {
-    const { jobs, revision } = store.getState();
+    const { jobs } = store.getState();
     if (
       jobs[sessionId]?.state !== state ||
       jobs[sessionId].progress !== progress
     ) {
       store.setState({
         jobs: { ...jobs, [sessionId]: { state, progress } },
-        revision: state === 'done' ? revision + 1 : revision,
       });
     }
   }
@@ -101,6 +97,7 @@ export function createAutocorrectStore({
     try {
       onProgress(0);
       await correctSession(services, database, session, onProgress, signal);
+      await refreshSession(context, session.id);
       endJob(session.id, 'done');
       showNotice({ kind: 'success', title: 'Autocorrect finished' });
     } catch (error) {

@@ -1,10 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
+import { saveSessionName } from '@/services/recordings/sessionRepository';
+import { shareRecording } from '@/services/recordings/shareRecording';
+
 import type { AutocorrectStore } from './autocorrectStore';
 import type { DecoderStore } from './decoderStore';
-import { increaseRevision } from './increaseRevision';
 import { createDeletionActions } from './recordings/deletionActions';
 import { createImportActions } from './recordings/importActions';
+import { refreshLibrary, refreshSession } from './recordings/recordingQueries';
 import type {
   RecordingsState,
   RecordingsStore,
@@ -18,16 +21,40 @@ export function createRecordingsStore(
   decoder: DecoderStore,
   autocorrect: AutocorrectStore,
 ): RecordingsStore {
-  const store = createStore<RecordingsState>((_set, _get, self) => ({
-    revision: 0,
-    activeImport: null,
-    ...createImportActions(context, self),
-    ...createDeletionActions(context, self, decoder, autocorrect),
-  }));
+  const { services, database, notices } = context;
+  let isSharing = false;
+
   decoder.subscribe((state, previousState) => {
     if (state.sessionId !== previousState.sessionId) {
-      increaseRevision(store);
+      refreshLibrary(context);
     }
   });
-  return store;
+
+  return createStore<RecordingsState>((_set, _get, store) => ({
+    revision: 0,
+    activeImport: null,
+    latestImport: null,
+    ...createImportActions(context, store),
+    ...createDeletionActions(context, store, decoder, autocorrect),
+
+    async renameSession(sessionId, name) {
+      await saveSessionName(database, sessionId, name.trim() || null);
+      await refreshSession(context, sessionId);
+    },
+
+    async shareAudio(session) {
+      if (isSharing) {
+        return;
+      }
+      isSharing = true;
+      await shareRecording(services, session).catch(() =>
+        notices.getState().showNotice({
+          kind: 'error',
+          title: 'The audio could not be shared',
+          message: 'Check the free storage and try again.',
+        }),
+      );
+      isSharing = false;
+    },
+  }));
 }

@@ -23,11 +23,11 @@ export function SessionDetailScreen({ route }: SessionDetailScreenProps) {
   if (detail === null) {
     return (
       <Screen title="Session">
-        {query.status === 'loading' && <LoadingState />}
+        {query.status === 'pending' && <LoadingState />}
         {query.status === 'error' && (
           <ErrorState
             title="The session could not be loaded"
-            onRetry={query.retry}
+            onRetry={query.refetch}
           />
         )}
         {query.status === 'success' && (

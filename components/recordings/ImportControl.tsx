@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/Button';
 import {
   MAX_COMPRESSED_IMPORT_MINUTES,
   MAX_WAV_IMPORT_MINUTES,
@@ -9,41 +7,22 @@ import {
 import { useStores } from '@/hooks/useStores';
 
 import { FooterNote } from './FooterNote';
-import { TaskProgress } from './TaskProgress';
+import { ImportProgressCard } from './ImportProgressCard';
+import { OpenFileButton } from './OpenFileButton';
 
-const LIMITS_TEXT = `WAV up to ${MAX_WAV_IMPORT_MINUTES / 60} h · MP3 etc. up to ${MAX_COMPRESSED_IMPORT_MINUTES} min`;
+const LIMITS_TEXT = `Up to ${MAX_COMPRESSED_IMPORT_MINUTES / 60} hours, or ${MAX_WAV_IMPORT_MINUTES / 60} hours as WAV`;
 
 export function ImportControl() {
-  const navigation = useNavigation();
-  const { activeImport, importFile, cancelImport } = useStore(
+  const isImporting = useStore(
     useStores().recordings,
+    (state) => state.activeImport !== null,
   );
-
-  async function importAndOpen() {
-    const sessionId = await importFile();
-    if (sessionId !== null && navigation.isFocused()) {
-      navigation.navigate('SessionDetail', { sessionId });
-    }
-  }
-
-  if (activeImport !== null) {
-    return (
-      <TaskProgress
-        title={`Decoding ${activeImport.fileName}`}
-        progress={activeImport.progress}
-        onCancel={cancelImport}
-      />
-    );
-  }
-  return (
+  return isImporting ? (
+    <ImportProgressCard />
+  ) : (
     <>
       <FooterNote text={LIMITS_TEXT} />
-      <Button
-        label="Import audio"
-        icon="download-outline"
-        variant="outline"
-        onPress={importAndOpen}
-      />
+      <OpenFileButton size="medium" />
     </>
   );
 }

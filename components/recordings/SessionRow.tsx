@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
 import {
   formatElapsedTime,
+  formatSessionTitle,
   formatStartDate,
   formatStartTime,
 } from '@/core/recordings/formatSession';
@@ -16,11 +17,12 @@ import { useStores } from '@/hooks/useStores';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { AutocorrectBadge } from './AutocorrectBadge';
-import { describeSource } from './sessionLabels';
+import { SOURCE_LABELS } from './sessionLabels';
 
 export function SessionRow({ session }: { session: SessionSummary }) {
   const navigation = useNavigation();
   const { recordings } = useStores();
+  const title = formatSessionTitle(session);
   const date = formatStartDate(session.startedAt);
   const time = formatStartTime(session.startedAt);
   return (
@@ -34,13 +36,16 @@ export function SessionRow({ session }: { session: SessionSummary }) {
         <Card>
           <View>
             <View style={styles.heading}>
-              <AppText variant="label">{date}</AppText>
+              <AppText variant="label" numberOfLines={2} style={styles.title}>
+                {title}
+              </AppText>
               <AppText variant="mono" color="accent">
                 {formatElapsedTime(session.durationMs)}
               </AppText>
             </View>
             <AppText variant="caption" color="textMuted" numberOfLines={2}>
-              {time} · {describeSource(session)}
+              {title === date ? time : `${date}, ${time}`} ·{' '}
+              {SOURCE_LABELS[session.source]}
             </AppText>
           </View>
           {session.preview ? (
@@ -81,11 +86,10 @@ const styles = StyleSheet.create({
   row: { marginBottom: spacing.md },
   heading: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  title: { flex: 1 },
   status: {
     alignItems: 'flex-start',
     paddingRight: TOUCH_TARGET_SIZE - spacing.sm,

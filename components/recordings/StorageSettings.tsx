@@ -1,20 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SettingRow } from '@/components/SettingRow';
 import { formatStorageSize } from '@/core/recordings/formatSession';
 import { formatCount } from '@/core/text/formatCount';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useStores } from '@/hooks/useStores';
-import { measureStorageUsage } from '@/services/recordings/sessionRepository';
+import { createStorageUsageQuery } from '@/store/recordings/recordingQueries';
 
 const PENDING_DESCRIPTIONS = {
-  loading: 'Measuring…',
+  pending: 'Measuring…',
   error: 'Could not be measured',
 };
 
 export function StorageSettings() {
-  const { recordings } = useStores();
-  const usage = useDatabaseQuery('recordings', measureStorageUsage);
+  const stores = useStores();
+  const usage = useQuery(createStorageUsageQuery(stores));
   const isLoaded = usage.status === 'success';
   return (
     <>
@@ -38,7 +39,7 @@ export function StorageSettings() {
         variant="outline"
         color="error"
         isDisabled={isLoaded && usage.data.sessionCount === 0}
-        onPress={recordings.getState().deleteAllSessions}
+        onPress={stores.recordings.getState().deleteAllSessions}
       />
     </>
   );

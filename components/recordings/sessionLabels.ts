@@ -2,34 +2,25 @@ import {
   formatStartTime,
   formatStorageSize,
 } from '@/core/recordings/formatSession';
-import type {
-  SessionOrigin,
-  SessionSource,
-  SessionSummary,
-} from '@/core/recordings/Session';
+import type { SessionSource, SessionSummary } from '@/core/recordings/Session';
 import { formatCount } from '@/core/text/formatCount';
-import type { StorageUsage } from '@/services/recordings/sessionRepository';
+import type { StorageUsage } from '@/services/recordings/measureStorageUsage';
 
-const SOURCE_LABELS: Record<SessionSource, string> = {
+export const SOURCE_LABELS: Record<SessionSource, string> = {
   mic: 'Microphone',
   adapter: 'Adapter',
-  import: 'Imported file',
+  import: 'File',
   recovery: 'Recovered audio',
 };
-
-export function describeSource({
-  source,
-  importedFileName,
-}: SessionOrigin): string {
-  return importedFileName ?? SOURCE_LABELS[source];
-}
 
 export function describeSession(session: SessionSummary): string {
   const { startedAt, avgWpm, toneHz } = session;
   const signal = avgWpm > 0 ? [`${avgWpm} WPM`, `${toneHz} Hz`] : [];
-  return [formatStartTime(startedAt), ...signal, describeSource(session)].join(
-    ' · ',
-  );
+  return [
+    formatStartTime(startedAt),
+    ...signal,
+    SOURCE_LABELS[session.source],
+  ].join(' · ');
 }
 
 export function describeStorageUsage({

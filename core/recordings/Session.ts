@@ -27,6 +27,8 @@ export interface SessionProgress {
 }
 
 export interface SessionSummary extends SessionOrigin, SessionProgress {
+  /** Null until the user renames the session. */
+  name: string | null;
   autocorrectState: AutocorrectState;
   /** The start of the transcript. */
   preview: string;

@@ -9,6 +9,34 @@ import {
 import { getWordText } from '@/core/transcript/text';
 import type { TranscriptWord } from '@/core/transcript/types';
 
+import type { SessionSummary } from './Session';
+
+/** At four bytes a character, this stays within the 255 bytes of a file name. */
+export const MAX_SESSION_NAME_LENGTH = 60;
+/** Characters that a file system refuses, or that a file URI gives a meaning. */
+const RESERVED_CHARACTER_PATTERN = /[\0-\x1f"#%*/:<>?[\\\]^`{|}]/g;
+
+export function formatSessionTitle(session: SessionSummary): string {
+  return (
+    session.name ??
+    session.importedFileName ??
+    formatStartDate(session.startedAt)
+  );
+}
+
+/** Returns the name under which the session's audio is shared. */
+export function formatAudioFileName(session: SessionSummary): string {
+  const { qsoDateUtc, timeOnUtc } = getUtcDateTime(
+    Date.parse(session.startedAt),
+  );
+  const title =
+    session.name ??
+    session.importedFileName?.replace(/\.\w+$/, '') ??
+    `cw_${qsoDateUtc}_${timeOnUtc}`;
+  const stem = [...title].slice(0, MAX_SESSION_NAME_LENGTH).join('');
+  return `${stem.replace(RESERVED_CHARACTER_PATTERN, '-')}.wav`;
+}
+
 export function formatStartDate(startedAt: string): string {
   return formatDate(getUtcDateTime(Date.parse(startedAt)).qsoDateUtc);
 }

@@ -23,11 +23,11 @@ export abstract class AudioSource {
 }
 
 export class MemoryAudioSource extends AudioSource {
-  private readonly mixer = new ChannelMixer();
-
   constructor(
     private readonly channels: Float32Array[],
     sampleRateHz: number,
+    /** Consecutive parts of one recording must share their mixer. */
+    private readonly mixer = new ChannelMixer(),
   ) {
     super(sampleRateHz, channels[0].length);
   }

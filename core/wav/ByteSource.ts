@@ -21,3 +21,12 @@ export function readView(
   const bytes = source.readBytes(offset, length);
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
+
+/** Returns one character for each byte. */
+export function readText(
+  source: ByteSource,
+  offset: number,
+  length: number,
+): string {
+  return String.fromCharCode(...source.readBytes(offset, length));
+}

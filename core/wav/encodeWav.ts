@@ -1,4 +1,5 @@
 import { clamp } from '@/core/dsp/statistics';
+import { concatenateBytes, encodeAscii } from '@/core/media/bytes';
 
 import { PCM_FORMAT_TAG, SAMPLE_ENCODINGS } from './sampleEncodings';
 
@@ -12,14 +13,10 @@ function encodeUint32(value: number): number[] {
   return [...encodeUint16(value), ...encodeUint16(value >>> 16)];
 }
 
-function encodeId(id: string): number[] {
-  return Array.from(id, (character) => character.charCodeAt(0));
-}
-
 /** `omittedBytes` is the size of the part of the body that is written later. */
 function encodeChunk(id: string, body: number[], omittedBytes = 0): number[] {
   return [
-    ...encodeId(id),
+    ...encodeAscii(id),
     ...encodeUint32(body.length + omittedBytes),
     ...body,
   ];
@@ -49,13 +46,25 @@ export function createWavHeader(
           ...encodeChunk('fmt ', [...format, ...encodeUint16(0)]),
           ...encodeChunk('fact', encodeUint32(frameCount)),
         ];
-  const dataBytes = frameCount * bytesPerSample;
+  return encodeHeader(formatChunks, frameCount * bytesPerSample);
+}
+
+function encodeHeader(formatChunks: number[], dataBytes: number): Uint8Array {
   const body = [
-    ...encodeId('WAVE'),
+    ...encodeAscii('WAVE'),
     ...formatChunks,
     ...encodeChunk('data', [], dataBytes),
   ];
   return Uint8Array.from(encodeChunk('RIFF', body, dataBytes));
+}
+
+/** Returns a whole WAV file with the given bodies of its two chunks. */
+export function encodeWavFile(
+  format: Uint8Array,
+  data: Uint8Array,
+): Uint8Array<ArrayBuffer> {
+  const header = encodeHeader(encodeChunk('fmt ', [...format]), data.length);
+  return concatenateBytes([header, data]);
 }
 
 /** Samples outside -1 to 1 are clipped. */
@@ -79,9 +88,5 @@ export function encodePcm16Wav(
   sampleRateHz: number,
 ): Uint8Array {
   const header = createWavHeader('pcm16', sampleRateHz, samples.length);
-  const data = encodePcm16(samples);
-  const bytes = new Uint8Array(header.length + data.length);
-  bytes.set(header);
-  bytes.set(data, header.length);
-  return bytes;
+  return concatenateBytes([header, encodePcm16(samples)]);
 }

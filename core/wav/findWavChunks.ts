@@ -1,20 +1,12 @@
-import { readView, type ByteSource } from './ByteSource';
+import { identifyFormat } from '@/core/media/identifyFormat';
+
+import { readText, readView, type ByteSource } from './ByteSource';
 import { WavError } from './WavError';
 
 const ID_BYTES = 4;
 const CHUNK_HEADER_BYTES = 8;
 const FILE_HEADER_BYTES = 12;
 const CHUNK_ID_PATTERN = /^[ -~]{4}$/;
-
-/** RIFX is the big-endian form; RF64 and BW64 allow files over 4 GB. */
-const WAV_SIGNATURE = /^(RIFF|RIFX|RF64|BW64)[^]{4}WAVE/;
-const OTHER_SIGNATURES: [formatName: string, signature: RegExp][] = [
-  ['MP3 or AAC', /^(ID3|\xff[\xe0-\xfe])/],
-  ['MP4 or M4A', /^[^]{4}ftyp/],
-  ['FLAC', /^fLaC/],
-  ['Ogg', /^OggS/],
-  ['AIFF', /^FORM/],
-];
 
 interface Chunk {
   id: string;
@@ -48,24 +40,23 @@ export function findWavChunks(source: ByteSource): WavChunks {
 }
 
 function openRiffFile(source: ByteSource): RiffFile {
-  const signature = readText(source, 0, FILE_HEADER_BYTES);
-  if (!WAV_SIGNATURE.test(signature)) {
-    throw new WavError('notWav', `Not a WAV file: ${describeFile(signature)}`);
+  if (identifyFormat(source) !== 'WAV') {
+    throw new WavError('notWav', `Not a WAV file: ${describeFile(source)}`);
   }
   return {
     source,
     sizeBytes: source.getSizeBytes(),
-    isLittleEndian: !signature.startsWith('RIFX'),
+    isLittleEndian: readText(source, 0, ID_BYTES) !== 'RIFX',
   };
 }
 
-function describeFile(signature: string): string {
-  if (signature === '') {
+function describeFile(source: ByteSource): string {
+  if (source.getSizeBytes() === 0) {
     return 'it is empty';
   }
-  const match = OTHER_SIGNATURES.find(([, pattern]) => pattern.test(signature));
-  return match
-    ? `its format is ${match[0]}`
+  const formatName = identifyFormat(source);
+  return formatName
+    ? `its format is ${formatName}`
     : 'it does not start with a RIFF WAVE header';
 }
 
@@ -118,8 +109,4 @@ function readChunk(file: RiffFile, offset: number): Chunk | null {
     offset: offset + CHUNK_HEADER_BYTES,
     sizeBytes: header.getUint32(ID_BYTES, file.isLittleEndian),
   };
-}
-
-function readText(source: ByteSource, offset: number, length: number): string {
-  return String.fromCharCode(...source.readBytes(offset, length));
 }

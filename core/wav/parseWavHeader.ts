@@ -1,12 +1,12 @@
-import { SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
-
 import { readView, type ByteSource } from './ByteSource';
 import { findWavChunks } from './findWavChunks';
 import { SAMPLE_ENCODINGS, type SampleEncoding } from './sampleEncodings';
 import { WavError } from './WavError';
 
+/** The lowest rate that holds the usual tones, up to 900 Hz. */
+export const MIN_SAMPLE_RATE_HZ = 2000;
 /** The highest rate and channel count that audio interfaces record. */
-const MAX_SAMPLE_RATE_HZ = 384_000;
+export const MAX_SAMPLE_RATE_HZ = 384_000;
 const MAX_CHANNEL_COUNT = 64;
 
 const BASIC_FORMAT_BYTES = 16;
@@ -41,6 +41,12 @@ export interface WavHeader extends WavFormat {
   bytesPerFrame: number;
   /** A frame is one sample of each channel. */
   frameCount: number;
+}
+
+export function isSupportedSampleRate(sampleRateHz: number): boolean {
+  return (
+    MIN_SAMPLE_RATE_HZ <= sampleRateHz && sampleRateHz <= MAX_SAMPLE_RATE_HZ
+  );
 }
 
 /** Throws WavError unless `source` is a WAV file that WavReader can read. */
@@ -82,10 +88,10 @@ function parseFormat(view: DataView, isLittleEndian: boolean): WavFormat {
     FIELD_OFFSETS.sampleRateHz,
     isLittleEndian,
   );
-  if (sampleRateHz < SAMPLE_RATE_HZ || sampleRateHz > MAX_SAMPLE_RATE_HZ) {
+  if (!isSupportedSampleRate(sampleRateHz)) {
     throw new WavError(
       'unsupportedRate',
-      `WAV sample rate must be ${SAMPLE_RATE_HZ} to ${MAX_SAMPLE_RATE_HZ} Hz, got ${sampleRateHz} Hz`,
+      `WAV sample rate must be ${MIN_SAMPLE_RATE_HZ} to ${MAX_SAMPLE_RATE_HZ} Hz, got ${sampleRateHz} Hz`,
     );
   }
   return {
@@ -119,6 +125,7 @@ function parseEncoding(
     throw new WavError(
       'unsupportedEncoding',
       `WAV encoding must be 8 to 32-bit PCM, float, µ-law or A-law, got ${name}`,
+      COMPRESSED_FORMAT_NAMES[formatTag],
     );
   }
   return encoding;

@@ -36,7 +36,7 @@ export class BrowserFileStore implements FileStore {
     return new BrowserFileStore(files, hardware);
   }
 
-  getUri(directory: AppDirectory | 'picked', fileName: string): string {
+  getUri(directory: AppDirectory, fileName: string): string {
     return `preview://${directory}/${fileName}`;
   }
 

@@ -1,24 +1,14 @@
-import { filePicker } from '@/services/device/filePicker';
+import { pickDocument } from '@/services/device/pickDocument';
 import type { FilePicker } from '@/services/files/FilePicker';
 
-import type { BrowserFileStore } from './BrowserFileStore';
+import { openBrowserFile } from './openBrowserFile';
 
-/** The phone's picker, which in a browser returns an object URL to copy. */
-export function createBrowserPicker(fileStore: BrowserFileStore): FilePicker {
+/** The phone's picker, which in a browser returns a File. */
+export function createBrowserPicker(_?: unknown): FilePicker {
   return {
     async pickFile(kind) {
-      const picked = await filePicker.pickFile(kind);
-      if (!picked) {
-        return null;
-      }
-      const bytes = await (await fetch(picked.uri)).arrayBuffer();
-      URL.revokeObjectURL(picked.uri);
-
-      const uri = fileStore.getUri('picked', picked.name);
-      const copy = fileStore.createFile(uri);
-      copy.writeBytes(0, new Uint8Array(bytes));
-      copy.close();
-      return { uri, name: picked.name };
+      const file = (await pickDocument(kind))?.file;
+      return file ? { ...(await openBrowserFile(file)), uri: '' } : null;
     },
   };
 }

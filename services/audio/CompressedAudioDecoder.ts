@@ -3,9 +3,11 @@ export interface DecodedAudio {
   sampleRateHz: number;
 }
 
-/** Reads MP3, M4A, FLAC and the like. Both methods reject any other file. */
 export interface CompressedAudioDecoder {
-  getDurationMs(uri: string): Promise<number>;
-  /** Decodes the whole file into memory, with no progress or cancellation. */
-  decodeFile(uri: string): Promise<DecodedAudio>;
+  /**
+   * Decodes a whole WAV, MP3, FLAC, Ogg or MP4 file at once, so `bytes` must
+   * hold only seconds of audio. Rejects any other content. The result ends
+   * early at a damaged packet.
+   */
+  decodeBytes(bytes: ArrayBuffer): Promise<DecodedAudio>;
 }

@@ -1,21 +1,21 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import type { FilePicker } from '@/services/files/FilePicker';
 
-const MIME_TYPES = { audio: 'audio/*', any: '*/*' };
+import { openContentUri, openTemporaryCopy } from './externalFiles';
+import { pickDocument } from './pickDocument';
 
 export const filePicker: FilePicker = {
   async pickFile(kind) {
-    const result = await getDocumentAsync({
-      type: MIME_TYPES[kind],
-      // Without the copy, Android returns the content:// URI of the original,
-      // which the caller would delete.
-      copyToCacheDirectory: true,
-    });
-    if (result.canceled) {
+    const document = await pickDocument(kind);
+    if (document === null) {
       return null;
     }
-    const [{ uri, name }] = result.assets;
-    return { uri, name };
+    const { uri, name } = document;
+    const file =
+      Platform.OS === 'android'
+        ? await openContentUri(uri)
+        : openTemporaryCopy(uri);
+    return { ...file, name, uri };
   },
 };

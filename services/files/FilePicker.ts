@@ -1,10 +1,9 @@
-export interface PickedFile {
-  /** A temporary copy, which the caller reads and deletes through FileStore. */
-  uri: string;
-  name: string;
-}
+import type { ExternalFile } from './ExternalFile';
 
 export interface FilePicker {
-  /** Resolves to null if the user cancels. */
-  pickFile(kind: 'audio' | 'any'): Promise<PickedFile | null>;
+  /** Resolves to null if the user cancels. `media` is audio and video. */
+  pickFile(kind: 'media' | 'any'): Promise<PickedFile | null>;
 }
+
+/** @deprecated Use ExternalFile, which has no `uri`. */
+export type PickedFile = ExternalFile & { uri: string };

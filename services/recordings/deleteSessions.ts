@@ -3,9 +3,17 @@ import { TimeSlicer } from '@/services/system/TimeSlicer';
 
 import { getRecordingUri, getSessionFileName } from './recordingFile';
 import type { RecordingServices } from './RecordingServices';
+import { deleteSharedCopies } from './shareRecording';
 
 /** Matches the IDs in a JSON array, which has no limit on its length. */
 const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(?))';
+/** Few enough that the writes of a live session run between two batches. */
+const BATCH_WORD_COUNT = 5000;
+const DELETE_WORD_BATCH = `
+  DELETE FROM TranscriptEvent WHERE id IN (
+    SELECT id FROM TranscriptEvent
+    WHERE sessionId IN (SELECT value FROM json_each(?))
+    LIMIT ${BATCH_WORD_COUNT})`;
 
 /**
  * Deletes the sessions' files and rows; contacts logged from them are kept.
@@ -32,5 +40,11 @@ export async function deleteSessions(
     fileStore.deleteFile(getRecordingUri(fileStore, fileName));
     await slicer.yieldIfDue();
   }
+  deleteSharedCopies(fileStore);
+
+  let deletedCount;
+  do {
+    deletedCount = await database.run(DELETE_WORD_BATCH, parameters);
+  } while (deletedCount === BATCH_WORD_COUNT);
   await database.run(`DELETE FROM Session WHERE ${HAS_LISTED_ID}`, parameters);
 }

@@ -1,4 +1,5 @@
 import { convertToSessionMs } from '@/core/recordings/audioTimeline';
+import type { SessionSource } from '@/core/recordings/Session';
 import type { Database } from '@/services/database/Database';
 import type { FileEntry } from '@/services/files/FileStore';
 
@@ -14,6 +15,7 @@ import { closeSession, saveSession } from './sessionRepository';
 
 interface SessionRow {
   id: string;
+  source: SessionSource;
   startedAt: string;
   endedAt: string | null;
   audioUri: string | null;
@@ -28,22 +30,27 @@ interface SessionRow {
 export async function recoverSessions(
   services: RecordingServices,
   database: Database,
-): Promise<{ recoveredSessionCount: number }> {
+): Promise<{ recoveredSessionCount: number; hasRemovedImport: boolean }> {
   const sessions = await database.getRows<SessionRow>(
-    'SELECT id, startedAt, endedAt, audioUri, durationMs, isDeleting FROM Session',
+    `SELECT id, source, startedAt, endedAt, audioUri, durationMs, isDeleting
+     FROM Session`,
   );
   const knownFileNames = new Set(sessions.map(getSessionFileName));
   const orphanFiles = services.fileStore
     .listFiles('recordings')
     .filter(({ name }) => name.endsWith('.wav') && !knownFileNames.has(name));
-  const deletingIds = sessions
-    .filter(({ isDeleting }) => isDeleting)
-    .map(({ id }) => id);
+  const removedSessions = sessions.filter(
+    (session) => session.isDeleting || isInterruptedImport(session),
+  );
   const openSessions = sessions.filter(
-    ({ endedAt, isDeleting }) => endedAt === null && !isDeleting,
+    (session) => session.endedAt === null && !removedSessions.includes(session),
   );
 
-  await deleteSessions(services, database, deletingIds);
+  await deleteSessions(
+    services,
+    database,
+    removedSessions.map(({ id }) => id),
+  );
   await database.run(
     `UPDATE Session SET autocorrectState = 'failed'
      WHERE autocorrectState = 'running'`,
@@ -54,7 +61,19 @@ export async function recoverSessions(
   for (const file of orphanFiles) {
     await adoptOrphanFile(services, database, file);
   }
-  return { recoveredSessionCount: openSessions.length + orphanFiles.length };
+  return {
+    recoveredSessionCount: openSessions.length + orphanFiles.length,
+    hasRemovedImport: sessions.some(isInterruptedImport),
+  };
+}
+
+/** A part of a file would pass for all of it, and the user still has the file. */
+function isInterruptedImport(session: SessionRow): boolean {
+  return (
+    session.source === 'import' &&
+    session.endedAt === null &&
+    !session.isDeleting
+  );
 }
 
 async function closeOpenSession(

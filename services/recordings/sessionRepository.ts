@@ -6,13 +6,13 @@ import type {
 } from '@/core/recordings/Session';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 
-import { computeRecordingBytes } from './recordingFile';
-
 /** Enough for two lines of a list row on a wide phone. */
 const PREVIEW_LENGTH = 120;
+/** Characters of an excerpt before the text that was found. */
+const EXCERPT_LEAD_LENGTH = 20;
 
 const SUMMARY_COLUMNS = `
-  id, startedAt, source, importedFileName, audioUri, durationMs,
+  id, name, startedAt, source, importedFileName, audioUri, durationMs,
   audioDurationMs, avgWpm, toneHz, autocorrectState,
   replace(substr(transcript, 1, ${PREVIEW_LENGTH}), char(10), ' ') AS preview`;
 
@@ -53,8 +53,8 @@ export async function saveSession(
 }
 
 /**
- * Ends the session and builds its transcript, one over a line. Appending to
- * the transcript word by word would rewrite all of it each time.
+ * Ends the session and builds its transcript, one over a line, and the text of
+ * the other stations. Appending word by word would rewrite them each time.
  */
 export async function closeSession(
   executor: SqlExecutor,
@@ -65,7 +65,10 @@ export async function closeSession(
     `UPDATE Session SET endedAt = ?, transcript = (
        SELECT coalesce(
          group_concat(text, iif(startsOver, char(10), ' ') ORDER BY id), '')
-       FROM TranscriptEvent WHERE sessionId = Session.id
+       FROM TranscriptEvent WHERE sessionId = Session.id AND isSelected
+     ), unselectedText = (
+       SELECT coalesce(group_concat(text, ' ' ORDER BY stationId, id), '')
+       FROM TranscriptEvent WHERE sessionId = Session.id AND NOT isSelected
      ) WHERE id = ?`,
     [new Date(endedAtMs).toISOString(), sessionId],
   );
@@ -79,22 +82,33 @@ export function listSessions(executor: SqlExecutor): Promise<SessionSummary[]> {
   );
 }
 
-export interface StorageUsage {
-  sessionCount: number;
-  audioBytes: number;
+export function listSessionAudio(
+  executor: SqlExecutor,
+): Promise<Pick<SessionProgress, 'audioUri' | 'audioDurationMs'>[]> {
+  return executor.getRows(
+    `SELECT audioUri, audioDurationMs FROM Session WHERE ${IS_LISTED}`,
+  );
 }
 
-export async function measureStorageUsage(
+/** Maps the ID of each session whose text contains `term` to the passage. */
+export async function findExcerpts(
   executor: SqlExecutor,
-): Promise<StorageUsage> {
-  const [{ sessionCount, audioDurationMs }] = await executor.getRows<{
-    sessionCount: number;
-    audioDurationMs: number;
-  }>(
-    `SELECT count(*) AS sessionCount, total(audioDurationMs) AS audioDurationMs
-     FROM Session WHERE ${IS_LISTED}`,
+  term: string,
+): Promise<Map<string, string>> {
+  const rows = await executor.getRows<{ id: string; excerpt: string }>(
+    `WITH SessionText AS (
+       SELECT id, concat_ws(' ', transcript, correctedTranscript, unselectedText) AS text
+       FROM Session WHERE ${IS_LISTED}
+     ), Found AS (
+       SELECT id, text, max(1, instr(text, ?) - ${EXCERPT_LEAD_LENGTH}) AS start
+       FROM SessionText WHERE instr(text, ?)
+     )
+     SELECT id, iif(start > 1, '…', '') ||
+       replace(substr(text, start, ${PREVIEW_LENGTH}), char(10), ' ') AS excerpt
+     FROM Found`,
+    [term, term],
   );
-  return { sessionCount, audioBytes: computeRecordingBytes(audioDurationMs) };
+  return new Map(rows.map(({ id, excerpt }) => [id, excerpt]));
 }
 
 export async function findSession(
@@ -107,6 +121,17 @@ export async function findSession(
     [sessionId],
   );
   return rows[0] ?? null;
+}
+
+export async function saveSessionName(
+  executor: SqlExecutor,
+  sessionId: string,
+  name: string | null,
+): Promise<void> {
+  await executor.run('UPDATE Session SET name = ? WHERE id = ?', [
+    name,
+    sessionId,
+  ]);
 }
 
 export async function saveAutocorrectState(

@@ -2,9 +2,9 @@ import { deleteSessions } from '@/services/recordings/deleteSessions';
 import { listSessions } from '@/services/recordings/sessionRepository';
 import type { AutocorrectStore } from '@/store/autocorrectStore';
 import type { DecoderStore } from '@/store/decoderStore';
-import { increaseRevision } from '@/store/increaseRevision';
 import type { StoreContext } from '@/store/StoreContext';
 
+import { refreshLibrary } from './recordingQueries';
 import type { RecordingsState, RecordingsStore } from './RecordingsState';
 
 const DELETE_ONE_QUESTION = {
@@ -17,11 +17,13 @@ const DELETE_ONE_QUESTION = {
 type DeletionQuestion = typeof DELETE_ONE_QUESTION;
 
 export function createDeletionActions(
-  { services, database, confirmations, notices }: StoreContext,
+  context: StoreContext,
   store: RecordingsStore,
   decoder: DecoderStore,
   autocorrect: AutocorrectStore,
 ): Pick<RecordingsState, 'deleteSession' | 'deleteAllSessions'> {
+  const { services, database, confirmations, notices } = context;
+
   async function confirmAndDelete(
     sessionIds: string[],
     question: DeletionQuestion,
@@ -35,7 +37,7 @@ export function createDeletionActions(
       await deleteSessions(services, database, sessionIds);
       return true;
     } finally {
-      increaseRevision(store);
+      refreshLibrary(context);
     }
   }
 

@@ -144,7 +144,7 @@ test('an imported file opens as a session whose transcript can be shared', async
     encodePcm16Wav(CALL.samples, CALL.sampleRateHz),
   );
   await pressButton('Recordings');
-  await pressButton('Import audio');
+  await pressButton('Open audio or video');
   await finishBackgroundTask(services);
 
   await pressButton('Share transcript');

@@ -1,20 +1,13 @@
+import { CODEC_RATE_HZ, decodeFakeAac } from './fakeAacCodec';
+
+/** Decodes the files of `encodeFakeAac`. */
 export class FakeCompressedAudioDecoder {
-  /** The `{ channels, sampleRateHz }` of any file; null rejects every file. */
-  audio = null;
+  /** The length of each result so far. */
+  frameCounts = [];
 
-  async getDurationMs(uri) {
-    const { channels, sampleRateHz } = this.#getAudio(uri);
-    return (channels[0].length * 1000) / sampleRateHz;
-  }
-
-  async decodeFile(uri) {
-    return this.#getAudio(uri);
-  }
-
-  #getAudio(uri) {
-    if (this.audio === null) {
-      throw new Error(`Failed to decode ${uri}`);
-    }
-    return this.audio;
+  async decodeBytes(bytes) {
+    const samples = await decodeFakeAac(bytes);
+    this.frameCounts.push(samples.length);
+    return { channels: [samples], sampleRateHz: CODEC_RATE_HZ };
   }
 }

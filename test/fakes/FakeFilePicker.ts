@@ -1,3 +1,5 @@
+import { createFakeExternalFile } from './createFakeExternalFile';
+
 export class FakeFilePicker {
   #nextFile = null;
 
@@ -14,8 +16,6 @@ export class FakeFilePicker {
     }
     const { name, bytes } = this.#nextFile;
     this.#nextFile = null;
-    const uri = this.fileStore.getUri('picked', name);
-    this.fileStore.setFileBytes(uri, bytes);
-    return { uri, name };
+    return createFakeExternalFile(this.fileStore, name, bytes);
   }
 }

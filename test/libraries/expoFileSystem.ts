@@ -1,5 +1,6 @@
 // A mock of expo-file-system on real files.
 import fs from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 export const FileMode = { ReadOnly: 'r', ReadWrite: 'rw' };
@@ -10,13 +11,68 @@ export const Paths = {
     [base.uri ?? base, ...names.map(encodeURIComponent)].join('/'),
 };
 
+/** Gives each test of the calling file an empty disk. */
+export function setUpDisk() {
+  let rootDirectory;
+  beforeEach(() => {
+    rootDirectory = fs.mkdtempSync(path.join(tmpdir(), 'zerobeat-'));
+    Paths.document = { uri: `file://${rootDirectory}/Documents` };
+    Paths.cache = { uri: `file://${rootDirectory}/Caches` };
+    Paths.availableDiskSpace = 10e9;
+    contentProvider.directory = `${rootDirectory}/provider`;
+    contentProvider.files.clear();
+  });
+  afterEach(() => fs.rmSync(rootDirectory, { recursive: true }));
+}
+
+/** Returns `uri`. */
+export function writeFile(uri, bytes) {
+  const file = new File(uri);
+  file.create({ intermediates: true, overwrite: true });
+  fs.writeFileSync(file.path, bytes);
+  return uri;
+}
+
+/** Returns the names of the files in the app's own directories. */
+export function listAppFiles() {
+  return [Paths.document, Paths.cache]
+    .map((root) => new Directory(root))
+    .filter((directory) => directory.exists)
+    .flatMap((directory) =>
+      fs.readdirSync(directory.path, { recursive: true, withFileTypes: true }),
+    )
+    .filter((entry) => entry.isFile())
+    .map((entry) => entry.name);
+}
+
+/** The files of other Android apps, by content URI. */
+export const contentProvider = {
+  files: new Map(),
+  openHandles: [],
+
+  addFile(uri, bytes, { isPipe = false } = {}) {
+    const filePath = `${this.directory}/${this.files.size}`;
+    writeFile(`file://${filePath}`, bytes);
+    this.files.set(uri, { path: filePath, isPipe });
+    return uri;
+  },
+
+  /** Closes every descriptor, because the library does not retain them. */
+  collectGarbage() {
+    this.openHandles.splice(0).forEach((handle) => handle.close());
+  },
+};
+
 class Entry {
   constructor(...segments) {
     this.uri = Paths.join(...segments);
-    if (!this.uri.startsWith('file://')) {
+    if (this.uri.startsWith('content://')) {
+      this.path = contentProvider.files.get(this.uri)?.path ?? '';
+    } else if (this.uri.startsWith('file://')) {
+      this.path = decodeURIComponent(this.uri.slice('file://'.length));
+    } else {
       throw new Error(`URI is not absolute: ${this.uri}`);
     }
-    this.path = decodeURIComponent(this.uri.slice('file://'.length));
   }
 
   get exists() {
@@ -27,6 +83,17 @@ class Entry {
 export class Directory extends Entry {
   info() {
     return this.exists ? { files: fs.readdirSync(this.path) } : {};
+  }
+
+  create({ idempotent } = {}) {
+    if (this.exists && !idempotent) {
+      throw new Error(`Directory already exists: ${this.uri}`);
+    }
+    fs.mkdirSync(this.path, { recursive: true });
+  }
+
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
   }
 }
 
@@ -50,9 +117,29 @@ export class File extends Entry {
     fs.unlinkSync(this.path);
   }
 
+  async copy(target) {
+    fs.copyFileSync(this.path, target.path, fs.constants.COPYFILE_EXCL);
+  }
+
   open(mode) {
+    if (this.uri.startsWith('content://')) {
+      return this.#openContent(mode);
+    }
     const isWritable = mode === FileMode.ReadWrite;
     return new FileHandle(fs.openSync(this.path, isWritable ? 'r+' : 'r'));
+  }
+
+  #openContent(mode) {
+    if (!this.uri.includes('/document/') || mode !== FileMode.ReadOnly) {
+      throw new Error(`File handle is not supported for ${this.uri}`);
+    }
+    const handle = new FileHandle(fs.openSync(this.path, 'r'));
+    contentProvider.openHandles.push(handle);
+    // Like a closed descriptor, a pipe has no size and no position.
+    if (contentProvider.files.get(this.uri).isPipe) {
+      handle.close();
+    }
+    return handle;
   }
 }
 
@@ -92,7 +179,9 @@ class FileHandle {
   }
 
   close() {
-    fs.closeSync(this.#descriptor);
+    if (this.#offset !== null) {
+      fs.closeSync(this.#descriptor);
+    }
     this.#offset = null;
   }
 }

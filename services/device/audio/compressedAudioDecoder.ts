@@ -1,12 +1,21 @@
-import { decodeAudioData, getAudioDuration } from 'react-native-audio-api';
+import { decodeAudioData } from 'react-native-audio-api';
 
 import type { CompressedAudioDecoder } from '@/services/audio/CompressedAudioDecoder';
 
 import { readAudioBuffer } from './readAudioBuffer';
 
-export const compressedAudioDecoder: CompressedAudioDecoder = {
-  getDurationMs: async (uri) => (await getAudioDuration(uri)) * 1000,
+/** The native thread reads each through a pointer, which does not retain it. */
+const buffersInUse = new Set<ArrayBuffer>();
 
-  // Decodes at the file's own rate, because the library's resampler aliases.
-  decodeFile: async (uri) => readAudioBuffer(await decodeAudioData(uri)),
+/** Given bytes, the library selects its decoder by content, not by extension. */
+export const compressedAudioDecoder: CompressedAudioDecoder = {
+  async decodeBytes(bytes) {
+    buffersInUse.add(bytes);
+    try {
+      // Decodes at the file's own rate, because the library's resampler aliases.
+      return readAudioBuffer(await decodeAudioData(bytes));
+    } finally {
+      buffersInUse.delete(bytes);
+    }
+  },
 };

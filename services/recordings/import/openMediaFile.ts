@@ -1,0 +1,90 @@
+import {
+  ADTS,
+  CustomSource,
+  FLAC,
+  Input,
+  MATROSKA,
+  MP3,
+  MP4,
+  MPEG_TS,
+  OGG,
+  QTFF,
+  WEBM,
+  type InputAudioTrack,
+} from 'mediabunny';
+
+import { BYTES_PER_MB } from '@/constants/limits';
+import { createAlacMuxer } from '@/core/media/createAlacMuxer';
+import { createPacketMuxer } from '@/core/media/createPacketMuxer';
+import type { SegmentedAudio } from '@/core/media/MediaSegment';
+import { splitTrack } from '@/core/media/splitTrack';
+import type { ByteSource } from '@/core/wav/ByteSource';
+import type { TimeSlicer } from '@/services/system/TimeSlicer';
+
+import { ImportError } from './ImportError';
+
+const CONTAINERS = [MP4, QTFF, MATROSKA, WEBM, OGG, FLAC, MP3, ADTS, MPEG_TS];
+
+/** Common codecs that the platform lacks, by codec or by MP4 sample entry. */
+const CODEC_NAMES: Partial<Record<string, string>> = {
+  ac3: 'Dolby Digital',
+  eac3: 'Dolby Digital Plus',
+  samr: 'AMR',
+  sawb: 'AMR',
+};
+
+/** Opens the sound track of a compressed audio or video file. */
+export async function openMediaFile(
+  file: ByteSource,
+  slicer: TimeSlicer,
+): Promise<SegmentedAudio> {
+  const input = new Input({
+    formats: CONTAINERS,
+    source: new CustomSource({
+      getSize: () => file.getSizeBytes(),
+      async read(start, end) {
+        await slicer.yieldIfDue();
+        return file.readBytes(start, end - start);
+      },
+      maxCacheSize: BYTES_PER_MB,
+      prefetchProfile: 'fileSystem',
+      // A prefetch that fails is read again if its bytes are needed.
+      handleUnhandledError: () => undefined,
+    }),
+  });
+
+  const tracks = await input.getAudioTracks();
+  for (const track of tracks) {
+    const sampleRateHz = await track.getSampleRate();
+    const muxPackets =
+      (await track.getInternalCodecId()) === 'alac'
+        ? createAlacMuxer(file, sampleRateHz)
+        : await createPacketMuxer(track);
+    if (muxPackets) {
+      return {
+        durationMs: await readDurationMs(track),
+        sampleRateHz,
+        segments: splitTrack(track, muxPackets),
+      };
+    }
+  }
+  if (tracks.length === 0 && (await input.getVideoTracks()).length > 0) {
+    throw new ImportError({ reason: 'noSoundTrack' });
+  }
+  // The Ogg demuxer lists no track for a codec that it does not know.
+  const codecName = tracks.length > 0 ? await readCodecName(tracks[0]) : null;
+  throw new ImportError({ reason: 'unsupportedCodec', codecName });
+}
+
+async function readDurationMs(track: InputAudioTrack): Promise<number> {
+  const endS =
+    (await track.getDurationFromMetadata()) || (await track.computeDuration());
+  return 1000 * (endS - Math.max(0, await track.getFirstTimestamp()));
+}
+
+async function readCodecName(track: InputAudioTrack): Promise<string> {
+  const codecId = String(
+    (await track.getCodec()) ?? (await track.getInternalCodecId()),
+  );
+  return CODEC_NAMES[codecId] ?? codecId.toUpperCase();
+}
