@@ -176,7 +176,7 @@ test.each([
   [/RIFF WAVE header/, Buffer.from('CQ CQ DE K1ABC')],
   [/no "data" chunk/, createWav().subarray(0, 40)],
   [/IMA ADPCM/, createWav({ formatTag: 0x11, bitCount: 4 })],
-  [/sample rate .* got 4000 Hz/, createWav({ sampleRateHz: 4000 })],
+  [/sample rate .* got 1999 Hz/, createWav({ sampleRateHz: 1999 })],
   [/channel count .* got 0/, createWav({ channelCount: 0 })],
 ])('rejects a file with an error that matches %s', (cause, bytes) => {
   expect(() => readAllSamples(bytes)).toThrow(cause);

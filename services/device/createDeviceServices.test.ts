@@ -1,10 +1,10 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Linking, Share } from 'react-native';
 
 import { openDatabase } from '@/services/database/openDatabase';
+import { CODEC_RATE_HZ, encodeFakeAac } from '@/test/fakes/fakeAacCodec';
 import { audioHardware } from '@/test/libraries/audioApi/audioHardware';
 
 import { createDeviceServices } from './createDeviceServices';
@@ -65,45 +65,14 @@ describe('openSqlConnection', () => {
   });
 });
 
-describe('compressedAudioDecoder', () => {
-  test('gives the duration in milliseconds', async () => {
-    expect(
-      await services.compressedAudioDecoder.getDurationMs('file:///a.mp3'),
-    ).toBe(1500);
-  });
+test('compressedAudioDecoder gives the channels at the rate of the file', async () => {
+  const bytes = await encodeFakeAac(new Float32Array(2048));
 
-  test('gives every channel at the rate of the file', async () => {
-    const { channels, sampleRateHz } =
-      await services.compressedAudioDecoder.decodeFile('file:///a.mp3');
+  const { channels, sampleRateHz } =
+    await services.compressedAudioDecoder.decodeBytes(bytes.buffer);
 
-    expect(channels.map((channel) => channel.length)).toEqual([66_150, 66_150]);
-    expect(sampleRateHz).toBe(44_100);
-  });
-});
-
-describe('filePicker', () => {
-  test('returns a copy that the caller may delete', async () => {
-    getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => ({
-      canceled: false,
-      assets: [
-        {
-          name: 'log.adi',
-          uri: copyToCacheDirectory ? 'file:///cache/1.adi' : 'content://1',
-        },
-      ],
-    }));
-
-    expect(await services.filePicker.pickFile('any')).toEqual({
-      name: 'log.adi',
-      uri: 'file:///cache/1.adi',
-    });
-  });
-
-  test('returns null if the user cancels', async () => {
-    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
-
-    expect(await services.filePicker.pickFile('audio')).toBeNull();
-  });
+  expect(channels.map((channel) => channel.length)).toEqual([2048]);
+  expect(sampleRateHz).toBe(CODEC_RATE_HZ);
 });
 
 describe('sharing', () => {

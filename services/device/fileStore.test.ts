@@ -1,8 +1,6 @@
-import { mkdtempSync, rmSync, utimesSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { utimesSync } from 'node:fs';
 
-import { Paths } from 'expo-file-system';
+import { File, Paths, setUpDisk } from '@/test/libraries/expoFileSystem';
 
 import { fileStore } from './fileStore';
 
@@ -12,16 +10,12 @@ jest.mock('expo-file-system', () =>
 
 const FILE_NAME = 'first session.wav';
 
-let rootDirectory, uri;
+let uri;
 
+setUpDisk();
 beforeEach(() => {
-  rootDirectory = mkdtempSync(path.join(tmpdir(), 'zerobeat-'));
-  Paths.document = { uri: `file://${rootDirectory}/document` };
-  Paths.cache = { uri: `file://${rootDirectory}/cache` };
   uri = fileStore.getUri('recordings', FILE_NAME);
 });
-
-afterEach(() => rmSync(rootDirectory, { recursive: true }));
 
 function writeFile(bytes) {
   const file = fileStore.createFile(uri);
@@ -41,7 +35,7 @@ test.each([
   ['exports', 'cache'],
 ])('%s are in the %s directory', (directory, parent) => {
   expect(fileStore.getUri(directory, 'a')).toBe(
-    `file://${rootDirectory}/${parent}/${directory}/a`,
+    `${Paths[parent].uri}/${directory}/a`,
   );
 });
 
@@ -51,7 +45,7 @@ test('a directory that does not exist yet has no files', () => {
 
 test('listFiles gives the name, size and modification time', () => {
   writeFile([1, 2, 3]);
-  utimesSync(path.join(rootDirectory, 'document/recordings', FILE_NAME), 5, 5);
+  utimesSync(new File(uri).path, 5, 5);
 
   expect(fileStore.listFiles('recordings')).toMatchObject([
     { name: FILE_NAME, sizeBytes: 3, modifiedAtMs: 5000 },

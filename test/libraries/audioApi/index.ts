@@ -1,4 +1,6 @@
 // A mock of react-native-audio-api 0.13 with each platform's limitations.
+import { CODEC_RATE_HZ, decodeFakeAac } from '@/test/fakes/fakeAacCodec';
+
 import { createBuffer } from './AudioContext';
 import { audioHardware, IS_IOS } from './audioHardware';
 
@@ -81,22 +83,13 @@ export const RecordingNotificationManager = {
   },
 };
 
-function assertDecodable(uri) {
-  if (!/^file:\/\/.*\.mp3$/.test(uri)) {
-    throw new Error('Failed to decode audio data.');
+/** Decodes the bytes of `encodeFakeAac`. A view is taken for a URI and refused. */
+export async function decodeAudioData(input) {
+  if (typeof input === 'string' || ArrayBuffer.isView(input)) {
+    throw new TypeError('Input must be an ArrayBuffer');
   }
-}
-
-/** Every MP3 file holds 1.5 s of stereo at 44.1 kHz. */
-export async function getAudioDuration(uri) {
-  assertDecodable(uri);
-  return 1.5;
-}
-
-export async function decodeAudioData(uri, sampleRate = 44_100) {
-  return createBuffer(
-    2,
-    (await getAudioDuration(uri)) * sampleRate,
-    sampleRate,
-  );
+  const samples = await decodeFakeAac(input);
+  const buffer = createBuffer(1, samples.length, CODEC_RATE_HZ);
+  buffer.getChannelData(0).set(samples);
+  return buffer;
 }
