@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { GlossarySheet } from '@/components/transcript/GlossarySheet';
-import type { GlossaryTerm } from '@/core/glossary/types';
+import type { TranscriptTerm } from '@/core/glossary/types';
 import type { TranscriptWord } from '@/core/transcript/types';
 import { usePlayback } from '@/hooks/recordings/usePlayback';
 import { useWordPlayback } from '@/hooks/recordings/useWordPlayback';
@@ -20,7 +20,7 @@ import { TranscriptPanelBottom, TranscriptPanelTop } from './TranscriptPanel';
 import { TranscriptRowView } from './TranscriptRowView';
 
 interface TermSelection {
-  term: GlossaryTerm;
+  term: TranscriptTerm;
   word: TranscriptWord;
 }
 
@@ -30,7 +30,8 @@ export function SessionDetailView({ detail }: { detail: SessionDetail }) {
   const { playingWord, playWord } = useWordPlayback(detail, playback);
   const [selection, setSelection] = useState<TermSelection | null>(null);
   const selectTerm = useCallback(
-    (term: GlossaryTerm, word: TranscriptWord) => setSelection({ term, word }),
+    (term: TranscriptTerm, word: TranscriptWord) =>
+      setSelection({ term, word }),
     [],
   );
   const hasAudio = detail.audioStatus === 'available';

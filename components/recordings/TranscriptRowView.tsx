@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TranscriptLineView } from '@/components/transcript/TranscriptLineView';
-import type { GlossaryTerm } from '@/core/glossary/types';
+import type { TranscriptTerm } from '@/core/glossary/types';
 import {
   isSentRow,
   type TranscriptRow,
@@ -19,7 +19,7 @@ interface TranscriptRowViewProps {
   changedWords: ReadonlySet<TranscriptWord> | undefined;
   /** Undefined unless playback is in this row. */
   playingWord: TranscriptWord | undefined;
-  onTermPress: (term: GlossaryTerm, word: TranscriptWord) => void;
+  onTermPress: (term: TranscriptTerm, word: TranscriptWord) => void;
   onWordPress: ((word: TranscriptWord) => void) | undefined;
 }
 
