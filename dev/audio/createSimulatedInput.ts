@@ -12,9 +12,11 @@ const MAX_BACKLOG_MS = 2000;
 /** Captures the scenario that is selected in the dev panel. */
 export function createSimulatedInput(hardware: HardwareStore): AudioInput {
   let stopCapture: Unsubscribe | null = null;
+  const hasPermission = async () => !hardware.getState().isPermissionRefused;
 
   return {
-    requestPermission: async () => !hardware.getState().isPermissionRefused,
+    hasPermission,
+    requestPermission: hasPermission,
 
     async start(_source, listener) {
       if (stopCapture) {

@@ -13,6 +13,8 @@ export interface CaptureListener {
 }
 
 export interface AudioInput {
+  /** Never prompts. */
+  hasPermission(): Promise<boolean>;
   /** Prompts the user if necessary; resolves to whether capture is allowed. */
   requestPermission(): Promise<boolean>;
   /**

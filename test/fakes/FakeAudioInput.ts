@@ -18,6 +18,10 @@ export class FakeAudioInput {
     audioSession.addDevicesListener(() => (this.#isDelivering = false));
   }
 
+  async hasPermission() {
+    return this.isPermissionAllowed;
+  }
+
   async requestPermission() {
     this.#wasPermissionRequested = true;
     return this.isPermissionAllowed;

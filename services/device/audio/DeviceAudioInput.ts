@@ -25,9 +25,13 @@ export class DeviceAudioInput implements AudioInput {
     private readonly deviceMonitor: DeviceMonitor,
   ) {}
 
+  async hasPermission(): Promise<boolean> {
+    return (await AudioManager.checkRecordingPermissions()) === 'Granted';
+  }
+
   async requestPermission(): Promise<boolean> {
     // On Android even a needless request briefly backgrounds the app.
-    if ((await AudioManager.checkRecordingPermissions()) === 'Granted') {
+    if (await this.hasPermission()) {
       return true;
     }
     if ((await AudioManager.requestRecordingPermissions()) !== 'Granted') {
