@@ -1,6 +1,7 @@
 import { convertMsToSamples, convertSamplesToMs } from '@/core/dsp/sampleRate';
 import { clamp } from '@/core/dsp/statistics';
 
+import type { BasebandDecoderSettings } from './BasebandDecoder';
 import { describeWords } from './describeWords';
 import { CANCELLER_DELAY_FRAMES } from './echo/EchoCanceller';
 import { LOOKAHEAD_FRAMES } from './evidence/KeyDetector';
@@ -10,7 +11,13 @@ import { Receiver } from './Receiver';
 import { DEFAULT_BEAM_WIDTH } from './search/Beam';
 import { BandHistory } from './tone/BandHistory';
 import { scaleSpectrum } from './tone/scaleSpectrum';
-import type { DecodedWord, ManualLevels, SignalStatus } from './types';
+import type {
+  BandStatus,
+  LiveWord,
+  ManualLevels,
+  SignalStatus,
+  StationStatus,
+} from './types';
 
 const BLOCK_SAMPLES = convertMsToSamples(FRAMES_PER_BLOCK * FRAME_MS);
 /** Silence that pushes the last input sample through every stage's lookahead. */
@@ -35,10 +42,10 @@ export class LiveDecoder {
   private spectrumFrame = 0;
   private wpm: number | null = null;
   /** Null at the start and after our own transmission. */
-  private lastWord: DecodedWord | null = null;
+  private lastWord: LiveWord | null = null;
 
   /** Takes any number of samples and returns the words that they commit. */
-  process(samples: Float32Array): DecodedWord[] {
+  process(samples: Float32Array): LiveWord[] {
     for (let start = 0; start < samples.length; start += BLOCK_SAMPLES) {
       this.isFlushed = false;
       this.band.append(samples.subarray(start, start + BLOCK_SAMPLES));
@@ -51,7 +58,7 @@ export class LiveDecoder {
    * Replaces `process` while we transmit: commits what is pending, and keeps
    * tone and speed.
    */
-  skip(sampleCount: number): DecodedWord[] {
+  skip(sampleCount: number): LiveWord[] {
     const words = this.flush();
     this.offsetMs += convertSamplesToMs(sampleCount);
     if (sampleCount > 0) this.lastWord = null;
@@ -59,7 +66,7 @@ export class LiveDecoder {
   }
 
   /** Commits what is pending, at the end of the input. */
-  flush(): DecodedWord[] {
+  flush(): LiveWord[] {
     if (this.isFlushed) return [];
     const words = this.process(
       new Float32Array(convertMsToSamples(FLUSH_PADDING_MS)),
@@ -72,7 +79,7 @@ export class LiveDecoder {
   }
 
   /** Returns the uncommitted tail, which may still change. */
-  getProvisionalWords(): DecodedWord[] {
+  getProvisionalWords(): LiveWord[] {
     return describeWords(
       this.receiver.getProvisionalWords(),
       this.lastWord,
@@ -121,6 +128,43 @@ export class LiveDecoder {
     else this.receiver.lockTone(toneHz);
   }
 
+  /** Returns every keyed tone that is being decoded, from low to high. */
+  getStationStatuses(): StationStatus[] {
+    const { toneHz, wpm, level, threshold } = this.getSignalStatus();
+    return toneHz === null
+      ? []
+      : [
+          {
+            stationId: 0,
+            toneHz,
+            wpm,
+            snrDb: 0,
+            isKeying: level > threshold,
+            morseLogOdds: 0,
+          },
+        ];
+  }
+
+  getBandStatus(): BandStatus {
+    return {
+      isSilent: false,
+      isClipping: false,
+      steadyToneHz: null,
+      nonMorseToneHz: null,
+      outOfRangeToneHz: null,
+    };
+  }
+
+  /** Returns the id of the station nearest to `toneHz`, with or without words. */
+  findStationNear(_toneHz: number, _toleranceHz?: number): number {
+    return 0;
+  }
+
+  /** Names the transcript's station, which gets the full search and the level meter. */
+  setPrimaryStation(_stationId: number | null, _isFollowed = false): void {}
+
+  setAlphabet(_alphabet: BasebandDecoderSettings['alphabet']): void {}
+
   setManualLevels(levels: ManualLevels | null): void {
     this.manualLevels = levels;
     this.receiver.settings.manualThreshold =
@@ -136,7 +180,7 @@ export class LiveDecoder {
     );
   }
 
-  private takeCommittedWords(): DecodedWord[] {
+  private takeCommittedWords(): LiveWord[] {
     const words = describeWords(
       this.receiver.takeCommittedWords(),
       this.lastWord,

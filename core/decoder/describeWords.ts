@@ -1,8 +1,9 @@
 import { FRAME_MS } from './frames';
 import type { ReceivedWord } from './Receiver';
-import type { DecodedWord } from './types';
+import type { DecodedWord, LiveWord } from './types';
 
-type TimedWord = Omit<ReceivedWord, 'marks' | 'timingError'>;
+type TimedWord = Omit<ReceivedWord, 'marks' | 'timingError'> &
+  Partial<Pick<ReceivedWord, 'marks'>>;
 
 /** An over ends with a pause this long, which is also this many word gaps. */
 const OVER_PAUSE_MS = 3000;
@@ -25,11 +26,11 @@ export function describeWords(
   words: readonly TimedWord[],
   previousWord: DecodedWord | null,
   offsetMs: number,
-): DecodedWord[] {
+): LiveWord[] {
   let previous = previousWord;
   return words.map((word) => {
     const startMs = word.startFrame * FRAME_MS + offsetMs;
-    previous = {
+    const described: LiveWord = {
       characters: word.characters,
       startMs,
       endMs: word.endFrame * FRAME_MS + offsetMs,
@@ -37,8 +38,16 @@ export function describeWords(
         !previous || isNewOver(word, previous, startMs - previous.endMs),
       wpm: word.wpm,
       toneHz: word.toneHz,
+      stationId: 0,
+      snrDb: 0,
+      isCut: false,
+      marks: (word.marks ?? []).map((mark) => ({
+        startMs: mark.startFrame * FRAME_MS + offsetMs,
+        endMs: mark.endFrame * FRAME_MS + offsetMs,
+      })),
     };
-    return previous;
+    previous = described;
+    return described;
   });
 }
 
