@@ -22,8 +22,8 @@ function createHarness({ samples, sampleRateHz } = simulateSignal(CALL)) {
   const loadModel = jest.fn(() => modelPromise);
   const engine = createAutocorrectEngine({ files, clock, loadModel });
   const controller = new AbortController();
-  const runEngine = (onProgress = () => {}) =>
-    engine.run(uri, onProgress, controller.signal);
+  const runEngine = async (onProgress = () => {}) =>
+    (await engine.run(uri, onProgress, controller.signal)).text;
   return { clock, files, uri, loadModel, controller, runEngine };
 }
 

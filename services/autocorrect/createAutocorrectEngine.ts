@@ -1,7 +1,8 @@
 import { correctAudio } from '@/core/autocorrect/correctAudio';
+import type { DecodedWord } from '@/core/decoder/types';
 import { Resampler } from '@/core/dsp/Resampler';
 import { convertMsToSamples } from '@/core/dsp/sampleRate';
-import { getWordText } from '@/core/transcript/text';
+import { formatTranscript } from '@/core/transcript/text';
 import type { AudioSource } from '@/core/wav/AudioSource';
 import { WavReader } from '@/core/wav/WavReader';
 import type { FileStore } from '@/services/files/FileStore';
@@ -46,18 +47,16 @@ export function createAutocorrectEngine({
         const audio = new WavReader(file);
         const model = (loadedModel ??= await loadModel());
         const slicer = new TimeSlicer(clock, signal);
-        let text = '';
+        const words: DecodedWord[] = [];
         await correctAudio(readResampledChunks(audio), {
           runModel: (input) => model.run(input),
-          onWord(word) {
-            text += (word.isOverStart ? '\n' : ' ') + getWordText(word);
-          },
+          onWord: (word) => words.push(word),
           onCheckpoint(processedMs) {
             onProgress(Math.min(1, processedMs / audio.durationMs));
             return slicer.yieldIfDue();
           },
         });
-        return text.trimStart();
+        return { text: formatTranscript(words), words };
       } finally {
         file.close();
       }
