@@ -66,6 +66,8 @@ module.exports = {
     package: APPLICATION_ID,
     allowBackup: false,
     intentFilters: [
+      // expo-dev-client adds its scheme here; its links have no MIME type.
+      { action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'] },
       {
         action: 'VIEW',
         category: ['DEFAULT'],

@@ -11,6 +11,7 @@ import { createSimulatedScreenReader } from './createSimulatedScreenReader';
 import { BrowserFileStore } from './files/BrowserFileStore';
 import { createBrowserPicker } from './files/createBrowserPicker';
 import { createDownloadSharing } from './files/createDownloadSharing';
+import { createDroppedFiles } from './files/createDroppedFiles';
 import type { HardwareStore } from './hardwareStore';
 import { loadBrowserModel } from './loadBrowserModel';
 
@@ -32,10 +33,11 @@ export async function createPreviewServices(
       clock: portableServices.clock,
       loadModel: loadBrowserModel,
     }),
-    compressedAudioDecoder: createBrowserDecoder(fileStore),
-    filePicker: createBrowserPicker(fileStore),
+    compressedAudioDecoder: createBrowserDecoder(),
+    filePicker: createBrowserPicker(),
     fileStore,
     screenReader: createSimulatedScreenReader(hardware),
+    incomingFiles: createDroppedFiles(),
     sharing: createDownloadSharing(fileStore),
     systemSettings: {
       // Stands for a user who allows the microphone there and comes back.

@@ -7,6 +7,7 @@ import type { AutocorrectEngine } from './autocorrect/AutocorrectEngine';
 import type { SqlConnection } from './database/SqlConnection';
 import type { FilePicker } from './files/FilePicker';
 import type { FileStore } from './files/FileStore';
+import type { IncomingFiles } from './files/IncomingFiles';
 import type { Sharing } from './files/Sharing';
 import type { Clock } from './system/Clock';
 import type {
@@ -33,6 +34,7 @@ export interface Services {
   filePicker: FilePicker;
   fileStore: FileStore;
   haptics: Haptics;
+  incomingFiles: IncomingFiles;
   keepAwake: KeepAwake;
   screenReader: ScreenReader;
   settingsStorage: KeyValueStorage;

@@ -10,7 +10,8 @@ export function DevPanel({ hardware }: { hardware: HardwareStore }) {
       <h1>Dev panel</h1>
       <p>
         The screens, decoder, database and model are real. This panel simulates
-        the phone around them.
+        the phone around them. Drop a file on the page to pass it as Open with
+        does.
       </p>
       <InputFields hardware={hardware} />
       <PhoneFields hardware={hardware} />

@@ -8,6 +8,7 @@ import { compressedAudioDecoder } from './audio/compressedAudioDecoder';
 import { createAudioServices } from './audio/createAudioServices';
 import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
+import { incomingFiles } from './incomingFiles';
 import { loadTfliteModel } from './loadTfliteModel';
 import { portableServices } from './portableServices';
 import { screenReader } from './screenReader';
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
     filePicker,
     fileStore,
     screenReader,
+    incomingFiles,
     sharing,
     systemSettings: { open: () => Linking.openSettings() },
   };

@@ -74,7 +74,7 @@ async function importPlayAndCorrectAudio(services) {
   );
   await openTab('Decode');
   await pressButton('Recordings');
-  await pressButton('Import audio');
+  await pressButton('Open audio or video');
   await finishBackgroundTask(services);
   await pressButton('Play');
   await pressButton('Autocorrect');

@@ -10,6 +10,7 @@ import { FakeCompressedAudioDecoder } from './FakeCompressedAudioDecoder';
 import { FakeDatabaseFile } from './FakeDatabaseFile';
 import { FakeFilePicker } from './FakeFilePicker';
 import { FakeFileStore } from './FakeFileStore';
+import { FakeIncomingFiles } from './FakeIncomingFiles';
 import { FakeSharing } from './FakeSharing';
 import {
   FakeAppLifecycle,
@@ -41,6 +42,7 @@ export function createFakeServices() {
     filePicker: new FakeFilePicker(fileStore),
     fileStore,
     haptics: new FakeHaptics(),
+    incomingFiles: new FakeIncomingFiles(fileStore),
     keepAwake: new FakeKeepAwake(),
     screenReader: new FakeScreenReader(),
     settingsStorage: new FakeKeyValueStorage(),
