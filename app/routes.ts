@@ -5,6 +5,7 @@ import type { ContactPrefill } from '@/core/logbook/ContactPrefill';
 export type TabParamList = {
   Decode: undefined;
   Send: undefined;
+  Learn: undefined;
   Logbook: undefined;
 };
 
@@ -14,6 +15,13 @@ export type RootStackParamList = {
   SessionDetail: { sessionId: string };
   CallsignDetail: { callsign: string };
   ContactEditor: { contactId: string } | { prefill: ContactPrefill };
+  Course: undefined;
+  Lesson: { lessonNumber: number };
+  CopyPractice: undefined;
+  KeyPractice: undefined;
+  Progress: undefined;
+  LearningSettings: undefined;
+  Alphabet: undefined;
   Glossary: undefined;
   Macros: undefined;
   Settings: undefined;

@@ -2,6 +2,7 @@ import { createAutocorrectEngine } from '@/services/autocorrect/createAutocorrec
 import { portableServices } from '@/services/device/portableServices';
 import type { Services } from '@/services/Services';
 
+import { browserSidetone } from './audio/browserSidetone';
 import { createBrowserDecoder } from './audio/createBrowserDecoder';
 import { createBrowserPlayback } from './audio/createBrowserPlayback';
 import { createSimulatedInput } from './audio/createSimulatedInput';
@@ -39,6 +40,7 @@ export async function createPreviewServices(
     screenReader: createSimulatedScreenReader(hardware),
     incomingFiles: createDroppedFiles(),
     sharing: createDownloadSharing(fileStore),
+    sidetone: browserSidetone,
     systemSettings: {
       // Stands for a user who allows the microphone there and comes back.
       open: async () => hardware.setState({ isPermissionRefused: false }),

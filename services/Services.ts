@@ -3,6 +3,7 @@ import type { AudioOutput } from './audio/AudioOutput';
 import type { AudioPlayback } from './audio/AudioPlayback';
 import type { AudioSession } from './audio/AudioSession';
 import type { CompressedAudioDecoder } from './audio/CompressedAudioDecoder';
+import type { Sidetone } from './audio/Sidetone';
 import type { AutocorrectEngine } from './autocorrect/AutocorrectEngine';
 import type { SqlConnection } from './database/SqlConnection';
 import type { FilePicker } from './files/FilePicker';
@@ -39,6 +40,7 @@ export interface Services {
   screenReader: ScreenReader;
   settingsStorage: KeyValueStorage;
   sharing: Sharing;
+  sidetone: Sidetone;
   systemSettings: SystemSettings;
   createUuid: () => string;
   openSqlConnection: () => Promise<SqlConnection>;

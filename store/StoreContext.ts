@@ -14,6 +14,10 @@ import {
   type ConfirmationStore,
 } from './confirmationStore';
 import { createQueryClient } from './createQueryClient';
+import {
+  createLearningSettingsStore,
+  type LearningSettingsStore,
+} from './learning/learningSettingsStore';
 import { createNoticeStore, type NoticeStore } from './noticeStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
@@ -23,6 +27,7 @@ export interface StoreContext {
   database: Database;
   queryClient: QueryClient;
   settings: SettingsStore;
+  learningSettings: LearningSettingsStore;
   notices: NoticeStore;
   confirmations: ConfirmationStore;
   audioDevices: AudioDevicesStore;
@@ -33,16 +38,19 @@ export async function createStoreContext(
   services: Services,
 ): Promise<StoreContext> {
   const notices = createNoticeStore();
-  const [database, settings, audioDevices] = await Promise.all([
-    openDatabase(services.openSqlConnection),
-    createSettingsStore(services.settingsStorage, notices),
-    createAudioDevicesStore(services.audioSession),
-  ]);
+  const [database, settings, learningSettings, audioDevices] =
+    await Promise.all([
+      openDatabase(services.openSqlConnection),
+      createSettingsStore(services.settingsStorage, notices),
+      createLearningSettingsStore(services.settingsStorage, notices),
+      createAudioDevicesStore(services.audioSession),
+    ]);
   return {
     services,
     database,
     queryClient: createQueryClient(),
     settings,
+    learningSettings,
     notices,
     confirmations: createConfirmationStore(),
     audioDevices,

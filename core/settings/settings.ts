@@ -8,12 +8,9 @@ import {
   SEND_TONE_HZ_RANGE,
   SEND_WPM_RANGE,
   SERIAL_NUMBER_RANGE,
-  type NumericRange,
 } from '@/constants/limits';
 
-function createRangeSchema({ min, max }: NumericRange) {
-  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
-}
+import { createRangeSchema } from './createRangeSchema';
 
 /** Each field's rule and its default, which replaces a missing or invalid value. */
 const settingsSchema = v.object({

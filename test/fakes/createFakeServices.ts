@@ -12,6 +12,7 @@ import { FakeFilePicker } from './FakeFilePicker';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeIncomingFiles } from './FakeIncomingFiles';
 import { FakeSharing } from './FakeSharing';
+import { FakeSidetone } from './FakeSidetone';
 import {
   FakeAppLifecycle,
   FakeClipboard,
@@ -47,6 +48,7 @@ export function createFakeServices() {
     screenReader: new FakeScreenReader(),
     settingsStorage: new FakeKeyValueStorage(),
     sharing: new FakeSharing(fileStore),
+    sidetone: new FakeSidetone(clock, audioSession),
     systemSettings: new FakeSystemSettings(),
     createUuid: () => randomUUID(),
     openSqlConnection: () => databaseFile.openConnection(),
