@@ -23,6 +23,10 @@ export type RootStackParamList = {
   LearningSettings: undefined;
   Alphabet: undefined;
   Glossary: undefined;
+  Activations: undefined;
+  Activation: { activationId: string };
+  ActivationEditor: { activationId: string } | undefined;
+  Countries: undefined;
   Macros: undefined;
   Settings: undefined;
   About: undefined;
