@@ -15,9 +15,10 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 const TAB_BAR_HEIGHT = 56;
 
-const TAB_ICONS: Record<keyof TabParamList, IconName> = {
+const TAB_ICONS: Record<keyof TabParamList | 'Learn', IconName> = {
   Decode: 'pulse-outline',
   Send: 'radio-outline',
+  Learn: 'school-outline',
   Logbook: 'book-outline',
 };
 

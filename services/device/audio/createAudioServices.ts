@@ -1,8 +1,10 @@
+import type { Sidetone } from '@/services/audio/Sidetone';
 import type { Services } from '@/services/Services';
 import type { AppLifecycle } from '@/services/system/facilities';
 
 import { AudioFocus } from './AudioFocus';
 import { createAudioOutput } from './createAudioOutput';
+import { createSidetone } from './createSidetone';
 import { DeviceAudioInput } from './DeviceAudioInput';
 import { DeviceMonitor } from './DeviceMonitor';
 import { ExpoFilePlayer } from './ExpoFilePlayer';
@@ -11,7 +13,7 @@ import { SharedAudioContext } from './SharedAudioContext';
 type AudioServices = Pick<
   Services,
   'audioInput' | 'audioOutput' | 'audioPlayback' | 'audioSession'
->;
+> & { sidetone: Sidetone };
 
 /** Creates the adapters that share the phone's one audio session. */
 export function createAudioServices(appLifecycle: AppLifecycle): AudioServices {
@@ -45,5 +47,6 @@ export function createAudioServices(appLifecycle: AppLifecycle): AudioServices {
       addInterruptionListener: (listener) =>
         focus.addInterruptionListener(listener),
     },
+    sidetone: createSidetone(sharedContext),
   };
 }

@@ -1,5 +1,10 @@
 import { audioHardware, IS_IOS } from './audioHardware';
-import { AudioNode, BufferQueueSourceNode, GainNode } from './audioNodes';
+import {
+  AudioNode,
+  BufferQueueSourceNode,
+  GainNode,
+  OscillatorNode,
+} from './audioNodes';
 
 export function createBuffer(numberOfChannels, length, sampleRate) {
   if (length <= 0) {
@@ -21,7 +26,8 @@ export class AudioContext {
   state = 'suspended';
   destination = new AudioNode();
   createBuffer = createBuffer;
-  createGain = () => new GainNode();
+  createGain = () => new GainNode(this);
+  createOscillator = () => new OscillatorNode();
   createBufferQueueSource = () => new BufferQueueSourceNode();
   #frameCount = 0;
 

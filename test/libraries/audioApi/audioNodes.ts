@@ -1,4 +1,5 @@
 import { invokeHandler } from './audioHardware';
+import { GainParam } from './GainParam';
 
 export class AudioNode {
   inputs = new Set();
@@ -21,22 +22,43 @@ export class AudioNode {
 }
 
 export class GainNode extends AudioNode {
-  #curve = null;
-
-  gain = {
-    setValueCurveAtTime: (values, startS, durationS) => {
-      this.#curve = { values, startS, durationS };
-    },
-  };
+  constructor(context) {
+    super();
+    this.gain = new GainParam(context);
+  }
 
   renderSample(timeS) {
-    const sample = super.renderSample(timeS);
-    if (!this.#curve || timeS < this.#curve.startS) {
-      return sample;
+    return super.renderSample(timeS) * this.gain.renderValue(timeS);
+  }
+}
+
+export class OscillatorNode extends AudioNode {
+  frequency = { value: 440 };
+  #state = 'created';
+  #stopTimeS = Infinity;
+
+  start() {
+    if (this.#state !== 'created') {
+      throw new Error('Cannot call start more than once');
     }
-    const { values, startS, durationS } = this.#curve;
-    const fraction = Math.min(1, (timeS - startS) / durationS);
-    return sample * values[Math.round(fraction * (values.length - 1))];
+    this.#state = 'playing';
+  }
+
+  stop(timeS) {
+    if (this.#state === 'created') {
+      throw new Error('Cannot call stop without calling start first');
+    }
+    this.#stopTimeS = timeS;
+  }
+
+  renderSample(timeS) {
+    if (this.#state === 'playing' && timeS >= this.#stopTimeS) {
+      this.#state = 'ended';
+      invokeHandler(this.onEnded);
+    }
+    return this.#state === 'playing'
+      ? Math.sin(2 * Math.PI * this.frequency.value * timeS)
+      : 0;
   }
 }
 
