@@ -1,45 +1,29 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createContact } from '@/core/logbook/Contact';
-import {
-  deleteContact,
-  upsertContacts,
-} from '@/services/logbook/contactRepository';
-
-import { increaseRevision } from './increaseRevision';
+import { createActivationActions } from './logbook/activationActions';
+import { createContactActions } from './logbook/contactActions';
 import type { LogbookState, LogbookStore } from './logbook/logbookState';
 import { createTransferActions } from './logbook/transferActions';
+import { refreshLogbook } from './logbook/writeLogbook';
 import type { StoreContext } from './StoreContext';
 
 export type { LogbookStore };
 
+/** Loads the running activation in the background. */
 export function createLogbookStore(context: StoreContext): LogbookStore {
-  const { services, database } = context;
-  return createStore<LogbookState>((set, get, store) => ({
-    revision: 0,
-    lastAddedContactId: null,
-    activeTransfer: null,
-    importReport: null,
-    ...createTransferActions(context, store),
-
-    async saveContact(details, identity) {
-      const timeMs = services.clock.getTimeMs();
-      await upsertContacts(database, [
-        createContact(details, identity, timeMs),
-      ]);
-      increaseRevision(store);
-    },
-
-    async addContact(details, identity) {
-      await get().saveContact(details, identity);
-      set({ lastAddedContactId: identity.id });
-    },
-
-    async deleteContact(contactId) {
-      await deleteContact(database, contactId);
-      increaseRevision(store);
-    },
-
-    dismissImportReport: () => set({ importReport: null }),
-  }));
+  return createStore<LogbookState>((set, _get, store) => {
+    const logbookContext = { ...context, store };
+    refreshLogbook(logbookContext);
+    return {
+      activation: null,
+      lastAddedContactId: null,
+      activeTransfer: null,
+      encodingQuestion: null,
+      importReport: null,
+      ...createContactActions(logbookContext),
+      ...createActivationActions(logbookContext),
+      ...createTransferActions(logbookContext),
+      dismissImportReport: () => set({ importReport: null }),
+    };
+  });
 }

@@ -1,4 +1,6 @@
-import { visitAllContacts } from '@/services/logbook/contactRepository';
+import { AdifParser } from 'adif-parser-ts';
+
+import { visitContacts } from '@/services/logbook/exportAdif';
 import { createLogbookStore } from '@/store/logbookStore';
 import { createStoreContext } from '@/store/StoreContext';
 
@@ -16,6 +18,15 @@ export function createDetails(overrides = {}) {
     name: '',
     notes: '',
     confirmed: false,
+    dxccCode: null,
+    qth: '',
+    state: '',
+    gridSquare: '',
+    references: [],
+    serialSent: '',
+    serialRcvd: '',
+    ownCall: '',
+    ownReferences: [],
     ...overrides,
   };
 }
@@ -46,6 +57,29 @@ export function createAdifText(overridesByRecord) {
   return `Another logger <EOH>\n${records.join('')}`;
 }
 
+/** Returns the record count of each group of an import report. */
+export function countByTopic({ groups }) {
+  return Object.fromEntries(
+    Object.entries(groups).map(([topic, group]) => [topic, group.recordCount]),
+  );
+}
+
+/** Reads an exported file with an independent parser. */
+export function readRecords(bytes) {
+  // adif-parser-ts counts characters, so it gets one character per byte.
+  const { records = [] } = AdifParser.parseAdi(
+    Buffer.from(bytes).toString('latin1'),
+  );
+  return records.map((record) =>
+    Object.fromEntries(
+      Object.entries(record).map(([name, value]) => [
+        name.toUpperCase(),
+        Buffer.from(value, 'latin1').toString(),
+      ]),
+    ),
+  );
+}
+
 /** Opens the logbook store on `services`, with shortcuts for its tests. */
 export async function createLogbookHarness(services = createFakeServices()) {
   const context = await createStoreContext(services);
@@ -70,7 +104,7 @@ export async function createLogbookHarness(services = createFakeServices()) {
     /** Oldest first. */
     async getContacts() {
       const allContacts = [];
-      await visitAllContacts(context.database, async (contacts) => {
+      await visitContacts(context.database, {}, async (contacts) => {
         allContacts.push(...contacts);
       });
       return allContacts;
@@ -82,6 +116,17 @@ export async function createLogbookHarness(services = createFakeServices()) {
       services.filePicker.setNextFile('log.adi', Buffer.from(content));
       await getState().importLog();
       return getState().importReport;
+    },
+
+    /** Imports one record for each set of overrides. Resolves to the report's counts. */
+    async importRecords(...overridesByRecord) {
+      return countByTopic(
+        await this.importFile(createAdifText(overridesByRecord)),
+      );
+    },
+
+    async exportRecords() {
+      return readRecords((await this.exportFile()).bytes);
     },
 
     /** Resolves to the shared file. `isSaved` answers the question after it. */

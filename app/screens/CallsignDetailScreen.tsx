@@ -1,18 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useCallback, useMemo } from 'react';
 
 import type { RootStackParamList } from '@/app/routes';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { LoadingState } from '@/components/LoadingState';
 import { CallsignSummary } from '@/components/logbook/CallsignSummary';
 import { ContactList } from '@/components/logbook/ContactList';
-import { LogbookErrorState } from '@/components/logbook/LogbookErrorState';
+import { QueryBoundary } from '@/components/logbook/QueryBoundary';
 import { Screen } from '@/components/Screen';
-import { useContactPages } from '@/hooks/logbook/useContactPages';
 import { useEditorNavigation } from '@/hooks/logbook/useEditorNavigation';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import type { SqlExecutor } from '@/services/database/SqlConnection';
+import { useLogbookQuery } from '@/hooks/logbook/useLogbookQuery';
 import { getCallsignStatistics } from '@/services/logbook/contactStatistics';
 
 export function CallsignDetailScreen({
@@ -20,6 +16,7 @@ export function CallsignDetailScreen({
 }: NativeStackScreenProps<RootStackParamList, 'CallsignDetail'>) {
   const { callsign } = route.params;
   const { openEditor } = useEditorNavigation();
+  const query = useLogbookQuery('callsign', getCallsignStatistics, callsign);
   return (
     <Screen
       title="Call sign"
@@ -31,50 +28,23 @@ export function CallsignDetailScreen({
         />
       }
     >
-      <CallsignDetail callsign={callsign} />
-    </Screen>
-  );
-}
-
-function CallsignDetail({ callsign }: { callsign: string }) {
-  const statistics = useDatabaseQuery(
-    'logbook',
-    useCallback(
-      (executor: SqlExecutor) => getCallsignStatistics(executor, callsign),
-      [callsign],
-    ),
-  );
-  const pages = useContactPages(
-    useMemo(() => ({ grouping: 'callsign', callsign }), [callsign]),
-  );
-
-  if (statistics.status === 'error' || pages.status === 'error') {
-    return (
-      <LogbookErrorState
-        onRetry={() => {
-          statistics.retry();
-          pages.retry();
-        }}
+      <ContactList
+        filter={{ grouping: 'callsign', callsign }}
+        header={
+          <QueryBoundary query={query}>
+            {(statistics) => (
+              <CallsignSummary callsign={callsign} statistics={statistics} />
+            )}
+          </QueryBoundary>
+        }
+        emptyState={
+          <EmptyState
+            icon="sparkles-outline"
+            title="Not worked yet"
+            message="Contacts that you log with this station appear here."
+          />
+        }
       />
-    );
-  }
-  if (statistics.status === 'loading' || pages.status === 'loading') {
-    return <LoadingState />;
-  }
-  return (
-    <ContactList
-      pages={pages.data}
-      onEndReached={pages.loadNextPage}
-      header={
-        <CallsignSummary callsign={callsign} statistics={statistics.data} />
-      }
-      emptyState={
-        <EmptyState
-          icon="sparkles-outline"
-          title="Not worked yet"
-          message="Contacts that you log with this station appear here."
-        />
-      }
-    />
+    </Screen>
   );
 }

@@ -2,9 +2,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { RootStackParamList } from '@/app/routes';
 import { EmptyState } from '@/components/EmptyState';
-import { LoadingState } from '@/components/LoadingState';
 import { ContactForm } from '@/components/logbook/editor/ContactForm';
-import { LogbookErrorState } from '@/components/logbook/LogbookErrorState';
+import { QueryBoundary } from '@/components/logbook/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { useContactDraft } from '@/hooks/logbook/useContactDraft';
 
@@ -14,7 +13,7 @@ export function ContactEditorScreen({
   const title = 'contactId' in route.params ? 'Edit contact' : 'New contact';
   const draft = useContactDraft(route.params);
 
-  if (draft.status === 'success' && draft.data) {
+  if (draft.data) {
     return (
       <ContactForm
         key={draft.data.identity.id}
@@ -25,15 +24,15 @@ export function ContactEditorScreen({
   }
   return (
     <Screen title={title}>
-      {draft.status === 'loading' && <LoadingState />}
-      {draft.status === 'error' && <LogbookErrorState onRetry={draft.retry} />}
-      {draft.status === 'success' && (
-        <EmptyState
-          icon="trash-outline"
-          title="This contact was deleted"
-          message="Go back to see the rest of your logbook."
-        />
-      )}
+      <QueryBoundary query={draft}>
+        {() => (
+          <EmptyState
+            icon="trash-outline"
+            title="This contact was deleted"
+            message="Go back to see the rest of your logbook."
+          />
+        )}
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -1,57 +1,65 @@
-import { useStore } from 'zustand';
+import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { LoadingState } from '@/components/LoadingState';
-import { ImportReportSheet } from '@/components/logbook/ImportReportSheet';
+import { HeaderButton } from '@/components/HeaderButton';
+import { ActivationCount } from '@/components/logbook/activation/ActivationCount';
+import { EncodingSheet } from '@/components/logbook/import/EncodingSheet';
+import { ImportReportSheet } from '@/components/logbook/import/ImportReportSheet';
 import { LogbookBrowser } from '@/components/logbook/LogbookBrowser';
-import { LogbookErrorState } from '@/components/logbook/LogbookErrorState';
 import { LogbookFooter } from '@/components/logbook/LogbookFooter';
+import { QueryBoundary } from '@/components/logbook/QueryBoundary';
 import { Screen } from '@/components/Screen';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useIsTransferring } from '@/hooks/logbook/useIsTransferring';
+import { useLogbookQuery } from '@/hooks/logbook/useLogbookQuery';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useStores } from '@/hooks/useStores';
 import { getLogbookStatistics } from '@/services/logbook/contactStatistics';
 
 export function LogbookScreen() {
-  const { logbook } = useStores();
-  const isBusy = useStore(logbook, (state) => state.activeTransfer !== null);
-  const lastAddedId = useStore(logbook, (state) => state.lastAddedContactId);
+  const navigation = useNavigation();
   const isSearching = useIsKeyboardVisible();
-  const statistics = useDatabaseQuery('logbook', getLogbookStatistics);
-  const isLoaded = statistics.status === 'success';
-  const hasContacts = isLoaded && statistics.data.contactCount > 0;
-  const importButtonProps = {
+  const query = useLogbookQuery('statistics', getLogbookStatistics);
+  const hasContacts = Boolean(query.data?.contactCount);
+  const importProps = {
     icon: 'download-outline',
-    label: 'Import ADIF',
-    isDisabled: isBusy,
-    onPress: logbook.getState().importLog,
+    accessibilityLabel: 'Import ADIF',
+    isDisabled: useIsTransferring(),
+    onPress: useStores().logbook.getState().importLog,
   } as const;
 
   return (
     <Screen
       title="Logbook"
-      actions={hasContacts && <IconButton {...importButtonProps} />}
+      actions={
+        <>
+          <ActivationCount />
+          <HeaderButton
+            icon="trail-sign-outline"
+            label="Activations"
+            onPress={() => navigation.navigate('Activations')}
+          />
+          {hasContacts && <HeaderButton label="Import" {...importProps} />}
+        </>
+      }
       footer={!isSearching && <LogbookFooter hasContacts={hasContacts} />}
     >
-      {statistics.status === 'loading' && <LoadingState />}
-      {statistics.status === 'error' && (
-        <LogbookErrorState onRetry={statistics.retry} />
-      )}
-      {hasContacts && (
-        // The key resets a search or scroll position that would hide a new contact.
-        <LogbookBrowser key={lastAddedId} statistics={statistics.data} />
-      )}
-      {isLoaded && !hasContacts && (
-        <EmptyState
-          icon="book-outline"
-          title="No contacts yet. Log one from the decoder or tap +"
-          message="Already keep a log somewhere else?"
-        >
-          <Button variant="outline" {...importButtonProps} />
-        </EmptyState>
-      )}
+      <QueryBoundary query={query}>
+        {(statistics) =>
+          hasContacts ? (
+            <LogbookBrowser statistics={statistics} />
+          ) : (
+            <EmptyState
+              icon="book-outline"
+              title="No contacts yet. Log one from the decoder or tap +"
+              message="Already keep a log somewhere else?"
+            >
+              <Button label="Import ADIF" variant="outline" {...importProps} />
+            </EmptyState>
+          )
+        }
+      </QueryBoundary>
+      <EncodingSheet />
       <ImportReportSheet />
     </Screen>
   );

@@ -2,37 +2,59 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ContactPages } from '@/services/logbook/ContactPager';
-import type { ListedContact } from '@/services/logbook/listContacts';
+import {
+  useContactPages,
+  type ContactPages,
+} from '@/hooks/logbook/useContactPages';
+import type {
+  ContactFilter,
+  ListedContact,
+} from '@/services/logbook/listContacts';
 import { colors, radii, spacing } from '@/theme/tokens';
 
 import { GroupHeader } from './GroupHeader';
 import { HistoryRow } from './HistoryRow';
 import { LogbookRow } from './LogbookRow';
+import { QueryBoundary } from './QueryBoundary';
 
 interface ContactListProps {
-  pages: ContactPages;
-  onEndReached: () => void;
+  filter: ContactFilter;
   header: ReactElement;
   emptyState: ReactElement;
+}
+
+interface LoadedListProps extends Omit<ContactListProps, 'filter'> {
+  pages: ContactPages;
+  onEndReached: () => void;
 }
 
 /** Holding the visible rows in place would hide a contact just saved above them. */
 const NO_POSITION_ANCHOR = { disabled: true };
 
 /** A virtualised list that draws each group of contacts as one card. */
-export function ContactList({
+export function ContactList({ filter, ...listProps }: ContactListProps) {
+  const { query, loadNextPage } = useContactPages(filter);
+  return (
+    <QueryBoundary query={query}>
+      {(pages) => (
+        <LoadedList {...listProps} pages={pages} onEndReached={loadNextPage} />
+      )}
+    </QueryBoundary>
+  );
+}
+
+function LoadedList({
   pages: { filter, items },
   onEndReached,
   header,
   emptyState,
-}: ContactListProps) {
+}: LoadedListProps) {
   const listRef = useRef<FlashListRef<ListedContact>>(null);
   const Row = filter.callsign === undefined ? LogbookRow : HistoryRow;
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
-  }, [filter]);
+  }, [filter.grouping, filter.searchQuery, filter.callsign]);
 
   function renderItem({ item, index }: { item: ListedContact; index: number }) {
     const isFirst = items[index - 1]?.groupKey !== item.groupKey;

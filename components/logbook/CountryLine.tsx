@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { findEntity } from '@/core/callsign/entities';
 import { lookupCountry } from '@/core/callsign/lookupCountry';
 import { spacing } from '@/theme/tokens';
 
@@ -17,9 +18,16 @@ const CONTINENT_NAMES: Record<string, string> = {
   SA: 'South America',
 };
 
-/** The country, continent and CQ zone of `callsign`. */
-export function CountryLine({ callsign }: { callsign: string }) {
-  const country = lookupCountry(callsign);
+interface CountryLineProps {
+  callsign: string;
+  /** Overrides the call sign's country. */
+  dxccCode?: number | null;
+}
+
+/** The country of `callsign`, with its continent and CQ zone if they are known. */
+export function CountryLine({ callsign, dxccCode = null }: CountryLineProps) {
+  const country = findEntity({ callsign, dxccCode });
+  const region = lookupCountry(callsign);
   return (
     <View style={styles.line}>
       <Icon name="globe-outline" color={country ? 'accent' : 'textMuted'} />
@@ -27,9 +35,9 @@ export function CountryLine({ callsign }: { callsign: string }) {
         <AppText variant="label" color={country ? 'textPrimary' : 'textMuted'}>
           {country?.countryName ?? UNKNOWN_COUNTRY}
         </AppText>
-        {country && (
+        {region && region.dxccCode === country?.dxccCode && (
           <AppText variant="caption" color="textMuted">
-            {CONTINENT_NAMES[country.continent]} · CQ zone {country.cqZone}
+            {CONTINENT_NAMES[region.continent]} · CQ zone {region.cqZone}
           </AppText>
         )}
       </View>

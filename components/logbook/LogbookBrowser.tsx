@@ -1,19 +1,17 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { LoadingState } from '@/components/LoadingState';
+import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { TextField } from '@/components/TextField';
-import { useContactPages } from '@/hooks/logbook/useContactPages';
+import { useSearchText } from '@/hooks/logbook/useSearchText';
 import type { LogbookStatistics } from '@/services/logbook/contactStatistics';
 import type { Grouping } from '@/services/logbook/listContacts';
 import { spacing } from '@/theme/tokens';
 
 import { ContactList } from './ContactList';
-import { LogbookErrorState } from './LogbookErrorState';
 import { LogbookSummary } from './LogbookSummary';
+import { SearchSummary } from './SearchSummary';
 
 const GROUPING_OPTIONS = [
   { value: 'date', label: 'By date' },
@@ -27,72 +25,48 @@ export function LogbookBrowser({
   statistics: LogbookStatistics;
 }) {
   const [grouping, setGrouping] = useState<Grouping>('date');
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useSearchText();
   const searchQuery = searchText.trim();
-  const pages = useContactPages(
-    useMemo(() => ({ grouping, searchQuery }), [grouping, searchQuery]),
+
+  const header = (
+    <View style={styles.listHeader}>
+      {searchQuery ? (
+        <SearchSummary searchQuery={searchQuery} />
+      ) : (
+        <LogbookSummary statistics={statistics} />
+      )}
+      <SegmentedControl
+        label="Grouping"
+        options={GROUPING_OPTIONS}
+        value={grouping}
+        onChange={setGrouping}
+      />
+    </View>
   );
 
   return (
     <>
-      <View style={styles.searchBar}>
-        <TextField
-          label="Search contacts"
-          isLabelHidden
-          icon="search-outline"
-          placeholder="Call, country, name or note"
-          value={searchText}
-          onChangeText={setSearchText}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          containerStyle={styles.searchField}
-        />
-        {searchText !== '' && (
-          <IconButton
-            icon="close-circle-outline"
-            label="Clear search"
-            onPress={() => setSearchText('')}
+      <SearchField
+        label="Search contacts"
+        placeholder="Call, name, band, date or park"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <ContactList
+        filter={{ grouping, searchQuery }}
+        header={header}
+        emptyState={
+          <EmptyState
+            icon="search-outline"
+            title="No matching contacts"
+            message="Try part of a call sign, a country, a band like 20m or a month like Dec 2026."
           />
-        )}
-      </View>
-      {pages.status === 'loading' && <LoadingState />}
-      {pages.status === 'error' && <LogbookErrorState onRetry={pages.retry} />}
-      {pages.status === 'success' && (
-        <ContactList
-          pages={pages.data}
-          onEndReached={pages.loadNextPage}
-          header={
-            <View style={styles.listHeader}>
-              {searchQuery === '' && <LogbookSummary statistics={statistics} />}
-              <SegmentedControl
-                label="Grouping"
-                options={GROUPING_OPTIONS}
-                value={grouping}
-                onChange={setGrouping}
-              />
-            </View>
-          }
-          emptyState={
-            <EmptyState
-              icon="search-outline"
-              title="No matching contacts"
-              message="Try part of a call sign, a country, a band like 20m or a month like 2026-12."
-            />
-          }
-        />
-      )}
+        }
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  searchBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
-  },
-  searchField: { flex: 1 },
   listHeader: { gap: spacing.md },
 });

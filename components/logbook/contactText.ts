@@ -1,8 +1,9 @@
-import type { Contact } from '@/core/logbook/Contact';
+import type { Contact, Tuning } from '@/core/logbook/Contact';
 import { formatFrequency } from '@/core/logbook/parseFrequency';
+import { UNKNOWN_COUNTRY } from '@/core/logbook/searchText';
 import { formatDate, formatTime } from '@/core/logbook/utcDateTime';
 
-export const UNKNOWN_COUNTRY = 'Unknown country';
+export { UNKNOWN_COUNTRY };
 
 export function formatDateTime({ qsoDateUtc, timeOnUtc }: Contact): string {
   return `${formatDate(qsoDateUtc)} ${formatTime(timeOnUtc)} UTC`;
@@ -13,7 +14,7 @@ export function formatMegahertz(freqMHz: number): string {
 }
 
 /** Returns the band, or the frequency if it is in none. */
-export function formatTuning({ band, freqMHz }: Contact): string | null {
+export function formatTuning({ band, freqMHz }: Tuning): string | null {
   return band ?? (freqMHz === null ? null : formatMegahertz(freqMHz));
 }
 

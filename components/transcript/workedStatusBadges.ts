@@ -6,6 +6,8 @@ export const WORKED_STATUS_BADGES: Record<
   { label: string; color: ColorName }
 > = {
   newCountry: { label: 'New country', color: 'success' },
+  newBand: { label: 'New band', color: 'success' },
   newCall: { label: 'New call', color: 'accent' },
   worked: { label: 'Worked before', color: 'textSecondary' },
+  duplicate: { label: 'Duplicate', color: 'warning' },
 };

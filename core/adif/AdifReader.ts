@@ -1,23 +1,25 @@
+import type { AdifFields, AdifRecord } from './AdifRecord';
 import {
   findValueEnd,
   findValueEndBeforeTag,
   MAX_TAG_LENGTH,
 } from './findValueEnd';
 
-/** Values by upper-case field name. */
-export type AdifFields = Partial<Record<string, string>>;
-
-export interface AdifRecord {
-  fields: AdifFields;
+export interface ParsedRecord extends AdifRecord {
   /** False if the file ends, or the next record starts, before its `<EOR>`. */
   isComplete: boolean;
-  /** Fields whose declared length ends in the middle of a word. */
-  truncatedFieldNames: string[];
+  /** Fields whose declared length ends in a word, which were read to the next tag. */
+  overlongFieldNames: string[];
 }
 
 /** `<NAME>`, `<NAME:length>` or `<NAME:length:type>`. */
-const TAG_PATTERN = /<([^<>:]{1,80})(?:: ?(\d{1,6}) ?(?::[^<>]{0,20})?)?>/g;
-const WORD_CHARACTER_PATTERN = /\w/;
+const TAG_PATTERN =
+  /<([^<>:]{1,80})(?:: ?(\d{1,6}) ?(?::([A-Za-z](?=>))?[^<>]{0,20})?)?>/g;
+/** The rest of a word, and of its line up to the next tag. */
+const REMAINDER_PATTERN = new RegExp(
+  `(?!\\s)[\\w\\u00c0-\\uffff][^<\\r\\n]{0,${MAX_TAG_LENGTH - 1}}`,
+  'y',
+);
 
 const MAX_BYTES_PER_CODE_UNIT = 3;
 /** A length that exceeds its value's by more than this is not a miscount. */
@@ -28,12 +30,12 @@ export class AdifReader {
   header: AdifFields = {};
   private unreadText = '';
   private record = createEmptyRecord();
-  private finishedRecords: AdifRecord[] = [];
+  private finishedRecords: ParsedRecord[] = [];
   /** False after a length that is far too large: no later value may hold a tag. */
   private areLengthsReliable = true;
 
   /** Returns the records that end in `chunk`, or that an earlier call held back. */
-  read(chunk: string, isLastChunk: boolean): AdifRecord[] {
+  read(chunk: string, isLastChunk: boolean): ParsedRecord[] {
     const text = this.unreadText + chunk;
     this.unreadText = text.slice(this.readTags(text, isLastChunk));
     if (isLastChunk) {
@@ -59,7 +61,12 @@ export class AdifReader {
         return tag.index;
       }
       const endIndex = this.findFieldEnd(text, index, length);
-      this.addField(name, text.slice(index, endIndex), text.charAt(endIndex));
+      REMAINDER_PATTERN.lastIndex = endIndex;
+      const remainder = REMAINDER_PATTERN.exec(text)?.[0].trimEnd() ?? '';
+      this.addField(name, text.slice(index, endIndex) + remainder, tag[3]);
+      if (remainder) {
+        this.record.overlongFieldNames.push(name);
+      }
       index = endIndex;
     }
     return Math.max(index, text.length - MAX_TAG_LENGTH);
@@ -84,16 +91,16 @@ export class AdifReader {
     }
   }
 
-  private addField(name: string, value: string, nextCharacter: string): void {
-    const { fields, truncatedFieldNames } = this.record;
+  private addField(name: string, value: string, dataType?: string): void {
+    const { fields, dataTypes } = this.record;
     if (name === 'CALL' && fields.CALL && fields.CALL !== value) {
       // Where one record ends and the next starts is unknown, so neither is used.
       this.record.isComplete = false;
       this.finishedRecords.push({ ...this.record, fields: { ...fields } });
     }
-    fields[name] = value;
-    if (WORD_CHARACTER_PATTERN.test(nextCharacter)) {
-      truncatedFieldNames.push(name);
+    fields[name] = value || fields[name] || '';
+    if (dataType) {
+      dataTypes[name] = dataType;
     }
   }
 
@@ -115,6 +122,11 @@ function findTag(text: string, startIndex: number): RegExpExecArray | null {
   return TAG_PATTERN.exec(text);
 }
 
-function createEmptyRecord(): AdifRecord {
-  return { fields: {}, isComplete: true, truncatedFieldNames: [] };
+function createEmptyRecord(): ParsedRecord {
+  return {
+    fields: {},
+    dataTypes: {},
+    isComplete: true,
+    overlongFieldNames: [],
+  };
 }

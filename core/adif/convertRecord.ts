@@ -1,11 +1,14 @@
 import { parseCallsign } from '@/core/callsign/parseCallsign';
-import { BAND_NAMES, findBandName } from '@/core/logbook/bands';
-import type { ContactDetails, Tuning } from '@/core/logbook/Contact';
-import { MAX_FREQ_MHZ, parseFrequency } from '@/core/logbook/parseFrequency';
-import { parseRst } from '@/core/logbook/parseRst';
-import { parseDate, parseTime } from '@/core/logbook/utcDateTime';
+import { deriveActivationId } from '@/core/logbook/activation';
+import type { Contact, ContactDetails } from '@/core/logbook/Contact';
+import { createContact } from '@/core/logbook/createContact';
 
-import type { AdifFields, AdifRecord } from './AdifReader';
+import type { ParsedRecord } from './AdifReader';
+import type { AdifFields } from './AdifRecord';
+import { APP_FIELDS } from './applicationFields';
+import { readDetails, writeDetails } from './contactFields';
+import type { FileOrigin } from './detectOrigin';
+import { hasFrequency } from './mappings/tuningMappings';
 
 export type RejectionReason =
   | 'otherMode'
@@ -13,166 +16,134 @@ export type RejectionReason =
   | 'invalidCallsign'
   | 'invalidDate'
   | 'invalidTime'
-  | 'unsupportedBand'
   | 'wrongLength'
   | 'incomplete';
 
-export type ConversionWarning = 'frequencyDropped' | 'unreadableText';
+export type ConversionWarning =
+  'unusualCallsign' | 'frequencyOutOfBand' | 'lengthCorrected';
 
 type Conversion =
-  | { details: ContactDetails; warnings: ConversionWarning[] }
+  | { contact: Contact; warnings: ConversionWarning[] }
   | { rejectionReason: RejectionReason };
 
-const CONFIRMATION_FIELDS = [
-  'QSL_RCVD',
-  'LOTW_QSL_RCVD',
-  'EQSL_QSL_RCVD',
-  'DCL_QSL_RCVD',
-];
-
-/** The fields whose values reach a Contact. */
-export const KEPT_FIELDS: ReadonlySet<string> = new Set([
-  'CALL',
-  'QSO_DATE',
-  'TIME_ON',
-  'BAND',
-  'FREQ',
-  'MODE',
-  'RST_SENT',
-  'RST_RCVD',
-  'NAME',
-  'COMMENT',
-  'NOTES',
-  'NAME_INTL',
-  'COMMENT_INTL',
-  'NOTES_INTL',
-  ...CONFIRMATION_FIELDS,
-]);
+export interface ConversionContext {
+  origin: FileOrigin;
+  /** For a record that does not carry its own. */
+  id: string;
+  /** When the import began, in ISO 8601. */
+  timestamp: string;
+}
 
 /** CW, as ADIF, radios (`CW-R`) and emission designators (`A1A`) name it. */
 const CW_MODE_PATTERN = /^(P?CW(-?[RUL])?|A1A?)$/i;
-/** Yes, or verified for an award. */
-const CONFIRMED_PATTERN = /^\s*[YV]/i;
-const REPLACEMENT_CHARACTER = '\ufffd';
+/** Also matches a listener's number (`F-12345`) and a doubtful call (`K1AB?`). */
+const UNUSUAL_CALLSIGN_PATTERN = /^(?=.*[A-Z])(?=.*\d).{3,32}$/;
+/** A guess at the end of one of these could log the wrong contact. */
+const KEY_FIELDS = ['CALL', 'QSO_DATE', 'TIME_ON', 'BAND', 'FREQ', 'MODE'];
+const METADATA_FIELDS: string[] = [
+  APP_FIELDS.id,
+  APP_FIELDS.updatedAt,
+  APP_FIELDS.activationId,
+];
 
 /** Returns the CW contact that `record` describes, or why it describes none. */
 export function convertRecord(
-  record: AdifRecord,
-  header: AdifFields,
+  record: ParsedRecord,
+  { origin, id, timestamp }: ConversionContext,
 ): Conversion {
-  const mode = record.fields.MODE?.trim();
+  const recordFault = findRecordFault(record);
+  if (recordFault) {
+    return { rejectionReason: recordFault };
+  }
+  const fields = selectKeptFields(record.fields, origin);
+  const details = readDetails(fields);
+  const detailFault = findDetailFault(details);
+  if (detailFault) {
+    return { rejectionReason: detailFault };
+  }
+
+  const exportedUpdatedAt = readUpdatedAt(record.fields);
+  const exportedId = exportedUpdatedAt && record.fields[APP_FIELDS.id];
+  const derivedActivationId = deriveActivationId(details);
+  const updatedAt = exportedUpdatedAt ?? timestamp;
+  // Version 1.0 exported only details, with line breaks that COMMENT forbids.
+  const hasOnlyDetails = origin === 'zerobeat' && !exportedId;
+  const contact = createContact(details, {
+    id: exportedId || id,
+    sessionId: null,
+    activationId:
+      derivedActivationId &&
+      (record.fields[APP_FIELDS.activationId] || derivedActivationId),
+    importedRecord: {
+      fields: hasOnlyDetails ? writeDetails(details) : fields,
+      dataTypes: record.dataTypes,
+    },
+    createdAt: updatedAt,
+    updatedAt,
+  });
+  return { contact, warnings: findWarnings(record, details) };
+}
+
+/** Returns when the contact of an exported record was last changed, or null. */
+function readUpdatedAt(fields: AdifFields): string | null {
+  const text = fields[APP_FIELDS.updatedAt];
+  // toJSON returns null for an invalid date.
+  return text ? new Date(text).toJSON() : null;
+}
+
+function findRecordFault(record: ParsedRecord): RejectionReason | null {
+  const { MODE, SUBMODE, APP_LOTW_MODE } = record.fields;
+  const mode = (MODE || SUBMODE || APP_LOTW_MODE)?.trim();
   if (!record.isComplete) {
-    return { rejectionReason: 'incomplete' };
+    return 'incomplete';
   }
-  if (record.truncatedFieldNames.some((name) => KEPT_FIELDS.has(name))) {
-    return { rejectionReason: 'wrongLength' };
+  if (record.overlongFieldNames.some((name) => KEY_FIELDS.includes(name))) {
+    return 'wrongLength';
   }
-  if (!mode || !CW_MODE_PATTERN.test(mode)) {
-    return { rejectionReason: mode ? 'otherMode' : 'missingMode' };
+  if (!mode) {
+    return 'missingMode';
   }
-  const isEqslInbox = header.PROGRAMID?.startsWith('eQSL.cc DownloadInBox');
-  return convertFields(
-    isEqslInbox ? convertReceivedCard(record.fields) : record.fields,
-  );
+  return CW_MODE_PATTERN.test(mode) ? null : 'otherMode';
 }
 
-/** An eQSL inbox holds the other stations' cards, with the report that they sent. */
-function convertReceivedCard(fields: AdifFields): AdifFields {
-  return {
-    ...fields,
-    RST_SENT: fields.RST_RCVD,
-    RST_RCVD: fields.RST_SENT,
-    EQSL_QSL_RCVD: 'Y',
-  };
-}
-
-function convertFields(fields: AdifFields): Conversion {
-  const callsign = parseCallsign(fields.CALL ?? '');
-  if (callsign === null) {
-    return { rejectionReason: 'invalidCallsign' };
+function findDetailFault(details: ContactDetails): RejectionReason | null {
+  const { callsign, qsoDateUtc, timeOnUtc } = details;
+  if (!UNUSUAL_CALLSIGN_PATTERN.test(callsign) && !parseCallsign(callsign)) {
+    return 'invalidCallsign';
   }
-  const qsoDateUtc = parseDate(fields.QSO_DATE ?? '');
-  if (qsoDateUtc === null) {
-    return { rejectionReason: 'invalidDate' };
+  if (!qsoDateUtc) {
+    return 'invalidDate';
   }
-  const timeOnUtc = parseTime(fields.TIME_ON ?? '');
-  if (timeOnUtc === null) {
-    return { rejectionReason: 'invalidTime' };
+  return timeOnUtc ? null : 'invalidTime';
+}
+
+function selectKeptFields(fields: AdifFields, origin: FileOrigin): AdifFields {
+  const keptFields: AdifFields = {};
+  for (const name in fields) {
+    if (fields[name] && !METADATA_FIELDS.includes(name)) {
+      keptFields[name] = fields[name];
+    }
   }
-  const tuning = readTuning(fields);
-  if (tuning === null) {
-    return { rejectionReason: 'unsupportedBand' };
+  if (origin === 'eqslInbox') {
+    keptFields.EQSL_QSL_RCVD ??= 'Y';
+    keptFields[APP_FIELDS.isReceivedCard] = 'Y';
   }
-
-  const details = {
-    callsign,
-    qsoDateUtc,
-    timeOnUtc,
-    freqMHz: tuning.freqMHz,
-    band: tuning.band,
-    rstSent: readRst(fields.RST_SENT),
-    rstRcvd: readRst(fields.RST_RCVD),
-    name: readText(fields.NAME_INTL || fields.NAME),
-    notes: readNotes(fields),
-    confirmed: CONFIRMATION_FIELDS.some((name) =>
-      CONFIRMED_PATTERN.test(fields[name] ?? ''),
-    ),
-  };
-  return { details, warnings: findWarnings(fields, details) };
-}
-
-/** Loggers write an unknown frequency as an empty field or as zero. */
-function hasFrequency({ FREQ = '' }: AdifFields): boolean {
-  return /[1-9]/.test(FREQ);
-}
-
-/** Returns null outside 160m to 70cm. BAND wins over a FREQ that contradicts it. */
-function readTuning(fields: AdifFields): Tuning | null {
-  const freqMHz = parseFrequency(fields.FREQ ?? '');
-  const derivedBand = freqMHz === null ? null : findBandName(freqMHz);
-  const bandText = fields.BAND?.replace(/\s/g, '').toLowerCase();
-  if (bandText) {
-    const band = BAND_NAMES.find(
-      (name) => name === bandText || name === `${bandText}m`,
-    );
-    return band
-      ? { band, freqMHz: band === derivedBand ? freqMHz : null }
-      : null;
-  }
-  // FREQ is in MHz, so 14025 is a mistake for 20m but 10368 is microwave.
-  const isSupported =
-    derivedBand !== null ||
-    (freqMHz !== null && parseFloat(fields.FREQ ?? '') <= MAX_FREQ_MHZ);
-  return isSupported || !hasFrequency(fields)
-    ? { freqMHz, band: derivedBand }
-    : null;
-}
-
-/** A report in another form, such as `579K`, is kept as it is. */
-function readRst(value = ''): string {
-  return parseRst(value) ?? value.trim();
-}
-
-function readText(value = ''): string {
-  return value.replace(/\r\n/g, '\n').trim();
-}
-
-function readNotes(fields: AdifFields): string {
-  const comment = readText(fields.COMMENT_INTL || fields.COMMENT);
-  const notes = readText(fields.NOTES_INTL || fields.NOTES);
-  return comment === notes ? comment : `${comment}\n${notes}`.trim();
+  return keptFields;
 }
 
 function findWarnings(
-  fields: AdifFields,
-  { freqMHz, name, notes }: ContactDetails,
+  record: ParsedRecord,
+  { callsign, freqMHz }: ContactDetails,
 ): ConversionWarning[] {
   const warnings: ConversionWarning[] = [];
-  if (freqMHz === null && hasFrequency(fields)) {
-    warnings.push('frequencyDropped');
+  if (parseCallsign(callsign) === null) {
+    warnings.push('unusualCallsign');
   }
-  if ((name + notes).includes(REPLACEMENT_CHARACTER)) {
-    warnings.push('unreadableText');
+  if (freqMHz === null && hasFrequency(record.fields)) {
+    warnings.push('frequencyOutOfBand');
+  }
+  if (record.overlongFieldNames.length > 0) {
+    warnings.push('lengthCorrected');
   }
   return warnings;
 }

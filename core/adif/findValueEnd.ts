@@ -8,6 +8,9 @@ const countUtf8Bytes: LengthConvention = (codePoint) =>
   Number(codePoint > 0x7f) +
   Number(codePoint > 0x7ff) +
   Number(codePoint > 0xffff);
+/** For Japanese, Chinese and Korean encodings. Half-width katakana take one byte. */
+const countDoubleBytes: LengthConvention = (codePoint) =>
+  codePoint > 0x7f && (codePoint < 0xff61 || codePoint > 0xff9f) ? 2 : 1;
 const countUtf16Units: LengthConvention = (codePoint) =>
   codePoint > 0xffff ? 2 : 1;
 const countCodePoints: LengthConvention = () => 1;
@@ -18,6 +21,7 @@ const countBytesWithoutReturns: LengthConvention = (codePoint) =>
 /** ADIF defines lengths for ASCII only, and loggers differ beyond it. */
 const LENGTH_CONVENTIONS = [
   countUtf8Bytes,
+  countDoubleBytes,
   countUtf16Units,
   countCodePoints,
   countBytesWithoutReturns,

@@ -1,45 +1,46 @@
-import type { ContactDetails } from '@/core/logbook/Contact';
-import { formatFrequency } from '@/core/logbook/parseFrequency';
+import type { Contact } from '@/core/logbook/Contact';
+
+import type { AdifFields } from './AdifRecord';
+import { APP_FIELDS } from './applicationFields';
+import { writeDetails } from './contactFields';
 
 /** In ADIF a file that starts with `<` has no header, so text comes first. */
 export const EXPORT_TITLE = 'Zerobeat logbook';
-export const ADIF_HEADER = `${EXPORT_TITLE}\n<ADIF_VER:5>3.1.4 <EOH>\n`;
 
-/** Returns a whole ADIF file. `ownCall` is empty if the user has not set it. */
-export function formatAdif(
-  contacts: readonly ContactDetails[],
-  ownCall: string,
-): string {
-  return ADIF_HEADER + formatRecords(contacts, ownCall);
+const NON_ASCII_PATTERN = /[^ -~]/;
+
+export function formatHeader(title = EXPORT_TITLE): string {
+  return `${title}\n<ADIF_VER:5>3.1.4 <EOH>\n`;
 }
 
-/** Returns one line per contact. Importers reject empty fields, so none is written. */
-export function formatRecords(
-  contacts: readonly ContactDetails[],
-  ownCall: string,
-): string {
-  const encoder = new TextEncoder();
-  const formatField = ([name, value]: [string, string | null]) =>
-    value ? `<${name}:${encoder.encode(value).length}>${value} ` : '';
-  return contacts
-    .map((contact) => Object.entries(createFields(contact, ownCall)))
-    .map((fields) => `${fields.map(formatField).join('')}<EOR>\n`)
-    .join('');
+/** Returns the record from which an import restores `contact`. */
+export function formatContact(contact: Contact): string {
+  const { importedRecord } = contact;
+  const fields = writeDetails(contact, importedRecord?.fields);
+  fields[APP_FIELDS.activationId] = contact.activationId ?? '';
+  fields[APP_FIELDS.id] = contact.id;
+  fields[APP_FIELDS.updatedAt] = contact.updatedAt;
+  return formatRecord(fields, importedRecord?.dataTypes);
 }
 
-function createFields(contact: ContactDetails, ownCall: string) {
-  return {
-    CALL: contact.callsign,
-    QSO_DATE: contact.qsoDateUtc,
-    TIME_ON: contact.timeOnUtc,
-    BAND: contact.band,
-    FREQ: contact.freqMHz ? formatFrequency(contact.freqMHz) : null,
-    MODE: 'CW',
-    RST_SENT: contact.rstSent,
-    RST_RCVD: contact.rstRcvd,
-    NAME: contact.name,
-    COMMENT: contact.notes,
-    QSL_RCVD: contact.confirmed ? 'Y' : 'N',
-    STATION_CALLSIGN: ownCall,
-  };
+/** Importers reject empty fields, so none is written. */
+export function formatRecord(
+  fields: AdifFields,
+  dataTypes: AdifFields = {},
+): string {
+  let text = '';
+  for (const name in fields) {
+    const value = fields[name];
+    if (value) {
+      const typeSuffix = dataTypes[name] ? `:${dataTypes[name]}` : '';
+      text += `<${name}:${countBytes(value)}${typeSuffix}>${value} `;
+    }
+  }
+  return `${text}<EOR>\n`;
+}
+
+function countBytes(value: string): number {
+  return NON_ASCII_PATTERN.test(value)
+    ? new TextEncoder().encode(value).length
+    : value.length;
 }

@@ -49,6 +49,18 @@ test.each([
   expect(parseText(`${field}<EOR>`).records).toEqual([{ NOTES: expected }]);
 });
 
+test('reads a length counted in the bytes of a Japanese encoding', () => {
+  expect(parseText('<NAME:10>山田太郎ﾀﾛ<MODE:2>CW<EOR>').records).toEqual([
+    { NAME: '山田太郎ﾀﾛ', MODE: 'CW' },
+  ]);
+});
+
+test('reads a value to the next tag if its length ends inside a word', () => {
+  expect(parseText('<QTH:3>Boston MA <MODE:2>CW<EOR>').records).toEqual([
+    { QTH: 'Boston MA', MODE: 'CW' },
+  ]);
+});
+
 test('keeps the fields after a byte that is not UTF-8', () => {
   const bytes = Buffer.from('<NAME:6>Jürgen<CALL:5>DL1AB<EOR>', 'latin1');
   expect(parseAdif(bytes).records).toEqual([

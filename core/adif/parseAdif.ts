@@ -1,4 +1,5 @@
-import { AdifReader, isAdifText, type AdifFields } from './AdifReader';
+import { AdifReader, isAdifText } from './AdifReader';
+import type { AdifFields } from './AdifRecord';
 
 interface AdifFile {
   isAdif: boolean;

@@ -13,17 +13,21 @@ export interface Country {
 interface CountryIndex {
   byPrefix: Map<string, Country>;
   byExactCall: Map<string, Country>;
+  /** The continent and zone are those of an arbitrary part of the entity. */
+  byDxccCode: Map<number, Country>;
 }
 
 /** Builds the in-memory maps from the bundled country file. */
 function buildCountryIndex(): CountryIndex {
   const byPrefix = new Map<string, Country>();
   const byExactCall = new Map<string, Country>();
+  const byDxccCode = new Map<number, Country>();
   for (const { prefixes, exactCalls, ...country } of countryData.regions) {
     addEntries(byPrefix, prefixes, country);
     addEntries(byExactCall, exactCalls, country);
+    byDxccCode.set(country.dxccCode, country);
   }
-  return { byPrefix, byExactCall };
+  return { byPrefix, byExactCall, byDxccCode };
 }
 
 function addEntries(

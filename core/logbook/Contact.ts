@@ -1,4 +1,4 @@
-import { lookupCountry } from '@/core/callsign/lookupCountry';
+import type { AdifRecord } from '@/core/adif/AdifRecord';
 
 /** What the operator, or an imported record, states about a contact. */
 export interface ContactDetails {
@@ -7,49 +7,50 @@ export interface ContactDetails {
   qsoDateUtc: string;
   /** HHMM. */
   timeOnUtc: string;
-  freqMHz: number | null;
   band: string | null;
+  freqMHz: number | null;
   /** Three digits, unless an imported record had none or another form. */
   rstSent: string;
   rstRcvd: string;
   name: string;
   notes: string;
   confirmed: boolean;
+  /** An imported or corrected entity, 0 for none. Null means the call sign's. */
+  dxccCode: number | null;
+  qth: string;
+  state: string;
+  gridSquare: string;
+  /** The other station's parks and summits. */
+  references: string[];
+  serialSent: string;
+  serialRcvd: string;
+  /** The call that the contact was made under; empty if it is unknown. */
+  ownCall: string;
+  ownReferences: string[];
 }
 
-export interface Contact extends ContactDetails {
+/** What the logbook stores with the details. */
+export interface ContactMetadata {
   id: string;
-  countryName: string | null;
-  dxccPrefix: string | null;
-  mode: 'CW';
   sessionId: string | null;
+  /** Null unless the contact has `ownReferences`. */
+  activationId: string | null;
+  /** Every imported field as it came, except those that the user has edited. */
+  importedRecord: AdifRecord | null;
   /** ISO 8601, in UTC. */
   createdAt: string;
   updatedAt: string;
 }
 
+export interface Contact extends ContactDetails, ContactMetadata {
+  countryName: string | null;
+  dxccPrefix: string | null;
+  mode: 'CW';
+}
+
 export type Tuning = Pick<ContactDetails, 'freqMHz' | 'band'>;
 export type ContactIdentity = Pick<Contact, 'id' | 'sessionId'>;
 
-/** How a call sign compares with those in the logbook. */
-export type WorkedStatus = 'newCountry' | 'newCall' | 'worked';
-
-/** Completes `details` with the country of its call sign, as of `timeMs`. */
-export function createContact(
-  details: ContactDetails,
-  { id, sessionId }: ContactIdentity,
-  timeMs: number,
-): Contact {
-  const country = lookupCountry(details.callsign);
-  const timestamp = new Date(timeMs).toISOString();
-  return {
-    ...details,
-    id,
-    sessionId,
-    countryName: country?.countryName ?? null,
-    dxccPrefix: country?.dxccPrefix ?? null,
-    mode: 'CW',
-    createdAt: timestamp,
-    updatedAt: timestamp,
-  };
-}
+/** How a call sign compares with the logbook. Only an activation has duplicates. */
+export type WorkedStatus =
+  'newCountry' | 'newBand' | 'newCall' | 'worked' | 'duplicate';

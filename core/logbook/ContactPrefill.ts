@@ -1,4 +1,4 @@
-/** What is already known of a new contact when the editor opens. */
+/** What is already known of a new contact. */
 export interface ContactPrefill {
   callsign?: string;
   sessionId?: string;
@@ -7,4 +7,11 @@ export interface ContactPrefill {
   rstSent?: string;
   rstRcvd?: string;
   name?: string;
+  qth?: string;
+  state?: string;
+  gridSquare?: string;
+  /** The other station's parks and summits, as sent or typed. */
+  references?: string[];
+  serialSent?: number;
+  serialRcvd?: number;
 }

@@ -46,13 +46,35 @@ test.each([
   ['rstSent', '509'],
   ['rstRcvd', '59'],
   ['rstRcvd', ''],
+  ['gridSquare', 'ZZ99'],
+  ['references', 'US-12'],
+  ['ownReferences', 'G/LD-001 G/LD-002'],
+  ['serialRcvd', '12a'],
+  ['ownCall', 'W9'],
 ])('reports an invalid %s "%s" at that field', (name, text) => {
   expect(parseForm({ [name]: text }).invalidFields).toEqual([name]);
 });
 
-test('accepts the reports of an imported contact as they are', () => {
-  const imported = createDetails({ rstSent: '', rstRcvd: '579K' });
-  expect(parseForm({}, imported).data).toEqual(imported);
+test('accepts the values of an imported contact until they are edited', () => {
+  const imported = createDetails({
+    callsign: 'F-12345',
+    rstSent: '',
+    rstRcvd: '579K',
+    freqMHz: 0.4725,
+    band: '630m',
+    gridSquare: 'unknown',
+    serialRcvd: '599 MA',
+  });
+  expect(parseForm({ name: 'Bob' }, imported).data).toEqual({
+    ...imported,
+    name: 'Bob',
+  });
+});
+
+test('requires the call sign of a new contact', () => {
+  expect(parseForm({}, createDetails({ callsign: '' })).invalidFields).toEqual([
+    'callsign',
+  ]);
 });
 
 test('whatever is accepted reads back unchanged from the form', () => {

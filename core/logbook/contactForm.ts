@@ -1,124 +1,131 @@
 import * as v from 'valibot';
 
-import {
-  MAX_CALLSIGN_LENGTH,
-  MIN_CALLSIGN_LENGTH,
-  parseCallsign,
-} from '@/core/callsign/parseCallsign';
+import { parseCallsign } from '@/core/callsign/parseCallsign';
+import { formatInteger } from '@/core/text/formatCount';
+import { normalizeTypedText } from '@/core/text/normalizeTypedText';
 
-import { findBandName } from './bands';
-import type { ContactDetails, Tuning } from './Contact';
-import type { ContactPrefill } from './ContactPrefill';
+import type { ContactDetails } from './Contact';
 import {
-  formatFrequency,
-  MAX_FREQ_MHZ,
-  MIN_FREQ_MHZ,
-  parseFrequency,
-} from './parseFrequency';
-import { DEFAULT_RST, parseRst } from './parseRst';
-import {
-  formatIsoDate,
-  formatTime,
-  getUtcDateTime,
-  parseDate,
-  parseTime,
-} from './utcDateTime';
+  CALLSIGN_MESSAGE,
+  createFieldSchema,
+  createFrequencySchema,
+  createTuning,
+  createTuningValues,
+  referencesSchema,
+  validateIfEdited,
+} from './formFields';
+import { parseRst } from './parseRst';
+import { formatReferences } from './references';
+import { formatIsoDate, formatTime, parseDate, parseTime } from './utcDateTime';
 
 /** ContactDetails as the user types them. */
-export interface ContactFormValues extends Omit<ContactDetails, 'freqMHz'> {
-  frequency: string;
-}
+export type ContactFormValues = ReturnType<typeof createFormValues>;
 
-const ERROR_MESSAGES = {
-  callsign: `Enter a call sign of ${MIN_CALLSIGN_LENGTH} to ${MAX_CALLSIGN_LENGTH} letters and digits, like K1ABC or K1ABC/P.`,
-  date: 'Enter year, month and day, like 20261231.',
-  time: 'Enter a time from 00:00 to 23:59.',
-  frequency: `Enter ${MIN_FREQ_MHZ} to ${MAX_FREQ_MHZ} MHz, like 14.025, or leave it empty and pick a band.`,
-  rst: 'Enter a report like 579: R is 1 to 5, S and T are 1 to 9.',
+/** At four bytes a character, the longest value that AdifReader accepts has room. */
+const MAX_TEXT_LENGTH = 100_000;
+
+const textSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.maxLength(
+    MAX_TEXT_LENGTH,
+    `Enter at most ${formatInteger(MAX_TEXT_LENGTH)} characters.`,
+  ),
+);
+
+const rstSchema = createFieldSchema(
+  parseRst,
+  'Enter a report like 579: R is 1 to 5, S and T are 1 to 9.',
+);
+const serialSchema = createPatternSchema(
+  /^\d{0,6}$/,
+  'Enter a number, like 42.',
+);
+
+const FIELD_SCHEMAS = {
+  callsign: createFieldSchema(parseCallsign, CALLSIGN_MESSAGE),
+  qsoDateUtc: createFieldSchema(
+    parseDate,
+    'Enter year, month and day, like 20261231.',
+  ),
+  timeOnUtc: createFieldSchema(parseTime, 'Enter a time from 00:00 to 23:59.'),
+  rstSent: rstSchema,
+  rstRcvd: rstSchema,
+  name: textSchema,
+  notes: textSchema,
+  qth: textSchema,
+  state: createPatternSchema(/^[A-Z0-9]{0,4}$/, 'Enter its code, like MA.'),
+  gridSquare: createPatternSchema(
+    /^([A-R]{2}\d\d([A-X]{2}(\d\d)?)?)?$/,
+    'Enter 4, 6 or 8 characters, like FN42 or FN42AB.',
+  ),
+  references: referencesSchema,
+  serialSent: serialSchema,
+  serialRcvd: serialSchema,
+  ownCall: createFieldSchema(
+    (text) => text.trim() && parseCallsign(text),
+    CALLSIGN_MESSAGE,
+  ),
+  ownReferences: referencesSchema,
 };
 
-/** A text field that `parse` converts, or rejects by returning null. */
-function createFieldSchema<Value>(
-  parse: (text: string) => Value | null,
-  message: string,
-) {
-  return v.pipe(
-    v.string(),
-    v.rawTransform<string, Value>(({ dataset, addIssue, NEVER }) => {
-      const value = parse(dataset.value);
-      if (value === null) {
-        addIssue({ message });
-        return NEVER;
-      }
-      return value;
-    }),
-  );
-}
-
-/** An imported report may be empty or like `579K`. It is valid until edited. */
-function createRstSchema(initialRst: string) {
-  return createFieldSchema(
-    (text) => (text === initialRst ? text : parseRst(text)),
-    ERROR_MESSAGES.rst,
-  );
+function createPatternSchema(pattern: RegExp, message: string) {
+  return createFieldSchema((text) => {
+    const value = normalizeTypedText(text).replace(/\s/g, '');
+    return pattern.test(value) ? value : null;
+  }, message);
 }
 
 /** Validates the ContactFormValues of a form that opened with `initial`. */
 export function createContactFormSchema(initial: ContactDetails) {
+  const initialValues = createFormValues(initial);
+  const names = Object.keys(FIELD_SCHEMAS) as (keyof typeof FIELD_SCHEMAS)[];
+  const fieldSchemas = Object.fromEntries(
+    names.map((name) => [
+      name,
+      validateIfEdited<string | string[]>(
+        FIELD_SCHEMAS[name],
+        initialValues[name],
+        initial[name],
+      ),
+    ]),
+  ) as typeof FIELD_SCHEMAS;
+
   return v.pipe(
     v.object({
-      callsign: createFieldSchema(parseCallsign, ERROR_MESSAGES.callsign),
-      qsoDateUtc: createFieldSchema(parseDate, ERROR_MESSAGES.date),
-      timeOnUtc: createFieldSchema(parseTime, ERROR_MESSAGES.time),
-      frequency: createFieldSchema(
-        (text) => (text.trim() === '' ? 'unknown' : parseFrequency(text)),
-        ERROR_MESSAGES.frequency,
-      ),
+      ...fieldSchemas,
+      callsign: (initial.callsign ? fieldSchemas : FIELD_SCHEMAS).callsign,
+      frequency: createFrequencySchema(initial),
       band: v.nullable(v.string()),
-      rstSent: createRstSchema(initial.rstSent),
-      rstRcvd: createRstSchema(initial.rstRcvd),
-      name: v.pipe(v.string(), v.trim()),
-      notes: v.pipe(v.string(), v.trim()),
+      dxccCode: v.nullable(v.number()),
       confirmed: v.boolean(),
     }),
-    v.transform(({ frequency, ...details }): ContactDetails =>
-      frequency === 'unknown'
-        ? { ...details, freqMHz: null }
-        : { ...details, freqMHz: frequency, band: findBandName(frequency) },
-    ),
+    v.transform(({ frequency, band, ...details }): ContactDetails => ({
+      ...details,
+      ...createTuning(frequency, band),
+    })),
   );
 }
 
-export function createFormValues(details: ContactDetails): ContactFormValues {
+export function createFormValues(details: ContactDetails) {
   return {
     callsign: details.callsign,
+    dxccCode: details.dxccCode,
     qsoDateUtc: formatIsoDate(details.qsoDateUtc),
     timeOnUtc: formatTime(details.timeOnUtc),
-    frequency: details.freqMHz === null ? '' : formatFrequency(details.freqMHz),
-    band: details.band,
+    ...createTuningValues(details),
     rstSent: details.rstSent,
     rstRcvd: details.rstRcvd,
     name: details.name,
     notes: details.notes,
     confirmed: details.confirmed,
-  };
-}
-
-/** Returns what a contact logged at `timeMs` starts with. */
-export function createDefaultDetails(
-  prefill: ContactPrefill,
-  recentTuning: Tuning | null,
-  timeMs: number,
-): ContactDetails {
-  return {
-    callsign: prefill.callsign ?? '',
-    ...getUtcDateTime(timeMs),
-    freqMHz: recentTuning?.freqMHz ?? null,
-    band: recentTuning?.band ?? null,
-    rstSent: prefill.rstSent ?? DEFAULT_RST,
-    rstRcvd: prefill.rstRcvd ?? DEFAULT_RST,
-    name: prefill.name ?? '',
-    notes: '',
-    confirmed: false,
+    qth: details.qth,
+    state: details.state,
+    gridSquare: details.gridSquare,
+    references: formatReferences(details.references),
+    serialSent: details.serialSent,
+    serialRcvd: details.serialRcvd,
+    ownCall: details.ownCall,
+    ownReferences: formatReferences(details.ownReferences),
   };
 }

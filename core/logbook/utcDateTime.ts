@@ -14,13 +14,15 @@ const LOG_OPTIONS = {
   outputCalendar: 'gregory',
 } as const;
 
+export const MS_PER_DAY = 86_400_000;
+
 /** The earliest year that ADIF allows. */
 const MIN_YEAR = 1930;
 
 /** The year comes first, since 01/02/2027 has two readings. */
 const PADDED_DATE_PATTERN = /^(\d{4})[-/. ]?(\d{2})[-/. ]?(\d{2})$/;
 const SEPARATED_DATE_PATTERN = /^(\d{4})[-/. ](\d{1,2})[-/. ](\d{1,2})$/;
-const TIME_PATTERN = /^(\d{1,2})[:. ]?(\d{2})(?:[:. ]?[0-5]\d)? ?(?:Z|UTC)?$/;
+const TIME_PATTERN = /^(\d{1,2})[:. ]?(\d{2})(?:[:. ]?([0-5]\d))? ?(?:Z|UTC)?$/;
 
 /** Returns `2027-01-08` or `20270108` as YYYYMMDD, or null if it is no date. */
 export function parseDate(text: string): string | null {
@@ -49,6 +51,12 @@ export function parseTime(text: string): string | null {
   return Number(hour) < 24 && Number(minute) < 60
     ? hour.padStart(2, '0') + minute
     : null;
+}
+
+/** Returns the seconds of a time such as `013045`, or null if it has none. */
+export function parseSeconds(text: string): number | null {
+  const seconds = TIME_PATTERN.exec(text.trim())?.[3];
+  return seconds === undefined ? null : Number(seconds);
 }
 
 export function getUtcDateTime(timeMs: number): UtcDateTime {

@@ -7,14 +7,17 @@ import {
   createContactFormSchema,
   createFormValues,
 } from '@/core/logbook/contactForm';
+import { findChanges } from '@/core/logbook/findChanges';
+import { findLikelyTypos } from '@/core/logbook/findLikelyTypos';
 import { useStores } from '@/hooks/useStores';
 
-import type { ContactDraft } from './useContactDraft';
+import type { EditorDraft } from './useContactDraft';
+import { useCountryReset } from './useCountryReset';
 import { useDiscardPrompt } from './useDiscardPrompt';
 import { useEditorNavigation } from './useEditorNavigation';
 
 /** The Contact Editor's form state and actions. Both actions close it. */
-export function useContactForm({ isNew, identity, details }: ContactDraft) {
+export function useContactForm({ identity, details, saved }: EditorDraft) {
   const { confirmations, logbook, notices, services } = useStores();
   const { showNotice } = notices.getState();
   const schema = useMemo(() => createContactFormSchema(details), [details]);
@@ -23,17 +26,38 @@ export function useContactForm({ isNew, identity, details }: ContactDraft) {
     resolver: valibotResolver(schema),
     mode: 'onTouched',
   });
-  const { isDirty } = form.formState;
-  const leaveWithoutPrompt = useDiscardPrompt(isDirty);
+  const leaveWithoutPrompt = useDiscardPrompt(form.formState.isDirty);
+  useCountryReset(form, details);
   const { createCloseAction } = useEditorNavigation();
 
+  async function confirmLikelyTypos(newDetails: ContactDetails) {
+    const typos = findLikelyTypos(
+      newDetails,
+      saved,
+      services.clock.getTimeMs(),
+    );
+    return (
+      typos.length === 0 ||
+      confirmations.getState().requestConfirmation({
+        title: 'Is this right?',
+        message: typos.join('\n\n'),
+        confirmLabel: 'Save anyway',
+        cancelLabel: 'Keep editing',
+      })
+    );
+  }
+
   async function saveDetails(newDetails: ContactDetails) {
+    if (!(await confirmLikelyTypos(newDetails))) {
+      return;
+    }
     try {
-      if (isNew) {
-        await logbook.getState().addContact(newDetails, identity);
-      } else if (isDirty) {
-        // Writing an unchanged contact would count it as not yet exported.
+      // Writing only the changes keeps what an import has filled in meanwhile.
+      const changes = findChanges(details, newDetails);
+      if (saved === null) {
         await logbook.getState().saveContact(newDetails, identity);
+      } else if (Object.keys(changes).length > 0) {
+        await logbook.getState().updateContact(saved.id, changes);
       }
       services.haptics.playLightImpact();
       showNotice({ kind: 'success', title: 'Contact saved' });

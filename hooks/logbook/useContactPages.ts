@@ -1,39 +1,56 @@
-import { useCallback, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
 
-import { useQuery } from '@/hooks/useQuery';
 import { useStores } from '@/hooks/useStores';
-import { ContactPager } from '@/services/logbook/ContactPager';
-import type { ContactFilter } from '@/services/logbook/listContacts';
+import {
+  listContacts,
+  type ContactFilter,
+  type ListedContact,
+} from '@/services/logbook/listContacts';
+import { LOGBOOK_QUERY_KEY } from '@/store/logbook/writeLogbook';
 
 /** About five screens of rows. */
 const PAGE_SIZE = 50;
 
-/** Loads the contacts of the memoized `filter` a page at a time, and keeps them current. */
-export function useContactPages(filter: ContactFilter) {
-  const { database, logbook } = useStores();
-  const revision = useStore(logbook, (state) => state.revision);
-  const pager = useMemo(
-    () => new ContactPager(database, filter),
-    [database, filter],
-  );
-  const [request, setRequest] = useState({ filter, itemCount: PAGE_SIZE });
-  const itemCount = request.filter === filter ? request.itemCount : PAGE_SIZE;
-  const pages = useQuery(
-    useCallback(
-      () => pager.loadItems(itemCount, revision),
-      [pager, itemCount, revision],
-    ),
-  );
+/** The items stay with their `filter` while those of a new one load. */
+export interface ContactPages {
+  filter: ContactFilter;
+  items: ListedContact[];
+}
 
-  function loadNextPage() {
-    if (pages.status === 'success' && pages.data.hasMore) {
-      setRequest({
-        filter: pages.data.filter,
-        itemCount: pages.data.items.length + PAGE_SIZE,
-      });
+/** Loads the contacts of `filter` a page at a time, and keeps them current. */
+export function useContactPages(filter: ContactFilter) {
+  const { database } = useStores();
+  const query = useInfiniteQuery({
+    queryKey: [LOGBOOK_QUERY_KEY, 'contacts', filter],
+    queryFn: async ({ pageParam: offset }): Promise<ContactPages> => ({
+      filter,
+      items: await listContacts(database, filter, { offset, limit: PAGE_SIZE }),
+    }),
+    initialPageParam: 0,
+    getNextPageParam: (lastPage, pages) =>
+      lastPage.items.length === PAGE_SIZE ? pages.length * PAGE_SIZE : null,
+    select: joinPages,
+    placeholderData: keepPreviousData,
+    // A list that is shown again starts at its top, and needs only one page.
+    gcTime: 0,
+  });
+
+  function loadNextPage(): void {
+    if (query.hasNextPage) {
+      query.fetchNextPage({ cancelRefetch: false });
     }
   }
 
-  return { ...pages, loadNextPage };
+  return { query, loadNextPage };
+}
+
+function joinPages({ pages }: InfiniteData<ContactPages>): ContactPages {
+  return {
+    filter: pages[0].filter,
+    items: pages.flatMap((page) => page.items),
+  };
 }

@@ -2,6 +2,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 type EditorParams = ReactNavigation.RootParamList['ContactEditor'];
 
+/** Another editor has unsaved edits, and an activation awaits its next contact. */
+const KEPT_ROUTES = ['ContactEditor', 'Activation'];
+
 /** Returns null for a new contact. */
 function getContactId(params: object = {}): unknown {
   return 'contactId' in params ? params.contactId : null;
@@ -34,10 +37,10 @@ export function useEditorNavigation() {
     }
   }
 
-  /** Leads to the Logbook, or one screen back if that would close another editor. */
+  /** Leads to the Logbook, or one screen back if that would close one of KEPT_ROUTES. */
   function createCloseAction() {
     // The tab navigator ignores a params object that it has already handled.
-    return getEarlierRoutes().some((route) => route.name === 'ContactEditor')
+    return getEarlierRoutes().some((route) => KEPT_ROUTES.includes(route.name))
       ? StackActions.pop()
       : StackActions.popTo('Tabs', { screen: 'Logbook' });
   }

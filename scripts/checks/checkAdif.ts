@@ -6,7 +6,8 @@ import { parseArgs } from 'node:util';
 
 import BetterSqlite from 'better-sqlite3';
 
-import type { ImportReport } from '@/core/adif/ImportPlan';
+import { ENCODINGS } from '@/core/adif/encodings';
+import type { ImportReport } from '@/core/adif/ImportReport';
 import { createMemorySource } from '@/core/wav/ByteSource';
 import { openDatabase } from '@/services/database/openDatabase';
 import { exportAdif } from '@/services/logbook/exportAdif';
@@ -15,27 +16,34 @@ import { systemClock } from '@/services/system/systemClock';
 import { reportFailure, resolveArgumentPath } from '@/scripts/node/commandLine';
 import { createNodeSqlConnection } from '@/scripts/node/createNodeSqlConnection';
 
-const USAGE = 'Usage: npm run check:adif -- [--export] FILE.adi...';
+const USAGE =
+  'Usage: npm run check:adif -- [--export] [--encoding NAME] FILE.adi...';
 
-function formatReport(report: ImportReport): string {
+function formatReport({ recordCount, groups }: ImportReport): string {
+  const { added, newlyConfirmed, ...otherGroups } = groups;
   return [
-    `${report.recordCount} records`,
-    `${report.importedCount} imported`,
-    `${report.newlyConfirmedCount} newly confirmed`,
-    ...[...report.skipped, ...report.warnings].map(
-      ({ recordCount, reason }) => `${recordCount} ${reason}`,
+    `${recordCount} records`,
+    `${added?.recordCount ?? 0} imported`,
+    `${newlyConfirmed?.recordCount ?? 0} newly confirmed`,
+    ...Object.entries(otherGroups).map(
+      ([topic, group]) => `${group.recordCount} ${topic}`,
     ),
-    `${report.discardedFieldNames.length} fields not kept`,
   ].join(', ');
 }
 
 async function checkFiles(): Promise<void> {
   const { values, positionals: paths } = parseArgs({
-    options: { export: { type: 'boolean' } },
+    options: { export: { type: 'boolean' }, encoding: { type: 'string' } },
     allowPositionals: true,
   });
   if (paths.length === 0) {
     throw new Error(USAGE);
+  }
+  const encoding = ENCODINGS.find((name) => name === values.encoding);
+  if (values.encoding !== encoding) {
+    throw new Error(
+      `--encoding must be one of ${ENCODINGS.join(', ')}; got ${values.encoding}`,
+    );
   }
   const services = { clock: systemClock, createUuid: randomUUID };
   const database = await openDatabase(async () =>
@@ -44,16 +52,13 @@ async function checkFiles(): Promise<void> {
   const printReport = values.export ? console.error : console.log;
   for (const path of paths) {
     const file = createMemorySource(readFileSync(resolveArgumentPath(path)));
-    const report = await importAdif(services, database, file);
+    const report = await importAdif(services, database, file, { encoding });
     printReport(`${path}: ${formatReport(report)}`);
   }
   if (values.export) {
-    await exportAdif(
-      systemClock,
-      database,
-      { writeBytes: (_offset, bytes) => process.stdout.write(bytes) },
-      { ownCall: '' },
-    );
+    await exportAdif(systemClock, database, {
+      writeBytes: (_offset, bytes) => process.stdout.write(bytes),
+    });
   }
 }
 

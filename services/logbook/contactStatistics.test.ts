@@ -1,9 +1,11 @@
+import { listCountryProgress } from '@/core/logbook/countryProgress';
 import { createLogbookHarness } from '@/test/logbookFixtures';
 
 import {
   getCallsignStatistics,
   getLogbookStatistics,
   getWorkedStatus,
+  listBandSlots,
 } from './contactStatistics';
 
 let database;
@@ -57,4 +59,36 @@ test.each([
   ['JA1XYZ/MM', 'newCall'],
 ])('the status of %s is %s', async (callsign, expected) => {
   expect(await getWorkedStatus(database, callsign)).toBe(expected);
+});
+
+test.each([
+  ['K1ABC', '10m', 'worked'],
+  ['K1ABC', '40m', 'newBand'],
+  ['W6XYZ', '10m', 'newCall'],
+  ['W6XYZ', '40m', 'newBand'],
+  ['JA1XYZ', '40m', 'newCountry'],
+])('the status of %s on %s is %s', async (callsign, band, expected) => {
+  expect(await getWorkedStatus(database, callsign, band)).toBe(expected);
+});
+
+test('lists the countries worked and confirmed by band', async () => {
+  expect(
+    listCountryProgress(await listBandSlots(database), null),
+  ).toMatchObject([
+    { countryName: 'England', isConfirmed: false, slots: [{ band: '20m' }] },
+    {
+      countryName: 'United States',
+      isConfirmed: true,
+      slots: [
+        { band: '160m', isConfirmed: false },
+        { band: '10m', isConfirmed: true },
+      ],
+    },
+  ]);
+});
+
+test('a confirmation counts only on its own band', async () => {
+  expect(
+    listCountryProgress(await listBandSlots(database), '160m'),
+  ).toMatchObject([{ countryName: 'United States', isConfirmed: false }]);
 });

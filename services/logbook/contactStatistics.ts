@@ -1,7 +1,10 @@
 import { lookupCountry } from '@/core/callsign/lookupCountry';
 import { BAND_NAMES } from '@/core/logbook/bands';
 import type { WorkedStatus } from '@/core/logbook/Contact';
+import type { BandSlot } from '@/core/logbook/countryProgress';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
+
+import { createCondition, type ContactSelection } from './listContacts';
 
 export interface LogbookStatistics {
   contactCount: number;
@@ -28,10 +31,39 @@ export async function getLogbookStatistics(
     `SELECT COUNT(*) AS contactCount,
             TOTAL(confirmed) AS confirmedCount,
             COUNT(DISTINCT dxccPrefix) AS countryCount,
-            (SELECT COUNT(*) FROM Contact WHERE isExported = 0) AS unexportedCount
+            TOTAL(exportNumber > (SELECT savedExportNumber FROM LogbookState))
+              AS unexportedCount
      FROM Contact`,
   );
   return statistics;
+}
+
+export async function countContacts(
+  executor: SqlExecutor,
+  selection: ContactSelection,
+): Promise<number> {
+  const { sql, parameters } = createCondition(selection);
+  const [{ contactCount }] = await executor.getRows<{ contactCount: number }>(
+    `SELECT COUNT(*) AS contactCount FROM Contact WHERE ${sql}`,
+    parameters,
+  );
+  return contactCount;
+}
+
+/** Returns each pair of country and band that has a contact. */
+export async function listBandSlots(
+  executor: SqlExecutor,
+): Promise<BandSlot[]> {
+  const rows = await executor.getRows<
+    Omit<BandSlot, 'isConfirmed'> & { confirmed: number }
+  >(
+    `SELECT dxccPrefix, band, MAX(confirmed) AS confirmed FROM Contact
+     WHERE dxccPrefix IS NOT NULL GROUP BY dxccPrefix, band`,
+  );
+  return rows.map(({ confirmed, ...slot }) => ({
+    ...slot,
+    isConfirmed: confirmed === 1,
+  }));
 }
 
 export async function getCallsignStatistics(
@@ -56,21 +88,27 @@ export async function getCallsignStatistics(
   };
 }
 
+/** `band` is the one that the user is on, or null if that is unknown. */
 export async function getWorkedStatus(
   executor: SqlExecutor,
   callsign: string,
+  band: string | null = null,
 ): Promise<WorkedStatus> {
+  const listBands = (column: string, value: string | null) =>
+    executor.getRows<{ band: string | null }>(
+      `SELECT DISTINCT band FROM Contact WHERE ${column} = ?`,
+      [value],
+    );
   const dxccPrefix = lookupCountry(callsign)?.dxccPrefix ?? null;
-  const [{ hasCall, hasCountry }] = await executor.getRows<{
-    hasCall: number;
-    hasCountry: number;
-  }>(
-    `SELECT EXISTS (SELECT 1 FROM Contact WHERE callsign = ?) AS hasCall,
-            EXISTS (SELECT 1 FROM Contact WHERE dxccPrefix = ?) AS hasCountry`,
-    [callsign, dxccPrefix],
-  );
-  if (hasCall) {
-    return 'worked';
+  const callRows = await listBands('callsign', callsign);
+  const isWorked = callRows.length > 0;
+  const rows = isWorked ? callRows : await listBands('dxccPrefix', dxccPrefix);
+  if (rows.length === 0) {
+    return dxccPrefix === null ? 'newCall' : 'newCountry';
   }
-  return hasCountry || dxccPrefix === null ? 'newCall' : 'newCountry';
+  const workedBands = rows.flatMap((row) => row.band ?? []);
+  if (band !== null && workedBands.length > 0 && !workedBands.includes(band)) {
+    return 'newBand';
+  }
+  return isWorked ? 'worked' : 'newCall';
 }

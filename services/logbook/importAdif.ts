@@ -1,139 +1,76 @@
-import { MAX_ADIF_IMPORT_BYTES } from '@/constants/limits';
-import { AdifReader, isAdifText } from '@/core/adif/AdifReader';
-import { EXPORT_TITLE } from '@/core/adif/formatAdif';
-import { ImportPlan, type ImportReport } from '@/core/adif/ImportPlan';
-import { createContact } from '@/core/logbook/Contact';
+import type { Encoding } from '@/core/adif/encodings';
+import type { ImportReport } from '@/core/adif/ImportReport';
 import type { ByteSource } from '@/core/wav/ByteSource';
 import type { Database } from '@/services/database/Database';
-import type { SqlExecutor } from '@/services/database/SqlConnection';
 import type { Services } from '@/services/Services';
-import { TimeSlicer } from '@/services/system/TimeSlicer';
 
+import { AdifFileReader } from './import/AdifFileReader';
+import { ImportWriter } from './import/ImportWriter';
+import { RecordConverter } from './import/RecordConverter';
+import { RecordMatcher } from './import/RecordMatcher';
 import {
-  confirmContacts,
-  CONTACT_BATCH_SIZE,
-  upsertContacts,
-  visitAllContacts,
-} from './contactRepository';
+  runInShortTransactions,
+  type TaskContext,
+} from './import/runInShortTransactions';
+import { cleanUpImport, publishImport } from './import/stagedVersions';
 import type { TransferOptions } from './TransferOptions';
 
-/** Holds about 40 records, which Hermes converts within one time slice. */
-const CHUNK_BYTES = 8192;
-/** Far longer than any logger's header. */
-const PROBE_BYTES = 65_536;
-/** The part of the progress bar that reading takes; writing takes the rest. */
-const READ_PROGRESS_SHARE = 0.7;
-
-export class AdifRefusalError extends Error {
-  constructor(readonly reason: 'tooLarge' | 'notAdif') {
-    super(
-      reason === 'tooLarge'
-        ? `The file exceeds ${MAX_ADIF_IMPORT_BYTES} bytes`
-        : `The first ${PROBE_BYTES} bytes, read as UTF-8, contain no ADIF tag`,
-    );
-  }
-}
-
-/** Reports progress within one phase, then lets other work run if it is due. */
-type Checkpoint = (phaseFraction: number) => Promise<void>;
-
 /**
- * Adds the CW records of `file` to the logbook in one transaction. The file is
- * read before the transaction starts, because a live session's writes wait
- * while it is open.
+ * Merges the CW records of `file` into the logbook, all or nothing. Only one
+ * import may run at a time. Rejects with NotAdifError or NotUtf8Error.
  */
 export async function importAdif(
   { clock, createUuid }: Pick<Services, 'clock' | 'createUuid'>,
   database: Database,
   file: ByteSource,
-  { signal, onProgress }: TransferOptions = {},
+  options: TransferOptions & { encoding?: Encoding } = {},
 ): Promise<ImportReport> {
-  const timeMs = clock.getTimeMs();
-  const plan = new ImportPlan({
-    isOwnExport: probeFile(file).startsWith(EXPORT_TITLE),
-    createContact: (details) =>
-      createContact(details, { id: createUuid(), sessionId: null }, timeMs),
-  });
-  const slicer = new TimeSlicer(clock, signal);
-  const createCheckpoint =
-    (start: number, end: number): Checkpoint =>
-    (phaseFraction) => {
-      onProgress?.(start + phaseFraction * (end - start));
-      return slicer.yieldIfDue();
-    };
+  const reader = new AdifFileReader(file, options.encoding);
+  const context = { clock, database, signal: options.signal };
+  await cleanUpImport(context);
+  try {
+    const report = await stageFile(context, reader, createUuid(), options);
+    await publishImport(database);
+    return report;
+  } finally {
+    // What a full disk leaves is invisible, and the next launch removes it.
+    await cleanUpImport({ clock, database }).catch(() => undefined);
+  }
+}
 
-  await visitAllContacts(database, (contacts) => {
-    contacts.forEach((contact) => plan.addExistingContact(contact));
-    return slicer.yieldIfDue();
-  });
-  await readRecords(file, plan, createCheckpoint(0, READ_PROGRESS_SHARE));
-  await database.runTransaction((transaction) =>
-    applyPlan(
+async function stageFile(
+  context: TaskContext,
+  reader: AdifFileReader,
+  importUuid: string,
+  { onProgress }: TransferOptions,
+): Promise<ImportReport> {
+  const source = { origin: reader.origin, timeMs: context.clock.getTimeMs() };
+  const report: ImportReport = { recordCount: 0, groups: {} };
+  const converter = new RecordConverter(source, report, importUuid);
+  let unwrittenCount = 0;
+
+  /** A record that waits for its match is half done. */
+  function reportProgress(writtenCount: number): void {
+    unwrittenCount -= writtenCount;
+    const unwrittenShare = unwrittenCount / Math.max(1, report.recordCount);
+    onProgress?.(reader.getProgress() * (1 - unwrittenShare / 2));
+  }
+
+  const matcher = new RecordMatcher(
+    context,
+    new ImportWriter(source, report, reportProgress),
+  );
+  await runInShortTransactions(context, async (transaction) => {
+    const records = await converter.convertRecords(
       transaction,
-      plan,
-      timeMs,
-      createCheckpoint(READ_PROGRESS_SHARE, 1),
-    ),
-  );
-  return plan.getReport();
-}
-
-/** Returns the text at the start of `file`, or throws AdifRefusalError. */
-function probeFile(file: ByteSource): string {
-  if (file.getSizeBytes() > MAX_ADIF_IMPORT_BYTES) {
-    throw new AdifRefusalError('tooLarge');
-  }
-  const text = new TextDecoder().decode(file.readBytes(0, PROBE_BYTES));
-  if (!isAdifText(text)) {
-    throw new AdifRefusalError('notAdif');
-  }
-  return text;
-}
-
-async function readRecords(
-  file: ByteSource,
-  plan: ImportPlan,
-  checkpoint: Checkpoint,
-): Promise<void> {
-  const sizeBytes = file.getSizeBytes();
-  const decoder = new TextDecoder();
-  const reader = new AdifReader();
-  for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
-    await checkpoint(offset / sizeBytes);
-    const isLastChunk = offset + CHUNK_BYTES >= sizeBytes;
-    const text = decoder.decode(file.readBytes(offset, CHUNK_BYTES), {
-      stream: !isLastChunk,
-    });
-    for (const record of reader.read(text, isLastChunk)) {
-      plan.addRecord(record, reader.header);
-    }
-  }
-}
-
-async function applyPlan(
-  transaction: SqlExecutor,
-  { newContacts, contactIdsToConfirm }: ImportPlan,
-  timeMs: number,
-  checkpoint: Checkpoint,
-): Promise<void> {
-  const writes = [
-    ...splitIntoBatches(newContacts).map(
-      (contacts) => () => upsertContacts(transaction, contacts),
-    ),
-    ...splitIntoBatches([...contactIdsToConfirm]).map(
-      (contactIds) => () => confirmContacts(transaction, contactIds, timeMs),
-    ),
-  ];
-  for (const [index, write] of writes.entries()) {
-    await checkpoint(index / writes.length);
-    await write();
-  }
-}
-
-function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  return Array.from(
-    { length: Math.ceil(items.length / CONTACT_BATCH_SIZE) },
-    (_, index) =>
-      items.slice(index * CONTACT_BATCH_SIZE, (index + 1) * CONTACT_BATCH_SIZE),
-  );
+      reader.readBatch(),
+    );
+    unwrittenCount += records.length;
+    await matcher.matchRecords(transaction, records, (record) =>
+      converter.hasExportedId(record),
+    );
+    return reader.hasMore();
+  });
+  await matcher.finish();
+  return report;
 }

@@ -1,6 +1,5 @@
 import { createLogbookHarness } from '@/test/logbookFixtures';
 
-import { ContactPager } from './ContactPager';
 import { listContacts } from './listContacts';
 
 let app;
@@ -64,32 +63,60 @@ test.each([
   ]);
 });
 
-describe('ContactPager', () => {
-  const getCallsigns = ({ items }) =>
-    items.map((item) => item.contact.callsign);
+describe('a search for what a row shows or the editor accepts', () => {
+  beforeEach(() =>
+    app.saveContacts(
+      {
+        callsign: 'OZ1AB',
+        band: '2m',
+        freqMHz: 147.03,
+        name: 'Søren',
+        qsoDateUtc: '20260305',
+      },
+      {
+        callsign: 'SP1AB',
+        band: '12m',
+        freqMHz: null,
+        name: 'Łukasz',
+        qsoDateUtc: '20250315',
+      },
+      {
+        callsign: 'G4ABC',
+        band: '60m',
+        freqMHz: 5.3545,
+        timeOnUtc: '2026',
+        references: ['GB-0012'],
+      },
+      {
+        callsign: 'Q1ABC',
+        band: '160m',
+        freqMHz: null,
+        name: 'Mark',
+        qth: 'Gießen',
+        qsoDateUtc: '20260705',
+      },
+    ),
+  );
 
-  test('appends the next page', async () => {
-    const pager = new ContactPager(app.database, { grouping: 'date' });
-    await pager.loadItems(2, 0);
-    expect(getCallsigns(await pager.loadItems(3, 0))).toEqual([
-      'K0ABC',
-      'DL1AB',
-      'EI2AB',
-    ]);
-  });
-
-  test('reloads its pages at a new revision', async () => {
-    const pager = new ContactPager(app.database, { grouping: 'date' });
-    await pager.loadItems(2, 0);
-    await app.saveContacts({ callsign: 'W1AW', timeOnUtc: '2300' });
-    expect(getCallsigns(await pager.loadItems(2, 1))).toEqual([
-      'W1AW',
-      'K0ABC',
-    ]);
-  });
-
-  test('reports the end of the list', async () => {
-    const pager = new ContactPager(app.database, { grouping: 'date' });
-    expect((await pager.loadItems(5, 0)).hasMore).toBe(false);
+  test.each([
+    ['2m', 'OZ1AB'],
+    ['60 M', 'G4ABC'],
+    ['soren', 'OZ1AB'],
+    ['SØREN', 'OZ1AB'],
+    ['lukasz', 'SP1AB'],
+    ['giessen', 'Q1ABC'],
+    ['Mar 2026', 'OZ1AB'],
+    ['5 march', 'OZ1AB'],
+    ['Sat 15 Mar 2025 01:30 UTC', 'SP1AB'],
+    ['20260705', 'Q1ABC'],
+    ['0900', 'DL1AB'],
+    ['7030', 'K0ABC'],
+    ['7,030 MHz', 'K0ABC'],
+    ['5354.5', 'G4ABC'],
+    ['gb0012', 'G4ABC'],
+    ['unknown country', 'Q1ABC'],
+  ])('"%s" finds only %s', async (searchQuery, expected) => {
+    const rows = await listRows({ grouping: 'callsign', searchQuery });
+    expect(rows.map(([, callsign]) => callsign)).toEqual([expected]);
   });
 });

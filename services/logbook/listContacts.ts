@@ -1,22 +1,23 @@
 import type { Contact } from '@/core/logbook/Contact';
-import { splitSearchTerms } from '@/core/logbook/searchText';
+import { parseSearchQuery } from '@/core/logbook/searchText';
+import { convertToTimeMs, MS_PER_DAY } from '@/core/logbook/utcDateTime';
 import type { SqlExecutor, SqlValue } from '@/services/database/SqlConnection';
 
-import {
-  CONTACT_COLUMN_LIST,
-  convertToContact,
-  repeatPlaceholder,
-  type ContactRow,
-} from './contactRows';
+import { convertToContact, type ContactRow } from './contactRows';
 
 export type Grouping = 'date' | 'callsign';
 
-export interface ContactFilter {
-  grouping: Grouping;
+/** Selects every contact if it is empty. */
+export interface ContactSelection {
   /** Words that must all occur in a contact. */
   searchQuery?: string;
-  /** Limits the list to exactly this call sign. */
+  /** Exactly this call sign. */
   callsign?: string;
+  activationId?: string;
+}
+
+export interface ContactFilter extends ContactSelection {
+  grouping: Grouping;
 }
 
 export interface ListedContact {
@@ -32,10 +33,22 @@ interface Condition {
   parameters: SqlValue[];
 }
 
-const NEWEST_FIRST = 'qsoDateUtc DESC, timeOnUtc DESC, rowid DESC';
+const NEWEST_FIRST = 'startTimeMs DESC, versionId DESC';
+/** `membership` tests a contact against the `value` that `getValue` returns. */
 const GROUPINGS = {
-  date: { column: 'qsoDateUtc', order: NEWEST_FIRST },
-  callsign: { column: 'callsign', order: `callsign, ${NEWEST_FIRST}` },
+  date: {
+    column: 'qsoDateUtc',
+    order: NEWEST_FIRST,
+    membership: `startTimeMs >= value AND startTimeMs < value + ${MS_PER_DAY}`,
+    getValue: (qsoDateUtc: string) =>
+      convertToTimeMs({ qsoDateUtc, timeOnUtc: '0000' }),
+  },
+  callsign: {
+    column: 'callsign',
+    order: `callsign, ${NEWEST_FIRST}`,
+    membership: 'callsign = value',
+    getValue: (callsign: string) => callsign,
+  },
 } as const;
 
 /** Returns up to `limit` matching contacts from `offset` on, in group order. */
@@ -44,52 +57,48 @@ export async function listContacts(
   filter: ContactFilter,
   { offset, limit }: { offset: number; limit: number },
 ): Promise<ListedContact[]> {
-  const { column, order } = GROUPINGS[filter.grouping];
+  const { column, order, membership, getValue } = GROUPINGS[filter.grouping];
   const condition = createCondition(filter);
   // A search may read every row, which is fastest in the order of storage.
-  const table = filter.searchQuery ? 'Contact NOT INDEXED' : 'Contact';
+  // The unary plus stops SQLite from reading them in the order of an index.
+  const scanOrder = filter.searchQuery ? `+${order}` : order;
   const rows = await executor.getRows<ContactRow>(
-    `SELECT ${CONTACT_COLUMN_LIST} FROM Contact WHERE rowid IN (
-       SELECT rowid FROM ${table} WHERE ${condition.sql}
-       ORDER BY ${order} LIMIT ? OFFSET ?
-     ) ORDER BY ${order}`,
+    `SELECT * FROM Contact WHERE versionId IN (
+       SELECT versionId FROM Contact WHERE ${condition.sql}
+       ORDER BY ${scanOrder} LIMIT ? OFFSET ?
+     ) ORDER BY +${order}`,
     [...condition.parameters, limit, offset],
   );
   const groupKeys = [...new Set(rows.map((row) => row[column]))];
-  const groupSizes = await countByGroup(executor, column, groupKeys, condition);
+  const groups = await executor.getRows<{ size: number }>(
+    `SELECT (
+       SELECT COUNT(*) FROM Contact WHERE ${membership} AND ${condition.sql}
+     ) AS size FROM json_each(?) ORDER BY key`,
+    [
+      ...condition.parameters,
+      JSON.stringify(groupKeys.map((key) => getValue(key))),
+    ],
+  );
   return rows.map((row) => ({
     contact: convertToContact(row),
     groupKey: row[column],
-    groupSize: groupSizes.get(row[column]) ?? 0,
+    groupSize: groups[groupKeys.indexOf(row[column])].size,
   }));
 }
 
-function createCondition({
-  searchQuery = '',
-  callsign,
-}: ContactFilter): Condition {
-  const parameters = splitSearchTerms(searchQuery);
+/** Returns the WHERE clause of `selection` for the Contact view. */
+export function createCondition(selection: ContactSelection): Condition {
+  const terms = parseSearchQuery(selection.searchQuery ?? '');
+  const parameters = terms.flat();
   // Unlike LIKE, instr gives no character of a term a special meaning.
-  const clauses = parameters.map(() => 'instr(searchText, ?)');
-  if (callsign !== undefined) {
-    clauses.push('callsign = ?');
-    parameters.push(callsign);
+  const clauses = terms.map(
+    (term) => `(${term.map(() => 'instr(searchText, ?)').join(' OR ')})`,
+  );
+  for (const column of ['callsign', 'activationId'] as const) {
+    if (selection[column] !== undefined) {
+      clauses.push(`${column} = ?`);
+      parameters.push(selection[column]);
+    }
   }
   return { sql: clauses.join(' AND ') || 'TRUE', parameters };
-}
-
-async function countByGroup(
-  executor: SqlExecutor,
-  column: string,
-  groupKeys: string[],
-  condition: Condition,
-): Promise<Map<string, number>> {
-  const groups = await executor.getRows<{ groupKey: string; size: number }>(
-    `SELECT ${column} AS groupKey, COUNT(*) AS size FROM Contact
-     WHERE ${column} IN (${repeatPlaceholder(groupKeys.length)})
-       AND ${condition.sql}
-     GROUP BY ${column}`,
-    [...groupKeys, ...condition.parameters],
-  );
-  return new Map(groups.map(({ groupKey, size }) => [groupKey, size]));
 }

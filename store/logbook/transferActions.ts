@@ -1,115 +1,79 @@
+import { cleanUpImport } from '@/services/logbook/import/stagedVersions';
 import {
-  importPickedFile,
-  writeExportFile,
-} from '@/services/logbook/adifFiles';
-import { markContactsExported } from '@/services/logbook/contactRepository';
-import { getLogbookStatistics } from '@/services/logbook/contactStatistics';
-import type { TransferOptions } from '@/services/logbook/TransferOptions';
+  describeLogFile,
+  describeUploadFile,
+  type ExportFile,
+} from '@/services/logbook/writeExportFile';
+import { SerialQueue } from '@/services/system/SerialQueue';
 import { CancellationError } from '@/services/system/TimeSlicer';
-import { increaseRevision } from '@/store/increaseRevision';
-import type { Notice } from '@/store/noticeStore';
-import { roundProgress } from '@/store/roundProgress';
-import type { StoreContext } from '@/store/StoreContext';
 
+import { exportFile, exportLog } from './exportFile';
+import { importFile } from './importFile';
 import type {
-  LogbookStore,
+  LogbookContext,
   TransferActions,
   TransferKind,
 } from './logbookState';
-import {
-  describeExportFailure,
-  describeImportFailure,
-  EXPORT_SAVED_QUESTION,
-} from './transferMessages';
+import type { Transfer } from './runWithProgress';
+import { describeFailure } from './transferMessages';
 
-interface Transfer extends StoreContext {
-  store: LogbookStore;
-  signal: AbortSignal;
-}
+type RunTransfer = (transfer: Transfer) => Promise<void>;
 
+/** Also removes, in the background, what an import left when the app was killed. */
 export function createTransferActions(
-  context: StoreContext,
-  store: LogbookStore,
+  context: LogbookContext,
 ): TransferActions {
+  const { database, notices, services } = context;
+  const queue = new SerialQueue();
   let controller: AbortController | null = null;
+  let pendingCount = 0;
+  // If this fails, the rows stay invisible and the next import tries again.
+  queue.enqueue(() =>
+    cleanUpImport({ database, clock: services.clock }).catch(() => undefined),
+  );
 
-  async function runExclusively(
-    run: (transfer: Transfer) => Promise<void>,
-    describeFailure: (error: unknown) => Notice,
-  ): Promise<void> {
-    if (controller !== null) {
-      return;
-    }
-    controller = new AbortController();
-    try {
-      await run({ ...context, store, signal: controller.signal });
-    } catch (error) {
-      if (!(error instanceof CancellationError)) {
-        context.notices.getState().showNotice(describeFailure(error));
+  function enqueueTransfer(kind: TransferKind, run: RunTransfer) {
+    pendingCount++;
+    return queue.enqueue(async () => {
+      controller = new AbortController();
+      try {
+        await run({ ...context, signal: controller.signal });
+      } catch (error) {
+        if (!(error instanceof CancellationError)) {
+          notices.getState().showNotice(describeFailure(kind, error));
+        }
+      } finally {
+        pendingCount--;
       }
-    } finally {
-      controller = null;
+    });
+  }
+
+  /** Ignores a second tap. */
+  async function startIfIdle(kind: TransferKind, run: RunTransfer) {
+    if (pendingCount === 0) {
+      await enqueueTransfer(kind, run);
     }
   }
 
+  const startExport = (file: ExportFile) =>
+    startIfIdle('export', (transfer) => exportFile(transfer, file));
+
   return {
-    importLog: () => runExclusively(importLog, describeImportFailure),
-    exportLog: () => runExclusively(exportLog, describeExportFailure),
+    importLog: () => startIfIdle('import', importPickedFile),
+    importFile: (file) =>
+      enqueueTransfer('import', (transfer) => importFile(transfer, file)),
+    exportLog: () => startIfIdle('export', exportLog),
+    exportSearchResult: (searchQuery) =>
+      startExport(describeLogFile(services.clock.getTimeMs(), searchQuery)),
+    exportActivation: (activation, reference) =>
+      startExport(describeUploadFile(activation, reference)),
     cancelTransfer: () => controller?.abort(),
   };
 }
 
-async function importLog(transfer: Transfer): Promise<void> {
-  const { services, database, store } = transfer;
-  const file = await services.filePicker.pickFile('any');
-  if (file === null) {
-    return;
-  }
-  const report = await runWithProgress(transfer, 'import', (options) =>
-    importPickedFile(services, database, file.uri, options),
-  );
-  store.setState({ importReport: { ...report, fileName: file.name } });
-  increaseRevision(store);
-}
-
-async function exportLog(transfer: Transfer): Promise<void> {
-  const { services, database, settings, confirmations, store } = transfer;
-  const exportTimeMs = services.clock.getTimeMs();
-  const { ownCall } = settings.getState().values;
-  const uri = await runWithProgress(transfer, 'export', (options) =>
-    writeExportFile(services, database, { ...options, ownCall }),
-  );
-  await services.sharing.shareFile(uri);
-
-  // The share sheet does not report whether the user cancelled it.
-  const { unexportedCount } = await getLogbookStatistics(database);
-  if (
-    unexportedCount > 0 &&
-    (await confirmations.getState().requestConfirmation(EXPORT_SAVED_QUESTION))
-  ) {
-    await markContactsExported(database, exportTimeMs);
-    increaseRevision(store);
-  }
-}
-
-async function runWithProgress<Result>(
-  { services, store, signal }: Transfer,
-  kind: TransferKind,
-  run: (options: TransferOptions) => Promise<Result>,
-): Promise<Result> {
-  function onProgress(fraction: number): void {
-    const progress = roundProgress(fraction);
-    if (progress !== store.getState().activeTransfer?.progress) {
-      store.setState({ activeTransfer: { kind, progress } });
-    }
-  }
-
-  onProgress(0);
-  services.keepAwake.activate('logbook');
-  try {
-    return await run({ signal, onProgress });
-  } finally {
-    services.keepAwake.deactivate('logbook');
-    store.setState({ activeTransfer: null });
+async function importPickedFile(transfer: Transfer): Promise<void> {
+  const file = await transfer.services.filePicker.pickFile('any');
+  if (file !== null) {
+    await importFile(transfer, file);
   }
 }

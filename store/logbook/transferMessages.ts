@@ -1,11 +1,7 @@
-import { BYTES_PER_MB, MAX_ADIF_IMPORT_BYTES } from '@/constants/limits';
-import { AdifRefusalError } from '@/services/logbook/importAdif';
+import { NotAdifError } from '@/services/logbook/import/AdifFileReader';
 import type { Notice } from '@/store/noticeStore';
 
-const REFUSAL_MESSAGES: Record<AdifRefusalError['reason'], string> = {
-  tooLarge: `It is larger than ${MAX_ADIF_IMPORT_BYTES / BYTES_PER_MB} MB. Export only the CW contacts, or a few years at a time.`,
-  notAdif: 'It is not an ADIF log. Choose an .adi file saved as UTF-8 text.',
-};
+import type { TransferKind } from './logbookState';
 
 export const EXPORT_SAVED_QUESTION = {
   title: 'Did you save or send the file?',
@@ -15,21 +11,20 @@ export const EXPORT_SAVED_QUESTION = {
   cancelLabel: 'Not yet',
 };
 
-export function describeImportFailure(error: unknown): Notice {
+export function describeFailure(kind: TransferKind, error: unknown): Notice {
+  if (kind === 'export') {
+    return {
+      kind: 'error',
+      title: 'Log not exported',
+      message: 'Check the free storage and try again.',
+    };
+  }
   return {
     kind: 'error',
     title: 'File not imported',
     message:
-      error instanceof AdifRefusalError
-        ? REFUSAL_MESSAGES[error.reason]
+      error instanceof NotAdifError
+        ? 'It is not an ADIF log. Export an .adi file, not ADX, CSV or Cabrillo.'
         : 'Your logbook is unchanged. Check the free storage and try again.',
-  };
-}
-
-export function describeExportFailure(): Notice {
-  return {
-    kind: 'error',
-    title: 'Log not exported',
-    message: 'Check the free storage and try again.',
   };
 }

@@ -13,14 +13,27 @@ import {
 } from '@/theme/tokens';
 
 interface BandPickerProps {
+  /** The initial `value` is offered too. */
+  bands: string[];
+  /** Adds a first option with this label, whose value is null. */
+  nullLabel?: string;
   value: string | null;
   /** Receives null when the selected band is tapped again. */
   onChange: (band: string | null) => void;
 }
 
-export function BandPicker({ value, onChange }: BandPickerProps) {
+export function BandPicker({
+  bands,
+  nullLabel,
+  value,
+  onChange,
+}: BandPickerProps) {
   const listRef = useRef<ScrollView>(null);
   const [initialBand] = useState(value);
+  const bandOptions = BAND_NAMES.filter(
+    (band) => band === initialBand || bands.includes(band),
+  );
+  const options = nullLabel ? [null, ...bandOptions] : bandOptions;
 
   function scrollToOption({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const x = Math.max(0, layout.x - layout.width);
@@ -38,13 +51,14 @@ export function BandPicker({ value, onChange }: BandPickerProps) {
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      {BAND_NAMES.map((band) => {
+      {options.map((band) => {
+        const label = band ?? nullLabel;
         const isSelected = band === value;
         return (
           <Touchable
-            key={band}
+            key={label}
             role="radio"
-            aria-label={band}
+            aria-label={label}
             aria-checked={isSelected}
             onPress={() => onChange(isSelected ? null : band)}
             onLayout={band === initialBand ? scrollToOption : undefined}
@@ -54,7 +68,7 @@ export function BandPicker({ value, onChange }: BandPickerProps) {
               variant="monoCaption"
               color={isSelected ? 'accent' : 'textSecondary'}
             >
-              {band}
+              {label}
             </AppText>
           </Touchable>
         );

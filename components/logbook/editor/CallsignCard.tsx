@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
-import { CountryLine } from '@/components/logbook/CountryLine';
 import { parseCallsign } from '@/core/callsign/parseCallsign';
 import type { ContactFormValues } from '@/core/logbook/contactForm';
 import { spacing, TOUCH_TARGET_SIZE, typography } from '@/theme/tokens';
 
+import { CountryField } from './CountryField';
 import { FormTextField } from './FormTextField';
 
 /** The call sign field, with its country as the user types. */
@@ -34,7 +34,7 @@ export function CallsignCard() {
             The country fills in as you type.
           </AppText>
         ) : (
-          <CountryLine callsign={text} />
+          <CountryField callsign={text} />
         )}
         {callsign && (
           <IconButton

@@ -2,15 +2,17 @@ import { FormProvider, Controller } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
+import { HeaderButton } from '@/components/HeaderButton';
 import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/SwitchRow';
-import type { ContactDraft } from '@/hooks/logbook/useContactDraft';
+import type { EditorDraft } from '@/hooks/logbook/useContactDraft';
 import { useContactForm } from '@/hooks/logbook/useContactForm';
 
 import { CallsignCard } from './CallsignCard';
 import { FieldPair } from './FieldPair';
 import { FormTextField } from './FormTextField';
+import { ImportedFieldsCard } from './ImportedFieldsCard';
+import { OptionalFields } from './OptionalFields';
 import { TuningCard } from './TuningCard';
 
 /** Separators are optional in a date and a time, so digits are enough. */
@@ -24,7 +26,7 @@ const RST_FIELD_PROPS = {
 
 interface ContactFormProps {
   title: string;
-  draft: ContactDraft;
+  draft: EditorDraft;
 }
 
 export function ContactForm({ title, draft }: ContactFormProps) {
@@ -35,10 +37,11 @@ export function ContactForm({ title, draft }: ContactFormProps) {
       title={title}
       isScrollable
       actions={
-        !draft.isNew && (
-          <IconButton
+        draft.saved && (
+          <HeaderButton
             icon="trash-outline"
-            label="Delete contact"
+            label="Delete"
+            accessibilityLabel="Delete contact"
             color="error"
             onPress={deleteContact}
           />
@@ -76,7 +79,7 @@ export function ContactForm({ title, draft }: ContactFormProps) {
             />
           </FieldPair>
         </Card>
-        <TuningCard offeredTuning={draft.isNew ? draft.details : null} />
+        <TuningCard offeredTuning={draft.saved ? null : draft.details} />
         <Card>
           <FormTextField
             name="name"
@@ -104,6 +107,8 @@ export function ContactForm({ title, draft }: ContactFormProps) {
             )}
           />
         </Card>
+        <OptionalFields initial={draft.details} />
+        {draft.saved && <ImportedFieldsCard contact={draft.saved} />}
       </FormProvider>
     </Screen>
   );

@@ -1,18 +1,17 @@
-import { useController, type FieldPathByValue } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from '@/components/TextField';
-import type { ContactFormValues } from '@/core/logbook/contactForm';
 
 interface FormTextFieldProps extends TextFieldProps {
-  name: FieldPathByValue<ContactFormValues, string>;
+  name: string;
 }
 
-/** A TextField bound to one value of the surrounding contact form. */
+/** A TextField bound to one value of the surrounding form. */
 export function FormTextField({ name, ...textFieldProps }: FormTextFieldProps) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController<ContactFormValues, typeof name>({ name });
+  } = useController<Record<string, string>>({ name });
   return (
     <TextField
       {...textFieldProps}

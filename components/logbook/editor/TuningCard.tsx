@@ -5,24 +5,24 @@ import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { formatMegahertz } from '@/components/logbook/contactText';
 import { SettingRow } from '@/components/SettingRow';
-import { findBandName } from '@/core/logbook/bands';
+import { COMMON_BAND_NAMES, findBandName } from '@/core/logbook/bands';
 import type { Tuning } from '@/core/logbook/Contact';
-import type { ContactFormValues } from '@/core/logbook/contactForm';
+import type { TuningFormValues } from '@/core/logbook/formFields';
 import { parseFrequency } from '@/core/logbook/parseFrequency';
 
 import { BandPicker } from './BandPicker';
 import { FormTextField } from './FormTextField';
 
 interface TuningCardProps {
-  /** What a new contact took over from the previous one. */
+  /** What a new contact took over from the previous one or the activation. */
   offeredTuning: Tuning | null;
 }
 
 /** The frequency as it will be saved, or a list of bands while there is none. */
 export function TuningCard({ offeredTuning }: TuningCardProps) {
-  const text = useWatch<ContactFormValues, 'frequency'>({ name: 'frequency' });
+  const text = useWatch<TuningFormValues, 'frequency'>({ name: 'frequency' });
   const { value: pickedBand, onChange: pickBand } = useController<
-    ContactFormValues,
+    TuningFormValues,
     'band'
   >({ name: 'band' }).field;
   const hasText = text.trim() !== '';
@@ -46,7 +46,13 @@ export function TuningCard({ offeredTuning }: TuningCardProps) {
             : describeTuning(tuning, offeredTuning)
         }
       />
-      {!hasText && <BandPicker value={pickedBand} onChange={pickBand} />}
+      {!hasText && (
+        <BandPicker
+          bands={COMMON_BAND_NAMES}
+          value={pickedBand}
+          onChange={pickBand}
+        />
+      )}
       <Divider />
       <SettingRow title="Mode">
         <Badge label="CW" />
@@ -61,7 +67,7 @@ function describeTuning(
 ): string {
   const origin =
     freqMHz === offered?.freqMHz && band === offered.band
-      ? ' · same as your last contact'
+      ? ' · as last used'
       : '';
   if (freqMHz === null) {
     return band

@@ -1,0 +1,48 @@
+import { writeDetails } from '@/core/adif/contactFields';
+import { findEntity } from '@/core/callsign/entities';
+
+import type { Contact, ContactDetails, ContactMetadata } from './Contact';
+
+/** Completes `details` with the country of its `dxccCode` or call sign. */
+export function createContact(
+  details: ContactDetails,
+  metadata: ContactMetadata,
+): Contact {
+  const entity = findEntity(details);
+  return {
+    ...details,
+    id: metadata.id,
+    sessionId: metadata.sessionId,
+    activationId: metadata.activationId,
+    importedRecord: metadata.importedRecord,
+    createdAt: metadata.createdAt,
+    updatedAt: metadata.updatedAt,
+    countryName: entity?.countryName ?? null,
+    dxccPrefix: entity?.dxccPrefix ?? null,
+    mode: 'CW',
+  };
+}
+
+/** Returns `contact` after the user has made `changes` at `timeMs`. */
+export function editContact(
+  contact: Contact,
+  changes: Partial<ContactDetails>,
+  timeMs: number,
+): Contact {
+  const details = { ...contact, ...changes };
+  const { importedRecord } = contact;
+  return createContact(details, {
+    ...contact,
+    importedRecord: importedRecord && {
+      ...importedRecord,
+      fields: writeDetails(details, importedRecord.fields),
+    },
+    updatedAt: getNextUpdatedAt(contact, timeMs),
+  });
+}
+
+/** Increases even if the clock does not, since import keeps the later version. */
+export function getNextUpdatedAt(contact: Contact, timeMs: number): string {
+  const minTimeMs = Date.parse(contact.updatedAt) + 1;
+  return new Date(Math.max(timeMs, minTimeMs)).toISOString();
+}

@@ -1,0 +1,154 @@
+import {
+  COUNTING_RULES,
+  type Activation,
+  type ActivationDetails,
+  type CountedContact,
+} from '@/core/logbook/activation';
+import { getProgramme } from '@/core/logbook/references';
+import { getUtcDateTime } from '@/core/logbook/utcDateTime';
+import type { SqlExecutor } from '@/services/database/SqlConnection';
+
+import { splitList, type ContactRow } from './contactRows';
+
+export interface RunningActivation extends ActivationDetails {
+  id: string;
+  /** Since the Unix epoch. */
+  startTimeMs: number;
+}
+
+export interface ActivationSummary {
+  id: string;
+  isRunning: boolean;
+  references: string[];
+  /** YYYYMMDD. */
+  firstDateUtc: string;
+  contactCount: number;
+}
+
+type WithReferenceList<Value> = Omit<Value, 'references'> & {
+  referenceList: string;
+};
+
+export async function getRunningActivation(
+  executor: SqlExecutor,
+): Promise<RunningActivation | null> {
+  const rows = await executor.getRows<WithReferenceList<RunningActivation>>(
+    'SELECT * FROM RunningActivation',
+  );
+  return rows.map(splitReferenceList)[0] ?? null;
+}
+
+/** Null ends the running activation. */
+export async function setRunningActivation(
+  transaction: SqlExecutor,
+  activation: RunningActivation | null,
+): Promise<void> {
+  await transaction.run('DELETE FROM RunningActivation');
+  if (activation) {
+    const { id, ownCall, references, freqMHz, band, startTimeMs } = activation;
+    await transaction.run(
+      `INSERT INTO RunningActivation
+         (id, ownCall, referenceList, freqMHz, band, startTimeMs)
+       VALUES (?, ?, ?, ?, ?, ?)`,
+      [id, ownCall, references.join(), freqMHz, band, startTimeMs],
+    );
+  }
+}
+
+/** Returns the running activation, then those that have contacts, newest first. */
+export async function listActivations(
+  executor: SqlExecutor,
+): Promise<ActivationSummary[]> {
+  const running = await getRunningActivation(executor);
+  const rows = await executor.getRows<WithReferenceList<ActivationSummary>>(
+    `SELECT activationId AS id,
+            GROUP_CONCAT(DISTINCT ownReferenceList) AS referenceList,
+            MIN(qsoDateUtc) AS firstDateUtc,
+            COUNT(*) AS contactCount
+     FROM Contact WHERE activationId IS NOT NULL
+     GROUP BY activationId ORDER BY firstDateUtc DESC, MAX(versionId) DESC`,
+  );
+  const ended = rows
+    .filter((row) => row.id !== running?.id)
+    .map((row) => ({ ...splitReferenceList(row), isRunning: false }));
+  if (running === null) {
+    return ended;
+  }
+  const runningSummary = {
+    id: running.id,
+    isRunning: true,
+    references: running.references,
+    firstDateUtc: getUtcDateTime(running.startTimeMs).qsoDateUtc,
+    contactCount: rows.find((row) => row.id === running.id)?.contactCount ?? 0,
+  };
+  return [runningSummary, ...ended];
+}
+
+/** Returns null if the activation is not running and has no contacts. */
+export async function getActivation(
+  executor: SqlExecutor,
+  activationId: string,
+): Promise<Activation | null> {
+  const running = await getRunningActivation(executor);
+  const isRunning = running?.id === activationId;
+  const ended = await describeByContacts(executor, activationId);
+  const stored = isRunning ? running : ended;
+  if (stored === null) {
+    return null;
+  }
+  const { startTimeMs, ...details } = stored;
+  const firstDateUtc = getUtcDateTime(
+    ended?.startTimeMs ?? startTimeMs,
+  ).qsoDateUtc;
+  const activation = { ...details, isRunning, firstDateUtc };
+  return {
+    ...activation,
+    contacts: await listCountedContacts(executor, activation),
+  };
+}
+
+async function describeByContacts(
+  executor: SqlExecutor,
+  activationId: string,
+): Promise<RunningActivation | null> {
+  const rows = await executor.getRows<WithReferenceList<RunningActivation>>(
+    `SELECT activationId AS id, MAX(ownCall) AS ownCall,
+            GROUP_CONCAT(DISTINCT ownReferenceList) AS referenceList,
+            NULL AS freqMHz, NULL AS band, MIN(startTimeMs) AS startTimeMs
+     FROM Contact WHERE activationId = ? GROUP BY activationId`,
+    [activationId],
+  );
+  return rows.map(splitReferenceList)[0] ?? null;
+}
+
+async function listCountedContacts(
+  executor: SqlExecutor,
+  { id, references, firstDateUtc }: Omit<Activation, 'contacts'>,
+): Promise<CountedContact[]> {
+  const firstDates = references.map((reference) => [
+    reference,
+    COUNTING_RULES[getProgramme(reference)].period === 'allVisits'
+      ? ''
+      : firstDateUtc,
+  ]);
+  const conditions = firstDates.map(
+    () => ' OR (instr(ownReferenceList, ?) AND qsoDateUtc >= ?)',
+  );
+  const rows = await executor.getRows<ContactRow>(
+    `SELECT activationId, callsign, band, qsoDateUtc, ownReferenceList
+     FROM Contact
+     WHERE activationId IS NOT NULL AND (activationId = ?${conditions.join('')})`,
+    [id, ...firstDates.flat()],
+  );
+  return rows.map(({ ownReferenceList, ...row }) => ({
+    ...row,
+    ownReferences: splitList(ownReferenceList),
+  }));
+}
+
+function splitReferenceList<Row extends { referenceList: string }>({
+  referenceList,
+  ...row
+}: Row) {
+  return { ...row, references: splitList(referenceList) };
+}

@@ -1,0 +1,203 @@
+import type { MatchRank } from '@/core/adif/rankMatch';
+import type { Contact } from '@/core/logbook/Contact';
+import { convertToTimeMs } from '@/core/logbook/utcDateTime';
+import type { SqlExecutor } from '@/services/database/SqlConnection';
+import {
+  CONTACT_BATCH_SIZE,
+  convertToContact,
+  JSON_LIST,
+  type ContactRow,
+} from '@/services/logbook/contactRows';
+
+/** A record of the file, as the contact that it would add. */
+export interface IncomingContact {
+  recordNumber: number;
+  contact: Contact;
+}
+
+/** A record, and a contact of the log that it may describe. */
+export interface Pairing extends IncomingContact {
+  existing: Contact;
+  versionId: number;
+}
+
+/** For the `json_each` of createProbes. A window includes all of its last minute. */
+const IS_CANDIDATE = `callsign = probe.value ->> 0
+  AND startTimeMs BETWEEN probe.value ->> 1 AND (probe.value ->> 2) + 59999
+  AND versionId NOT IN MatchedVersion`;
+const RANK_ORDER = 'distanceMs, differenceCount, recordNumber, versionId';
+
+/** Returns for each key whether this is its first use in the import. */
+export async function registerKeys(
+  transaction: SqlExecutor,
+  keys: string[],
+): Promise<boolean[]> {
+  if (keys.length === 0) {
+    return [];
+  }
+  const rows = await transaction.getRows<{ key: string }>(
+    `INSERT OR IGNORE INTO ImportedKey SELECT * FROM ${JSON_LIST} RETURNING key`,
+    [JSON.stringify(keys)],
+  );
+  const newKeys = new Set(rows.map((row) => row.key));
+  return keys.map((key) => newKeys.delete(key));
+}
+
+export function pairById(
+  transaction: SqlExecutor,
+  records: IncomingContact[],
+): Promise<Pairing[]> {
+  const ids = records.map((record) => record.contact.id);
+  return pairRecords(transaction, records, 'Contact.id = probe.value', ids);
+}
+
+/** Pairs each record with every unmatched contact of its call within `windowMs`. */
+export function pairByTime(
+  transaction: SqlExecutor,
+  records: IncomingContact[],
+  windowMs: number,
+): Promise<Pairing[]> {
+  const probes = createProbes(records, windowMs);
+  return pairRecords(transaction, records, IS_CANDIDATE, probes);
+}
+
+/** Returns the records for which pairByTime would find a contact. */
+export async function filterPairable(
+  transaction: SqlExecutor,
+  records: IncomingContact[],
+  windowMs: number,
+): Promise<IncomingContact[]> {
+  const rows = await transaction.getRows<{ key: number }>(
+    `SELECT key FROM json_each(?) AS probe
+     WHERE EXISTS (SELECT 1 FROM Contact WHERE ${IS_CANDIDATE})`,
+    [JSON.stringify(createProbes(records, windowMs))],
+  );
+  return rows.map((row) => records[row.key]);
+}
+
+function createProbes(records: IncomingContact[], windowMs: number) {
+  return records.map(({ contact }) => {
+    const minuteMs = convertToTimeMs(contact);
+    return [contact.callsign, minuteMs - windowMs, minuteMs + windowMs];
+  });
+}
+
+/** `probes` has one item for each record, which `condition` reads as `probe`. */
+async function pairRecords(
+  transaction: SqlExecutor,
+  records: IncomingContact[],
+  condition: string,
+  probes: unknown[],
+): Promise<Pairing[]> {
+  if (records.length === 0) {
+    return [];
+  }
+  const rows = await transaction.getRows<ContactRow & { key: number }>(
+    `SELECT probe.key, Contact.*
+     FROM json_each(?) AS probe CROSS JOIN Contact ON ${condition}`,
+    [JSON.stringify(probes)],
+  );
+  return rows.map((row) => ({
+    ...records[row.key],
+    existing: convertToContact(row),
+    versionId: row.versionId,
+  }));
+}
+
+export async function deferRecords(
+  transaction: SqlExecutor,
+  records: IncomingContact[],
+): Promise<void> {
+  if (records.length > 0) {
+    await transaction.run(
+      `INSERT INTO DeferredRecord VALUES ${records.map(() => '(?, ?)').join()}`,
+      records.flatMap(({ recordNumber, contact }) => [
+        recordNumber,
+        JSON.stringify(contact),
+      ]),
+    );
+  }
+}
+
+/** Returns the next batch of the records that have no match yet. */
+export async function listDeferredRecords(
+  transaction: SqlExecutor,
+  afterRecordNumber: number,
+): Promise<IncomingContact[]> {
+  const rows = await transaction.getRows<DeferredRow>(
+    `SELECT * FROM DeferredRecord WHERE recordNumber > ?
+     ORDER BY recordNumber LIMIT ${CONTACT_BATCH_SIZE}`,
+    [afterRecordNumber],
+  );
+  return rows.map(convertDeferredRow);
+}
+
+export async function addCandidateMatches(
+  transaction: SqlExecutor,
+  matches: (Pairing & MatchRank)[],
+): Promise<void> {
+  if (matches.length === 0) {
+    return;
+  }
+  const rows = matches.map((match) => [
+    match.distanceMs,
+    match.differenceCount,
+    match.recordNumber,
+    match.versionId,
+  ]);
+  await transaction.run(
+    `INSERT INTO CandidateMatch (${RANK_ORDER})
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}
+
+/**
+ * Removes a batch of the best-ranked candidates. Returns those whose record
+ * and contact were both unmatched, or null if there were no candidates.
+ */
+export async function takeBestCandidates(
+  transaction: SqlExecutor,
+): Promise<Pairing[] | null> {
+  const batch = `SELECT ${RANK_ORDER} FROM CandidateMatch
+    ORDER BY ${RANK_ORDER} LIMIT ${CONTACT_BATCH_SIZE}`;
+  const rows = await transaction.getRows<ContactRow & DeferredRow>(
+    `SELECT * FROM (${batch})
+     CROSS JOIN DeferredRecord USING (recordNumber)
+     CROSS JOIN Contact USING (versionId)
+     WHERE versionId NOT IN MatchedVersion ORDER BY ${RANK_ORDER}`,
+  );
+  const removedCount = await transaction.run(
+    `DELETE FROM CandidateMatch WHERE (${RANK_ORDER}) IN (${batch})`,
+  );
+  if (removedCount === 0) {
+    return null;
+  }
+  return rows.map((row) => ({
+    ...convertDeferredRow(row),
+    existing: convertToContact(row),
+    versionId: row.versionId,
+  }));
+}
+
+export async function deleteDeferredRecords(
+  transaction: SqlExecutor,
+  records: IncomingContact[],
+): Promise<void> {
+  await transaction.run(
+    `DELETE FROM DeferredRecord WHERE recordNumber IN ${JSON_LIST}`,
+    [JSON.stringify(records.map((record) => record.recordNumber))],
+  );
+}
+
+interface DeferredRow {
+  recordNumber: number;
+  contactJson: string;
+}
+
+function convertDeferredRow(row: DeferredRow): IncomingContact {
+  return {
+    recordNumber: row.recordNumber,
+    contact: JSON.parse(row.contactJson),
+  };
+}

@@ -1,0 +1,230 @@
+import {
+  countByTopic,
+  createAdifText,
+  createLogbookHarness,
+} from '@/test/logbookFixtures';
+
+let app;
+
+beforeEach(async () => {
+  app = await createLogbookHarness();
+});
+
+const listValues = async (name) =>
+  (await app.getContacts()).map((contact) => contact[name]);
+
+describe('the records of one file', () => {
+  test('are separate contacts if any field differs', async () => {
+    expect(await app.importRecords({ TX_PWR: '5' }, { TX_PWR: '10' })).toEqual({
+      added: 2,
+    });
+  });
+
+  test('are one contact if they are identical, in any order of fields', async () => {
+    expect(
+      await app.importRecords(
+        { NAME: 'Al', QTH: 'Rome' },
+        { QTH: 'Rome', NAME: 'Al' },
+      ),
+    ).toEqual({ added: 1, repeated: 1 });
+  });
+
+  test('each find their own contact in a second import', async () => {
+    await app.importRecords({ NAME: 'Al' }, {}, { NAME: 'Ed' });
+    await app.importRecords(
+      { TX_PWR: '5' },
+      { NAME: 'Ed', TX_PWR: '5' },
+      { NAME: 'Al', TX_PWR: '5' },
+    );
+    expect((await listValues('name')).sort()).toEqual(['', 'Al', 'Ed']);
+  });
+});
+
+describe('a record', () => {
+  test.each([
+    ['30 minutes later', {}, { TIME_ON: '020059' }],
+    [
+      'after midnight',
+      { QSO_DATE: '20270107', TIME_ON: '2358' },
+      { TIME_ON: '0003' },
+    ],
+    ['with the band that it lacks', { BAND: '' }, { BAND: '40m' }],
+    [
+      'with one of its parks',
+      { POTA_REF: 'US-0001,US-0002' },
+      { SIG_INFO: 'K-0002' },
+    ],
+    [
+      'with its county spelled another way',
+      { CNTY: 'FL,St. Lucie' },
+      { CNTY: 'SAINT LUCIE' },
+    ],
+    [
+      'with a portable own call',
+      { STATION_CALLSIGN: 'W9XYZ' },
+      { STATION_CALLSIGN: 'W9XYZ/P' },
+    ],
+  ])('%s confirms the contact', async (_case, existing, incoming) => {
+    await app.importRecords(existing);
+    await app.importRecords({ ...incoming, LOTW_QSL_RCVD: 'Y' });
+    expect(await listValues('confirmed')).toEqual([true]);
+  });
+
+  test.each([
+    ['31 minutes later', {}, { TIME_ON: '0201' }],
+    ['on another band', {}, { BAND: '40m' }],
+    ['with another call', {}, { CALL: 'K1ABD' }],
+    ['with another park', { SIG_INFO: 'US-0001' }, { POTA_REF: 'US-0002' }],
+    [
+      'from another park',
+      { MY_SIG_INFO: 'US-0001' },
+      { MY_SIG_INFO: 'US-0002' },
+    ],
+    ['with another county', { CNTY: 'FL,Lee' }, { CNTY: 'FL,Collier' }],
+    [
+      'of another own station',
+      { STATION_CALLSIGN: 'W9XYZ' },
+      { STATION_CALLSIGN: 'W1AW' },
+    ],
+    [
+      'on the next UTC day of an activation',
+      { QSO_DATE: '20270107', TIME_ON: '2358', MY_POTA_REF: 'US-0001' },
+      { TIME_ON: '0001', MY_POTA_REF: 'US-0001' },
+    ],
+  ])('%s is another contact', async (_case, existing, incoming) => {
+    await app.importRecords(existing);
+    expect(await app.importRecords(incoming)).toEqual({ added: 1 });
+  });
+
+  test('matches only the nearest contact', async () => {
+    await app.saveContacts(
+      { timeOnUtc: '0110' },
+      { timeOnUtc: '0135' },
+      { timeOnUtc: '0150' },
+    );
+    await app.importRecords({ QSL_RCVD: 'Y' });
+    expect(await listValues('confirmed')).toEqual([false, true, false]);
+  });
+
+  test('leaves a contact to a nearer record later in the file', async () => {
+    await app.saveContacts({ timeOnUtc: '0130' });
+    await app.importRecords(
+      { TIME_ON: '0110', NAME: 'Far' },
+      { TIME_ON: '0132', NAME: 'Near' },
+    );
+    expect(await app.getContacts()).toMatchObject([
+      { timeOnUtc: '0110', name: 'Far' },
+      { timeOnUtc: '0130', name: 'Near' },
+    ]);
+  });
+});
+
+describe('a match', () => {
+  test('fills empty fields and keeps the others', async () => {
+    await app.saveContacts({ name: 'Bob' });
+    await app.importRecords({
+      TIME_ON: '013045',
+      NAME: 'Robert',
+      QTH: 'Boston',
+      TX_PWR: '5',
+    });
+    expect(await app.exportRecords()).toMatchObject([
+      {
+        TIME_ON: '013045',
+        NAME: 'Bob',
+        QTH: 'Boston',
+        TX_PWR: '5',
+        RST_RCVD: '579',
+      },
+    ]);
+  });
+
+  test('reports a value that it did not take', async () => {
+    await app.saveContacts({ name: 'Bob' });
+    expect(await app.importRecords({ NAME: 'Robert' })).toEqual({
+      unchanged: 1,
+      otherValues: 1,
+    });
+  });
+
+  test('never clears Confirmed', async () => {
+    await app.saveContacts({ confirmed: true });
+    await app.importRecords({ QSL_RCVD: 'N' });
+    expect(await listValues('confirmed')).toEqual([true]);
+  });
+
+  test('keeps the references of two programmes that both use SIG_INFO', async () => {
+    await app.importRecords({ SIG: 'POTA', SIG_INFO: 'US-0001' });
+    await app.importRecords({ SIG: 'WWFF', SIG_INFO: 'KFF-0001' });
+    expect(await listValues('references')).toEqual([['US-0001', 'KFF-0001']]);
+  });
+
+  test('from a LoTW report is not a paper card', async () => {
+    await app.saveContacts({});
+    await app.importFile(
+      `<PROGRAMID:4>LoTW\n<EOH>${createAdifText([{ QSL_RCVD: 'Y' }])}`,
+    );
+    expect(await app.exportRecords()).toMatchObject([
+      { QSL_RCVD: 'N', LOTW_QSL_RCVD: 'Y' },
+    ]);
+  });
+});
+
+describe('an export of the app', () => {
+  let olderBytes;
+  let newerBytes;
+
+  beforeEach(async () => {
+    const phone = await createLogbookHarness();
+    await phone.saveContacts({ id: 'a', callsign: 'K1ABD', notes: 'Wrong' });
+    olderBytes = (await phone.exportFile()).bytes;
+    await phone.logbook
+      .getState()
+      .updateContact('a', { callsign: 'K1ABC', notes: '' });
+    newerBytes = (await phone.exportFile()).bytes;
+  });
+
+  test('updates the older version of a contact', async () => {
+    await app.importFile(olderBytes);
+    expect(countByTopic(await app.importFile(newerBytes))).toEqual({
+      updated: 1,
+    });
+    expect(await app.getContacts()).toMatchObject([
+      { id: 'a', callsign: 'K1ABC', notes: '' },
+    ]);
+  });
+
+  test('leaves the newer version of a contact', async () => {
+    await app.importFile(newerBytes);
+    await app.importFile(olderBytes);
+    expect(await app.getContacts()).toMatchObject([
+      { callsign: 'K1ABC', notes: '' },
+    ]);
+  });
+
+  test('keeps a confirmation that only the older version has', async () => {
+    await app.importFile(olderBytes);
+    await app.importRecords({ CALL: 'K1ABD', LOTW_QSL_RCVD: 'Y' });
+    await app.importFile(
+      Buffer.from(newerBytes).toString().replace('>2027-', '>2028-'),
+    );
+    expect(await app.getContacts()).toMatchObject([
+      { callsign: 'K1ABC', confirmed: true },
+    ]);
+  });
+
+  test('gives a new ID to a copy of a record with another call', async () => {
+    const text = Buffer.from(newerBytes).toString();
+    await app.importFile(text + text.replace('K1ABC', 'G4ABC'));
+    expect(new Set(await listValues('id')).size).toBe(2);
+  });
+
+  test('from version 1.0 is exported again as valid ADIF', async () => {
+    await app.importFile(
+      `Zerobeat logbook\n${createAdifText([{ COMMENT: 'QRP\n5 W' }])}`,
+    );
+    expect(await app.exportRecords()).toMatchObject([
+      { COMMENT: 'QRP 5 W', NOTES: 'QRP\r\n5 W' },
+    ]);
+  });
+});
