@@ -2,8 +2,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { RootStackParamList } from './routes';
 import { AboutScreen } from './screens/AboutScreen';
+import { ActivationEditorScreen } from './screens/ActivationEditorScreen';
+import { ActivationScreen } from './screens/ActivationScreen';
+import { ActivationsScreen } from './screens/ActivationsScreen';
 import { CallsignDetailScreen } from './screens/CallsignDetailScreen';
 import { ContactEditorScreen } from './screens/ContactEditorScreen';
+import { CountriesScreen } from './screens/CountriesScreen';
 import { GlossaryScreen } from './screens/GlossaryScreen';
 import { LicensesScreen } from './screens/LicensesScreen';
 import { RecordingsScreen } from './screens/RecordingsScreen';
@@ -21,6 +25,13 @@ export function RootNavigator() {
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="CallsignDetail" component={CallsignDetailScreen} />
       <Stack.Screen name="ContactEditor" component={ContactEditorScreen} />
+      <Stack.Screen name="Countries" component={CountriesScreen} />
+      <Stack.Screen name="Activations" component={ActivationsScreen} />
+      <Stack.Screen name="Activation" component={ActivationScreen} />
+      <Stack.Screen
+        name="ActivationEditor"
+        component={ActivationEditorScreen}
+      />
       <Stack.Screen name="Glossary" component={GlossaryScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

@@ -38,7 +38,6 @@ export const MAX_MESSAGE_LENGTH = 500;
 export const BYTES_PER_MB = 1_000_000;
 /** Audio is not saved while the disk has less free space than this. */
 export const MIN_FREE_BYTES = 200 * BYTES_PER_MB;
-export const MAX_ADIF_IMPORT_BYTES = 50 * BYTES_PER_MB;
 
 export const MS_PER_MINUTE = 60_000;
 /** A WAV file is read in chunks, so only its transcript needs memory. */

@@ -8,7 +8,7 @@ import { useStores } from './useStores';
 
 /** Runs the memoized `query`, and again at each revision of the named store. */
 export function useDatabaseQuery<Data>(
-  storeName: 'logbook' | 'recordings',
+  storeName: 'recordings',
   query: (executor: SqlExecutor) => Promise<Data>,
 ) {
   const stores = useStores();
