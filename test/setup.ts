@@ -34,3 +34,12 @@ console.warn = (message, ...details) => {
     printWarning(message, ...details);
   }
 };
+
+// Where Node's Buffer exists, this library takes Expo's TextDecoder for Node's.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding.js');
+  globalThis.Buffer = nodeBuffer;
+  return library;
+});
