@@ -31,7 +31,6 @@ export function createRecordingsStore(
   });
 
   return createStore<RecordingsState>((_set, _get, store) => ({
-    revision: 0,
     activeImport: null,
     latestImport: null,
     ...createImportActions(context, store),

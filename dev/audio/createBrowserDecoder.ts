@@ -3,7 +3,7 @@ import { readAudioBuffer } from '@/services/device/audio/readAudioBuffer';
 
 import { decodeAudioBytes } from './decodeAudioBytes';
 
-export function createBrowserDecoder(_?: unknown): CompressedAudioDecoder {
+export function createBrowserDecoder(): CompressedAudioDecoder {
   return {
     decodeBytes: async (bytes) =>
       readAudioBuffer(await decodeAudioBytes(bytes)),

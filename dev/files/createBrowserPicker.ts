@@ -4,11 +4,11 @@ import type { FilePicker } from '@/services/files/FilePicker';
 import { openBrowserFile } from './openBrowserFile';
 
 /** The phone's picker, which in a browser returns a File. */
-export function createBrowserPicker(_?: unknown): FilePicker {
+export function createBrowserPicker(): FilePicker {
   return {
     async pickFile(kind) {
       const file = (await pickDocument(kind))?.file;
-      return file ? { ...(await openBrowserFile(file)), uri: '' } : null;
+      return file ? openBrowserFile(file) : null;
     },
   };
 }

@@ -16,6 +16,6 @@ export const filePicker: FilePicker = {
       Platform.OS === 'android'
         ? await openContentUri(uri)
         : openTemporaryCopy(uri);
-    return { ...file, name, uri };
+    return { ...file, name };
   },
 };

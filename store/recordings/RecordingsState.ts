@@ -4,8 +4,6 @@ import type { SessionSummary } from '@/core/recordings/Session';
 import type { ExternalFile } from '@/services/files/ExternalFile';
 
 export interface RecordingsState {
-  /** @deprecated Unused. */
-  revision: number;
   /** `progress` is 0 to 1. */
   activeImport: { fileName: string; progress: number } | null;
   /** The newest session that was imported since launch. */

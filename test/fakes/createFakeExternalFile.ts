@@ -2,5 +2,5 @@
 export function createFakeExternalFile(fileStore, name, bytes) {
   const uri = fileStore.getUri('external', name);
   fileStore.setFileBytes(uri, bytes);
-  return { ...fileStore.openForReading(uri), name, uri };
+  return { ...fileStore.openForReading(uri), name };
 }
