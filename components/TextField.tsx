@@ -34,7 +34,7 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-const CODE_INPUT_PROPS: TextInputProps = {
+export const CODE_INPUT_PROPS: TextInputProps = {
   autoCapitalize: 'characters',
   autoComplete: 'off',
   autoCorrect: false,
