@@ -43,7 +43,7 @@ describe('session', () => {
     await app.playText('CQ DE K1ABC');
     app.getState().clear();
     await app.getState().stop();
-    expect(app.getState()).toMatchObject({ lines: [], callsigns: [] });
+    expect(app.getState()).toMatchObject({ lines: [], chipCalls: [] });
     expect(await app.getRows('Session')).toMatchObject([
       { transcript: 'CQ DE K1ABC' },
     ]);
@@ -61,14 +61,14 @@ describe('session', () => {
 
   test('a lock that is 45 Hz off a station snaps to it', async () => {
     const app = await createListeningHarness();
-    app.getState().setLockedTone(655);
+    app.getState().followTone(655, 60);
     await app.playText('CQ TEST', { snrDb: 0 });
     expect(app.getState().signal.toneHz).toBeCloseTo(700, -1);
   });
 
   test('a locked tone copies a station 10 dB under a neighbour 100 Hz away', async () => {
     const app = await createListeningHarness();
-    app.getState().setLockedTone(690);
+    app.getState().followTone(690, 60);
     await app.playText('CQ CQ DE K1ABC K', {
       interference: [
         {
@@ -88,7 +88,7 @@ describe('settings during a session', () => {
     const app = await createListeningHarness();
     app.updateSettings({ ownCall: 'W9XYZ' });
     await app.playText('W9XYZ DE K1ABC');
-    expect(app.getState().callsigns).toEqual(['K1ABC']);
+    expect(app.getChips()).toEqual(['K1ABC']);
   });
 
   test('the input source moves capture to the adapter', async () => {
@@ -149,7 +149,7 @@ describe('own transmission', () => {
     const app = await createDecoderHarness();
     app.getState().beginTransmission();
     app.getState().endTransmission('UR 449');
-    expect(app.getState().recentWords).toHaveLength(2);
+    expect(app.getState().transcript.overs).toMatchObject([{ text: 'UR 449' }]);
     expect(app.getLineTexts()).toEqual([]);
   });
 

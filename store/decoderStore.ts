@@ -1,20 +1,25 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { DecodedWord } from '@/core/decoder/types';
-import { parseTranscript } from '@/core/transcript/text';
+import { buildTranscript } from '@/core/transcript/buildTranscript';
+import { selectOvers } from '@/core/transcript/selectOvers';
+import type {
+  Over,
+  SignalReading,
+  TranscriptWord,
+} from '@/core/transcript/types';
 import { DecodingController } from '@/services/decoding/DecodingController';
+import { watchFaultEnd } from '@/services/decoding/watchFaultEnd';
+import { readSessionContent } from '@/services/recordings/sessionContentRepository';
+import type { Services } from '@/services/Services';
 import type { Unsubscribe } from '@/services/system/Unsubscribe';
 
 import { confirmSpeakerOutput } from './confirmSpeakerOutput';
 import { createDecodingListener } from './decoder/createDecodingListener';
-import {
-  extendTranscript,
-  INITIAL_STATE,
-  type DecoderState,
-} from './decoder/decoderState';
+import { INITIAL_STATE, type DecoderState } from './decoder/decoderState';
+import { TranscriptPresenter } from './decoder/TranscriptPresenter';
 import type { StoreContext } from './StoreContext';
 
-type WordListener = (word: DecodedWord) => void;
+type WordListener = (word: TranscriptWord) => void;
 
 /** No action rejects: a failure becomes `fault` or a notice. */
 interface DecoderActions {
@@ -27,13 +32,17 @@ interface DecoderActions {
   playSample(): Promise<void>;
   /** Clears the screen. The Session keeps its text. */
   clear(): void;
-  /** Null returns to following the strongest signal. */
-  setLockedTone(toneHz: number | null): void;
+  /** Shows all of a station's text, also after Stop. Null is automatic. */
+  followStation(stationId: number | null): void;
+  /** Follows the nearest signal, or the next one to appear at `toneHz`. */
+  followTone(toneHz: number, toleranceHz: number): void;
+  /** Resolves to the transcript's overs, with those cleared or dropped. */
+  loadShownOvers(): Promise<Over[]>;
   /** Mutes decoding and recording, also of a session that starts later. */
   beginTransmission(): void;
-  /** Adds `sentText` to the open session, and unmutes after a short hold. */
-  endTransmission(sentText: string): void;
-  /** Reports each final word of every session, but not of the sample. */
+  /** Adds `sentText` to the transcript, and unmutes after a short hold. */
+  endTransmission(sentText: string, signal?: SignalReading): void;
+  /** Reports each final word of every station, but not of the sample. */
   addWordListener(listener: WordListener): Unsubscribe;
 }
 
@@ -43,36 +52,72 @@ export function createDecoderStore(context: StoreContext): DecoderStore {
   const { services, database, settings, notices } = context;
   const wordListeners = new Set<WordListener>();
 
-  return createStore<DecoderState & DecoderActions>((set, get) => {
+  const store = createStore<DecoderState & DecoderActions>((set, get) => {
+    const presenter = new TranscriptPresenter(
+      services.clock.getTimeMs(),
+      settings.getState().values.ownCall,
+      set,
+    );
     const controller = new DecodingController(
       services,
       database,
       settings.getState().values,
       createDecodingListener({
-        appLifecycle: services.appLifecycle,
+        presenter,
         getState: get,
         setState: set,
         showNotice: notices.getState().showNotice,
-        onSessionWord: (word) =>
-          wordListeners.forEach((listener) => listener(word)),
+        onReceivedWord(word) {
+          if (get().sessionId !== null) {
+            wordListeners.forEach((listener) => listener(word));
+          }
+        },
       }),
     );
-    settings.subscribe(({ values }) => controller.applySettings(values));
+    settings.subscribe(({ values }) => {
+      controller.applySettings(values);
+      presenter.setOwnCall(values.ownCall);
+    });
+    services.appLifecycle.addForegroundListener((isForeground) => {
+      controller.setDisplayed(isForeground);
+      presenter.setDisplayed(isForeground);
+    });
 
     return {
       ...INITIAL_STATE,
 
       start: () => controller.startSession(),
       resume: () => controller.resumeCapture(),
-      clear: () => set({ lines: [], callsigns: [] }),
+      clear: () => presenter.clear(),
       beginTransmission: () => controller.beginTransmission(),
+      followTone: (toneHz, toleranceHz) =>
+        controller.execute({ type: 'followTone', toneHz, toleranceHz }),
 
-      endTransmission(sentText) {
-        controller.endTransmission(sentText);
+      followStation(stationId) {
+        controller.execute({ type: 'followStation', stationId });
+        presenter.followStation(stationId);
+      },
+
+      async loadShownOvers() {
+        const { transcript, transcriptSessionId, followedStationId } = get();
+        if (transcript.trimmedUntilMs < 0 || transcriptSessionId === null) {
+          return selectOvers(transcript, followedStationId);
+        }
+        const { words } = await readSessionContent(
+          database,
+          transcriptSessionId,
+        );
+        return selectOvers(
+          buildTranscript(words, transcript),
+          followedStationId,
+        );
+      },
+
+      endTransmission(text, signal) {
+        const sent = { text, toneHz: signal?.toneHz, wpm: signal?.wpm };
+        controller.endTransmission(sent);
         if (get().sessionId === null) {
-          // A reply after Stop still determines the report that is logged.
-          const words = parseTranscript(sentText, 'tx');
-          set({ recentWords: extendTranscript(get(), words).recentWords });
+          presenter.addHiddenText(sent, services.clock.getTimeMs());
         }
       },
 
@@ -87,15 +132,28 @@ export function createDecoderStore(context: StoreContext): DecoderStore {
         }
       },
 
-      setLockedTone(lockedToneHz) {
-        controller.setLockedTone(lockedToneHz);
-        set({ lockedToneHz });
-      },
-
       addWordListener(listener) {
         wordListeners.add(listener);
         return () => wordListeners.delete(listener);
       },
     };
+  });
+  clearEndedFaults(services, store);
+  return store;
+}
+
+/** An open session clears its own fault, when capture resumes. */
+function clearEndedFaults(services: Services, store: DecoderStore): void {
+  const getIdleFault = ({ status, fault }: DecoderState) =>
+    status === 'idle' ? fault : null;
+  let stopWatching: Unsubscribe | null = null;
+  store.subscribe((state, previous) => {
+    const fault = getIdleFault(state);
+    if (fault !== getIdleFault(previous)) {
+      stopWatching?.();
+      stopWatching =
+        fault &&
+        watchFaultEnd(services, fault, () => store.setState({ fault: null }));
+    }
   });
 }

@@ -34,6 +34,7 @@ export async function createDecoderHarness(services = createFakeServices()) {
     updateSettings: stores.settings.getState().updateSettings,
     getLineTexts: () =>
       getState().lines.map((line) => getDisplayedText(line.words)),
+    getChips: () => getState().chipCalls.map(({ callsign }) => callsign),
     getNoticeTitle: () => stores.notices.getState().latestNotice?.title,
     getRows: (table) => stores.database.getRows(`SELECT * FROM ${table}`),
   };

@@ -19,7 +19,7 @@ function withLatestSession(action) {
 export const RECORDING_EVENTS = {
   importFile(app) {
     app.services.filePicker.setNextFile('tone.wav', WAV_BYTES);
-    app.recordings.getState().importFile();
+    app.recordings.getState().pickAndImportFile();
   },
   cancelImport: (app) => app.recordings.getState().cancelImport(),
   startAutocorrect: withLatestSession((app, session) =>

@@ -16,7 +16,6 @@ export function startRecorder({ services, database }, options = {}) {
   return new SessionRecorder(services, database, {
     source: 'mic',
     isAudioEnabled: () => true,
-    getSignalSummary: () => ({ wpm: 20, toneHz: 700 }),
     onSavingState: () => {},
     ...options,
   });
@@ -31,7 +30,16 @@ export async function recordSession(
   const recorder = startRecorder(app, options);
   parseTranscript(text).forEach((word, index) => {
     recorder.appendAudio(createTone(1));
-    recorder.appendWords([{ ...word, atMs: index * 1000 + 500 }]);
+    recorder.appendWords([
+      {
+        ...word,
+        atMs: index * 1000 + 500,
+        endMs: index * 1000 + 900,
+        stationId: 0,
+        toneHz: 700,
+        wpm: 20,
+      },
+    ]);
   });
   await recorder.finish();
   return findSession(app.database, recorder.sessionId);

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
@@ -17,6 +19,8 @@ export function CaptureFaultBanner({ fault }: { fault: CaptureFault }) {
   const { decoder, services } = useStores();
   const isPaused = useDecoder((state) => state.status === 'paused');
   const hasLargeText = useHasLargeText();
+
+  useNoticeWhileHidden(fault);
 
   function getAdvice() {
     if (fault === 'permissionDenied') {
@@ -52,6 +56,22 @@ export function CaptureFaultBanner({ fault }: { fault: CaptureFault }) {
       />
     </ScrollView>
   );
+}
+
+/** Tells a user who is on another screen that decoding has stopped. */
+function useNoticeWhileHidden(fault: CaptureFault): void {
+  const navigation = useNavigation();
+  const { notices } = useStores();
+  useEffect(() => {
+    if (!navigation.isFocused()) {
+      notices.getState().showNotice({
+        kind: 'warning',
+        title: TITLES[fault],
+        message:
+          'Nothing is being decoded or recorded. Decode says what to do.',
+      });
+    }
+  }, [fault, navigation, notices]);
 }
 
 const styles = StyleSheet.create({

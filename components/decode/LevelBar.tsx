@@ -7,6 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { ROW_DURATION_MS } from '@/core/waterfall/waterfall';
+import { useSetting } from '@/hooks/useSetting';
 import { useStores } from '@/hooks/useStores';
 import { colors, radii, spacing } from '@/theme/tokens';
 
@@ -17,6 +18,7 @@ const TIMING = { duration: ROW_DURATION_MS };
 /** The level of the followed tone, with a marker where space turns to mark. */
 export function LevelBar() {
   const { decoder } = useStores();
+  const [isAutomatic] = useSetting('autoGain');
   const level = useSharedValue(0);
   const threshold = useSharedValue(decoder.getState().signal.threshold);
 
@@ -42,10 +44,12 @@ export function LevelBar() {
     <View
       accessible
       role="img"
-      aria-label="Signal level and threshold"
+      aria-label={`Signal level and ${isAutomatic ? 'threshold' : 'manual threshold'}`}
       style={styles.row}
     >
-      <PanelText>Level</PanelText>
+      <PanelText color={isAutomatic ? 'textMuted' : 'warning'}>
+        {isAutomatic ? 'Level' : 'Manual gain'}
+      </PanelText>
       <View style={styles.track}>
         <Animated.View style={[styles.fill, fillStyle]} />
         <Animated.View style={[styles.marker, markerStyle]} />

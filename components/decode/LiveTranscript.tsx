@@ -1,41 +1,40 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { IconButton } from '@/components/IconButton';
-import { TranscriptLineView } from '@/components/transcript/TranscriptLineView';
-import type { GlossaryTerm } from '@/core/glossary/types';
-import { appendWords } from '@/core/transcript/lines';
-import type { TranscriptLine } from '@/core/transcript/types';
+import {
+  OverLineView,
+  type OverLineViewProps,
+} from '@/components/transcript/OverLineView';
+import { PauseMarker } from '@/components/transcript/PauseMarker';
+import { appendProvisionalWords } from '@/core/transcript/appendProvisionalWords';
+import { insertPauses } from '@/core/transcript/overLines';
+import type { OverLine, Pause } from '@/core/transcript/types';
 import { useAutoScroll } from '@/hooks/decode/useAutoScroll';
 import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useStores } from '@/hooks/useStores';
 import { isShowingSample } from '@/store/decoder/decoderState';
-import { colors, radii, spacing, type TextVariant } from '@/theme/tokens';
+import { colors, radii, spacing } from '@/theme/tokens';
 
 import { PanelText } from './PanelText';
+import { SampleNextSteps } from './SampleNextSteps';
 
-interface LiveTranscriptProps {
-  variant?: TextVariant;
-  onTermPress: (term: GlossaryTerm) => void;
-}
+type Item = OverLine | Pause;
+type LineProps = Omit<OverLineViewProps, 'line'>;
+type LiveTranscriptProps = Pick<
+  LineProps,
+  'variant' | 'onTermPress' | 'onOverPress'
+>;
 
 /** The list holds the settled lines, so only its footer renders as text arrives. */
-export function LiveTranscript({ variant, onTermPress }: LiveTranscriptProps) {
-  const settledLines = useDecoder(
-    useShallow((state) => state.lines.slice(0, -1)),
-  );
-  const { isFollowing, resumeFollowing, listProps } =
-    useAutoScroll<TranscriptLine>();
-  const renderLine = useCallback(
-    ({ item }: { item: TranscriptLine }) => (
-      <TranscriptLineView
-        line={item}
-        variant={variant}
-        onTermPress={onTermPress}
-      />
-    ),
-    [variant, onTermPress],
+export function LiveTranscript(props: LiveTranscriptProps) {
+  const items = useSettledItems();
+  const { isFollowing, resumeFollowing, listProps } = useAutoScroll<Item>();
+  const renderListItem = useCallback(
+    ({ item }: { item: Item }) => <ItemView item={item} {...props} />,
+    [props],
   );
 
   return (
@@ -43,13 +42,12 @@ export function LiveTranscript({ variant, onTermPress }: LiveTranscriptProps) {
       <FlashList
         {...listProps}
         aria-label="Transcript"
-        data={settledLines}
-        keyExtractor={getLineKey}
-        renderItem={renderLine}
+        data={items}
+        keyExtractor={getItemKey}
+        renderItem={renderListItem}
         ListHeaderComponent={HeaderNote}
-        ListFooterComponent={
-          <GrowingLines variant={variant} onTermPress={onTermPress} />
-        }
+        ListFooterComponent={<GrowingLines {...props} />}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
       {!isFollowing && (
@@ -66,28 +64,53 @@ export function LiveTranscript({ variant, onTermPress }: LiveTranscriptProps) {
   );
 }
 
-/** The last line and the provisional words, which may begin another line. */
-function GrowingLines(lineProps: LiveTranscriptProps) {
-  const lastLines = useDecoder(useShallow((state) => state.lines.slice(-1)));
-  const provisionalWords = useDecoder((state) => state.provisionalWords);
+/** Returns everything before the last line. */
+function useSettledItems(): Item[] {
+  const lines = useDecoder(useShallow((state) => state.lines.slice(0, -1)));
+  const pauses = useDecoder(
+    useShallow((state) =>
+      state.transcript.pauses.slice(0, state.lines.at(-1)?.over.pauseCount),
+    ),
+  );
+  return useMemo(() => insertPauses(lines, pauses), [lines, pauses]);
+}
+
+/** The last line and the provisional words, which may begin other lines. */
+function GrowingLines(props: LiveTranscriptProps) {
+  const { decoder } = useStores();
+  const lastLine = useDecoder((state) => state.lines.at(-1));
+  const provisionalWords = useDecoder((state) => state.shownProvisionalWords);
+  const pauses = useDecoder((state) => state.transcript.pauses);
+  // Read without a subscription, which would render for every station's words.
+  const { transcript } = decoder.getState();
+  const lines = appendProvisionalWords(lastLine, provisionalWords, transcript);
   return (
     <View>
-      {appendWords(lastLines, provisionalWords).map((line) => (
-        <TranscriptLineView
-          key={line.id}
-          line={line}
+      {insertPauses(lines, pauses).map((item) => (
+        <ItemView
+          key={getItemKey(item)}
+          item={item}
           provisionalWords={provisionalWords}
-          {...lineProps}
+          {...props}
         />
       ))}
+      <SampleNextSteps />
     </View>
+  );
+}
+
+function ItemView({ item, ...lineProps }: LineProps & { item: Item }) {
+  return 'over' in item ? (
+    <OverLineView line={item} {...lineProps} />
+  ) : (
+    <PauseMarker pause={item} />
   );
 }
 
 function HeaderNote() {
   const isSample = useDecoder(isShowingSample);
-  const hasDroppedLines = useDecoder((state) => state.lines[0]?.id > 0);
-  if (!isSample && !hasDroppedLines) {
+  const hasEarlierText = useDecoder((state) => state.hasEarlierText);
+  if (!isSample && !hasEarlierText) {
     return null;
   }
   return (
@@ -97,8 +120,8 @@ function HeaderNote() {
   );
 }
 
-function getLineKey(line: TranscriptLine): string {
-  return String(line.id);
+function getItemKey(item: Item): string {
+  return 'over' in item ? item.key : `pause.${item.startTimeMs}`;
 }
 
 const styles = StyleSheet.create({

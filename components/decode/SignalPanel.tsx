@@ -1,30 +1,64 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { MAX_ROW_COUNT } from '@/core/waterfall/waterfall';
 import { useDecoder } from '@/hooks/decode/useDecoder';
 import { useIsCompact } from '@/hooks/decode/useIsCompact';
 import { SAVING_NOTICES } from '@/store/decoder/decoderNotices';
 import { getDisplayedToneHz } from '@/store/decoder/decoderState';
-import { spacing } from '@/theme/tokens';
+import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { InputIndicator } from './InputIndicator';
 import { LevelBar } from './LevelBar';
 import { PanelText } from './PanelText';
 import { Waterfall } from './Waterfall';
+import { ROW_HEIGHT } from './WaterfallPlot';
 
 const PLOT_HEIGHT = 56;
+const TALL_PLOT_HEIGHT = MAX_ROW_COUNT * ROW_HEIGHT;
+const LABEL_ROW_COUNT = 2;
+const TALL_LABEL_ROW_COUNT = 4;
 
-export function SignalPanel() {
+/** `isCollapsed` leaves one line: the level and the readouts. */
+export function SignalPanel({ isCollapsed = false }) {
   const isCompact = useIsCompact();
+  const [isTall, setIsTall] = useState(false);
+  if (isCollapsed) {
+    return (
+      <Card glow="accent" style={[styles.readouts, styles.collapsedPanel]}>
+        <View style={styles.level}>
+          <LevelBar />
+        </View>
+        <SignalReadouts />
+      </Card>
+    );
+  }
+  const plotHeight = isTall ? TALL_PLOT_HEIGHT : PLOT_HEIGHT;
   return (
     <Card glow="accent" style={isCompact ? styles.compactPanel : styles.panel}>
       <View style={styles.readouts}>
         <InputIndicator />
         <SignalReadouts />
       </View>
-      <Waterfall plotHeight={isCompact ? PLOT_HEIGHT / 2 : PLOT_HEIGHT} />
-      <LevelBar />
+      <Waterfall
+        plotHeight={isCompact ? plotHeight / 2 : plotHeight}
+        maxLabelRowCount={isTall ? TALL_LABEL_ROW_COUNT : LABEL_ROW_COUNT}
+      />
+      <View style={styles.footer}>
+        <View style={styles.level}>
+          <LevelBar />
+        </View>
+        <Touchable
+          aria-label={isTall ? 'Shorter waterfall' : 'Taller waterfall'}
+          onPress={() => setIsTall(!isTall)}
+          style={styles.heightButton}
+        >
+          <Icon name={isTall ? 'contract-outline' : 'expand-outline'} />
+        </Touchable>
+      </View>
       <SavingWarning />
     </Card>
   );
@@ -33,7 +67,7 @@ export function SignalPanel() {
 function SignalReadouts() {
   const wpm = useDecoder(({ signal }) => signal.wpm && Math.round(signal.wpm));
   const toneHz = useDecoder(getDisplayedToneHz);
-  const isLocked = useDecoder((state) => state.lockedToneHz !== null);
+  const isLocked = useDecoder((state) => state.followedStationId !== null);
   return (
     <>
       <Readout label="Speed" value={wpm} unit="WPM" />
@@ -89,15 +123,32 @@ function SavingWarning() {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  panel: { gap: 0, paddingTop: spacing.sm, paddingBottom: 0 },
   compactPanel: {
-    gap: spacing.xs,
+    gap: 0,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
+    paddingBottom: 0,
+  },
+  collapsedPanel: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    // The button's touch target overlaps the axis and the card's padding.
+    marginVertical: -spacing.xs,
+    marginRight: -spacing.md,
+  },
+  level: { flex: 1 },
+  heightButton: {
+    width: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   readouts: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  warning: { marginTop: spacing.xs },
+  warning: { marginBottom: spacing.sm },
   warningText: { flex: 1 },
 });

@@ -1,42 +1,110 @@
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Card } from '@/components/Card';
-import { GlossarySheet } from '@/components/transcript/GlossarySheet';
-import type { GlossaryTerm } from '@/core/glossary/types';
+import { StationList } from '@/components/stations/StationList';
+import { ViewSwitch, type SessionView } from '@/components/stations/ViewSwitch';
 import { useDecoder } from '@/hooks/decode/useDecoder';
-import { useIsCompact } from '@/hooks/decode/useIsCompact';
-import { hasText } from '@/store/decoder/decoderState';
+import { useStores } from '@/hooks/useStores';
+import {
+  getFollowedLabel,
+  getKeyingStationIds,
+} from '@/store/decoder/decoderState';
 import { colors } from '@/theme/tokens';
 
-import { LiveTranscript } from './LiveTranscript';
-import { TranscriptPlaceholder } from './TranscriptPlaceholder';
+import { TranscriptContent } from './TranscriptContent';
 
+/** A lower card needs all its height for the newest three lines. */
+const MIN_HEIGHT_WITH_SWITCH = 150;
+
+/** The transcript and, once there is more than one conversation, the stations. */
 export function TranscriptCard() {
-  const isCompact = useIsCompact();
-  const isEmpty = !useDecoder(hasText);
-  const [selectedTerm, setSelectedTerm] = useState<GlossaryTerm | null>(null);
+  const { decoder } = useStores();
+  const [view, setView] = useState<SessionView>('transcript');
+  const [hasRoom, setHasRoom] = useState(true);
+  const hasStations = useDecoder((state) => state.stations.length > 0);
+  const hasSwitch =
+    useDecoder(
+      (state) => state.hasOtherStations || state.followedStationId !== null,
+    ) && hasRoom;
+
+  // A station that is chosen, wherever, is shown at once, as is a new session.
+  useEffect(
+    () =>
+      decoder.subscribe((state, previous) => {
+        const hasNewChoice =
+          state.followedStationId !== null &&
+          state.followedStationId !== previous.followedStationId;
+        if (
+          hasNewChoice ||
+          state.transcriptSessionId !== previous.transcriptSessionId
+        ) {
+          setView('transcript');
+        }
+      }),
+    [decoder],
+  );
+  const showStation = useCallback(
+    (stationId: number) => {
+      decoder.getState().followStation(stationId);
+      setView('transcript');
+    },
+    [decoder],
+  );
+
   return (
-    <Card style={styles.card}>
-      {isEmpty ? (
-        <TranscriptPlaceholder />
+    <Card
+      onLayout={({ nativeEvent }) =>
+        setHasRoom(nativeEvent.layout.height >= MIN_HEIGHT_WITH_SWITCH)
+      }
+      style={styles.card}
+    >
+      {hasSwitch && <LiveViewSwitch view={view} onViewChange={setView} />}
+      {hasSwitch && hasStations && view === 'stations' ? (
+        <LiveStationList onSelect={showStation} />
       ) : (
-        <LiveTranscript
-          variant={isCompact ? 'mono' : undefined}
-          onTermPress={setSelectedTerm}
-        />
+        <TranscriptContent />
       )}
-      <GlossarySheet
-        term={selectedTerm}
-        onClose={() => setSelectedTerm(null)}
-      />
     </Card>
+  );
+}
+
+interface LiveViewSwitchProps {
+  view: SessionView;
+  onViewChange: (view: SessionView) => void;
+}
+
+function LiveViewSwitch(props: LiveViewSwitchProps) {
+  const followStation = useDecoder((state) => state.followStation);
+  return (
+    <ViewSwitch
+      {...props}
+      stationCount={useDecoder((state) => state.stations.length)}
+      isUserCalled={useDecoder((state) =>
+        state.markers.some((marker) => marker.isCallingUser),
+      )}
+      followedLabel={useDecoder(getFollowedLabel)}
+      onUnfollow={() => followStation(null)}
+    />
+  );
+}
+
+function LiveStationList({ onSelect }: { onSelect(stationId: number): void }) {
+  return (
+    <StationList
+      transcript={{ stations: useDecoder((state) => state.stations) }}
+      followedStationId={useDecoder((state) => state.followedStationId)}
+      keyingStationIds={useDecoder(useShallow(getKeyingStationIds))}
+      onSelect={onSelect}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   card: {
     flex: 1,
+    gap: 0,
     padding: 0,
     overflow: 'hidden',
     backgroundColor: colors.recessed,

@@ -2,12 +2,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { OpenFileButton } from '@/components/recordings/OpenFileButton';
 import { MorseSymbol } from '@/components/send/MorseSymbol';
+import { NO_TEXT_EXPLANATIONS } from '@/core/transcript/noTextReason';
 import { useDecoder } from '@/hooks/decode/useDecoder';
 import { useHasLargeText } from '@/hooks/decode/useHasLargeText';
 import { useIsCompact } from '@/hooks/decode/useIsCompact';
+import { useSetting } from '@/hooks/useSetting';
 import { useStores } from '@/hooks/useStores';
-import type { DecoderStatus } from '@/store/decoder/decoderState';
+import type { DecoderState, DecoderStatus } from '@/store/decoder/decoderState';
 import { spacing } from '@/theme/tokens';
 
 const TEXTS: Record<DecoderStatus, { title: string; message: string }> = {
@@ -31,13 +34,43 @@ const TEXTS: Record<DecoderStatus, { title: string; message: string }> = {
   },
 };
 
+const MANUAL_GAIN_TEXT = {
+  title: 'Listening with manual gain…',
+  message:
+    'Only a signal that passes the mark on the level bar is copied. Automatic gain is in Settings.',
+};
+
+const FOLLOWING_TEXT = {
+  title: 'Waiting for this signal…',
+  message:
+    'Its text appears as soon as it sends. Tap it again to hear any signal.',
+};
+
+function getText(state: DecoderState, isGainAutomatic: boolean) {
+  const { status, noTextReason, followedStationId } = state;
+  if (status !== 'listening') {
+    return TEXTS[status];
+  }
+  if (followedStationId !== null) {
+    return FOLLOWING_TEXT;
+  }
+  // A manual threshold hides Morse, which the diagnosis would then deny.
+  if (!isGainAutomatic && noTextReason !== 'silence') {
+    return MANUAL_GAIN_TEXT;
+  }
+  return noTextReason ? NO_TEXT_EXPLANATIONS[noTextReason] : TEXTS.listening;
+}
+
 /** Fills the transcript while it has no text. */
 export function TranscriptPlaceholder() {
   const { decoder, sender } = useStores();
   const status = useDecoder((state) => state.status);
   const isCompact = useIsCompact();
   const hasLargeText = useHasLargeText();
-  const { title, message } = TEXTS[status];
+  const [isGainAutomatic] = useSetting('autoGain');
+  const { title, message } = useDecoder((state) =>
+    getText(state, isGainAutomatic),
+  );
 
   async function playSample() {
     await sender.getState().stop();
@@ -62,14 +95,16 @@ export function TranscriptPlaceholder() {
         {message}
       </AppText>
       {status === 'idle' && (
-        <Button
-          label="Hear a sample"
-          icon={hasLargeText ? undefined : 'volume-medium-outline'}
-          size={hasLargeText ? 'small' : 'medium'}
-          variant="outline"
-          onPress={playSample}
-          style={styles.button}
-        />
+        <View style={styles.buttons}>
+          <Button
+            label="Hear a sample"
+            icon={hasLargeText ? undefined : 'volume-medium-outline'}
+            size="small"
+            variant="outline"
+            onPress={playSample}
+          />
+          <OpenFileButton />
+        </View>
       )}
     </ScrollView>
   );
@@ -86,5 +121,5 @@ const styles = StyleSheet.create({
   },
   morse: { flexDirection: 'row', marginBottom: spacing.xs },
   text: { maxWidth: 280, textAlign: 'center' },
-  button: { marginTop: spacing.sm },
+  buttons: { gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -1,163 +1,93 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef } from 'react';
-import {
-  StyleSheet,
-  View,
-  type AccessibilityActionEvent,
-  type GestureResponderEvent,
-  type ViewStyle,
-} from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/Touchable';
-import { SPECTRUM_MAX_HZ, SPECTRUM_MIN_HZ } from '@/core/dsp/spectrum';
-import {
-  clampTone,
-  convertFractionToTone,
-  convertToneToFraction,
-} from '@/core/waterfall/waterfall';
+import { convertToneToFraction } from '@/core/waterfall/toneRange';
 import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useWaterfallActions } from '@/hooks/decode/useWaterfallActions';
 import { getDisplayedToneHz, isDecoding } from '@/store/decoder/decoderState';
-import { colors, radii, spacing } from '@/theme/tokens';
+import { colors, radii } from '@/theme/tokens';
 
-import { PanelText } from './PanelText';
+import { FrequencyAxis } from './FrequencyAxis';
+import { useLabelLayout, WaterfallLabels } from './WaterfallLabels';
 import { WaterfallPlot } from './WaterfallPlot';
 
-const AXIS_TONES_HZ = [400, 600, 800, 1000];
-const AXIS_LABEL_WIDTH = 48;
-const POINTER_SIZE = 6;
+/** Half the width of a strong station's trace. */
+const TRACE_RADIUS_HZ = 32;
 
-const CENTER_TONE_HZ = (SPECTRUM_MIN_HZ + SPECTRUM_MAX_HZ) / 2;
-/** Screen reader actions, which move the lock by the width of a signal. */
-const ACTION_STEPS_HZ: Record<string, number> = {
-  'Lock higher': 100,
-  'Lock lower': -100,
-};
-const ACTIONS = Object.keys(ACTION_STEPS_HZ).map((name) => ({
-  name,
-  label: name,
-}));
+interface WaterfallProps {
+  plotHeight: number;
+  maxLabelRowCount: number;
+}
 
-/** Recent spectra, newest on top. A tap locks onto a signal; another unlocks. */
-export function Waterfall({ plotHeight }: { plotHeight: number }) {
+/** Recent spectra, newest on top. A tap follows a station; another releases it. */
+export function Waterfall({ plotHeight, maxLabelRowCount }: WaterfallProps) {
   const isFocused = useIsFocused();
-  const isActive = useDecoder(isDecoding);
-  const toneHz = useDecoder(getDisplayedToneHz);
-  const isLocked = useDecoder((state) => state.lockedToneHz !== null);
-  const setLockedTone = useDecoder((state) => state.setLockedTone);
-  const widthRef = useRef(0);
-  const touchedToneRef = useRef<number | null>(null);
-
-  function readTouch({ nativeEvent }: GestureResponderEvent) {
-    const fraction = nativeEvent.locationX / widthRef.current;
-    touchedToneRef.current = Number.isFinite(fraction)
-      ? convertFractionToTone(fraction)
-      : null;
-  }
-
-  // A keyboard or a screen reader presses without a position.
-  function toggleLock() {
-    setLockedTone(isLocked ? null : (touchedToneRef.current ?? toneHz));
-    touchedToneRef.current = null;
-  }
-
-  function stepLock({ nativeEvent }: AccessibilityActionEvent) {
-    const stepHz = ACTION_STEPS_HZ[nativeEvent.actionName];
-    setLockedTone(clampTone((toneHz ?? CENTER_TONE_HZ) + stepHz));
-  }
+  const [width, setWidth] = useState(0);
+  const range = useDecoder((state) => state.toneRange);
+  const isFollowing = useDecoder((state) => state.followedStationId !== null);
+  const isEnabled = useDecoder(
+    (state) => isDecoding(state) || state.markers.length > 0,
+  );
+  const layout = useLabelLayout(width, maxLabelRowCount);
+  const actionProps = useWaterfallActions(width, layout.labels);
 
   return (
     <Touchable
+      {...actionProps}
       aria-label={
-        isLocked
+        isFollowing
           ? 'Waterfall: return to automatic'
           : 'Waterfall: lock onto a signal'
       }
-      accessibilityActions={isActive ? ACTIONS : []}
-      disabled={!isActive}
-      onAccessibilityAction={stepLock}
-      onLayout={(event) => (widthRef.current = event.nativeEvent.layout.width)}
-      onPressIn={readTouch}
-      onPress={toggleLock}
-      style={styles.waterfall}
+      disabled={!isEnabled}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      <View style={[styles.plot, { height: plotHeight }]}>
-        {isFocused && <WaterfallPlot />}
-        {toneHz !== null && (
-          <View
-            style={[
-              styles.marker,
-              isLocked && styles.lockedMarker,
-              getPositionStyle(toneHz),
-            ]}
-          >
-            <View style={styles.pointer} />
-          </View>
-        )}
+      <WaterfallLabels layout={layout} />
+      <View style={styles.screen}>
+        <View style={[styles.plot, { height: plotHeight }]}>
+          {isFocused && <WaterfallPlot height={plotHeight} />}
+          {isFollowing && <FollowedBand />}
+        </View>
+        <FrequencyAxis range={range} />
       </View>
-      <FrequencyAxis />
     </Touchable>
   );
 }
 
-function FrequencyAxis() {
+/** Two lines around the trace of the followed station. */
+function FollowedBand() {
+  const range = useDecoder((state) => state.toneRange);
+  const toneHz = useDecoder(getDisplayedToneHz);
+  if (toneHz === null) {
+    return null;
+  }
+  const [start, end] = [-TRACE_RADIUS_HZ, TRACE_RADIUS_HZ].map(
+    (offsetHz) => 100 * convertToneToFraction(range, toneHz + offsetHz),
+  );
   return (
-    <View style={styles.axis}>
-      {AXIS_TONES_HZ.map((toneHz) => (
-        <PanelText
-          key={toneHz}
-          style={[styles.axisLabel, getPositionStyle(toneHz)]}
-        >
-          {toneHz}
-        </PanelText>
-      ))}
-      <PanelText style={styles.axisUnit}>Hz</PanelText>
-    </View>
+    <View
+      style={[styles.band, { left: `${start}%`, width: `${end - start}%` }]}
+    />
   );
 }
 
-function getPositionStyle(toneHz: number): Pick<ViewStyle, 'left'> {
-  return { left: `${100 * convertToneToFraction(toneHz)}%` };
-}
-
 const styles = StyleSheet.create({
-  waterfall: {
+  // Without pointer events here, locationX is relative to the whole waterfall.
+  screen: {
+    pointerEvents: 'none',
     overflow: 'hidden',
     backgroundColor: colors.recessed,
     borderRadius: radii.sm,
   },
-  // Without pointer events here, locationX is relative to the whole waterfall.
-  plot: { pointerEvents: 'none' },
-  axis: {
-    pointerEvents: 'none',
-    alignItems: 'flex-end',
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-  axisUnit: { marginRight: spacing.sm },
-  axisLabel: {
-    position: 'absolute',
-    width: AXIS_LABEL_WIDTH,
-    marginLeft: -AXIS_LABEL_WIDTH / 2,
-    textAlign: 'center',
-  },
-  // About 100 Hz, the width of one signal.
-  marker: {
+  plot: { overflow: 'hidden' },
+  band: {
     position: 'absolute',
     top: 0,
     bottom: 0,
-    width: '12%',
-    marginLeft: '-6%',
-    alignItems: 'center',
-  },
-  lockedMarker: {
-    borderWidth: 1,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
     borderColor: colors.textPrimary,
-    borderRadius: spacing.xs,
-  },
-  pointer: {
-    borderWidth: POINTER_SIZE,
-    borderBottomWidth: 0,
-    borderColor: 'transparent',
-    borderTopColor: colors.textPrimary,
   },
 });

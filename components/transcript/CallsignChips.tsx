@@ -1,32 +1,46 @@
+import { memo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { UNKNOWN_COUNTRY } from '@/components/logbook/contactText';
+import { PanelText } from '@/components/decode/PanelText';
+import { useCallsignDetails } from '@/components/stations/useCallsignDetails';
 import { Touchable } from '@/components/Touchable';
-import { lookupCountry } from '@/core/callsign/lookupCountry';
-import { useWorkedStatus } from '@/hooks/logbook/useWorkedStatus';
-import { colors, MAX_CHROME_FONT_SCALE, radii, spacing } from '@/theme/tokens';
+import type { DetectedCall } from '@/core/transcript/types';
+import { colors, radii, spacing } from '@/theme/tokens';
 
-import { WORKED_STATUS_BADGES } from './workedStatusBadges';
+type Call = Pick<DetectedCall, 'callsign' | 'isCertain'>;
 
-interface CallsignChipsProps {
-  callsigns: readonly string[];
+export interface CallsignChipsProps {
+  calls?: readonly Call[];
+  callsigns?: readonly string[];
+  /** Drawn first in the row, also when there are no calls. */
+  header?: ReactElement | null;
   onPress: (callsign: string) => void;
 }
 
 /** One row of chips, which scrolls out to the edges of a padded screen. */
-export function CallsignChips({ callsigns, onPress }: CallsignChipsProps) {
-  if (callsigns.length === 0) {
+export function CallsignChips({
+  callsigns = [],
+  calls = callsigns.map((callsign) => ({ callsign, isCertain: true })),
+  header,
+  onPress,
+}: CallsignChipsProps) {
+  if (calls.length === 0 && !header) {
     return null;
   }
   return (
     <FlatList
       horizontal
-      data={callsigns}
-      keyExtractor={(callsign) => callsign}
-      renderItem={({ item }) => (
-        <CallsignChip callsign={item} onPress={() => onPress(item)} />
+      data={calls}
+      keyExtractor={({ callsign }) => callsign}
+      renderItem={({ item: { callsign, isCertain } }) => (
+        <CallsignChip
+          callsign={callsign}
+          isCertain={isCertain}
+          onPress={onPress}
+        />
       )}
+      ListHeaderComponent={header}
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.content}
@@ -34,50 +48,31 @@ export function CallsignChips({ callsigns, onPress }: CallsignChipsProps) {
   );
 }
 
-interface CallsignChipProps {
-  callsign: string;
-  onPress: () => void;
-}
-
-function CallsignChip({ callsign, onPress }: CallsignChipProps) {
-  const workedStatus = useWorkedStatus(callsign);
-  const badge = workedStatus && WORKED_STATUS_BADGES[workedStatus];
-  const countryName = lookupCountry(callsign)?.countryName ?? UNKNOWN_COUNTRY;
+const CallsignChip = memo(function CallsignChip({
+  callsign,
+  isCertain,
+  onPress,
+}: Call & Pick<CallsignChipsProps, 'onPress'>) {
+  const { badge, countryName, label } = useCallsignDetails(callsign, isCertain);
   return (
     <Touchable
-      aria-label={[callsign, countryName, badge?.label]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={onPress}
-      style={styles.chip}
+      aria-label={label}
+      onPress={() => onPress(callsign)}
+      style={[styles.chip, !isCertain && styles.uncertainChip]}
     >
       <View style={styles.heading}>
-        <AppText
+        <PanelText
           variant="callsign"
-          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          color={isCertain ? 'textPrimary' : 'textMuted'}
         >
           {callsign}
-        </AppText>
-        {badge && (
-          <AppText
-            variant="footnote"
-            color={badge.color}
-            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-          >
-            {badge.label}
-          </AppText>
-        )}
+        </PanelText>
+        {badge && <PanelText color={badge.color}>{badge.label}</PanelText>}
       </View>
-      <AppText
-        variant="footnote"
-        color="textMuted"
-        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-      >
-        {countryName}
-      </AppText>
+      <PanelText>{countryName}</PanelText>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
@@ -91,5 +86,6 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     borderRadius: radii.md,
   },
+  uncertainChip: { borderStyle: 'dashed', borderColor: colors.textMuted },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
 });

@@ -1,11 +1,16 @@
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { splitTerms } from '@/core/glossary/splitTerms';
-import { getDisplayedText } from '@/core/transcript/text';
-import type { TranscriptLine, TranscriptWord } from '@/core/transcript/types';
+import { isQuestionMarkWord, splitTerms } from '@/core/glossary/splitTerms';
+import { getSpokenText } from '@/core/plainWords/getSpokenText';
+import {
+  getShownCharacters,
+  getShownText,
+} from '@/core/plainWords/presentWord';
+import type { Alphabet } from '@/core/settings/settings';
+import type { OverLine, TranscriptWord } from '@/core/transcript/types';
 import { useTextMetrics } from '@/hooks/transcript/useTextMetrics';
+import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 import {
   colors,
   fontSizes,
@@ -15,11 +20,12 @@ import {
   type TextVariant,
 } from '@/theme/tokens';
 
+import { AlphabetContext } from './AlphabetContext';
 import { ProvisionalWord } from './ProvisionalWord';
 import { getTermLabel, SettledWord, type WordHandlers } from './SettledWord';
 
-interface TranscriptLineViewProps extends WordHandlers {
-  line: TranscriptLine;
+export interface TranscriptLineViewProps extends WordHandlers {
+  line: Pick<OverLine, 'words'>;
   /** Read before the text by screen readers. */
   label?: string;
   /** Sets a smaller size than that of live copy. */
@@ -31,7 +37,7 @@ interface TranscriptLineViewProps extends WordHandlers {
 }
 
 export const TranscriptLineView = memo(function TranscriptLineView({
-  line,
+  line: { words },
   label,
   variant,
   provisionalWords,
@@ -42,24 +48,21 @@ export const TranscriptLineView = memo(function TranscriptLineView({
   const metrics = useTextMetrics(
     variant ? typography[variant].fontSize : fontSizes.lg,
   );
-  const isSent = line.words[0].direction === 'tx';
+  const alphabet = use(AlphabetContext);
+  const getText = useIsScreenReaderEnabled() ? getSpokenText : getShownText;
+  const isSent = words[0].direction === 'tx';
   return (
     <View
       accessible
-      aria-label={`${label ?? (isSent ? 'Sent' : 'Received')}: ${getDisplayedText(line.words)}`}
-      {...createTermActions(line, handlers)}
+      aria-label={`${label ?? (isSent ? 'Sent' : 'Received')}: ${getText(words, alphabet)}`}
+      {...createTermActions(words, alphabet, handlers)}
       style={[
         styles.line,
         isSent && styles.sentLine,
         { columnGap: metrics.characterWidth },
       ]}
     >
-      {isSent && (
-        <AppText variant="overline" color="gold">
-          Sent
-        </AppText>
-      )}
-      {line.words.map((word, index) =>
+      {words.map((word, index) =>
         provisionalWords?.includes(word) ? (
           <ProvisionalWord
             key={index}
@@ -71,6 +74,7 @@ export const TranscriptLineView = memo(function TranscriptLineView({
             key={index}
             word={word}
             metrics={metrics}
+            isQuestionMarkNext={isQuestionMarkNext(words, index)}
             highlightColor={
               highlightedWords?.has(word) ? highlightColor : undefined
             }
@@ -82,19 +86,28 @@ export const TranscriptLineView = memo(function TranscriptLineView({
   );
 });
 
+function isQuestionMarkNext(words: readonly TranscriptWord[], index: number) {
+  return isQuestionMarkWord(words[index + 1]?.characters);
+}
+
 /** A screen reader reads the line whole, and offers its terms as actions. */
 function createTermActions(
-  line: TranscriptLine,
+  words: readonly TranscriptWord[],
+  alphabet: Alphabet,
   { onTermPress }: WordHandlers,
 ): AccessibilityProps {
   const actions = new Map<string, () => void>();
-  for (const word of line.words) {
-    for (const { term } of splitTerms(word.characters)) {
+  words.forEach((word, index) => {
+    const segments = splitTerms(
+      getShownCharacters(word, alphabet),
+      isQuestionMarkNext(words, index),
+    );
+    for (const { term } of segments) {
       if (term) {
         actions.set(getTermLabel(term), () => onTermPress(term, word));
       }
     }
-  }
+  });
   return {
     accessibilityActions: [...actions.keys()].map((name) => ({
       name,

@@ -1,3 +1,4 @@
+import { ERROR_SIGN } from '@/core/morse/alphabet';
 import { getParsableText } from '@/core/transcript/text';
 import type { TranscriptWord } from '@/core/transcript/types';
 
@@ -17,8 +18,6 @@ interface Detection {
   /** The previous word, if the new one starts with the error sign. */
   retractedWord: TranscriptWord | null;
 }
-
-const ERROR_SIGN = '<HH>';
 
 /** A repeat counts within about two minutes of text at 30 WPM. */
 const MAX_HISTORY_LENGTH = 64;

@@ -1,7 +1,7 @@
 import type { CallsignMention } from '@/core/callsign/CallsignDetector';
 import type { CallsignRemoval } from '@/core/callsign/CallsignTracker';
 
-import { getParsableText } from './text';
+import { getParsableText, UNCERTAIN_SYMBOL } from './text';
 import type { Over, TranscriptWord } from './types';
 
 export type OverOrigin = Pick<Over, 'id' | 'atMs' | 'timeMs' | 'pauseCount'>;
@@ -19,7 +19,7 @@ export class OverDraft {
 
   addWord(word: TranscriptWord, mentions: CallsignMention[]): void {
     this.words.push(word);
-    this.texts.push(getParsableText(word));
+    this.texts.push(word.isCut ? UNCERTAIN_SYMBOL : getParsableText(word));
     this.mentions.push(...mentions);
     this.cachedOver = null;
   }
@@ -68,13 +68,14 @@ export class OverDraft {
 
   private createOver(): Over {
     const { words, mentions } = this;
-    const { direction, stationId, toneHz, wpm } = words[words.length - 1];
+    const { direction, isSelected, stationId, toneHz, wpm } =
+      words[words.length - 1];
     return {
       ...this.origin,
       direction,
       words: [...words],
       text: this.texts.join(' '),
-      isSelected: words.some((word) => word.isSelected),
+      isSelected,
       stationId,
       toneHz,
       wpm,

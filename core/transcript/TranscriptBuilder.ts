@@ -8,35 +8,26 @@ import { haveSameHomeCall } from '@/core/callsign/compareCallsigns';
 import { findSender, findSenderChangeIndex } from './findSender';
 import { OverDraft } from './OverDraft';
 import { convertToTimeMs, countPausesBefore } from './sessionTime';
-import type {
-  DetectedCall,
-  Pause,
-  Station,
-  Transcript,
-  TranscriptWord,
-} from './types';
+import { StationDraft } from './StationDraft';
+import type { DetectedCall, Pause, Transcript, TranscriptWord } from './types';
 
 /** A bulletin never ends its over, and each word costs time in its length. */
 const MAX_OVER_WORD_COUNT = 200;
-/** Reaches back over one contact. */
-const RECENT_OVER_COUNT = 12;
 /** After this silence, a station's call may appear on another tone. */
 const CALLSIGN_HOLD_MS = 60_000;
-
-/** The newest drafts of one station, newest first. */
-type RecentDrafts = OverDraft[];
 
 /** Derives a Transcript word by word: the one path to overs, live and saved. */
 export class TranscriptBuilder {
   private readonly tracker = new CallsignTracker();
   private readonly drafts: OverDraft[] = [];
-  private readonly draftsByStation = new Map<number | null, RecentDrafts>();
+  private readonly stations = new Map<number | null, StationDraft>();
   private readonly calls = new Map<string, DetectedCall>();
   private cachedCalls: DetectedCall[] | null = null;
   private pauses: readonly Pause[] = [];
   private lastSentDraft: OverDraft | null = null;
   private nextOverId = 0;
   private wordCount = 0;
+  private trimmedUntilMs = -Infinity;
 
   constructor(
     /** Wall-clock time of session time 0, or null if it is unknown. */
@@ -66,8 +57,9 @@ export class TranscriptBuilder {
       const [draft] = this.drafts.splice(0, 1);
       const [{ stationId }] = draft.words;
       this.wordCount -= draft.words.length;
-      if (this.draftsByStation.get(stationId)?.[0] === draft) {
-        this.draftsByStation.delete(stationId);
+      this.trimmedUntilMs = draft.origin.atMs;
+      if (this.stations.get(stationId)?.overs[0] === draft) {
+        this.stations.delete(stationId);
       }
     }
     while (this.calls.size > maxCallCount) {
@@ -82,10 +74,13 @@ export class TranscriptBuilder {
     this.cachedCalls ??= [...this.calls.values()];
     return {
       overs: this.drafts.map((draft) => draft.getOver()),
-      stations: [...this.draftsByStation.values()].flatMap(createStation),
+      stations: [...this.stations.values()].flatMap(
+        (station) => station.getStation(this.calls) ?? [],
+      ),
       calls: this.cachedCalls,
       pauses: this.pauses,
       startTimeMs: this.startTimeMs,
+      trimmedUntilMs: this.trimmedUntilMs,
     };
   }
 
@@ -98,8 +93,9 @@ export class TranscriptBuilder {
 
   private addReceivedWord(word: TranscriptWord): void {
     const changes = this.tracker.addWord(word);
-    const recentDrafts = this.draftsByStation.get(word.stationId) ?? [];
-    this.draftsByStation.set(word.stationId, recentDrafts);
+    const station = this.stations.get(word.stationId) ?? new StationDraft();
+    const recentDrafts = station.overs;
+    this.stations.set(word.stationId, station);
     this.applyCallsignChanges(changes, recentDrafts);
 
     const startIndex = this.findOverStart(recentDrafts, word, changes.mentions);
@@ -109,8 +105,7 @@ export class TranscriptBuilder {
         (previous?.words[startIndex] ?? word).atMs,
       );
       previous?.moveWords(startIndex, draft);
-      recentDrafts.unshift(draft);
-      recentDrafts.splice(RECENT_OVER_COUNT);
+      station.addOver(draft);
     }
 
     const [draft, ...earlierDrafts] = recentDrafts;
@@ -127,7 +122,7 @@ export class TranscriptBuilder {
    * number of words that stay in that over.
    */
   private findOverStart(
-    [draft]: RecentDrafts,
+    [draft]: OverDraft[],
     word: TranscriptWord,
     mentions: CallsignMention[],
   ): number | null {
@@ -161,7 +156,7 @@ export class TranscriptBuilder {
 
   private applyCallsignChanges(
     { retractedWord, changedCalls, removals }: CallsignChanges,
-    recentDrafts: RecentDrafts,
+    recentDrafts: OverDraft[],
   ): void {
     if (retractedWord) {
       recentDrafts[0]?.removeMentions(retractedWord);
@@ -180,23 +175,17 @@ export class TranscriptBuilder {
   private isKnownElsewhere(callsign: string, word: TranscriptWord): boolean {
     return (
       haveSameHomeCall(callsign, this.ownCall) ||
-      [...this.draftsByStation].some(
-        ([stationId, [{ sender, words }]]) =>
+      [...this.stations].some(
+        ([
+          stationId,
+          {
+            overs: [{ sender, words }],
+          },
+        ]) =>
           stationId !== word.stationId &&
           sender === callsign &&
           word.atMs - words[words.length - 1].atMs <= CALLSIGN_HOLD_MS,
       )
     );
   }
-}
-
-/** Returns no station for the unmeasured words of schema 1. */
-function createStation(recentDrafts: RecentDrafts): Station[] {
-  const latestOver = recentDrafts[0].getOver();
-  const { stationId, toneHz, wpm } = latestOver;
-  if (stationId === null || toneHz === null || wpm === null) {
-    return [];
-  }
-  const callsign = recentDrafts.find(({ sender }) => sender)?.sender ?? null;
-  return [{ id: stationId, callsign, toneHz, wpm, latestOver }];
 }

@@ -1,74 +1,166 @@
-import { CallsignDetector } from '@/core/callsign/CallsignDetector';
-import { haveSameHomeCall } from '@/core/callsign/compareCallsigns';
-import { LiveDecoder } from '@/core/decoder/LiveDecoder';
-import type { DecodedWord } from '@/core/decoder/types';
 import { Resampler } from '@/core/dsp/Resampler';
-import { convertMsToSamples, SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
+import {
+  convertMsToSamples,
+  convertSamplesToMs,
+  SAMPLE_RATE_HZ,
+} from '@/core/dsp/sampleRate';
+import { ROW_DURATION_MS } from '@/core/waterfall/waterfall';
 
-import type { DetectedCall, ReceivedWord, SignalReading } from './types';
+import { buildTranscript } from './buildTranscript';
+import { areWordsDrawnAlike } from './confidence';
+import {
+  DIAGNOSIS_INTERVAL_MS,
+  NoTextDiagnoser,
+} from './pipeline/NoTextDiagnoser';
+import { SearchEffortController } from './pipeline/SearchEffortController';
+import type {
+  DecodingSettings,
+  EventDetail,
+  PipelineCommand,
+  PipelineEvent,
+} from './pipeline/types';
+import { WordDecoder } from './pipeline/WordDecoder';
+import { SignalAverage } from './SignalAverage';
+import { createSentWords } from './text';
+import type { DetectedCall, SentText, TranscriptWord } from './types';
 
-export interface TranscriptUpdate {
-  /** The input at 8 kHz, silent where it was muted. */
-  audio: Float32Array;
-  /** The words that became final. */
-  words: ReceivedWord[];
-  /** Every mention in `words`, repeats included. */
-  calls: DetectedCall[];
-}
+/** Covers the latency of output and input, and the echo of a room. */
+const MUTE_HOLD_MS = 300;
 
-/** Turns PCM of any rate into the words and call signs of a transcript. */
+/**
+ * The one path from samples to words, live and from a file. Commands and events
+ * are plain data, and it reads no clock.
+ */
 export class TranscriptPipeline {
-  /** For its controls and readings. Audio must go through `process`. */
-  readonly decoder = new LiveDecoder();
+  private decoder = new WordDecoder();
   private inputRateHz = SAMPLE_RATE_HZ;
   private resampler = new Resampler(SAMPLE_RATE_HZ);
-  private readonly callsignDetector = new CallsignDetector();
-  private readonly totals = { characterCount: 0, wpm: 0, toneHz: 0 };
+  private readonly diagnoser = new NoTextDiagnoser();
+  private readonly effortController = new SearchEffortController((effort) =>
+    this.decoder.setSearchEffort(effort),
+  );
+  private settings: DecodingSettings | null = null;
+  private detail: EventDetail = 'finalWords';
+  private provisionalWords: TranscriptWord[] = [];
+  private readonly events: PipelineEvent[] = [];
+  private elapsedMs = 0;
+  private lastDecodedMs = 0;
+  /** Counted in samples, because timers stop while an Android screen is locked. */
+  private remainingMutedCount = 0;
+  private transmissionStartMs = 0;
 
-  /** `ownCall` is never reported as a call, and may be changed at any time. */
-  constructor(public ownCall = '') {}
-
-  /**
-   * The length and the rate may change between calls. The first
-   * `mutedDurationMs` of `samples` only advance the time.
-   */
-  process(
-    samples: Float32Array,
-    sampleRateHz: number,
-    mutedDurationMs = 0,
-  ): TranscriptUpdate {
-    const audio = this.resample(samples, sampleRateHz);
-    const mutedCount = Math.min(
-      audio.length,
-      convertMsToSamples(mutedDurationMs),
-    );
-    const words = mutedCount > 0 ? this.decoder.skip(mutedCount) : [];
-    words.push(...this.decoder.process(audio.subarray(mutedCount)));
-    return this.createUpdate(words, audio.fill(0, 0, mutedCount));
+  // DEPRECATED-START
+  private readonly deprecatedWords: TranscriptWord[] = [];
+  constructor(_ownCall?: string) {}
+  /** @deprecated Use `execute`. */
+  process(samples: Float32Array, sampleRateHz: number): TranscriptUpdate {
+    return this.collectUpdate({ type: 'process', samples, sampleRateHz });
   }
-
-  /** Makes the provisional words final before a gap in the input. */
-  commitPending(): TranscriptUpdate {
-    return this.createUpdate(this.decoder.skip(0));
-  }
-
-  /** Ends the input. */
+  /** @deprecated Use `execute`. */
   flush(): TranscriptUpdate {
-    return this.createUpdate(this.decoder.flush());
-  }
-
-  /** Returns the words after the last final one, which may still change. */
-  getProvisionalWords(): ReceivedWord[] {
-    return this.decoder.getProvisionalWords().map(createReceivedWord);
-  }
-
-  /** Returns the means over all characters so far, or zeros without any. */
-  getSummary(): SignalReading {
-    const characterCount = Math.max(1, this.totals.characterCount);
+    const update = this.collectUpdate({ type: 'end' });
     return {
-      wpm: Math.round(this.totals.wpm / characterCount),
-      toneHz: Math.round(this.totals.toneHz / characterCount),
+      ...update,
+      calls: [...buildTranscript(this.deprecatedWords).calls],
     };
+  }
+  /** @deprecated Use SignalAverage. */
+  getSummary() {
+    const average = new SignalAverage();
+    this.deprecatedWords.forEach((word) => average.addWord(word));
+    return average.getReading();
+  }
+  private collectUpdate(command: PipelineCommand): TranscriptUpdate {
+    const update: TranscriptUpdate = {
+      audio: new Float32Array(0),
+      words: [],
+      calls: [],
+    };
+    for (const event of this.execute(command)) {
+      if (event.type === 'audio') update.audio = event.samples;
+      if (event.type === 'decoderError') throw event.error;
+      if (event.type === 'words') {
+        this.deprecatedWords.push(...event.words);
+        update.words.push(
+          ...event.words.map(
+            (word) =>
+              ({ ...word, startMs: word.atMs }) as TranscriptUpdate['words'][0],
+          ),
+        );
+      }
+    }
+    return update;
+  }
+  // DEPRECATED-END
+
+  /** Returns the events that `command` causes, in order. Never throws. */
+  execute(command: PipelineCommand): PipelineEvent[] {
+    try {
+      this.runCommand(command);
+    } catch (error) {
+      this.replaceDecoder();
+      this.events.push({ type: 'decoderError', error });
+    }
+    return this.events.splice(0);
+  }
+
+  private runCommand(command: PipelineCommand): void {
+    switch (command.type) {
+      case 'process':
+        return this.processSamples(command.samples, command.sampleRateHz);
+      case 'end':
+        this.emitReceivedWords(this.decoder.flush());
+        return this.emitDiagnosis();
+      case 'cut':
+        return this.emitReceivedWords(this.decoder.skip(0));
+      case 'resume':
+        return this.emitPause(command.startTimeMs, command.endTimeMs);
+      case 'beginTransmission':
+        this.remainingMutedCount = Infinity;
+        this.transmissionStartMs = Math.round(this.elapsedMs);
+        return this.emitReceivedWords(this.decoder.skip(0));
+      case 'endTransmission':
+        return this.endTransmission(command.sent, command.undeliveredMs);
+      case 'followStation':
+        return this.decoder.followStation(command.stationId);
+      case 'followTone':
+        return this.followTone(command.toneHz, command.toleranceHz);
+      case 'applySettings':
+        this.settings = command.settings;
+        return this.decoder.applySettings(command.settings);
+      case 'setDetail':
+        this.detail = command.detail;
+        return;
+      case 'reportProcessingTime':
+        return this.adaptEffort(command.durationMs);
+    }
+  }
+
+  private processSamples(samples: Float32Array, sampleRateHz: number): void {
+    const audio = this.resample(samples, sampleRateHz);
+    const mutedCount = Math.min(audio.length, this.remainingMutedCount);
+    const startMs = this.elapsedMs;
+    this.remainingMutedCount -= mutedCount;
+    this.elapsedMs += convertSamplesToMs(audio.length);
+    this.lastDecodedMs = convertSamplesToMs(audio.length - mutedCount);
+    this.events.push({ type: 'audio', samples: audio.fill(0, 0, mutedCount) });
+
+    if (mutedCount > 0) {
+      this.emitReceivedWords(this.decoder.skip(mutedCount));
+    }
+    this.emitReceivedWords(this.decoder.process(audio.subarray(mutedCount)));
+    const isDue = (intervalMs: number) =>
+      Math.floor(this.elapsedMs / intervalMs) >
+      Math.floor(startMs / intervalMs);
+    if (this.detail === 'readings' && isDue(ROW_DURATION_MS)) {
+      this.events.push({
+        type: 'readings',
+        readings: this.decoder.takeReadings(),
+      });
+    }
+    if (mutedCount === 0 && isDue(DIAGNOSIS_INTERVAL_MS)) {
+      this.emitDiagnosis();
+    }
   }
 
   private resample(samples: Float32Array, sampleRateHz: number): Float32Array {
@@ -79,42 +171,70 @@ export class TranscriptPipeline {
     return this.resampler.process(samples);
   }
 
-  private createUpdate(
-    decodedWords: DecodedWord[],
-    audio: Float32Array = new Float32Array(0),
-  ): TranscriptUpdate {
-    const words = decodedWords.map(createReceivedWord);
-    words.forEach((word) => this.addToTotals(word));
-    const calls = words.flatMap((word) =>
-      this.callsignDetector
-        .addWord(word)
-        .mentions.filter(
-          ({ callsign }) => !haveSameHomeCall(callsign, this.ownCall),
-        )
-        .map(({ callsign }) => ({
-          callsign,
-          atMs: word.atMs,
-          isCertain: true,
-        })),
+  private endTransmission(sent: SentText, undeliveredMs: number): void {
+    this.remainingMutedCount = convertMsToSamples(undeliveredMs + MUTE_HOLD_MS);
+    const words = createSentWords(
+      sent,
+      this.transmissionStartMs,
+      Math.round(this.elapsedMs),
     );
-    return { audio, words, calls };
+    if (words.length > 0) {
+      this.events.push({ type: 'words', words, provisionalWords: [] });
+    }
+    this.decoder.addTransmission(sent.toneHz ?? null);
   }
 
-  private addToTotals({ characters, wpm, toneHz }: DecodedWord): void {
-    this.totals.characterCount += characters.length;
-    this.totals.wpm += wpm * characters.length;
-    this.totals.toneHz += toneHz * characters.length;
+  private followTone(toneHz: number, toleranceHz: number): void {
+    const stationId = this.decoder.followTone(toneHz, toleranceHz);
+    this.events.push({ type: 'follow', stationId });
+  }
+
+  private adaptEffort(processingMs: number): void {
+    if (this.lastDecodedMs > 0) {
+      this.effortController.addMeasurement(this.lastDecodedMs, processingMs);
+    }
+  }
+
+  private replaceDecoder(): void {
+    this.decoder = new WordDecoder(this.elapsedMs, this.decoder.nextStationId);
+    if (this.settings) {
+      this.decoder.applySettings(this.settings);
+    }
+  }
+
+  private emitReceivedWords(words: TranscriptWord[]): void {
+    const provisionalWords =
+      this.detail === 'finalWords' ? [] : this.decoder.getProvisionalWords();
+    if (words.length > 0) {
+      this.diagnoser.reportText();
+    }
+    if (
+      words.length > 0 ||
+      !areWordsDrawnAlike(provisionalWords, this.provisionalWords)
+    ) {
+      this.provisionalWords = provisionalWords;
+      this.events.push({ type: 'words', words, provisionalWords });
+    }
+  }
+
+  private emitPause(startTimeMs: number, endTimeMs: number): void {
+    const pause = { atMs: Math.round(this.elapsedMs), startTimeMs, endTimeMs };
+    this.events.push({ type: 'pause', pause });
+  }
+
+  private emitDiagnosis(): void {
+    const diagnosis = this.diagnoser.addStatus(this.decoder.getBandStatus());
+    if (diagnosis) {
+      this.events.push({ type: 'diagnosis', diagnosis });
+    }
   }
 }
 
-function createReceivedWord(word: DecodedWord): ReceivedWord {
-  return {
-    isCut: false,
-    stationId: 0,
-    snrDb: null,
-    ...word,
-    isSelected: true,
-    direction: 'rx',
-    atMs: Math.round(word.startMs),
-  };
+// DEPRECATED-START
+/** @deprecated Use PipelineEvent. */
+export interface TranscriptUpdate {
+  audio: Float32Array;
+  words: (TranscriptWord & import('@/core/decoder/types').DecodedWord)[];
+  calls: DetectedCall[];
 }
+// DEPRECATED-END

@@ -19,7 +19,7 @@ export function selectOvers(
   return overs.filter(
     (over) =>
       over.stationId === stationId ||
-      over.direction === 'tx' ||
+      (over.direction === 'tx' && over.isSelected) ||
       answeredCalls.has(over.sender),
   );
 }

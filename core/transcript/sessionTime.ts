@@ -19,3 +19,14 @@ export function convertToTimeMs(
   const pause: Pause | undefined = pauses[countPausesBefore(pauses, atMs) - 1];
   return pause ? pause.endTimeMs + atMs - pause.atMs : startTimeMs + atMs;
 }
+
+/** Returns the session time of `timeMs`, which must follow the last pause. */
+export function convertToAtMs(
+  { startTimeMs, pauses }: SessionTimes,
+  timeMs: number,
+): number {
+  const pause: Pause | undefined = pauses[pauses.length - 1];
+  return pause
+    ? pause.atMs + timeMs - pause.endTimeMs
+    : timeMs - (startTimeMs ?? timeMs);
+}

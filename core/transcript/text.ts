@@ -1,7 +1,7 @@
 import { splitSymbols } from '@/core/morse/alphabet';
 
 import { getDisplayedSymbol, isUncertain } from './confidence';
-import type { Direction, TranscriptWord } from './types';
+import type { Direction, SentText, TranscriptWord } from './types';
 
 /** Replaces a character that was not copied clearly; no call contains it. */
 export const UNCERTAIN_SYMBOL = '*';
@@ -65,4 +65,18 @@ export function parseTranscript(
       snrDb: null,
     })),
   );
+}
+
+/** Every word has the start and the end of the whole transmission. */
+export function createSentWords(
+  { text, toneHz, wpm }: SentText,
+  atMs: number,
+  endMs: number,
+): TranscriptWord[] {
+  return parseTranscript(text, 'tx', atMs).map((word) => ({
+    ...word,
+    endMs,
+    toneHz: toneHz ?? null,
+    wpm: wpm ?? null,
+  }));
 }

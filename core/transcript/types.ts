@@ -39,14 +39,14 @@ export interface Over {
   id: number;
   direction: Direction;
   words: readonly TranscriptWord[];
-  /** For parsing: an uncertain character is `*`, so `?` is always a question. */
+  /** For parsing: `*` replaces an uncertain character or a cut word. */
   text: string;
   atMs: number;
   /** Wall-clock time of `atMs`; null in an imported file. */
   timeMs: number | null;
   /** Pauses before the over. Where it differs, two overs are not consecutive. */
   pauseCount: number;
-  /** True if any word is selected. */
+  /** That of the last word, which can add or withdraw the whole over. */
   isSelected: boolean;
   stationId: number | null;
   /** Both are those of the last word. */
@@ -63,6 +63,10 @@ export interface Station {
   id: number;
   /** The latest call that signed on this tone. */
   callsign: string | null;
+  isCallsignCertain: boolean;
+  isCallingCq: boolean;
+  /** The other calls in its latest over that has a call or a CQ. */
+  calledCallsigns: readonly string[];
   toneHz: number;
   wpm: number;
   latestOver: Over;
@@ -92,6 +96,8 @@ export interface Transcript extends SessionTimes {
   stations: readonly Station[];
   /** In order of first appearance, the own call included. */
   calls: readonly DetectedCall[];
+  /** Start of the latest over that was dropped to save memory, or -Infinity. */
+  trimmedUntilMs: number;
 }
 
 /** An over, or one paragraph of a long over. It has at least one word. */
@@ -103,9 +109,6 @@ export interface OverLine {
   isFirst: boolean;
 }
 
-/** A received word that still carries the decoder's measurements. */
-export type ReceivedWord = TranscriptWord & DecodedWord;
-
 /** An over, or one paragraph of a long over. It has at least one word. */
 export interface TranscriptLine {
   /** Increases by one from each line to the next. */
@@ -115,4 +118,7 @@ export interface TranscriptLine {
 
 export type SignalReading = Pick<DecodedWord, 'wpm' | 'toneHz'>;
 
-export type MeasuredWord = TranscriptWord;
+/** What one of our transmissions has sent. */
+export interface SentText extends Partial<SignalReading> {
+  text: string;
+}

@@ -1,73 +1,67 @@
-import {
-  SPECTRUM_BIN_COUNT,
-  SPECTRUM_BIN_WIDTH_HZ,
-  SPECTRUM_MAX_HZ,
-  SPECTRUM_MIN_HZ,
-} from '@/core/dsp/spectrum';
-import { clamp } from '@/core/dsp/statistics';
-
 /** Ten redraws a second look continuous and leave the JS thread idle. */
 export const ROW_DURATION_MS = 100;
-/** Keeps a station visible through a word gap at 5 WPM. */
-export const ROW_COUNT = 28;
-/** Each layer is one path, which covers the cells of at least this value. */
-export const LAYER_THRESHOLDS = [0.06, 0.2, 0.34, 0.48, 0.64, 0.88];
+/** Only the newest tile is drawn again for a new row. */
+export const TILE_ROW_COUNT = 8;
+/** Fills the tall waterfall. */
+export const MAX_ROW_COUNT = 96;
+/** A cell is drawn in the path of the highest of these values that it reaches. */
+export const SHADE_THRESHOLDS = [0.1, 0.22, 0.34, 0.48, 0.64, 0.85];
 
-/**
- * One spectrum as an SVG path fragment for each layer. A fragment is relative
- * and ends at the start of the next row, so scrolling does not change it.
- */
-export type WaterfallRow = readonly string[];
+/** TILE_ROW_COUNT spectra, newest on top. */
+export interface WaterfallTile {
+  id: number;
+  rowCount: number;
+  /** SVG path data for each shade, one unit a cell, to be stroked one unit wide. */
+  paths: readonly string[];
+}
 
-/** Returns `rows`, which are newest first, scrolled by one `spectrum`. */
+/** Returns `tiles`, which are newest first, scrolled by one `spectrum`. */
 export function addRow(
-  rows: readonly WaterfallRow[],
+  tiles: readonly WaterfallTile[],
   spectrum: Float32Array,
-): WaterfallRow[] {
-  const row = LAYER_THRESHOLDS.map((threshold) =>
-    traceRuns(spectrum, threshold),
-  );
-  return [row, ...rows.slice(0, ROW_COUNT - 1)];
+): WaterfallTile[] {
+  const hasRoom = tiles.length > 0 && tiles[0].rowCount < TILE_ROW_COUNT;
+  const [{ id, rowCount, paths }, ...fullTiles] = hasRoom
+    ? tiles
+    : [createTile(tiles.length > 0 ? tiles[0].id + 1 : 0), ...tiles];
+  const fragments = traceRuns(spectrum, TILE_ROW_COUNT - 1 - rowCount);
+  return [
+    {
+      id,
+      rowCount: rowCount + 1,
+      paths: paths.map((path, shade) => path + fragments[shade]),
+    },
+    ...fullTiles.slice(0, MAX_ROW_COUNT / TILE_ROW_COUNT),
+  ];
 }
 
-/** Returns path data with one unit a cell, to be stroked one unit wide. */
-export function getLayerPath(
-  rows: readonly WaterfallRow[],
-  layerIndex: number,
-): string {
-  return `M0 0.5${rows.map((row) => row[layerIndex]).join('')}`;
+function createTile(id: number): WaterfallTile {
+  return { id, rowCount: 0, paths: SHADE_THRESHOLDS.map(() => '') };
 }
 
-/** Returns the position of `toneHz` as a fraction of the waterfall's width. */
-export function convertToneToFraction(toneHz: number): number {
-  const binIndex = (toneHz - SPECTRUM_MIN_HZ) / SPECTRUM_BIN_WIDTH_HZ;
-  return (binIndex + 0.5) / SPECTRUM_BIN_COUNT;
-}
-
-export function convertFractionToTone(fraction: number): number {
-  const binIndex = fraction * SPECTRUM_BIN_COUNT - 0.5;
-  return clampTone(
-    Math.round(SPECTRUM_MIN_HZ + binIndex * SPECTRUM_BIN_WIDTH_HZ),
-  );
-}
-
-export function clampTone(toneHz: number): number {
-  return clamp(toneHz, SPECTRUM_MIN_HZ, SPECTRUM_MAX_HZ);
-}
-
-/** Draws one horizontal line for each run of bins that reach `threshold`. */
-function traceRuns(spectrum: Float32Array, threshold: number): string {
-  let fragment = '';
-  let penIndex = 0;
-  for (let index = 0; index < spectrum.length; index++) {
-    if (spectrum[index] >= threshold) {
-      const startIndex = index;
-      while (index < spectrum.length && spectrum[index] >= threshold) {
-        index++;
+/** Draws one horizontal line for each run of bins that have the same shade. */
+function traceRuns(spectrum: Float32Array, rowIndex: number): string[] {
+  const fragments = SHADE_THRESHOLDS.map(() => '');
+  let runShade = -1;
+  let runStart = 0;
+  for (let bin = 0; bin <= spectrum.length; bin++) {
+    const shade = bin < spectrum.length ? findShade(spectrum[bin]) : -1;
+    if (shade !== runShade) {
+      if (runShade >= 0) {
+        fragments[runShade] += `M${runStart} ${rowIndex}h${bin - runStart}`;
       }
-      fragment += `m${startIndex - penIndex} 0h${index - startIndex}`;
-      penIndex = index;
+      runShade = shade;
+      runStart = bin;
     }
   }
-  return `${fragment}m${-penIndex} 1`;
+  return fragments;
+}
+
+/** Returns an index of SHADE_THRESHOLDS, or -1 for the background. */
+function findShade(value: number): number {
+  let count = 0;
+  while (count < SHADE_THRESHOLDS.length && value >= SHADE_THRESHOLDS[count]) {
+    count++;
+  }
+  return count - 1;
 }

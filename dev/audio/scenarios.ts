@@ -1,3 +1,4 @@
+import { simulateCrowdedScene } from '@/simulation/crowdedScenes';
 import { Random } from '@/simulation/Random';
 import { simulateContact } from '@/simulation/simulateContact';
 import { simulateNoise } from '@/simulation/simulateNoise';
@@ -16,6 +17,8 @@ export interface Scenario {
 type Station = Omit<Transmission, 'text'>;
 
 const SLOW_FADING = { rateHz: 0.15, steadyFraction: 0.8 };
+
+const SCENE_OPTIONS = { durationMs: 120_000 };
 
 const CONTACT_TEXTS = [
   'CQ CQ DE DL4KCA DL4KCA K',
@@ -94,6 +97,14 @@ export const SCENARIOS: Scenario[] = [
           },
         ],
       }),
+  },
+  {
+    label: 'Pile-up',
+    createSignal: () => simulateCrowdedScene('pile-up', 1, SCENE_OPTIONS),
+  },
+  {
+    label: 'Contest band',
+    createSignal: () => simulateCrowdedScene('contest-band', 1, SCENE_OPTIONS),
   },
   {
     label: 'Slow practice',

@@ -3,8 +3,7 @@ import { useState } from 'react';
 
 import type { ContactPrefill } from '@/core/logbook/ContactPrefill';
 import type { ReplyStation } from '@/core/morse/replyMessages';
-import { createContactPrefill } from '@/core/transcript/createContactPrefill';
-import { findStationSignal } from '@/core/transcript/findStationSignal';
+import { createContactPrefill } from '@/core/operating/createContactPrefill';
 import { useStores } from '@/hooks/useStores';
 
 /** Replies to and logs the stations of the live transcript. */
@@ -17,10 +16,15 @@ export function useStationActions() {
     callsign: string,
     copiedCallsign?: string,
   ): ContactPrefill {
-    const { recentWords, transcriptSessionId } = decoder.getState();
+    const { transcript, transcriptSessionId } = decoder.getState();
     const { ownCall } = settings.getState().values;
     return {
-      ...createContactPrefill(recentWords, callsign, ownCall, copiedCallsign),
+      ...createContactPrefill(
+        transcript.overs,
+        copiedCallsign ?? callsign,
+        ownCall,
+      ),
+      callsign,
       sessionId: transcriptSessionId ?? undefined,
     };
   }
@@ -33,9 +37,12 @@ export function useStationActions() {
 
   function startReply(callsign: string) {
     const { values } = settings.getState();
-    const { recentWords } = decoder.getState();
-    const { wpm, toneHz } =
-      findStationSignal(recentWords, callsign, values.ownCall) ?? values;
+    const { transcript } = decoder.getState();
+    const station = transcript.stations.findLast(
+      (candidate) => candidate.callsign === callsign,
+    );
+    const { wpm, toneHz } = station ?? values;
+    decoder.getState().followStation(station?.id ?? null);
     setReplyStation({ callsign, wpm, toneHz });
   }
 

@@ -1,23 +1,13 @@
 import type { Settings } from '@/core/settings/settings';
+import type { PipelineCommand } from '@/core/transcript/pipeline/types';
+import type { SentText } from '@/core/transcript/types';
 import type { Database } from '@/services/database/Database';
 import type { Services } from '@/services/Services';
 import { SerialQueue } from '@/services/system/SerialQueue';
 
-import { DecodingSession, type SessionListener } from './DecodingSession';
+import type { DecodingListener } from './DecodingEvent';
+import { DecodingSession } from './DecodingSession';
 import { SamplePlayback } from './SamplePlayback';
-
-export type DecodingFailure = 'closeFailed' | 'sampleFailed';
-
-export interface DecodingListener extends Omit<
-  SessionListener,
-  'onCloseRequested'
-> {
-  onSessionStarting(): void;
-  onSampleStart(): void;
-  /** The input and the output are released, and any Session is closed. */
-  onIdle(): void;
-  onFailure(failure: DecodingFailure): void;
-}
 
 /**
  * Runs either a session or the sample. Requests take effect in order, however
@@ -29,12 +19,13 @@ export class DecodingController {
   private sample: SamplePlayback | null = null;
   private stopRequestCount = 0;
   private isTransmitting = false;
+  private isDisplayed = true;
 
   constructor(
     private readonly services: Services,
     private readonly database: Database,
     private settings: Settings,
-    private readonly listener: DecodingListener,
+    private readonly onEvent: DecodingListener,
   ) {}
 
   startSession(): Promise<void> {
@@ -68,62 +59,86 @@ export class DecodingController {
   applySettings(settings: Settings): void {
     this.settings = settings;
     this.session?.applySettings(settings);
+    this.configurePipeline();
   }
 
-  setLockedTone(toneHz: number | null): void {
-    (this.session ?? this.sample)?.transcriber.setLockedTone(toneHz);
+  /** Readings are taken only while they can be seen. */
+  setDisplayed(isDisplayed: boolean): void {
+    this.isDisplayed = isDisplayed;
+    this.configurePipeline();
+  }
+
+  /** Does nothing while idle. */
+  execute(command: PipelineCommand): void {
+    (this.session ?? this.sample)?.pipeline.execute(command);
   }
 
   beginTransmission(): void {
     this.isTransmitting = true;
     this.sample?.close();
-    this.session?.transcriber.beginTransmission();
+    this.session?.pipeline.execute({ type: 'beginTransmission' });
   }
 
-  endTransmission(sentText: string): void {
+  endTransmission(sent: SentText): void {
     this.isTransmitting = false;
-    this.session?.transcriber.endTransmission(sentText);
+    this.session?.pipeline.endTransmission(sent);
+  }
+
+  private configurePipeline(): void {
+    this.execute({ type: 'applySettings', settings: this.settings });
+    this.execute({
+      type: 'setDetail',
+      detail: this.isDisplayed ? 'readings' : 'provisionalWords',
+    });
   }
 
   private async requestSession(isCancelled: () => boolean): Promise<void> {
-    this.listener.onSessionStarting();
+    this.onEvent({ type: 'sessionRequest' });
     const isAllowed = await this.services.audioInput
       .requestPermission()
       .catch(() => false);
     if (!isAllowed) {
-      this.listener.onCaptureFault('permissionDenied');
+      this.onEvent({ type: 'captureFault', fault: 'permissionDenied' });
     }
     if (isAllowed && !isCancelled()) {
       await this.openSession();
     } else {
-      this.listener.onIdle();
+      this.onEvent({ type: 'idle' });
     }
   }
 
   private openSession(): Promise<void> {
     const { services, database, settings } = this;
-    this.session = new DecodingSession(services, database, settings, {
-      ...this.listener,
-      onCloseRequested: () => this.stop(),
-    });
+    this.session = new DecodingSession(
+      services,
+      database,
+      settings,
+      this.onEvent,
+      () => this.stop(),
+    );
+    this.configurePipeline();
     if (this.isTransmitting) {
-      this.session.transcriber.beginTransmission();
+      this.session.pipeline.execute({ type: 'beginTransmission' });
     }
     services.keepAwake.activate('decoding');
     return this.session.capture.open();
   }
 
   private openSample(): void {
-    const sample = new SamplePlayback(this.services, this.listener);
+    const sample = new SamplePlayback(this.services, this.onEvent);
     this.sample = sample;
     this.services.keepAwake.activate('decoding');
-    this.listener.onSampleStart();
+    this.configurePipeline();
+    this.onEvent({
+      type: 'sampleStart',
+      startTimeMs: this.services.clock.getTimeMs(),
+    });
     this.closeOnCompletion(sample);
   }
 
   private async closeOnCompletion(sample: SamplePlayback): Promise<void> {
     await sample.completion.catch(() =>
-      this.listener.onFailure('sampleFailed'),
+      this.onEvent({ type: 'failure', failure: 'sampleFailed' }),
     );
     await this.queue.enqueue(async () => {
       if (this.sample === sample) {
@@ -139,8 +154,10 @@ export class DecodingController {
     }
     this.session = null;
     this.sample = null;
-    await activity.close().catch(() => this.listener.onFailure('closeFailed'));
+    await activity
+      .close()
+      .catch(() => this.onEvent({ type: 'failure', failure: 'closeFailed' }));
     this.services.keepAwake.deactivate('decoding');
-    this.listener.onIdle();
+    this.onEvent({ type: 'idle' });
   }
 }

@@ -1,11 +1,6 @@
 import type { Settings } from '@/core/settings/settings';
-import type { TranscriptUpdate } from '@/core/transcript/TranscriptPipeline';
-import type { TranscriptWord } from '@/core/transcript/types';
 import type { Database } from '@/services/database/Database';
-import {
-  SessionRecorder,
-  type SavingState,
-} from '@/services/recordings/SessionRecorder';
+import { SessionRecorder } from '@/services/recordings/SessionRecorder';
 import type { Services } from '@/services/Services';
 
 import {
@@ -13,51 +8,47 @@ import {
   type CaptureFault,
   type CaptureStart,
 } from './AudioCapture';
-import { LiveTranscriber, type TranscriberListener } from './LiveTranscriber';
+import type { DecodingListener } from './DecodingEvent';
+import { LivePipeline } from './LivePipeline';
+
+/** A shorter gap, as for a change of input, cuts a word but not its over. */
+const MIN_PAUSE_MS = 1000;
 
 export type SessionServices = Pick<
   Services,
   'audioInput' | 'audioSession' | 'clock' | 'createUuid' | 'fileStore'
 >;
 
-export interface SessionListener extends TranscriberListener {
-  /** Capture has started, resumed or moved to another input. */
-  onCaptureStart(start: CaptureStart, sessionId: string): void;
-  onCaptureFault(fault: CaptureFault): void;
-  onSavingState(state: SavingState): void;
-  /** The session cannot continue, and the listener must close it. */
-  onCloseRequested(): void;
-}
-
 /** Decodes the input and saves it. The Session is created once capture runs. */
 export class DecodingSession {
-  readonly transcriber: LiveTranscriber;
+  readonly pipeline: LivePipeline;
   readonly capture: AudioCapture;
   private recorder: SessionRecorder | null = null;
+  /** Wall-clock time up to which samples and pauses account for the session. */
+  private coveredTimeMs = 0;
 
   constructor(
     private readonly services: SessionServices,
     private readonly database: Database,
     private settings: Settings,
-    private readonly listener: SessionListener,
+    private readonly onEvent: DecodingListener,
+    /** The session cannot continue, and the caller must close it. */
+    private readonly onCloseRequested: () => void,
   ) {
-    this.transcriber = new LiveTranscriber(services.clock, {
-      onUpdate: (update) => this.handleUpdate(update),
-      onSentWords: (words) => this.handleSentWords(words),
-      onReadings: listener.onReadings,
+    this.pipeline = new LivePipeline(services.clock, (event) => {
+      this.recorder?.record(event);
+      onEvent(event);
     });
-    this.transcriber.applySettings(settings);
     this.capture = new AudioCapture(services, settings.inputSource, {
       onStart: (start) => this.handleCaptureStart(start),
       onSamples: (samples, rateHz) => this.handleSamples(samples, rateHz),
       onFault: (fault) => this.handleCaptureFault(fault),
-      onStopRequested: listener.onCloseRequested,
+      onStopRequested: onCloseRequested,
     });
   }
 
   applySettings(settings: Settings): void {
     this.settings = settings;
-    this.transcriber.applySettings(settings);
     this.capture.setPreferredSource(settings.inputSource);
   }
 
@@ -65,45 +56,51 @@ export class DecodingSession {
     try {
       await this.capture.close();
     } finally {
-      this.transcriber.flush();
+      this.pipeline.execute({ type: 'cut' });
       await this.recorder?.finish();
     }
   }
 
-  private handleCaptureStart(start: CaptureStart): void {
-    this.recorder ??= new SessionRecorder(this.services, this.database, {
-      source: start.source,
+  private handleCaptureStart({ source, isAdapterLost }: CaptureStart): void {
+    const timeMs = this.services.clock.getTimeMs();
+    this.pipeline.execute({ type: 'cut' });
+    if (this.recorder === null) {
+      this.recorder = this.createRecorder(source);
+      const { sessionId } = this.recorder;
+      this.onEvent({ type: 'sessionStart', sessionId, startTimeMs: timeMs });
+    } else if (timeMs - this.coveredTimeMs >= MIN_PAUSE_MS) {
+      this.pipeline.execute({
+        type: 'resume',
+        startTimeMs: this.coveredTimeMs,
+        endTimeMs: timeMs,
+      });
+    }
+    this.coveredTimeMs = timeMs;
+    this.onEvent({ type: 'captureStart', isAdapterLost });
+  }
+
+  private createRecorder(source: CaptureStart['source']): SessionRecorder {
+    return new SessionRecorder(this.services, this.database, {
+      source,
       isAudioEnabled: () => this.settings.autoSaveAudio,
-      getSignalSummary: () => this.transcriber.getSummary(),
-      onSavingState: this.listener.onSavingState,
+      onSavingState: (savingState) =>
+        this.onEvent({ type: 'savingState', savingState }),
     });
-    this.listener.onCaptureStart(start, this.recorder.sessionId);
   }
 
   private handleCaptureFault(fault: CaptureFault): void {
-    this.transcriber.commitPending();
-    this.listener.onCaptureFault(fault);
+    this.pipeline.execute({ type: 'cut' });
+    this.onEvent({ type: 'captureFault', fault });
     if (fault === 'permissionDenied' || this.recorder === null) {
-      this.listener.onCloseRequested();
+      this.onCloseRequested();
     }
   }
 
   private handleSamples(samples: Float32Array, sampleRateHz: number): void {
     // The transcript and the recording must begin at the same sample.
     if (this.recorder !== null) {
-      this.transcriber.process(samples, sampleRateHz);
+      this.coveredTimeMs = this.services.clock.getTimeMs();
+      this.pipeline.processSamples(samples, sampleRateHz);
     }
-  }
-
-  private handleUpdate(update: TranscriptUpdate): void {
-    this.recorder?.appendAudio(update.audio);
-    this.recorder?.appendWords(update.words);
-    this.recorder?.appendCalls(update.calls);
-    this.listener.onUpdate(update);
-  }
-
-  private handleSentWords(words: TranscriptWord[]): void {
-    this.recorder?.appendWords(words);
-    this.listener.onSentWords(words);
   }
 }

@@ -3,7 +3,8 @@ import { playPcm } from '@/services/sending/playPcm';
 import { watchOutput } from '@/services/sending/watchOutput';
 import type { Services } from '@/services/Services';
 
-import { LiveTranscriber, type TranscriberListener } from './LiveTranscriber';
+import type { DecodingListener } from './DecodingEvent';
+import { LivePipeline } from './LivePipeline';
 import { createSampleContact } from './sampleContact';
 
 /**
@@ -11,15 +12,15 @@ import { createSampleContact } from './sampleContact';
  * needs no microphone and saves nothing.
  */
 export class SamplePlayback {
-  readonly transcriber: LiveTranscriber;
+  readonly pipeline: LivePipeline;
   /** Settles when the output is released; rejects if it failed. */
   readonly completion: Promise<void>;
   private readonly abortController = new AbortController();
   private readonly decoderSource = createSampleContact(SAMPLE_RATE_HZ);
   private decodedSampleCount = 0;
 
-  constructor(services: Services, listener: TranscriberListener) {
-    this.transcriber = new LiveTranscriber(services.clock, listener);
+  constructor(services: Services, onEvent: DecodingListener) {
+    this.pipeline = new LivePipeline(services.clock, onEvent);
     this.completion = this.play(services);
   }
 
@@ -41,7 +42,7 @@ export class SamplePlayback {
       });
     } finally {
       stopWatching();
-      this.transcriber.flush();
+      this.pipeline.execute({ type: 'cut' });
     }
   }
 
@@ -50,7 +51,7 @@ export class SamplePlayback {
     const sampleCount = convertMsToSamples(playedMs) - startIndex;
     if (sampleCount > 0) {
       this.decodedSampleCount += sampleCount;
-      this.transcriber.process(
+      this.pipeline.processSamples(
         this.decoderSource.renderSamples(startIndex, sampleCount),
         SAMPLE_RATE_HZ,
       );

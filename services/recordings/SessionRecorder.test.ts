@@ -13,6 +13,8 @@ import {
   startRecorder,
 } from '@/test/sessionFixtures';
 
+import { readSessionContent } from './sessionContentRepository';
+
 const AMPLE_FREE_BYTES = 10 * MIN_FREE_BYTES;
 
 async function startSession() {
@@ -29,6 +31,7 @@ async function startSession() {
       app.services.fileStore.freeBytes = freeBytes;
       recorder.appendAudio(createTone(durationS));
     },
+    readContent: () => readSessionContent(app.database, recorder.sessionId),
     async finishAndLoad() {
       await recorder.finish();
       return loadDetail(app, recorder.sessionId);
@@ -79,11 +82,12 @@ test('finishing stores the end, the summary and the transcript', async () => {
 });
 
 test('a call sign is stored once', async () => {
-  const { recorder, finishAndLoad } = await startSession();
-  recorder.appendCalls(
-    ['K1ABC', 'W1AW', 'K1ABC'].map((callsign) => ({ callsign, atMs: 0 })),
-  );
-  expect((await finishAndLoad()).callsigns).toEqual(['K1ABC', 'W1AW']);
+  const { recorder, readContent } = await startSession();
+  recorder.appendWords(parseTranscript('K1ABC W1AW K1ABC'));
+  await recorder.finish();
+  expect(await readContent()).toMatchObject({
+    calls: [{ callsign: 'K1ABC' }, { callsign: 'W1AW' }],
+  });
 });
 
 test('with auto-save off the text is kept and no file is made', async () => {

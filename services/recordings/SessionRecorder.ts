@@ -1,9 +1,12 @@
+import { CallsignTracker } from '@/core/callsign/CallsignTracker';
 import type {
   SessionOrigin,
   SessionProgress,
   SessionSource,
 } from '@/core/recordings/Session';
-import type { DetectedCall, TranscriptWord } from '@/core/transcript/types';
+import type { PipelineEvent } from '@/core/transcript/pipeline/types';
+import { SignalAverage } from '@/core/transcript/SignalAverage';
+import type { TranscriptWord } from '@/core/transcript/types';
 import type { Database } from '@/services/database/Database';
 import type { Unsubscribe } from '@/services/system/Unsubscribe';
 
@@ -18,13 +21,16 @@ export type { SavingState };
 
 /** While no word arrives, the row is updated, or retried, this often. */
 const CHECKPOINT_INTERVAL_MS = 5000;
+/** Provisional words and those of side stations wait this long for a write. */
+const MAX_WRITE_DELAY_MS = 1000;
 
 interface SessionRecorderOptions {
   source: SessionSource;
   importedFileName?: string;
   /** Read once for each second of audio. */
   isAudioEnabled(): boolean;
-  getSignalSummary(): { wpm: number; toneHz: number };
+  /** @deprecated Unused. */
+  getSignalSummary?(): unknown;
   /** Reports each change from the initial `saving`, even in the constructor. */
   onSavingState(state: SavingState): void;
 }
@@ -37,9 +43,11 @@ export class SessionRecorder {
   readonly sessionId: string;
   private readonly audio: AudioRecorder;
   private readonly rows: SessionRowWriter;
+  private readonly callsignTracker = new CallsignTracker();
+  private readonly signalAverage = new SignalAverage();
   private hasRowWriteFailed = false;
   private reportedState: SavingState = 'saving';
-  private nextCheckpointMs = 0;
+  private lastWriteMs = 0;
   private cancelRetry: Unsubscribe | undefined;
 
   constructor(
@@ -63,7 +71,7 @@ export class SessionRecorder {
       uri: getRecordingUri(fileStore, getRecordingFileName(this.sessionId)),
       isEnabled: options.isAudioEnabled,
       onSegment: (segment) => {
-        this.rows.pending.segments.push(segment);
+        this.rows.addChanges({ segments: [segment] });
         this.saveRows();
       },
     });
@@ -71,29 +79,46 @@ export class SessionRecorder {
     this.reportState();
   }
 
+  /** Stores what `event` adds to the session, if anything. */
+  record(event: PipelineEvent): void {
+    switch (event.type) {
+      case 'audio':
+        return this.appendAudio(event.samples);
+      case 'words':
+        this.rows.provisionalWords = event.provisionalWords;
+        return this.appendWords(event.words);
+      case 'pause':
+        return this.rows.addChanges({ pauses: [event.pause] });
+      case 'diagnosis':
+        return this.rows.addChanges({
+          noTextReason: event.diagnosis.overallReason,
+        });
+    }
+  }
+
   /** Takes 8 kHz audio. Session time is the length of the audio so far. */
   appendAudio(samples: Float32Array): void {
     this.audio.appendSamples(samples);
-    if (this.audio.getSessionDurationMs() >= this.nextCheckpointMs) {
+    const intervalMs =
+      this.rows.hasPendingChanges() && !this.hasRowWriteFailed
+        ? MAX_WRITE_DELAY_MS
+        : CHECKPOINT_INTERVAL_MS;
+    if (this.audio.getSessionDurationMs() >= this.lastWriteMs + intervalMs) {
       this.saveRows();
     }
     this.reportState();
   }
 
+  /** Also stores the call signs in `words`. */
   appendWords(words: TranscriptWord[]): void {
-    if (words.length > 0) {
-      this.rows.pending.words.push(...words);
+    words.forEach((word) => this.appendWord(word));
+    if (words.some((word) => word.isSelected)) {
       this.saveRows();
     }
   }
 
-  /** Only the first mention of a call sign is stored. */
-  appendCalls(calls: DetectedCall[]): void {
-    if (calls.length > 0) {
-      this.rows.pending.calls.push(...calls);
-      this.saveRows();
-    }
-  }
+  /** @deprecated Does nothing. */
+  appendCalls(_calls: unknown): void {}
 
   /** Rejects if the rows cannot be written yet, and keeps retrying them. */
   async finish(): Promise<void> {
@@ -113,6 +138,17 @@ export class SessionRecorder {
     await deleteSessions(this.services, this.database, [this.sessionId]);
   }
 
+  private appendWord(word: TranscriptWord): void {
+    const changes =
+      word.direction === 'rx' ? this.callsignTracker.addWord(word) : null;
+    this.signalAverage.addWord(word);
+    this.rows.addChanges({
+      words: [word],
+      calls: changes?.changedCalls,
+      removedCallsigns: changes?.removals.map(({ callsign }) => callsign),
+    });
+  }
+
   private async closeRows(endedAtMs: number): Promise<void> {
     try {
       await this.rows.flush();
@@ -127,7 +163,7 @@ export class SessionRecorder {
   }
 
   private getProgress(): SessionProgress {
-    const { wpm, toneHz } = this.options.getSignalSummary();
+    const { wpm, toneHz } = this.signalAverage.getReading();
     const audioDurationMs = this.audio.getSavedDurationMs();
     return {
       audioUri:
@@ -140,8 +176,7 @@ export class SessionRecorder {
   }
 
   private async saveRows(): Promise<void> {
-    this.nextCheckpointMs =
-      this.audio.getSessionDurationMs() + CHECKPOINT_INTERVAL_MS;
+    this.lastWriteMs = this.audio.getSessionDurationMs();
     try {
       await this.rows.flush();
       this.hasRowWriteFailed = false;

@@ -1,20 +1,21 @@
 import type { SessionOrigin, SessionProgress } from '@/core/recordings/Session';
+import type { TranscriptWord } from '@/core/transcript/types';
 import type { Database } from '@/services/database/Database';
 import { SerialQueue } from '@/services/system/SerialQueue';
 
 import {
   insertSessionContent,
-  type SessionContent,
+  replaceProvisionalWords,
+  type SessionChanges,
 } from './sessionContentRepository';
 import { saveSession } from './sessionRepository';
 
-/** Holds a session's new rows until a transaction has committed them. */
+/** Holds a session's changes until a transaction has committed them. */
 export class SessionRowWriter {
-  readonly pending: Omit<SessionContent, 'pauses'> = {
-    words: [],
-    calls: [],
-    segments: [],
-  };
+  /** Each write replaces the stored ones with these. */
+  provisionalWords: readonly TranscriptWord[] = [];
+  private storedProvisionalWords = this.provisionalWords;
+  private readonly pendingChanges: SessionChanges[] = [];
   private readonly queue = new SerialQueue();
   private nextFlush: Promise<void> | null = null;
 
@@ -23,32 +24,48 @@ export class SessionRowWriter {
     private readonly getSession: () => SessionOrigin & SessionProgress,
   ) {}
 
+  addChanges(changes: SessionChanges): void {
+    this.pendingChanges.push(changes);
+  }
+
+  hasPendingChanges(): boolean {
+    return (
+      this.pendingChanges.length > 0 ||
+      this.provisionalWords !== this.storedProvisionalWords
+    );
+  }
+
   /**
-   * Writes the session and its pending rows. Calls made before the write
-   * begins share it. After a rejection, the rows are still pending.
+   * Writes the session and its pending changes. Calls made before the write
+   * begins share it. After a rejection, the changes are still pending.
    */
   flush(): Promise<void> {
     this.nextFlush ??= this.queue.enqueue(() => {
       this.nextFlush = null;
-      return this.writePendingRows();
+      return this.writePendingChanges();
     });
     return this.nextFlush;
   }
 
-  private async writePendingRows(): Promise<void> {
+  private async writePendingChanges(): Promise<void> {
     const session = this.getSession();
-    const { words, calls, segments } = this.pending;
-    const batch = {
-      words: [...words],
-      calls: [...calls],
-      segments: [...segments],
-    };
+    const batch = [...this.pendingChanges];
+    const { provisionalWords } = this;
     await this.database.runTransaction(async (transaction) => {
       await saveSession(transaction, session);
-      await insertSessionContent(transaction, session.id, batch);
+      for (const changes of batch) {
+        await insertSessionContent(transaction, session.id, changes);
+      }
+      // Also when unchanged: their rows must follow those of the final words.
+      if (provisionalWords.length + this.storedProvisionalWords.length > 0) {
+        await replaceProvisionalWords(
+          transaction,
+          session.id,
+          provisionalWords,
+        );
+      }
     });
-    words.splice(0, batch.words.length);
-    calls.splice(0, batch.calls.length);
-    segments.splice(0, batch.segments.length);
+    this.pendingChanges.splice(0, batch.length);
+    this.storedProvisionalWords = provisionalWords;
   }
 }

@@ -1,4 +1,6 @@
 import type { AudioSegment } from '@/core/recordings/audioTimeline';
+import { markAsCut } from '@/core/transcript/confidence';
+import type { NoTextReason } from '@/core/transcript/noTextReason';
 import type {
   DetectedCall,
   Pause,
@@ -32,6 +34,7 @@ export interface SessionContent {
 export interface SessionChanges extends Partial<SessionContent> {
   /** Deleted before `calls` are inserted. */
   removedCallsigns?: string[];
+  noTextReason?: NoTextReason | null;
 }
 
 export async function insertSessionContent(
@@ -70,9 +73,15 @@ export async function insertSessionContent(
       [sessionId, atMs, startTimeMs, endTimeMs],
     );
   }
+  if (changes.noTextReason !== undefined) {
+    await executor.run('UPDATE Session SET noTextReason = ? WHERE id = ?', [
+      changes.noTextReason,
+      sessionId,
+    ]);
+  }
 }
 
-/** Provisional rows outlive a session only if the app is killed. */
+/** Provisional rows outlive a session only if the app is killed, which cuts them. */
 export async function replaceProvisionalWords(
   executor: SqlExecutor,
   sessionId: string,
@@ -83,7 +92,7 @@ export async function replaceProvisionalWords(
     [sessionId],
   );
   for (const word of words) {
-    await insertWord(executor, sessionId, word, true);
+    await insertWord(executor, sessionId, markAsCut(word, true), true);
   }
 }
 

@@ -44,9 +44,7 @@ export function convertWordToRow(word: TranscriptWord): WordRow {
   const confidences = characters.map(
     ({ confidence }) => Math.floor(confidence * 100) / 100,
   );
-  const patterns = characters.map(
-    ({ pattern }: { symbol: string; pattern?: string }) => pattern ?? null,
-  );
+  const patterns = characters.map(({ pattern }) => pattern ?? null);
   return {
     ...measurements,
     text: getWordText(word),

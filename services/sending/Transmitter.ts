@@ -1,4 +1,4 @@
-import type { DecodedWord } from '@/core/decoder/types';
+import type { TranscriptWord } from '@/core/transcript/types';
 import { getSentText, type Keying } from '@/core/morse/keying';
 import { createToneSource } from '@/core/morse/synthesis';
 import type { OutputRoute } from '@/core/settings/settings';
@@ -32,7 +32,7 @@ export type EndReason =
 interface Receiver {
   beginTransmission(): void;
   endTransmission(sentText: string): void;
-  addWordListener(listener: (word: DecodedWord) => void): Unsubscribe;
+  addWordListener(listener: (word: TranscriptWord) => void): Unsubscribe;
 }
 
 interface TransmitterOptions {

@@ -1,4 +1,4 @@
-import type { DecodedWord } from '@/core/decoder/types';
+import type { TranscriptWord } from '@/core/transcript/types';
 import { MORSE_PATTERNS } from '@/core/morse/alphabet';
 
 const MIN_CONFIDENCE = 0.9;
@@ -9,7 +9,7 @@ const MIN_CONFIDENCE = 0.9;
 const MIN_ELEMENT_COUNT = 8;
 
 /** Returns whether `word` is certain enough to end a repeated CQ. */
-export function isReply(word: DecodedWord): boolean {
+export function isReply(word: TranscriptWord): boolean {
   const elementCount = word.characters
     .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
     .reduce((count, { symbol }) => count + MORSE_PATTERNS[symbol].length, 0);

@@ -1,110 +1,119 @@
-import type { DecodedWord } from '@/core/decoder/types';
-import { areWordsDrawnAlike } from '@/core/transcript/confidence';
+import type { Readings } from '@/core/transcript/pipeline/types';
+import { findActiveStations } from '@/core/transcript/stationOrder';
+import type { TranscriptWord } from '@/core/transcript/types';
+import { DEFAULT_TONE_RANGE, fitToneRange } from '@/core/waterfall/toneRange';
 import { addRow } from '@/core/waterfall/waterfall';
-import type { DecodingListener } from '@/services/decoding/DecodingController';
-import type { TranscriberListener } from '@/services/decoding/LiveTranscriber';
-import type { AppLifecycle } from '@/services/system/facilities';
+import type { DecodingListener } from '@/services/decoding/DecodingEvent';
 import type { Notice } from '@/store/noticeStore';
 
 import {
   ADAPTER_LOST_NOTICE,
+  DECODER_ERROR_NOTICE,
   FAILURE_NOTICES,
   SAVING_NOTICES,
 } from './decoderNotices';
-import {
-  EMPTY_TRANSCRIPT,
-  extendTranscript,
-  IDLE_ACTIVITY,
-  type DecoderState,
-} from './decoderState';
+import { IDLE_ACTIVITY, type DecoderState } from './decoderState';
+import type { TranscriptPresenter } from './TranscriptPresenter';
 
 interface ListenerOptions {
-  appLifecycle: AppLifecycle;
+  presenter: TranscriptPresenter;
   getState(): DecoderState;
   setState(changes: Partial<DecoderState>): void;
   showNotice(notice: Notice): void;
-  onSessionWord(word: DecodedWord): void;
+  onReceivedWord(word: TranscriptWord): void;
 }
 
 /** Returns a listener that turns the controller's events into state and notices. */
-export function createDecodingListener(
-  options: ListenerOptions,
-): DecodingListener {
-  const { getState, setState, showNotice } = options;
-  return {
-    ...createTranscriberListener(options),
-    onSessionStarting: () => setState({ status: 'starting' }),
-    onSampleStart: () =>
-      setState({ ...EMPTY_TRANSCRIPT, status: 'sample', fault: null }),
-    onIdle: () => setState(IDLE_ACTIVITY),
-    onFailure: (failure) => showNotice(FAILURE_NOTICES[failure]),
+export function createDecodingListener({
+  presenter,
+  getState,
+  setState,
+  showNotice,
+  onReceivedWord,
+}: ListenerOptions): DecodingListener {
+  let hasReportedError = false;
 
-    onCaptureStart({ isAdapterLost }, sessionId) {
-      if (sessionId !== getState().sessionId) {
-        setState({ ...EMPTY_TRANSCRIPT, transcriptSessionId: sessionId });
-      }
-      setState({ status: 'listening', sessionId, fault: null });
-      if (isAdapterLost) {
-        showNotice(ADAPTER_LOST_NOTICE);
-      }
-    },
+  function startTranscript(sessionId: string | null, startTimeMs: number) {
+    hasReportedError = false;
+    presenter.restart(startTimeMs);
+    setState({
+      status: sessionId === null ? 'sample' : 'listening',
+      sessionId,
+      transcriptSessionId: sessionId,
+      toneRange: DEFAULT_TONE_RANGE,
+      fault: null,
+    });
+  }
 
-    onCaptureFault(fault) {
-      setState(getState().sessionId ? { fault, status: 'paused' } : { fault });
-    },
+  function reportDecoderError() {
+    // The new decoder gives every station a new ID.
+    presenter.followStation(null);
+    if (!hasReportedError) {
+      hasReportedError = true;
+      showNotice(DECODER_ERROR_NOTICE);
+    }
+  }
 
-    onSavingState(savingState) {
-      setState({ savingState });
-      const notice = SAVING_NOTICES[savingState];
-      if (notice) {
-        showNotice(notice);
-      }
-    },
+  function showOptionalNotice(notice: Notice | false | undefined) {
+    if (notice) {
+      showNotice(notice);
+    }
+  }
+
+  return (event) => {
+    switch (event.type) {
+      case 'sessionRequest':
+        return setState({ status: 'starting' });
+      case 'sessionStart':
+        return startTranscript(event.sessionId, event.startTimeMs);
+      case 'sampleStart':
+        return startTranscript(null, event.startTimeMs);
+      case 'captureStart':
+        setState({ status: 'listening', fault: null });
+        return showOptionalNotice(event.isAdapterLost && ADAPTER_LOST_NOTICE);
+      case 'captureFault':
+        return setState({
+          fault: event.fault,
+          status: getState().sessionId ? 'paused' : getState().status,
+        });
+      case 'savingState':
+        setState({ savingState: event.savingState });
+        return showOptionalNotice(SAVING_NOTICES[event.savingState]);
+      case 'words':
+        presenter.addWords(event.words, event.provisionalWords);
+        return event.words
+          .filter((word) => word.direction === 'rx')
+          .forEach(onReceivedWord);
+      case 'pause':
+        return presenter.addPause(event.pause);
+      case 'follow':
+        return presenter.followStation(event.stationId);
+      case 'readings':
+        return setState(applyReadings(getState(), event.readings));
+      case 'diagnosis':
+        return presenter.setNoTextReason(event.diagnosis.currentReason);
+      case 'decoderError':
+        return reportDecoderError();
+      case 'failure':
+        return showNotice(FAILURE_NOTICES[event.failure]);
+      case 'idle':
+        return setState(IDLE_ACTIVITY);
+    }
   };
 }
 
-function createTranscriberListener({
-  appLifecycle,
-  getState,
-  setState,
-  onSessionWord,
-}: ListenerOptions): TranscriberListener {
-  let isVisible = true;
-  appLifecycle.addForegroundListener((isForeground) => {
-    isVisible = isForeground;
-    // They become final in the background, and would then show twice.
-    setState({ provisionalWords: [] });
-  });
-
+function applyReadings(
+  state: DecoderState,
+  { signal, signals, spectrum }: Readings,
+): Partial<DecoderState> {
+  const tonesHz = findActiveStations(state.stations).map(
+    ({ toneHz }) => toneHz,
+  );
   return {
-    onUpdate({ words, calls }) {
-      if (words.length > 0) {
-        setState(extendTranscript(getState(), words, calls));
-      }
-      if (getState().sessionId !== null) {
-        words.forEach(onSessionWord);
-      }
-    },
-
-    onSentWords: (words) => setState(extendTranscript(getState(), words)),
-
-    onReadings({ provisionalWords, signal, spectrum }) {
-      // Rendering behind a locked screen would only drain the battery.
-      if (!isVisible) {
-        return;
-      }
-      const state = getState();
-      setState({
-        // The tone stays on show between overs, as the speed does.
-        signal: { ...signal, toneHz: signal.toneHz ?? state.signal.toneHz },
-        waterfallRows: addRow(state.waterfallRows, spectrum),
-        provisionalWords: areWordsDrawnAlike(
-          state.provisionalWords,
-          provisionalWords,
-        )
-          ? state.provisionalWords
-          : provisionalWords,
-      });
-    },
+    // The tone stays on show between overs, as the speed does.
+    signal: { ...signal, toneHz: signal.toneHz ?? state.signal.toneHz },
+    signals,
+    waterfallTiles: addRow(state.waterfallTiles, spectrum),
+    toneRange: fitToneRange(state.toneRange, tonesHz),
   };
 }

@@ -1,5 +1,5 @@
 import { BYTES_PER_MB, MIN_FREE_BYTES } from '@/constants/limits';
-import type { DecodingFailure } from '@/services/decoding/DecodingController';
+import type { DecodingFailure } from '@/services/decoding/DecodingEvent';
 import type { SavingState } from '@/services/recordings/SessionRecorder';
 import type { Notice } from '@/store/noticeStore';
 
@@ -7,6 +7,13 @@ export const ADAPTER_LOST_NOTICE: Notice = {
   kind: 'warning',
   title: 'Adapter disconnected',
   message: 'Decoding continues with the microphone.',
+};
+
+export const DECODER_ERROR_NOTICE: Notice = {
+  kind: 'error',
+  title: 'The decoder had to restart',
+  message:
+    'A few words may be missing from the text. The recording is complete.',
 };
 
 export const SAVING_NOTICES: Partial<Record<SavingState, Notice>> = {

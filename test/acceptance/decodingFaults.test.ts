@@ -26,6 +26,7 @@ describe('a phone call', () => {
     app.appLifecycle.setForeground(false);
     app.audioSession.setInterrupted(true);
     await flushPromises();
+    app.appLifecycle.setForeground(true);
     expect(app.getState().provisionalWords).toEqual([]);
   });
 
@@ -144,12 +145,13 @@ describe('a locked screen, which stops all timers,', () => {
     const app = await lockScreen();
     app.audioInput.emitError(new Error('The stream was disconnected'));
     await app.playText('DE K1ABC');
-    expect(app.getState().callsigns).toEqual(['K1ABC']);
+    app.appLifecycle.setForeground(true);
+    expect(app.getChips()).toEqual(['K1ABC']);
   });
 
   test('draws no waterfall', async () => {
     const app = await lockScreen();
-    expect(app.getState().waterfallRows).toEqual([]);
+    expect(app.getState().waterfallTiles).toEqual([]);
   });
 
   test('offers Stop on its notification', async () => {

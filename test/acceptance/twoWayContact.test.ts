@@ -104,7 +104,7 @@ describe('two apps that work a contact over a noisy channel', () => {
       caller.sender.getState().send({ kind: 'message', text });
       await runChannel(apps, random);
 
-      const [callsign] = responder.decoder.getState().callsigns;
+      const [{ callsign }] = responder.decoder.getState().chipCalls;
       const { wpm, toneHz } = lastWord;
       responder.sender
         .getState()

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useStores } from '@/hooks/useStores';
+import { isShowingSample } from '@/store/decoder/decoderState';
+import { colors, spacing } from '@/theme/tokens';
+
+/** Follows the text of the sample once it has ended. */
+export function SampleNextSteps() {
+  const navigation = useNavigation();
+  const { decoder, recordings } = useStores();
+  const hasSampleEnded = useDecoder(
+    (state) => isShowingSample(state) && state.status === 'idle',
+  );
+  if (!hasSampleEnded) {
+    return null;
+  }
+  const steps = [
+    { label: 'Listen', onPress: decoder.getState().start },
+    { label: 'Open a file', onPress: recordings.getState().pickAndImportFile },
+    {
+      label: 'Learn Morse',
+      onPress: () => navigation.navigate('Tabs', { screen: 'Learn' }),
+    },
+  ];
+  return (
+    <View style={styles.container}>
+      <AppText variant="caption" color="textSecondary">
+        Tap{' '}
+        <AppText variant="caption" color="accent">
+          Plain words
+        </AppText>{' '}
+        above any line to see what it says. Then try Morse of your own:
+      </AppText>
+      <View style={styles.steps}>
+        {steps.map((step) => (
+          <Button
+            key={step.label}
+            {...step}
+            variant="outline"
+            size="small"
+            style={styles.step}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  step: { flexGrow: 1 },
+});

@@ -1,0 +1,33 @@
+import { memo } from 'react';
+import { Pressable } from 'react-native';
+
+import type { Over, OverLine } from '@/core/transcript/types';
+
+import { OverHeader } from './OverHeader';
+import {
+  TranscriptLineView,
+  type TranscriptLineViewProps,
+} from './TranscriptLineView';
+
+export interface OverLineViewProps extends TranscriptLineViewProps {
+  line: OverLine;
+  onOverPress: (over: Over) => void;
+}
+
+/** A line under its over's header. The text extends the header's touch target. */
+export const OverLineView = memo(function OverLineView({
+  onOverPress,
+  ...lineProps
+}: OverLineViewProps) {
+  const { over, isFirst } = lineProps.line;
+  return (
+    <Pressable
+      accessible={false}
+      focusable={false}
+      onPress={() => onOverPress(over)}
+    >
+      {isFirst && <OverHeader over={over} onPress={onOverPress} />}
+      <TranscriptLineView {...lineProps} />
+    </Pressable>
+  );
+});

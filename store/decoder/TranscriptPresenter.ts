@@ -1,0 +1,139 @@
+import { areWordsDrawnAlike } from '@/core/transcript/confidence';
+import type { NoTextReason } from '@/core/transcript/noTextReason';
+import { convertToAtMs } from '@/core/transcript/sessionTime';
+import { getLastWordMs } from '@/core/transcript/stationOrder';
+import { createSentWords } from '@/core/transcript/text';
+import { TranscriptBuilder } from '@/core/transcript/TranscriptBuilder';
+import type { Pause, SentText, TranscriptWord } from '@/core/transcript/types';
+
+import {
+  createTranscriptView,
+  EMPTY_VIEW,
+  type ViewOptions,
+} from './createTranscriptView';
+import type { TranscriptState } from './decoderState';
+
+/**
+ * These keep memory flat: five hours of one station at 20 WPM, or 25 minutes of
+ * twelve. The Session in the database keeps everything.
+ */
+export const MAX_WORD_COUNT = 6000;
+const MAX_CALL_COUNT = 1000;
+
+const INITIAL_OPTIONS = { followedStationId: null, clearedAtMs: -Infinity };
+
+/** Keeps the live transcript, and publishes it while it can be seen. */
+export class TranscriptPresenter {
+  private builder: TranscriptBuilder;
+  private options: ViewOptions;
+  private provisionalWords: TranscriptWord[] = [];
+  private shownProvisionalWords: TranscriptWord[] = [];
+  private noTextReason: NoTextReason | null = null;
+  private view = EMPTY_VIEW;
+  private isDisplayed = true;
+
+  constructor(
+    startTimeMs: number,
+    ownCall: string,
+    private readonly setState: (changes: Partial<TranscriptState>) => void,
+  ) {
+    this.builder = new TranscriptBuilder(startTimeMs, ownCall);
+    this.options = { ...INITIAL_OPTIONS, ownCall };
+  }
+
+  restart(startTimeMs: number): void {
+    this.builder = new TranscriptBuilder(startTimeMs, this.options.ownCall);
+    this.noTextReason = null;
+    this.updateOptions(INITIAL_OPTIONS);
+  }
+
+  addWords(words: TranscriptWord[], provisionalWords: TranscriptWord[]): void {
+    this.provisionalWords = provisionalWords;
+    if (words.length > 0) {
+      words.forEach((word) => this.builder.addWord(word));
+      this.builder.trim(MAX_WORD_COUNT, MAX_CALL_COUNT);
+      this.publishState();
+    } else if (this.isDisplayed) {
+      this.setState(this.getProvisionalState());
+    }
+  }
+
+  /** Text sent without a session is not shown, but counts for the log. */
+  addHiddenText(sent: SentText, timeMs: number): void {
+    const atMs = convertToAtMs(this.builder.getTranscript(), timeMs);
+    const words = createSentWords(sent, atMs, atMs);
+    this.addWords(
+      words.map((word) => ({ ...word, isSelected: false })),
+      this.provisionalWords,
+    );
+  }
+
+  addPause(pause: Pause): void {
+    this.builder.addPause(pause);
+    this.publishState();
+  }
+
+  clear(): void {
+    const { overs } = this.builder.getTranscript();
+    this.updateOptions({ clearedAtMs: Math.max(...overs.map(getLastWordMs)) });
+  }
+
+  followStation(followedStationId: number | null): void {
+    this.updateOptions({ followedStationId });
+  }
+
+  setOwnCall(ownCall: string): void {
+    this.builder.ownCall = ownCall;
+    this.updateOptions({ ownCall });
+  }
+
+  setNoTextReason(noTextReason: NoTextReason | null): void {
+    this.noTextReason = noTextReason;
+    this.publishState();
+  }
+
+  setDisplayed(isDisplayed: boolean): void {
+    this.isDisplayed = isDisplayed;
+    this.publishState();
+  }
+
+  private updateOptions(changes: Partial<ViewOptions>): void {
+    this.options = { ...this.options, ...changes };
+    this.publishState();
+  }
+
+  /** The shown words keep their identity while only side stations send. */
+  private getProvisionalState() {
+    const { provisionalWords, view, options } = this;
+    const words = provisionalWords.filter(({ isSelected, stationId }) =>
+      options.followedStationId === null
+        ? isSelected
+        : [options.followedStationId, view.partnerStationId].includes(
+            stationId,
+          ),
+    );
+    if (!areWordsDrawnAlike(words, this.shownProvisionalWords)) {
+      this.shownProvisionalWords = words;
+    }
+    return {
+      provisionalWords,
+      shownProvisionalWords: this.shownProvisionalWords,
+    };
+  }
+
+  private publishState(): void {
+    // In the background, Android queues every view update without bound.
+    if (!this.isDisplayed) {
+      return;
+    }
+    const transcript = this.builder.getTranscript();
+    this.view = createTranscriptView(transcript, this.options, this.view);
+    this.setState({
+      ...this.view,
+      transcript,
+      ...this.getProvisionalState(),
+      noTextReason: this.noTextReason,
+      followedStationId: this.options.followedStationId,
+    });
+  }
+}

@@ -1,0 +1,51 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { roundTone } from '@/core/transcript/labels';
+import { isCallingUser } from '@/core/transcript/stationOrder';
+import type { Station } from '@/core/transcript/types';
+
+/** What the waterfall shows of one station. */
+export interface StationMarker {
+  stationId: number;
+  toneHz: number;
+  callsign: string | null;
+  isFollowed: boolean;
+  /** True if it is followed, or has sent the last line of the transcript. */
+  isShown: boolean;
+  isCallingUser: boolean;
+}
+
+interface MarkerOptions {
+  followedStationId: number | null;
+  shownStationId: number | null;
+  ownCall: string;
+}
+
+/**
+ * Returns the markers in the order in which they get room for a label, or
+ * `previous` if they are equal, as they are after most words.
+ */
+export function createMarkers(
+  stations: readonly Station[],
+  { followedStationId, shownStationId, ownCall }: MarkerOptions,
+  previous: StationMarker[],
+): StationMarker[] {
+  const markers = stations
+    .map((station) => ({
+      stationId: station.id,
+      toneHz: roundTone(station.toneHz),
+      callsign: station.callsign,
+      isFollowed: station.id === followedStationId,
+      isShown: station.id === (followedStationId ?? shownStationId),
+      isCallingUser: isCallingUser(station, ownCall),
+    }))
+    .sort((first, second) => getPriority(second) - getPriority(first));
+  const isUnchanged =
+    markers.length === previous.length &&
+    markers.every((marker, index) => shallow(marker, previous[index]));
+  return isUnchanged ? previous : markers;
+}
+
+function getPriority(marker: StationMarker): number {
+  return Number(marker.isFollowed || marker.isCallingUser);
+}
