@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useFileNavigation } from '@/hooks/recordings/useFileNavigation';
+import { useStores } from '@/hooks/useStores';
+
 import type { RootStackParamList } from './routes';
 import { AboutScreen } from './screens/AboutScreen';
 import { ActivationEditorScreen } from './screens/ActivationEditorScreen';
@@ -18,6 +21,7 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
+  useFileNavigation(useStores().incomingFile);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />

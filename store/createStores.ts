@@ -5,6 +5,10 @@ import {
   type AutocorrectStore,
 } from './autocorrectStore';
 import { createDecoderStore, type DecoderStore } from './decoderStore';
+import {
+  createIncomingFileStore,
+  type IncomingFileStore,
+} from './incomingFileStore';
 import { createLogbookStore, type LogbookStore } from './logbookStore';
 import { recoverAndNotify } from './recordings/recoverAndNotify';
 import { createRecordingsStore, type RecordingsStore } from './recordingsStore';
@@ -14,6 +18,7 @@ import { createStoreContext, type StoreContext } from './StoreContext';
 export interface Stores extends StoreContext {
   autocorrect: AutocorrectStore;
   decoder: DecoderStore;
+  incomingFile: IncomingFileStore;
   logbook: LogbookStore;
   recordings: RecordingsStore;
   sender: SenderStore;
@@ -26,12 +31,15 @@ export async function createStores(services: Services): Promise<Stores> {
 
   const decoder = createDecoderStore(context);
   const autocorrect = createAutocorrectStore(context);
+  const logbook = createLogbookStore(context);
+  const recordings = createRecordingsStore(context, decoder, autocorrect);
   return {
     ...context,
     autocorrect,
     decoder,
-    logbook: createLogbookStore(context),
-    recordings: createRecordingsStore(context, decoder, autocorrect),
+    incomingFile: createIncomingFileStore(context, recordings, logbook),
+    logbook,
+    recordings,
     sender: createSenderStore(context, decoder),
   };
 }
