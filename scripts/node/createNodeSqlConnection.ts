@@ -10,6 +10,7 @@ export function createNodeSqlConnection(
   sqlite: BetterSqlite.Database,
 ): SqlConnection {
   sqlite.pragma('foreign_keys = OFF');
+  sqlite.pragma('temp_store = MEMORY');
   return {
     run: async (sql, parameters = []) =>
       sqlite.prepare(sql).run(parameters).changes,
