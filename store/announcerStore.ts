@@ -9,7 +9,7 @@ import type { SettingsStore } from './settingsStore';
 interface AnnouncerState {
   isScreenReaderEnabled: boolean;
   /** False without a screen reader, or if speech could key a radio unasked. */
-  canAnnounce(): boolean;
+  canAnnounce: boolean;
   /** Has the screen reader speak `text`, if `canAnnounce`. */
   announce(text: string): void;
 }
@@ -27,25 +27,31 @@ export async function createAnnouncerStore(
   screenReader: ScreenReader,
   { audioDevices, notices, settings }: AnnouncerContext,
 ): Promise<AnnouncerStore> {
-  const isScreenReaderEnabled = await screenReader.isEnabled();
   const store = createStore<AnnouncerState>((_set, get) => ({
-    isScreenReaderEnabled,
-
-    canAnnounce: () =>
-      get().isScreenReaderEnabled &&
-      (!audioDevices.getState().hasAdapterOutput ||
-        settings.getState().values.announceWithAdapter),
+    isScreenReaderEnabled: false,
+    canAnnounce: false,
 
     announce(text) {
-      if (get().canAnnounce()) {
+      if (get().canAnnounce) {
         screenReader.announce(text);
       }
     },
   }));
 
-  screenReader.addEnabledListener((isEnabled) =>
-    store.setState({ isScreenReaderEnabled: isEnabled }),
-  );
+  function updateState(isEnabled = store.getState().isScreenReaderEnabled) {
+    const isOutputAllowed =
+      !audioDevices.getState().hasAdapterOutput ||
+      settings.getState().values.announceWithAdapter;
+    store.setState({
+      isScreenReaderEnabled: isEnabled,
+      canAnnounce: isEnabled && isOutputAllowed,
+    });
+  }
+
+  updateState(await screenReader.isEnabled());
+  screenReader.addEnabledListener(updateState);
+  audioDevices.subscribe(() => updateState());
+  settings.subscribe(() => updateState());
   notices.subscribe(({ latestNotice }) => {
     if (latestNotice) {
       const { title, message } = latestNotice;

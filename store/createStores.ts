@@ -1,5 +1,6 @@
 import type { Services } from '@/services/Services';
 
+import { announceTranscript } from './announceTranscript';
 import {
   createAutocorrectStore,
   type AutocorrectStore,
@@ -30,6 +31,7 @@ export async function createStores(services: Services): Promise<Stores> {
   await recoverAndNotify(context);
 
   const decoder = createDecoderStore(context);
+  announceTranscript(context, decoder);
   const autocorrect = createAutocorrectStore(context);
   const logbook = createLogbookStore(context);
   const recordings = createRecordingsStore(context, decoder, autocorrect);
