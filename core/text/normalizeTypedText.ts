@@ -8,9 +8,14 @@ const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 /** Zero-width and text-direction marks, which pasted text often carries. */
 const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 const NON_ASCII_PATTERN = /[^ -~]/g;
+/** Matches nearly every value of an imported log, which then needs no work. */
+const NORMALIZED_PATTERN = /^[A-Z0-9/]*$/;
 
 /** Trims and upper-cases `text`, with every digit and full-width form in ASCII. */
 export function normalizeTypedText(text: string): string {
+  if (NORMALIZED_PATTERN.test(text)) {
+    return text;
+  }
   return text
     .replace(INVISIBLE_PATTERN, '')
     .replace(NON_ASCII_PATTERN, convertToAscii)
