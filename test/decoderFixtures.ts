@@ -1,8 +1,10 @@
+import { BandHistory } from '@/core/decoder/band/BandHistory';
+import { Demodulator } from '@/core/decoder/bank/Demodulator';
+import { ToneTracker } from '@/core/decoder/bank/ToneTracker';
 import { Baseband } from '@/core/decoder/evidence/Baseband';
 import { FRAME_MS } from '@/core/decoder/frames';
 import { LiveDecoder } from '@/core/decoder/LiveDecoder';
-import { BandHistory } from '@/core/decoder/tone/BandHistory';
-import { Demodulator } from '@/core/decoder/tone/Demodulator';
+import { selectTranscript } from '@/core/stations/selectTranscript';
 import { keyText } from '@/simulation/keyText';
 import { Random } from '@/simulation/Random';
 
@@ -36,7 +38,7 @@ export function decodeWords(samples, decoder = new LiveDecoder()) {
 }
 
 export function decodeText(samples, decoder) {
-  return formatWords(decodeWords(samples, decoder));
+  return formatWords(selectTranscript(decodeWords(samples, decoder)));
 }
 
 /** Appends 8 kHz `samples` to `band`, and calls `onBlock` after each block. */
@@ -54,8 +56,9 @@ export function fillBand(
 
 /** Returns the baseband of up to 10 s of `samples`. */
 export function demodulateSamples(samples, toneHz) {
-  const demodulator = new Demodulator(fillBand(samples), toneHz, 0);
-  demodulator.update();
+  const band = fillBand(samples);
+  const demodulator = new Demodulator(band, new ToneTracker(band, toneHz), 0);
+  demodulator.extendBaseband(band.frameCount);
   return demodulator.baseband;
 }
 

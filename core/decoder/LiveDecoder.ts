@@ -1,16 +1,20 @@
 import { convertMsToSamples, convertSamplesToMs } from '@/core/dsp/sampleRate';
 import { clamp } from '@/core/dsp/statistics';
+import { findNearestTone } from '@/core/stations/stationTones';
 
-import type { BasebandDecoderSettings } from './BasebandDecoder';
-import { describeWords } from './describeWords';
-import { CANCELLER_DELAY_FRAMES } from './echo/EchoCanceller';
-import { LOOKAHEAD_FRAMES } from './evidence/KeyDetector';
+import { BandHistory, SPECTRA_PER_BLOCK } from './band/BandHistory';
+import { InputMonitor } from './band/InputMonitor';
+import { scaleSpectrum } from './band/scaleSpectrum';
+import type { Channel } from './bank/Channel';
+import { ChannelBank } from './bank/ChannelBank';
+import { StationRegistry, TAP_RANGE_HZ } from './bank/StationRegistry';
+import { describeChannel, describeTones } from './bank/statuses';
+import {
+  type BasebandDecoderSettings,
+  LOOKAHEAD_FRAMES,
+} from './BasebandDecoder';
 import { FRAME_MS, FRAMES_PER_BLOCK } from './frames';
 import { computeManualThreshold, readLevelMeter } from './levelMeter';
-import { Receiver } from './Receiver';
-import { DEFAULT_BEAM_WIDTH } from './search/Beam';
-import { BandHistory } from './tone/BandHistory';
-import { scaleSpectrum } from './tone/scaleSpectrum';
 import type {
   BandStatus,
   LiveWord,
@@ -21,173 +25,187 @@ import type {
 
 const BLOCK_SAMPLES = convertMsToSamples(FRAMES_PER_BLOCK * FRAME_MS);
 /** Silence that pushes the last input sample through every stage's lookahead. */
-const FLUSH_PADDING_MS =
-  (LOOKAHEAD_FRAMES + CANCELLER_DELAY_FRAMES + 2 * FRAMES_PER_BLOCK) * FRAME_MS;
-/** Still copies a clear signal without error. */
-const MIN_BEAM_WIDTH = 24;
-/** A spectrum averages at most the last second. */
-const MAX_SPECTRUM_FRAMES = 100;
+const FLUSH_PADDING_MS = (LOOKAHEAD_FRAMES + 2 * FRAMES_PER_BLOCK) * FRAME_MS;
+/** A spectrum for display averages at most the last second. */
+const MAX_AVERAGED_SPECTRA = 10 * SPECTRA_PER_BLOCK;
 
 /**
- * Decodes Morse from 8 kHz audio as it arrives. docs/decoder.md explains the
- * method.
+ * Decodes every station in 8 kHz audio as it arrives. docs/stations.md and
+ * docs/decoder.md explain the method.
  */
 export class LiveDecoder {
   private readonly band = new BandHistory();
-  private readonly receiver = new Receiver(this.band);
+  private readonly input = new InputMonitor();
+  private readonly registry = new StationRegistry();
+  private readonly committedWords: LiveWord[] = [];
+  private readonly bank = new ChannelBank(this.band, (channel, words) =>
+    this.committedWords.push(...this.registry.commitWords(channel, words)),
+  );
   private manualLevels: ManualLevels | null = null;
-  /** Caller's time minus the band's: skipped time, less the padding of each flush. */
-  private offsetMs = 0;
+  private primaryStationId: number | null = null;
+  private isPrimaryFollowed = false;
   private isFlushed = true;
-  private spectrumFrame = 0;
+  private displayedSpectrumCount = 0;
   private wpm: number | null = null;
-  /** Null at the start and after our own transmission. */
-  private lastWord: LiveWord | null = null;
 
-  /** Takes any number of samples and returns the words that they commit. */
+  /** Takes any number of samples, and returns every station's words that they commit. */
   process(samples: Float32Array): LiveWord[] {
-    for (let start = 0; start < samples.length; start += BLOCK_SAMPLES) {
-      this.isFlushed = false;
-      this.band.append(samples.subarray(start, start + BLOCK_SAMPLES));
-      while (this.band.analyzeBlock()) this.receiver.processBlock();
-    }
-    return this.takeCommittedWords();
+    this.input.addSamples(samples);
+    this.decodeSamples(samples);
+    return this.committedWords.splice(0);
   }
 
   /**
-   * Replaces `process` while we transmit: commits what is pending, and keeps
-   * tone and speed.
+   * Replaces `process` for a gap in the input, such as our own transmission.
+   * Commits what is pending, ends every over, and marks the words at both ends
+   * of the gap as cut.
    */
   skip(sampleCount: number): LiveWord[] {
+    const { registry } = this;
+    registry.gapStartMs = this.getTimeMs();
     const words = this.flush();
-    this.offsetMs += convertSamplesToMs(sampleCount);
-    if (sampleCount > 0) this.lastWord = null;
+    registry.gapStartMs = Infinity;
+    registry.offsetMs += convertSamplesToMs(sampleCount);
+    registry.gapEndMs = this.getTimeMs();
     return words;
   }
 
-  /** Commits what is pending, at the end of the input. */
+  /** Commits what is pending, at the end of a file. */
   flush(): LiveWord[] {
     if (this.isFlushed) return [];
-    const words = this.process(
-      new Float32Array(convertMsToSamples(FLUSH_PADDING_MS)),
-    );
-    this.receiver.flush();
-    words.push(...this.takeCommittedWords());
-    this.offsetMs -= FLUSH_PADDING_MS;
+    this.decodeSamples(new Float32Array(convertMsToSamples(FLUSH_PADDING_MS)));
+    this.bank.flush();
+    this.registry.offsetMs -= FLUSH_PADDING_MS;
     this.isFlushed = true;
-    return words;
+    return this.committedWords.splice(0);
   }
 
-  /** Returns the uncommitted tail, which may still change. */
+  /** Returns every station's uncommitted words, which may still change. */
   getProvisionalWords(): LiveWord[] {
-    return describeWords(
-      this.receiver.getProvisionalWords(),
-      this.lastWord,
-      this.offsetMs,
+    return this.bank.channels.flatMap((channel) =>
+      this.registry.describeWords(channel, channel.provisionalWords),
     );
   }
 
+  /** Returns the readings of the primary station, or else of the strongest. */
   getSignalStatus(): SignalStatus {
-    const { channel, settings } = this.receiver;
-    const isFollowing =
-      channel && (settings.isLocked || channel.getStationState().hasCopied);
+    const { band, bank } = this;
+    const station = this.registry.getStation(this.primaryStationId);
+    const channel = station
+      ? this.findPrimaryChannel()
+      : bank.listActiveChannels().find((active) => active.getLatestWord());
+    this.wpm =
+      channel?.lastWord?.wpm ?? channel?.getLatestWord()?.wpm ?? this.wpm;
     return {
       ...readLevelMeter(
-        this.band,
-        isFollowing ? channel : null,
+        {
+          amplitudes: band.getSpectrum(band.spectrumCount),
+          meanPowers: bank.survey.powers,
+          channel,
+        },
         this.manualLevels,
       ),
-      wpm: this.wpm ?? channel?.provisionalWords[0]?.wpm ?? null,
-      toneHz: isFollowing ? channel.getToneHz() : null,
+      wpm: this.wpm,
+      toneHz:
+        (channel ?? (this.isPrimaryFollowed ? station : null))?.toneHz ?? null,
     };
-  }
-
-  /**
-   * Returns SPECTRUM_BIN_COUNT display values, 0 to 1, over the frames since
-   * the last call.
-   */
-  readSpectrum(): Float32Array {
-    const endFrame = this.band.frameCount;
-    const frameCount = clamp(
-      endFrame - this.spectrumFrame,
-      FRAMES_PER_BLOCK,
-      MAX_SPECTRUM_FRAMES,
-    );
-    this.spectrumFrame = endFrame;
-    return scaleSpectrum(
-      this.band.averageSpectra([[endFrame - frameCount, endFrame]]),
-    );
-  }
-
-  /**
-   * Locks onto the signal nearest `toneHz` and reads its last seconds again;
-   * null for automatic.
-   */
-  setLockedTone(toneHz: number | null): void {
-    if (toneHz === null) this.receiver.unlockTone();
-    else this.receiver.lockTone(toneHz);
   }
 
   /** Returns every keyed tone that is being decoded, from low to high. */
   getStationStatuses(): StationStatus[] {
-    const { toneHz, wpm, level, threshold } = this.getSignalStatus();
-    return toneHz === null
-      ? []
-      : [
-          {
-            stationId: 0,
-            toneHz,
-            wpm,
-            snrDb: 0,
-            isKeying: level > threshold,
-            morseLogOdds: 0,
-          },
-        ];
+    return this.bank.channels
+      .map((channel) =>
+        describeChannel(
+          channel,
+          this.registry.findStationOf(channel)?.id ?? null,
+          this.band.frameCount,
+        ),
+      )
+      .sort((first, second) => first.toneHz - second.toneHz);
   }
 
   getBandStatus(): BandStatus {
     return {
-      isSilent: false,
-      isClipping: false,
-      steadyToneHz: null,
-      nonMorseToneHz: null,
-      outOfRangeToneHz: null,
+      isSilent: this.input.isSilent(),
+      isClipping: this.input.isClipping(),
+      ...describeTones(this.bank, this.band.frameCount),
     };
   }
 
-  /** Returns the id of the station nearest to `toneHz`, with or without words. */
-  findStationNear(_toneHz: number, _toleranceHz?: number): number {
-    return 0;
+  /** Returns BIN_COUNT display values, 0 to 1, for the audio since the last call. */
+  readSpectrum(): Float32Array {
+    const { spectrumCount } = this.band;
+    const count = clamp(
+      spectrumCount - this.displayedSpectrumCount,
+      SPECTRA_PER_BLOCK,
+      MAX_AVERAGED_SPECTRA,
+    );
+    this.displayedSpectrumCount = spectrumCount;
+    return scaleSpectrum(this.band, spectrumCount - count);
   }
 
-  /** Names the transcript's station, which gets the full search and the level meter. */
-  setPrimaryStation(_stationId: number | null, _isFollowed = false): void {}
+  /**
+   * Returns the id of the station nearest to `toneHz`, with or without words.
+   * If there is none, the id is kept for the first one that appears there.
+   */
+  findStationNear(toneHz: number, toleranceHz = TAP_RANGE_HZ): number {
+    const { registry } = this;
+    const channel = findNearestTone(this.bank.channels, toneHz, toleranceHz);
+    const station = channel
+      ? (registry.findStationOf(channel) ??
+        registry.findOrAddStation(channel.toneHz))
+      : registry.findOrAddStation(toneHz, toleranceHz);
+    return station.id;
+  }
 
-  setAlphabet(_alphabet: BasebandDecoderSettings['alphabet']): void {}
+  /** Names the transcript's station, which gets the full search and is never shed. */
+  setPrimaryStation(stationId: number | null, isFollowed = false): void {
+    this.primaryStationId = stationId;
+    this.isPrimaryFollowed = isFollowed;
+  }
+
+  setAlphabet(alphabet: BasebandDecoderSettings['alphabet']): void {
+    this.bank.settings.alphabet = alphabet;
+  }
 
   setManualLevels(levels: ManualLevels | null): void {
     this.manualLevels = levels;
-    this.receiver.settings.manualThreshold =
+    this.bank.settings.manualThreshold =
       levels && computeManualThreshold(levels);
   }
 
-  /** Narrows the search, from 1 (full) to 0, when the phone falls behind. */
+  /**
+   * Reduces the work when the phone falls behind. From 1 down to 0.5 the search
+   * narrows; below that the weakest stations are dropped.
+   */
   setSearchEffort(effort: number): void {
-    this.receiver.settings.beamWidth = clamp(
-      effort * DEFAULT_BEAM_WIDTH,
-      MIN_BEAM_WIDTH,
-      DEFAULT_BEAM_WIDTH,
-    );
+    this.bank.settings.searchEffort = effort;
   }
 
-  private takeCommittedWords(): LiveWord[] {
-    const words = describeWords(
-      this.receiver.takeCommittedWords(),
-      this.lastWord,
-      this.offsetMs,
+  private getTimeMs(): number {
+    return this.band.getInputFrame() * FRAME_MS + this.registry.offsetMs;
+  }
+
+  private decodeSamples(samples: Float32Array): void {
+    const { band, bank } = this;
+    for (let start = 0; start < samples.length; start += BLOCK_SAMPLES) {
+      this.isFlushed = false;
+      band.append(samples.subarray(start, start + BLOCK_SAMPLES));
+      while (band.analyzeBlock()) {
+        bank.primaryChannel = this.findPrimaryChannel();
+        for (const channel of bank.channels) {
+          channel.isFollowed =
+            this.isPrimaryFollowed && channel === bank.primaryChannel;
+        }
+        bank.processBlock();
+      }
+    }
+  }
+
+  private findPrimaryChannel(): Channel | undefined {
+    return this.bank.channels.find(
+      (channel) =>
+        this.registry.findStationOf(channel)?.id === this.primaryStationId,
     );
-    this.lastWord = words[words.length - 1] ?? this.lastWord;
-    this.wpm = this.lastWord?.wpm ?? this.wpm;
-    return words;
   }
 }

@@ -1,9 +1,9 @@
 import { FRAME_MS } from './frames';
-import type { ReceivedWord } from './Receiver';
+import type { SearchWord } from './search/readWords';
 import type { DecodedWord, LiveWord } from './types';
 
-type TimedWord = Omit<ReceivedWord, 'marks' | 'timingError'> &
-  Partial<Pick<ReceivedWord, 'marks'>>;
+type TimedWord = Omit<SearchWord, 'marks' | 'timingError'> &
+  { toneHz: number };
 
 /** An over ends with a pause this long, which is also this many word gaps. */
 const OVER_PAUSE_MS = 3000;
@@ -41,10 +41,7 @@ export function describeWords(
       stationId: 0,
       snrDb: 0,
       isCut: false,
-      marks: (word.marks ?? []).map((mark) => ({
-        startMs: mark.startFrame * FRAME_MS + offsetMs,
-        endMs: mark.endFrame * FRAME_MS + offsetMs,
-      })),
+      marks: [],
     };
     previous = described;
     return described;

@@ -1,12 +1,21 @@
 import { convertDbToAmplitude } from '@/core/dsp/decibels';
 import { clamp } from '@/core/dsp/statistics';
 
-import type { Channel } from './Channel';
-import { FRAMES_PER_SECOND, MIN_POWER } from './frames';
-import type { BandHistory } from './tone/BandHistory';
-import { findNearestBin } from './tone/bins';
+import type { Channel } from './bank/Channel';
+import { MIN_POWER } from './frames';
+import { findNearestBin, MAX_TONE_HZ, MIN_TONE_HZ } from './passband';
 import type { ManualLevels, SignalStatus } from './types';
 
+interface LevelSource {
+  /** The latest spectrum. */
+  amplitudes: Float32Array;
+  meanPowers: Float64Array;
+  /** The channel of the transcript's station. */
+  channel: Channel | undefined;
+}
+
+const FIRST_BIN = findNearestBin(MIN_TONE_HZ);
+const LAST_BIN = findNearestBin(MAX_TONE_HZ);
 /** Level of the noise while no tone is followed. */
 const IDLE_NOISE_LEVEL = 0.15;
 /** A threshold of 0 would make every frame a mark. */
@@ -27,19 +36,19 @@ export function computeManualThreshold(levels: ManualLevels): number {
  * Returns the followed tone's power, floor and peak; without one, those of the
  * loudest bin.
  */
-function measurePowers(band: BandHistory, channel: Channel | null) {
-  const spectrum = band.getSpectrum(band.frameCount - 1);
+function measurePowers({ amplitudes, meanPowers, channel }: LevelSource) {
   if (channel) {
     return {
-      power: spectrum[findNearestBin(channel.getToneHz())],
-      ...channel.getLevels(),
+      power: amplitudes[findNearestBin(channel.toneHz)] ** 2,
+      ...channel.decoder.getLevels(),
     };
   }
-  const lastSecond = band.averageSpectra([
-    [band.frameCount - FRAMES_PER_SECOND, band.frameCount],
-  ]);
-  const noisePower = Math.max(...lastSecond);
-  const power = spectrum[lastSecond.indexOf(noisePower)];
+  let loudestBin = FIRST_BIN;
+  for (let bin = FIRST_BIN; bin <= LAST_BIN; bin++) {
+    if (meanPowers[bin] > meanPowers[loudestBin]) loudestBin = bin;
+  }
+  const noisePower = meanPowers[loudestBin];
+  const power = amplitudes[loudestBin] ** 2;
   return { power, noisePower, peakPower: noisePower / IDLE_NOISE_LEVEL ** 2 };
 }
 
@@ -48,14 +57,13 @@ function measurePowers(band: BandHistory, channel: Channel | null) {
  * floor to peak.
  */
 export function readLevelMeter(
-  band: BandHistory,
-  channel: Channel | null,
+  source: LevelSource,
   manualLevels: ManualLevels | null,
 ): Pick<SignalStatus, 'level' | 'threshold'> {
-  const { power, noisePower, peakPower } = measurePowers(band, channel);
+  const { power, noisePower, peakPower } = measurePowers(source);
   const gain = manualLevels
     ? convertDbToAmplitude(manualLevels.gainDb)
-    : 1 / Math.sqrt(peakPower + MIN_POWER);
+    : 1 / Math.sqrt(Math.max(peakPower, MIN_POWER));
   const convertToLevel = (value: number) =>
     clamp(gain * Math.sqrt(Math.abs(value)), 0, 1);
   return {

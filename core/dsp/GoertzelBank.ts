@@ -1,4 +1,4 @@
-import { evaluateHann } from './kernels';
+import { createHannWindow } from './kernels';
 
 /** Filters run three at a time, which shares the loop's cost on Hermes. */
 const FILTERS_PER_PASS = 3;
@@ -24,10 +24,7 @@ export class GoertzelBank {
       (_, index) =>
         2 * Math.cos((2 * Math.PI * (firstBin + index)) / frameLength),
     );
-    this.window = new Float64Array(frameLength).map(
-      (_, index) =>
-        (4 / frameLength) * evaluateHann((2 * index + 1) / frameLength - 1),
-    );
+    this.window = createHannWindow(frameLength, 4 / frameLength);
     this.folded = new Float64Array(frameLength / 2);
   }
 

@@ -10,7 +10,10 @@ export class ToneFilter {
   private readonly sines: Float64Array;
 
   /** `cutoff` is the half bandwidth in cycles per sample. `tapCount` is even. */
-  constructor(tapCount: number, cutoff: number) {
+  constructor(
+    readonly tapCount: number,
+    cutoff: number,
+  ) {
     // The kernel is symmetric, so its first half is enough.
     this.lowPass = createLowPassKernel(
       tapCount,

@@ -11,7 +11,7 @@ const tablesByLength = new Map<number, FftTables>();
 function getTables(length: number): FftTables {
   let tables = tablesByLength.get(length);
   if (!tables) {
-    const angles = new Float64Array(length / 2).map(
+    const angles = new Float64Array(length).map(
       (_, index) => (-2 * Math.PI * index) / length,
     );
     const reversedIndices = new Uint32Array(length);
@@ -29,30 +29,77 @@ function getTables(length: number): FftTables {
   return tables;
 }
 
-/** In-place radix-2 Fourier transform. The length must be a power of two. */
-export function applyFft({ real, imaginary }: ComplexArray): void {
+/** In-place Fourier transform. The length must be a power of two. */
+export function applyFft(values: ComplexArray): void {
+  const { real, imaginary } = values;
   const { length } = real;
-  const { cosines, sines, reversedIndices } = getTables(length);
-  permuteValues(real, reversedIndices);
-  permuteValues(imaginary, reversedIndices);
-  for (
-    let span = 1, stride = length >> 1;
-    span < length;
-    span *= 2, stride >>= 1
-  ) {
-    for (let start = 0; start < length; start += 2 * span) {
-      for (let offset = 0; offset < span; offset++) {
-        const low = start + offset;
-        const high = low + span;
-        const cosine = cosines[offset * stride];
-        const sine = sines[offset * stride];
-        const productReal = real[high] * cosine - imaginary[high] * sine;
-        const productImaginary = real[high] * sine + imaginary[high] * cosine;
-        real[high] = real[low] - productReal;
-        imaginary[high] = imaginary[low] - productImaginary;
-        real[low] += productReal;
-        imaginary[low] += productImaginary;
-      }
+  const tables = getTables(length);
+  permuteValues(real, tables.reversedIndices);
+  permuteValues(imaginary, tables.reversedIndices);
+  const hasOddStageCount = Math.clz32(length) % 2 === 0;
+  if (hasOddStageCount) {
+    applyRadix2Stage(real);
+    applyRadix2Stage(imaginary);
+  }
+  for (let span = hasOddStageCount ? 2 : 1; span < length; span *= 4) {
+    applyRadix4Stage(values, span, tables);
+  }
+}
+
+function applyRadix2Stage(values: Float64Array): void {
+  for (let index = values.length - 2; index >= 0; index -= 2) {
+    const odd = values[index + 1];
+    values[index + 1] = values[index] - odd;
+    values[index] += odd;
+  }
+}
+
+/**
+ * Merges each four transforms of length `span`, called a to d, into one. This
+ * needs half the array accesses of two radix-2 stages, which dominate on Hermes.
+ */
+function applyRadix4Stage(
+  { real, imaginary }: ComplexArray,
+  span: number,
+  { cosines, sines }: FftTables,
+): void {
+  const { length } = real;
+  const mergedSpan = 4 * span;
+  for (let offset = 0; offset < span; offset++) {
+    const twiddleIndex = (offset * length) / mergedSpan;
+    // In bit-reversed order, b holds the samples that are two steps after a's.
+    const cosineB = cosines[2 * twiddleIndex];
+    const sineB = sines[2 * twiddleIndex];
+    const cosineC = cosines[twiddleIndex];
+    const sineC = sines[twiddleIndex];
+    const cosineD = cosines[3 * twiddleIndex];
+    const sineD = sines[3 * twiddleIndex];
+    for (let a = offset; a < length; a += mergedSpan) {
+      const b = a + span;
+      const c = b + span;
+      const d = c + span;
+      let x = real[b];
+      let y = imaginary[b];
+      const realB = x * cosineB - y * sineB;
+      const imaginaryB = x * sineB + y * cosineB;
+      x = real[c];
+      y = imaginary[c];
+      const realC = x * cosineC - y * sineC;
+      const imaginaryC = x * sineC + y * cosineC;
+      x = real[d];
+      y = imaginary[d];
+      const realD = x * cosineD - y * sineD;
+      const imaginaryD = x * sineD + y * cosineD;
+      x = real[a];
+      y = imaginary[a];
+      real[a] = x + realB + (realC + realD);
+      imaginary[a] = y + imaginaryB + (imaginaryC + imaginaryD);
+      real[b] = x - realB + (imaginaryC - imaginaryD);
+      imaginary[b] = y - imaginaryB - (realC - realD);
+      real[c] = x + realB - (realC + realD);
+      imaginary[c] = y + imaginaryB - (imaginaryC + imaginaryD);
+      real[d] = x - realB - (imaginaryC - imaginaryD);
+      imaginary[d] = y - imaginaryB + (realC - realD);
     }
   }
 }

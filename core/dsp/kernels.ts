@@ -5,6 +5,12 @@ export function evaluateHann(position: number): number {
   return Math.abs(position) < 1 ? 0.5 + 0.5 * Math.cos(Math.PI * position) : 0;
 }
 
+export function createHannWindow(length: number, gain = 1): Float64Array {
+  return new Float64Array(length).map(
+    (_, index) => gain * evaluateHann((2 * index + 1) / length - 1),
+  );
+}
+
 /**
  * Hann-windowed sinc filter with unit gain at 0 Hz. `cutoff` is the -6 dB
  * frequency in cycles per sample, and `center` the fractional index of the peak.

@@ -1,0 +1,60 @@
+/** The run of spectra with the most evidence for a keyed tone. */
+export interface KeyingEvidence {
+  /** Noise alone exceeds a score s with a probability of about exp(-s / 2). */
+  score: number;
+  /** Offset of the run's last spectrum. */
+  lastOffset: number;
+}
+
+/** Power over noise that counts neither way: half-way to a tone at -16 dB. */
+const NEUTRAL_RATIO = 1.5;
+/** A click fills at most two spectra, so it cannot score as high as a mark. */
+const MAX_SPECTRUM_SCORE = 11;
+/** Makes the score of a strong signal count its marks, whatever their length. */
+export const MAX_MARK_SCORE = 35;
+/** A mark has ended when the power has fallen to this share of its peak. */
+const MARK_END_RATIO = 0.3;
+
+/**
+ * Runs a cumulative sum test on a tone's `powers`. Power up to `maskPowers` may
+ * stem from other tones, so it counts neither for the tone nor against it.
+ */
+export function measureKeying(
+  powers: Float64Array,
+  noisePowers: Float64Array,
+  maskPowers: Float64Array,
+  maskGain = 1,
+): KeyingEvidence {
+  const { length } = powers;
+  let bestScore = 0;
+  let lastOffset = 0;
+  let score = 0;
+  let markPower = 0;
+  let markAllowance = MAX_MARK_SCORE;
+  for (let offset = 0; offset < length; offset++) {
+    const power = powers[offset];
+    const noisePower = noisePowers[offset];
+    const expectedPower = noisePower + maskGain * maskPowers[offset];
+    if (power < MARK_END_RATIO * markPower) {
+      markAllowance = MAX_MARK_SCORE;
+      markPower = power;
+    } else if (power > markPower) {
+      markPower = power;
+    }
+    let excess = power / expectedPower - NEUTRAL_RATIO;
+    if (excess < 0) {
+      score += (excess * noisePower) / expectedPower;
+      if (score < 0) score = 0;
+      continue;
+    }
+    if (excess > MAX_SPECTRUM_SCORE) excess = MAX_SPECTRUM_SCORE;
+    if (excess > markAllowance) excess = markAllowance;
+    markAllowance -= excess;
+    score += excess;
+    if (score >= bestScore) {
+      bestScore = score;
+      lastOffset = offset;
+    }
+  }
+  return { score: bestScore, lastOffset };
+}

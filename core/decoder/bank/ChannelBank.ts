@@ -1,0 +1,236 @@
+import {
+  type BandHistory,
+  MAX_BACKLOG_FRAMES,
+} from '@/core/decoder/band/BandHistory';
+import { BandSurvey } from '@/core/decoder/band/BandSurvey';
+import { pickPeakTone } from '@/core/decoder/band/pickPeakTone';
+import { MIN_SEPARATION_HZ } from '@/core/decoder/band/ToneVerifier';
+import { DEFAULT_DECODER_SETTINGS } from '@/core/decoder/BasebandDecoder';
+import { FRAMES_PER_BLOCK } from '@/core/decoder/frames';
+import { SessionVocabulary } from '@/core/decoder/language/SessionVocabulary';
+import {
+  findNearestBin,
+  MAX_TONE_HZ,
+  MIN_TONE_HZ,
+} from '@/core/decoder/passband';
+import { clamp } from '@/core/dsp/statistics';
+import { findNearestTone, isSameStation } from '@/core/stations/stationTones';
+
+import { Channel, type ChannelContext, type TunedWord } from './Channel';
+import { MAX_ACTIVE_CHANNEL_COUNT, planWork } from './planWork';
+import { type DetectedTone, ToneDetector } from './ToneDetector';
+
+/** A channel starts this long before its first mark, to measure the noise. */
+const LEAD_FRAMES = 100;
+/** An idle channel resumes for a tone this near; another operator gets a new one. */
+const RESUME_RANGE_HZ = 12;
+/** Measurement error at the ends of the tone range. */
+const RANGE_TOLERANCE_HZ = 10;
+const MAX_CHANNEL_COUNT = MAX_ACTIVE_CHANNEL_COUNT + 12;
+const NEIGHBOR_UPDATE_FRAMES = 100;
+/** A channel that lags by this much is about to lose its audio. */
+const EXPIRY_FRAMES = MAX_BACKLOG_FRAMES + 100;
+/** Channels that closed without text are remembered for about 20 s. */
+const FAILURE_DECAY_PER_BLOCK = 0.995;
+/** Beyond this many channels without text, each raises the marks that a tone needs. */
+const FREE_FAILURE_COUNT = 2;
+/** Morse at an ordinary speed has this many marks within three seconds. */
+const MAX_EXTRA_MARK_COUNT = 8;
+
+/** Keeps one Channel on each keyed tone of the band. */
+export class ChannelBank {
+  readonly survey: BandSurvey;
+  readonly channels: Channel[] = [];
+  readonly settings = { ...DEFAULT_DECODER_SETTINGS };
+  /** The channel of the transcript, which is served first. */
+  primaryChannel: Channel | undefined;
+  /** The latest keyed tones that were given no channel. */
+  fskTone: DetectedTone | null = null;
+  outOfRangeTone: DetectedTone | null = null;
+  private readonly context: ChannelContext;
+  private readonly detector: ToneDetector;
+  /** No channel starts before this frame. */
+  private earliestFrame = -LEAD_FRAMES;
+  private failureCount = 0;
+
+  constructor(
+    private readonly band: BandHistory,
+    private readonly onWords: (channel: Channel, words: TunedWord[]) => void,
+  ) {
+    this.survey = new BandSurvey(band);
+    this.context = {
+      band,
+      survey: this.survey,
+      vocabulary: new SessionVocabulary(),
+    };
+    this.detector = new ToneDetector(band, this.survey);
+  }
+
+  /** Takes in the band's latest block. */
+  processBlock(): void {
+    this.survey.update();
+    this.channels.forEach((channel) => this.trackTone(channel));
+    this.detectTones();
+    if (this.band.frameCount % NEIGHBOR_UPDATE_FRAMES === 0) {
+      this.closeMergedChannels();
+      this.updateNeighbors();
+    }
+    this.advanceChannels();
+    this.closeChannels((channel) => channel.getBacklogFrames() > EXPIRY_FRAMES);
+  }
+
+  /** Commits all pending text. No later channel reads the audio so far again. */
+  flush(): void {
+    this.detector.resetRetries();
+    this.detectTones();
+    this.closeChannels((channel) => channel.isIdle());
+    this.advanceChannels(Infinity);
+    this.closeChannels(
+      (channel) => channel.demodulator.baseband.endFrame < this.band.frameCount,
+    );
+    for (const channel of this.channels) {
+      this.onWords(channel, channel.flush(this.settings));
+    }
+    this.earliestFrame = this.band.frameCount - 2 * FRAMES_PER_BLOCK;
+  }
+
+  /** Returns the channels that are not idle, in order of priority. */
+  listActiveChannels(): Channel[] {
+    const getClass = (channel: Channel) =>
+      channel === this.primaryChannel ? 1 : 0;
+    return this.channels
+      .filter((channel) => !channel.isIdle())
+      .sort(
+        (first, second) =>
+          getClass(second) - getClass(first) || second.power - first.power,
+      );
+  }
+
+  private trackTone(channel: Channel): void {
+    const { survey, channels } = this;
+    const isOwnTone = (toneHz: number) =>
+      findNearestTone(channels, toneHz, Infinity) === channel;
+    const peak = survey.peaks.find(
+      ({ toneHz }) =>
+        Math.abs(toneHz - channel.toneHz) < MIN_SEPARATION_HZ &&
+        isOwnTone(toneHz),
+    );
+    const isIdle = channel.isIdle();
+    channel.tracker.update(
+      isIdle ? undefined : peak?.toneHz,
+      (toneHz) =>
+        !isIdle &&
+        isOwnTone(toneHz) &&
+        !survey.hasCarrier(findNearestBin(toneHz)),
+    );
+  }
+
+  /** Returns how many marks a new tone needs for the tones that gave no text. */
+  private getExtraMarkCount(): number {
+    const textlessCount = this.channels.filter(
+      (channel) => !channel.getLatestWord(),
+    ).length;
+    return clamp(
+      this.failureCount + textlessCount - FREE_FAILURE_COUNT,
+      0,
+      MAX_EXTRA_MARK_COUNT,
+    );
+  }
+
+  private detectTones(): void {
+    this.failureCount *= FAILURE_DECAY_PER_BLOCK;
+    this.detector.detectTones(
+      this.channels,
+      this.earliestFrame,
+      this.getExtraMarkCount(),
+      (tone) => this.handleTone(tone),
+    );
+  }
+
+  private handleTone(tone: DetectedTone): void {
+    const { toneHz, channel } = tone;
+    if (
+      toneHz < MIN_TONE_HZ - RANGE_TOLERANCE_HZ ||
+      toneHz > MAX_TONE_HZ + RANGE_TOLERANCE_HZ
+    ) {
+      this.outOfRangeTone = tone;
+    } else if (tone.isFsk && !channel?.lastWord) {
+      this.fskTone = tone;
+    } else if (
+      channel &&
+      (!channel.isIdle() || Math.abs(toneHz - channel.toneHz) < RESUME_RANGE_HZ)
+    ) {
+      const wasIdle = channel.isIdle();
+      channel.addVerdict(tone);
+      if (wasIdle) this.updateNeighbors();
+    } else if (channel || this.channels.length < MAX_CHANNEL_COUNT) {
+      this.closeChannels((other) => other === channel);
+      this.openChannel(tone);
+    }
+  }
+
+  private openChannel(tone: DetectedTone): void {
+    const { band, survey } = this;
+    const startFrame = Math.max(
+      tone.firstFrame - LEAD_FRAMES,
+      this.earliestFrame,
+      tone.channel?.lastWord?.endFrame ?? -Infinity,
+    );
+    const toneHz = survey.hasCarrier(findNearestBin(tone.toneHz))
+      ? tone.toneHz
+      : pickPeakTone(band, tone.toneHz, tone.firstFrame);
+    this.channels.push(new Channel(this.context, toneHz, tone, startFrame));
+    this.updateNeighbors();
+  }
+
+  private closeChannels(shouldClose: (channel: Channel) => boolean): void {
+    for (const channel of this.channels.filter(shouldClose)) {
+      this.onWords(channel, channel.flush(this.settings));
+      this.channels.splice(this.channels.indexOf(channel), 1);
+      if (!channel.lastWord) this.failureCount++;
+    }
+  }
+
+  /** Of two channels that have drifted onto one tone, keeps the older. */
+  private closeMergedChannels(): void {
+    const activeChannels = this.channels.filter((channel) => !channel.isIdle());
+    this.closeChannels((channel) => {
+      const oldest = activeChannels.find((other) =>
+        isSameStation(other.toneHz, channel.toneHz),
+      );
+      return oldest !== undefined && oldest !== channel;
+    });
+  }
+
+  private updateNeighbors(): void {
+    for (const channel of this.channels) {
+      channel.setNeighbors(
+        this.channels.filter(
+          (other) => other !== channel && (other.lastWord || !other.isIdle()),
+        ),
+      );
+    }
+  }
+
+  private advanceChannels(minBlockCount = 1): void {
+    const channels = this.listActiveChannels();
+    const isCluttered = this.getExtraMarkCount() > 0;
+    const backlogsFrames = channels.map((channel) =>
+      channel.getBacklogFrames(),
+    );
+    planWork(backlogsFrames, this.settings.searchEffort).forEach(
+      (work, rank) => {
+        const settings = {
+          ...this.settings,
+          searchEffort: work.searchEffort,
+          searchesForRoom: work.searchesForRoom && !isCluttered,
+        };
+        const channel = channels[rank];
+        this.onWords(
+          channel,
+          channel.advance(settings, Math.max(minBlockCount, work.blockCount)),
+        );
+      },
+    );
+  }
+}

@@ -1,0 +1,139 @@
+import { FRAME_MS } from '@/core/decoder/frames';
+import type { LiveWord } from '@/core/decoder/types';
+import { isOverStart } from '@/core/stations/isOverStart';
+import { findNearestTone, isSameStation } from '@/core/stations/stationTones';
+
+import type { TunedWord } from './Channel';
+
+export interface Station {
+  id: number;
+  toneHz: number;
+  lastWord: LiveWord | null;
+}
+
+/** Anything that is tuned to a tone and returns words. */
+interface WordSource {
+  readonly toneHz: number;
+}
+
+/** How far a finger on the waterfall may miss a signal. */
+export const TAP_RANGE_HZ = 70;
+/** Between a character gap (0.43 word gaps) and a word gap. */
+const MAX_CUT_GAP_RATIO = 0.6;
+
+/** Gives the channels' words their station, time, over boundaries and cuts. */
+export class StationRegistry {
+  /** Caller's time minus the band's. */
+  offsetMs = 0;
+  /** Caller's time at which the input stops for a gap; Infinity while it goes on. */
+  gapStartMs = Infinity;
+  /** Caller's time at which the input last resumed. */
+  gapEndMs = -Infinity;
+  private stations: Station[] = [];
+  private readonly stationsBySource = new WeakMap<WordSource, Station>();
+  private nextId = 0;
+
+  getStation(stationId: number | null): Station | undefined {
+    return this.stations.find(({ id }) => id === stationId);
+  }
+
+  /** Returns the station whose words `source` last returned, or else the one on its tone. */
+  findStationOf(source: WordSource): Station | undefined {
+    return this.stationsBySource.get(source) ?? this.findStation(source.toneHz);
+  }
+
+  /** Returns the station nearest to `toneHz`, or a new one if none is within `toleranceHz`. */
+  findOrAddStation(toneHz: number, toleranceHz?: number): Station {
+    let station = this.findStation(toneHz, toleranceHz);
+    if (!station) {
+      station = { id: this.nextId++, toneHz, lastWord: null };
+      this.stations.push(station);
+    }
+    return station;
+  }
+
+  commitWords(source: WordSource, words: readonly TunedWord[]): LiveWord[] {
+    return words.flatMap((word) => {
+      const liveWords = this.describeWords(source, [word]);
+      liveWords.forEach((liveWord) => this.recordWord(source, liveWord));
+      return liveWords;
+    });
+  }
+
+  /** Returns what `commitWords` would, without recording the words. */
+  describeWords(source: WordSource, words: readonly TunedWord[]): LiveWord[] {
+    const liveWords: LiveWord[] = [];
+    let previousWord = this.stationsBySource.get(source)?.lastWord ?? null;
+    for (const word of words) {
+      const liveWord = this.convertWord(word);
+      const continuesOver = (earlier: LiveWord | null) =>
+        earlier !== null &&
+        earlier.startMs >= this.gapEndMs &&
+        !isOverStart(liveWord, earlier, word.wordGapFrames * FRAME_MS);
+      // Within an over the station stays the same, however far its tone moves.
+      const station =
+        (continuesOver(previousWord) &&
+          this.getStation(previousWord!.stationId)) ||
+        this.findOrAddStation(word.toneHz);
+      if (station.id !== previousWord?.stationId)
+        previousWord = station.lastWord;
+      // Another channel has already returned this stretch of the station.
+      if (
+        previousWord &&
+        liveWord.startMs + liveWord.endMs < 2 * previousWord.endMs
+      )
+        continue;
+      liveWord.stationId = station.id;
+      liveWord.isOverStart = !continuesOver(previousWord);
+      liveWords.push(liveWord);
+      previousWord = liveWord;
+    }
+    return liveWords;
+  }
+
+  /** A station that a tap added before any signal takes the first one near it. */
+  private findStation(
+    toneHz: number,
+    toleranceHz?: number,
+  ): Station | undefined {
+    return findNearestTone(this.stations, toneHz, toleranceHz);
+  }
+
+  private recordWord(source: WordSource, word: LiveWord): void {
+    const station = this.getStation(word.stationId)!;
+    station.toneHz = word.toneHz;
+    station.lastWord = word;
+    this.stationsBySource.set(source, station);
+    // A station that drifts onto a silent one replaces it, which bounds the list.
+    this.stations = this.stations.filter(
+      (other) =>
+        other === station || !isSameStation(other.toneHz, station.toneHz),
+    );
+  }
+
+  private convertWord(word: TunedWord): LiveWord {
+    const convertToMs = (frame: number) =>
+      Math.max(0, this.gapEndMs, frame * FRAME_MS + this.offsetMs);
+    const startMs = convertToMs(word.startFrame);
+    const endMs = convertToMs(word.endFrame);
+    const silenceMs = Math.min(
+      startMs - this.gapEndMs,
+      this.gapStartMs - endMs,
+    );
+    return {
+      characters: word.characters,
+      marks: word.marks.map((mark) => ({
+        startMs: convertToMs(mark[0]),
+        endMs: convertToMs(mark[1]),
+      })),
+      startMs,
+      endMs,
+      wpm: word.wpm,
+      toneHz: word.toneHz,
+      snrDb: word.snrDb,
+      isCut: silenceMs < MAX_CUT_GAP_RATIO * word.wordGapFrames * FRAME_MS,
+      stationId: 0,
+      isOverStart: true,
+    };
+  }
+}

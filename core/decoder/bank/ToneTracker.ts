@@ -1,0 +1,134 @@
+import {
+  type BandHistory,
+  HISTORY_SPECTRA,
+  SPECTRA_PER_BLOCK,
+  SPECTRUM_MASK,
+} from '@/core/decoder/band/BandHistory';
+import { SURVEY_BLOCKS } from '@/core/decoder/band/BandSurvey';
+import type { ToneTrack } from '@/core/decoder/band/envelopes';
+import {
+  BIN_WIDTH_HZ,
+  findNearestBin,
+  MAX_TONE_HZ,
+  MIN_TONE_HZ,
+} from '@/core/decoder/passband';
+import { interpolatePeak } from '@/core/dsp/interpolatePeak';
+import { clamp } from '@/core/dsp/statistics';
+
+/** Share of the distance to the surveyed peak that the tone moves in one block. */
+const DRIFT_RATE = 0.2;
+/** A pure tone is this many times the amplitude three bins from it. */
+const MIN_PURITY = 8;
+const PURITY_OFFSET_BINS = 3;
+/** A mark of the station has at least this share of its recent amplitude. */
+const MIN_AMPLITUDE_RATIO = 0.6;
+/** The recent amplitude fades by 3 dB a second. */
+const AMPLITUDE_DECAY = 0.991;
+/** The tone is moving once this many spectra in a row are this far off. */
+const MIN_DEVIATION_COUNT = 3;
+const MIN_DEVIATION_HZ = 8;
+/** How far from the tone a mark is sought while it is steady, and while it moves. */
+const STEADY_RANGE_HZ = 35;
+const MOVING_RANGE_HZ = 90;
+/** The tone counts as moving for one second after a deviation. */
+const MOVING_SPECTRA = 40;
+
+/**
+ * Follows one station's tone. Drift is followed through the surveyed peak, at
+ * any strength. A fast move, as when the dial is turned or Morse is whistled,
+ * is followed from spectrum to spectrum and is summed up as the shift.
+ */
+export class ToneTracker {
+  readonly track: ToneTrack;
+  private readonly shiftsHz = new Float32Array(HISTORY_SPECTRA);
+  private shiftHz = 0;
+  private nextIndex: number;
+  private recentAmplitude = 0;
+  private deviationCount = 0;
+  private lastMoveIndex = -Infinity;
+
+  constructor(
+    private readonly band: BandHistory,
+    public toneHz: number,
+  ) {
+    this.track = new Float32Array(HISTORY_SPECTRA).fill(toneHz);
+    this.nextIndex = band.spectrumCount;
+  }
+
+  getToneHz(spectrumIndex: number): number {
+    return spectrumIndex < this.nextIndex
+      ? this.track[spectrumIndex & SPECTRUM_MASK]
+      : this.toneHz;
+  }
+
+  /** Returns the sum of the fast moves up to a spectrum, by default the latest. */
+  getShiftHz(spectrumIndex = Infinity): number {
+    return spectrumIndex < this.nextIndex
+      ? this.shiftsHz[spectrumIndex & SPECTRUM_MASK]
+      : this.shiftHz;
+  }
+
+  /**
+   * Takes in the band's latest block. `isAvailable` tells whether a frequency
+   * is free of other stations and carriers.
+   */
+  update(
+    peakToneHz: number | undefined,
+    isAvailable: (toneHz: number) => boolean,
+  ): void {
+    const isSurveyCurrent =
+      this.nextIndex - this.lastMoveIndex > SURVEY_BLOCKS * SPECTRA_PER_BLOCK;
+    if (peakToneHz !== undefined && isSurveyCurrent) {
+      this.toneHz += DRIFT_RATE * (peakToneHz - this.toneHz);
+    }
+    for (; this.nextIndex < this.band.spectrumCount; this.nextIndex++) {
+      this.followMark(isAvailable);
+      this.track[this.nextIndex & SPECTRUM_MASK] = this.toneHz;
+      this.shiftsHz[this.nextIndex & SPECTRUM_MASK] = this.shiftHz;
+    }
+  }
+
+  private followMark(isAvailable: (toneHz: number) => boolean): void {
+    const isMoving = this.nextIndex - this.lastMoveIndex < MOVING_SPECTRA;
+    const markHz = this.measureMarkTone(
+      isMoving ? MOVING_RANGE_HZ : STEADY_RANGE_HZ,
+    );
+    if (markHz === null) return;
+    const deviationHz = markHz - this.toneHz;
+    const isDeviating = Math.abs(deviationHz) > MIN_DEVIATION_HZ;
+    if (isDeviating && !isAvailable(markHz)) return;
+    this.deviationCount = isDeviating ? this.deviationCount + 1 : 0;
+    if (this.deviationCount >= (isMoving ? 1 : MIN_DEVIATION_COUNT)) {
+      this.lastMoveIndex = this.nextIndex;
+    } else if (!isMoving) {
+      return;
+    }
+    this.toneHz = markHz;
+    this.shiftHz += deviationHz;
+  }
+
+  /** Returns the frequency of a strong, pure tone within `rangeHz` in the next spectrum. */
+  private measureMarkTone(rangeHz: number): number | null {
+    const amplitudes = this.band.getSpectrum(this.nextIndex);
+    const centerHz = clamp(this.toneHz, MIN_TONE_HZ, MAX_TONE_HZ);
+    const lastBin = findNearestBin(centerHz + rangeHz);
+    let peakBin = findNearestBin(centerHz - rangeHz);
+    for (let bin = peakBin + 1; bin <= lastBin; bin++) {
+      if (amplitudes[bin] > amplitudes[peakBin]) peakBin = bin;
+    }
+    const amplitude = amplitudes[peakBin];
+    this.recentAmplitude = Math.max(
+      amplitudes[findNearestBin(centerHz)],
+      AMPLITUDE_DECAY * this.recentAmplitude,
+    );
+    const isPureMark =
+      amplitude > MIN_AMPLITUDE_RATIO * this.recentAmplitude &&
+      amplitude > amplitudes[peakBin - 1] &&
+      amplitude > amplitudes[peakBin + 1] &&
+      amplitude > MIN_PURITY * amplitudes[peakBin - PURITY_OFFSET_BINS] &&
+      amplitude > MIN_PURITY * amplitudes[peakBin + PURITY_OFFSET_BINS];
+    return isPureMark
+      ? interpolatePeak(amplitudes, peakBin) * BIN_WIDTH_HZ
+      : null;
+  }
+}

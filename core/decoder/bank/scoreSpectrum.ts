@@ -1,0 +1,118 @@
+import {
+  type BandHistory,
+  findNearestSpectrum,
+} from '@/core/decoder/band/BandHistory';
+import type { BandSurvey } from '@/core/decoder/band/BandSurvey';
+import { type FrameRange, MIN_POWER } from '@/core/decoder/frames';
+import {
+  BIN_COUNT,
+  findNearestBin,
+  MAX_TONE_HZ,
+} from '@/core/decoder/passband';
+import { clamp, computeQuantile } from '@/core/dsp/statistics';
+
+export interface SpectrumContext {
+  band: BandHistory;
+  survey: BandSurvey;
+  toneHz: number;
+  otherTonesHz: number[];
+}
+
+/** Bins on each side that a tone's main lobe and nearest sidebands cover. */
+const TONE_RADIUS_BINS = 3;
+/** The lowest pitch of a voice. */
+const FIRST_BIN = 6;
+/** An unrelated tone's power differs by chance up to this much between marks and gaps. */
+const CHANCE_POWER_RATIO = 2;
+/** Static is in every bin, and in the highest this many times the median. */
+const STATIC_PEAK_TO_MEDIAN = 3;
+/** Correlated power over ours: between Morse (0.01) and speech or music (0.3). */
+const NEUTRAL_POWER_RATIO = 0.08;
+const MAX_SCORE = 2.5;
+
+/**
+ * Returns the log-likelihood ratio, in nats, of a keyed tone against speech and
+ * music. Speech has other partials during the marks, and a melody has other
+ * notes in the gaps. The tone's harmonics and other stations count as neither.
+ */
+export function scoreSpectrum(
+  context: SpectrumContext,
+  marks: readonly FrameRange[],
+  gaps: readonly FrameRange[],
+): number {
+  const markSpectra = listSpectra(context.band, marks);
+  const gapSpectra = listSpectra(context.band, gaps);
+  const markPower =
+    averagePower(markSpectra, findNearestBin(context.toneHz)) + MIN_POWER;
+  const negligiblePower =
+    markPower * NEUTRAL_POWER_RATIO * Math.exp(-MAX_SCORE);
+  const excesses = listUnexplainedBins(context).map((bin) => {
+    if (context.survey.keyedPowers[bin] < negligiblePower / 4) return 0;
+    const inMarks = averagePower(markSpectra, bin);
+    const inGaps = averagePower(gapSpectra, bin);
+    return Math.max(
+      0,
+      inMarks - CHANCE_POWER_RATIO * inGaps,
+      inGaps - CHANCE_POWER_RATIO * inMarks,
+    );
+  });
+  const correlatedPower =
+    Math.max(...excesses) -
+    STATIC_PEAK_TO_MEDIAN * computeQuantile(excesses, 0.5);
+  return clamp(
+    Math.log((NEUTRAL_POWER_RATIO * markPower) / Math.max(0, correlatedPower)),
+    -MAX_SCORE,
+    MAX_SCORE,
+  );
+}
+
+/** Returns every second bin that holds no known tone or harmonic of ours. */
+function listUnexplainedBins({
+  toneHz,
+  otherTonesHz,
+}: SpectrumContext): number[] {
+  const isExplained = new Uint8Array(BIN_COUNT);
+  const markExplained = (explainedHz: number) => {
+    const bin = findNearestBin(explainedHz);
+    isExplained.fill(1, bin - TONE_RADIUS_BINS, bin + TONE_RADIUS_BINS + 1);
+  };
+  otherTonesHz.forEach(markExplained);
+  for (
+    let harmonicHz = toneHz;
+    harmonicHz < MAX_TONE_HZ + toneHz;
+    harmonicHz += toneHz
+  ) {
+    markExplained(harmonicHz);
+  }
+  const bins: number[] = [];
+  const lastBin = findNearestBin(MAX_TONE_HZ);
+  for (let bin = FIRST_BIN; bin <= lastBin; bin += 2) {
+    if (!isExplained[bin]) bins.push(bin);
+  }
+  return bins;
+}
+
+function listSpectra(
+  band: BandHistory,
+  ranges: readonly FrameRange[],
+): Float32Array[] {
+  const spectra: Float32Array[] = [];
+  ranges.forEach(([startFrame, endFrame]) => {
+    const firstIndex = findNearestSpectrum(startFrame + 0.5);
+    const lastIndex = Math.max(firstIndex, findNearestSpectrum(endFrame - 1.5));
+    for (let index = firstIndex; index <= lastIndex; index++) {
+      spectra.push(band.getSpectrum(index));
+    }
+  });
+  return spectra;
+}
+
+function averagePower(spectra: Float32Array[], bin: number): number {
+  const { length } = spectra;
+  let sum = 0;
+  for (let index = 0; index < length; index++) {
+    const amplitude = spectra[index][bin];
+    sum += amplitude * amplitude;
+  }
+  return sum / (length || 1);
+}
