@@ -27,8 +27,11 @@ interface AutocorrectJob {
 interface AutocorrectStoreState {
   /** The latest job of each session since launch; newer than any loaded row. */
   jobs: Partial<Record<string, AutocorrectJob>>;
-  /** Jobs run one at a time. Resolves when this one ends; never rejects. */
-  startJob(session: SessionSummary): Promise<void>;
+  /**
+   * Corrects one station, or by default the transcript. Jobs run one at a time.
+   * Resolves when this one ends; never rejects.
+   */
+  startJob(session: SessionSummary, stationId?: number | null): Promise<void>;
   /** Resolves once the job, if there is one, has released the recording. */
   cancelJob(sessionId: string): Promise<void>;
 }
@@ -50,6 +53,7 @@ export function selectJobState(
 interface ActiveJob {
   /** With the state to restore if the job is cancelled. */
   session: SessionSummary;
+  stationId: number | null;
   controller: AbortController;
   /** Undefined while the job is queued. */
   completion?: Promise<void>;
@@ -58,7 +62,7 @@ interface ActiveJob {
 export function createAutocorrectStore(
   context: StoreContext,
 ): AutocorrectStore {
-  const { services, database, notices } = context;
+  const { services, database, notices, settings } = context;
   const { showNotice } = notices.getState();
   const queue = new SerialQueue();
   const activeJobs = new Map<string, ActiveJob>();
@@ -90,13 +94,20 @@ export function createAutocorrectStore(
 
   async function runJob({
     session,
+    stationId,
     controller: { signal },
   }: ActiveJob): Promise<void> {
     const onProgress = (fraction: number) =>
       publishJob(session.id, 'running', roundProgress(fraction));
     try {
       onProgress(0);
-      await correctSession(services, database, session, onProgress, signal);
+      await correctSession(services, database, {
+        session,
+        stationId,
+        ownCall: settings.getState().values.ownCall,
+        onProgress,
+        signal,
+      });
       await refreshSession(context, session.id);
       endJob(session.id, 'done');
       showNotice({ kind: 'success', title: 'Autocorrect finished' });
@@ -110,13 +121,17 @@ export function createAutocorrectStore(
     }
   }
 
-  async function startJob(session: SessionSummary): Promise<void> {
+  async function startJob(
+    session: SessionSummary,
+    stationId: number | null = null,
+  ): Promise<void> {
     const state = selectJobState(store.getState(), session);
     if (state === 'queued' || state === 'running') {
       return;
     }
     const job: ActiveJob = {
       session: { ...session, autocorrectState: state },
+      stationId,
       controller: new AbortController(),
     };
     activeJobs.set(session.id, job);

@@ -2,6 +2,8 @@ import { useStore } from 'zustand';
 
 import { Button, type ButtonProps } from '@/components/Button';
 import type { SessionSummary } from '@/core/recordings/Session';
+import { getStationLabel } from '@/core/transcript/labels';
+import type { Station } from '@/core/transcript/types';
 import { useStores } from '@/hooks/useStores';
 import { selectJobState } from '@/store/autocorrectStore';
 
@@ -19,7 +21,19 @@ const BUTTONS = {
   failed: { label: 'Retry', icon: 'refresh-outline' },
 } satisfies Record<string, Omit<ButtonProps, 'onPress'>>;
 
-export function AutocorrectControl({ session }: { session: SessionSummary }) {
+interface AutocorrectControlProps {
+  session: SessionSummary;
+  /** The chosen station; without one, the transcript is corrected. */
+  station: Station | undefined;
+  /** Whether that choice has been corrected. */
+  hasCorrection: boolean;
+}
+
+export function AutocorrectControl({
+  session,
+  station,
+  hasCorrection,
+}: AutocorrectControlProps) {
   const autocorrect = useStore(useStores().autocorrect);
   const jobState = selectJobState(autocorrect, session);
 
@@ -32,17 +46,20 @@ export function AutocorrectControl({ session }: { session: SessionSummary }) {
       />
     );
   }
+  const idleState = hasCorrection ? 'done' : 'none';
+  const state = jobState === 'failed' ? jobState : idleState;
+  const subject = station ? getStationLabel(station) : 'the audio';
   return (
     <>
-      {jobState === 'none' && (
-        <FooterNote text="Decodes the audio again with a neural network" />
+      {state === 'none' && (
+        <FooterNote text={`Decodes ${subject} again with a neural network`} />
       )}
-      {jobState === 'failed' && (
+      {state === 'failed' && (
         <FooterNote isError text="Autocorrect failed. Nothing was changed." />
       )}
       <Button
-        {...BUTTONS[jobState]}
-        onPress={() => autocorrect.startJob(session)}
+        {...BUTTONS[state]}
+        onPress={() => autocorrect.startJob(session, station?.id)}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Slider } from '@/components/Slider';
 import { formatElapsedTime } from '@/core/recordings/formatSession';
 import type { PlaybackStore } from '@/store/playbackStore';
-import { MAX_CHROME_FONT_SCALE, spacing } from '@/theme/tokens';
+import { MAX_CHROME_FONT_SCALE, colors, radii, spacing } from '@/theme/tokens';
 
 /**
  * Without a step, the Android slider has only 128 positions. The count is
@@ -16,12 +16,25 @@ import { MAX_CHROME_FONT_SCALE, spacing } from '@/theme/tokens';
  */
 const SEEK_STEP_COUNT = 1000;
 
-interface PlayerCardProps {
+interface PlayerControlsProps {
   playback: PlaybackStore;
   durationMs: number;
 }
 
-export function PlayerCard({ playback, durationMs }: PlayerCardProps) {
+/** `children` are drawn above the controls, out to the card's edges. */
+export function PlayerCard({
+  children,
+  ...controlProps
+}: PlayerControlsProps & { children: ReactNode }) {
+  return (
+    <Card glow="accent" style={styles.card}>
+      <View style={styles.picture}>{children}</View>
+      <PlayerControls {...controlProps} />
+    </Card>
+  );
+}
+
+function PlayerControls({ playback, durationMs }: PlayerControlsProps) {
   const { isPlaying, positionMs, play, pause, seekTo } = useStore(playback);
   // While the thumb is held, playback must not move it.
   const [drag, setDrag] = useState<{
@@ -32,7 +45,7 @@ export function PlayerCard({ playback, durationMs }: PlayerCardProps) {
   const durationText = formatElapsedTime(durationMs);
 
   return (
-    <Card glow="accent" style={styles.card}>
+    <View style={styles.controls}>
       <IconButton
         variant="solid"
         icon={isPlaying ? 'pause' : 'play'}
@@ -80,18 +93,31 @@ export function PlayerCard({ playback, durationMs }: PlayerCardProps) {
           {durationText}
         </AppText>
       </View>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    gap: 0,
+    padding: 0,
     marginHorizontal: spacing.lg,
     marginTop: spacing.xs,
-    marginBottom: spacing.md,
-    paddingVertical: spacing.md,
+    marginBottom: spacing.sm,
+  },
+  picture: {
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
   },
   seekBar: { flex: 1 },
   times: { alignItems: 'flex-end' },

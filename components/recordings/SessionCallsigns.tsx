@@ -1,37 +1,36 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { CallsignChips } from '@/components/transcript/CallsignChips';
 import { StationSheet } from '@/components/transcript/StationSheet';
-import { createSessionPrefill } from '@/core/recordings/createSessionPrefill';
-import { useStores } from '@/hooks/useStores';
+import type { SessionView } from '@/core/recordings/createSessionView';
+import {
+  createSessionPrefill,
+  listSessionCalls,
+} from '@/core/recordings/sessionCalls';
+import { useSetting } from '@/hooks/useSetting';
 import type { SessionDetail } from '@/services/recordings/loadSessionDetail';
 
-/** Chips for the call signs of both transcripts, the corrected ones first. */
-export function SessionCallsigns({ detail }: { detail: SessionDetail }) {
-  const { settings } = useStores();
+interface SessionCallsignsProps {
+  detail: SessionDetail;
+  view: SessionView;
+}
+
+export function SessionCallsigns({ detail, view }: SessionCallsignsProps) {
+  const [ownCall] = useSetting('ownCall');
   const [selectedCallsign, setSelectedCallsign] = useState<string | null>(null);
-  const { session, correction } = detail;
-  const callsigns = [
-    ...new Set([...(correction?.callsigns ?? []), ...detail.callsigns]),
-  ];
-
-  function getPrefill(callsign: string) {
-    const words = correction?.callsigns.includes(callsign)
-      ? correction.correctedWords
-      : detail.words;
-    const { ownCall } = settings.getState().values;
-    return createSessionPrefill(session, words, callsign, ownCall);
-  }
-
-  if (callsigns.length === 0) {
-    return null;
-  }
+  const calls = useMemo(
+    () => listSessionCalls(detail, view, ownCall),
+    [detail, view, ownCall],
+  );
   return (
     <>
-      <CallsignChips callsigns={callsigns} onPress={setSelectedCallsign} />
+      <CallsignChips calls={calls} onPress={setSelectedCallsign} />
       <StationSheet
         callsign={selectedCallsign}
-        getPrefill={getPrefill}
+        getPrefill={(callsign) => ({
+          ...createSessionPrefill(detail, view, callsign, ownCall),
+          sessionId: detail.session.id,
+        })}
         onClose={() => setSelectedCallsign(null)}
       />
     </>

@@ -1,114 +1,119 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { GlossarySheet } from '@/components/transcript/GlossarySheet';
-import type { TranscriptTerm } from '@/core/glossary/types';
-import type { TranscriptWord } from '@/core/transcript/types';
+import { Card } from '@/components/Card';
+import { Screen } from '@/components/Screen';
+import { StationList } from '@/components/stations/StationList';
+import { ViewSwitch } from '@/components/stations/ViewSwitch';
+import { AlphabetContext } from '@/components/transcript/AlphabetContext';
+import { createSessionView } from '@/core/recordings/createSessionView';
+import { formatSessionTitle } from '@/core/recordings/formatSession';
+import { getStationLabel } from '@/core/transcript/labels';
 import { usePlayback } from '@/hooks/recordings/usePlayback';
-import { useWordPlayback } from '@/hooks/recordings/useWordPlayback';
+import { useSetting } from '@/hooks/useSetting';
 import type { SessionDetail } from '@/services/recordings/loadSessionDetail';
-import { spacing } from '@/theme/tokens';
+import { colors, spacing } from '@/theme/tokens';
 
-import { AudioStatusBanner } from './AudioStatusBanner';
+import { AutocorrectControl } from './AutocorrectControl';
 import { PlayerCard } from './PlayerCard';
-import { SessionCallsigns } from './SessionCallsigns';
-import { describeSession } from './sessionLabels';
-import { TranscriptPanelBottom, TranscriptPanelTop } from './TranscriptPanel';
-import { TranscriptRowView } from './TranscriptRowView';
+import { SessionActions } from './SessionActions';
+import { SessionFacts } from './SessionFacts';
+import { SessionTranscript } from './SessionTranscript';
+import { SpectrogramView } from './spectrogram/SpectrogramView';
 
-interface TermSelection {
-  term: TranscriptTerm;
-  word: TranscriptWord;
-}
-
-/** The player, which stays in view, above the session's scrolling transcript. */
+/** The player, which stays in view, above the transcript or the stations. */
 export function SessionDetailView({ detail }: { detail: SessionDetail }) {
-  const playback = usePlayback(detail.session);
-  const { playingWord, playWord } = useWordPlayback(detail, playback);
-  const [selection, setSelection] = useState<TermSelection | null>(null);
-  const selectTerm = useCallback(
-    (term: TranscriptTerm, word: TranscriptWord) =>
-      setSelection({ term, word }),
-    [],
+  const { session, transcript } = detail;
+  const playback = usePlayback(session);
+  const [defaultAlphabet] = useSetting('alphabet');
+  const [alphabet, setAlphabet] = useState(defaultAlphabet);
+  const [pane, setPane] = useState<'transcript' | 'stations'>('transcript');
+  const [stationId, setStationId] = useState<number | null>(null);
+  const view = useMemo(
+    () => createSessionView(detail, stationId),
+    [detail, stationId],
   );
-  const hasAudio = detail.audioStatus === 'available';
-  // A corrected word takes its time from the original transcript.
-  const canPlayWords = hasAudio && detail.words.length > 0;
 
-  function playSelection() {
-    setSelection(null);
-    if (selection) {
-      playWord(selection.word);
-    }
+  const station = transcript.stations.find(({ id }) => id === stationId);
+  const hasAudio = detail.audioStatus === 'available';
+  const hasStationList =
+    transcript.stations.length > 1 ||
+    transcript.overs.some((over) => !over.isSelected);
+
+  function selectStation(id: number | null) {
+    setStationId(id);
+    setPane('transcript');
   }
 
   return (
-    <>
-      {hasAudio && (
-        <PlayerCard
-          playback={playback}
-          durationMs={detail.session.audioDurationMs}
-        />
-      )}
-      <FlashList
-        data={detail.rows}
-        renderItem={({ item: row }) => (
-          <TranscriptRowView
-            row={row}
-            changedWords={detail.correction?.changedWords}
-            playingWord={row.original?.words.find(
-              (word) => word === playingWord,
-            )}
-            onTermPress={selectTerm}
-            onWordPress={canPlayWords ? playWord : undefined}
-          />
-        )}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={<SessionHeader detail={detail} />}
-        ListFooterComponent={<TranscriptPanelBottom detail={detail} />}
-      />
-      <GlossarySheet
-        term={selection?.term ?? null}
-        onClose={() => setSelection(null)}
+    <AlphabetContext value={alphabet}>
+      <Screen
+        title={formatSessionTitle(session)}
+        actions={<SessionActions detail={detail} view={view} />}
+        footer={
+          hasAudio && (
+            <AutocorrectControl
+              session={session}
+              station={station}
+              hasCorrection={view.correction !== null}
+            />
+          )
+        }
       >
-        {canPlayWords && (
-          <Button
-            label="Play from here"
-            icon="play-outline"
-            variant="outline"
-            onPress={playSelection}
-          />
+        {hasAudio && (
+          <PlayerCard playback={playback} durationMs={session.audioDurationMs}>
+            <SpectrogramView
+              detail={detail}
+              view={view}
+              playback={playback}
+              onSelectStation={selectStation}
+            />
+          </PlayerCard>
         )}
-      </GlossarySheet>
-    </>
+        <Card style={styles.card}>
+          {hasStationList && (
+            <ViewSwitch
+              view={pane}
+              stationCount={transcript.stations.length}
+              followedLabel={station ? getStationLabel(station) : null}
+              onViewChange={setPane}
+              onUnfollow={() => selectStation(null)}
+            />
+          )}
+          {pane === 'stations' ? (
+            <StationList
+              transcript={transcript}
+              followedStationId={stationId}
+              onSelect={selectStation}
+            />
+          ) : (
+            <SessionTranscript
+              key={stationId}
+              detail={detail}
+              view={view}
+              playback={playback}
+            >
+              <SessionFacts
+                detail={detail}
+                view={view}
+                onAlphabetChange={setAlphabet}
+              />
+            </SessionTranscript>
+          )}
+        </Card>
+      </Screen>
+    </AlphabetContext>
   );
 }
 
-const SessionHeader = memo(function SessionHeader({
-  detail,
-}: {
-  detail: SessionDetail;
-}) {
-  return (
-    <View style={styles.header}>
-      <AppText variant="caption" color="textMuted" style={styles.facts}>
-        {describeSession(detail.session)}
-      </AppText>
-      <AudioStatusBanner
-        session={detail.session}
-        audioStatus={detail.audioStatus}
-      />
-      <SessionCallsigns detail={detail} />
-      <TranscriptPanelTop hasCorrection={detail.correction !== null} />
-    </View>
-  );
-});
-
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg },
-  header: { gap: spacing.md },
-  facts: { paddingHorizontal: spacing.xs },
+  card: {
+    flex: 1,
+    gap: 0,
+    padding: 0,
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.xs,
+    overflow: 'hidden',
+    backgroundColor: colors.recessed,
+  },
 });

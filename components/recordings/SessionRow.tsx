@@ -17,7 +17,7 @@ import { useStores } from '@/hooks/useStores';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { AutocorrectBadge } from './AutocorrectBadge';
-import { SOURCE_LABELS } from './sessionLabels';
+import { describeOrigin } from './sessionLabels';
 
 export function SessionRow({ session }: { session: SessionSummary }) {
   const navigation = useNavigation();
@@ -44,8 +44,7 @@ export function SessionRow({ session }: { session: SessionSummary }) {
               </AppText>
             </View>
             <AppText variant="caption" color="textMuted" numberOfLines={2}>
-              {title === date ? time : `${date}, ${time}`} ·{' '}
-              {SOURCE_LABELS[session.source]}
+              {describeOrigin(session)}
             </AppText>
           </View>
           {session.preview ? (

@@ -1,17 +1,18 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OverHeader } from '@/components/transcript/OverHeader';
 import { TranscriptLineView } from '@/components/transcript/TranscriptLineView';
 import type { TranscriptTerm } from '@/core/glossary/types';
-import {
-  isSentRow,
-  type TranscriptRow,
-} from '@/core/recordings/compareTranscripts';
-import type { TranscriptWord } from '@/core/transcript/types';
+import type { TranscriptRow } from '@/core/recordings/TranscriptRow';
+import type { Over, TranscriptWord } from '@/core/transcript/types';
 import { colors, spacing } from '@/theme/tokens';
 
-import { ComparisonColumns, useHasTwoColumns } from './ComparisonColumns';
-import { panelStyles, TranscriptLabel } from './TranscriptPanel';
+import {
+  ComparisonColumns,
+  TranscriptLabel,
+  useHasTwoColumns,
+} from './ComparisonColumns';
 
 interface TranscriptRowViewProps {
   row: TranscriptRow;
@@ -19,6 +20,7 @@ interface TranscriptRowViewProps {
   changedWords: ReadonlySet<TranscriptWord> | undefined;
   /** Undefined unless playback is in this row. */
   playingWord: TranscriptWord | undefined;
+  onOverPress: (over: Over) => void;
   onTermPress: (term: TranscriptTerm, word: TranscriptWord) => void;
   onWordPress: ((word: TranscriptWord) => void) | undefined;
 }
@@ -27,19 +29,24 @@ export const TranscriptRowView = memo(function TranscriptRowView({
   row,
   changedWords,
   playingWord,
+  onOverPress,
   ...handlers
 }: TranscriptRowViewProps) {
   const { original, corrected } = row;
   const hasTwoColumns = useHasTwoColumns();
+  const header = original?.isFirst && (
+    <OverHeader over={original.over} onPress={onOverPress} />
+  );
 
-  if (changedWords === undefined) {
+  if (corrected === null) {
     return (
-      <View style={panelStyles.row}>
+      <View style={[styles.row, changedWords && styles.comparedRow]}>
+        {header}
         {original && (
           <TranscriptLineView
             {...handlers}
             line={original}
-            variant="mono"
+            variant={changedWords ? 'monoCaption' : 'mono'}
             highlightedWords={playingWord && new Set([playingWord])}
           />
         )}
@@ -55,18 +62,19 @@ export const TranscriptRowView = memo(function TranscriptRowView({
   const originalView = original && (
     <TranscriptLineView {...lineProps} line={original} highlightColor="error" />
   );
-  const correctedView = corrected && (
+  const correctedView = corrected.length > 0 && (
     <TranscriptLineView
       {...lineProps}
-      line={corrected}
+      line={{ words: corrected }}
       label="Corrected"
       highlightColor="success"
     />
   );
   return (
-    <View style={[panelStyles.row, styles.comparedRow]}>
+    <View style={[styles.row, styles.comparedRow]}>
       {playingWord && <View style={styles.playingMarker} />}
-      {hasTwoColumns && !isSentRow(row) ? (
+      {header}
+      {hasTwoColumns ? (
         <ComparisonColumns original={originalView} corrected={correctedView} />
       ) : (
         <>
@@ -81,7 +89,12 @@ export const TranscriptRowView = memo(function TranscriptRowView({
 });
 
 const styles = StyleSheet.create({
-  comparedRow: { borderTopWidth: 1, gap: spacing.xs },
+  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  comparedRow: {
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    gap: spacing.xs,
+  },
   playingMarker: {
     position: 'absolute',
     top: 0,

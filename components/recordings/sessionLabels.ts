@@ -1,4 +1,6 @@
 import {
+  formatSessionTitle,
+  formatStartDate,
   formatStartTime,
   formatStorageSize,
 } from '@/core/recordings/formatSession';
@@ -6,21 +8,28 @@ import type { SessionSource, SessionSummary } from '@/core/recordings/Session';
 import { formatCount } from '@/core/text/formatCount';
 import type { StorageUsage } from '@/services/recordings/measureStorageUsage';
 
-export const SOURCE_LABELS: Record<SessionSource, string> = {
+const SOURCE_LABELS: Record<SessionSource, string> = {
   mic: 'Microphone',
   adapter: 'Adapter',
   import: 'File',
   recovery: 'Recovered audio',
 };
 
-export function describeSession(session: SessionSummary): string {
-  const { startedAt, avgWpm, toneHz } = session;
-  const signal = avgWpm > 0 ? [`${avgWpm} WPM`, `${toneHz} Hz`] : [];
+/** Leaves the date out if it is the session's title. */
+export function describeOrigin(session: SessionSummary): string {
+  const { startedAt } = session;
+  const date = formatStartDate(startedAt);
   return [
+    ...(formatSessionTitle(session) === date ? [] : [date]),
     formatStartTime(startedAt),
-    ...signal,
     SOURCE_LABELS[session.source],
   ].join(' · ');
+}
+
+export function describeSession(session: SessionSummary): string {
+  const { avgWpm, toneHz } = session;
+  const signal = avgWpm > 0 ? [`${avgWpm} WPM`, `${toneHz} Hz`] : [];
+  return [describeOrigin(session), ...signal].join(' · ');
 }
 
 export function describeStorageUsage({

@@ -2,7 +2,6 @@ import {
   BufferTarget,
   EncodedAudioPacketSource,
   FlacOutputFormat,
-  Mp3OutputFormat,
   Mp4OutputFormat,
   OggOutputFormat,
   Output,
@@ -13,6 +12,8 @@ import {
   type OutputFormat,
 } from 'mediabunny';
 
+import { concatenateBytes } from './bytes';
+
 /** Makes a complete file, starting at time zero, of consecutive packets. */
 export type PacketMuxer = (packets: EncodedPacket[]) => Promise<ArrayBuffer>;
 
@@ -22,8 +23,6 @@ function selectContainer(codec: AudioCodec): OutputFormat | undefined {
     return new Mp4OutputFormat();
   }
   return [
-    // A Xing header would make the decoder trim both ends.
-    new Mp3OutputFormat({ xingHeader: false }),
     new OggOutputFormat(),
     new FlacOutputFormat(),
     new WavOutputFormat(),
@@ -35,6 +34,11 @@ export async function createPacketMuxer(
   track: InputAudioTrack,
 ): Promise<PacketMuxer | null> {
   const codec = await track.getCodec();
+  if (codec === 'mp3') {
+    // MP3 has no container: its frames are the file.
+    return async (packets) =>
+      concatenateBytes(packets.map(({ data }) => data)).buffer;
+  }
   const decoderConfig = await track.getDecoderConfig();
   const format = codec && selectContainer(codec);
   if (!codec || !decoderConfig || !format) {
@@ -47,7 +51,8 @@ export async function createPacketMuxer(
     await output.start();
     let timestamp = 0;
     for (const packet of packets) {
-      await source.add(packet.clone({ timestamp }), { decoderConfig });
+      const metadata = timestamp === 0 ? { decoderConfig } : undefined;
+      await source.add(packet.clone({ timestamp }), metadata);
       timestamp += packet.duration;
     }
     await output.finalize();

@@ -1,4 +1,5 @@
 import type { InputSource } from '@/core/settings/settings';
+import type { NoTextReason } from '@/core/transcript/noTextReason';
 
 /** `recovery` is an audio file that was found without its row. */
 export type SessionSource = InputSource | 'import' | 'recovery';
@@ -32,4 +33,11 @@ export interface SessionSummary extends SessionOrigin, SessionProgress {
   autocorrectState: AutocorrectState;
   /** The start of the transcript. */
   preview: string;
+}
+
+export interface StoredSession extends SessionSummary {
+  /** Applies only to a session without received words. Null if it is unknown. */
+  noTextReason: NoTextReason | null;
+  /** The text of every correction, that of the transcript first. */
+  correctedTranscript: string | null;
 }

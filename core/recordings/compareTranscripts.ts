@@ -1,131 +1,125 @@
-import { groupIntoLines } from '@/core/transcript/lines';
-import { parseTranscript } from '@/core/transcript/text';
-import type { TranscriptLine, TranscriptWord } from '@/core/transcript/types';
+import { isUncertain } from '@/core/transcript/confidence';
+import { MAX_LINE_WORD_COUNT } from '@/core/transcript/overLines';
+import { getWordText } from '@/core/transcript/text';
+import type { OverLine, TranscriptWord } from '@/core/transcript/types';
 
-import { alignCorrection, type AlignedWord } from './alignCorrection';
-import { convertToAudioMs, type AudioTimeline } from './audioTimeline';
+import { getRowStartMs, type TranscriptRow } from './TranscriptRow';
+import { findSimultaneousWord, sortByTime } from './wordTimes';
 
-/** The same passage in both transcripts. At least one side is present. */
-export interface TranscriptRow {
-  original: TranscriptLine | null;
-  corrected: TranscriptLine | null;
+interface Comparison {
+  rows: TranscriptRow[];
+  /** Words of either transcript that the other lacks at that time. */
+  changedWords: ReadonlySet<TranscriptWord>;
 }
 
-export interface Comparison {
-  rows: TranscriptRow[];
-  /** With the sent words among them. Each has the time of its original. */
-  correctedWords: TranscriptWord[];
-  /** Words of either transcript that the other lacks. */
-  changedWords: Set<TranscriptWord>;
+/** Lays each of `correctedWords` out beside the line that was heard at its time. */
+export function compareTranscripts(
+  lines: readonly OverLine[],
+  correctedWords: readonly TranscriptWord[],
+  isCovered: (word: TranscriptWord) => boolean,
+): Comparison {
+  const passagesByWord = new Map<
+    TranscriptWord | undefined,
+    TranscriptWord[]
+  >();
+  const pairedRows = lines.map((original): TranscriptRow => {
+    const corrected: TranscriptWord[] = [];
+    const coveredWords = original.words.filter(isCovered);
+    coveredWords.forEach((word) => passagesByWord.set(word, corrected));
+    return { original, corrected: coveredWords.length > 0 ? corrected : null };
+  });
+  const originals = sortByTime(
+    lines.flatMap((line) => line.words).filter(isCovered),
+  );
+  const counterparts = correctedWords.map((word) =>
+    findSimultaneousWord(originals, word),
+  );
+
+  function findSurroundingPassage({ atMs }: TranscriptWord) {
+    const nextIndex = countWordsUpTo(originals, atMs);
+    const passage = passagesByWord.get(originals[nextIndex]);
+    return passage === passagesByWord.get(originals[nextIndex - 1])
+      ? passage
+      : undefined;
+  }
+
+  const addedPassages = distributeWords(
+    correctedWords,
+    correctedWords.map(
+      (word, index) =>
+        passagesByWord.get(counterparts[index]) ?? findSurroundingPassage(word),
+    ),
+  );
+
+  const changedWords = new Set([...originals, ...correctedWords]);
+  counterparts.forEach((original, index) => {
+    if (original && isUnchanged(original, correctedWords[index])) {
+      changedWords.delete(original);
+      changedWords.delete(correctedWords[index]);
+    }
+  });
+  return { rows: mergeRows(pairedRows, addedPassages), changedWords };
+}
+
+/** A "?" that becomes a letter is a change, even if the best guess was right. */
+function isUnchanged(original: TranscriptWord, corrected: TranscriptWord) {
+  return (
+    getWordText(original) === getWordText(corrected) &&
+    original.characters.some(isUncertain) ===
+      corrected.characters.some(isUncertain)
+  );
 }
 
 /**
- * Lays the corrected text out beside `lines`. Sent words and words whose audio
- * was not saved are absent from any correction, so they are not changes.
+ * Appends each word to its entry of `passages`. A word without one stays with
+ * its over. Returns the new passages, which only Autocorrect heard.
  */
-export function compareTranscripts(
-  lines: TranscriptLine[],
-  correctedText: string,
-  timeline: AudioTimeline,
-): Comparison {
-  const recordedWords = lines
-    .flatMap((line) => line.words)
-    .filter(
-      (word) =>
-        word.direction === 'rx' &&
-        convertToAudioMs(timeline, word.atMs) !== null,
-    );
-  const audioStartMs = timeline.segments[0]?.sessionStartMs ?? 0;
-  const aligned = alignCorrection(
-    recordedWords,
-    parseTranscript(correctedText),
-  );
-  aligned.forEach((entry) => copyPosition(entry, audioStartMs));
-  const rows = arrangeRows(lines, aligned);
-  return {
-    rows,
-    correctedWords: rows.flatMap(
-      (row) => (isSentRow(row) ? row.original : row.corrected)?.words ?? [],
-    ),
-    changedWords: findChangedWords(recordedWords, aligned),
-  };
-}
-
-export function isSentRow({ original }: TranscriptRow): boolean {
-  return original?.words[0].direction === 'tx';
-}
-
-/** Gives a corrected word the time of its original, and no other line break. */
-function copyPosition(
-  { word, original, edit }: AlignedWord,
-  audioStartMs: number,
-): void {
-  word.atMs = original?.atMs ?? audioStartMs;
-  word.isOverStart &&= edit === 'insertion' || original?.isOverStart === true;
-}
-
-function findChangedWords(
-  originals: TranscriptWord[],
-  aligned: AlignedWord[],
-): Set<TranscriptWord> {
-  const changedWords = new Set(originals);
-  for (const { word, original, edit } of aligned) {
-    if (original && edit === 'none') {
-      changedWords.delete(original);
-    } else {
-      changedWords.add(word);
-    }
-  }
-  return changedWords;
-}
-
-function arrangeRows(
-  lines: TranscriptLine[],
-  aligned: AlignedWord[],
-): TranscriptRow[] {
-  let nextIndex = 0;
-
-  function takeWordsAt(original: TranscriptWord | undefined): TranscriptWord[] {
-    const words: TranscriptWord[] = [];
-    while (
-      nextIndex < aligned.length &&
-      aligned[nextIndex].original === original
+function distributeWords(
+  words: readonly TranscriptWord[],
+  passages: (TranscriptWord[] | undefined)[],
+): TranscriptWord[][] {
+  const addedPassages: TranscriptWord[][] = [];
+  let current: TranscriptWord[] | undefined;
+  words.forEach((word, index) => {
+    const passage = passages[index];
+    if (
+      word.isOverStart ||
+      (current && current.length >= MAX_LINE_WORD_COUNT)
     ) {
-      words.push(aligned[nextIndex++].word);
+      current = undefined;
     }
-    return words;
-  }
-
-  const leadingRows = groupIntoLines(takeWordsAt(undefined)).map(
-    createAddedRow,
-  );
-  return leadingRows.concat(
-    lines.flatMap((original) =>
-      pairWithLongestLine(
-        original,
-        groupIntoLines(original.words.flatMap(takeWordsAt)),
-      ),
-    ),
-  );
+    if (passage && current && current === addedPassages.at(-1)) {
+      passage.push(...addedPassages.pop()!);
+    }
+    current = passage ?? current;
+    if (current === undefined) {
+      current = [];
+      addedPassages.push(current);
+    }
+    current.push(word);
+  });
+  return addedPassages;
 }
 
-/** The correction may divide one original line into several. */
-function pairWithLongestLine(
-  original: TranscriptLine,
-  correctedLines: TranscriptLine[],
+/** Keeps the order of `rows`, in which the lines of an over are together. */
+function mergeRows(
+  rows: TranscriptRow[],
+  addedPassages: TranscriptWord[][],
 ): TranscriptRow[] {
-  if (correctedLines.length === 0) {
-    return [{ original, corrected: null }];
-  }
-  const longestLine = correctedLines.reduce((longest, line) =>
-    line.words.length > longest.words.length ? line : longest,
-  );
-  return correctedLines.map((corrected) => ({
-    original: corrected === longestLine ? original : null,
+  const addedRows = addedPassages.map((corrected) => ({
+    original: null,
     corrected,
   }));
-}
-
-function createAddedRow(corrected: TranscriptLine): TranscriptRow {
-  return { original: null, corrected };
+  const merged: TranscriptRow[] = [];
+  let addedIndex = 0;
+  for (const row of rows) {
+    while (
+      addedIndex < addedRows.length &&
+      getRowStartMs(addedRows[addedIndex]) < getRowStartMs(row)
+    ) {
+      merged.push(addedRows[addedIndex++]);
+    }
+    merged.push(row);
+  }
+  return merged.concat(addedRows.slice(addedIndex));
 }

@@ -6,8 +6,6 @@ import {
   formatTime,
   getUtcDateTime,
 } from '@/core/logbook/utcDateTime';
-import { getWordText } from '@/core/transcript/text';
-import type { TranscriptWord } from '@/core/transcript/types';
 
 import type { SessionSummary } from './Session';
 
@@ -59,25 +57,4 @@ export function formatStorageSize(sizeBytes: number): string {
   return sizeMb < 1000
     ? `${Math.floor(sizeMb)} MB`
     : `${(sizeMb / 1000).toFixed(1)} GB`;
-}
-
-/** Returns the session as plain text, one over a line, for the share sheet. */
-export function formatSessionText(
-  session: { startedAt: string; correctedTranscript: string | null },
-  words: TranscriptWord[],
-): string {
-  const { startedAt, correctedTranscript } = session;
-  const transcript = words
-    .map((word) => {
-      const linePrefix = word.direction === 'tx' ? '\nSent: ' : '\n';
-      return (word.isOverStart ? linePrefix : ' ') + getWordText(word);
-    })
-    .join('');
-  return [
-    `CW session of ${formatStartDate(startedAt)}, ${formatStartTime(startedAt)}`,
-    transcript.trimStart(),
-    correctedTranscript && `After Autocorrect:\n${correctedTranscript}`,
-  ]
-    .filter(Boolean)
-    .join('\n\n');
 }

@@ -1,10 +1,11 @@
-import { computeMean } from '@/core/dsp/statistics';
-
 /**
  * A channel counts as inverted when its covariance with the first is this many
  * standard errors below zero, which independent noise does not reach.
  */
 const INVERSION_STANDARD_ERRORS = 6;
+/** A long chunk is only sampled. No round tone repeats at this stride. */
+const LONG_CHUNK_STRIDE = 13;
+const LONG_CHUNK_LENGTH = 4000;
 
 /** Accumulates the covariance of two channels over successive chunks. */
 class PolarityDetector {
@@ -13,10 +14,11 @@ class PolarityDetector {
 
   /** Returns -1 if the channels are in opposite phase so far, otherwise 1. */
   updatePolarity(first: Float32Array, second: Float32Array): number {
-    const firstMean = computeMean(first);
-    const secondMean = computeMean(second);
+    const stride = first.length < LONG_CHUNK_LENGTH ? 1 : LONG_CHUNK_STRIDE;
+    const firstMean = computeStridedMean(first, stride);
+    const secondMean = computeStridedMean(second, stride);
     let { productSum, squaredProductSum } = this;
-    for (let index = 0; index < first.length; index++) {
+    for (let index = 0; index < first.length; index += stride) {
       const product = (first[index] - firstMean) * (second[index] - secondMean);
       productSum += product;
       squaredProductSum += product * product;
@@ -26,6 +28,15 @@ class PolarityDetector {
     const threshold = -INVERSION_STANDARD_ERRORS * Math.sqrt(squaredProductSum);
     return productSum < threshold ? -1 : 1;
   }
+}
+
+function computeStridedMean(samples: Float32Array, stride: number): number {
+  const { length } = samples;
+  let sum = 0;
+  for (let index = 0; index < length; index += stride) {
+    sum += samples[index];
+  }
+  return sum / Math.ceil(length / stride);
 }
 
 /**
@@ -39,26 +50,31 @@ export class ChannelMixer {
   /** `channels` must have equal lengths. */
   mixToMono(channels: Float32Array[]): Float32Array {
     const [first, ...others] = channels;
-    if (others.length === 0) {
-      return first;
-    }
-    const mono = new Float32Array(first.length);
-    addScaled(mono, first, 1 / channels.length);
-    others.forEach((channel, index) => {
+    return others.reduce((sum, channel, index) => {
       this.detectors[index] ??= new PolarityDetector();
       const polarity = this.detectors[index].updatePolarity(first, channel);
-      addScaled(mono, channel, polarity / channels.length);
-    });
-    return mono;
+      const isLast = index === others.length - 1;
+      return addChannel(
+        sum,
+        channel,
+        polarity,
+        isLast ? 1 / channels.length : 1,
+      );
+    }, first);
   }
 }
 
-function addScaled(
+/** Returns `scale` × (`sum` + `polarity` × `channel`), in one pass. */
+function addChannel(
   sum: Float32Array,
-  samples: Float32Array,
+  channel: Float32Array,
+  polarity: number,
   scale: number,
-): void {
-  for (let index = 0; index < sum.length; index++) {
-    sum[index] += samples[index] * scale;
+): Float32Array {
+  const { length } = sum;
+  const result = new Float32Array(length);
+  for (let index = 0; index < length; index++) {
+    result[index] = scale * (sum[index] + polarity * channel[index]);
   }
+  return result;
 }

@@ -22,20 +22,21 @@ function encodeChunk(id: string, body: number[], omittedBytes = 0): number[] {
   ];
 }
 
-/** Returns the bytes that precede the samples of a mono WAV file. */
+/** Returns the bytes that precede the samples of a WAV file. */
 export function createWavHeader(
   encoding: 'pcm16' | 'muLaw',
   sampleRateHz: number,
   frameCount: number,
+  channelCount = 1,
 ): Uint8Array {
   const { formatTag, bytesPerSample } = SAMPLE_ENCODINGS[encoding];
-  const channelCount = 1;
+  const bytesPerFrame = bytesPerSample * channelCount;
   const format = [
     ...encodeUint16(formatTag),
     ...encodeUint16(channelCount),
     ...encodeUint32(sampleRateHz),
-    ...encodeUint32(sampleRateHz * bytesPerSample),
-    ...encodeUint16(bytesPerSample),
+    ...encodeUint32(sampleRateHz * bytesPerFrame),
+    ...encodeUint16(bytesPerFrame),
     ...encodeUint16(bytesPerSample * 8),
   ];
   // Every format but PCM needs an extension size and a fact chunk.
@@ -46,7 +47,7 @@ export function createWavHeader(
           ...encodeChunk('fmt ', [...format, ...encodeUint16(0)]),
           ...encodeChunk('fact', encodeUint32(frameCount)),
         ];
-  return encodeHeader(formatChunks, frameCount * bytesPerSample);
+  return encodeHeader(formatChunks, frameCount * bytesPerFrame);
 }
 
 function encodeHeader(formatChunks: number[], dataBytes: number): Uint8Array {

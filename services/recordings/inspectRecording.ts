@@ -1,7 +1,6 @@
-import { WavReader } from '@/core/wav/WavReader';
 import type { FileStore } from '@/services/files/FileStore';
 
-import { getRecordingUri } from './recordingFile';
+import { getRecordingUri, readRecording } from './recordingFile';
 
 export type AudioStatus = 'available' | 'notSaved' | 'missing' | 'damaged';
 
@@ -19,23 +18,15 @@ export function inspectRecording(
   if (fileName === null) {
     return { status: 'notSaved', durationMs: 0 };
   }
-  const uri = getRecordingUri(fileStore, fileName);
-  if (!fileStore.hasFile(uri)) {
+  if (!fileStore.hasFile(getRecordingUri(fileStore, fileName))) {
     return { status: 'missing', durationMs: 0 };
   }
   try {
-    const durationMs = readDurationMs(fileStore, uri);
+    const durationMs = readRecording(fileStore, fileName, (audio) =>
+      Math.ceil(audio.durationMs),
+    );
     return { status: durationMs > 0 ? 'available' : 'damaged', durationMs };
   } catch {
     return { status: 'damaged', durationMs: 0 };
-  }
-}
-
-function readDurationMs(fileStore: FileStore, uri: string): number {
-  const file = fileStore.openForReading(uri);
-  try {
-    return Math.ceil(new WavReader(file).durationMs);
-  } finally {
-    file.close();
   }
 }

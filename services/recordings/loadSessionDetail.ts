@@ -1,37 +1,26 @@
-import { detectCallsigns } from '@/core/callsign/detectCallsigns';
-import type { AudioTimeline } from '@/core/recordings/audioTimeline';
-import {
-  compareTranscripts,
-  type Comparison,
-  type TranscriptRow,
-} from '@/core/recordings/compareTranscripts';
-import { groupIntoLines } from '@/core/transcript/lines';
-import type { TranscriptWord } from '@/core/transcript/types';
+import type { SessionText } from '@/core/recordings/createSessionView';
+import type { StoredSession } from '@/core/recordings/Session';
+import { TranscriptBuilder } from '@/core/transcript/TranscriptBuilder';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
-import type { FileStore } from '@/services/files/FileStore';
+import { TimeSlicer } from '@/services/system/TimeSlicer';
 
+import { readCorrections } from './correctionRepository';
 import { inspectRecording, type AudioStatus } from './inspectRecording';
+import type { RecordingServices } from './RecordingServices';
 import { readSessionContent } from './sessionContentRepository';
-import { findSession, type StoredSession } from './sessionRepository';
+import { findSession } from './sessionRepository';
 
-interface Correction extends Omit<Comparison, 'rows'> {
-  callsigns: string[];
-}
+/** Takes a few milliseconds on a phone. */
+const BATCH_WORD_COUNT = 100;
 
-export interface SessionDetail {
+export interface SessionDetail extends SessionText {
   session: StoredSession;
   audioStatus: AudioStatus;
-  timeline: AudioTimeline;
-  words: TranscriptWord[];
-  callsigns: string[];
-  /** The original lines, beside their correction if there is one. */
-  rows: TranscriptRow[];
-  correction: Correction | null;
 }
 
 /** Resolves to null if the session has been deleted. */
 export async function loadSessionDetail(
-  fileStore: FileStore,
+  { clock, fileStore }: RecordingServices,
   executor: SqlExecutor,
   sessionId: string,
   ownCall: string,
@@ -40,30 +29,29 @@ export async function loadSessionDetail(
   if (session === null) {
     return null;
   }
-  const { words, calls, segments } = await readSessionContent(
+  const { words, pauses, segments } = await readSessionContent(
     executor,
     sessionId,
   );
-  const timeline = { segments, audioDurationMs: session.audioDurationMs };
-  const lines = groupIntoLines(words);
-  const original = {
+
+  // A file does not tell when it was recorded.
+  const startTimeMs =
+    session.source === 'import' ? null : Date.parse(session.startedAt);
+  const builder = new TranscriptBuilder(startTimeMs, ownCall);
+  const slicer = new TimeSlicer(clock);
+  pauses.forEach((pause) => builder.addPause(pause));
+  for (let start = 0; start < words.length; start += BATCH_WORD_COUNT) {
+    words
+      .slice(start, start + BATCH_WORD_COUNT)
+      .forEach((word) => builder.addWord(word));
+    await slicer.yieldIfDue();
+  }
+
+  return {
     session,
     audioStatus: inspectRecording(fileStore, session.audioUri).status,
-    timeline,
-    words,
-    callsigns: calls.map(({ callsign }) => callsign),
+    timeline: { segments, audioDurationMs: session.audioDurationMs },
+    transcript: builder.getTranscript(),
+    corrections: await readCorrections(executor, sessionId),
   };
-
-  const { correctedTranscript } = session;
-  if (correctedTranscript === null) {
-    const rows = lines.map((line) => ({ original: line, corrected: null }));
-    return { ...original, rows, correction: null };
-  }
-  const { rows, ...changes } = compareTranscripts(
-    lines,
-    correctedTranscript,
-    timeline,
-  );
-  const callsigns = detectCallsigns(correctedTranscript, ownCall);
-  return { ...original, rows, correction: { ...changes, callsigns } };
 }

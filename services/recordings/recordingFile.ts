@@ -1,5 +1,6 @@
 import { convertMsToSamples, SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
 import { createWavHeader } from '@/core/wav/encodeWav';
+import { WavReader } from '@/core/wav/WavReader';
 import type { FileStore, WritableFile } from '@/services/files/FileStore';
 
 /** A recording is a mono µ-law WAV file: this header, then one byte a sample. */
@@ -32,6 +33,20 @@ export function getRecordingUri(
   fileName: string,
 ): string {
   return fileStore.getUri('recordings', fileName);
+}
+
+/** Passes the recording to `read`, during which it is open. */
+export function readRecording<Result>(
+  fileStore: FileStore,
+  fileName: string,
+  read: (audio: WavReader) => Result,
+): Result {
+  const file = fileStore.openForReading(getRecordingUri(fileStore, fileName));
+  try {
+    return read(new WavReader(file));
+  } finally {
+    file.close();
+  }
 }
 
 export function countRecordedSamples(file: WritableFile): number {

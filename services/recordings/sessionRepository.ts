@@ -3,6 +3,7 @@ import type {
   SessionOrigin,
   SessionProgress,
   SessionSummary,
+  StoredSession,
 } from '@/core/recordings/Session';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 
@@ -17,10 +18,6 @@ const SUMMARY_COLUMNS = `
   replace(substr(transcript, 1, ${PREVIEW_LENGTH}), char(10), ' ') AS preview`;
 
 const IS_LISTED = 'endedAt IS NOT NULL AND NOT isDeleting';
-
-export interface StoredSession extends SessionSummary {
-  correctedTranscript: string | null;
-}
 
 /** Inserts the session, or updates its progress if it exists. */
 export async function saveSession(
@@ -53,8 +50,9 @@ export async function saveSession(
 }
 
 /**
- * Ends the session and builds its transcript, one over a line, and the text of
- * the other stations. Appending word by word would rewrite them each time.
+ * Ends the session and builds its transcript and the text of the other stations,
+ * one over a line. An over is selected if its last word is. Appending word by
+ * word would rewrite the texts each time.
  */
 export async function closeSession(
   executor: SqlExecutor,
@@ -62,15 +60,23 @@ export async function closeSession(
   endedAtMs: number,
 ): Promise<void> {
   await executor.run(
-    `UPDATE Session SET endedAt = ?, transcript = (
-       SELECT coalesce(
-         group_concat(text, iif(startsOver, char(10), ' ') ORDER BY id), '')
-       FROM TranscriptEvent WHERE sessionId = Session.id AND isSelected
-     ), unselectedText = (
-       SELECT coalesce(group_concat(text, ' ' ORDER BY stationId, id), '')
-       FROM TranscriptEvent WHERE sessionId = Session.id AND NOT isSelected
-     ) WHERE id = ?`,
-    [new Date(endedAtMs).toISOString(), sessionId],
+    `WITH Word AS (
+       SELECT id, direction, stationId, text, atMs, sum(startsOver)
+         OVER (PARTITION BY direction, stationId ORDER BY id) AS overNumber
+       FROM TranscriptEvent WHERE sessionId = ?
+     ), OverWords AS (
+       SELECT min(atMs) AS startMs, max(id) AS lastId,
+         group_concat(text, ' ' ORDER BY id) AS line
+       FROM Word GROUP BY direction, stationId, overNumber
+     ), OverText AS (
+       SELECT isSelected, group_concat(line, char(10) ORDER BY startMs, id) AS lines
+       FROM OverWords JOIN TranscriptEvent ON id = lastId GROUP BY isSelected
+     )
+     UPDATE Session SET endedAt = ?,
+       transcript = coalesce((SELECT lines FROM OverText WHERE isSelected), ''),
+       unselectedText = coalesce((SELECT lines FROM OverText WHERE NOT isSelected), '')
+     WHERE id = ?`,
+    [sessionId, new Date(endedAtMs).toISOString(), sessionId],
   );
 }
 
@@ -116,7 +122,7 @@ export async function findSession(
   sessionId: string,
 ): Promise<StoredSession | null> {
   const rows = await executor.getRows<StoredSession>(
-    `SELECT ${SUMMARY_COLUMNS}, correctedTranscript FROM Session
+    `SELECT ${SUMMARY_COLUMNS}, noTextReason, correctedTranscript FROM Session
      WHERE id = ? AND ${IS_LISTED}`,
     [sessionId],
   );
@@ -143,16 +149,4 @@ export async function saveAutocorrectState(
     state,
     sessionId,
   ]);
-}
-
-export async function saveCorrection(
-  executor: SqlExecutor,
-  sessionId: string,
-  correctedTranscript: string,
-): Promise<void> {
-  await executor.run(
-    `UPDATE Session SET autocorrectState = 'done', correctedTranscript = ?
-     WHERE id = ?`,
-    [correctedTranscript, sessionId],
-  );
 }

@@ -31,13 +31,12 @@ export function createImportActions(
     onProgress(0);
     services.keepAwake.activate('import');
     try {
-      const { ownCall } = settings.getState().values;
       const { sessionId, unreadableMs } = await importAudio(
         services,
         database,
         {
           file,
-          ownCall,
+          settings: settings.getState().values,
           onProgress,
           signal: controller.signal,
         },

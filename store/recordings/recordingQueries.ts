@@ -35,8 +35,7 @@ export function createSessionDetailQuery(
 ) {
   return queryOptions({
     queryKey: [DETAIL_KEY, sessionId, ownCall],
-    queryFn: () =>
-      loadSessionDetail(services.fileStore, database, sessionId, ownCall),
+    queryFn: () => loadSessionDetail(services, database, sessionId, ownCall),
     // A long session has too many words to compare, or to keep off screen.
     structuralSharing: false,
     gcTime: 0,

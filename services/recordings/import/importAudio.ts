@@ -1,8 +1,9 @@
 import { MIN_FREE_BYTES } from '@/constants/limits';
-import {
-  TranscriptPipeline,
-  type TranscriptUpdate,
-} from '@/core/transcript/TranscriptPipeline';
+import type {
+  DecodingSettings,
+  PipelineCommand,
+} from '@/core/transcript/pipeline/types';
+import { TranscriptPipeline } from '@/core/transcript/TranscriptPipeline';
 import type { Database } from '@/services/database/Database';
 import type { ExternalFile } from '@/services/files/ExternalFile';
 import type { FileStore } from '@/services/files/FileStore';
@@ -24,7 +25,7 @@ export type ImportServices = RecordingServices &
 
 interface ImportRequest {
   file: ExternalFile;
-  ownCall: string;
+  settings: DecodingSettings;
   onProgress(fraction: number): void;
   signal: AbortSignal;
 }
@@ -65,20 +66,28 @@ async function decodeIntoSession(
   services: ImportServices,
   database: Database,
   audio: AudioStream,
-  { file, ownCall, onProgress, signal }: ImportRequest,
+  { file, settings, onProgress, signal }: ImportRequest,
 ): Promise<ImportResult> {
   const slicer = new TimeSlicer(services.clock, signal);
-  const pipeline = new TranscriptPipeline(ownCall);
+  const pipeline = new TranscriptPipeline();
   let hasSavingPaused = false;
   const recorder = new SessionRecorder(services, database, {
     source: 'import',
     importedFileName: file.name,
     isAudioEnabled: () => true,
-    getSignalSummary: () => pipeline.getSummary(),
     onSavingState: () => (hasSavingPaused = true),
   });
 
+  function executeCommand(command: PipelineCommand): void {
+    pipeline.execute(command).forEach((event) => recorder.record(event));
+  }
+
   try {
+    // Manual levels suit the live input that they were set for, not a file.
+    executeCommand({
+      type: 'applySettings',
+      settings: { ...settings, autoGain: true },
+    });
     let decodedMs = 0;
     let damagedMs = 0;
     for await (const { samples, sampleRateHz, isDamaged } of audio.chunks) {
@@ -86,13 +95,13 @@ async function decodeIntoSession(
       if (hasSavingPaused) {
         throw new ImportError({ reason: 'lowSpace' });
       }
-      recordUpdate(recorder, pipeline.process(samples, sampleRateHz));
+      executeCommand({ type: 'process', samples, sampleRateHz });
       const chunkMs = (1000 * samples.length) / sampleRateHz;
       decodedMs += chunkMs;
       damagedMs += isDamaged ? chunkMs : 0;
       onProgress(Math.min(1, decodedMs / audio.durationMs));
     }
-    recordUpdate(recorder, pipeline.flush());
+    executeCommand({ type: 'end' });
     await recorder.finish();
     const isCutOff = decodedMs < MIN_COMPLETE_FRACTION * audio.durationMs;
     return {
@@ -103,13 +112,4 @@ async function decodeIntoSession(
     await recorder.discard();
     throw error;
   }
-}
-
-function recordUpdate(
-  recorder: SessionRecorder,
-  update: TranscriptUpdate,
-): void {
-  recorder.appendAudio(update.audio);
-  recorder.appendWords(update.words);
-  recorder.appendCalls(update.calls);
 }
