@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { buildTranscript } from '@/core/transcript/buildTranscript';
 import { selectOvers } from '@/core/transcript/selectOvers';
 import type {
   Over,
@@ -8,8 +7,8 @@ import type {
   TranscriptWord,
 } from '@/core/transcript/types';
 import { DecodingController } from '@/services/decoding/DecodingController';
+import { loadTrimmedOvers } from '@/services/decoding/loadTrimmedOvers';
 import { watchFaultEnd } from '@/services/decoding/watchFaultEnd';
-import { readSessionContent } from '@/services/recordings/sessionContentRepository';
 import type { Services } from '@/services/Services';
 import type { Unsubscribe } from '@/services/system/Unsubscribe';
 
@@ -100,17 +99,15 @@ export function createDecoderStore(context: StoreContext): DecoderStore {
 
       async loadShownOvers() {
         const { transcript, transcriptSessionId, followedStationId } = get();
-        if (transcript.trimmedUntilMs < 0 || transcriptSessionId === null) {
-          return selectOvers(transcript, followedStationId);
-        }
-        const { words } = await readSessionContent(
-          database,
-          transcriptSessionId,
-        );
-        return selectOvers(
-          buildTranscript(words, transcript),
-          followedStationId,
-        );
+        const trimmedOvers =
+          transcriptSessionId === null
+            ? []
+            : await loadTrimmedOvers(services.clock, database, {
+                sessionId: transcriptSessionId,
+                transcript,
+                stationId: followedStationId,
+              });
+        return [...trimmedOvers, ...selectOvers(transcript, followedStationId)];
       },
 
       endTransmission(text, signal) {

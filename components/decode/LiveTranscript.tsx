@@ -3,6 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import {
   OverLineView,
@@ -14,6 +15,7 @@ import { insertPauses } from '@/core/transcript/overLines';
 import type { OverLine, Pause } from '@/core/transcript/types';
 import { useAutoScroll } from '@/hooks/decode/useAutoScroll';
 import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useEarlierText, type EarlierText } from '@/hooks/decode/useEarlierText';
 import { useStores } from '@/hooks/useStores';
 import { isShowingSample } from '@/store/decoder/decoderState';
 import { colors, radii, spacing } from '@/theme/tokens';
@@ -30,7 +32,8 @@ type LiveTranscriptProps = Pick<
 
 /** The list holds the settled lines, so only its footer renders as text arrives. */
 export function LiveTranscript(props: LiveTranscriptProps) {
-  const items = useSettledItems();
+  const earlierText = useEarlierText();
+  const items = useSettledItems(earlierText.lines);
   const { isFollowing, resumeFollowing, listProps } = useAutoScroll<Item>();
   const renderListItem = useCallback(
     ({ item }: { item: Item }) => <ItemView item={item} {...props} />,
@@ -45,7 +48,7 @@ export function LiveTranscript(props: LiveTranscriptProps) {
         data={items}
         keyExtractor={getItemKey}
         renderItem={renderListItem}
-        ListHeaderComponent={HeaderNote}
+        ListHeaderComponent={<ListHeader {...earlierText} />}
         ListFooterComponent={<GrowingLines {...props} />}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -65,14 +68,14 @@ export function LiveTranscript(props: LiveTranscriptProps) {
 }
 
 /** Returns everything before the last line. */
-function useSettledItems(): Item[] {
+function useSettledItems(earlierLines: OverLine[]): Item[] {
   const lines = useDecoder(useShallow((state) => state.lines.slice(0, -1)));
   const pauses = useDecoder(
     useShallow((state) =>
       state.transcript.pauses.slice(0, state.lines.at(-1)?.over.pauseCount),
     ),
   );
-  return useMemo(() => insertPauses(lines, pauses), [lines, pauses]);
+  return useMemo(() => insertPauses([...earlierLines, ...lines], pauses), [earlierLines, lines, pauses]);
 }
 
 /** The last line and the provisional words, which may begin other lines. */
@@ -107,16 +110,25 @@ function ItemView({ item, ...lineProps }: LineProps & { item: Item }) {
   );
 }
 
-function HeaderNote() {
+function ListHeader({ canLoad, isLoading, loadLines }: EarlierText) {
   const isSample = useDecoder(isShowingSample);
-  const hasEarlierText = useDecoder((state) => state.hasEarlierText);
-  if (!isSample && !hasEarlierText) {
-    return null;
+  if (isSample) {
+    return (
+      <PanelText variant="overline" style={styles.note}>
+        Sample · not saved
+      </PanelText>
+    );
   }
   return (
-    <PanelText variant="overline" numberOfLines={2} style={styles.note}>
-      {isSample ? 'Sample · not saved' : 'Earlier text is in Recordings'}
-    </PanelText>
+    canLoad && (
+      <Button
+        label={isLoading ? 'Loading…' : 'Show earlier text'}
+        variant="plain"
+        size="small"
+        isDisabled={isLoading}
+        onPress={loadLines}
+      />
+    )
   );
 }
 

@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Card } from '@/components/Card';
 import { StationList } from '@/components/stations/StationList';
 import { ViewSwitch, type SessionView } from '@/components/stations/ViewSwitch';
+import { ReadLastOverButton } from '@/components/transcript/ReadLastOverButton';
 import { useDecoder } from '@/hooks/decode/useDecoder';
 import { useStores } from '@/hooks/useStores';
 import {
@@ -66,6 +67,7 @@ export function TranscriptCard() {
       ) : (
         <TranscriptContent />
       )}
+      <ReadLastOverButton />
     </Card>
   );
 }

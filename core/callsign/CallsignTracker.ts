@@ -27,9 +27,16 @@ interface CallRecord {
   copies: TranscriptWord[];
 }
 
+interface StationRecord {
+  detector: CallsignDetector;
+  /** The latest distinct calls that the station has sent, oldest first. */
+  callsigns: string[];
+}
+
 /** Bounds memory. The call that was heard least recently is dropped. */
 const MAX_CALL_COUNT = 300;
 const MAX_STATION_COUNT = 64;
+const MAX_STATION_CALL_COUNT = 12;
 const MAX_COPY_COUNT = 4;
 /** Longer than an over and its answer. */
 const MERGE_WINDOW_MS = 5 * 60_000;
@@ -37,15 +44,17 @@ const MERGE_WINDOW_MS = 5 * 60_000;
 /** Collects the call signs of every station, in constant memory. */
 export class CallsignTracker {
   /** Both maps are ordered from least to most recently used. */
-  private readonly detectors = new Map<number | null, CallsignDetector>();
+  private readonly stations = new Map<number | null, StationRecord>();
   private readonly records = new Map<string, CallRecord>();
 
   /** Takes the received words, those of each station in order. */
   addWord(word: TranscriptWord): CallsignChanges {
-    const detector =
-      this.detectors.get(word.stationId) ?? new CallsignDetector();
-    setMostRecent(this.detectors, word.stationId, detector, MAX_STATION_COUNT);
-    const { mentions, retractedWord } = detector.addWord(word);
+    const station = this.stations.get(word.stationId) ?? {
+      detector: new CallsignDetector(),
+      callsigns: [],
+    };
+    setMostRecent(this.stations, word.stationId, station, MAX_STATION_COUNT);
+    const { mentions, retractedWord } = station.detector.addWord(word);
     const changes: CallsignChanges = {
       mentions: [],
       retractedWord,
@@ -55,7 +64,13 @@ export class CallsignTracker {
     if (retractedWord) {
       this.removeCopy(retractedWord, changes);
     }
-    mentions.forEach((mention) => this.addMention(mention, changes));
+    for (const mention of mentions) {
+      const otherCallsigns = station.callsigns
+        .filter((callsign) => callsign !== mention.callsign)
+        .slice(-MAX_STATION_CALL_COUNT);
+      this.addMention(mention, otherCallsigns, changes);
+      station.callsigns = [...otherCallsigns, mention.callsign];
+    }
     return changes;
   }
 
@@ -69,10 +84,10 @@ export class CallsignTracker {
     }
   }
 
-  private addMention(mention: CallsignMention, changes: CallsignChanges): void {
+  private addMention(mention: CallsignMention, otherCallsigns: string[], changes: CallsignChanges): void {
     const previousCall = this.records.get(mention.callsign)?.call;
     const record = this.addCopy(mention);
-    const variants = [...this.findSimilarRecords(mention), record];
+    const variants = [...this.findSimilarRecords(mention, otherCallsigns), record];
     const { call: clearestCall } = variants.reduce(selectClearerRecord);
     for (const { call } of variants) {
       if (call !== clearestCall && !call.isCertain) {
@@ -109,19 +124,20 @@ export class CallsignTracker {
     return record;
   }
 
-  /** Returns the other recent calls of the station that may be the same call. */
-  private findSimilarRecords({
-    callsign,
-    word,
-  }: CallsignMention): CallRecord[] {
-    const isRecentCopy = ({ stationId, atMs }: TranscriptWord) =>
-      stationId === word.stationId && word.atMs - atMs <= MERGE_WINDOW_MS;
-    return [...this.records.values()].filter(
-      ({ call, copies }) =>
-        call.callsign !== callsign &&
-        copies.some(isRecentCopy) &&
-        areSimilarCallsigns(call.callsign, callsign),
-    );
+  /** Returns those of `otherCallsigns` that may be the mentioned call. */
+  private findSimilarRecords(
+    { callsign, word }: CallsignMention,
+    otherCallsigns: string[],
+  ): CallRecord[] {
+    const isCertain = this.records.get(callsign)?.call.isCertain;
+    return otherCallsigns
+      .flatMap((other) => this.records.get(other) ?? [])
+      .filter(
+        ({ call, copies }) =>
+          !(isCertain && call.isCertain) &&
+          copies.some(({ atMs }) => word.atMs - atMs <= MERGE_WINDOW_MS) &&
+          areSimilarCallsigns(call.callsign, callsign),
+      );
   }
 }
 

@@ -13,6 +13,9 @@ import type { DetectedCall, Pause, Transcript, TranscriptWord } from './types';
 
 /** A bulletin never ends its over, and each word costs time in its length. */
 const MAX_OVER_WORD_COUNT = 200;
+/** Five hours of one station at 20 WPM, or 25 minutes of twelve. */
+export const MAX_KEPT_WORD_COUNT = 6000;
+const MAX_KEPT_CALL_COUNT = 1000;
 /** After this silence, a station's call may appear on another tone. */
 const CALLSIGN_HOLD_MS = 60_000;
 
@@ -51,22 +54,25 @@ export class TranscriptBuilder {
     }
   }
 
-  /** Keeps memory flat by dropping the oldest overs, stations and calls. */
-  trim(maxWordCount: number, maxCallCount: number): void {
-    while (this.wordCount > maxWordCount) {
+  /** Keeps memory flat, and returns the old overs that it has dropped. */
+  trim(): Over[] {
+    const droppedOvers: Over[] = [];
+    while (this.wordCount > MAX_KEPT_WORD_COUNT) {
       const [draft] = this.drafts.splice(0, 1);
       const [{ stationId }] = draft.words;
+      droppedOvers.push(draft.getOver());
       this.wordCount -= draft.words.length;
       this.trimmedUntilMs = draft.origin.atMs;
       if (this.stations.get(stationId)?.overs[0] === draft) {
         this.stations.delete(stationId);
       }
     }
-    while (this.calls.size > maxCallCount) {
+    while (this.calls.size > MAX_KEPT_CALL_COUNT) {
       const [oldestCallsign] = this.calls.keys();
       this.calls.delete(oldestCallsign);
       this.cachedCalls = null;
     }
+    return droppedOvers;
   }
 
   /** An over keeps its identity until it changes, as does the list of calls. */

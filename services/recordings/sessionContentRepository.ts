@@ -145,20 +145,29 @@ export function readPauses(
   );
 }
 
+export async function* readWordPages(
+  executor: SqlExecutor,
+  sessionId: string,
+): AsyncGenerator<TranscriptWord[]> {
+  let rows: (WordRow & { id: number })[] = [];
+  do {
+    rows = await executor.getRows(
+      `SELECT id, ${WORD_COLUMNS.join()} FROM TranscriptEvent
+       WHERE sessionId = ? AND id > ? ORDER BY id LIMIT ${PAGE_ROW_COUNT}`,
+      [sessionId, rows[rows.length - 1]?.id ?? 0],
+    );
+    yield rows.map(convertRowToWord);
+  } while (rows.length === PAGE_ROW_COUNT);
+}
+
 async function readWords(
   executor: SqlExecutor,
   sessionId: string,
 ): Promise<TranscriptWord[]> {
   const words: TranscriptWord[] = [];
-  let page: (WordRow & { id: number })[] = [];
-  do {
-    page = await executor.getRows(
-      `SELECT id, ${WORD_COLUMNS.join()} FROM TranscriptEvent
-       WHERE sessionId = ? AND id > ? ORDER BY id LIMIT ${PAGE_ROW_COUNT}`,
-      [sessionId, page[page.length - 1]?.id ?? 0],
-    );
-    words.push(...page.map(convertRowToWord));
-  } while (page.length === PAGE_ROW_COUNT);
+  for await (const page of readWordPages(executor, sessionId)) {
+    words.push(...page);
+  }
   return words;
 }
 

@@ -13,13 +13,6 @@ import {
 } from './createTranscriptView';
 import type { TranscriptState } from './decoderState';
 
-/**
- * These keep memory flat: five hours of one station at 20 WPM, or 25 minutes of
- * twelve. The Session in the database keeps everything.
- */
-export const MAX_WORD_COUNT = 6000;
-const MAX_CALL_COUNT = 1000;
-
 const INITIAL_OPTIONS = { followedStationId: null, clearedAtMs: -Infinity };
 
 /** Keeps the live transcript, and publishes it while it can be seen. */
@@ -51,7 +44,7 @@ export class TranscriptPresenter {
     this.provisionalWords = provisionalWords;
     if (words.length > 0) {
       words.forEach((word) => this.builder.addWord(word));
-      this.builder.trim(MAX_WORD_COUNT, MAX_CALL_COUNT);
+      this.builder.trim();
       this.publishState();
     } else if (this.isDisplayed) {
       this.setState(this.getProvisionalState());

@@ -20,6 +20,8 @@ import { createMarkers, type StationMarker } from './createMarkers';
 /** Keeps the time to lay out the list flat. */
 const MAX_SHOWN_OVER_COUNT = 300;
 const MAX_CHIP_COUNT = 20;
+/** Chips reach back over several contacts. */
+const CHIP_OVER_COUNT = 60;
 
 /** What Decode shows of a Transcript. Unchanged lists keep their identity. */
 export interface TranscriptView {
@@ -108,7 +110,7 @@ function listCallsigns(overs: Over[], stations: Station[]): string[] {
   const stationCalls = [...stations]
     .sort((first, second) => first.id - second.id)
     .flatMap(({ callsign }) => callsign ?? []);
-  const overCalls = overs.flatMap((over) => over.callsigns).reverse();
+  const overCalls = overs.slice(-CHIP_OVER_COUNT).flatMap((over) => over.callsigns).reverse();
   const pair = [...new Set(overCalls)].slice(0, 2);
   return [...new Set([...pair, ...stationCalls, ...overCalls])];
 }

@@ -1,0 +1,18 @@
+import { addRow, MAX_ROW_COUNT, TILE_ROW_COUNT } from './waterfall';
+
+const addRows = (count, tiles = []) =>
+  Array.from({ length: count }, () => Float32Array.of(0, 1)).reduce(addRow, tiles);
+
+test('a run of equal cells is one line in the path of its shade', () => {
+  const [{ paths }] = addRow([], Float32Array.of(0, 0.15, 1, 1));
+  expect(paths).toEqual(['M1 7h1', '', '', '', '', 'M2 7h2']);
+});
+
+test('a new row leaves the full tiles unchanged', () => {
+  const tiles = addRows(TILE_ROW_COUNT);
+  expect(addRows(1, tiles)[1]).toBe(tiles[0]);
+});
+
+test('only the tiles that the tall waterfall shows are kept', () => {
+  expect(addRows(3 * MAX_ROW_COUNT)).toHaveLength(MAX_ROW_COUNT / TILE_ROW_COUNT + 1);
+});
