@@ -10,8 +10,10 @@ const WORD_DURATION_MS = 1000;
 export function createWords(...overs) {
   return overs
     .flatMap((over) => {
-      const { text, ...fields } = typeof over === 'string' ? { text: over } : over;
-      const stationId = fields.direction === 'tx' ? null : (fields.stationId ?? 0);
+      const { text, ...fields } =
+        typeof over === 'string' ? { text: over } : over;
+      const stationId =
+        fields.direction === 'tx' ? null : (fields.stationId ?? 0);
       return parseTranscript(text).map((word) => ({
         ...word,
         characters: word.characters.map(({ symbol }) => ({

@@ -15,7 +15,10 @@ import { insertPauses } from '@/core/transcript/overLines';
 import type { OverLine, Pause } from '@/core/transcript/types';
 import { useAutoScroll } from '@/hooks/decode/useAutoScroll';
 import { useDecoder } from '@/hooks/decode/useDecoder';
-import { useEarlierText, type EarlierText } from '@/hooks/decode/useEarlierText';
+import {
+  useEarlierText,
+  type EarlierText,
+} from '@/hooks/decode/useEarlierText';
 import { useStores } from '@/hooks/useStores';
 import { isShowingSample } from '@/store/decoder/decoderState';
 import { colors, radii, spacing } from '@/theme/tokens';
@@ -75,7 +78,10 @@ function useSettledItems(earlierLines: OverLine[]): Item[] {
       state.transcript.pauses.slice(0, state.lines.at(-1)?.over.pauseCount),
     ),
   );
-  return useMemo(() => insertPauses([...earlierLines, ...lines], pauses), [earlierLines, lines, pauses]);
+  return useMemo(
+    () => insertPauses([...earlierLines, ...lines], pauses),
+    [earlierLines, lines, pauses],
+  );
 }
 
 /** The last line and the provisional words, which may begin other lines. */

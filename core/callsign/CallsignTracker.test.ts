@@ -35,6 +35,10 @@ test('a cut word gives no call, even before DE', () => {
 });
 
 test('the DE of one station does not introduce the word of another', () => {
-  const words = createWords('DE', { text: 'UR5NN', stationId: 1, isOverStart: false });
+  const words = createWords('DE', {
+    text: 'UR5NN',
+    stationId: 1,
+    isOverStart: false,
+  });
   expect(listCalls(words)).toEqual([]);
 });

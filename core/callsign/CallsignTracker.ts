@@ -84,10 +84,17 @@ export class CallsignTracker {
     }
   }
 
-  private addMention(mention: CallsignMention, otherCallsigns: string[], changes: CallsignChanges): void {
+  private addMention(
+    mention: CallsignMention,
+    otherCallsigns: string[],
+    changes: CallsignChanges,
+  ): void {
     const previousCall = this.records.get(mention.callsign)?.call;
     const record = this.addCopy(mention);
-    const variants = [...this.findSimilarRecords(mention, otherCallsigns), record];
+    const variants = [
+      ...this.findSimilarRecords(mention, otherCallsigns),
+      record,
+    ];
     const { call: clearestCall } = variants.reduce(selectClearerRecord);
     for (const { call } of variants) {
       if (call !== clearestCall && !call.isCertain) {

@@ -17,7 +17,10 @@ describe('overs', () => {
       ...createWords('CQ DE K1ABC'),
       ...createWords({ text: 'TEST G4XYZ', stationId: 1 }),
     ].sort((first, second) => first.atMs - second.atMs);
-    expect(getTexts(buildTranscript(words))).toEqual(['CQ DE K1ABC', 'TEST G4XYZ']);
+    expect(getTexts(buildTranscript(words))).toEqual([
+      'CQ DE K1ABC',
+      'TEST G4XYZ',
+    ]);
   });
 
   test('are split where another operator signs on the same tone', () => {
@@ -63,18 +66,41 @@ describe('the sender', () => {
     ['is not a call that gets a report', ['K1ABC 5NN 14'], null],
     ['carries over to an unsigned over', ['CQ DE K1ABC K', 'UR 579'], 'K1ABC'],
     ['stays while a runner repeats a call', ['CQ K1ABC', 'G4XYZ'], 'K1ABC'],
-    ['changes with a new caller', ['DE K1ABC', 'N4DEF N4DEF', 'UR 449'], 'N4DEF'],
+    [
+      'changes with a new caller',
+      ['DE K1ABC', 'N4DEF N4DEF', 'UR 449'],
+      'N4DEF',
+    ],
     ['is the corrected call', ['DE K1ABD <HH> W1AW K'], 'W1AW'],
-    ['is unknown at another speed', ['DE K1ABC', { text: 'UR 579', wpm: 30 }], null],
-    ['is unknown on another tone', ['DE K1ABC', { text: 'UR 579', stationId: 1 }], null],
-    ['is not the call of another station', ['CQ K1ABC', { text: 'K1ABC K1ABC', stationId: 1 }], null],
-    ['is unknown when both operators sound alike', ['CQ DE K1ABC', 'K1ABC DE G4XYZ', 'NAME TOM'], null],
+    [
+      'is unknown at another speed',
+      ['DE K1ABC', { text: 'UR 579', wpm: 30 }],
+      null,
+    ],
+    [
+      'is unknown on another tone',
+      ['DE K1ABC', { text: 'UR 579', stationId: 1 }],
+      null,
+    ],
+    [
+      'is not the call of another station',
+      ['CQ K1ABC', { text: 'K1ABC K1ABC', stationId: 1 }],
+      null,
+    ],
+    [
+      'is unknown when both operators sound alike',
+      ['CQ DE K1ABC', 'K1ABC DE G4XYZ', 'NAME TOM'],
+      null,
+    ],
   ])('%s', (_name, overs, expectedSender) => {
     expect(getSenders(build(...overs)).at(-1)).toBe(expectedSender);
   });
 
   test('of an earlier over is corrected by a clearer copy', () => {
-    expect(getSenders(build('CQ DE K1AbD', 'CQ DE K1ABC'))).toEqual(['K1ABC', 'K1ABC']);
+    expect(getSenders(build('CQ DE K1AbD', 'CQ DE K1ABC'))).toEqual([
+      'K1ABC',
+      'K1ABC',
+    ]);
   });
 });
 
@@ -88,7 +114,10 @@ describe('a pause', () => {
   );
 
   test('ends the over', () => {
-    expect(getTexts(transcript)).toEqual(['W9XYZ DE K1ABC UR RST', '339 NAME BOB']);
+    expect(getTexts(transcript)).toEqual([
+      'W9XYZ DE K1ABC UR RST',
+      '339 NAME BOB',
+    ]);
   });
 
   test('leaves the next sender unknown', () => {
@@ -96,7 +125,9 @@ describe('a pause', () => {
   });
 
   test('counts in the time of later overs', () => {
-    expect(transcript.overs.map((over) => over.timeMs)).toEqual([100_000, 125_000]);
+    expect(transcript.overs.map((over) => over.timeMs)).toEqual([
+      100_000, 125_000,
+    ]);
   });
 });
 
@@ -122,7 +153,19 @@ test('a snapshot after every word ends as one built at once does', () => {
   const over = fc.record({
     stationId: fc.nat(2),
     text: fc
-      .array(fc.constantFrom('CQ', 'DE', 'K', '<HH>', 'K1ABC', 'K1AbD', 'G4XYZ', '5NN'), { minLength: 1 })
+      .array(
+        fc.constantFrom(
+          'CQ',
+          'DE',
+          'K',
+          '<HH>',
+          'K1ABC',
+          'K1AbD',
+          'G4XYZ',
+          '5NN',
+        ),
+        { minLength: 1 },
+      )
       .map((words) => words.join(' ')),
   });
   fc.assert(
@@ -147,5 +190,7 @@ test('trimming bounds a station that never ends its over', () => {
     builder.addWord(word);
     builder.trim();
   });
-  expect(builder.getTranscript().overs.flatMap((over) => over.words)).toHaveLength(MAX_KEPT_WORD_COUNT);
+  expect(
+    builder.getTranscript().overs.flatMap((over) => over.words),
+  ).toHaveLength(MAX_KEPT_WORD_COUNT);
 });

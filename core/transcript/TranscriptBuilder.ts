@@ -9,7 +9,7 @@ import { findSender, findSenderChangeIndex } from './findSender';
 import { OverDraft } from './OverDraft';
 import { convertToTimeMs, countPausesBefore } from './sessionTime';
 import { StationDraft } from './StationDraft';
-import type { DetectedCall, Pause, Transcript, TranscriptWord } from './types';
+import type { DetectedCall, Over, Pause, Transcript, TranscriptWord } from './types';
 
 /** A bulletin never ends its over, and each word costs time in its length. */
 const MAX_OVER_WORD_COUNT = 200;

@@ -13,7 +13,10 @@ test('a long over breaks after its next separator', () => {
 });
 
 test('an over without separators breaks at the maximum length', () => {
-  expect(getLineLengths('OM '.repeat(MAX_LINE_WORD_COUNT + 1))).toEqual([MAX_LINE_WORD_COUNT, 1]);
+  expect(getLineLengths('OM '.repeat(MAX_LINE_WORD_COUNT + 1))).toEqual([
+    MAX_LINE_WORD_COUNT,
+    1,
+  ]);
 });
 
 test('the lines of an unchanged over keep their identity', () => {
@@ -25,5 +28,10 @@ test('pauses stand between the lines and after the last', () => {
   const pauses = [{ atMs: 600 }, { atMs: 5000 }];
   const { overs } = buildTranscript(createWords('CQ', 'TU'), { pauses });
   const lines = splitIntoLines(overs);
-  expect(insertPauses(lines, pauses)).toEqual([lines[0], pauses[0], lines[1], pauses[1]]);
+  expect(insertPauses(lines, pauses)).toEqual([
+    lines[0],
+    pauses[0],
+    lines[1],
+    pauses[1],
+  ]);
 });

@@ -1,7 +1,10 @@
 import { addRow, MAX_ROW_COUNT, TILE_ROW_COUNT } from './waterfall';
 
 const addRows = (count, tiles = []) =>
-  Array.from({ length: count }, () => Float32Array.of(0, 1)).reduce(addRow, tiles);
+  Array.from({ length: count }, () => Float32Array.of(0, 1)).reduce(
+    addRow,
+    tiles,
+  );
 
 test('a run of equal cells is one line in the path of its shade', () => {
   const [{ paths }] = addRow([], Float32Array.of(0, 0.15, 1, 1));
@@ -14,5 +17,7 @@ test('a new row leaves the full tiles unchanged', () => {
 });
 
 test('only the tiles that the tall waterfall shows are kept', () => {
-  expect(addRows(3 * MAX_ROW_COUNT)).toHaveLength(MAX_ROW_COUNT / TILE_ROW_COUNT + 1);
+  expect(addRows(3 * MAX_ROW_COUNT)).toHaveLength(
+    MAX_ROW_COUNT / TILE_ROW_COUNT + 1,
+  );
 });

@@ -20,7 +20,11 @@ export function useEarlierText(): EarlierText {
   const { decoder, notices } = useStores();
   const hasEarlierText = useDecoder((state) => state.hasEarlierText);
   const firstAtMs = useDecoder((state) => state.lines[0]?.over.atMs ?? 0);
-  const { data: overs, isPending, mutate } = useMutation({
+  const {
+    data: overs,
+    isPending,
+    mutate,
+  } = useMutation({
     mutationFn: decoder.getState().loadShownOvers,
     gcTime: 0,
     onError: () =>
@@ -39,7 +43,8 @@ export function useEarlierText(): EarlierText {
 
   return {
     lines,
-    canLoad: hasEarlierText && lines.length === 0 && overs?.[0]?.atMs !== firstAtMs,
+    canLoad:
+      hasEarlierText && lines.length === 0 && overs?.[0]?.atMs !== firstAtMs,
     isLoading: isPending,
     loadLines: () => mutate(),
   };

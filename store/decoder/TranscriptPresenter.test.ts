@@ -8,7 +8,8 @@ function presentWords(words) {
   const presenter = new TranscriptPresenter(0, 'W9XYZ', (changes) =>
     Object.assign(state, changes),
   );
-  const addWords = (more) => more.forEach((word) => presenter.addWords([word], []));
+  const addWords = (more) =>
+    more.forEach((word) => presenter.addWords([word], []));
   addWords(words);
   return {
     state,
@@ -20,20 +21,35 @@ function presentWords(words) {
 }
 
 const presentOvers = (...overs) => presentWords(createWords(...overs));
-const createSideOver = (text, stationId) => ({ text, stationId, isSelected: false });
+const createSideOver = (text, stationId) => ({
+  text,
+  stationId,
+  isSelected: false,
+});
 
 describe('chips', () => {
   test('of a contact do not swap with each over', () => {
-    const { getChips } = presentOvers('K1ABC DE G4XYZ', { text: 'G4XYZ DE K1ABC', stationId: 1 });
+    const { getChips } = presentOvers('K1ABC DE G4XYZ', {
+      text: 'G4XYZ DE K1ABC',
+      stationId: 1,
+    });
     expect(getChips()).toEqual(['G4XYZ', 'K1ABC']);
   });
 
   test('move to the front when an earlier call is heard again', () => {
-    expect(presentOvers('K1ABC G4XYZ DL1AA K1ABC').getChips()).toEqual(['K1ABC', 'DL1AA', 'G4XYZ']);
+    expect(presentOvers('K1ABC G4XYZ DL1AA', 'K1ABC').getChips()).toEqual([
+      'K1ABC',
+      'DL1AA',
+      'G4XYZ',
+    ]);
   });
 
   test('of side stations follow those of the transcript', () => {
-    const { getChips } = presentOvers('CQ K1ABC', createSideOver('G4XYZ', 1), createSideOver('DL1AA', 2));
+    const { getChips } = presentOvers(
+      'CQ K1ABC',
+      createSideOver('G4XYZ', 1),
+      createSideOver('DL1AA', 2),
+    );
     expect(getChips()).toEqual(['K1ABC', 'G4XYZ', 'DL1AA']);
   });
 });
@@ -58,7 +74,11 @@ test('following shows all that a station has sent, with its partner', () => {
     createSideOver('DL1AA UR 579', 1),
   );
   presenter.followStation(1);
-  expect(getLineTexts()).toEqual(['CQ DE G4XYZ', 'G4XYZ DE DL1AA', 'DL1AA UR 579']);
+  expect(getLineTexts()).toEqual([
+    'CQ DE G4XYZ',
+    'G4XYZ DE DL1AA',
+    'DL1AA UR 579',
+  ]);
 });
 
 test('a station that sends a miscopy of the own call is marked', () => {

@@ -110,7 +110,10 @@ function listCallsigns(overs: Over[], stations: Station[]): string[] {
   const stationCalls = [...stations]
     .sort((first, second) => first.id - second.id)
     .flatMap(({ callsign }) => callsign ?? []);
-  const overCalls = overs.slice(-CHIP_OVER_COUNT).flatMap((over) => over.callsigns).reverse();
+  const overCalls = overs
+    .slice(-CHIP_OVER_COUNT)
+    .flatMap((over) => over.callsigns)
+    .reverse();
   const pair = [...new Set(overCalls)].slice(0, 2);
   return [...new Set([...pair, ...stationCalls, ...overCalls])];
 }

@@ -8,10 +8,13 @@ const NOISE = {
   outOfRangeToneHz: null,
 };
 
-const repeatStatus = (facts, count) => Array(count).fill({ ...NOISE, ...facts });
+const repeatStatus = (facts, count) =>
+  Array(count).fill({ ...NOISE, ...facts });
 
 function diagnose(statuses, diagnoser = new NoTextDiagnoser()) {
-  return statuses.map((status) => diagnoser.addStatus(status)).findLast(Boolean);
+  return statuses
+    .map((status) => diagnoser.addStatus(status))
+    .findLast(Boolean);
 }
 
 test.each([
@@ -26,11 +29,16 @@ test.each([
 });
 
 test('a fact of two seconds is not shown', () => {
-  expect(diagnose(repeatStatus({ isClipping: true }, 2)).currentReason).toBeNull();
+  expect(
+    diagnose(repeatStatus({ isClipping: true }, 2)).currentReason,
+  ).toBeNull();
 });
 
 test('a short tone within silence explains the whole file', () => {
-  const statuses = [...repeatStatus({ steadyToneHz: 700 }, 3), ...repeatStatus({ isSilent: true }, 10)];
+  const statuses = [
+    ...repeatStatus({ steadyToneHz: 700 }, 3),
+    ...repeatStatus({ isSilent: true }, 10),
+  ];
   expect(diagnose(statuses).overallReason).toBe('steadyTone');
 });
 
@@ -38,5 +46,8 @@ test('text withdraws both reasons', () => {
   const diagnoser = new NoTextDiagnoser();
   diagnose(repeatStatus({}, 20), diagnoser);
   diagnoser.reportText();
-  expect(diagnoser.addStatus(NOISE)).toEqual({ currentReason: null, overallReason: null });
+  expect(diagnoser.addStatus(NOISE)).toEqual({
+    currentReason: null,
+    overallReason: null,
+  });
 });
