@@ -45,8 +45,16 @@ export async function recordSession(
   return findSession(app.database, recorder.sessionId);
 }
 
-export function loadDetail({ services, database }, sessionId) {
-  return loadSessionDetail(services.fileStore, database, sessionId, '');
+/** Loads the session as its screen does, and lists its words and call signs. */
+export async function loadDetail({ services, database }, sessionId) {
+  const detail = await loadSessionDetail(services, database, sessionId, '');
+  return (
+    detail && {
+      ...detail,
+      words: detail.transcript.overs.flatMap((over) => over.words),
+      callsigns: detail.transcript.calls.map((call) => call.callsign),
+    }
+  );
 }
 
 export function getAudioUri({ services }, sessionId) {
