@@ -10,8 +10,11 @@ interface AnnouncerState {
   isScreenReaderEnabled: boolean;
   /** False without a screen reader, or if speech could key a radio unasked. */
   canAnnounce: boolean;
-  /** Has the screen reader speak `text`, if `canAnnounce`. */
-  announce(text: string): void;
+  /**
+   * Has the screen reader speak `text`, if `canAnnounce` or if the user has just
+   * agreed to sound on the present output (`isOutputConfirmed`).
+   */
+  announce(text: string, isOutputConfirmed?: boolean): void;
 }
 
 export type AnnouncerStore = StoreApi<AnnouncerState>;
@@ -31,8 +34,9 @@ export async function createAnnouncerStore(
     isScreenReaderEnabled: false,
     canAnnounce: false,
 
-    announce(text) {
-      if (get().canAnnounce) {
+    announce(text, isOutputConfirmed = false) {
+      const { canAnnounce, isScreenReaderEnabled } = get();
+      if (canAnnounce || (isScreenReaderEnabled && isOutputConfirmed)) {
         screenReader.announce(text);
       }
     },
