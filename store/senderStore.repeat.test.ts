@@ -1,6 +1,10 @@
 import { simulateNoise } from '@/simulation/simulateNoise';
 import { simulateSignal } from '@/simulation/simulateSignal';
-import { createSenderHarness, sendRequest } from '@/test/createSenderHarness';
+import {
+  createSenderHarness,
+  getTranscriptLines,
+  sendRequest,
+} from '@/test/createSenderHarness';
 import { measurePlayedMarks } from '@/test/measureMarks';
 
 const IN_FIRST_DAH_MS = 90;
@@ -78,27 +82,67 @@ test('a new speed applies from the next repetition', async () => {
   ).toEqual([180, 90]);
 });
 
-test('practice text is never repeated', async () => {
+test('a macro is never repeated', async () => {
   const app = await createRepeatingApp();
-  await sendRequest(app, { kind: 'practice', text: 'T' }, 30_000);
+  await sendRequest(app, { kind: 'macro', text: 'T' }, 30_000);
   expect(app.services.audioOutput.streams).toHaveLength(1);
 });
 
 describe('while decoding', () => {
-  test.each([
-    ['early in the pause', 1000],
-    ['that runs into the next call', 7000],
-  ])('a reply %s ends Repeat', async (_, leadMs) => {
-    const app = await createRepeatingApp();
+  async function receiveDuringRepeat(signal) {
+    const app = await createRepeatingApp({ ownCall: 'W9XYZ' });
     await app.decoder.getState().start();
     await sendRequest(app, MESSAGE, 0);
     await app.services.audioInput.playAudio(
-      simulateSignal({ ...REPLY, leadMs, tailMs: 2500 }),
+      simulateSignal({ ...REPLY, leadMs: 1500, tailMs: 2500, ...signal }),
     );
-    expect(app.sender.getState()).toMatchObject({
-      transmission: null,
-      endNotice: { message: 'A reply was heard.' },
+    return app;
+  }
+
+  test.each([9000, 4000, 2000, 1500])(
+    'a call that starts %i ms before the next repetition is copied whole and ends Repeat',
+    async (remainingMs) => {
+      const app = await receiveDuringRepeat({
+        text: 'DL4KCA',
+        leadMs: 10_185 - remainingMs,
+      });
+      expect(getTranscriptLines(app)).toEqual(['tx: T', 'rx: DL4KCA']);
+      expect(app.sender.getState().endNotice.message).toBe(
+        'A reply was heard.',
+      );
+    },
+  );
+
+  test.each([
+    ['CQ CQ DE G3XYZ K', false],
+    ['TEST G3XYZ', false],
+    ['G3XYZ', true],
+    ['CQ W9XYZ', true],
+  ])('"%s" 450 Hz away ends Repeat: %s', async (text, isReply) => {
+    const app = await receiveDuringRepeat({ text, toneHz: 1150 });
+    expect(app.sender.getState().transmission === null).toBe(isReply);
+  });
+
+  test('a CQ 450 Hz away that our repetitions cut does not end Repeat', async () => {
+    const text = 'CQ CQ DE G3XYZ G3XYZ G3XYZ PSE K '.repeat(2);
+    const app = await receiveDuringRepeat({ text, toneHz: 1150 });
+    expect(app.sender.getState().transmission).not.toBeNull();
+  });
+
+  test('Repeat waits for the end of a CQ within 200 Hz', async () => {
+    const app = await receiveDuringRepeat({
+      text: 'CQ CQ DE G3XYZ K',
+      leadMs: 8000,
+      tailMs: 0,
     });
+    expect(app.services.audioOutput.streams).toHaveLength(1);
+    expect(app.sender.getState().countdownS).toBe(0);
+  });
+
+  test('the message after a reply is sent once', async () => {
+    const app = await receiveDuringRepeat({});
+    await sendRequest(app, { kind: 'message', text: 'TU 73' }, 30_000);
+    expect(app.services.audioOutput.streams).toHaveLength(2);
   });
 
   test('a word heard just before Send is not a reply', async () => {

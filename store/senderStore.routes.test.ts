@@ -1,16 +1,10 @@
 import fc from 'fast-check';
 
-import { createConversation } from '@/core/morse/replyMessages';
 import { createSenderHarness, sendRequest } from '@/test/createSenderHarness';
 
 const MESSAGE = { kind: 'message', text: 'CQ' };
-const PRACTICE = { kind: 'practice', text: 'CQ' };
 const TEST_TONE = { kind: 'testTone' };
-const REPLY = {
-  kind: 'reply',
-  replyKind: 'answer',
-  conversation: createConversation({ callsign: 'K1ABC', wpm: 20, toneHz: 700 }),
-};
+const MACRO = { kind: 'macro', text: 'TU' };
 
 async function createApp({ outputRoute = 'speaker', hasAdapter = true } = {}) {
   const app = await createSenderHarness({ outputRoute, ownCall: 'W9XYZ' });
@@ -26,7 +20,7 @@ function getSoundedRoutes({ services }) {
 }
 
 describe('with Adapter chosen', () => {
-  test.each([MESSAGE, REPLY, TEST_TONE])(
+  test.each([MESSAGE, MACRO, TEST_TONE])(
     'a $kind goes to the adapter',
     async (request) => {
       const app = await createApp({ outputRoute: 'adapter' });
@@ -35,7 +29,7 @@ describe('with Adapter chosen', () => {
     },
   );
 
-  test.each([MESSAGE, REPLY, TEST_TONE])(
+  test.each([MESSAGE, MACRO, TEST_TONE])(
     'and none present, a $kind is refused with the reason',
     async (request) => {
       const app = await createApp({
@@ -60,18 +54,10 @@ describe('with Adapter chosen', () => {
 });
 
 describe('with an adapter connected', () => {
-  test.each(
-    [
-      [MESSAGE, 'speaker'],
-      [REPLY, 'speaker'],
-      [TEST_TONE, 'speaker'],
-      [PRACTICE, 'speaker'],
-      [PRACTICE, 'adapter'],
-    ].map(([request, outputRoute]) => ({ request, outputRoute })),
-  )(
-    'a $request.kind with $outputRoute chosen asks before any sound',
-    async ({ request, outputRoute }) => {
-      const app = await createApp({ outputRoute });
+  test.each([MESSAGE, MACRO, TEST_TONE])(
+    'a $kind with Speaker chosen asks before any sound',
+    async (request) => {
+      const app = await createApp();
       await sendRequest(app, request);
       expect(app.confirmations.getState().pendingRequest).not.toBeNull();
       expect(getSoundedRoutes(app)).toEqual([]);
@@ -130,7 +116,7 @@ test('Repeat notices an adapter that no listener has reported yet', async () => 
 
 test('with Speaker chosen and no consent, no sequence of events plays into an adapter', async () => {
   const events = fc.constantFrom(
-    ...[MESSAGE, PRACTICE, REPLY, TEST_TONE].map(
+    ...[MESSAGE, MACRO, TEST_TONE].map(
       (request) => (app) => app.sender.getState().send(request),
     ),
     (app) => app.sender.getState().stop(),

@@ -2,14 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Keying } from '@/core/morse/keying';
 import {
-  advanceConversation,
-  type Conversation,
-  type ReplyKind,
-} from '@/core/morse/replyMessages';
-import {
   createKeyedTone,
   type SendRequest,
 } from '@/services/sending/createKeyedTone';
+import type { Receiver } from '@/services/sending/Receiver';
 import { Transmitter, type EndReason } from '@/services/sending/Transmitter';
 
 import { confirmSpeakerOutput } from './confirmSpeakerOutput';
@@ -20,30 +16,40 @@ import type { StoreContext } from './StoreContext';
 
 export interface Transmission {
   kind: SendRequest['kind'];
+  /** Of typed text, only the part that can no longer be edited. */
   keying: Keying;
+}
+
+interface SendListener {
+  /** Audio has reached the output, as at the start of each repetition. */
+  onStart?(): void;
+  /** Audio has ended, after the characters of `sentText` were played whole. */
+  onEnd?(sentText: string): void;
 }
 
 interface SenderState {
   /** Null when idle. It stays set between the repetitions of a message. */
   transmission: Transmission | null;
   playedMs: number;
-  /** Seconds until the next repetition, or null while not waiting for one. */
+  /**
+   * Seconds until the next repetition, 0 while it waits for a clear frequency,
+   * or null while not waiting for one.
+   */
   countdownS: number | null;
   /** Why the Send screen's last transmission ended. Others use a toast. */
   endNotice: Notice | null;
+  /** Of the Send screen's message. A reply switches it off. */
   isRepeatEnabled: boolean;
-  conversation: Conversation | null;
+  isCqRepeatEnabled: boolean;
   /**
-   * Resolves, when sending has ended, to whether all of it was sent. Does
-   * nothing during another transmission. Never rejects.
+   * Resolves when sending has ended. Replaces a Repeat that is waiting, and
+   * does nothing while audio plays. Never rejects.
    */
-  send(request: SendRequest): Promise<boolean>;
-  /** As `send`, and moves `conversation` on to its next message. */
-  sendReply(conversation: Conversation, replyKind: ReplyKind): Promise<boolean>;
+  send(request: SendRequest, listener?: SendListener): Promise<void>;
   /** Resolves when the output has been released. */
   stop(): Promise<void>;
   setRepeatEnabled(isEnabled: boolean): void;
-  setConversation(conversation: Conversation | null): void;
+  setCqRepeatEnabled(isEnabled: boolean): void;
   clearEndNotice(): void;
 }
 
@@ -51,7 +57,32 @@ export type SenderStore = StoreApi<SenderState>;
 
 interface TransmitterRun {
   transmitter: Transmitter;
-  result: Promise<EndReason>;
+  completion: Promise<void>;
+}
+
+/** True while audio plays, and not between two repetitions. */
+export function isOnAir({ transmission, countdownS }: SenderState): boolean {
+  return transmission !== null && countdownS === null;
+}
+
+function isRepeating(state: SenderState): boolean {
+  const kind = state.transmission?.kind;
+  return (
+    (kind === 'message' && state.isRepeatEnabled) ||
+    (kind === 'cq' && state.isCqRepeatEnabled)
+  );
+}
+
+function createReceiver(decoder: DecoderStore): Receiver {
+  const { beginTransmission, endTransmission, addWordListener } =
+    decoder.getState();
+  return {
+    beginTransmission,
+    endTransmission,
+    addWordListener,
+    listKeyingStations: () =>
+      decoder.getState().signals.filter(({ isKeying }) => isKeying),
+  };
 }
 
 function createTransmitter(
@@ -59,26 +90,29 @@ function createTransmitter(
   decoder: DecoderStore,
   sender: SenderStore,
   request: SendRequest,
+  { onStart, onEnd }: SendListener,
 ): Transmitter {
   const { kind } = request;
   const getSettings = () => context.settings.getState().values;
-  return new Transmitter(context.services, decoder.getState(), {
-    route: kind === 'practice' ? 'speaker' : getSettings().outputRoute,
-    // The transcript would give hidden practice text away.
-    isTranscribed: kind !== 'practice',
+  return new Transmitter(context.services, createReceiver(decoder), {
+    route: getSettings().outputRoute,
+    ownCall: getSettings().ownCall,
     createKeyedTone: () => createKeyedTone(request, getSettings()),
     getRepeatIntervalS: () =>
-      kind === 'message' && sender.getState().isRepeatEnabled
-        ? getSettings().repeatIntervalS
-        : null,
+      isRepeating(sender.getState()) ? getSettings().repeatIntervalS : null,
     confirmAdapterOutput: () => confirmSpeakerOutput(context),
-    onPlaybackStart: (keying) =>
+    onPlaybackStart(keying) {
       sender.setState({
         transmission: { kind, keying },
         playedMs: 0,
         countdownS: null,
-      }),
+      });
+      onStart?.();
+    },
+    onKeyingExtend: (keying) =>
+      sender.setState({ transmission: { kind, keying } }),
     onProgress: (playedMs) => sender.setState({ playedMs }),
+    onPlaybackEnd: (sentText) => onEnd?.(sentText),
     onCountdown: (countdownS) => sender.setState({ countdownS }),
   });
 }
@@ -89,37 +123,19 @@ function reportEnd(
   { kind }: SendRequest,
   reason: EndReason,
 ): void {
-  const { transmission, isRepeatEnabled } = sender.getState();
-  const wasRepeating = transmission?.kind === 'message' && isRepeatEnabled;
-  const notice = describeEndReason(reason, wasRepeating);
+  const { isRepeatEnabled } = sender.getState();
+  const notice = describeEndReason(reason, isRepeating(sender.getState()));
   sender.setState({ transmission: null, countdownS: null });
-  if (kind === 'message' || kind === 'practice') {
-    sender.setState({ endNotice: notice });
-  } else if (notice !== null) {
+  // On Decode, the caller's button or the user's own Stop says as much.
+  const isEvident = reason === 'replyHeard' || reason === 'cancelled';
+  if (kind === 'message') {
+    sender.setState({
+      endNotice: notice,
+      isRepeatEnabled: isRepeatEnabled && reason !== 'replyHeard',
+    });
+  } else if (notice !== null && !isEvident) {
     notices.getState().showNotice(notice);
   }
-}
-
-/**
- * Ends a conversation that was left at Stop when the next transcript begins,
- * since its reports are gone and its bar would hide the new call signs.
- */
-function endAbandonedConversations(
-  decoder: DecoderStore,
-  sender: SenderStore,
-): void {
-  let conversationAtStop: Conversation | null = null;
-  decoder.subscribe((state, previous) => {
-    const { conversation, setConversation } = sender.getState();
-    if (previous.sessionId !== null && state.sessionId === null) {
-      conversationAtStop = conversation;
-    } else if (
-      state.transcriptSessionId !== previous.transcriptSessionId &&
-      conversation === conversationAtStop
-    ) {
-      setConversation(null);
-    }
-  });
 }
 
 export function createSenderStore(
@@ -128,59 +144,67 @@ export function createSenderStore(
 ): SenderStore {
   let activeRun: TransmitterRun | null = null;
 
+  async function stopRun(reason: EndReason): Promise<void> {
+    activeRun?.transmitter.stop(reason);
+    await activeRun?.completion;
+  }
+
+  function endDisabledRepeat(): void {
+    const state = store.getState();
+    if (state.countdownS !== null && !isRepeating(state)) {
+      stopRun('completed');
+    }
+  }
+
   const store: SenderStore = createStore<SenderState>((set, get) => ({
     transmission: null,
     playedMs: 0,
     countdownS: null,
     endNotice: null,
     isRepeatEnabled: false,
-    conversation: null,
+    isCqRepeatEnabled: false,
 
-    async send(request) {
+    async send(request, listener = {}) {
+      if (get().countdownS !== null) {
+        await stopRun('completed');
+      }
       if (activeRun !== null) {
-        return false;
+        return;
       }
       context.services.haptics.playLightImpact();
       set({ endNotice: null });
-      const transmitter = createTransmitter(context, decoder, store, request);
-      activeRun = { transmitter, result: transmitter.run() };
-      const reason = await activeRun.result;
-      activeRun = null;
-      reportEnd(context, store, request, reason);
-      return reason === 'completed';
-    },
-
-    async sendReply(conversation, replyKind) {
-      set({ conversation: { ...conversation, hasStarted: true } });
-      const isSent = await get().send({
-        kind: 'reply',
-        conversation,
-        replyKind,
+      const transmitter = createTransmitter(
+        context,
+        decoder,
+        store,
+        request,
+        listener,
+      );
+      const completion = transmitter.run().then((reason) => {
+        activeRun = null;
+        reportEnd(context, store, request, reason);
       });
-      // The user may have edited or replaced it in the meantime.
-      const latest = get().conversation;
-      if (isSent && latest?.hasStarted) {
-        set({ conversation: advanceConversation(latest, replyKind) });
-      }
-      return isSent;
+      activeRun = { transmitter, completion };
+      await completion;
     },
 
     async stop() {
       if (activeRun !== null) {
         context.services.haptics.playLightImpact();
-        activeRun.transmitter.stop('cancelled');
-        await activeRun.result;
+        await stopRun('cancelled');
       }
     },
 
     setRepeatEnabled(isRepeatEnabled) {
       set({ isRepeatEnabled });
-      if (!isRepeatEnabled && get().countdownS !== null) {
-        activeRun?.transmitter.stop('completed');
-      }
+      endDisabledRepeat();
     },
 
-    setConversation: (conversation) => set({ conversation }),
+    setCqRepeatEnabled(isCqRepeatEnabled) {
+      set({ isCqRepeatEnabled });
+      endDisabledRepeat();
+    },
+
     clearEndNotice: () => set({ endNotice: null }),
   }));
 
@@ -190,9 +214,8 @@ export function createSenderStore(
   context.settings.subscribe(({ values }, previous) => {
     if (values.outputRoute !== previous.values.outputRoute) {
       clearEndNotice();
-      activeRun?.transmitter.stop('routeChanged');
+      stopRun('routeChanged');
     }
   });
-  endAbandonedConversations(decoder, store);
   return store;
 }

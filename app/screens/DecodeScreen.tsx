@@ -6,37 +6,69 @@ import { DecodeControls } from '@/components/decode/DecodeControls';
 import { SignalPanel } from '@/components/decode/SignalPanel';
 import { StationBar } from '@/components/decode/StationBar';
 import { TranscriptCard } from '@/components/decode/TranscriptCard';
-import { IconButton } from '@/components/IconButton';
+import { HeaderButton } from '@/components/HeaderButton';
+import { ActivationCount } from '@/components/logbook/activation/ActivationCount';
+import { OperatingControls } from '@/components/operating/OperatingControls';
+import { ImportProgressCard } from '@/components/recordings/ImportProgressCard';
+import { OpenFileIconButton } from '@/components/recordings/OpenFileButton';
 import { Screen } from '@/components/Screen';
+import { TransmissionBar } from '@/components/send/TransmissionBar';
+import { WordPressContext } from '@/components/transcript/WordPressContext';
 import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useFieldEditor } from '@/hooks/operating/useFieldEditor';
+import { useOperating } from '@/hooks/operating/useOperating';
+import { useOperatingLayout } from '@/hooks/operating/useOperatingLayout';
 import { spacing } from '@/theme/tokens';
 
 const HEADER_LINKS = [
-  { route: 'Glossary', icon: 'school-outline' },
-  { route: 'Recordings', icon: 'recording-outline' },
+  { route: 'Recordings', icon: 'albums-outline' },
   { route: 'Settings', icon: 'settings-outline' },
 ] as const;
 
 export function DecodeScreen() {
   const navigation = useNavigation();
   const fault = useDecoder((state) => state.fault);
+  const isOperating = useOperating((state) => state.isOpen);
+  const editor = useFieldEditor();
+  const { layout, handleLayout } = useOperatingLayout(editor.edit !== null);
+
   return (
     <Screen
       title="Decode"
-      actions={HEADER_LINKS.map(({ route, icon }) => (
-        <IconButton
-          key={route}
-          icon={icon}
-          label={route}
-          onPress={() => navigation.navigate(route)}
-        />
-      ))}
-      footer={<DecodeControls />}
+      actions={
+        <>
+          {isOperating && <ActivationCount />}
+          <OpenFileIconButton />
+          {HEADER_LINKS.map(({ route, icon }) => (
+            <HeaderButton
+              key={route}
+              icon={icon}
+              label={route}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </>
+      }
+      footer={!isOperating && <DecodeControls />}
     >
-      <View style={styles.content}>
-        {fault ? <CaptureFaultBanner fault={fault} /> : <SignalPanel />}
-        <TranscriptCard />
-        <StationBar />
+      <View
+        onLayout={handleLayout}
+        style={[styles.content, isOperating && styles.operatingContent]}
+      >
+        <ImportProgressCard />
+        {fault && <CaptureFaultBanner fault={fault} />}
+        {!fault && (!isOperating || layout.hasSignalLine) && (
+          <SignalPanel isCollapsed={isOperating && !layout.hasWaterfall} />
+        )}
+        <WordPressContext value={editor.takeWord}>
+          <TranscriptCard />
+        </WordPressContext>
+        <StationBar isVisible={!isOperating || layout.hasChips} />
+        {isOperating ? (
+          <OperatingControls layout={layout} editor={editor} />
+        ) : (
+          <TransmissionBar />
+        )}
       </View>
     </Screen>
   );
@@ -44,4 +76,5 @@ export function DecodeScreen() {
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  operatingContent: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

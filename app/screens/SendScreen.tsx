@@ -31,7 +31,7 @@ export function SendScreen() {
           />
         </>
       }
-      footer={<SendFooter kind="message" text={editor.draft.text} />}
+      footer={<SendFooter text={editor.draft.text} />}
     >
       <MessageCard editor={editor} />
       <Card>

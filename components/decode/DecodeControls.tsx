@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { HeaderButton } from '@/components/HeaderButton';
 import { useDecoder } from '@/hooks/decode/useDecoder';
 import { useStores } from '@/hooks/useStores';
 import { spacing } from '@/theme/tokens';
 
 export function DecodeControls() {
-  const { decoder, sender, services } = useStores();
+  const { decoder, operating, sender, services } = useStores();
   const isIdle = useDecoder((state) => state.status === 'idle');
   const isEmpty = useDecoder((state) => state.lines.length === 0);
   const { start, stop, clear } = decoder.getState();
@@ -24,6 +25,11 @@ export function DecodeControls() {
 
   return (
     <View style={styles.controls}>
+      <HeaderButton
+        icon="megaphone-outline"
+        label="Call CQ"
+        onPress={operating.getState().openForCq}
+      />
       <Button
         label="Clear"
         variant="outline"

@@ -1,41 +1,37 @@
 import { useState } from 'react';
 
-import { ReplySheet } from '@/components/send/ReplySheet';
-import { TransmissionBar } from '@/components/send/TransmissionBar';
+import { CallerButtons } from '@/components/operating/CallerButtons';
 import { StationSheet } from '@/components/transcript/StationSheet';
 import { useDecoder } from '@/hooks/decode/useDecoder';
-import { useStationActions } from '@/hooks/decode/useStationActions';
-import { useIsTransmissionBarVisible } from '@/hooks/send/useIsTransmissionBarVisible';
+import { useOperating } from '@/hooks/operating/useOperating';
+import { useStores } from '@/hooks/useStores';
 import { isShowingSample } from '@/store/decoder/decoderState';
 
 import { LiveCallsignChips } from './LiveCallsignChips';
 
-/** The stations heard, or in their place the contact in progress. */
-export function StationBar() {
+/** The stations heard, after a button for each one that is calling us. */
+export function StationBar({ isVisible }: { isVisible: boolean }) {
+  const { createPrefill, openContact } = useStores().operating.getState();
   const isSample = useDecoder(isShowingSample);
-  const isTransmissionBarVisible = useIsTransmissionBarVisible();
+  const callers = useOperating((state) => state.callers);
   const [selectedCallsign, setSelectedCallsign] = useState<string | null>(null);
-  const actions = useStationActions();
 
   return (
     <>
-      {!isTransmissionBarVisible && (
-        <LiveCallsignChips onPress={setSelectedCallsign} />
+      {isVisible && (
+        <LiveCallsignChips
+          header={
+            callers.length > 0 ? <CallerButtons callers={callers} /> : null
+          }
+          onPress={setSelectedCallsign}
+        />
       )}
-      <TransmissionBar
-        onEditReply={actions.setReplyStation}
-        onLogContact={actions.logContact}
-      />
       <StationSheet
         callsign={selectedCallsign}
         isSample={isSample}
-        getPrefill={actions.getPrefill}
-        onReply={actions.startReply}
+        getPrefill={createPrefill}
+        onReply={openContact}
         onClose={() => setSelectedCallsign(null)}
-      />
-      <ReplySheet
-        station={actions.replyStation}
-        onClose={() => actions.setReplyStation(null)}
       />
     </>
   );

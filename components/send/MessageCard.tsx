@@ -47,7 +47,7 @@ export function MessageCard({ editor }: { editor: MessageEditor }) {
         editable={!isSending}
       />
       <QuickInserts onInsert={insertAtCursor} isDisabled={isSending} />
-      <MorsePreview kind="message" text={draft.text} />
+      <MorsePreview text={draft.text} />
     </Card>
   );
 }

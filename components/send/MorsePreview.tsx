@@ -6,10 +6,7 @@ import { AppText } from '@/components/AppText';
 import { useCurrentSymbolIndex } from '@/hooks/send/useCurrentSymbolIndex';
 import { useTransmission } from '@/hooks/send/useTransmission';
 import { useStores } from '@/hooks/useStores';
-import {
-  createKeyedTone,
-  type TextRequest,
-} from '@/services/sending/createKeyedTone';
+import { createKeyedTone } from '@/services/sending/createKeyedTone';
 import { colors, radii, spacing } from '@/theme/tokens';
 
 import { CardHeading } from './CardHeading';
@@ -20,15 +17,16 @@ import { MorseSymbolList } from './MorseSymbolList';
 const PLACEHOLDER_MIN_HEIGHT = 55;
 
 /** The dits and dahs of `text`, and how long they take to send. */
-export function MorsePreview({ kind, text }: TextRequest) {
+export function MorsePreview({ text }: { text: string }) {
   const settings = useStore(useStores().settings, (state) => state.values);
   const transmission = useTransmission();
-  const currentIndex = useCurrentSymbolIndex(kind);
-  const plannedTone = useMemo(
-    () => createKeyedTone({ kind, text }, settings),
-    [kind, text, settings],
+  const currentIndex = useCurrentSymbolIndex('message');
+  const plannedKeying = useMemo(
+    () => createKeyedTone({ kind: 'message', text }, settings).createKeying(),
+    [text, settings],
   );
-  const { keying } = transmission?.kind === kind ? transmission : plannedTone;
+  const keying =
+    transmission?.kind === 'message' ? transmission.keying : plannedKeying;
   const isEmpty = keying.symbols.length === 0;
 
   return (
@@ -44,11 +42,7 @@ export function MorsePreview({ kind, text }: TextRequest) {
           </AppText>
         </View>
       ) : (
-        <MorseSymbolList
-          symbols={keying.symbols}
-          currentIndex={currentIndex}
-          idleIndex={kind === 'message' ? keying.symbols.length - 1 : 0}
-        />
+        <MorseSymbolList symbols={keying.symbols} currentIndex={currentIndex} />
       )}
     </View>
   );

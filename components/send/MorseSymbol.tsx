@@ -2,8 +2,12 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import {
+  getMarksWidth,
+  getSpokenPattern,
+  MorseMarks,
+} from '@/components/MorseMarks';
 import { MORSE_PATTERNS } from '@/core/morse/alphabet';
-import { DAH_UNITS } from '@/core/morse/timing';
 import {
   applyOpacity,
   colors,
@@ -13,8 +17,6 @@ import {
   type ColorName,
 } from '@/theme/tokens';
 
-const DIT_SIZE = spacing.md;
-const ELEMENT_GAP = spacing.xs;
 const SYMBOL_PADDING = spacing.sm;
 const SYMBOL_GAP = spacing.xs;
 const WORD_GAP_WIDTH = spacing.lg;
@@ -27,20 +29,12 @@ const MARK_COLORS: Record<SymbolState, ColorName> = {
   sent: 'textMuted',
 };
 
-function getElementWidths(symbol: string): number[] {
-  return [...MORSE_PATTERNS[symbol]].map((element) =>
-    element === '-' ? DAH_UNITS * DIT_SIZE : DIT_SIZE,
-  );
-}
-
 /** Includes the gap that follows the symbol. */
 export function getSymbolWidth(symbol: string): number {
   if (symbol === ' ') {
     return WORD_GAP_WIDTH;
   }
-  const marksWidth = getElementWidths(symbol).reduce(
-    (sum, width) => sum + ELEMENT_GAP + width,
-  );
+  const marksWidth = getMarksWidth(MORSE_PATTERNS[symbol]);
   return marksWidth + 2 * SYMBOL_PADDING + SYMBOL_GAP;
 }
 
@@ -63,26 +57,16 @@ export const MorseSymbol = memo(function MorseSymbol({
   if (symbol === ' ') {
     return <View style={tileStyle} />;
   }
-  const backgroundColor = colors[MARK_COLORS[state]];
-  const spokenPattern = [...MORSE_PATTERNS[symbol]]
-    .map((element) => (element === '-' ? 'dah' : 'dit'))
-    .join(' ');
+  const pattern = MORSE_PATTERNS[symbol];
   return (
     <View
       accessible
       role="img"
-      aria-label={`${symbol}: ${spokenPattern}`}
+      aria-label={`${symbol}: ${getSpokenPattern(pattern)}`}
       aria-selected={isCurrent}
       style={[styles.symbol, tileStyle]}
     >
-      <View style={styles.marks}>
-        {getElementWidths(symbol).map((elementWidth, index) => (
-          <View
-            key={index}
-            style={[styles.mark, { width: elementWidth, backgroundColor }]}
-          />
-        ))}
-      </View>
+      <MorseMarks pattern={pattern} color={MARK_COLORS[state]} />
       <AppText
         variant="monoCaption"
         color={isCurrent ? 'gold' : 'textSecondary'}
@@ -108,6 +92,4 @@ const styles = StyleSheet.create({
     backgroundColor: applyOpacity('gold', opacities.tint),
     borderColor: applyOpacity('gold', opacities.outline),
   },
-  marks: { flexDirection: 'row', gap: ELEMENT_GAP },
-  mark: { height: DIT_SIZE, borderRadius: radii.pill },
 });

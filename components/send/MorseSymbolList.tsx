@@ -19,8 +19,6 @@ interface MorseSymbolListProps {
   symbols: KeyedSymbol[];
   /** The symbol being sent, which is highlighted and kept in view. */
   currentIndex: number | null;
-  /** The symbol that is scrolled into view while none is being sent. */
-  idleIndex: number;
 }
 
 function computeItemLayouts(symbols: KeyedSymbol[]) {
@@ -46,11 +44,10 @@ function getSymbolState(
 export function MorseSymbolList({
   symbols,
   currentIndex,
-  idleIndex,
 }: MorseSymbolListProps) {
   const listRef = useRef<FlatList<KeyedSymbol>>(null);
   const itemLayouts = useMemo(() => computeItemLayouts(symbols), [symbols]);
-  const centeredIndex = Math.min(currentIndex ?? idleIndex, symbols.length - 1);
+  const centeredIndex = Math.min(currentIndex ?? Infinity, symbols.length - 1);
 
   useEffect(() => {
     listRef.current?.scrollToIndex({

@@ -1,22 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/Touchable';
 import { useSetting } from '@/hooks/useSetting';
 import { useStores } from '@/hooks/useStores';
-import {
-  colors,
-  opacities,
-  radii,
-  spacing,
-  TOUCH_TARGET_SIZE,
-} from '@/theme/tokens';
 
-interface QuickInsertsProps {
-  onInsert: (phrase: string) => void;
-  isDisabled: boolean;
-}
+import { InsertButtons, type InsertButtonsProps } from './InsertButtons';
+
+type QuickInsertsProps = Omit<InsertButtonsProps, 'inserts'>;
 
 export function QuickInserts({ onInsert, isDisabled }: QuickInsertsProps) {
   const navigation = useNavigation();
@@ -38,35 +27,12 @@ export function QuickInserts({ onInsert, isDisabled }: QuickInsertsProps) {
   }
 
   return (
-    <View style={[styles.row, isDisabled && styles.disabled]}>
-      {inserts.map(({ label, name, phrase }) => (
-        <Touchable
-          key={label}
-          aria-label={`Insert ${name}`}
-          disabled={isDisabled}
-          onPress={() => (phrase === '' ? requestOwnCall() : onInsert(phrase))}
-          style={styles.button}
-        >
-          <AppText variant="monoCaption" color="accent">
-            {label}
-          </AppText>
-        </Touchable>
-      ))}
-    </View>
+    <InsertButtons
+      inserts={inserts}
+      isDisabled={isDisabled}
+      onInsert={(phrase) =>
+        phrase === '' ? requestOwnCall() : onInsert(phrase)
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  disabled: { opacity: opacities.disabled },
-  button: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: TOUCH_TARGET_SIZE,
-    paddingHorizontal: spacing.xs,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-    borderRadius: radii.pill,
-  },
-});

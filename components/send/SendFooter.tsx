@@ -4,25 +4,19 @@ import { Banner } from '@/components/Banner';
 import { useEndNotice } from '@/hooks/send/useEndNotice';
 import { useTransmission } from '@/hooks/send/useTransmission';
 import { useStores } from '@/hooks/useStores';
-import type { TextRequest } from '@/services/sending/createKeyedTone';
 import { spacing } from '@/theme/tokens';
 
 import { SendButton } from './SendButton';
 import { TransmissionProgress } from './TransmissionProgress';
 
-const BUTTONS = {
-  message: { label: 'Send', accessibilityLabel: 'Send message' },
-  practice: { label: 'Play', icon: 'play-outline' },
-} as const;
-
-export function SendFooter({ kind, text }: TextRequest) {
+export function SendFooter({ text }: { text: string }) {
   const { sender } = useStores();
   const transmission = useTransmission();
   const endNotice = useEndNotice();
 
   function handleSend() {
     Keyboard.dismiss();
-    sender.getState().send({ kind, text });
+    sender.getState().send({ kind: 'message', text });
   }
 
   return (
@@ -36,7 +30,8 @@ export function SendFooter({ kind, text }: TextRequest) {
         )}
         <View style={styles.button}>
           <SendButton
-            {...BUTTONS[kind]}
+            label="Send"
+            accessibilityLabel="Send message"
             size="large"
             isDisabled={text.trim() === ''}
             onPress={handleSend}

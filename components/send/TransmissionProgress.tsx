@@ -9,13 +9,6 @@ import { spacing } from '@/theme/tokens';
 
 import { CardHeading } from './CardHeading';
 
-const TITLES: Record<Transmission['kind'], string> = {
-  message: 'Sending',
-  reply: 'Sending',
-  practice: 'Playing',
-  testTone: 'Test tone',
-};
-
 /** How much has been sent, or the countdown to the next repetition. */
 export function TransmissionProgress({
   transmission,
@@ -37,7 +30,7 @@ export function TransmissionProgress({
       {countdownS === null ? (
         <>
           <CardHeading
-            title={TITLES[transmission.kind]}
+            title={transmission.kind === 'testTone' ? 'Test tone' : 'Sending'}
             readout={`${sentPercent} %`}
             color="gold"
           />
@@ -46,8 +39,8 @@ export function TransmissionProgress({
       ) : (
         <>
           <CardHeading
-            title="Repeats in"
-            readout={`${countdownS} s`}
+            title={countdownS > 0 ? 'Repeats in' : 'Frequency busy'}
+            readout={countdownS > 0 ? `${countdownS} s` : ''}
             color="gold"
           />
           <ProgressBar

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { applyEdit, countCharacters, getSendableText, insertPhrase, measureSentLength } from './messageEditing';
+import {
+  applyEdit,
+  countCharacters,
+  getSendableText,
+  insertPhrase,
+  measureSentLength,
+} from './messageEditing';
 import { normalizeMessage } from './normalizeMessage';
 
 describe('applyEdit', () => {
@@ -114,7 +120,9 @@ describe('applyEdit', () => {
             inserted.join('') +
             previousText.slice(index + removedLength);
           const { text } = applyEdit(previousText, editedText);
-          expect(normalizeMessage(getSendableText(text)).rejectedSymbols).toEqual([]);
+          expect(
+            normalizeMessage(getSendableText(text)).rejectedSymbols,
+          ).toEqual([]);
           expect(countCharacters(text)).toBeLessThanOrEqual(500);
         },
       ),

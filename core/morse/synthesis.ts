@@ -7,6 +7,8 @@ const RAMP_MS = 5;
 export interface PcmSource {
   sampleCount: number;
   renderSamples(startIndex: number, sampleCount: number): Float32Array;
+  /** Lets a source that is still being written increase its `sampleCount`. */
+  extend?(playedMs: number): void;
 }
 
 interface ToneOptions {

@@ -1,5 +1,6 @@
 import type { ContactPrefill } from '@/core/logbook/ContactPrefill';
 
+import { convertToPrefill } from './contactCard';
 import { draftContact } from './draftContact';
 import type { ConversationOver } from './types';
 
@@ -9,12 +10,5 @@ export function createContactPrefill(
   callsign: string,
   ownCall: string,
 ): ContactPrefill {
-  const draft = draftContact(overs, callsign, ownCall);
-  return {
-    callsign,
-    timeMs: draft.timeMs ?? undefined,
-    rstSent: draft.rstSent ?? undefined,
-    rstRcvd: draft.rstRcvd ?? undefined,
-    name: draft.name ?? draft.overheard.name ?? undefined,
-  };
+  return convertToPrefill(draftContact(overs, callsign, ownCall), { callsign });
 }

@@ -1,5 +1,12 @@
 import fc from 'fast-check';
 
+import {
+  copyPerfectly,
+  scoreDrafts,
+} from '@/scripts/conversations/scoreDrafts';
+import { generateConversation } from '@/simulation/conversations/generateConversation';
+import { CONTACT_SCRIPTS } from '@/simulation/conversations/scripts';
+import { Random } from '@/simulation/Random';
 import { parseConversation } from '@/test/parseConversation';
 
 import { draftContact } from './draftContact';
@@ -59,6 +66,15 @@ describe('the received report is 449', () => {
     [
       'after the sign-off of an earlier station',
       `N4DEF DE G4AAA TU 73 <SK>\n${ANSWERED_CQ}\nW9XYZ GM UR RST 449 BK`,
+    ],
+    ['from a station that signs only later', 'W9XYZ 449 BK\n> 579\nTU K1ABC'],
+    [
+      'before a report to the next station',
+      `${ANSWERED_CQ}\nW9XYZ UR 449 N4DEF UR 339`,
+    ],
+    [
+      'in thanks for answering a CQ',
+      `${ANSWERED_CQ}\nTNX FER ANSWERING CQ UR 449`,
     ],
     ['with our call miscopied', `${ANSWERED_CQ}\nW9XYS DE K1ABC UR RST 449`],
     ['with a character of our call lost', `${ANSWERED_CQ}\nW9XZ UR 449 BK`],
@@ -177,10 +193,8 @@ test('our own park, confirmed by the caller, is not the caller’s', () => {
 
 test('a summit that a CQ announces belongs to the contact', () => {
   expect(
-    draft(
-      'CQ SOTA DE G3XYZ/P ON G/LD-001 K\n> W9XYZ\nW9XYZ 339 BK',
-      'G3XYZ/P',
-    ).reference,
+    draft('CQ SOTA DE G3XYZ/P ON G/LD-001 K\n> W9XYZ\nW9XYZ 339 BK', 'G3XYZ/P')
+      .reference,
   ).toBe('G/LD-001');
 });
 
@@ -299,6 +313,31 @@ test('overs without a tone are attributed by their order', () => {
   );
   expect(draftContact(overs, 'K1ABC', OWN_CALL).rstRcvd).toBe('449');
 });
+
+test('our town, confirmed by the station, is not the station’s', () => {
+  expect(
+    draft(
+      `${ANSWERED_CQ}\nUR 579\n> UR 449 QTH CHICAGO IL\nR OK QTH CHICAGO IL`,
+    ),
+  ).toMatchObject({ qth: null, state: null });
+});
+
+test.each(Object.keys(CONTACT_SCRIPTS))(
+  'generated conversations of the style %s give no wrong value',
+  (style) => {
+    const random = new Random(7);
+    const results = Array.from({ length: 20 }, () =>
+      generateConversation(style, random),
+    ).flatMap((conversation) =>
+      scoreDrafts(conversation, copyPerfectly(conversation)),
+    );
+    expect(
+      results.filter(
+        ({ expected, drafted }) => drafted !== null && drafted !== expected,
+      ),
+    ).toEqual([]);
+  },
+);
 
 test('any garbled conversation gives valid reports, or none', () => {
   const word = fc.constantFrom(

@@ -22,6 +22,8 @@ export interface ContactDraft extends Omit<Exchange, 'report' | 'serial'> {
   timeMs: number | null;
   /** The last step that we have taken in the contact. */
   progress: 'none' | 'called' | 'exchanged' | 'signedOff';
+  /** What the station has sent us since our last over. */
+  unansweredText: string | null;
 }
 
 /** Drafts the latest contact with `callsign` from `overs`, oldest first. */
@@ -56,7 +58,8 @@ export function draftFromStatements(
   const stationStatements = statements.filter(({ sender }) =>
     homeCalls.includes(sender ?? ''),
   );
-  const endMs = turns.at(-1)?.statements[0].over.atMs ?? Infinity;
+  const lastTurn = turns.at(-1);
+  const endMs = lastTurn?.statements[0].over.atMs ?? Infinity;
   const publicStatements = stationStatements.filter(
     ({ addressee, over }) => addressee !== OWN_STATION && over.atMs <= endMs,
   );
@@ -81,6 +84,7 @@ export function draftFromStatements(
     overheard: { name, qth, state },
     atMs: firstOver?.atMs ?? null,
     timeMs: firstOver?.timeMs ?? null,
+    unansweredText: lastTurn?.isSent === false ? lastTurn.text : null,
     progress: getProgress(
       sentTurns.flatMap((turn) => turn.statements),
       sent,

@@ -1,6 +1,8 @@
-import type { TranscriptWord } from '@/core/transcript/types';
 import { getSentText, type Keying } from '@/core/morse/keying';
-import { createToneSource } from '@/core/morse/synthesis';
+import {
+  isOnOurFrequency,
+  ReplyDetector,
+} from '@/core/operating/ReplyDetector';
 import type { OutputRoute } from '@/core/settings/settings';
 import type { AudioDevices } from '@/services/audio/AudioSession';
 import { resolveOutputRoute } from '@/services/audio/resolveRoutes';
@@ -8,8 +10,9 @@ import type { Services } from '@/services/Services';
 import type { Unsubscribe } from '@/services/system/Unsubscribe';
 
 import type { KeyedTone } from './createKeyedTone';
-import { isReply } from './isReply';
+import { KeyedToneSource } from './KeyedToneSource';
 import { playPcm } from './playPcm';
+import type { Receiver } from './Receiver';
 import { waitUnlessAborted } from './waitUnlessAborted';
 import {
   detectAdapterChange,
@@ -17,7 +20,9 @@ import {
   type OutputEvent,
 } from './watchOutput';
 
-const COUNTDOWN_STEP_MS = 1000;
+const POLL_INTERVAL_MS = 250;
+/** The decoder has finished a station's last word after this much silence. */
+const MIN_CLEAR_DURATION_MS = 2000;
 
 export type EndReason =
   | 'completed'
@@ -28,17 +33,9 @@ export type EndReason =
   | 'outputFailed'
   | OutputEvent;
 
-/** The decoder, which must not copy our own audio. */
-interface Receiver {
-  beginTransmission(): void;
-  endTransmission(sentText: string): void;
-  addWordListener(listener: (word: TranscriptWord) => void): Unsubscribe;
-}
-
 interface TransmitterOptions {
   route: OutputRoute;
-  /** Whether the sent text joins the transcript. */
-  isTranscribed: boolean;
+  ownCall: string;
   /** Called for each repetition, which thus follows the current settings. */
   createKeyedTone(): KeyedTone;
   /** Returns the pause after the message, or null if it is not to repeat. */
@@ -46,7 +43,10 @@ interface TransmitterOptions {
   /** Asks whether audio meant for the speaker may go to the adapter. */
   confirmAdapterOutput(): Promise<boolean>;
   onPlaybackStart(keying: Keying): void;
+  onKeyingExtend(keying: Keying): void;
   onProgress(playedMs: number): void;
+  onPlaybackEnd(sentText: string): void;
+  /** `remainingS` is 0 while the repetition waits for a clear frequency. */
   onCountdown(remainingS: number): void;
 }
 
@@ -54,13 +54,17 @@ interface TransmitterOptions {
 export class Transmitter {
   private readonly controller = new AbortController();
   private endReason: EndReason | null = null;
-  private isAwaitingReply = false;
+  private readonly replyDetector: ReplyDetector;
+  /** Null until the message has been sent once. */
+  private sentToneHz: number | null = null;
 
   constructor(
     private readonly services: Services,
     private readonly receiver: Receiver,
     private readonly options: TransmitterOptions,
-  ) {}
+  ) {
+    this.replyDetector = new ReplyDetector(options.ownCall);
+  }
 
   /** Resolves when the output has been released. Never rejects. */
   async run(): Promise<EndReason> {
@@ -111,7 +115,8 @@ export class Transmitter {
     const subscriptions = [
       watchOutput(services, devices, (event) => this.stop(event)),
       this.receiver.addWordListener((word) => {
-        if (this.isAwaitingReply && isReply(word)) {
+        const { replyDetector, sentToneHz } = this;
+        if (sentToneHz !== null && replyDetector.addWord(word, sentToneHz)) {
           this.stop('replyHeard');
         }
       }),
@@ -130,58 +135,94 @@ export class Transmitter {
     const releaseFocus = await this.services.audioSession.acquireFocus();
     try {
       while (this.endReason === null) {
-        await this.playMessage();
+        const tone = this.options.createKeyedTone();
+        await this.playMessage(tone);
         // Never reset: the next repetition makes the decoder commit its last word.
-        this.isAwaitingReply = true;
-        await this.waitForRepeat(devices);
+        this.sentToneHz = tone.toneHz;
+        await this.waitForRepeat(devices, tone.toneHz);
       }
     } finally {
       await releaseFocus();
     }
   }
 
-  private async playMessage(): Promise<void> {
+  private async playMessage(tone: KeyedTone): Promise<void> {
     const { options, receiver } = this;
-    const { keying, toneHz, level } = options.createKeyedTone();
+    let source: KeyedToneSource | undefined;
     let playedMs = 0;
-    options.onPlaybackStart(keying);
-    receiver.beginTransmission();
     try {
       playedMs = await playPcm(this.services, {
         signal: this.controller.signal,
-        createSource: (sampleRateHz) =>
-          createToneSource(keying.marks, { toneHz, level, sampleRateHz }),
-        onProgress: (positionMs) => {
+        createSource(sampleRateHz) {
+          source = new KeyedToneSource(
+            tone,
+            sampleRateHz,
+            options.onKeyingExtend,
+          );
+          return source;
+        },
+        onStart: () => source && this.handlePlaybackStart(source.keying),
+        onProgress(positionMs) {
           playedMs = positionMs;
           options.onProgress(positionMs);
         },
       });
     } finally {
-      receiver.endTransmission(
-        options.isTranscribed ? getSentText(keying, playedMs) : '',
-      );
+      if (source) {
+        const sentText = getSentText(source.keying, playedMs);
+        receiver.endTransmission(sentText, {
+          toneHz: tone.toneHz,
+          wpm: tone.wpm,
+        });
+        options.onPlaybackEnd(sentText);
+      }
     }
   }
 
-  private async waitForRepeat(devices: AudioDevices): Promise<void> {
+  private handlePlaybackStart(keying: Keying): void {
+    const { receiver } = this;
+    const keyingStations = receiver.listKeyingStations();
+    receiver.beginTransmission();
+    this.replyDetector.beginCall(
+      keyingStations.map(({ stationId }) => stationId),
+    );
+    this.options.onPlaybackStart(keying);
+  }
+
+  private async waitForRepeat(
+    devices: AudioDevices,
+    toneHz: number,
+  ): Promise<void> {
     const { clock } = this.services;
     const startMs = clock.getMonotonicMs();
+    let clearAtMs = startMs;
     while (this.endReason === null) {
       const intervalS = this.options.getRepeatIntervalS();
       if (intervalS === null) {
         return this.stop('completed');
       }
-      const remainingMs = Math.round(
-        startMs + 1000 * intervalS - clock.getMonotonicMs(),
+      const nowMs = clock.getMonotonicMs();
+      const remainingMs = Math.max(
+        0,
+        Math.round(startMs + 1000 * intervalS - nowMs),
       );
-      if (remainingMs <= 0) {
+      if (this.isFrequencyBusy(toneHz)) {
+        clearAtMs = nowMs + MIN_CLEAR_DURATION_MS;
+      }
+      if (remainingMs === 0 && nowMs >= clearAtMs) {
         return this.checkAdapter(devices);
       }
       this.options.onCountdown(Math.ceil(remainingMs / 1000));
       await this.waitForTimer(
-        remainingMs % COUNTDOWN_STEP_MS || COUNTDOWN_STEP_MS,
+        remainingMs % POLL_INTERVAL_MS || POLL_INTERVAL_MS,
       );
     }
+  }
+
+  private isFrequencyBusy(ownToneHz: number): boolean {
+    return this.receiver
+      .listKeyingStations()
+      .some(({ toneHz }) => isOnOurFrequency(toneHz, ownToneHz));
   }
 
   /** Android polls its devices, so the listener may not have fired yet. */

@@ -3,60 +3,26 @@ import {
   createSteadyKeying,
   type Keying,
 } from '@/core/morse/keying';
-import {
-  getReceivedWpm,
-  getReplyText,
-  getReplyToneHz,
-  type Conversation,
-  type ReplyKind,
-} from '@/core/morse/replyMessages';
+import { getSendableText } from '@/core/morse/messageEditing';
 import type { Settings } from '@/core/settings/settings';
+import type { SignalReading } from '@/core/transcript/types';
 
 /** Long enough to turn a VOX knob, short enough for a radio at full power. */
 export const TEST_TONE_DURATION_S = 5;
 
-export interface TextRequest {
-  kind: 'message' | 'practice';
-  text: string;
-}
+/** A `message` is that of Send. `signal` replaces the tone and speed settings. */
+export type SendRequest = { signal?: SignalReading } & (
+  | { kind: 'message' | 'cq' | 'macro'; text: string }
+  | { kind: 'typing'; getText(): string }
+  | { kind: 'testTone' }
+);
 
-export type SendRequest =
-  | TextRequest
-  | { kind: 'reply'; conversation: Conversation; replyKind: ReplyKind }
-  | { kind: 'testTone' };
-
-export interface KeyedTone {
-  keying: Keying;
-  toneHz: number;
+export interface KeyedTone extends SignalReading {
   level: number;
-}
-
-function createRequestKeying(request: SendRequest, settings: Settings): Keying {
-  switch (request.kind) {
-    case 'message':
-    case 'practice':
-      return createKeying(request.text, {
-        wpm: settings.wpm,
-        farnsworthWpm: settings.farnsworthSpacing
-          ? settings.farnsworthWpm
-          : undefined,
-        hasLeadIn: settings.voxLeadIn && request.kind === 'message',
-      });
-    case 'reply': {
-      const { conversation, replyKind } = request;
-      return createKeying(
-        getReplyText(conversation, replyKind, settings.ownCall),
-        {
-          wpm: conversation.usesReceivedSpeed
-            ? getReceivedWpm(conversation.station)
-            : settings.wpm,
-          hasLeadIn: settings.voxLeadIn,
-        },
-      );
-    }
-    case 'testTone':
-      return createSteadyKeying(1000 * TEST_TONE_DURATION_S);
-  }
+  /** True if the text may change while it is sent. */
+  isEditable: boolean;
+  /** Keys the text as it is now. */
+  createKeying(): Keying;
 }
 
 /** Returns what `request` sounds like under `settings`. */
@@ -64,12 +30,21 @@ export function createKeyedTone(
   request: SendRequest,
   settings: Settings,
 ): KeyedTone {
+  const { toneHz, wpm } = request.signal ?? settings;
   return {
-    keying: createRequestKeying(request, settings),
-    toneHz:
-      request.kind === 'reply'
-        ? getReplyToneHz(request.conversation.station)
-        : settings.toneHz,
+    toneHz,
+    wpm,
     level: settings.outputLevel,
+    isEditable: request.kind === 'typing',
+    createKeying() {
+      if (request.kind === 'testTone') {
+        return createSteadyKeying(1000 * TEST_TONE_DURATION_S);
+      }
+      const text = request.kind === 'typing' ? request.getText() : request.text;
+      return createKeying(getSendableText(text), {
+        wpm,
+        hasLeadIn: settings.voxLeadIn,
+      });
+    },
   };
 }

@@ -15,7 +15,13 @@ const PROGRESS_INTERVAL_MS = 50;
 interface PlayOptions {
   signal: AbortSignal;
   createSource(sampleRateHz: number): PcmSource;
+  /** The first chunks are queued, so slower work no longer delays them. */
+  onStart?(): void;
   onProgress(playedMs: number): void;
+}
+
+function getPlayedMs(stream: OutputStream): number {
+  return (1000 * stream.getPlayedSampleCount()) / stream.sampleRateHz;
 }
 
 /** Renders a source into a stream, a fixed number of chunks ahead. */
@@ -27,7 +33,7 @@ class ChunkQueue {
     private readonly stream: OutputStream,
     private readonly source: PcmSource,
     private readonly onDrained: () => void,
-    private readonly onError: (error: unknown) => void,
+    readonly onError: (error: unknown) => void,
   ) {}
 
   replaceEndedChunk(): void {
@@ -37,6 +43,7 @@ class ChunkQueue {
 
   fill(): void {
     try {
+      this.source.extend?.(getPlayedMs(this.stream));
       while (
         this.queuedChunkCount < QUEUED_CHUNK_COUNT &&
         this.nextSampleIndex < this.source.sampleCount
@@ -77,20 +84,25 @@ function startProgressTimer(clock: Clock, onTick: () => void): Unsubscribe {
  */
 export async function playPcm(
   { audioOutput, clock }: Pick<Services, 'audioOutput' | 'clock'>,
-  { signal, createSource, onProgress }: PlayOptions,
+  { signal, createSource, onStart, onProgress }: PlayOptions,
 ): Promise<number> {
   let queue: ChunkQueue | undefined;
-  const stream = await audioOutput.openStream(() => queue?.replaceEndedChunk());
-  const getPlayedMs = () =>
-    (1000 * stream.getPlayedSampleCount()) / stream.sampleRateHz;
-  const stopTimer = startProgressTimer(clock, () => onProgress(getPlayedMs()));
+  const stream = await audioOutput.openStream(
+    () => queue?.replaceEndedChunk(),
+    (error) => queue?.onError(error),
+  );
+  const stopTimer = startProgressTimer(clock, () => {
+    queue?.fill();
+    onProgress(getPlayedMs(stream));
+  });
   try {
     await waitUnlessAborted(signal, (resolve, reject) => {
       const source = createSource(stream.sampleRateHz);
       queue = new ChunkQueue(stream, source, resolve, reject);
       queue.fill();
+      onStart?.();
     });
-    return getPlayedMs();
+    return getPlayedMs(stream);
   } finally {
     stopTimer();
     await stream.close();

@@ -1,12 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { simulateSignal } from '@/simulation/simulateSignal';
 import {
   advanceTime,
   launchWithSettings,
   moveSlider,
   openTab,
-  playAudio,
   pressButton,
   pressElement,
   runAndFlush,
@@ -70,7 +68,7 @@ test('Start under Repeat leads to the reason if the microphone is refused', asyn
   await pressButton('Start');
 
   expect(
-    screen.getByText('Microphone access needed to decode'),
+    screen.getByRole('button', { name: /^Open settings/i }),
   ).toBeOnTheScreen();
 });
 
@@ -118,49 +116,4 @@ test('the screen names the route in use, not the one chosen', async () => {
     audioSession.setAdapterConnected(true);
   });
   expect(screen.getByLabelText('Output: Adapter')).toBeOnTheScreen();
-});
-
-describe('the Reply sheet', () => {
-  async function openReplySheet(settings) {
-    const services = await launchWithSettings(settings);
-    await pressButton(/^Start/);
-    await playAudio(
-      services,
-      simulateSignal({
-        text: 'CQ DE K1ABC',
-        wpm: 30,
-        toneHz: 650,
-        tailMs: 2500,
-      }),
-    );
-    await pressButton(/^K1ABC/);
-    await pressButton('Reply');
-    return services;
-  }
-
-  test('carries a corrected call sign into the next message and the log', async () => {
-    const services = await openReplySheet({ ownCall: 'W9XYZ' });
-    await typeText('Their call sign', 'k1abd');
-    await pressElement('radio', 'Exchange');
-    await pressButton('Send exchange');
-    await advanceTime(services, 20_000);
-    expect(screen.getByText(/^K1ABD DE W9XYZ TNX QSO/)).toBeOnTheScreen();
-
-    await pressButton('Send 73 and log');
-    await advanceTime(services, 20_000);
-
-    expect(screen.getByDisplayValue('K1ABD')).toBeOnTheScreen();
-  });
-
-  test('cannot send to an invalid call sign', async () => {
-    await openReplySheet({ ownCall: 'W9XYZ' });
-    await typeText('Their call sign', 'K1');
-    expect(screen.getByRole('button', { name: 'Send answer' })).toBeDisabled();
-  });
-
-  test('leads to Settings while no own call is set', async () => {
-    await openReplySheet();
-    await pressButton('Enter my call sign');
-    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
-  });
 });

@@ -1,4 +1,4 @@
-import { createConversation } from '@/core/morse/replyMessages';
+import { DEFAULT_MACROS } from '@/core/operating/macros/defaultMacros';
 import { TranscriptPipeline } from '@/core/transcript/TranscriptPipeline';
 import { getWordText } from '@/core/transcript/text';
 import { createMemorySource } from '@/core/wav/ByteSource';
@@ -21,9 +21,9 @@ const NOISE_RMS = 0.05;
 const CQ = 'CQ CQ DE K1ABC K1ABC K';
 const ANSWER = 'K1ABC DE W9XYZ W9XYZ K';
 const REPORT = 'W9XYZ DE K1ABC UR RST 579 NAME ANN <KN>';
-const EXCHANGE = 'K1ABC DE W9XYZ R TNX UR RST 599 599 <KN>';
+const EXCHANGE = 'K1ABC DE W9XYZ R TNX ANN UR RST 599 599 <KN>';
 const THANKS = 'W9XYZ DE K1ABC TU 73 <SK>';
-const SIGN_OFF = 'K1ABC DE W9XYZ TNX QSO 73 <SK>';
+const SIGN_OFF = 'K1ABC DE W9XYZ TNX QSO ANN 73 <SK>';
 
 /** Returns what `app` has played during the last buffer. */
 function readOutputBuffer({ services }) {
@@ -71,11 +71,15 @@ function decodeRecording({ services: { fileStore } }) {
     ),
   );
   const pipeline = new TranscriptPipeline();
-  const { words } = pipeline.process(
-    reader.readSamples(0, reader.frameCount),
-    reader.sampleRateHz,
-  );
-  return [...words, ...pipeline.flush().words].map(getWordText).join(' ');
+  const samples = reader.readSamples(0, reader.frameCount);
+  return [
+    { type: 'process', samples, sampleRateHz: reader.sampleRateHz },
+    { type: 'end' },
+  ]
+    .flatMap((command) => pipeline.execute(command))
+    .flatMap((event) => event.words ?? [])
+    .map(getWordText)
+    .join(' ');
 }
 
 describe('two apps that work a contact over a noisy channel', () => {
@@ -91,24 +95,21 @@ describe('two apps that work a contact over a noisy channel', () => {
     responder = await createSenderHarness({ ownCall: 'W9XYZ' });
     const apps = [caller, responder];
     const random = new Random(1);
-    let lastWord;
-    responder.decoder.getState().addWordListener((word) => (lastWord = word));
     await Promise.all(apps.map(({ decoder }) => decoder.getState().start()));
     await runChannel(apps, random);
 
-    for (const [text, replyKind] of [
-      [CQ, 'answer'],
-      [REPORT, 'exchange'],
-      [THANKS, 'signOff'],
+    for (const [text, macroId] of [
+      [CQ, 'conversation.call'],
+      [REPORT, 'conversation.reply'],
+      [THANKS, 'conversation.signOff'],
     ]) {
       caller.sender.getState().send({ kind: 'message', text });
       await runChannel(apps, random);
 
       const [{ callsign }] = responder.decoder.getState().chipCalls;
-      const { wpm, toneHz } = lastWord;
-      responder.sender
-        .getState()
-        .sendReply(createConversation({ callsign, wpm, toneHz }), replyKind);
+      const { openContact, sendMacro } = responder.operating.getState();
+      openContact(callsign);
+      sendMacro(DEFAULT_MACROS.conversation.find(({ id }) => id === macroId));
       await runChannel(apps, random);
     }
     await Promise.all(apps.map(({ decoder }) => decoder.getState().stop()));
@@ -133,6 +134,14 @@ describe('two apps that work a contact over a noisy channel', () => {
       `tx: ${EXCHANGE}`,
       `rx: ${THANKS}`,
       `tx: ${SIGN_OFF}`,
+    ]);
+  });
+
+  test('leave the contact in the responder’s log', async () => {
+    expect(
+      await responder.database.getRows('SELECT * FROM Contact'),
+    ).toMatchObject([
+      { callsign: 'K1ABC', rstSent: '599', rstRcvd: '579', name: 'ANN' },
     ]);
   });
 

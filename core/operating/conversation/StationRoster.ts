@@ -1,9 +1,8 @@
 import { splitCallsign } from '@/core/callsign/splitCallsign';
 import { isNearCopy } from '@/core/operating/isNearCopy';
 import { OWN_STATION } from '@/core/operating/types';
+import { SAME_STATION_HZ } from '@/core/stations/stationTones';
 
-/** Drift and measurement error between two overs of one station. */
-const MAX_TONE_DIFFERENCE_HZ = 25;
 /** Longer than any over, so that a partner is not forgotten during ours. */
 const MEMORY_DURATION_MS = 15 * 60_000;
 
@@ -16,24 +15,29 @@ export interface RosterEntry {
   addressee: string | null;
   /** True if it last called CQ, and not us. */
   isRunning: boolean;
+  /** True if its latest statement was for us. */
+  hasAnsweredUs: boolean;
   lastAtMs: number;
 }
 
 export function isOnTone(
-  entry: RosterEntry,
+  entry: Pick<RosterEntry, 'toneHz'>,
   toneHz: number | null,
-  maxDifferenceHz = MAX_TONE_DIFFERENCE_HZ,
+  maxDifferenceHz = SAME_STATION_HZ,
 ): boolean {
   // Rows of schema 1 have no tone.
   return (
     toneHz === null ||
-    (entry.toneHz !== null && Math.abs(entry.toneHz - toneHz) <= maxDifferenceHz)
+    (entry.toneHz !== null &&
+      Math.abs(entry.toneHz - toneHz) <= maxDifferenceHz)
   );
 }
 
 /** The stations of a conversation, from the least to the most recently active. */
 export class StationRoster {
   private readonly entries = new Map<string, RosterEntry>();
+  /** The home call of each station that spoke to us before naming itself. */
+  private readonly callsByPlaceholder = new Map<string, string | null>();
   private readonly ownHomeCall: string;
 
   constructor(ownCall: string) {
@@ -62,6 +66,29 @@ export class StationRoster {
       : homeCall;
   }
 
+  createPlaceholder(): string {
+    const placeholder = `<${this.callsByPlaceholder.size}>`;
+    this.callsByPlaceholder.set(placeholder, null);
+    return placeholder;
+  }
+
+  /** A new station that signs on a placeholder's tone takes over its entry. */
+  resolvePlaceholder(homeCall: string, toneHz: number | null): void {
+    const [entry] = this.entries.has(homeCall)
+      ? []
+      : this.listEntriesOnTone(toneHz);
+    if (entry && this.callsByPlaceholder.has(entry.homeCall)) {
+      this.callsByPlaceholder.set(entry.homeCall, homeCall);
+      this.entries.delete(entry.homeCall);
+      this.entries.set(homeCall, { ...entry, homeCall });
+    }
+  }
+
+  /** Returns `call` itself, unless it is a placeholder that has been resolved. */
+  getHomeCall(call: string | null): string | null {
+    return this.callsByPlaceholder.get(call ?? '') ?? call;
+  }
+
   /** Adds the station if it is new, and makes it the most recent. */
   touchEntry(homeCall: string, atMs: number): RosterEntry {
     const entry = this.entries.get(homeCall) ?? {
@@ -69,6 +96,7 @@ export class StationRoster {
       toneHz: null,
       addressee: null,
       isRunning: false,
+      hasAnsweredUs: false,
       lastAtMs: atMs,
     };
     entry.lastAtMs = atMs;
@@ -78,7 +106,7 @@ export class StationRoster {
   }
 
   getEntry(homeCall: string | null): RosterEntry | null {
-    return this.entries.get(homeCall ?? '') ?? null;
+    return this.entries.get(this.getHomeCall(homeCall) ?? '') ?? null;
   }
 
   /** Returns the most recent first. */

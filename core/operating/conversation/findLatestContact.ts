@@ -81,8 +81,10 @@ export function findLatestContact(
 
   turns.forEach((turn, index) => {
     hasEnded ||= turn.isPresumed === true;
-    const gapMs = index > 0 ? getStartMs(turn) - getStartMs(turns[index - 1]) : 0;
-    const isOpening = isCallTurn(turn) || (hasEnded && gapMs > MAX_RESUME_GAP_MS);
+    const gapMs =
+      index > 0 ? getStartMs(turn) - getStartMs(turns[index - 1]) : 0;
+    const isOpening =
+      isCallTurn(turn) || (hasEnded && gapMs > MAX_RESUME_GAP_MS);
     if (isOpening && (hasEnded || openingTurn === null)) {
       callIndex = index;
     }

@@ -68,14 +68,21 @@ export function findNamedParties(
 
   const sender = signature && roster.identifySender(signature);
   const isCallerPair = kind === 'call' && signatures.length === 0;
-  const addressees = [calledSign, ...leadingCalls, parsed.fragment, trailingCall]
+  const addressees = [
+    calledSign,
+    ...leadingCalls,
+    parsed.fragment,
+    trailingCall,
+  ]
     .filter((call) => call !== null)
     .filter((call) => roster.identifySender(call) !== sender)
     .map((call) => roster.identifyAddressee(call))
     // Two callers on one tone run together, as do two copies of one call.
     .filter(
       (call) =>
-        !isCallerPair || call === OWN_STATION || roster.getEntry(call)?.isRunning,
+        !isCallerPair ||
+        call === OWN_STATION ||
+        roster.getEntry(call)?.isRunning,
     );
   return {
     signature,

@@ -1,5 +1,6 @@
 import { classifyToken } from '@/core/callsign/classifyToken';
 import { tokenizeWord } from '@/core/callsign/tokenizeWord';
+import { parseSerial } from '@/core/operating/cutNumbers';
 import { hasReport } from '@/core/operating/exchange/readExchange';
 import { STATE_CODES } from '@/core/operating/exchange/states';
 import { isKeyword } from '@/core/operating/exchange/vocabulary';
@@ -21,8 +22,6 @@ export interface ParsedStatement extends Pick<Statement, 'text' | 'kind'> {
 
 const INVITATION_PATTERN = /^(K|KN|BK)$|<(KN|BK)>$/;
 const CQ_PATTERN = /^((CQ)+|QRZ\??)$/;
-/** `TNX FER ANSWERING MY CQ` calls nobody. */
-const DETERMINER_PATTERN = /^(MY|UR|YOUR|THE|A|FER|FOR|CALLING|CLG|IN)$/;
 const CLOSING_PATTERN = /^(TU|TNX|7[23]|GL|EE?|SK|<SK>|QSL|CFM|NW|NOW|QRZ\??)$/;
 const OPENING_PATTERN =
   /^(R+|BK|<BK>|<KA>|TU|TNX|QSL|CFM|OK|SRI|PSE|G[AEM]|NW|NOW|ES|DR|AGN|QRZ|[EIT=?*]|EE)$/;
@@ -40,7 +39,7 @@ const FRAGMENT_PATTERN =
   /^([A-Z*]{1,2}\d[A-Z*]*|\d[A-Z]{2,3}|[A-Z]{1,2}\*[A-Z]{2,3})$/;
 const NON_FRAGMENT_PATTERN = /^(P2P|S2S|2FER|S\d|[\dTAEN*]+|\w*5NN|\w+[5\d]N)$/;
 
-function isCall(token = ''): boolean {
+export function isCall(token = ''): boolean {
   const kind = classifyToken(token);
   return kind !== null && kind !== 'ambiguous' && !/^(P2P|S2S)$/.test(token);
 }
@@ -50,11 +49,18 @@ function resemblesCall(token = ''): boolean {
   return token.length > 3 ? /[A-Z]\d|\*/.test(token) : isCall(token);
 }
 
+/** `TNX FER ANSWERING MY CQ` and `INFO ON QRZ` call nobody. */
 function isCqAt(words: string[], index: number): boolean {
+  const [previousWord = '', nextWord] = [words[index - 1], words[index + 1]];
+  const isInSentence =
+    /^[A-Z]{2,}$/.test(previousWord) &&
+    !CLOSING_PATTERN.test(previousWord) &&
+    !OPENING_PATTERN.test(previousWord) &&
+    (previousWord === 'ON' || !STATE_CODES.has(previousWord));
   return (
     CQ_PATTERN.test(words[index]) &&
-    !DETERMINER_PATTERN.test(words[index - 1]) &&
-    words[index + 1] !== 'ZONE'
+    nextWord !== 'ZONE' &&
+    (!isInSentence || nextWord === 'CQ' || nextWord === 'DE')
   );
 }
 
@@ -70,17 +76,25 @@ function isStatementStart(
     return !INVITATION_PATTERN.test(words[index]) || index < words.length - 1;
   }
   if (isCqAt(words, index)) {
-    return !precedingWords.some((word) => CQ_PATTERN.test(word) || isCall(word))
-      ? true
-      : hasReport(precedingWords.join(' '));
+    return (
+      precedingWords.every((word) => !CQ_PATTERN.test(word) && !isCall(word)) ||
+      hasReport(precedingWords.join(' '))
+    );
   }
-  if (!CLOSING_PATTERN.test(previousWord)) {
+  if (
+    !/\d/.test(words[index]) ||
+    previousWord === 'DE' ||
+    isCall(previousWord)
+  ) {
     return false;
   }
   const [call, ...rest] = words.slice(index, index + 3).flatMap(tokenizeWord);
+  const nextToken = rest.find((token) => token !== call) ?? '';
   return (
     isCall(call) &&
-    ANSWER_PATTERN.test(rest.find((token) => token !== call) ?? '')
+    (CLOSING_PATTERN.test(previousWord)
+      ? ANSWER_PATTERN.test(nextToken)
+      : nextToken === 'UR' && precedingWords.length > 1)
   );
 }
 
@@ -111,14 +125,20 @@ function parseStatement(words: string[]): ParsedStatement {
     deIndexes.length === 0 && kind === 'cq'
       ? tokens.filter(isCall)
       : deIndexes.map((index) => readSignature(tokens, index + 1));
+  const trailingCall = findTrailingCall(tokens);
+  const { leadingCalls, fragment } = readOpening(tokens);
   return {
     text,
     kind,
     signatures: signatures.filter((call) => classifyToken(call) !== null),
     calledSign:
       deIndexes.map((index) => tokens[index - 1]).find(resemblesCall) ?? null,
-    trailingCall: findTrailingCall(tokens),
-    ...readOpening(tokens),
+    // The call of `TU K1ABC` closes the text.
+    leadingCalls: leadingCalls.filter(
+      (call) => kind !== 'signOff' || call !== trailingCall,
+    ),
+    trailingCall,
+    fragment,
   };
 }
 
@@ -134,8 +154,8 @@ function classifyStatement(tokens: string[], text: string): Statement['kind'] {
     (token) => !PROCEDURE_PATTERN.test(token) && !resemblesCall(token),
   );
   const isContestCq =
-    content.includes('TEST') &&
-    content.every((token) => /^(TEST|TU|R)$/.test(token));
+    content.some((token) => /^(TEST|UP)$/.test(token)) &&
+    content.every((token) => /^(TEST|UP|TU|R|\d)$/.test(token));
   if (isContestCq || tokens.some((_, index) => isCqAt(tokens, index))) {
     return 'cq';
   }
@@ -157,7 +177,7 @@ function findTrailingCall(tokens: string[]): string | null {
   // A call after the report signs it, unless it is a cut number such as T2N.
   const isSigned =
     CLOSING_PATTERN.test(previousToken) ||
-    (lastToken?.length > 3 &&
+    (parseSerial(lastToken ?? '') === null &&
       (/\d/.test(previousToken) || STATE_CODES.has(previousToken)));
   return isSigned && isCall(lastToken) ? lastToken : null;
 }

@@ -29,7 +29,7 @@ export function findLocations(
   passage: Passage,
   context: ExchangeContext,
 ): Location[] {
-  const { words, punctuatedWords } = passage;
+  const { words, punctuatedWords, prompt } = passage;
   const afterReports = findReports(passage, context)
     .map(({ endIndex }) => skipWords(words, endIndex, /^(HR|HERE)$/))
     .filter(
@@ -46,7 +46,10 @@ export function findLocations(
   ).map((index) =>
     readLocation(punctuatedWords.slice(index), 'label', context),
   );
-  return [...afterReports, ...afterLabels];
+  const ownTown = context.counterpart.qth;
+  const isEcho = ({ town }: Location) =>
+    town.copies.join() === ownTown && prompt.includes(ownTown);
+  return [...afterReports, ...afterLabels].filter((item) => !isEcho(item));
 }
 
 function readLocation(

@@ -26,6 +26,9 @@ export const findNames: MentionFinder = (passage, context) => {
   const { words } = passage;
   const readStatement = (index: number) =>
     words.slice(index, index + MAX_STATEMENT_WORD_COUNT);
+  const isEcho = (index: number) =>
+    words[index] === context.counterpart.name &&
+    /^(OK|QSL|CFM|ON)$/.test(words[index - 2]);
   return [
     ...findReports(passage, context).map(({ endIndex }) => ({
       copies: readClubName(readStatement(endIndex)),
@@ -35,10 +38,12 @@ export const findNames: MentionFinder = (passage, context) => {
       copies: readNameCopies(readStatement(index)),
       evidence: 'position' as const,
     })),
-    ...findLabelledIndexes(words, NAME_LABEL_PATTERN).map((index) => ({
-      copies: readNameCopies(readStatement(index)),
-      evidence: 'label' as const,
-    })),
+    ...findLabelledIndexes(words, NAME_LABEL_PATTERN)
+      .filter((index) => !isEcho(index))
+      .map((index) => ({
+        copies: readNameCopies(readStatement(index)),
+        evidence: 'label' as const,
+      })),
   ];
 };
 

@@ -53,9 +53,7 @@ export const findReferences: MentionFinder = ({ words }, { counterpart }) => {
     (word, index) => /^(ES|AND)$/.test(word) && words[index + 1]?.[0] === '[',
   );
   const copies = references.filter((reference) =>
-    isList
-      ? reference === references[0]
-      : isNearCopy(reference, references[0]),
+    isList ? reference === references[0] : isNearCopy(reference, references[0]),
   );
   return [{ copies, evidence: 'label' }];
 };

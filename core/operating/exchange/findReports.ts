@@ -32,7 +32,10 @@ export function findReports(
   const mentions: ReportMention[] = [];
   // Asked to repeat, a contest station sends only its serial number.
   const isSerialFirst =
-    isCorrection && context.counterpart.serial !== null && words[0]?.[0] !== '5';
+    isCorrection &&
+    context.counterpart.serial !== null &&
+    parseReport(words[0] ?? '') !== DEFAULT_RST &&
+    words.every((word) => word === words[0] || !/\d/.test(word));
 
   for (let index = 0; index < words.length; index++) {
     const numbers = readCopies(words, index, parseReport);

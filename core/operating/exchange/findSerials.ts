@@ -17,7 +17,8 @@ const SIGN_OFF_PATTERN = /^(7[23]|88|44)$/;
 /** Letters alone are a number only if a zero gives them away: TTN, ATT. */
 const CUT_NUMBER_PATTERN = /^(TT?[AUVEBDN][TN]|TT+[AUVEBDN]|TA[AE]|[AUVEN]TT)$/;
 /** Where a serial number is due, any cut number but a closing word is one. */
-const EXPECTED_CUT_NUMBER_PATTERN = /^(?!(TU|DE|EE?)$)[TOAUVEBDN]+$/;
+const EXPECTED_CUT_NUMBER_PATTERN =
+  /^(?!(TU|EE?)$)([TOAEN]+|[TA][TAUVEBDN]+|[UVBD][TAN]+)$/;
 
 export const findSerials: MentionFinder = (passage, context) => {
   const { words } = passage;
@@ -38,7 +39,9 @@ export const findSerials: MentionFinder = (passage, context) => {
     const first = words[index];
     return readCopies(words, index, (word) =>
       word === first ||
-      (isNearCopy(word, first) && !SIGN_OFF_PATTERN.test(word) && word.length > 1)
+      (isNearCopy(word, first) &&
+        !SIGN_OFF_PATTERN.test(word) &&
+        word.length > 1)
         ? parseWord(word, isCertain)
         : null,
     );

@@ -3,6 +3,7 @@ import { STATE_CODES, STATE_CODES_BY_NAME } from './states';
 import type { ExchangeContext, Mention, MentionFinder } from './types';
 import {
   findLabelledIndexes,
+  isKeyword,
   isValueEnd,
   readCopies,
   skipWords,
@@ -10,9 +11,10 @@ import {
 
 const STATE_LABEL_PATTERN = /^(STATE|SPC|PROV|PROVINCE|QTH)$/;
 /** Codes that are also a word, a greeting or a prosign. */
-const AMBIGUOUS_CODE_PATTERN = /^(AL|AR|DE|GA|HI|IN|LA|ME|MT|OH|OK|ON|OR|SK)$/;
-/** Includes a serial number and an illegible copy. */
-const FILLER_PATTERN = /^(IS|HR|HERE|FROM|QSB|QR[MNP]|[=EIT]|\d+|\w*\*\S*)$/;
+const AMBIGUOUS_CODE_PATTERN = /^(AL|AR|DE|GA|HI|IN|LA|ME|MT|OK|ON|OR|SK)$/;
+/** Includes a serial number, the power, a reference and an illegible copy. */
+const FILLER_PATTERN =
+  /^(IS|HR|HERE|ALSO|FROM|AT|P2P|QSB|QR[MNP]|[=EIT]|\d+W?|\[.*|\w*\*\S*)$/;
 
 /** Returns the copies of the state that starts at `startIndex`, as codes. */
 export function readStateCopies(
@@ -21,11 +23,16 @@ export function readStateCopies(
   { homeStates }: ExchangeContext,
 ): string[] {
   const [word, nextWord] = words.slice(startIndex, startIndex + 2);
-  const namedCode =
-    STATE_CODES_BY_NAME.get(`${word} ${nextWord}`) ??
-    STATE_CODES_BY_NAME.get(word);
-  if (namedCode) {
-    return [namedCode];
+  const twoWordCode = STATE_CODES_BY_NAME.get(`${word} ${nextWord}`);
+  const namedCode = twoWordCode ?? STATE_CODES_BY_NAME.get(word);
+  if (namedCode && namedCode !== word) {
+    // NEW YORK CITY and PORT WASHINGTON NY are towns.
+    const followingWord = words[startIndex + (twoWordCode ? 2 : 1)];
+    const isTown =
+      followingWord === 'CITY' ||
+      (STATE_CODES.has(followingWord) &&
+        !AMBIGUOUS_CODE_PATTERN.test(followingWord));
+    return isTown ? [] : [namedCode];
   }
   const copies = readCopies(words, startIndex, (copy) =>
     STATE_CODES.has(copy) &&
@@ -57,11 +64,18 @@ export const findStates: MentionFinder = (passage, context) => {
   function readMention(startIndex: number, evidence: Mention['evidence']) {
     const index = skipWords(words, startIndex, FILLER_PATTERN);
     const copies = readStateCopies(words, index, context);
-    const isPreposition = copies.length === 0 && words[index] === 'IN';
+    // `IN MA`, or a name or town before the state: `BOB MA`.
+    const canFollow =
+      words[index] === 'IN' ||
+      (/^[A-Z]{3,}$/.test(words[index]) &&
+        !isKeyword(words[index]) &&
+        words[index + 1] !== state &&
+        !AMBIGUOUS_CODE_PATTERN.test(words[index + 1]));
     return {
-      copies: isPreposition
-        ? readStateCopies(words, index + 1, context)
-        : copies,
+      copies:
+        copies.length === 0 && canFollow
+          ? readStateCopies(words, index + 1, context)
+          : copies,
       evidence,
     };
   }

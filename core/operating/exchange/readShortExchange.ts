@@ -60,7 +60,11 @@ export function readShortExchange({
     .replace(/^(.+) \1$/, '$1');
   const form = SHORT_FORMS.find(({ pattern }) => pattern.test(text));
   const [firstWord] = text.split(' ');
-  if (!form || firstWord === '73' || !(isName(firstWord) || /\d/.test(firstWord))) {
+  if (
+    !form ||
+    firstWord === '73' ||
+    !(isName(firstWord) || /\d/.test(firstWord))
+  ) {
     return null;
   }
   const groups = form.pattern.exec(text)?.slice(1) ?? [];

@@ -13,7 +13,9 @@ const SHORT_LABEL_PATTERN =
 /** A report with a slash before its repeat or serial number: 579/001. */
 const SLASHED_REPORT_PATTERN = /(^|[^\d.])([1-5][1-9N][9N])\//g;
 /** A labelled report whose digits were sent as separate words. */
-const SPACED_REPORT_PATTERN = /\b(RST|UR|IS) ([1-5]) ?([1-9N]) ?([9N])\b/g;
+const SPACED_REPORT_PATTERN = /\b(RST|UR|IS|ARE) ([1-5]) ?([1-9N]) ?([9N])\b/g;
+/** Other digits that were sent as separate words. */
+const SPACED_DIGITS_PATTERN = /(^| )\d( \d){2,3}(?= |$)/g;
 /** The full stop of ST. LOUIS ends no sentence. */
 const ABBREVIATION_PATTERN = /\b([SFM]T|[NSEW])\./g;
 /** A prosign, a reference, a word with any `?` or decimals, or a separator. */
@@ -21,11 +23,13 @@ const WORD_PATTERN = /<[A-Z]+>|\[\S+?\]|[A-Z0-9?*]+([./]\d+)*|[=+.,]/g;
 
 /** A report joined to its label, its repeat or the word after it. */
 const JOINED_REPORT_PATTERN =
-  /^(R|TU|FB|G[AEM])?(UR)?(RST)?(IS)?([1-5][1-9N][9N])(\5)*(K|BK|TU|QSB|QR[MN])?$/;
+  /^(R|TU|FB|G[AEM])?(UR)?(RST)?(IS)?([1-5][1-9N][9N])(\5)*(C|K|BK|TU|QSB|QR[MN])?$/;
 /** A contest report joined to the serial number, zone or state. */
 const JOINED_CONTEST_PATTERN = /^(5NN|599(?=\d{3}|0\d|[A-Z]{2}))(\w+)$/;
 
-const CORRECTION_PATTERN = /\b(?:SRI|SORRY|CORR|CORRECTION|OOPS|I MEAN)\b/;
+/** NO and `?` are corrections only at the start, or before a number. */
+const CORRECTION_PATTERN =
+  /\b(?:SRI|SORRY|CORR|CORRECTION|OOPS|I MEAN)\b|^ ?(?:NR )?(?:NO? )+|(?<=[\dN]) (?:NO|\?)(?= \d)/;
 /** What precedes the value in an answer: `W9XYZ DE K1ABC R R`. */
 const ANSWER_PREAMBLE_PATTERN =
   /^\s*((\S+ )?DE \S*\d\S* |(R+|BK|<BK>|QSL|SRI|=|[A-Z]{1,2}\d[A-Z]{2,3}) )*/;
@@ -50,7 +54,12 @@ const TOPIC = `(${Object.keys(QUESTION_LABELS).join('|')})`;
 const QUESTION_PATTERN = new RegExp(
   `\\b${TOPIC}(?: ?\\?| (?:AGN|PSE|PLS)\\b)|\\b(?:RPT|PSE|AGN)(?: UR| MY)? ${TOPIC}\\b`,
 );
-const REPEAT_REQUEST_PATTERN = /\b(AGN|RPT) ?\?|PSE (AGN|RPT)|AGN PSE|^(AGN|\?)/;
+const REPEAT_REQUEST_PATTERN =
+  /\b(AGN|RPT) ?\?|PSE (AGN|RPT)|AGN PSE|^(AGN|\?)/;
+
+export function isRepeatRequest(text: string): boolean {
+  return QUESTION_PATTERN.test(text) || REPEAT_REQUEST_PATTERN.test(text);
+}
 
 function splitWords(text: string): string[] {
   const words: string[] =
@@ -59,6 +68,10 @@ function splitWords(text: string): string[] {
       .replace(SHORT_LABEL_PATTERN, 'OP')
       .replace(SLASHED_REPORT_PATTERN, '$1$2 ')
       .replace(SPACED_REPORT_PATTERN, '$1 $2$3$4')
+      .replace(
+        SPACED_DIGITS_PATTERN,
+        (digits) => ` ${digits.replace(/ /g, '')}`,
+      )
       .replace(ABBREVIATION_PATTERN, '$1 ')
       .match(WORD_PATTERN) ?? [];
   // UR5NN beside DE is a call sign.
@@ -81,7 +94,7 @@ export function splitPassages(turn: Turn): Passage[] {
   const { prompt = '', isPresumed = false } = turn;
   const question = QUESTION_PATTERN.exec(prompt);
   const label = question ? QUESTION_LABELS[question[1] ?? question[2]] : '';
-  const isRequested = label !== '' || REPEAT_REQUEST_PATTERN.test(prompt);
+  const isRequested = isRepeatRequest(prompt);
   const text = turn.text.toUpperCase().replace(CANCELLED_WORD_PATTERN, '$1');
   const labelledText = isRequested
     ? `${label} ${text.replace(ANSWER_PREAMBLE_PATTERN, '')}`
@@ -94,6 +107,7 @@ export function splitPassages(turn: Turn): Passage[] {
     return {
       words: punctuatedWords.filter((word) => word !== ','),
       punctuatedWords,
+      prompt,
       isCorrection: isRequested || index > 0,
       isPresumed,
     };

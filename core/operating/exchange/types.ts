@@ -25,6 +25,7 @@ export interface Passage {
   words: string[];
   /** `words` with the commas, which end the name of a town. */
   punctuatedWords: string[];
+  prompt: string;
   /** True if it corrects a value, or repeats one on request. */
   isCorrection: boolean;
   isPresumed: boolean;

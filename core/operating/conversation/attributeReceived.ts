@@ -1,0 +1,178 @@
+import { OWN_STATION, type ConversationOver } from '@/core/operating/types';
+
+import {
+  getPartner,
+  type ConversationState,
+  type Parties,
+} from './ConversationState';
+import { findNamedParties } from './findNamedParties';
+import type { ParsedStatement } from './parseOver';
+import { isOnTone, type RosterEntry } from './StationRoster';
+
+/** How far our partner may have moved, if no other station is there. */
+const MAX_DRIFT_HZ = 50;
+/** The same for an over that names us, and how far off a caller may be. */
+const MAX_OFFSET_HZ = 120;
+
+/** Decides who sent a received statement to whom, and updates the roster. */
+export function attributeReceived(
+  state: ConversationState,
+  over: ConversationOver,
+  parsed: ParsedStatement,
+): Parties {
+  const { roster } = state;
+  const { kind } = parsed;
+  const named = findNamedParties(
+    parsed,
+    over.toneHz,
+    roster,
+    getPartner(state),
+  );
+  const { signature } = named;
+  const sender = signature
+    ? roster.identifySender(signature)
+    : (inferSender(state, over, parsed, named.addressee) ??
+      (named.addressee === OWN_STATION ? roster.createPlaceholder() : null));
+  if (signature && sender !== null && kind !== 'call') {
+    roster.resolvePlaceholder(sender, over.toneHz);
+  }
+  const entry = sender === null ? null : roster.touchEntry(sender, over.atMs);
+  const addressee =
+    kind === 'cq'
+      ? null
+      : (named.addressee ?? inferAddressee(state, over, parsed, entry));
+  const parties = { sender, addressee, signature };
+
+  releaseTone(state, over, parsed, parties);
+  if (entry !== null) {
+    // A lone TU may be the start of an exchange, cut off by a pause.
+    const hasFinished = kind === 'signOff' && parsed.text !== 'TU';
+    entry.toneHz = over.toneHz;
+    entry.addressee = hasFinished ? null : addressee;
+    entry.hasAnsweredUs = addressee === OWN_STATION;
+    entry.isRunning ||=
+      kind === 'cq' ||
+      (hasFinished && signature !== null && addressee === null);
+    if (entry.isRunning && addressee === OWN_STATION) {
+      claimOurCall(state, entry, parsed);
+    }
+  }
+  return parties;
+}
+
+/** A station that had called CQ either answers our call, or now answers our CQ. */
+function claimOurCall(
+  state: ConversationState,
+  entry: RosterEntry,
+  { kind }: ParsedStatement,
+): void {
+  const { lastSent } = state;
+  if (lastSent?.kind === 'call' && !getPartner(state)?.hasAnsweredUs) {
+    if (!lastSent.text.includes(lastSent.addressee ?? OWN_STATION)) {
+      lastSent.addressee = entry.homeCall;
+    }
+  } else if (state.isRunning && kind === 'call') {
+    entry.isRunning = false;
+  }
+}
+
+/** What follows our call to a station, on its tone, is that station's. */
+function inferSender(
+  state: ConversationState,
+  { toneHz }: ConversationOver,
+  { kind }: ParsedStatement,
+  addressee: string | null,
+): string | null {
+  const partner = getPartner(state);
+  const entries = state.roster
+    .listEntriesOnTone(toneHz)
+    .filter(({ homeCall }) => homeCall !== addressee);
+  const hasSidetone = entries.some(({ homeCall }) => homeCall === OWN_STATION);
+  const isForUs = addressee === OWN_STATION;
+  const maxDriftHz = isForUs ? MAX_OFFSET_HZ : MAX_DRIFT_HZ;
+  const isPartnerDue =
+    partner !== null &&
+    partner.homeCall !== addressee &&
+    (isForUs || partner.addressee === OWN_STATION);
+  if (
+    isPartnerDue &&
+    (isOnPartnerTone(state, partner, toneHz) ||
+      (entries.length === 0 && isOnTone(partner, toneHz, maxDriftHz)))
+  ) {
+    return hasSidetone && state.received.length > 0 ? null : partner.homeCall;
+  }
+
+  const [latest] = entries;
+  // Of the stations on one tone, the one that runs it calls and picks the others.
+  if (kind === 'cq' || addressee !== null) {
+    return (
+      (entries.find(({ isRunning }) => isRunning) ?? latest)?.homeCall ?? null
+    );
+  }
+  // Otherwise the two stations of a contact cannot be told apart.
+  const isAmbiguous =
+    hasSidetone ||
+    entries.some(({ homeCall }) => homeCall === latest.addressee);
+  return latest && !isAmbiguous ? latest.homeCall : null;
+}
+
+/** A partner whose call was never copied is near us, or where we last heard anything. */
+function isOnPartnerTone(
+  { answeredToneHz, lastSent }: ConversationState,
+  partner: RosterEntry,
+  toneHz: number | null,
+): boolean {
+  return partner.toneHz === null
+    ? [answeredToneHz ?? toneHz, lastSent?.over.toneHz ?? null].some(
+        (guessHz) => isOnTone({ toneHz: guessHz }, toneHz, MAX_DRIFT_HZ),
+      )
+    : isOnTone(partner, toneHz);
+}
+
+function inferAddressee(
+  state: ConversationState,
+  { toneHz }: ConversationOver,
+  { kind }: ParsedStatement,
+  entry: RosterEntry | null,
+): string | null {
+  if (entry === null || entry.addressee !== null) {
+    return entry?.addressee ?? null;
+  }
+  const isCalling =
+    kind === 'call' || (kind === 'message' && entry.toneHz === null);
+  if (!isCalling || entry.isRunning) {
+    return null;
+  }
+  // A station that gives only its own call answers whoever calls CQ nearest.
+  const ownToneHz = state.lastSent?.over.toneHz ?? null;
+  const runner = state.roster
+    .listEntries()
+    .filter(({ isRunning }) => isRunning)
+    .filter(
+      (other) => !state.isRunning || !isOnTone(other, ownToneHz, MAX_OFFSET_HZ),
+    )
+    .find((other) => isOnTone(other, toneHz, MAX_OFFSET_HZ));
+  return runner?.homeCall ?? (state.isRunning ? OWN_STATION : null);
+}
+
+/** Once a third station is spoken to on a tone, what follows there is not for us. */
+function releaseTone(
+  state: ConversationState,
+  { toneHz }: ConversationOver,
+  { kind }: ParsedStatement,
+  { sender, addressee }: Parties,
+): void {
+  const partner = getPartner(state);
+  const isAnonymous = sender === null && addressee === null && kind !== 'cq';
+  // A rival's call does not interrupt a partner that has answered us.
+  const isLateRival =
+    kind === 'call' && partner?.hasAnsweredUs && addressee === partner.homeCall;
+  if (addressee === OWN_STATION || isAnonymous || isLateRival) {
+    return;
+  }
+  for (const entry of state.roster.listEntriesOnTone(toneHz)) {
+    if (entry.addressee === OWN_STATION) {
+      entry.addressee = null;
+    }
+  }
+}

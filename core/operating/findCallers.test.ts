@@ -1,0 +1,32 @@
+import { parseConversation } from '@/test/parseConversation';
+
+import { attributeOvers } from './conversation/attributeOvers';
+import { findCallers } from './findCallers';
+
+const OWN_CALL = 'W9XYZ';
+const CONTACT = '> K1ABC UR 599 BK\nTU 559 MA DE K1ABC\n> TU 73';
+
+test.each([
+  ['a bare call', 'K1ABC/P', ['K1ABC/P']],
+  ['a call with ours', 'W9XYZ DE K1ABC K', ['K1ABC']],
+  ['a park-to-park call', 'P2P P2P K1ABC', ['K1ABC']],
+  ['a call that resembles ours', 'W9XYS W9XYS', ['W9XYS']],
+  ['a pile-up', '@620 K1ABC\n@810 N4DEF', ['K1ABC', 'N4DEF']],
+  ['two callers on one tone', 'K1ABC N4DEF', ['K1ABC', 'N4DEF']],
+  ['a miscopy and its repeat', 'K1ABD K1ABC', ['K1ABC']],
+  ['an uncertain call', 'K1A*C', []],
+  ['another CQ and its caller', '@1150 CQ DE G3XYZ K\n@1170 F5ABC', []],
+  ['a contact of two others', '@900 G3XYZ DE F5ABC K', []],
+  ['a finished contact', `K1ABC\n${CONTACT}\nW9XYZ DE K1ABC 73`, []],
+  [
+    'a new caller and one that is still waiting',
+    `K1ABC\n@800 N4DEF\n${CONTACT}\n@600 G3XYZ`,
+    ['G3XYZ', 'N4DEF'],
+  ],
+  ['a caller before our next CQ', 'K1ABC\n> CQ DE W9XYZ K', []],
+])('after our CQ, %s gives the right callers', (_, script, expected) => {
+  const overs = parseConversation(`> CQ DE W9XYZ K\n${script}`);
+  expect(findCallers(attributeOvers(overs, OWN_CALL), OWN_CALL)).toEqual(
+    expected,
+  );
+});

@@ -1,0 +1,61 @@
+import { areSimilarCallsigns } from '@/core/callsign/compareCallsigns';
+import { splitCallsign } from '@/core/callsign/splitCallsign';
+
+import { isCall } from './conversation/parseOver';
+import { OWN_STATION, type Statement } from './types';
+
+/** A caller that we have not answered for this long has tuned away. */
+const MAX_WAIT_MS = 2 * 60_000;
+
+function listCallsigns(statement: Statement, ownCall: string): string[] {
+  const { signature, kind, text } = statement;
+  if (signature === null || kind === 'signOff') {
+    return [];
+  }
+  // Callers on one tone run together: `K1ABC N4DEF`.
+  const others = kind === 'call' ? text.split(' ').filter(isCall) : [];
+  return [
+    ...others.filter((call) =>
+      [signature, ownCall].every((known) => !areSimilarCallsigns(call, known)),
+    ),
+    signature,
+  ];
+}
+
+/**
+ * Returns the stations that have called us and await an answer. Those that
+ * called since our last over come first, in the order in which they did.
+ */
+export function findCallers(
+  statements: readonly Statement[],
+  ownCall: string,
+): string[] {
+  const callers = new Map<string, { callsign: string; round: number }>();
+  const earliestMs = (statements.at(-1)?.over.atMs ?? 0) - MAX_WAIT_MS;
+  let partnerCall: string | null = null;
+  let round = 0;
+
+  for (const statement of statements) {
+    const { sender, addressee, kind, text, over } = statement;
+    if (sender === OWN_STATION) {
+      round++;
+      partnerCall = addressee;
+      callers.delete(addressee ?? '');
+      // Unlike the QRZ after a sign-off, a CQ of its own gives up on them.
+      if (kind === 'cq' && over.text.startsWith(text)) {
+        callers.clear();
+      }
+    } else if (addressee !== OWN_STATION) {
+      if (statement.signature !== null) {
+        callers.delete(sender ?? '');
+      }
+    } else if (sender !== partnerCall && over.atMs >= earliestMs) {
+      for (const callsign of listCallsigns(statement, ownCall)) {
+        callers.set(splitCallsign(callsign).homeCall, { callsign, round });
+      }
+    }
+  }
+  return [...callers.values()]
+    .sort((first, second) => second.round - first.round)
+    .map(({ callsign }) => callsign);
+}

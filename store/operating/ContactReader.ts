@@ -1,0 +1,98 @@
+import { haveSameHomeCall } from '@/core/callsign/compareCallsigns';
+import { draftFromStatements } from '@/core/operating/draftContact';
+import { findCallers } from '@/core/operating/findCallers';
+import { LiveConversation } from '@/core/operating/LiveConversation';
+import type { Role } from '@/core/operating/macros/defaultMacros';
+import { findStationOver } from '@/core/operating/stationSignal';
+
+import {
+  getOwnCall,
+  type OpenContact,
+  type OperatingContext,
+} from './operatingState';
+
+type ContactInput = Pick<OpenContact, 'copiedCallsign' | 'role' | 'edits'>;
+
+function listCallsigns(input: ContactInput | null): string[] {
+  return input ? [input.edits.callsign, input.copiedCallsign] : [];
+}
+
+/** Reads the callers and the card from the live transcript. */
+export class ContactReader {
+  private readonly conversation = new LiveConversation();
+  private readonly loggedContacts = new Set<OpenContact>();
+  /** Cards that were closed unlogged, so that their edits are not lost. */
+  private readonly closedContacts = new Map<string, OpenContact>();
+
+  constructor(private readonly context: OperatingContext) {}
+
+  /** Must precede `listCallers` and `readContact` when the transcript has changed. */
+  readTranscript(input: ContactInput | null): void {
+    const { transcript, transcriptSessionId: sessionId } =
+      this.context.decoder.getState();
+    // The stations of the sample cannot be worked.
+    const overs = sessionId === null ? [] : transcript.overs;
+    const ownCall = getOwnCall(this.context);
+    this.conversation.update(
+      { overs, sessionId, ownCall },
+      listCallsigns(input),
+    );
+  }
+
+  listCallers(): string[] {
+    return findCallers(this.conversation.statements, getOwnCall(this.context));
+  }
+
+  /** Leaves out the values of a contact that is already logged. */
+  readContact(input: ContactInput, outgoingText?: string): OpenContact {
+    const { conversation } = this;
+    const callsigns = listCallsigns(input);
+    const draft = outgoingText
+      ? conversation.previewDraft(outgoingText)
+      : conversation.getDraft();
+    const isLogged = [...this.loggedContacts].some(
+      (logged) =>
+        logged.draft.timeMs === draft.timeMs &&
+        haveSameHomeCall(logged.edits.callsign, input.edits.callsign),
+    );
+    return {
+      ...input,
+      draft: isLogged ? draftFromStatements([], callsigns) : draft,
+      latestOver: findStationOver(conversation.statements, callsigns),
+    };
+  }
+
+  openContact(callsign: string, role: Role): OpenContact {
+    const closed = this.closedContacts.get(callsign);
+    if (closed) {
+      const reopened = this.switchContact(closed);
+      if (reopened.draft.timeMs === closed.draft.timeMs) {
+        return role === 'running' ? { ...reopened, role } : reopened;
+      }
+    }
+    return this.switchContact({
+      copiedCallsign: callsign,
+      role,
+      edits: { callsign },
+    });
+  }
+
+  /** As `readContact`, for a contact whose call signs may differ from the last. */
+  switchContact(input: ContactInput): OpenContact {
+    this.readTranscript(input);
+    return this.readContact(input);
+  }
+
+  rememberClosedContact(contact: OpenContact): void {
+    this.closedContacts.set(contact.copiedCallsign, contact);
+  }
+
+  setLogged(contact: OpenContact, isLogged: boolean): void {
+    this.closedContacts.delete(contact.copiedCallsign);
+    if (isLogged) {
+      this.loggedContacts.add(contact);
+    } else {
+      this.loggedContacts.delete(contact);
+    }
+  }
+}

@@ -1,0 +1,60 @@
+import { createStore } from 'zustand/vanilla';
+
+import { DEFAULT_RST } from '@/core/logbook/parseRst';
+
+import { createComposerStore } from './composerStore';
+import { createMacroStore } from './macroStore';
+import { createContactActions } from './operating/contactActions';
+import { ContactReader } from './operating/ContactReader';
+import { createLogActions } from './operating/logActions';
+import type {
+  OperatingContext,
+  OperatingState,
+  OperatingStore,
+} from './operating/operatingState';
+import { createSendActions } from './operating/sendActions';
+
+export interface OperatingStores extends Pick<
+  OperatingContext,
+  'composer' | 'macros'
+> {
+  operating: OperatingStore;
+}
+
+/** An activation replaces the conversation macros with its own while it runs. */
+function followActivation({ logbook, settings }: OperatingContext): void {
+  logbook.subscribe(({ activation }, previous) => {
+    const { values, updateSettings } = settings.getState();
+    if (
+      activation?.id !== previous.activation?.id &&
+      values.macroSet !== 'contest'
+    ) {
+      updateSettings({ macroSet: activation ? 'activation' : 'conversation' });
+    }
+  });
+}
+
+/** Creates the stores of the operating view. */
+export async function createOperatingStores(
+  stores: Omit<OperatingContext, 'composer' | 'macros'>,
+): Promise<OperatingStores> {
+  const composer = createComposerStore(stores.sender);
+  const macros = await createMacroStore(stores);
+  const context = { ...stores, composer, macros };
+  const reader = new ContactReader(context);
+  followActivation(context);
+
+  const operating = createStore<OperatingState>((_set, _get, store) => ({
+    isOpen: false,
+    contact: null,
+    callers: [],
+    report: DEFAULT_RST,
+    answeredOver: null,
+    lastLogged: null,
+    loggedCallsigns: [],
+    ...createContactActions({ ...context, reader, store }),
+    ...createLogActions({ ...context, reader, store }),
+    ...createSendActions({ ...context, reader, store }),
+  }));
+  return { composer, macros, operating };
+}
