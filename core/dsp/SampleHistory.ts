@@ -1,5 +1,5 @@
 /** Far above full scale: only a corrupt sample is larger. */
-const MAX_SAMPLE = 1e6;
+export const MAX_SAMPLE = 1e6;
 
 /** The latest `capacity` samples of a stream, preceded by zeros. */
 export class SampleHistory {
