@@ -4,23 +4,52 @@ import { parseArgs } from 'node:util';
 import { formatTranscript, getWordText } from '@/core/transcript/text';
 
 import { decodeFile } from './decode/decodeFile';
-import { getEngine, type DecodeResult } from './decode/engines';
+import {
+  getEngine,
+  type DecodedText,
+  type DecodeResult,
+} from './decode/engines';
 import { reportFailure, resolveArgumentPath } from './node/commandLine';
 
 const USAGE =
-  'Usage: npm run decode -- [--engine live|autocorrect] [--json] FILE.wav...';
+  'Usage: npm run decode -- [--engine live|autocorrect] [--all] [--json] FILE.wav...';
 
-function formatText(fileName: string, result: DecodeResult): string {
-  const { words, wpm, toneHz, callsigns } = result;
-  if (words.length === 0) {
-    return `${fileName}: no Morse found`;
-  }
+function formatPassage(
+  title: string,
+  { words, wpm, toneHz, callsigns }: DecodedText,
+): string {
   const summary = [`${wpm} WPM`, `${toneHz} Hz`, ...callsigns].join(', ');
-  return `${fileName}: ${summary}\n${formatTranscript(words)}`;
+  return `${title}: ${summary}\n${formatTranscript(words)}`;
 }
 
-function convertToJsonEntry({ words, wpm, toneHz, callsigns }: DecodeResult) {
+function formatText(
+  fileName: string,
+  result: DecodeResult,
+  includesStations: boolean,
+): string {
+  if (result.words.length === 0) {
+    return `${fileName}: no Morse found`;
+  }
+  const stations = includesStations ? (result.stations ?? []) : [];
+  return [
+    formatPassage(fileName, result),
+    ...stations.map((station, index) =>
+      formatPassage(`Station ${index + 1}`, station),
+    ),
+  ].join('\n\n');
+}
+
+function convertToJson({ words, wpm, toneHz, callsigns }: DecodedText) {
   return { text: words.map(getWordText).join(' '), wpm, toneHz, callsigns };
+}
+
+function convertToJsonEntry(result: DecodeResult, includesStations: boolean) {
+  return {
+    ...convertToJson(result),
+    stations: includesStations
+      ? result.stations?.map(convertToJson)
+      : undefined,
+  };
 }
 
 function assertDistinctBaseNames(filePaths: string[]): void {
@@ -38,6 +67,7 @@ async function runCommand(): Promise<void> {
     allowPositionals: true,
     options: {
       engine: { type: 'string', default: 'live' },
+      all: { type: 'boolean', default: false },
       json: { type: 'boolean', default: false },
     },
   });
@@ -53,11 +83,13 @@ async function runCommand(): Promise<void> {
   const jsonEntries: Record<string, object> = {};
   for (const filePath of filePaths) {
     // An unreadable file sets the exit status and does not stop the others.
-    const result = await decodeFile(engine, filePath).catch(reportFailure);
+    const result = await decodeFile(engine, filePath, values.all).catch(
+      reportFailure,
+    );
     if (result && values.json) {
-      jsonEntries[basename(filePath)] = convertToJsonEntry(result);
+      jsonEntries[basename(filePath)] = convertToJsonEntry(result, values.all);
     } else if (result) {
-      console.log(formatText(basename(filePath), result));
+      console.log(formatText(basename(filePath), result, values.all));
     }
   }
   if (values.json) {

@@ -1,4 +1,6 @@
-import { addTransmission } from './addTransmission';
+import { computeMean } from '@/core/dsp/statistics';
+
+import { addTransmission, computeTuning } from './addTransmission';
 import { applyChannel } from './channel/applyChannel';
 import { createSilence } from './createSilence';
 import { formatKeyedWords, keyText } from './keyText';
@@ -16,7 +18,7 @@ export interface SceneOptions extends Channel {
 }
 
 export interface SimulatedScene extends Waveform {
-  /** `text` holds one over a line. */
+  /** `toneHz` is the mean over a drift, and `text` holds one over a line. */
   stations: { toneHz: number; text: string; words: KeyedWord[] }[];
 }
 
@@ -36,11 +38,17 @@ export function simulateScene(options: SceneOptions): SimulatedScene {
 
   const tonesHz = [...new Set(overs.map(({ toneHz }) => toneHz))];
   const stations = tonesHz.map((toneHz) => {
-    const wordsByOver = overs
-      .filter((over) => over.toneHz === toneHz)
-      .map(({ words }) => words);
+    const stationOvers = overs.filter((over) => over.toneHz === toneHz);
+    const wordsByOver = stationOvers.map(({ words }) => words);
     return {
-      toneHz,
+      toneHz: computeMean(
+        stationOvers.flatMap((over) =>
+          over.words.map(
+            ({ endMs }) =>
+              computeTuning(over, (endMs - over.startMs) / 1000).frequencyHz,
+          ),
+        ),
+      ),
       text: wordsByOver.map(formatKeyedWords).join('\n'),
       words: wordsByOver.flat(),
     };

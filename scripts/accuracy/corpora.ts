@@ -1,13 +1,14 @@
-import { MemoryAudioSource, type AudioSource } from '@/core/wav/AudioSource';
 import { readWavFile } from '@/scripts/readWavFile';
 import { CONDITION_NAMES, simulateClip } from '@/simulation/conditions';
+import { SCENE_NAMES, simulateCrowdedScene } from '@/simulation/crowdedScenes';
+import type { Waveform } from '@/simulation/types';
 
-import { readCorpus, readPeers, type Peer } from './readCorpus';
+import { readCorpus, readPeers, type Peer, type Reference } from './readCorpus';
 
 export interface Clip {
   name: string;
   condition: string;
-  load(): { audio: AudioSource; text: string };
+  load(): Waveform & Reference;
 }
 
 export interface Corpus {
@@ -20,19 +21,11 @@ export function openDirectoryCorpus(directory: string, split?: string): Corpus {
   return {
     title: split === undefined ? directory : `${directory}, ${split} split`,
     peers: readPeers(directory),
-    clips: readCorpus(directory, split).map(
-      ({ file, filePath, condition, text }) => ({
-        name: file,
-        condition,
-        load() {
-          const { samples, sampleRateHz } = readWavFile(filePath);
-          return {
-            audio: new MemoryAudioSource([samples], sampleRateHz),
-            text,
-          };
-        },
-      }),
-    ),
+    clips: readCorpus(directory, split).map((entry) => ({
+      name: entry.file,
+      condition: entry.condition,
+      load: () => ({ ...entry, ...readWavFile(entry.filePath) }),
+    })),
   };
 }
 
@@ -48,18 +41,28 @@ export function createSimulatedCorpus(
   return {
     title: `simulation (--seed ${firstSeed} --clips ${clipCount})`,
     peers: [],
-    clips: CONDITION_NAMES.flatMap((condition) =>
-      seeds.map((seed) => ({
-        name: `${condition}, seed ${seed}`,
-        condition,
-        load() {
-          const { samples, sampleRateHz, text } = simulateClip(condition, seed);
-          return {
-            audio: new MemoryAudioSource([samples], sampleRateHz),
-            text,
-          };
-        },
-      })),
-    ),
+    clips: [
+      ...CONDITION_NAMES.flatMap((name) =>
+        createClips(name, seeds, (seed) => simulateClip(name, seed)),
+      ),
+      ...SCENE_NAMES.flatMap((name) =>
+        createClips(`crowded-${name}`, seeds, (seed) => ({
+          text: '',
+          ...simulateCrowdedScene(name, seed),
+        })),
+      ),
+    ],
   };
+}
+
+function createClips(
+  condition: string,
+  seeds: number[],
+  simulate: (seed: number) => Waveform & Reference,
+): Clip[] {
+  return seeds.map((seed) => ({
+    name: `${condition}, seed ${seed}`,
+    condition,
+    load: () => simulate(seed),
+  }));
 }

@@ -6,7 +6,7 @@ import {
 } from '@/core/dsp/statistics';
 
 import { formatNumber, formatTable } from './formatTable';
-import type { ClipResult } from './measureClip';
+import type { ClipResult, ScoredPassage } from './measureClip';
 import { normalizeText } from './scoreText';
 
 const CONFIDENCE_BIN_STARTS = [
@@ -17,8 +17,6 @@ const CONFIDENCE_BIN_STARTS = [
   0.95,
   0.99,
 ];
-/** At lower speeds the word gap alone is most of a second. */
-const MIN_LATENCY_WPM = 12;
 
 interface ScoredCharacter {
   confidence: number;
@@ -26,7 +24,10 @@ interface ScoredCharacter {
 }
 
 /** A prosign spans several letters of the scored text, which must all match. */
-function scoreCharacters({ words, isCorrect }: ClipResult): ScoredCharacter[] {
+function scoreCharacters({
+  words,
+  isCorrect,
+}: ScoredPassage): ScoredCharacter[] {
   const characters: ScoredCharacter[] = [];
   let offset = 0;
   for (const word of words) {
@@ -45,7 +46,9 @@ function scoreCharacters({ words, isCorrect }: ClipResult): ScoredCharacter[] {
 
 /** Compares the confidence given to characters with how often they are right. */
 export function formatCalibration(results: ClipResult[]): string {
-  const characters = results.flatMap(scoreCharacters);
+  const characters = results
+    .flatMap(({ passages }) => passages)
+    .flatMap(scoreCharacters);
   const rows = CONFIDENCE_BIN_STARTS.map((start, index) => {
     const end = CONFIDENCE_BIN_STARTS[index + 1] ?? Infinity;
     const bin = characters.filter(
@@ -68,13 +71,15 @@ export function formatCalibration(results: ClipResult[]): string {
 }
 
 function measureCallsigns(results: ClipResult[]): [string, number][] {
-  const countCallsigns = (select: (result: ClipResult) => string[]) =>
-    results.flatMap(select).length;
+  const countCallsigns = (select: (passage: ScoredPassage) => string[]) =>
+    results.flatMap(({ passages }) => passages).flatMap(select).length;
   const correctCount = countCallsigns(({ callsigns, referenceCallsigns }) =>
     callsigns.filter((callsign) => referenceCallsigns.includes(callsign)),
   );
-  const decodedCount = countCallsigns((result) => result.callsigns);
-  const referenceCount = countCallsigns((result) => result.referenceCallsigns);
+  const decodedCount = countCallsigns((passage) => passage.callsigns);
+  const referenceCount = countCallsigns(
+    (passage) => passage.referenceCallsigns,
+  );
   return [
     ['Call sign precision %', (100 * correctCount) / decodedCount],
     ['Call sign recall %', (100 * correctCount) / referenceCount],
@@ -85,12 +90,8 @@ function measureCallsigns(results: ClipResult[]): [string, number][] {
 function measureLatency(results: ClipResult[]): [string, number][] {
   const latenciesS = results
     .filter(({ hasSignal }) => hasSignal)
-    .flatMap(({ words }) => words)
-    .flatMap(({ committedAtMs, endMs, wpm }) =>
-      committedAtMs !== undefined && wpm >= MIN_LATENCY_WPM
-        ? [(committedAtMs - endMs) / 1000]
-        : [],
-    );
+    .flatMap(({ latenciesMs = [] }) => latenciesMs)
+    .map((latencyMs) => latencyMs / 1000);
   return latenciesS.length === 0
     ? []
     : [

@@ -42,7 +42,8 @@ export function formatErrorRates(
   const rows = computeRows(
     results.filter(({ hasSignal }) => hasSignal),
     decoders,
-    ({ referenceText }) => referenceText.length,
+    ({ passages }) =>
+      computeSum(passages.map(({ referenceText }) => referenceText.length)),
   );
   if (rows.length === 0) {
     return null;
@@ -99,11 +100,14 @@ export function formatWorstClips(
     .filter(({ errorCount }) => errorCount > 0)
     .sort((first, second) => second.errorCount - first.errorCount)
     .slice(0, clipCount)
-    .map(({ name, errorCount, wpm, toneHz, referenceText, decodedText }) =>
-      [
-        `${name}: edit distance ${errorCount}, decoded at ${wpm} WPM and ${toneHz} Hz`,
-        `  reference  ${referenceText}`,
-        `  decoded    ${decodedText}`,
-      ].join('\n'),
+    .map(({ name, passages }) =>
+      passages
+        .filter(({ errorCount }) => errorCount > 0)
+        .flatMap(({ errorCount, wpm, toneHz, referenceText, decodedText }) => [
+          `${name}: edit distance ${errorCount}, decoded at ${wpm} WPM and ${toneHz} Hz`,
+          `  reference  ${referenceText}`,
+          `  decoded    ${decodedText}`,
+        ])
+        .join('\n'),
     );
 }

@@ -3,20 +3,35 @@ import path from 'node:path';
 
 import * as v from 'valibot';
 
+const stationsSchema = v.array(
+  v.object({ toneHz: v.number(), text: v.string() }),
+);
+
 const manifestSchema = v.array(
   v.object({
     file: v.string(),
     condition: v.string(),
-    text: v.string(),
+    text: v.optional(v.string(), ''),
+    stations: v.optional(stationsSchema),
     split: v.optional(v.string()),
   }),
 );
 
-interface CorpusEntry {
+export interface StationText {
+  toneHz: number;
+  text: string;
+}
+
+/** What was sent: the transcript, or on a crowded band each station's text. */
+export interface Reference {
+  text: string;
+  stations?: StationText[];
+}
+
+interface CorpusEntry extends Reference {
   file: string;
   filePath: string;
   condition: string;
-  text: string;
 }
 
 /** Returns the clips in the directory's manifest.json, or those of one split. */
@@ -35,7 +50,7 @@ export function readCorpus(directory: string, split?: string): CorpusEntry[] {
 /** Another decoder's text for each file of a corpus. */
 export interface Peer {
   name: string;
-  texts: Partial<Record<string, string>>;
+  texts: Partial<Record<string, string | StationText[]>>;
 }
 
 export function readPeers(directory: string): Peer[] {
@@ -49,14 +64,14 @@ export function readPeers(directory: string): Peer[] {
       name: path.basename(fileName, '.json'),
       texts: readJson(
         path.join(peersDirectory, fileName),
-        v.record(v.string(), v.string()),
+        v.record(v.string(), v.union([v.string(), stationsSchema])),
       ),
     }));
 }
 
 function readJson<Value>(
   filePath: string,
-  schema: v.GenericSchema<Value>,
+  schema: v.GenericSchema<unknown, Value>,
 ): Value {
   const result = v.safeParse(
     schema,

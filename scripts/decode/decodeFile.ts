@@ -7,10 +7,11 @@ import type { DecodeResult, Engine } from './engines';
 export async function decodeFile(
   engine: Engine,
   filePath: string,
+  includesStations = false,
 ): Promise<DecodeResult> {
   const file = openNodeFile(filePath, 'r');
   try {
-    return await engine(new WavReader(file));
+    return await engine(new WavReader(file), { includesStations });
   } catch (error) {
     throw new Error(`${filePath}: ${(error as Error).message}`, {
       cause: error,
