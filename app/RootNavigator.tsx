@@ -13,6 +13,7 @@ import { ContactEditorScreen } from './screens/ContactEditorScreen';
 import { CountriesScreen } from './screens/CountriesScreen';
 import { GlossaryScreen } from './screens/GlossaryScreen';
 import { LicensesScreen } from './screens/LicensesScreen';
+import { MacrosScreen } from './screens/MacrosScreen';
 import { RecordingsScreen } from './screens/RecordingsScreen';
 import { SessionDetailScreen } from './screens/SessionDetailScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
@@ -37,6 +38,7 @@ export function RootNavigator() {
         component={ActivationEditorScreen}
       />
       <Stack.Screen name="Glossary" component={GlossaryScreen} />
+      <Stack.Screen name="Macros" component={MacrosScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />

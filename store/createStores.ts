@@ -11,12 +11,13 @@ import {
   type IncomingFileStore,
 } from './incomingFileStore';
 import { createLogbookStore, type LogbookStore } from './logbookStore';
+import { createOperatingStores, type OperatingStores } from './operatingStore';
 import { recoverAndNotify } from './recordings/recoverAndNotify';
 import { createRecordingsStore, type RecordingsStore } from './recordingsStore';
 import { createSenderStore, type SenderStore } from './senderStore';
 import { createStoreContext, type StoreContext } from './StoreContext';
 
-export interface Stores extends StoreContext {
+export interface Stores extends StoreContext, OperatingStores {
   autocorrect: AutocorrectStore;
   decoder: DecoderStore;
   incomingFile: IncomingFileStore;
@@ -35,13 +36,15 @@ export async function createStores(services: Services): Promise<Stores> {
   const autocorrect = createAutocorrectStore(context);
   const logbook = createLogbookStore(context);
   const recordings = createRecordingsStore(context, decoder, autocorrect);
+  const sender = createSenderStore(context, decoder);
   return {
     ...context,
+    ...(await createOperatingStores({ ...context, decoder, logbook, sender })),
     autocorrect,
     decoder,
     incomingFile: createIncomingFileStore(context, recordings, logbook),
     logbook,
     recordings,
-    sender: createSenderStore(context, decoder),
+    sender,
   };
 }
