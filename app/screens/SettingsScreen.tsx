@@ -22,6 +22,12 @@ export function SettingsScreen() {
       <Section title="Sending">
         <SettingSlider setting="wpm" title="Default speed" />
         <SettingSlider setting="toneHz" title="Default tone" />
+        <Divider />
+        <LinkRow
+          title="Macros"
+          description="Messages, your name and QTH"
+          onPress={() => navigation.navigate('Macros')}
+        />
       </Section>
       <Section title="Audio">
         <InputSourceSetting />
