@@ -28,6 +28,8 @@ export interface DecodedWord {
 /** A word as the live decoder returns it, with its key-down intervals. */
 export interface LiveWord extends DecodedWord {
   marks: { startMs: number; endMs: number }[];
+  /** Key-down power relative to full scale. */
+  levelDb: number;
 }
 
 /** One keyed tone that is being decoded. */

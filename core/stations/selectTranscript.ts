@@ -1,4 +1,5 @@
-import { type SelectableWord, TranscriptSelector } from './TranscriptSelector';
+import type { SelectableWord } from './activity';
+import { TranscriptSelector } from './TranscriptSelector';
 
 /** A word is committed about this long after its end. */
 const COMMIT_DELAY_MS = 500;

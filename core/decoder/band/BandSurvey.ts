@@ -25,6 +25,17 @@ const MIN_BLOCK_PEAK_RATIO = 10;
  */
 const MAX_POWER_TO_CHANGE = 4;
 
+/** On average, sidebands d Hz from a tone have up to (this / d)² of its power. */
+export const MEAN_SIDEBAND_WIDTH_HZ = 8;
+/** From 300 Hz, above a room's rumble. 220 Hz are wider than any keyed tone. */
+const FIRST_CEILING_BIN = 19;
+const CEILING_SPAN_BINS = 14;
+/**
+ * A peak this far below the noise elsewhere in the band is inaudible: it has
+ * leaked through the stopband of the receiver's filter.
+ */
+const MIN_PEAK_TO_CEILING = 0.01;
+
 const createBinSums = () => ({
   powers: new Float64Array(BIN_COUNT),
   changes: new Float64Array(BIN_COUNT),
@@ -54,13 +65,50 @@ export class BandSurvey {
     const block = this.blocks[this.blockCount++ % SURVEY_BLOCKS];
     this.replaceBlock(block);
     this.removeRoundingError(this.blockCount % BIN_COUNT);
-    this.peaks = this.findPeaks(this.keyedPowers, MIN_PEAK_RATIO);
-    this.blockPeaks = this.findPeaks(block.powers, MIN_BLOCK_PEAK_RATIO);
+    const minPower = MIN_PEAK_TO_CEILING * this.measureNoiseCeiling();
+    this.peaks = this.findPeaks(this.keyedPowers, MIN_PEAK_RATIO, minPower);
+    this.blockPeaks = this.findPeaks(
+      block.powers,
+      MIN_BLOCK_PEAK_RATIO,
+      minPower,
+    );
+  }
+
+  /** Returns whether the keying sidebands of a stronger peak could make `peak`. */
+  isWithinSidebands({ toneHz, power }: Peak): boolean {
+    return this.peaks.some(
+      (other) =>
+        other.power > power &&
+        other.power * MEAN_SIDEBAND_WIDTH_HZ ** 2 >
+          power * (other.toneHz - toneHz) ** 2,
+    );
   }
 
   /** Returns whether a steady carrier holds most of the power of `bin`. */
   hasCarrier(bin: number): boolean {
     return 2 * this.keyedPowers[bin] < this.powers[bin];
+  }
+
+  /** Returns the highest power that a whole stretch of the band reaches. */
+  private measureNoiseCeiling(): number {
+    const { keyedPowers } = this;
+    let ceiling = 0;
+    for (
+      let start = FIRST_CEILING_BIN;
+      start < BIN_COUNT - CEILING_SPAN_BINS;
+      start += 2
+    ) {
+      let floor = Infinity;
+      for (
+        let bin = start;
+        bin <= start + CEILING_SPAN_BINS && floor > ceiling;
+        bin++
+      ) {
+        if (keyedPowers[bin] < floor) floor = keyedPowers[bin];
+      }
+      if (floor > ceiling) ceiling = floor;
+    }
+    return ceiling;
   }
 
   private replaceBlock(block: ReturnType<typeof createBinSums>): void {
@@ -106,8 +154,13 @@ export class BandSurvey {
     });
   }
 
-  private findPeaks(powers: Float64Array, minRatio: number): Peak[] {
+  private findPeaks(
+    powers: Float64Array,
+    minRatio: number,
+    minPower: number,
+  ): Peak[] {
     return findPeakBins(powers, minRatio)
+      .filter((bin) => this.keyedPowers[bin] > minPower)
       .map((bin) => ({
         toneHz: interpolatePeak(powers, bin) * BIN_WIDTH_HZ,
         power: this.keyedPowers[bin],

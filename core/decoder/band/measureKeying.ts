@@ -15,6 +15,9 @@ export const MAX_MARK_SCORE = 35;
 /** A mark has ended when the power has fallen to this share of its peak. */
 const MARK_END_RATIO = 0.3;
 
+/** A mask holds noise too, which is not to be counted twice. */
+const MASK_NOISE_RATIO = 2;
+
 /**
  * Runs a cumulative sum test on a tone's `powers`. Power up to `maskPowers` may
  * stem from other tones, so it counts neither for the tone nor against it.
@@ -34,7 +37,9 @@ export function measureKeying(
   for (let offset = 0; offset < length; offset++) {
     const power = powers[offset];
     const noisePower = noisePowers[offset];
-    const expectedPower = noisePower + maskGain * maskPowers[offset];
+    const maskPower = maskPowers[offset] - MASK_NOISE_RATIO * noisePower;
+    const expectedPower =
+      maskPower > 0 ? noisePower + maskGain * maskPower : noisePower;
     if (power < MARK_END_RATIO * markPower) {
       markAllowance = MAX_MARK_SCORE;
       markPower = power;

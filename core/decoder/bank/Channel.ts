@@ -255,7 +255,7 @@ export class Channel {
         toneHz: this.tracker.getToneHz(
           findNearestSpectrum(marks[marks.length - 1][1]),
         ),
-        otherTonesHz: this.neighbors.map((neighbor) => neighbor.toneHz),
+        neighbors: this.neighbors,
       },
       marks,
       gaps,

@@ -117,7 +117,9 @@ export class ChannelBank {
     );
     const isIdle = channel.isIdle();
     channel.tracker.update(
-      isIdle ? undefined : peak?.toneHz,
+      peak && !isIdle && !survey.isWithinSidebands(peak)
+        ? peak.toneHz
+        : undefined,
       (toneHz) =>
         !isIdle &&
         isOwnTone(toneHz) &&

@@ -1,7 +1,12 @@
-import { FRAME_MS } from '@/core/decoder/frames';
+import { FRAME_MS, MIN_POWER } from '@/core/decoder/frames';
 import type { LiveWord } from '@/core/decoder/types';
+import { convertPowerToDb } from '@/core/dsp/decibels';
 import { isOverStart } from '@/core/stations/isOverStart';
-import { findNearestTone, isSameStation } from '@/core/stations/stationTones';
+import {
+  findNearestTone,
+  isSameStation,
+  isWithinReplyRange,
+} from '@/core/stations/stationTones';
 
 import type { TunedWord } from './Channel';
 
@@ -9,6 +14,7 @@ export interface Station {
   id: number;
   toneHz: number;
   lastWord: LiveWord | null;
+  overStartMs: number;
 }
 
 /** Anything that is tuned to a tone and returns words. */
@@ -20,6 +26,9 @@ interface WordSource {
 export const TAP_RANGE_HZ = 70;
 /** Between a character gap (0.43 word gaps) and a word gap. */
 const MAX_CUT_GAP_RATIO = 0.6;
+
+/** Longer than a word gap, in which an unrelated station may start by chance. */
+const MIN_OVER_MS = 500;
 
 /** Gives the channels' words their station, time, over boundaries and cuts. */
 export class StationRegistry {
@@ -46,7 +55,12 @@ export class StationRegistry {
   findOrAddStation(toneHz: number, toleranceHz?: number): Station {
     let station = this.findStation(toneHz, toleranceHz);
     if (!station) {
-      station = { id: this.nextId++, toneHz, lastWord: null };
+      station = {
+        id: this.nextId++,
+        toneHz,
+        lastWord: null,
+        overStartMs: -Infinity,
+      };
       this.stations.push(station);
     }
     return station;
@@ -69,6 +83,7 @@ export class StationRegistry {
       const continuesOver = (earlier: LiveWord | null) =>
         earlier !== null &&
         earlier.startMs >= this.gapEndMs &&
+        !this.hasOverBetween(earlier.endMs, liveWord.startMs, word.toneHz) &&
         !isOverStart(liveWord, earlier, word.wordGapFrames * FRAME_MS);
       // Within an over the station stays the same, however far its tone moves.
       const station =
@@ -99,10 +114,26 @@ export class StationRegistry {
     return findNearestTone(this.stations, toneHz, toleranceHz);
   }
 
+  /** Returns whether a station has sent a whole over, such as a call, in the pause. */
+  private hasOverBetween(
+    startMs: number,
+    endMs: number,
+    toneHz: number,
+  ): boolean {
+    return this.stations.some(
+      ({ overStartMs, lastWord }) =>
+        overStartMs > startMs &&
+        isWithinReplyRange(lastWord!.toneHz, toneHz) &&
+        lastWord!.endMs < endMs &&
+        lastWord!.endMs - overStartMs > MIN_OVER_MS,
+    );
+  }
+
   private recordWord(source: WordSource, word: LiveWord): void {
     const station = this.getStation(word.stationId)!;
     station.toneHz = word.toneHz;
     station.lastWord = word;
+    if (word.isOverStart) station.overStartMs = word.startMs;
     this.stationsBySource.set(source, station);
     // A station that drifts onto a silent one replaces it, which bounds the list.
     this.stations = this.stations.filter(
@@ -131,6 +162,7 @@ export class StationRegistry {
       wpm: word.wpm,
       toneHz: word.toneHz,
       snrDb: word.snrDb,
+      levelDb: convertPowerToDb(Math.max(word.markPower, MIN_POWER)),
       isCut: silenceMs < MAX_CUT_GAP_RATIO * word.wordGapFrames * FRAME_MS,
       stationId: 0,
       isOverStart: true,

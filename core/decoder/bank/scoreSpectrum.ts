@@ -2,7 +2,10 @@ import {
   type BandHistory,
   findNearestSpectrum,
 } from '@/core/decoder/band/BandHistory';
-import type { BandSurvey } from '@/core/decoder/band/BandSurvey';
+import {
+  type BandSurvey,
+  MEAN_SIDEBAND_WIDTH_HZ,
+} from '@/core/decoder/band/BandSurvey';
 import { type FrameRange, MIN_POWER } from '@/core/decoder/frames';
 import {
   BIN_COUNT,
@@ -15,11 +18,14 @@ export interface SpectrumContext {
   band: BandHistory;
   survey: BandSurvey;
   toneHz: number;
-  otherTonesHz: number[];
+  /** The other stations, with their key-down power. */
+  neighbors: readonly { toneHz: number; power: number }[];
 }
 
 /** Bins on each side that a tone's main lobe and nearest sidebands cover. */
 const TONE_RADIUS_BINS = 3;
+/** 300 Hz: from there on, the rise time of a transmitter limits its sidebands. */
+const MAX_SIDEBAND_BINS = 20;
 /** The lowest pitch of a voice. */
 const FIRST_BIN = 6;
 /** An unrelated tone's power differs by chance up to this much between marks and gaps. */
@@ -46,7 +52,7 @@ export function scoreSpectrum(
     averagePower(markSpectra, findNearestBin(context.toneHz)) + MIN_POWER;
   const negligiblePower =
     markPower * NEUTRAL_POWER_RATIO * Math.exp(-MAX_SCORE);
-  const excesses = listUnexplainedBins(context).map((bin) => {
+  const excesses = listUnexplainedBins(context, negligiblePower).map((bin) => {
     if (context.survey.keyedPowers[bin] < negligiblePower / 4) return 0;
     const inMarks = averagePower(markSpectra, bin);
     const inGaps = averagePower(gapSpectra, bin);
@@ -67,16 +73,27 @@ export function scoreSpectrum(
 }
 
 /** Returns every second bin that holds no known tone or harmonic of ours. */
-function listUnexplainedBins({
-  toneHz,
-  otherTonesHz,
-}: SpectrumContext): number[] {
+function listUnexplainedBins(
+  { toneHz, neighbors }: SpectrumContext,
+  negligiblePower: number,
+): number[] {
   const isExplained = new Uint8Array(BIN_COUNT);
-  const markExplained = (explainedHz: number) => {
+  const markExplained = (
+    explainedHz: number,
+    radiusBins = TONE_RADIUS_BINS,
+  ) => {
     const bin = findNearestBin(explainedHz);
-    isExplained.fill(1, bin - TONE_RADIUS_BINS, bin + TONE_RADIUS_BINS + 1);
+    isExplained.fill(1, Math.max(0, bin - radiusBins), bin + radiusBins + 1);
   };
-  otherTonesHz.forEach(markExplained);
+  neighbors.forEach((neighbor) => {
+    const sidebandsHz =
+      (MEAN_SIDEBAND_WIDTH_HZ * Math.sqrt(neighbor.power / negligiblePower)) /
+      2;
+    markExplained(
+      neighbor.toneHz,
+      clamp(findNearestBin(sidebandsHz), TONE_RADIUS_BINS, MAX_SIDEBAND_BINS),
+    );
+  });
   for (
     let harmonicHz = toneHz;
     harmonicHz < MAX_TONE_HZ + toneHz;

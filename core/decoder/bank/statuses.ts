@@ -3,6 +3,7 @@ import type { ToneVerdict } from '@/core/decoder/band/ToneVerifier';
 import { FRAMES_PER_SECOND, MIN_POWER } from '@/core/decoder/frames';
 import { BIN_WIDTH_HZ } from '@/core/decoder/passband';
 import type { BandStatus, StationStatus } from '@/core/decoder/types';
+import { convertPowerToDb } from '@/core/dsp/decibels';
 import { interpolatePeak } from '@/core/dsp/interpolatePeak';
 
 import type { Channel } from './Channel';
@@ -36,12 +37,9 @@ export function describeChannel(
 
 function estimateSnrDb({ decoder }: Channel): number {
   const { peakPower, noisePower } = decoder.getLevels();
-  return (
-    10 *
-    Math.log10(
-      ((peakPower + MIN_POWER) / (noisePower + MIN_POWER)) *
-        (FRAMES_PER_SECOND / SNR_BANDWIDTH_HZ),
-    )
+  return convertPowerToDb(
+    ((peakPower + MIN_POWER) / (noisePower + MIN_POWER)) *
+      (FRAMES_PER_SECOND / SNR_BANDWIDTH_HZ),
   );
 }
 

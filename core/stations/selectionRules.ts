@@ -1,0 +1,129 @@
+import {
+  type Activity,
+  areSimultaneous,
+  MAX_REPLY_OVERLAP_MS,
+} from './activity';
+import { isSameStation, isWithinReplyRange } from './stationTones';
+
+export interface OwnTransmission {
+  endMs: number;
+  toneHz: number | null;
+}
+
+/** What the rules know when a word arrives. */
+export interface BandState {
+  /** The latest over of each station, provisional words included. */
+  overs: Activity[];
+  main: Activity | undefined;
+  /** Start of the first over that the transcript showed after it had no station. */
+  acquiredMs: number;
+  partner: Activity | undefined;
+  transmission: OwnTransmission | null;
+}
+
+/** The usual range of CW tones. */
+const PRIORITY_MIN_HZ = 300;
+const PRIORITY_MAX_HZ = 1200;
+/** One step of priority outweighs this difference of level. */
+const PRIORITY_STEP_DB = 30;
+/** A shorter over may be noise, so its priority does not displace a station. */
+const MIN_PRIORITY_WORDS_MS = 1000;
+/** Covers the error of a level that is measured on one word. */
+const RANK_MARGIN_DB = 1;
+/** Stations that start within this time of the first compete by rank. */
+const ACQUISITION_MS = 3000;
+/** An answer to our transmission starts within this time... */
+const MAX_REPLY_DELAY_MS = 10_000;
+/** ...and a distant station that is heard sooner than this was sending all along. */
+const MIN_DISTANT_REPLY_DELAY_MS = 700;
+/** A station that has been silent for this long no longer holds the transcript. */
+const RELEASE_MS = 10_000;
+
+const Priority = { NONE: 0, USUAL_TONE: 1, NEAR_OWN_TONE: 2, ON_OWN_TONE: 3 };
+
+function getPriority(
+  { toneHz, startMs }: Activity,
+  transmission: OwnTransmission | null,
+): number {
+  const delayMs = startMs - (transmission?.endMs ?? -Infinity);
+  const ownToneHz =
+    (delayMs < MAX_REPLY_DELAY_MS && transmission?.toneHz) || Infinity;
+  if (isSameStation(toneHz, ownToneHz)) return Priority.ON_OWN_TONE;
+  if (isWithinReplyRange(toneHz, ownToneHz)) return Priority.NEAR_OWN_TONE;
+  const isUsualTone =
+    Math.round(toneHz) >= PRIORITY_MIN_HZ &&
+    Math.round(toneHz) <= PRIORITY_MAX_HZ;
+  return isUsualTone && delayMs > MIN_DISTANT_REPLY_DELAY_MS
+    ? Priority.USUAL_TONE
+    : Priority.NONE;
+}
+
+function comparePriorities(
+  first: Activity,
+  second: Activity,
+  { transmission }: BandState,
+): number {
+  return getPriority(first, transmission) - getPriority(second, transmission);
+}
+
+function isHigherRanked(
+  first: Activity,
+  second: Activity,
+  band: BandState,
+): boolean {
+  const priorityDb = PRIORITY_STEP_DB * comparePriorities(first, second, band);
+  return first.levelDb + priorityDb > second.levelDb + RANK_MARGIN_DB;
+}
+
+/** Returns whether the station of `over` takes the place of the main station. */
+export function isNewMain(over: Activity, band: BandState): boolean {
+  const { overs, main, acquiredMs } = band;
+  if (!main) {
+    return !overs.some(
+      (other) =>
+        areSimultaneous(other, over) && isHigherRanked(other, over, band),
+    );
+  }
+  const isCompeting =
+    over.startMs < acquiredMs + ACQUISITION_MS && areSimultaneous(main, over);
+  const hasPriority =
+    comparePriorities(over, main, band) > 0 &&
+    over.wordsMs > MIN_PRIORITY_WORDS_MS;
+  return (isCompeting || hasPriority) && isHigherRanked(over, main, band);
+}
+
+/** Returns whether the main station and its partner had long been silent at `timeMs`. */
+export function isReleased(
+  { main, partner }: BandState,
+  timeMs: number,
+): boolean {
+  return [main, partner].every(
+    (over) => !over || timeMs - over.endMs > RELEASE_MS,
+  );
+}
+
+/** Returns whether `over` answers the main station. */
+export function isReply(over: Activity, band: BandState): boolean {
+  const { overs, main, partner } = band;
+  if (!main) return false;
+  if (over.stationId === partner?.stationId) {
+    // An over that the main station interrupts remains a reply.
+    return !areSimultaneous(main, over) || over.startMs < main.startMs;
+  }
+  const hasListened =
+    !areSimultaneous(main, over) &&
+    over.previousEndMs < main.startMs + MAX_REPLY_OVERLAP_MS;
+  const isBandBusy = overs.some(
+    (other) =>
+      other !== main &&
+      other.stationId !== over.stationId &&
+      over.startMs - other.endMs < RELEASE_MS,
+  );
+  const isInRange = !isBandBusy || isWithinReplyRange(over.toneHz, main.toneHz);
+  const isBestCaller =
+    !partner ||
+    !areSimultaneous(partner, over) ||
+    (over.startMs < partner.startMs + ACQUISITION_MS &&
+      isHigherRanked(over, partner, band));
+  return hasListened && isInRange && isBestCaller;
+}
