@@ -4,7 +4,7 @@ import { getWordText } from '@/core/transcript/text';
 import type { OverLine, TranscriptWord } from '@/core/transcript/types';
 
 import { getRowStartMs, type TranscriptRow } from './TranscriptRow';
-import { findSimultaneousWord, sortByTime } from './wordTimes';
+import { countWordsUpTo, findSimultaneousWord, sortByTime } from './wordTimes';
 
 interface Comparison {
   rows: TranscriptRow[];
