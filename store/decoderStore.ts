@@ -14,6 +14,7 @@ import type { Unsubscribe } from '@/services/system/Unsubscribe';
 
 import { confirmSpeakerOutput } from './confirmSpeakerOutput';
 import { createDecodingListener } from './decoder/createDecodingListener';
+import { getShownStationId } from './decoder/createTranscriptView';
 import { INITIAL_STATE, type DecoderState } from './decoder/decoderState';
 import { TranscriptPresenter } from './decoder/TranscriptPresenter';
 import type { StoreContext } from './StoreContext';
@@ -99,15 +100,16 @@ export function createDecoderStore(context: StoreContext): DecoderStore {
 
       async loadShownOvers() {
         const { transcript, transcriptSessionId, followedStationId } = get();
+        const stationId = getShownStationId(transcript, followedStationId);
         const trimmedOvers =
           transcriptSessionId === null
             ? []
             : await loadTrimmedOvers(services.clock, database, {
                 sessionId: transcriptSessionId,
                 transcript,
-                stationId: followedStationId,
+                stationId,
               });
-        return [...trimmedOvers, ...selectOvers(transcript, followedStationId)];
+        return [...trimmedOvers, ...selectOvers(transcript, stationId)];
       },
 
       endTransmission(text, signal) {

@@ -10,8 +10,7 @@ import { colors, radii, spacing } from '@/theme/tokens';
 type Call = Pick<DetectedCall, 'callsign' | 'isCertain'>;
 
 export interface CallsignChipsProps {
-  calls?: readonly Call[];
-  callsigns?: readonly string[];
+  calls: readonly Call[];
   /** Drawn first in the row, also when there are no calls. */
   header?: ReactElement | null;
   onPress: (callsign: string) => void;
@@ -19,8 +18,7 @@ export interface CallsignChipsProps {
 
 /** One row of chips, which scrolls out to the edges of a padded screen. */
 export function CallsignChips({
-  callsigns = [],
-  calls = callsigns.map((callsign) => ({ callsign, isCertain: true })),
+  calls,
   header,
   onPress,
 }: CallsignChipsProps) {

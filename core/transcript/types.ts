@@ -109,13 +109,6 @@ export interface OverLine {
   isFirst: boolean;
 }
 
-/** An over, or one paragraph of a long over. It has at least one word. */
-export interface TranscriptLine {
-  /** Increases by one from each line to the next. */
-  id: number;
-  words: TranscriptWord[];
-}
-
 export type SignalReading = Pick<DecodedWord, 'wpm' | 'toneHz'>;
 
 /** What one of our transmissions has sent. */

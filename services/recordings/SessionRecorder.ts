@@ -29,8 +29,6 @@ interface SessionRecorderOptions {
   importedFileName?: string;
   /** Read once for each second of audio. */
   isAudioEnabled(): boolean;
-  /** @deprecated Unused. */
-  getSignalSummary?(): unknown;
   /** Reports each change from the initial `saving`, even in the constructor. */
   onSavingState(state: SavingState): void;
 }
@@ -117,8 +115,6 @@ export class SessionRecorder {
     }
   }
 
-  /** @deprecated Does nothing. */
-  appendCalls(_calls: unknown): void {}
 
   /** Rejects if the rows cannot be written yet, and keeps retrying them. */
   async finish(): Promise<void> {

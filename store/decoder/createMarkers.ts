@@ -17,7 +17,7 @@ export interface StationMarker {
 
 interface MarkerOptions {
   followedStationId: number | null;
-  shownStationId: number | null;
+  lastStationId: number | null;
   ownCall: string;
 }
 
@@ -27,7 +27,7 @@ interface MarkerOptions {
  */
 export function createMarkers(
   stations: readonly Station[],
-  { followedStationId, shownStationId, ownCall }: MarkerOptions,
+  { followedStationId, lastStationId, ownCall }: MarkerOptions,
   previous: StationMarker[],
 ): StationMarker[] {
   const markers = stations
@@ -36,7 +36,7 @@ export function createMarkers(
       toneHz: roundTone(station.toneHz),
       callsign: station.callsign,
       isFollowed: station.id === followedStationId,
-      isShown: station.id === (followedStationId ?? shownStationId),
+      isShown: station.id === (followedStationId ?? lastStationId),
       isCallingUser: isCallingUser(station, ownCall),
     }))
     .sort((first, second) => getPriority(second) - getPriority(first));

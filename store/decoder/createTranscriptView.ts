@@ -61,7 +61,7 @@ export function createTranscriptView(
   { followedStationId, clearedAtMs, ownCall }: ViewOptions,
   previous: TranscriptView,
 ): TranscriptView {
-  const overs = selectOvers(transcript, followedStationId)
+  const overs = selectOvers(transcript, getShownStationId(transcript, followedStationId))
     .slice(-MAX_SHOWN_OVER_COUNT)
     .filter((over) => getLastWordMs(over) > clearedAtMs)
     .map((over) => removeClearedWords(over, clearedAtMs));
@@ -76,7 +76,7 @@ export function createTranscriptView(
     (callsign) =>
       transcript.calls.findLast((call) => call.callsign === callsign) ?? [],
   );
-  const shownStationId =
+  const lastStationId =
     overs.findLast((over) => over.direction === 'rx')?.stationId ?? null;
   return {
     lines: reuseIfEqual(splitIntoLines(overs), previous.lines),
@@ -86,7 +86,7 @@ export function createTranscriptView(
     stations: reuseIfEqual(stations, previous.stations),
     markers: createMarkers(
       activeStations,
-      { followedStationId, shownStationId, ownCall },
+      { followedStationId, lastStationId, ownCall },
       previous.markers,
     ),
     // It stays true until Clear, so that the switch does not come and go.
@@ -98,6 +98,14 @@ export function createTranscriptView(
     partnerStationId: findPartnerStationId(overs, followedStationId),
     chipCalls: reuseIfEqual(chipCalls, previous.chipCalls),
   };
+}
+
+/** The transcript stays on the screen until the followed signal has a word. */
+export function getShownStationId(
+  { stations }: Transcript,
+  followedStationId: number | null,
+): number | null {
+  return stations.find(({ id }) => id === followedStationId)?.id ?? null;
 }
 
 function removeClearedWords(over: Over, clearedAtMs: number): Over {

@@ -1,6 +1,6 @@
 import type { SignalStatus, StationStatus } from '@/core/decoder/types';
 import { buildTranscript } from '@/core/transcript/buildTranscript';
-import { formatTone, roundTone } from '@/core/transcript/labels';
+import { formatTone, getStationLabel, roundTone } from '@/core/transcript/labels';
 import type { NoTextReason } from '@/core/transcript/noTextReason';
 import type { Transcript, TranscriptWord } from '@/core/transcript/types';
 import { DEFAULT_TONE_RANGE, type ToneRange } from '@/core/waterfall/toneRange';
@@ -87,8 +87,11 @@ export function getFollowedLabel(state: DecoderState): string | null {
   const station = state.transcript.stations.find(
     ({ id }) => id === state.followedStationId,
   );
-  const toneHz = station?.toneHz ?? state.signal.toneHz;
-  return station?.callsign ?? (toneHz === null ? 'Signal' : formatTone(toneHz));
+  if (station) {
+    return getStationLabel(station);
+  }
+  const { toneHz } = state.signal;
+  return toneHz === null ? 'Signal' : formatTone(toneHz);
 }
 
 export function getKeyingStationIds({ signals }: DecoderState): number[] {

@@ -218,3 +218,31 @@ test('a slow phone narrows the beam and drops no audio', async () => {
   expect(setSearchEffort.mock.lastCall[0]).toBeLessThan(0.2);
   expect(app.getLineTexts()).toEqual(['CQ CQ DE K1ABC K']);
 });
+
+describe('the banner of a Start that failed', () => {
+  async function failStart(causeFault) {
+    const app = await createDecoderHarness();
+    causeFault(app);
+    await app.getState().start();
+    await app.clock.advance(60_000);
+    return app;
+  }
+
+  test('goes once the microphone is allowed', async () => {
+    const app = await failStart(({ audioInput }) => (audioInput.isPermissionAllowed = false));
+    expect(app.getState().fault).toBe('permissionDenied');
+    app.audioInput.isPermissionAllowed = true;
+    app.appLifecycle.setForeground(true);
+    await flushPromises();
+    expect(app.getState().fault).toBeNull();
+  });
+
+  test('goes once a call has ended, although no event reports it', async () => {
+    const app = await failStart(({ audioSession }) => audioSession.setInterrupted(true));
+    expect(app.getState().fault).toBe('inputUnavailable');
+    app.audioSession.isInterrupted = false;
+    await app.clock.advance(2000);
+    expect(app.getState().fault).toBeNull();
+    expect(app.audioSession.focusHolderCount).toBe(0);
+  });
+});
