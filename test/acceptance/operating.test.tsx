@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createSilence } from '@/simulation/createSilence';
 import { simulateSignal } from '@/simulation/simulateSignal';
@@ -150,7 +150,7 @@ test('the card tells a heard value from a default', async () => {
 test('a tapped word goes into the selected field', async () => {
   await answerCaller('TU 559 BOB');
   await pressButton('Name: none');
-  await runAndFlush(() => fireEvent.press(screen.getByText('BOB')));
+  await pressButton('BOB');
   expect(screen.getByLabelText('Name: BOB, edited')).toBeOnTheScreen();
 });
 
