@@ -178,6 +178,7 @@ const styles = StyleSheet.create({
     inset: 0,
     color: colors.textPrimary,
     textAlignVertical: 'top',
+    // The field around it shows the focus.
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

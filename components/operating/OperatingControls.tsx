@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { PanelText } from '@/components/decode/PanelText';
 import { Icon } from '@/components/Icon';
 import { SEND_TONE_HZ_RANGE } from '@/constants/limits';
-import type { OperatingLayout } from '@/core/operating/planLayout';
+import type { OperatingLayout } from '@/hooks/operating/planLayout';
 import { useRunningActivation } from '@/hooks/logbook/useRunningActivation';
 import type { FieldEditor } from '@/hooks/operating/useFieldEditor';
 import { useOperating } from '@/hooks/operating/useOperating';

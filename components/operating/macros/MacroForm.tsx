@@ -100,7 +100,8 @@ export function MacroForm({ macro, defaultMacro, onClose }: MacroFormProps) {
       )}
       <View style={styles.buttons}>
         <Button
-          label="Use default"
+          label="Default"
+          accessibilityLabel="Use the default"
           variant="plain"
           size="small"
           onPress={restoreDefault}

@@ -34,7 +34,7 @@ export function OwnDetails() {
       />
       <TextField
         label="Your QTH"
-        hint="Your town, and any state: CHICAGO IL"
+        hint="Town and state: CHICAGO IL"
         isCode
         maxLength={MAX_DETAIL_LENGTH}
         value={ownQth}
