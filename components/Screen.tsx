@@ -22,6 +22,8 @@ import { ToastHeightContext } from './ToastHeightContext';
 
 interface ScreenProps {
   title: string;
+  /** Leaves `title` to screen readers, where the actions need its width. */
+  isTitleHidden?: boolean;
   /** HeaderButtons at the end of the header. */
   actions?: ReactNode;
   /** Stays under the thumb, above the keyboard and the home bar. */
@@ -33,6 +35,7 @@ interface ScreenProps {
 
 export function Screen({
   title,
+  isTitleHidden = false,
   actions,
   footer,
   isScrollable = false,
@@ -65,7 +68,7 @@ export function Screen({
             variant="title"
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-            style={styles.fill}
+            style={[styles.fill, isTitleHidden && styles.hiddenTitle]}
           >
             {title}
           </AppText>
@@ -98,6 +101,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
   },
+  hiddenTitle: { color: 'transparent' },
   tabHeader: { paddingLeft: spacing.lg },
   scrollContent: {
     gap: spacing.md,
