@@ -1,17 +1,19 @@
+import { BasebandSelector } from './BasebandSelector';
 import type { BasebandSource } from './BasebandSource';
-import { EchoCanceller, RESIDUAL_POWER } from './echo/EchoCanceller';
-import { RoomTracker } from './echo/RoomTracker';
-import { KeyDetector } from './evidence/KeyDetector';
+import { CANCELLER_DELAY_FRAMES } from './echo/EchoCanceller';
+import { DETECTOR_DELAY_SAMPLES } from './evidence/KeyDetector';
 import { type FrameRange, FRAMES_PER_BLOCK, FRAMES_PER_SECOND } from './frames';
+import { LanguageState } from './language/LanguageState';
 import type { SessionVocabulary } from './language/SessionVocabulary';
-import { DEFAULT_BEAM_WIDTH } from './search/Beam';
-import type { SearchWord } from './search/readWords';
+import { WordHistory } from './language/WordHistory';
+import { DEFAULT_BEAM_WIDTH } from './search/SegmentBeam';
 import { WordSearch } from './search/WordSearch';
-import { measureMarks } from './squelch/measureMarks';
-import { Squelch } from './squelch/Squelch';
+import { measureTone } from './squelch/measureTone';
+import { type PassedWord, Squelch } from './squelch/Squelch';
 import type { DecodedCharacter } from './types';
 
-export { LOOKAHEAD_FRAMES } from './evidence/KeyDetector';
+/** The delay of all stages. `flush` needs this much silence after the last audio. */
+export const LOOKAHEAD_FRAMES = CANCELLER_DELAY_FRAMES + DETECTOR_DELAY_SAMPLES;
 
 /** A word of one channel that passed the Morse test. */
 export interface ChannelWord {
@@ -20,6 +22,8 @@ export interface ChannelWord {
   startFrame: number;
   endFrame: number;
   wpm: number;
+  /** The carrier's frequency when the word was read. */
+  toneHz: number;
   /** Expected length of the gap after the word. */
   wordGapFrames: number;
   /** Key-down power, on the scale of the baseband. */
@@ -45,43 +49,50 @@ export const DEFAULT_DECODER_SETTINGS: BasebandDecoderSettings = {
   manualThreshold: null,
 };
 
-/** The first word waits this long for the room search, which may still change it. */
-const ROOM_WAIT_FRAMES = 140;
-/** How far back a newly resolved room is read. */
-const MAX_REREAD_FRAMES = 450;
-const SNR_BANDWIDTH_HZ = 2500;
+/** The noise bandwidth of a frame, over that of a reported SNR. */
+const SNR_BANDWIDTH_RATIO = FRAMES_PER_SECOND / 2500;
+/** Lowest SNR of a frame that is reported: -24 dB in 2500 Hz. */
+const MIN_FRAME_SNR = 0.1;
+/** Other channels expect a call sign whose characters all have this confidence. */
+const MIN_SHARED_CONFIDENCE = 0.9;
+/** The filter spreads a mark this far beyond its end. */
+const MARK_TAIL_FRAMES = 2;
 
 /** Decodes one channel's baseband into words, from the baseband's first frame. */
 export class BasebandDecoder {
   /** The uncommitted words that would pass the Morse test. */
   provisionalWords: ChannelWord[] = [];
-  private readonly roomTracker: RoomTracker;
-  private canceller: EchoCanceller | null = null;
-  private detector: KeyDetector;
+  private readonly selector: BasebandSelector;
   private readonly search: WordSearch;
   private readonly squelch: Squelch;
+  /** The audio before this frame has been returned as words. */
+  private copiedFrame = -Infinity;
 
   constructor(
     private readonly source: BasebandSource,
     private readonly vocabulary: SessionVocabulary,
   ) {
-    const { startFrame } = source.baseband;
-    this.roomTracker = new RoomTracker(source.baseband);
-    this.detector = this.createDetector(startFrame);
-    this.search = new WordSearch(startFrame, 0, vocabulary.language);
-    this.squelch = new Squelch((word) =>
-      measureMarks(word, this.detector.baseband, source),
+    this.selector = new BasebandSelector(source);
+    this.search = new WordSearch(
+      source.baseband.startFrame,
+      new LanguageState(new WordHistory(vocabulary)),
     );
+    this.squelch = new Squelch(({ marks }) => measureTone(marks, source));
   }
 
   /** Returns the noise power and the peak power of the last seconds. */
   getLevels(): { noisePower: number; peakPower: number } {
-    return this.detector.levels;
+    return this.selector.detector.levels;
+  }
+
+  /** Returns the carrier's frequency within 1 Hz, or null if none stands out. */
+  getCarrierHz(): number | null {
+    return this.selector.detector.getCarrierHz();
   }
 
   /** Returns the first frame that the search has not read. */
   getDecodedFrame(): number {
-    return this.detector.nextFrame;
+    return this.selector.detector.getNextFrame();
   }
 
   /** Returns the end of the last mark, whether or not it is Morse. */
@@ -91,7 +102,7 @@ export class BasebandDecoder {
 
   /** Returns the running log odds, in nats, that the keying is Morse. */
   getMorseLogOdds(): number {
-    return this.squelch.getScore();
+    return this.squelch.getLogOdds();
   }
 
   /** Decodes up to `maxBlockCount` blocks, and returns the words committed. */
@@ -99,85 +110,95 @@ export class BasebandDecoder {
     settings: BasebandDecoderSettings,
     maxBlockCount: number,
   ): ChannelWord[] {
-    if (settings.searchesForRoom) this.roomTracker.update();
-    this.cancelEcho(maxBlockCount);
-
-    const { detector, search, squelch } = this;
-    detector.manualThreshold = settings.manualThreshold;
-    search.setBeamWidth(DEFAULT_BEAM_WIDTH * settings.searchEffort);
-    search.extraDelayFrames =
-      settings.searchesForRoom && this.roomTracker.isUndecided()
-        ? ROOM_WAIT_FRAMES
-        : 0;
-    const words: SearchWord[] = [];
-    for (let count = 0; count < maxBlockCount && detector.hasBlock(); count++) {
-      words.push(
-        ...squelch.filterWords(search.process(detector.detectBlock())),
-      );
-    }
-    this.provisionalWords = squelch
-      .previewWords(search.getProvisionalWords())
+    const words = this.decodeBlocks(settings, maxBlockCount, false);
+    this.provisionalWords = this.squelch
+      .previewWords(this.search.getProvisionalWords(), this.getSilentFrames())
       .map((word) => this.describeWord(word));
-    if (words.length > 0) this.vocabulary.language = search.committedLanguage;
-    return words.map((word) => this.describeWord(word));
+    return words;
   }
 
   /** Commits everything but the baseband's last LOOKAHEAD_FRAMES. */
   flush(settings: BasebandDecoderSettings): ChannelWord[] {
-    const words = [
-      ...this.advance(settings, Infinity),
-      ...this.squelch
-        .filterWords(this.search.flush())
-        .map((word) => this.describeWord(word)),
-    ];
-    this.squelch.dropHeldWords();
     this.provisionalWords = [];
+    return [
+      ...this.decodeBlocks(settings, Infinity, true),
+      ...this.acceptWords(
+        this.squelch.filterWords(this.search.flush(), Infinity),
+      ),
+    ];
+  }
+
+  private decodeBlocks(
+    settings: BasebandDecoderSettings,
+    maxBlockCount: number,
+    isFinal: boolean,
+  ): ChannelWord[] {
+    const { selector, search, squelch } = this;
+    this.vocabulary.alphabet = settings.alphabet;
+    search.setBeamWidth(DEFAULT_BEAM_WIDTH * settings.searchEffort);
+    selector.update(settings.searchesForRoom, maxBlockCount);
+
+    const words: ChannelWord[] = [];
+    let frameBudget = maxBlockCount * FRAMES_PER_BLOCK;
+    while (frameBudget > 0 && selector.detector.hasBlock(isFinal)) {
+      const startFrame = this.getDecodedFrame();
+      search.advance(selector.detector.detectBlock(settings.manualThreshold));
+      frameBudget -= this.getDecodedFrame() - startFrame;
+
+      const rereadFrame = selector.switchBaseband(
+        search.getWpm(),
+        this.copiedFrame,
+      );
+      if (rereadFrame !== null) {
+        const earlierWords = search
+          .getProvisionalWords()
+          .filter(({ endFrame }) => endFrame < rereadFrame);
+        squelch.rewind(rereadFrame);
+        words.push(...this.acceptWords(squelch.filterWords(earlierWords, 0)));
+        search.restart(rereadFrame);
+        selector.update(settings.searchesForRoom, maxBlockCount);
+      } else if (!selector.isUndecided()) {
+        const passed = squelch.filterWords(
+          search.commitWords(),
+          this.getSilentFrames(),
+        );
+        words.push(...this.acceptWords(passed));
+      }
+    }
     return words;
   }
 
-  private describeWord(word: SearchWord): ChannelWord {
-    const { peakPower, noisePower } = this.detector.levels;
+  private getSilentFrames(): number {
+    return this.getDecodedFrame() - this.getLastMarkFrame();
+  }
+
+  private acceptWords(words: readonly PassedWord[]): ChannelWord[] {
+    for (const { characters, endFrame } of words) {
+      this.copiedFrame = endFrame + MARK_TAIL_FRAMES;
+      if (
+        characters.every(({ confidence }) => confidence > MIN_SHARED_CONFIDENCE)
+      ) {
+        this.vocabulary.addCertainWord(
+          characters.map(({ symbol }) => symbol).join(''),
+        );
+      }
+    }
+    return words.map((word) => this.describeWord(word));
+  }
+
+  private describeWord(word: PassedWord): ChannelWord {
+    const { markPower, gapPower } = word.tone;
+    const frameSnr = Math.max(markPower / gapPower - 1, MIN_FRAME_SNR);
     return {
       characters: word.characters,
-      marks: word.marks.map((mark) => [mark.startFrame, mark.endFrame]),
+      marks: word.marks,
       startFrame: word.startFrame,
       endFrame: word.endFrame,
       wpm: word.wpm,
+      toneHz: this.getCarrierHz() ?? this.source.getToneHz(),
       wordGapFrames: word.wordGapFrames,
-      markPower: peakPower,
-      snrDb:
-        10 *
-        Math.log10(
-          ((1 + peakPower / noisePower) * FRAMES_PER_SECOND) / SNR_BANDWIDTH_HZ,
-        ),
+      markPower,
+      snrDb: 10 * Math.log10(frameSnr * SNR_BANDWIDTH_RATIO),
     };
-  }
-
-  private cancelEcho(maxBlockCount: number): void {
-    const { baseband } = this.source;
-    const { room } = this.roomTracker;
-    if ((room === null) !== (this.canceller === null)) {
-      // Read everything after the last committed word again.
-      const frame = Math.max(
-        this.search.committedFrame,
-        baseband.endFrame - MAX_REREAD_FRAMES,
-      );
-      const startFrame = Math.ceil(frame / FRAMES_PER_BLOCK) * FRAMES_PER_BLOCK;
-      this.canceller = room && new EchoCanceller(baseband, startFrame);
-      this.detector = this.createDetector(startFrame);
-      this.search.restart(startFrame);
-    }
-    if (!room) return;
-    this.canceller?.update(room, maxBlockCount);
-    this.detector.minNoisePower = RESIDUAL_POWER / room.gain ** 2;
-  }
-
-  private createDetector(startFrame: number): KeyDetector {
-    const { canceller, source } = this;
-    return new KeyDetector(
-      canceller?.output ?? source.baseband,
-      startFrame,
-      (frame) => source.measureBurstPower(frame),
-    );
   }
 }

@@ -4,11 +4,14 @@ import type { FrameRange } from './frames';
 /** What a BasebandDecoder reads of its channel. */
 export interface BasebandSource {
   /**
-   * The tone mixed down to 0 Hz with a continuous phase, one sample a frame. A
-   * sine of amplitude A has magnitude A, and the noise of adjacent samples is
-   * uncorrelated. The owner extends it before each call to `advance`.
+   * The output of a complex band-pass filter on the tone, one sample a frame. A
+   * sine of amplitude A has magnitude A and keeps its own phase, however the
+   * filter is tuned. The noise of adjacent samples is uncorrelated. The owner
+   * extends it before each call to `advance`.
    */
   readonly baseband: Baseband;
+  /** Returns the centre of that filter. */
+  getToneHz(): number;
   /**
    * Extends `output` to the end of `baseband`, with WIDE_SAMPLES_PER_FRAME
    * samples a frame from a filter that many times wider. Its sample n is

@@ -81,7 +81,8 @@ export function trainWordPairs(overs: string[][]) {
   const successors: Record<string, string> = {};
   const callsignRatios: Record<string, number> = {};
   for (const [wordClass, words] of Object.entries(followers)) {
-    if (words.length < MIN_PREDECESSOR_COUNT) continue;
+    // Any click reads as E, so E must not predict another.
+    if (words.length < MIN_PREDECESSOR_COUNT || wordClass === 'E') continue;
     const counts = countWords(words.filter((word) => !isCallsign(word)));
     successors[wordClass] = formatWeightedWords(
       [...counts].filter(([, count]) => count >= MIN_PAIR_COUNT),

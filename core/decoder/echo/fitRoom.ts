@@ -25,6 +25,8 @@ export const GOOD_MISFIT = 0.055;
 
 /** The key is down about half the time, so this quantile lies within the marks. */
 const MARK_QUANTILE = 0.85;
+/** With wide spacing it does not, and the peak bounds the marks' power instead. */
+const MIN_MARK_TO_PEAK = 0.15;
 /**
  * The first guess is the signal as heard; a gain below 1 keeps echo out of its
  * marks.
@@ -43,10 +45,12 @@ const MARK_COST = 12;
 
 /** Returns the gain that brings the marks of `signal` to unit amplitude. */
 export function computeUnitGain(signal: ComplexArray): number {
-  return (
-    1 /
-    Math.sqrt(computeQuantile(computePowers(signal), MARK_QUANTILE) + MIN_POWER)
+  const powers = computePowers(signal);
+  const markPower = Math.max(
+    computeQuantile(powers, MARK_QUANTILE),
+    MIN_MARK_TO_PEAK * Math.max(...powers),
   );
+  return 1 / Math.sqrt(markPower + MIN_POWER);
 }
 
 /**

@@ -3,7 +3,7 @@ import {
   computePowers,
   rotateComplex,
 } from '@/core/dsp/complexArray';
-import { computeSum } from '@/core/dsp/statistics';
+import { computeMean, computeSum } from '@/core/dsp/statistics';
 
 import { estimatePhaseStep } from './estimatePhaseStep';
 import { type Carrier, fitMarks, type MarkFit } from './fitMarks';
@@ -39,6 +39,13 @@ const KEEP_MISFIT_RATIO = 0.4;
 const MIN_COST_GAIN = 0.6;
 const MIN_MARK_COUNT = 3;
 
+/** A mark has no tail if, after its falling edge, this many frames are 23 dB below it. */
+const EDGE_FRAMES = 3;
+const TAIL_FRAMES = 4;
+const MAX_DRY_TAIL_RATIO = 0.005;
+/** Weaker frames, relative to the peak, are no marks. */
+const MIN_MARK_POWER_RATIO = 0.03;
+
 /**
  * Returns the room that explains `window`, or null if there is no echo or it
  * cannot be resolved. Yields after each iteration of the fit.
@@ -47,6 +54,7 @@ export function* identifyRoom(
   window: ComplexArray,
   knownRoom: Room | null,
 ): Generator<void, Room | null> {
+  if (!knownRoom && hasAbruptDecay(window)) return null;
   const gain = computeUnitGain(window);
   const heard = rotateComplex(window, 0, gain);
   const phaseStep = estimatePhaseStep(heard);
@@ -81,8 +89,23 @@ export function* identifyRoom(
   ) {
     return knownRoom;
   }
-  if (!isConvincing(best.marks, heard, directFit)) return null;
+  if (!isSignificantFit(best.marks, heard, directFit)) return null;
   return { response: best.response, gain, carrier: best.marks.carrier };
+}
+
+/** A room gives every mark the same tail, so one mark without a tail rules it out. */
+function hasAbruptDecay(window: ComplexArray): boolean {
+  const powers = computePowers(window);
+  const minMarkPower = MIN_MARK_POWER_RATIO * Math.max(...powers);
+  return powers.some((power, index) => {
+    if (power < minMarkPower) return false;
+    const start = index + EDGE_FRAMES;
+    const tail = powers.subarray(start, start + TAIL_FRAMES);
+    return (
+      tail.length === TAIL_FRAMES &&
+      computeMean(tail) < MAX_DRY_TAIL_RATIO * power
+    );
+  });
 }
 
 /** The frames before the onset hold only noise. */
@@ -95,7 +118,7 @@ function estimateNoiseMisfit(heard: ComplexArray): number {
   );
 }
 
-function isConvincing(
+function isSignificantFit(
   marks: MarkFit,
   heard: ComplexArray,
   directFit: MarkFit,

@@ -1,87 +1,84 @@
-import { HISTORY_MASK, MIN_POWER } from '@/core/decoder/frames';
+import { HISTORY_MASK } from '@/core/decoder/frames';
 
 import { Baseband } from './Baseband';
+import { CarrierLineFinder } from './CarrierLineFinder';
+import { BLOCK_SAMPLES } from './KeyEvidence';
+import { PhaseStepMeter } from './PhaseStepMeter';
 
-/** Each lag, in frames, halves the error that the one before it leaves. */
-const LAGS = [1, 2, 4, 8, 16, 32];
-/** Averages for two seconds: long enough at -12 dB, short enough for drift. */
-const CORRELATION_DECAY = 0.995;
-/**
- * Frames count by their power up to this many times the recent mean, so that
- * marks outweigh a carrier in the gaps.
- */
-const MEAN_POWER_WEIGHT = 4;
-const MEAN_POWER_RATE = 0.03;
+/** The phase step is used if the line is further off: 3 Hz. */
+const MAX_LINE_ERROR = 0.03;
+/** The line is fitted to input up to this far beyond the output, where there is any. */
+const LINE_LOOKAHEAD_SAMPLES = 250;
 
 const FULL_TURN = 2 * Math.PI;
 
 /**
- * Measures the carrier's frequency from the baseband's autocorrelation, to a
- * fraction of a hertz, and removes the rotation that it causes.
+ * Removes the carrier's rotation from a baseband. The frequency of a strong
+ * carrier is the phase step between adjacent samples, which follows any change at
+ * once. That of a weak one is a line through seconds of spectrogram.
  */
 export class CarrierTracker {
-  /** The input with its carrier standing still. */
+  /** The input with its carrier at 0 Hz. */
   readonly output: Baseband;
-  private readonly realSums = new Float64Array(LAGS.length);
-  private readonly imaginarySums = new Float64Array(LAGS.length);
+  /** Cycles per sample at the end of the output; null if no carrier stands out. */
+  frequency: number | null = null;
+  private readonly lineFinder: CarrierLineFinder;
   private phase = 0;
-  private meanPower = 0;
+  private readonly phaseStepMeter: PhaseStepMeter;
 
   constructor(
     private readonly input: Baseband,
-    startFrame: number,
+    startSample: number,
+    private readonly getCenterFrequency: () => number,
   ) {
-    this.output = new Baseband(startFrame);
+    this.output = new Baseband(startSample);
+    this.phaseStepMeter = new PhaseStepMeter(input, startSample);
+    this.lineFinder = new CarrierLineFinder(
+      input,
+      startSample,
+      getCenterFrequency(),
+    );
   }
 
-  /** Extends `output` to the end of the input. */
-  update(): void {
-    const { output } = this;
-    const { real, imaginary, endFrame } = this.input;
-    for (let frame = output.endFrame; frame < endFrame; frame++) {
-      this.correlateFrame(frame);
-    }
-    const phaseStep = this.estimatePhaseStep();
-    while (output.endFrame < endFrame) {
-      const index = output.endFrame & HISTORY_MASK;
-      this.phase = (this.phase + phaseStep) % FULL_TURN;
-      const cosine = Math.cos(this.phase);
-      const sine = Math.sin(this.phase);
-      output.append(
-        real[index] * cosine + imaginary[index] * sine,
-        imaginary[index] * cosine - real[index] * sine,
-      );
-    }
-  }
-
-  private correlateFrame(frame: number): void {
-    const { realSums, imaginarySums } = this;
-    const { real, imaginary, power } = this.input;
-    const now = frame & HISTORY_MASK;
-    this.meanPower += MEAN_POWER_RATE * (power[now] - this.meanPower);
-    for (let index = 0; index < LAGS.length; index++) {
-      const then = (frame - LAGS[index]) & HISTORY_MASK;
-      // Normalised, so that a static crash or a stronger station leaves no trace.
-      const weight =
-        1 /
-        (power[now] +
-          power[then] +
-          MEAN_POWER_WEIGHT * this.meanPower +
-          MIN_POWER);
-      realSums[index] =
-        CORRELATION_DECAY * realSums[index] +
-        weight * (real[now] * real[then] + imaginary[now] * imaginary[then]);
-      imaginarySums[index] =
-        CORRELATION_DECAY * imaginarySums[index] +
-        weight * (imaginary[now] * real[then] - real[now] * imaginary[then]);
+  /** Extends `output` to `endSample`, a block at a time. */
+  update(endSample: number): void {
+    const { input, output } = this;
+    while (output.endFrame < endSample) {
+      const blockEnd = Math.min(endSample, output.endFrame + BLOCK_SAMPLES);
+      const phaseStep = FULL_TURN * this.estimateFrequency(blockEnd);
+      while (output.endFrame < blockEnd) {
+        const index = output.endFrame & HISTORY_MASK;
+        this.phase = (this.phase + phaseStep) % FULL_TURN;
+        const cosine = Math.cos(this.phase);
+        const sine = Math.sin(this.phase);
+        output.append(
+          input.real[index] * cosine + input.imaginary[index] * sine,
+          input.imaginary[index] * cosine - input.real[index] * sine,
+        );
+      }
     }
   }
 
-  private estimatePhaseStep(): number {
-    return LAGS.reduce((phaseStep, lag, index) => {
-      const phase = Math.atan2(this.imaginarySums[index], this.realSums[index]);
-      const turns = (phase - phaseStep * lag) / FULL_TURN;
-      return phaseStep + (FULL_TURN * (turns - Math.round(turns))) / lag;
-    }, 0);
+  private estimateFrequency(blockEnd: number): number {
+    const { input, lineFinder, phaseStepMeter } = this;
+    const centerFrequency = this.getCenterFrequency();
+    lineFinder.update(
+      Math.min(input.endFrame, blockEnd + LINE_LOOKAHEAD_SAMPLES),
+      centerFrequency,
+    );
+    const { line } = lineFinder;
+    let frequency =
+      line.frequency +
+      line.drift * (blockEnd - BLOCK_SAMPLES / 2 - line.centerSample);
+
+    phaseStepMeter.update(blockEnd);
+    const isStrong = phaseStepMeter.isStrong();
+    if (isStrong) {
+      const offset = phaseStepMeter.getPhaseStep() - centerFrequency;
+      const measured = centerFrequency + offset - Math.round(offset);
+      if (Math.abs(measured - frequency) > MAX_LINE_ERROR) frequency = measured;
+    }
+    this.frequency = isStrong || line.isSignificant ? frequency : null;
+    return frequency;
   }
 }

@@ -1,155 +1,200 @@
-import { FRAMES_PER_BLOCK, HISTORY_MASK } from '@/core/decoder/frames';
+import type { BasebandSource } from '@/core/decoder/BasebandSource';
+import { FRAMES_PER_SECOND, HISTORY_MASK } from '@/core/decoder/frames';
+import { clamp } from '@/core/dsp/statistics';
 
 import type { Baseband } from './Baseband';
 import { CarrierTracker } from './CarrierTracker';
-import type { KeyEvidence } from './KeyEvidence';
+import { EDGE_RADIUS_SAMPLES, EdgeFinder } from './EdgeFinder';
+import { BLOCK_SAMPLES, type KeyEvidence } from './KeyEvidence';
 import { KeySmoother } from './KeySmoother';
 import {
   computeLikelihoods,
   computeManualLikelihoods,
-  createFrameLikelihoods,
-  type Observation,
+  type SampleLikelihoods,
 } from './likelihoods';
-import { type BurstMeter, type Levels, NoiseEstimator } from './NoiseEstimator';
+import { type Levels, NO_LEVELS, NoiseEstimator } from './NoiseEstimator';
 import { PhaseReference, type PhaseReferenceOptions } from './PhaseReference';
+import { PhaseStepMeter } from './PhaseStepMeter';
 
 /** Spans several marks. */
 const COHERENT_REFERENCE: PhaseReferenceOptions = {
-  decay: 0.96,
+  decay: 0.968,
+  lookaheadSamples: 60,
   concentrationGain: 1.5,
   maxConcentration: 60,
 };
 /** Spans part of one mark. */
 const LOCAL_REFERENCE: PhaseReferenceOptions = {
   decay: 0.6,
+  lookaheadSamples: 6,
   concentrationGain: 0.6,
   maxConcentration: 8,
 };
 
-/** Frames after a block that its phase reference and noise estimate look at. */
-const REFERENCE_LOOKAHEAD_FRAMES = 20;
-/** Frames after a block that must exist before it is detected. */
-export const LOOKAHEAD_FRAMES = FRAMES_PER_BLOCK + REFERENCE_LOOKAHEAD_FRAMES;
+/** Samples after a block that must exist before it is detected... */
+const LOOKAHEAD_SAMPLES = 30;
+/** ...and the same for a weak signal, whose carrier takes longer to measure. */
+const WEAK_LOOKAHEAD_SAMPLES = 200;
+/** A signal counts as strong for this long after its last strong mark. */
+const STRONG_HOLD_SAMPLES = 100;
+
+/** Input that must follow a sample before `detectBlock` has reported on it. */
+export const DETECTOR_DELAY_SAMPLES =
+  LOOKAHEAD_SAMPLES + BLOCK_SAMPLES + EDGE_RADIUS_SAMPLES;
 
 /** The local noise estimate varies by this much in steady noise. */
 const LOCAL_NOISE_MARGIN = 1.3;
 /** Keeps the product of a block's likelihoods from underflowing. */
 const MAX_NORMALIZED_POWER = 1e5;
-/** Decay per frame of echo power: a reverberation time of 0.5 s. */
+/** Decay per sample of echo power: a reverberation time of 0.5 s. */
 const ECHO_DECAY = 0.76;
 
 /** Turns a baseband into evidence about the key, a block at a time. */
 export class KeyDetector {
-  /** First frame of the next block. */
-  nextFrame: number;
-  levels: Levels = {
-    noisePower: 0,
-    localNoisePower: 0,
-    steadyPower: 0,
-    peakPower: 0,
-    localPeakPower: 0,
-  };
-  /** Amplitude at which evidence turns from gap to mark; null for automatic. */
-  manualThreshold: number | null = null;
+  levels: Levels = NO_LEVELS;
   /** Noise that the input is known to hold, whatever is measured. */
   minNoisePower = 0;
+  private nextSample: number;
+  private lastStrongSample = -Infinity;
+  private precedingPower = 0;
+  /** Runs at the end of the input, ahead of the carrier tracker. */
+  private readonly strengthMeter: PhaseStepMeter;
   private readonly carrierTracker: CarrierTracker;
-  readonly baseband: Baseband;
   private readonly noiseEstimator: NoiseEstimator;
   private readonly coherentReference: PhaseReference;
   private readonly localReference: PhaseReference;
   private readonly smoother = new KeySmoother();
-  /** Likelihoods of two blocks: the one to detect and its lookahead. */
-  private readonly frames = Array.from(
-    { length: 2 * FRAMES_PER_BLOCK },
-    createFrameLikelihoods,
-  );
-  private precedingPower = 0;
+  private readonly edgeFinder: EdgeFinder;
 
   constructor(
+    private readonly source: Pick<
+      BasebandSource,
+      'getToneHz' | 'measureBurstPower'
+    >,
     private readonly input: Baseband,
-    startFrame: number,
-    private readonly measureBurstPower: BurstMeter,
+    startFrame = input.startFrame,
+    private readonly samplesPerFrame = 1,
   ) {
-    this.carrierTracker = new CarrierTracker(input, startFrame);
-    const baseband = this.carrierTracker.output;
-    this.baseband = baseband;
-    this.nextFrame = startFrame;
-    this.noiseEstimator = new NoiseEstimator(baseband, measureBurstPower);
-    this.coherentReference = new PhaseReference(baseband, COHERENT_REFERENCE);
-    this.localReference = new PhaseReference(baseband, LOCAL_REFERENCE);
-  }
-
-  hasBlock(): boolean {
-    return (
-      this.nextFrame + FRAMES_PER_BLOCK + LOOKAHEAD_FRAMES <=
-      this.input.endFrame
+    const startSample = startFrame * samplesPerFrame;
+    this.nextSample = startSample;
+    this.strengthMeter = new PhaseStepMeter(input, startSample);
+    this.carrierTracker = new CarrierTracker(
+      input,
+      startSample,
+      () => source.getToneHz() / (FRAMES_PER_SECOND * samplesPerFrame),
     );
-  }
-
-  detectBlock(): KeyEvidence[] {
-    this.carrierTracker.update();
-    if (this.nextFrame === this.baseband.startFrame) this.observeBlock();
-    this.nextFrame += FRAMES_PER_BLOCK;
-    this.observeBlock();
-    return this.smoother.smoothBlock(this.frames);
-  }
-
-  /** Replaces the older block of `frames` with the block at `nextFrame`. */
-  private observeBlock(): void {
-    const { nextFrame, manualThreshold } = this;
-    this.levels = this.noiseEstimator.measureLevels(
-      nextFrame + LOOKAHEAD_FRAMES,
+    const { output } = this.carrierTracker;
+    this.noiseEstimator = new NoiseEstimator(output, (sample) =>
+      this.measureBurstPower(sample),
     );
-    const observations = this.createObservations();
-    const block = this.frames.splice(0, FRAMES_PER_BLOCK);
+    this.coherentReference = new PhaseReference(output, COHERENT_REFERENCE);
+    this.localReference = new PhaseReference(output, LOCAL_REFERENCE);
+    this.edgeFinder = new EdgeFinder(startSample, samplesPerFrame);
+  }
+
+  /** Returns the first frame of the next block. */
+  getNextFrame(): number {
+    return this.nextSample / this.samplesPerFrame;
+  }
+
+  /** Returns null if no carrier stands out. */
+  getCarrierHz(): number | null {
+    const { frequency } = this.carrierTracker;
+    return frequency && frequency * FRAMES_PER_SECOND * this.samplesPerFrame;
+  }
+
+  /** With `isFinal`, a weak signal's block does not wait for its longer lookahead. */
+  hasBlock(isFinal: boolean): boolean {
+    const { strengthMeter } = this;
+    const endSample = this.input.endFrame;
+    while (strengthMeter.endSample + BLOCK_SAMPLES <= endSample) {
+      strengthMeter.update(strengthMeter.endSample + BLOCK_SAMPLES);
+      if (strengthMeter.isStrong())
+        this.lastStrongSample = strengthMeter.endSample;
+    }
+    const isStrong =
+      this.nextSample < this.lastStrongSample + STRONG_HOLD_SAMPLES;
+    const lookahead =
+      isFinal || isStrong ? LOOKAHEAD_SAMPLES : WEAK_LOOKAHEAD_SAMPLES;
+    return this.nextSample + BLOCK_SAMPLES + lookahead <= endSample;
+  }
+
+  /** `manualThreshold` is the amplitude at which evidence turns; null for automatic. */
+  detectBlock(manualThreshold: number | null): KeyEvidence[] {
+    const { carrierTracker } = this;
+    carrierTracker.update(
+      Math.min(
+        this.input.endFrame,
+        this.nextSample +
+          2 * BLOCK_SAMPLES +
+          COHERENT_REFERENCE.lookaheadSamples,
+      ),
+    );
+    if (this.nextSample === carrierTracker.output.startFrame)
+      this.observeBlock(manualThreshold);
+    this.nextSample += BLOCK_SAMPLES;
+    this.observeBlock(manualThreshold);
+    return this.edgeFinder.findEdges(this.smoother.smoothBlock());
+  }
+
+  /** Gives the smoother the likelihoods of the block at `nextSample`. */
+  private observeBlock(manualThreshold: number | null): void {
+    this.levels = this.noiseEstimator.measureLevels(this.nextSample);
+    const block = this.smoother.appendBlock();
+    if (manualThreshold === null) {
+      this.computeBlockLikelihoods(block);
+      return;
+    }
     block.forEach((likelihoods, offset) => {
-      if (manualThreshold === null) {
-        computeLikelihoods(observations[offset], likelihoods);
-      } else {
-        const power = this.baseband.power[(nextFrame + offset) & HISTORY_MASK];
-        computeManualLikelihoods(
-          Math.sqrt(power) / manualThreshold,
-          likelihoods,
-        );
-      }
+      const power = this.input.power[(this.nextSample + offset) & HISTORY_MASK];
+      computeManualLikelihoods(Math.sqrt(power) / manualThreshold, likelihoods);
     });
-    this.frames.push(...block);
   }
 
-  private createObservations(): Observation[] {
-    const { nextFrame: startFrame, levels } = this;
-    const endFrame = startFrame + LOOKAHEAD_FRAMES;
+  private computeBlockLikelihoods(block: readonly SampleLikelihoods[]): void {
+    const { nextSample: startSample, levels } = this;
     const noisePower = Math.max(levels.noisePower, this.minNoisePower);
     const blockNoisePower = Math.max(
       noisePower,
       levels.localNoisePower / LOCAL_NOISE_MARGIN,
     );
-    const normalize = (power: number) =>
-      Math.min(power / noisePower, MAX_NORMALIZED_POWER);
+    const maxPower = MAX_NORMALIZED_POWER * noisePower;
     const localPhases = this.localReference.estimateBlock(
-      startFrame,
-      endFrame,
+      startSample,
       noisePower,
     );
-    return this.coherentReference
-      .estimateBlock(startFrame, endFrame, noisePower)
-      .map((coherentPhase, offset) => {
-        const frame = startFrame + offset;
-        const power = this.baseband.power[frame & HISTORY_MASK];
-        const { precedingPower } = this;
-        this.precedingPower += (1 - ECHO_DECAY) * (power - precedingPower);
-        return {
-          power: normalize(power),
-          noisePower: normalize(
-            Math.max(blockNoisePower, this.measureBurstPower(frame)),
-          ),
-          precedingPower: normalize(precedingPower),
-          steadyPower: normalize(levels.steadyPower),
-          nearbyPeakPower: normalize(levels.localPeakPower),
-          coherentPhase,
+    const coherentPhases = this.coherentReference.estimateBlock(
+      startSample,
+      noisePower,
+    );
+    block.forEach((likelihoods, offset) => {
+      const power = Math.min(
+        this.input.power[(startSample + offset) & HISTORY_MASK],
+        maxPower,
+      );
+      const burstPower = this.measureBurstPower(startSample + offset);
+      computeLikelihoods(
+        {
+          power: power / noisePower,
+          noisePower: clamp(burstPower, blockNoisePower, maxPower) / noisePower,
+          precedingPower: this.precedingPower / noisePower,
+          steadyPower: levels.steadyPower / noisePower,
+          nearbyPeakPower: levels.localPeakPower / noisePower,
+          coherentPhase: coherentPhases[offset],
           localPhase: localPhases[offset],
-        };
-      });
+        },
+        likelihoods,
+      );
+      this.precedingPower += (1 - ECHO_DECAY) * (power - this.precedingPower);
+    });
+  }
+
+  /** Static is broadband, so its power grows with the bandwidth. */
+  private measureBurstPower(sample: number): number {
+    const { samplesPerFrame } = this;
+    return (
+      samplesPerFrame *
+      this.source.measureBurstPower(Math.floor(sample / samplesPerFrame))
+    );
   }
 }

@@ -1,164 +1,186 @@
-import { FRAMES_PER_BLOCK } from '@/core/decoder/frames';
 import { computeSum } from '@/core/dsp/statistics';
 
 import { CHANNEL_STATES } from './channelStates';
-import { EDGE_PRIOR, type KeyEvidence } from './KeyEvidence';
-import type { FrameLikelihoods } from './likelihoods';
+import { BLOCK_SAMPLES, EDGE_PRIOR, type SampleEvidence } from './KeyEvidence';
+import type { SampleLikelihoods, StateLikelihoods } from './likelihoods';
 
-/** Probability per gap frame of a sudden change to any state, or to silence. */
+/** Probability per gap sample of a sudden change to any state, or to silence. */
 const JUMP_PROBABILITY = 0.0005;
-/** Probability per frame that a station starts to send. */
-const START_PROBABILITY = 0.002;
+/** Probability per sample that a station starts to send. */
+const START_PROBABILITY = 0.004;
 
-const STATE_COUNT = CHANNEL_STATES.length;
-const PRIORS = Float64Array.from(CHANNEL_STATES, (state) => state.prior);
-const SILENCE_PRIOR = 1 - computeSum(PRIORS);
-const STEP_PROBABILITIES = Float64Array.from(
-  CHANNEL_STATES,
-  (state) => state.stepProbability,
-);
+const STAY_PRIOR = 1 - EDGE_PRIOR;
+const SILENCE_PRIOR = 1 - computeSum(CHANNEL_STATES.map(({ prior }) => prior));
 
-/** A weight for each channel state with the key up and down, and for silence. */
+/** The running weights of one channel state, with the key up and down. */
 interface StateWeights {
-  up: Float64Array;
-  down: Float64Array;
-  silence: number;
+  readonly prior: number;
+  readonly stepProbability: number;
+  up: number;
+  down: number;
+  laterUp: number;
+  laterDown: number;
 }
 
-const createWeights = (value: number): StateWeights => ({
-  up: new Float64Array(STATE_COUNT).fill(value),
-  down: new Float64Array(STATE_COUNT).fill(value),
-  silence: value,
-});
+/** One state in one sample. Hermes reads linked fields faster than array elements. */
+interface Cell extends StateLikelihoods {
+  readonly weights: StateWeights;
+  /** Likelihood of the later samples, given this state. */
+  laterUp: number;
+  laterDown: number;
+  readonly next: Cell | null;
+}
 
-const UNIFORM_WEIGHTS = createWeights(1);
+interface Column extends SampleLikelihoods {
+  readonly first: Cell | null;
+  laterSilence: number;
+}
+
+function createColumn(stateWeights: readonly StateWeights[]): Column {
+  const first = CHANNEL_STATES.reduceRight<Cell | null>(
+    (next, state, index) => ({
+      state,
+      weights: stateWeights[index],
+      gap: NaN,
+      mark: NaN,
+      edge: NaN,
+      laterUp: NaN,
+      laterDown: NaN,
+      next,
+    }),
+    null,
+  );
+  return { first, silence: NaN, laterSilence: NaN };
+}
 
 /**
  * Forward-backward smoothing in a hidden Markov model of the key and the
  * channel. This is the automatic gain: the level is summed out, never decided.
  */
 export class KeySmoother {
-  private readonly forward: StateWeights = {
-    up: PRIORS.slice(),
-    down: new Float64Array(STATE_COUNT),
-    silence: SILENCE_PRIOR,
-  };
-  /** Likelihood of the later frames, given the state in each frame of the block. */
-  private readonly backward = Array.from({ length: FRAMES_PER_BLOCK }, () =>
-    createWeights(0),
+  private readonly stateWeights = CHANNEL_STATES.map(
+    ({ prior, stepProbability }): StateWeights => ({
+      prior,
+      stepProbability,
+      up: prior,
+      down: Number.MIN_VALUE,
+      laterUp: NaN,
+      laterDown: NaN,
+    }),
+  );
+  private silence = SILENCE_PRIOR;
+  private upTotal = 1 - SILENCE_PRIOR;
+  private downTotal = 0;
+  /** Two blocks: the one to smooth, and its lookahead. */
+  private readonly columns = Array.from({ length: 2 * BLOCK_SAMPLES }, () =>
+    createColumn(this.stateWeights),
   );
 
-  /** `frames` holds the next block, followed by at least one frame of lookahead. */
-  smoothBlock(frames: readonly FrameLikelihoods[]): KeyEvidence[] {
-    let later = UNIFORM_WEIGHTS;
-    for (let offset = frames.length - 1; offset > 0; offset--) {
-      const earlier = this.backward[Math.min(offset, FRAMES_PER_BLOCK) - 1];
-      stepBackward(later, frames[offset], earlier);
-      later = earlier;
+  /** Drops the older block, and returns the new one for the caller to fill. */
+  appendBlock(): readonly SampleLikelihoods[] {
+    const block = this.columns.splice(0, BLOCK_SAMPLES);
+    this.columns.push(...block);
+    return block;
+  }
+
+  /** Returns the evidence of the older block. */
+  smoothBlock(): SampleEvidence[] {
+    const { columns } = this;
+    this.stateWeights.forEach((weights) => {
+      weights.laterUp = 1;
+      weights.laterDown = 1;
+    });
+    columns.reduceRight(stepBackward, 1);
+    return columns
+      .slice(0, BLOCK_SAMPLES)
+      .map((column) => this.stepForward(column));
+  }
+
+  private stepForward(column: Column): SampleEvidence {
+    const scale = 1 / (this.upTotal + this.downTotal + this.silence);
+    const jumps =
+      JUMP_PROBABILITY * this.upTotal + START_PROBABILITY * this.silence;
+    this.silence =
+      scale * (this.silence + jumps * SILENCE_PRIOR) * column.silence;
+
+    const stayScale = scale * STAY_PRIOR;
+    const edgeScale = scale * EDGE_PRIOR;
+    const silence = this.silence * column.laterSilence;
+    let staysUpTotal = silence;
+    let risesTotal = 0;
+    let staysDownTotal = Number.MIN_VALUE;
+    let fallsTotal = 0;
+    let upTotal = 0;
+    let downTotal = 0;
+    let upInflow = 0;
+    let downInflow = 0;
+    for (let cell = column.first; cell; cell = cell.next) {
+      // Fading exchanges weight between adjacent levels.
+      const { weights } = cell;
+      const above = (cell.next ?? cell).weights;
+      const upOutflow = weights.stepProbability * (weights.up - above.up);
+      const downOutflow = weights.stepProbability * (weights.down - above.down);
+      const wasUp = weights.up + upInflow - upOutflow + jumps * weights.prior;
+      const wasDown = weights.down + downInflow - downOutflow;
+      upInflow = upOutflow;
+      downInflow = downOutflow;
+
+      const moves = edgeScale * cell.edge;
+      const staysUp = wasUp * stayScale * cell.gap;
+      const staysDown = wasDown * stayScale * cell.mark;
+      const rises = wasUp * moves;
+      const falls = wasDown * moves;
+      upTotal += weights.up = staysUp + falls;
+      downTotal += weights.down = staysDown + rises;
+
+      const { laterUp, laterDown } = cell;
+      staysUpTotal += staysUp * laterUp;
+      fallsTotal += falls * laterUp;
+      staysDownTotal += staysDown * laterDown;
+      risesTotal += rises * laterDown;
     }
-    return this.backward.map((weights, offset) =>
-      stepForward(this.forward, frames[offset], weights),
-    );
+    this.upTotal = upTotal;
+    this.downTotal = downTotal;
+    return {
+      rise: risesTotal / (risesTotal + staysUpTotal),
+      fall: fallsTotal / (fallsTotal + staysDownTotal),
+      silence: silence / (risesTotal + staysUpTotal),
+    };
   }
 }
 
-/** Fading: exchanges weight between adjacent levels. Its own transpose. */
-function diffuseLevels({ up, down }: StateWeights): void {
-  let upInflow = 0;
-  let downInflow = 0;
-  let upWeight = up[0];
-  let downWeight = down[0];
-  const lastState = STATE_COUNT - 1;
-  for (let state = 0; state < lastState; state++) {
-    const probability = STEP_PROBABILITIES[state];
-    const nextUpWeight = up[state + 1];
-    const nextDownWeight = down[state + 1];
-    const upOutflow = probability * (upWeight - nextUpWeight);
-    const downOutflow = probability * (downWeight - nextDownWeight);
-    up[state] = upWeight + upInflow - upOutflow;
-    down[state] = downWeight + downInflow - downOutflow;
-    upInflow = upOutflow;
-    downInflow = downOutflow;
-    upWeight = nextUpWeight;
-    downWeight = nextDownWeight;
-  }
-  up[lastState] += upInflow;
-  down[lastState] += downInflow;
-}
-
-/** `earlier` may be the same object as `later`. */
-function stepBackward(
-  later: StateWeights,
-  frame: FrameLikelihoods,
-  earlier: StateWeights,
-): void {
-  const { gap, mark, edge } = frame;
-  const { up: laterUp, down: laterDown } = later;
-  const { up, down } = earlier;
-  const silence = frame.silence * later.silence;
+/** Moves the backward weights to before `column`, and returns that of silence. */
+function stepBackward(laterSilence: number, column: Column): number {
+  column.laterSilence = laterSilence;
+  const silence = column.silence * laterSilence;
   let afterJump = SILENCE_PRIOR * silence;
-  for (let state = 0; state < STATE_COUNT; state++) {
-    const upWeight = laterUp[state];
-    const downWeight = laterDown[state];
-    const moves = EDGE_PRIOR * edge[state];
-    const fromUp =
-      (1 - EDGE_PRIOR) * gap[state] * upWeight + moves * downWeight;
-    up[state] = fromUp;
-    down[state] =
-      (1 - EDGE_PRIOR) * mark[state] * downWeight + moves * upWeight;
-    afterJump += PRIORS[state] * fromUp;
+  let below: StateWeights | null = null;
+  let belowUp = 0;
+  let belowDown = 0;
+  for (let cell = column.first; cell; cell = cell.next) {
+    const { weights } = cell;
+    const laterUp = (cell.laterUp = weights.laterUp);
+    const laterDown = (cell.laterDown = weights.laterDown);
+    const moves = EDGE_PRIOR * cell.edge;
+    const up = STAY_PRIOR * cell.gap * laterUp + moves * laterDown;
+    const down = STAY_PRIOR * cell.mark * laterDown + moves * laterUp;
+    afterJump += weights.prior * up;
+    weights.laterUp = up;
+    weights.laterDown = down;
+    if (below) {
+      const upFlow = below.stepProbability * (belowUp - up);
+      const downFlow = below.stepProbability * (belowDown - down);
+      below.laterUp -= upFlow;
+      below.laterDown -= downFlow;
+      weights.laterUp += upFlow;
+      weights.laterDown += downFlow;
+    }
+    below = weights;
+    belowUp = up;
+    belowDown = down;
   }
-  diffuseLevels(earlier);
   const jumps = JUMP_PROBABILITY * afterJump;
-  for (let state = 0; state < STATE_COUNT; state++) up[state] += jumps;
-  earlier.silence = silence + START_PROBABILITY * afterJump;
-}
-
-/** Advances `weights` over `frame`, in place. */
-function stepForward(
-  weights: StateWeights,
-  frame: FrameLikelihoods,
-  later: StateWeights,
-): KeyEvidence {
-  const { gap, mark, edge } = frame;
-  const { up: laterUp, down: laterDown } = later;
-  const { up, down } = weights;
-  let upTotal = 0;
-  let downTotal = 0;
-  for (let state = 0; state < STATE_COUNT; state++) {
-    upTotal += up[state];
-    downTotal += down[state];
-  }
-  const scale = 1 / (upTotal + downTotal + weights.silence);
-  const jumps =
-    JUMP_PROBABILITY * upTotal + START_PROBABILITY * weights.silence;
-  diffuseLevels(weights);
-  weights.silence =
-    scale * (weights.silence + jumps * SILENCE_PRIOR) * frame.silence;
-
-  let staysUpTotal = weights.silence * later.silence;
-  let risesTotal = 0;
-  let staysDownTotal = Number.MIN_VALUE;
-  let fallsTotal = 0;
-  for (let state = 0; state < STATE_COUNT; state++) {
-    const wasUp = scale * (up[state] + jumps * PRIORS[state]);
-    const wasDown = scale * down[state];
-    const moves = EDGE_PRIOR * edge[state];
-    const staysUp = wasUp * (1 - EDGE_PRIOR) * gap[state];
-    const staysDown = wasDown * (1 - EDGE_PRIOR) * mark[state];
-    const rises = wasUp * moves;
-    const falls = wasDown * moves;
-    up[state] = staysUp + falls;
-    down[state] = staysDown + rises;
-    const upWeight = laterUp[state];
-    const downWeight = laterDown[state];
-    staysUpTotal += staysUp * upWeight;
-    fallsTotal += falls * upWeight;
-    staysDownTotal += staysDown * downWeight;
-    risesTotal += rises * downWeight;
-  }
-  return {
-    rise: risesTotal / (risesTotal + staysUpTotal),
-    fall: fallsTotal / (fallsTotal + staysDownTotal),
-  };
+  for (let cell = column.first; cell; cell = cell.next)
+    cell.weights.laterUp += jumps;
+  return silence + START_PROBABILITY * afterJump;
 }

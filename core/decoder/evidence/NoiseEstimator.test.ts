@@ -6,7 +6,7 @@ const KEY = keyFrames({ text: '0000 5555 0000', wpm: 40 });
 
 function measureLevels(amplitude, noisePower, burstPower = 0) {
   const baseband = createBaseband(
-    KEY.map((key) => key * amplitude),
+    KEY.slice(0, 340).map((key) => key * amplitude),
     { noisePower },
   );
   return new NoiseEstimator(baseband, () => burstPower).measureLevels(300);

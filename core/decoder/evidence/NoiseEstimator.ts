@@ -1,14 +1,11 @@
-import {
-  FRAMES_PER_BLOCK,
-  HISTORY_MASK,
-  MIN_POWER,
-} from '@/core/decoder/frames';
-import { computeQuantile } from '@/core/dsp/statistics';
+import { HISTORY_MASK, MIN_POWER } from '@/core/decoder/frames';
+import { clamp, computeQuantile } from '@/core/dsp/statistics';
 
 import type { Baseband } from './Baseband';
+import { BLOCK_SAMPLES } from './KeyEvidence';
 
-/** Returns the power of broadband static in one frame. */
-export type BurstMeter = (frame: number) => number;
+/** Returns the power of broadband static in one sample. */
+export type BurstMeter = (sample: number) => number;
 
 export interface Levels {
   /** Noise power over the last seconds. */
@@ -21,16 +18,29 @@ export interface Levels {
   localPeakPower: number;
 }
 
-/** Medians over 2.5 s and over 0.5 s. */
-const LONG_WINDOW_BLOCKS = 25;
-const LOCAL_WINDOW_BLOCKS = 5;
+export const NO_LEVELS: Levels = {
+  noisePower: 0,
+  localNoisePower: 0,
+  steadyPower: 0,
+  peakPower: 0,
+  localPeakPower: 0,
+};
+
+/** Medians over 5 s, and over this many blocks on each side of the current one. */
+const LONG_WINDOW_BLOCKS = 50;
+const MEDIUM_RADIUS_BLOCKS = 6;
+const LOCAL_RADIUS_BLOCKS = 2;
+/** A medium-term median that differs from the long one by more is a change of gain. */
+const MAX_CHANCE_RATIO = 1.4;
+/** Per block: a reply 30 dB weaker is audible after about a second. */
+const PEAK_DECAY = 0.8;
 /**
- * 2 in gaps; less in marks, where the adjacent frames' noise adds to the
+ * 2 in gaps; less in marks, where the adjacent samples' noise adds to the
  * quadrature.
  */
 const NOISE_TO_QUADRATURE = 1.8;
 /**
- * Noise seldom exceeds this many times a block's two quietest frames;
+ * Noise seldom exceeds this many times a block's two quietest samples;
  * distortion of marks does.
  */
 const MAX_NOISE_TO_TROUGH = 20;
@@ -41,6 +51,8 @@ const MAX_NOISE_TO_TROUGH = 20;
 const STEADY_TONE_MARGIN = 2;
 /** Even slow Morse has a gap in this share of blocks. */
 const GAP_QUANTILE = 0.1;
+/** The input is taken to start after a gap, so a first dah of 2 s is no steady tone. */
+const INITIAL_GAP_BLOCKS = 3;
 /** A peak that is not this far above the static beside it is static too. */
 const MIN_PEAK_TO_BURST = 5;
 /** Whatever lies 27 dB below the peak is clicks, echo or another station. */
@@ -49,42 +61,58 @@ const MAX_PEAK_TO_NOISE = 500;
 /**
  * Measures noise at the tone itself, so inside any receiver filter, and through
  * marks as well as gaps: keying changes a carrier's amplitude and not its
- * phase, so the component in quadrature with the adjacent frames is noise.
+ * phase, so the component in quadrature with the adjacent samples is noise.
  */
 export class NoiseEstimator {
   private readonly noisePowers: number[] = [];
   private readonly peakPowers: number[] = [];
-  /** Energy of the two quietest adjacent frames of each block. */
-  private readonly troughPowers: number[] = [];
-  private nextFrame: number;
+  /** Energy of the two quietest adjacent samples of each block. */
+  private readonly troughPowers = new Array<number>(INITIAL_GAP_BLOCKS).fill(0);
+  private peakPower = 0;
+  private nextSample: number;
 
   constructor(
     private readonly baseband: Baseband,
     private readonly measureBurstPower: BurstMeter,
   ) {
-    this.nextFrame = baseband.startFrame;
+    this.nextSample = baseband.startFrame;
   }
 
-  /** Returns the levels of the window that ends at `endFrame`. */
-  measureLevels(endFrame: number): Levels {
+  /** Returns the levels around the block at `startSample`; call once for each block. */
+  measureLevels(startSample: number): Levels {
     const { noisePowers, peakPowers } = this;
-    while (this.nextFrame + FRAMES_PER_BLOCK < endFrame) this.measureBlock();
-    const peakPower = Math.max(...peakPowers);
+    while (this.nextSample + BLOCK_SAMPLES < this.baseband.endFrame)
+      this.measureBlock();
+    const center =
+      peakPowers.length - (this.nextSample - startSample) / BLOCK_SAMPLES;
+    const sliceAround = (values: number[], radius: number) =>
+      values.slice(Math.max(0, center - radius), center + radius + 1);
+
+    const localPeakPower = Math.max(
+      ...sliceAround(peakPowers, LOCAL_RADIUS_BLOCKS),
+    );
+    this.peakPower = Math.max(localPeakPower, PEAK_DECAY * this.peakPower);
     const steadyPower = computeQuantile(this.troughPowers, GAP_QUANTILE) / 2;
+    const mediumNoisePower = computeMedianNoise(
+      sliceAround(noisePowers, MEDIUM_RADIUS_BLOCKS),
+    );
     return {
       steadyPower,
       noisePower: Math.max(
-        computeQuantile(noisePowers, 0.5),
+        clamp(
+          computeMedianNoise(noisePowers),
+          mediumNoisePower / MAX_CHANCE_RATIO,
+          mediumNoisePower * MAX_CHANCE_RATIO,
+        ),
         STEADY_TONE_MARGIN * steadyPower,
-        peakPower / MAX_PEAK_TO_NOISE,
+        this.peakPower / MAX_PEAK_TO_NOISE,
         MIN_POWER,
       ),
-      localNoisePower: computeQuantile(
-        noisePowers.slice(-LOCAL_WINDOW_BLOCKS),
-        0.5,
+      localNoisePower: computeMedianNoise(
+        sliceAround(noisePowers, LOCAL_RADIUS_BLOCKS),
       ),
-      peakPower,
-      localPeakPower: Math.max(...peakPowers.slice(-LOCAL_WINDOW_BLOCKS)),
+      peakPower: this.peakPower,
+      localPeakPower,
     };
   }
 
@@ -93,27 +121,25 @@ export class NoiseEstimator {
     let quadratureSum = 0;
     let troughPower = Infinity;
     let peakPower = 0;
-    let peakFrame = this.nextFrame;
-    for (let count = 0; count < FRAMES_PER_BLOCK; count++) {
-      const frame = this.nextFrame++;
-      const framePower = power[frame & HISTORY_MASK];
-      quadratureSum += measureQuadraturePower(this.baseband, frame);
+    let peakSample = this.nextSample;
+    for (let count = 0; count < BLOCK_SAMPLES; count++) {
+      const sample = this.nextSample++;
+      const samplePower = power[sample & HISTORY_MASK];
+      quadratureSum += measureQuadraturePower(this.baseband, sample);
       troughPower = Math.min(
         troughPower,
-        framePower + power[(frame + 1) & HISTORY_MASK],
+        samplePower + power[(sample + 1) & HISTORY_MASK],
       );
-      if (framePower > peakPower) {
-        peakPower = framePower;
-        peakFrame = frame;
+      if (samplePower > peakPower) {
+        peakPower = samplePower;
+        peakSample = sample;
       }
     }
     const isStatic =
-      peakPower < MIN_PEAK_TO_BURST * this.measureBurstPower(peakFrame);
+      peakPower < MIN_PEAK_TO_BURST * this.measureBurstPower(peakSample);
     appendToWindow(this.peakPowers, isStatic ? 0 : peakPower);
-    // Digital silence says nothing about the noise that follows it.
-    if (peakPower < MIN_POWER) return;
     appendToWindow(this.troughPowers, troughPower);
-    const noisePower = (NOISE_TO_QUADRATURE * quadratureSum) / FRAMES_PER_BLOCK;
+    const noisePower = (NOISE_TO_QUADRATURE * quadratureSum) / BLOCK_SAMPLES;
     appendToWindow(
       this.noisePowers,
       Math.min(noisePower, MAX_NOISE_TO_TROUGH * troughPower),
@@ -123,11 +149,11 @@ export class NoiseEstimator {
 
 function measureQuadraturePower(
   { real, imaginary }: Baseband,
-  frame: number,
+  sample: number,
 ): number {
-  const now = frame & HISTORY_MASK;
-  const before = (frame - 1) & HISTORY_MASK;
-  const after = (frame + 1) & HISTORY_MASK;
+  const now = sample & HISTORY_MASK;
+  const before = (sample - 1) & HISTORY_MASK;
+  const after = (sample + 1) & HISTORY_MASK;
   const axisReal = real[before] + real[after];
   const axisImaginary = imaginary[before] + imaginary[after];
   const cross = imaginary[now] * axisReal - real[now] * axisImaginary;
@@ -139,4 +165,12 @@ function measureQuadraturePower(
 
 function appendToWindow(window: number[], value: number): void {
   if (window.push(value) > LONG_WINDOW_BLOCKS) window.shift();
+}
+
+/** Leaves out digital silence, which says nothing about the noise around it. */
+function computeMedianNoise(powers: readonly number[]): number {
+  return computeQuantile(
+    powers.filter((power) => power > MIN_POWER),
+    0.5,
+  );
 }

@@ -1,64 +1,59 @@
-import {
-  FRAMES_PER_BLOCK,
-  HISTORY_MASK,
-  MIN_POWER,
-} from '@/core/decoder/frames';
+import { HISTORY_MASK, MIN_POWER } from '@/core/decoder/frames';
 import { evaluateScaledBesselI0 } from '@/core/dsp/bessel';
 
 import type { Baseband } from './Baseband';
+import { BLOCK_SAMPLES } from './KeyEvidence';
 
 export interface PhaseReferenceOptions {
-  /** Weight of a frame relative to its neighbour nearer the centre. */
+  /** Weight of a sample relative to its neighbour nearer the centre. */
   decay: number;
+  /** Samples after a block that are included, where they exist. */
+  lookaheadSamples: number;
   /** Von Mises concentration per unit of the sum's signal-to-noise ratio. */
   concentrationGain: number;
   /** How far the phase can be trusted, however strong the signal. */
   maxConcentration: number;
 }
 
-/** What the other frames say about the carrier's phase in one frame. */
+/** What the other samples say about the carrier's phase in one sample. */
 export interface PhasePrior {
   /** Von Mises concentration; 0 when the phase is unknown. */
   concentration: number;
   /** The scaled Bessel function of `concentration`, which every state needs. */
   normalizer: number;
-  /** Cosine of the angle between the frame and the expected phase. */
+  /** Cosine of the angle between the sample and the expected phase. */
   alignment: number;
 }
 
-/** Frames are limited to this power over the noise, so that no crash sets the phase. */
+/** Samples are limited to this power over the noise, so that no crash sets the phase. */
 const LIMITER_POWER = 8;
 
 /**
- * Estimates the carrier's phase in each frame from a two-sided exponential
- * average that leaves that frame out. Gaps only add noise to the average, so
+ * Estimates the carrier's phase in each sample from a two-sided exponential
+ * average that leaves that sample out. Gaps only add noise to the average, so
  * it needs no decision about the keying.
  */
 export class PhaseReference {
   private pastReal = 0;
   private pastImaginary = 0;
-  private readonly futureReal = new Float64Array(FRAMES_PER_BLOCK);
-  private readonly futureImaginary = new Float64Array(FRAMES_PER_BLOCK);
+  private readonly futureReal = new Float64Array(BLOCK_SAMPLES);
+  private readonly futureImaginary = new Float64Array(BLOCK_SAMPLES);
 
   constructor(
     private readonly baseband: Baseband,
     private readonly options: PhaseReferenceOptions,
   ) {}
 
-  /** Returns the priors of the block at `startFrame`, looking ahead to `endFrame`. */
-  estimateBlock(
-    startFrame: number,
-    endFrame: number,
-    noisePower: number,
-  ): PhasePrior[] {
+  /** Returns the priors of the block at `startSample`. */
+  estimateBlock(startSample: number, noisePower: number): PhasePrior[] {
     const { real, imaginary, power } = this.baseband;
     const { decay, concentrationGain, maxConcentration } = this.options;
     const gain = (concentrationGain * (1 - decay * decay)) / 2;
-    this.sumFuture(startFrame, endFrame, noisePower);
+    this.sumFuture(startSample, noisePower);
 
     const priors: PhasePrior[] = [];
-    for (let offset = 0; offset < FRAMES_PER_BLOCK; offset++) {
-      const index = (startFrame + offset) & HISTORY_MASK;
+    for (let offset = 0; offset < BLOCK_SAMPLES; offset++) {
+      const index = (startSample + offset) & HISTORY_MASK;
       const sumReal = this.pastReal + this.futureReal[offset];
       const sumImaginary = this.pastImaginary + this.futureImaginary[offset];
       const sumPower =
@@ -79,21 +74,21 @@ export class PhaseReference {
     return priors;
   }
 
-  private sumFuture(
-    startFrame: number,
-    endFrame: number,
-    noisePower: number,
-  ): void {
+  private sumFuture(startSample: number, noisePower: number): void {
     const { real, imaginary, power } = this.baseband;
-    const { decay } = this.options;
+    const { decay, lookaheadSamples } = this.options;
+    const endSample = Math.min(
+      this.baseband.endFrame,
+      startSample + BLOCK_SAMPLES + lookaheadSamples,
+    );
     let sumReal = 0;
     let sumImaginary = 0;
-    for (let offset = endFrame - startFrame - 1; offset >= 0; offset--) {
-      if (offset < FRAMES_PER_BLOCK) {
+    for (let offset = endSample - startSample - 1; offset >= 0; offset--) {
+      if (offset < BLOCK_SAMPLES) {
         this.futureReal[offset] = sumReal;
         this.futureImaginary[offset] = sumImaginary;
       }
-      const index = (startFrame + offset) & HISTORY_MASK;
+      const index = (startSample + offset) & HISTORY_MASK;
       const weight = computeWeight(power[index], noisePower);
       sumReal = decay * sumReal + weight * real[index];
       sumImaginary = decay * sumImaginary + weight * imaginary[index];

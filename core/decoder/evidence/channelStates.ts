@@ -2,17 +2,17 @@ import { convertDbToAmplitude } from '@/core/dsp/decibels';
 
 /** One way in which the path from the key to the decoder can behave. */
 interface ChannelMode {
-  /** Key-down power over the noise in one frame, lowest and highest level. */
+  /** Key-down power over the noise in one sample, lowest and highest level. */
   minSnrDb: number;
   maxSnrDb: number;
   stepDb: number;
-  /** Probability per frame of moving one level up, and one down. */
+  /** Probability per sample of moving one level up, and one down. */
   stepProbability: number;
   /** Whether the carrier keeps its phase from mark to mark. */
   isCoherent: boolean;
   /** Variance of a mark's amplitude beyond the noise, over its power. */
   ripple: number;
-  /** Share of the preceding frames' power that comes back as echo. */
+  /** Share of the preceding samples' power that comes back as echo. */
   echoRatio: number;
   /** A mark has at least this share of the peak power around it. */
   minPeakShare: number;
@@ -21,14 +21,14 @@ interface ChannelMode {
 }
 
 /** A mode at one level. */
-interface ChannelState {
+export interface ChannelState {
   mode: ChannelMode;
   /** 0 for the mode's weakest state. */
   level: number;
   /** Key-down amplitude, in noise amplitudes. */
   amplitude: number;
   prior: number;
-  /** Probability per frame of trading places with the next state. */
+  /** Probability per sample of trading places with the next state. */
   stepProbability: number;
 }
 
@@ -61,6 +61,19 @@ const INCOHERENT_MODE: ChannelMode = {
   prior: 0.3,
 };
 
+/** Fades that can take the signal below the noise, where a mark leaves no trace. */
+const FADING_MODE: ChannelMode = {
+  minSnrDb: -7,
+  maxSnrDb: 26,
+  stepDb: 3,
+  stepProbability: 0.04,
+  isCoherent: true,
+  ripple: 0.02,
+  echoRatio: 0,
+  minPeakShare: 0,
+  prior: 0.03,
+};
+
 /** Fading so fast that the level changes within a mark. */
 const FLUTTER_MODE: ChannelMode = {
   minSnrDb: 5,
@@ -74,7 +87,7 @@ const FLUTTER_MODE: ChannelMode = {
   prior: 0.01,
 };
 
-/** Auroral flutter: amplitude and phase are new in almost every frame. */
+/** Auroral flutter: amplitude and phase are new in almost every sample. */
 const SCATTER_MODE: ChannelMode = {
   minSnrDb: 6,
   maxSnrDb: 18,
@@ -128,6 +141,7 @@ function listLevels(mode: ChannelMode): ChannelState[] {
 export const CHANNEL_STATES: readonly ChannelState[] = [
   STEADY_MODE,
   INCOHERENT_MODE,
+  FADING_MODE,
   FLUTTER_MODE,
   SCATTER_MODE,
   LIGHT_ECHO_MODE,

@@ -2,15 +2,15 @@ import { evaluateScaledBesselI0 } from '@/core/dsp/bessel';
 import { evaluateDecay } from '@/core/dsp/decay';
 import { clamp } from '@/core/dsp/statistics';
 
-import { CHANNEL_STATES } from './channelStates';
+import type { ChannelState } from './channelStates';
 import type { PhasePrior } from './PhaseReference';
 
-/** One frame of baseband, with powers in units of the long-term noise power. */
+/** One sample of baseband, with powers in units of the long-term noise power. */
 export interface Observation {
   power: number;
   /** 1, or more during a static crash or while a receiver's AGC recovers. */
   noisePower: number;
-  /** Decaying average of the preceding frames' power. */
+  /** Decaying average of the preceding samples' power. */
   precedingPower: number;
   steadyPower: number;
   /** Highest power within about 0.25 s, static aside. */
@@ -19,25 +19,32 @@ export interface Observation {
   localPhase: PhasePrior;
 }
 
-/** Likelihood of one frame in each channel state, for each position of the key. */
-export interface FrameLikelihoods {
-  gap: Float64Array;
-  mark: Float64Array;
-  /** The key moves during the frame. */
-  edge: Float64Array;
+/** Likelihood of one sample in one channel state, for each position of the key. */
+export interface StateLikelihoods {
+  readonly state: ChannelState;
+  gap: number;
+  mark: number;
+  /** The key moves during the sample. */
+  edge: number;
+  readonly next: StateLikelihoods | null;
+}
+
+export interface SampleLikelihoods {
+  /** A list in the order of CHANNEL_STATES. */
+  readonly first: StateLikelihoods | null;
   /** Likelihood if no station is sending. */
   silence: number;
 }
 
-/** Share of frames that no state explains, which bounds one frame's evidence. */
+/** Share of samples that no state explains, which bounds one sample's evidence. */
 const OUTLIER_PROBABILITY = 0.005;
-/** Share of gap frames that hold clicks or a weaker station... */
+/** Share of gap samples that hold clicks or a weaker station... */
 const LEAK_PROBABILITY = 0.1;
 /** ...and their power over the key-down power. */
 const LEAK_POWER_RATIO = 0.03;
 /** A mark is this far above any steady tone in the gaps. */
 const MIN_MARK_TO_STEADY = 6;
-/** An edge frame has half the amplitude, with this variance over the key-down power. */
+/** An edge sample has half the amplitude, with this variance over the key-down power. */
 const EDGE_VARIANCE_RATIO = 0.15;
 
 /** Variance of an echo's amplitude, over its expected power. */
@@ -45,17 +52,8 @@ const ECHO_VARIANCE_RATIO = 0.5;
 /** Keeps a square that rounds below zero from becoming NaN. */
 const ROUNDING_MARGIN = 1e-9;
 
-/** Nats of evidence from a frame at 0 or at twice a manual threshold. */
+/** Nats of evidence from a sample at 0 or at twice a manual threshold. */
 const MANUAL_EVIDENCE_NATS = 6;
-
-export function createFrameLikelihoods(): FrameLikelihoods {
-  return {
-    gap: new Float64Array(CHANNEL_STATES.length),
-    mark: new Float64Array(CHANNEL_STATES.length),
-    edge: new Float64Array(CHANNEL_STATES.length),
-    silence: 0,
-  };
-}
 
 /**
  * Density of a carrier of `amplitude` with a von Mises phase, in complex
@@ -88,20 +86,19 @@ function evaluateNoiseDensity(power: number, variance: number): number {
 
 export function computeLikelihoods(
   observation: Observation,
-  output: FrameLikelihoods,
+  output: SampleLikelihoods,
 ): void {
   const { power, noisePower, nearbyPeakPower } = observation;
   const magnitude = Math.sqrt(power);
   const outlier =
     (OUTLIER_PROBABILITY * noisePower) /
     ((noisePower + power) * (noisePower + power));
-  const { gap, mark, edge } = output;
   output.silence = outlier + evaluateNoiseDensity(power, noisePower);
 
   const minMarkPower = MIN_MARK_TO_STEADY * observation.steadyPower;
   let emptyGap = 0;
-  for (let index = 0; index < CHANNEL_STATES.length; index++) {
-    const { mode, level, amplitude } = CHANNEL_STATES[index];
+  for (let cell = output.first; cell; cell = cell.next) {
+    const { mode, level, amplitude } = cell.state;
     if (level === 0) {
       emptyGap = evaluateEchoDensity(observation, mode.echoRatio);
     }
@@ -110,9 +107,9 @@ export function computeLikelihoods(
       markPower < minMarkPower ||
       markPower < mode.minPeakShare * nearbyPeakPower
     ) {
-      gap[index] = output.silence;
-      mark[index] = 0;
-      edge[index] = 0;
+      cell.gap = output.silence;
+      cell.mark = 0;
+      cell.edge = 0;
       continue;
     }
     const phase = mode.isCoherent
@@ -124,17 +121,17 @@ export function computeLikelihoods(
     );
     const markVariance = noisePower + mode.ripple * markPower;
     const edgeVariance = noisePower + EDGE_VARIANCE_RATIO * markPower;
-    gap[index] = outlier + emptyGap + LEAK_PROBABILITY * (leak - emptyGap);
-    mark[index] =
+    cell.gap = outlier + emptyGap + LEAK_PROBABILITY * (leak - emptyGap);
+    cell.mark =
       outlier +
       evaluateCarrierDensity(magnitude, phase, amplitude, markVariance);
-    edge[index] =
+    cell.edge =
       outlier +
       evaluateCarrierDensity(magnitude, phase, amplitude / 2, edgeVariance);
   }
 }
 
-/** Density of a gap that holds noise and the echo of the preceding frames. */
+/** Density of a gap that holds noise and the echo of the preceding samples. */
 function evaluateEchoDensity(
   { power, noisePower, precedingPower, localPhase }: Observation,
   echoRatio: number,
@@ -153,11 +150,13 @@ function evaluateEchoDensity(
 /** Likelihoods that turn from gap to mark where `levelOverThreshold` passes 1. */
 export function computeManualLikelihoods(
   levelOverThreshold: number,
-  output: FrameLikelihoods,
+  output: SampleLikelihoods,
 ): void {
   const evidence = MANUAL_EVIDENCE_NATS * clamp(levelOverThreshold - 1, -1, 1);
   output.silence = Math.exp(-evidence / 2);
-  output.gap.fill(output.silence);
-  output.mark.fill(Math.exp(evidence / 2));
-  output.edge.fill(1);
+  for (let cell = output.first; cell; cell = cell.next) {
+    cell.gap = output.silence;
+    cell.mark = 1 / output.silence;
+    cell.edge = 1;
+  }
 }

@@ -1,27 +1,37 @@
 import { clamp, computeSum } from '@/core/dsp/statistics';
 
-import { SYMBOLS, WORD_END } from './symbols';
+import { SYMBOLS, type SymbolSet, WORD_END } from './symbols';
+import type { WeightedWord } from './weightedWords';
 import { type Component, WordHistory } from './WordHistory';
 
-/** Any word may be cut short or run into the next, so timing has the last say. */
+/** Any word may be cut short or run into the next, so clear timing prevails. */
 const MIN_END_PROBABILITY = 0.01;
 const MAX_END_PROBABILITY = 0.99;
-/** Every prefix may still be a code group, with at least this probability. */
-const MIN_RANDOM_WEIGHT = 0.01;
+/**
+ * Every prefix may still be a code group, with at least this probability. That
+ * bounds the cost of any symbol, so the model never overrides a clear signal.
+ */
+const MIN_CODE_GROUP_WEIGHT = 0.01;
 /** Sending without word gaps must still be committed. */
 const MAX_WORD_LENGTH = 40;
 
 /**
  * The language model after some text: a mixture of sources of words, each
- * weighted by how well it explains the current word so far. Immutable.
+ * weighted by how well it explains the current word so far.
  */
 export class LanguageState {
   private readonly components: readonly Component[];
+  private nextWordState: LanguageState | null = null;
 
+  /**
+   * `prefix` is the current word so far, and `lastSymbolProbability` that of its
+   * last symbol in the state before.
+   */
   constructor(
     private readonly history = new WordHistory(),
-    private readonly prefix = '',
+    readonly prefix = '',
     components = history.createComponents(),
+    readonly lastSymbolProbability = 1,
   ) {
     this.components = normalizeWeights(components);
   }
@@ -29,12 +39,24 @@ export class LanguageState {
   /** Probability that the word ends here. */
   getEndProbability(): number {
     if (this.prefix.length >= MAX_WORD_LENGTH) return 1;
+    const { components } = this;
     let probability = 0;
-    for (const { weight, node } of this.components) {
-      const branch = node.symbols.indexOf(WORD_END);
-      if (branch >= 0) probability += weight * node.probabilities[branch];
+    for (let index = 0; index < components.length; index++) {
+      const { weight, node } = components[index];
+      probability += weight * node.endProbability;
     }
     return clamp(probability, MIN_END_PROBABILITY, MAX_END_PROBABILITY);
+  }
+
+  /** Probability that the word goes on with one of `symbols`. */
+  sumProbabilities(symbols: SymbolSet): number {
+    const { components } = this;
+    let probability = 0;
+    for (let index = 0; index < components.length; index++) {
+      const { weight, node } = components[index];
+      probability += weight * node.sumProbabilities(symbols);
+    }
+    return probability;
   }
 
   /** Probability of each index of SYMBOLS, given that the word goes on. */
@@ -56,44 +78,58 @@ export class LanguageState {
 
   /** Returns the state after the symbol with index `symbol`. */
   appendSymbol(symbol: number): LanguageState {
+    const components: Component[] = [];
+    let probability = 0;
+    for (let index = 0; index < this.components.length; index++) {
+      const { source, weight, node } = this.components[index];
+      const branch = node.symbols.indexOf(symbol);
+      if (branch < 0) continue;
+      const share = weight * node.probabilities[branch];
+      components.push({ source, weight: share, node: node.getChild(branch) });
+      probability += share;
+    }
+    const codeGroup = components[0];
+    codeGroup.weight = Math.max(
+      codeGroup.weight,
+      MIN_CODE_GROUP_WEIGHT * probability,
+    );
     return new LanguageState(
       this.history,
       this.prefix + SYMBOLS[symbol],
-      keepRandomSource(normalizeWeights(this.advanceComponents(symbol))),
+      components,
+      probability,
     );
   }
 
   /** Returns the state at the start of the next word. */
   endWord(): LanguageState {
     if (this.prefix === '') return this;
-    const components = normalizeWeights(this.advanceComponents(WORD_END));
-    return new LanguageState(this.history.appendWord(this.prefix, components));
+    if (!this.nextWordState) {
+      const components = this.components.map(({ source, weight, node }) => ({
+        source,
+        weight: weight * node.endProbability,
+        node,
+      }));
+      this.nextWordState = new LanguageState(
+        this.history.appendWord(this.prefix, normalizeWeights(components)),
+      );
+    }
+    return this.nextWordState;
   }
 
-  private advanceComponents(symbol: number): Component[] {
-    const components: Component[] = [];
-    for (const { source, weight, node } of this.components) {
-      const branch = node.symbols.indexOf(symbol);
-      if (branch < 0) continue;
-      components.push({
-        source,
-        weight: weight * node.probabilities[branch],
-        node: symbol === WORD_END ? node : node.getChild(branch),
-      });
-    }
-    return components;
+  /** Makes later words expect a repeat of any of `readings`, not only of the best. */
+  setLastWordReadings(readings: readonly WeightedWord[]): void {
+    this.history.setLastWordReadings(readings);
   }
 }
 
 function normalizeWeights(components: Component[]): Component[] {
-  const totalWeight = components.reduce((sum, { weight }) => sum + weight, 0);
-  for (const component of components) component.weight /= totalWeight;
-  return components;
-}
-
-/** Bounds the cost of any symbol, so that the model never overrides a clear signal. */
-function keepRandomSource(components: Component[]): Component[] {
-  const random = components.find(({ source }) => source === 'random');
-  if (random) random.weight = Math.max(random.weight, MIN_RANDOM_WEIGHT);
+  let totalWeight = 0;
+  for (let index = 0; index < components.length; index++) {
+    totalWeight += components[index].weight;
+  }
+  for (let index = 0; index < components.length; index++) {
+    components[index].weight /= totalWeight;
+  }
   return components;
 }

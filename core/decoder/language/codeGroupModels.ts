@@ -1,12 +1,13 @@
 import { computeSum } from '@/core/dsp/statistics';
 import {
+  ERROR_SIGN,
   MORSE_PATTERNS,
   SENDABLE_CHARACTERS,
   UNKNOWN_SYMBOL,
 } from '@/core/morse/alphabet';
 import type { Alphabet } from '@/core/settings/settings';
 
-import type { PrefixNode } from './PrefixNode';
+import { PrefixNode } from './PrefixNode';
 import { SYMBOLS, WORD_END } from './symbols';
 
 /** Odds that a word ends after 0, 1, 2... symbols. Code groups mostly have five. */
@@ -27,7 +28,7 @@ const MAX_WABUN_ELEMENTS = 5;
 const LONG_CYRILLIC_SYMBOLS = ['É', 'Ñ'];
 
 function getLatinWeight(symbol: string): number {
-  if (/^[A-Z\d]$/.test(symbol)) return 1;
+  if (/^[A-Z\d]$/.test(symbol) || symbol === ERROR_SIGN) return 1;
   if (SENDABLE_CHARACTERS.includes(symbol)) return COMMON_PUNCTUATION_WEIGHT;
   return /^[!-~]/.test(symbol) ? RARE_SYMBOL_WEIGHT : ACCENTED_LETTER_WEIGHT;
 }
@@ -55,14 +56,13 @@ function createCodeGroupModel(
     index === WORD_END ? 0 : getWeight(symbol),
   );
   weights[WORD_END] = odds * computeSum(weights);
-  const totalWeight = computeSum(weights);
   const child =
     laterOdds.length > 0 ? createCodeGroupModel(getWeight, laterOdds) : null;
-  const node: PrefixNode = {
-    symbols: SYMBOLS.map((_, index) => index),
-    probabilities: weights.map((weight) => weight / totalWeight),
-    getChild: () => child ?? node,
-  };
+  const node: PrefixNode = new PrefixNode(
+    SYMBOLS.map((_, index) => index),
+    weights,
+    () => child ?? node,
+  );
   return node;
 }
 

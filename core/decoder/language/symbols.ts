@@ -32,3 +32,22 @@ export function readSymbolAt(word: string, offset: number): number {
     isProsign ? splitSymbols(word.slice(offset))[0] : word[offset],
   );
 }
+
+/** Symbols whose total probability is needed often. */
+export interface SymbolSet {
+  /** Index of that probability in a node's cache. */
+  readonly id: number;
+  /** Whether each index of SYMBOLS is in the set. */
+  readonly hasSymbol: readonly boolean[];
+}
+
+let symbolSetCount = 0;
+
+export function createSymbolSet(symbols: readonly number[]): SymbolSet {
+  return {
+    id: symbolSetCount++,
+    hasSymbol: SYMBOLS.map((_, index) => symbols.includes(index)),
+  };
+}
+
+export const EMPTY_SYMBOL_SET = createSymbolSet([]);

@@ -1,58 +1,58 @@
 import type { KeyEvidence } from '@/core/decoder/evidence/KeyEvidence';
 import { LanguageState } from '@/core/decoder/language/LanguageState';
-import { getSymbolIndex } from '@/core/decoder/language/symbols';
+import type { WeightedWord } from '@/core/decoder/language/weightedWords';
 
-import { Beam, findBest } from './Beam';
-import type { Hypothesis, Mark } from './Hypothesis';
 import type { WordNode } from './labels';
-import { groupMarks, readWords, type SearchWord } from './readWords';
+import { readWord, type SearchWord, traceWords } from './readWords';
+import { SegmentBeam } from './SegmentBeam';
+import {
+  findBest,
+  type Segment,
+  type SegmentHypothesis,
+  sumWeights,
+} from './SegmentHypothesis';
 import { CHARACTER_GAP } from './segmentKinds';
+import { predictVariance, type Timing } from './timing';
+import { estimateWpm } from './timingPriors';
 
-/** A word is committed as soon as at most this share of the beam disagrees. */
-const MAX_DISSENT = 0.005;
-/** From this long after its end, more and more dissent is accepted... */
-const SOFT_DEADLINE_FRAMES = 50;
-/** ...and from this long after, any. With the lookahead that is under 2 s. */
-const DEADLINE_FRAMES = 120;
-/** Wide spacing looks like one-letter words until a few have been heard. */
-const UNSETTLED_DEADLINE_FRAMES = 250;
-const UNSETTLED_SEGMENT_COUNT = 16;
-/** A gap this many character gaps long is midway to a word gap. */
-const DECISIVE_CHARACTER_GAPS = 1.5;
+/** A word is committed as soon as its alternatives have at most this probability. */
+const MAX_ALTERNATIVE_SHARE = 0.005;
+/** The best reading is committed regardless after this many later characters... */
+const DEADLINE_CHARACTERS = 8;
+/** ...or after a silence of this many frames, and of this many character gaps. */
+const DEADLINE_FRAMES = 110;
+const DEADLINE_CHARACTER_GAPS = 2.6;
 /** Probability that the input ends inside a character. */
 const TRUNCATION_PROBABILITY = 0.01;
-/** Lighter hypotheses, relative to the best, do not vote on provisional text. */
-const MIN_PROVISIONAL_VOTE = 0.02;
+/** Lighter hypotheses, relative to the best, affect no provisional text or deadline. */
+const MIN_SIGNIFICANT_WEIGHT = 0.02;
+const MIN_SPEED_SEGMENTS = 3;
+/** Flattens the probabilities of a word's readings, which pruning makes too sharp. */
+const READING_EXPONENT = 0.5;
 
 /** Reads words from key evidence, and commits each one when the beam agrees on it. */
 export class WordSearch {
-  /** The audio before this frame has been committed. */
-  committedFrame: number;
-  private beam: Beam;
+  private committedTiming: Timing | undefined;
+  private beam: SegmentBeam;
 
-  /**
-   * `extraDelayFrames` postpones every commit. `committedLanguage` is the
-   * language model after the words committed so far.
-   */
+  /** `committedLanguage` is the language model after the words committed so far. */
   constructor(
-    startFrame: number,
-    public extraDelayFrames = 0,
-    public committedLanguage = new LanguageState(),
+    private startFrame: number,
+    private committedLanguage = new LanguageState(),
   ) {
-    this.beam = new Beam(startFrame, committedLanguage);
-    this.committedFrame = startFrame;
+    this.beam = new SegmentBeam(startFrame, committedLanguage);
   }
 
   setBeamWidth(width: number): void {
     this.beam.width = width;
   }
 
-  /**
-   * Takes the evidence of the next frames, about 100 ms, and returns the words
-   * committed.
-   */
-  process(frames: readonly KeyEvidence[]): SearchWord[] {
-    frames.forEach((evidence) => this.beam.advance(evidence));
+  advance(steps: readonly KeyEvidence[]): void {
+    steps.forEach((step) => this.beam.advance(step));
+  }
+
+  /** Returns the words that have become final. */
+  commitWords(): SearchWord[] {
     const words: SearchWord[] = [];
     for (let word = this.commitWord(); word; word = this.commitWord()) {
       words.push(word);
@@ -61,98 +61,138 @@ export class WordSearch {
   }
 
   getProvisionalWords(): SearchWord[] {
-    const { best, hypotheses } = this.beam;
-    return readWords(
-      best,
-      hypotheses.filter(
-        ({ weight }) => weight > MIN_PROVISIONAL_VOTE * best.weight,
-      ),
-    );
+    const hypotheses = this.listSignificantHypotheses();
+    return traceWords(this.beam.best).map((path) => readWord(path, hypotheses));
   }
 
   /** Returns the end of the best reading's last mark. */
   getLastMarkFrame(): number {
-    return this.beam.best.lastMark?.endFrame ?? this.committedFrame;
+    const { best, frame } = this.beam;
+    return best.label.isMark
+      ? frame
+      : Math.max(best.startFrame, this.startFrame);
+  }
+
+  /** Returns the best reading's speed, or null if it rests on too few segments. */
+  getWpm(): number | null {
+    const { timing, endEdge } = this.beam.best.lastSegment;
+    const isMeasured =
+      endEdge.frame > this.startFrame &&
+      timing.segmentCount >= MIN_SPEED_SEGMENTS;
+    return isMeasured ? estimateWpm(timing) : null;
   }
 
   /** Commits the best reading of what is left, and goes on from a pause. */
   flush(): SearchWord[] {
-    const { hypotheses, frame } = this.beam;
-    for (const hypothesis of hypotheses) {
+    const { beam } = this;
+    for (const hypothesis of beam.hypotheses) {
       if (hypothesis.label.kind < CHARACTER_GAP) {
         hypothesis.weight *= TRUNCATION_PROBABILITY;
       }
     }
-    const words = readWords(findBest(hypotheses), hypotheses);
-    words.forEach((word) => this.rememberWord(word));
-    this.restart(frame);
+    beam.best = findBest(beam.hypotheses);
+    const words = traceWords(beam.best).map((path) => {
+      this.committedLanguage = path.finalMarks
+        .reduce(
+          (language, { label }) => language.appendSymbol(label.code.symbol),
+          this.committedLanguage,
+        )
+        .endWord();
+      return readWord(path, beam.hypotheses);
+    });
+    this.committedTiming = beam.best.lastSegment.timing;
+    this.restart(beam.frame);
     return words;
   }
 
   /** Drops what is not committed and goes on at `frame`, expecting the same speed. */
   restart(frame: number): void {
-    const { best, width } = this.beam;
-    this.beam = new Beam(frame, this.committedLanguage, best.timing);
+    const { width } = this.beam;
+    this.beam = new SegmentBeam(
+      frame,
+      this.committedLanguage,
+      this.committedTiming,
+    );
     this.beam.width = width;
-    this.committedFrame = frame;
+    this.startFrame = frame;
   }
 
   private commitWord(): SearchWord | null {
-    const { best, hypotheses } = this.beam;
+    const { beam } = this;
+    const { best, hypotheses } = beam;
     const candidate = findUncommittedWord(best);
     if (!candidate) return null;
 
-    const supporters = hypotheses.filter(
+    const agreeing = hypotheses.filter(
       (hypothesis) => findUncommittedWord(hypothesis) === candidate,
     );
-    const dissent = 1 - sumWeights(supporters) / sumWeights(hypotheses);
-    if (dissent >= this.getMaxDissent(groupMarks(best)[0].marks)) return null;
+    const alternativeShare = 1 - sumWeights(agreeing) / sumWeights(hypotheses);
+    if (alternativeShare > MAX_ALTERNATIVE_SHARE && !this.isPastDeadline()) {
+      return null;
+    }
 
-    const word = readWords(best, hypotheses)[0];
-    this.beam.hypotheses = supporters;
-    this.rememberWord(word);
-    this.committedFrame = word.endFrame;
-    word.marks[0].precedingWord.hasCommittedSuccessor = true;
+    const word = readWord(traceWords(best)[0], hypotheses);
+    beam.hypotheses = agreeing;
+    this.committedLanguage = candidate.language.endWord();
+    this.committedLanguage.setLastWordReadings(listReadings(hypotheses));
+    this.committedTiming = word.segments[word.segments.length - 1].timing;
+    word.segments[0].label.text.word.hasCommittedSuccessor = true;
     // Cutting the links to the past keeps memory flat.
     candidate.previous = null;
-    word.marks[0].previous = null;
+    word.segments[0].previous = null;
     return word;
   }
 
-  private getMaxDissent(marks: Mark[]): number {
-    const { endFrame, timing } = marks[marks.length - 1];
-    const age = this.beam.frame - endFrame - this.extraDelayFrames;
-    if (age < 0) return -Infinity;
-    const isSettled = timing.segmentCount >= UNSETTLED_SEGMENT_COUNT;
-    const deadline = isSettled ? DEADLINE_FRAMES : UNSETTLED_DEADLINE_FRAMES;
-    // With wide spacing it takes longer to know that the word has ended.
-    const gapFrames =
-      DECISIVE_CHARACTER_GAPS * Math.exp(timing.means[CHARACTER_GAP]);
-    const lateFrames = age - Math.max(SOFT_DEADLINE_FRAMES, gapFrames);
-    const remainingShare = 1 - lateFrames / (deadline - SOFT_DEADLINE_FRAMES);
-    return MAX_DISSENT ** Math.min(1, remainingShare);
+  private isPastDeadline(): boolean {
+    const { best, frame } = this.beam;
+    let laterCharacterCount = 0;
+    for (
+      let segment: Segment | null = best.lastSegment;
+      segment?.label.text.word.previous;
+      segment = segment.previous
+    ) {
+      if (segment.label.kind >= CHARACTER_GAP) laterCharacterCount++;
+    }
+    if (laterCharacterCount >= DEADLINE_CHARACTERS) return true;
+
+    // Widely spaced characters read as one-letter words until a word gap is heard.
+    const silentFrames = frame - best.startFrame;
+    return (
+      silentFrames > DEADLINE_FRAMES &&
+      this.listSignificantHypotheses().every(({ lastSegment: { timing } }) => {
+        const logLongGap =
+          timing.means[CHARACTER_GAP] +
+          Math.sqrt(predictVariance(timing, CHARACTER_GAP));
+        return silentFrames > DEADLINE_CHARACTER_GAPS * Math.exp(logLongGap);
+      })
+    );
   }
 
-  private rememberWord({ characters }: SearchWord): void {
-    this.committedLanguage = characters
-      .reduce(
-        (state, { symbol }) => state.appendSymbol(getSymbolIndex(symbol)),
-        this.committedLanguage,
-      )
-      .endWord();
+  private listSignificantHypotheses(): SegmentHypothesis[] {
+    const minWeight = MIN_SIGNIFICANT_WEIGHT * this.beam.best.weight;
+    return this.beam.hypotheses.filter(({ weight }) => weight > minWeight);
   }
 }
 
-/**
- * Returns the first complete word of `hypothesis` after the committed one,
- * which has no `previous`.
- */
-function findUncommittedWord({ label }: Hypothesis): WordNode | null {
+/** Returns the first complete word of `hypothesis` after the committed one. */
+function findUncommittedWord({ label }: SegmentHypothesis): WordNode | null {
   let { word } = label.text;
   while (word.previous?.previous) word = word.previous;
   return word.previous && word;
 }
 
-function sumWeights(hypotheses: readonly Hypothesis[]): number {
-  return hypotheses.reduce((sum, { weight }) => sum + weight, 0);
+/** Returns the spellings of the first uncommitted word, with their probabilities. */
+function listReadings(
+  hypotheses: readonly SegmentHypothesis[],
+): WeightedWord[] {
+  const weights = new Map<string, number>();
+  for (const hypothesis of hypotheses) {
+    const spelling = findUncommittedWord(hypothesis)?.language.prefix;
+    if (!spelling) continue;
+    weights.set(spelling, (weights.get(spelling) ?? 0) + hypothesis.weight);
+  }
+  return [...weights].map(([spelling, weight]) => [
+    spelling,
+    weight ** READING_EXPONENT,
+  ]);
 }

@@ -1,73 +1,53 @@
-import { getLastGapKind, type Hypothesis, type Mark } from './Hypothesis';
-import { ELEMENT_GAP } from './segmentKinds';
+import type { WordPath } from './readWords';
+import type { Segment, SegmentHypothesis } from './SegmentHypothesis';
+import { DAH, ELEMENT_GAP } from './segmentKinds';
 
-/** Two hypotheses mean the same character if it ends within this many frames. */
 const ALIGNMENT_TOLERANCE_FRAMES = 8;
-/** Stands for the dissent of the hypotheses that were pruned. */
-const MIN_DISSENT = 1e-4;
+const PRUNED_SHARE = 1e-4;
 
-/**
- * The beam trusts its models, so its odds are too high. These weights are a
- * logistic regression of "the character is right" on 46,000 decoded characters.
- */
-const CALIBRATION = {
-  intercept: -0.1,
-  characterLogOdds: 0.26,
-  /** Of the word's weakest character: errors come in bursts. */
-  wordLogOdds: 0.43,
-  timingError: -10,
-};
-
-/**
- * Returns the probability that each character of a word, given by its last
- * mark, is right.
- */
 export function estimateConfidences(
-  finalMarks: readonly Mark[],
-  voters: readonly Hypothesis[],
-  timingError: number,
+  { finalMarks }: WordPath,
+  hypotheses: readonly SegmentHypothesis[],
 ): number[] {
-  const logOdds = finalMarks.map((mark) => measureLogOdds(mark, voters));
-  const wordTerm =
-    CALIBRATION.intercept +
-    CALIBRATION.wordLogOdds * Math.min(...logOdds) +
-    CALIBRATION.timingError * timingError;
-  return logOdds.map(
-    (value) =>
-      1 / (1 + Math.exp(-wordTerm - CALIBRATION.characterLogOdds * value)),
-  );
+  const logOdds = finalMarks.map((mark) => measureLogOdds(mark, hypotheses));
+  const wordTerm = -1 + 0.43 * Math.min(...logOdds);
+  return logOdds.map((value) => 1 / (1 + Math.exp(-wordTerm - 0.26 * value)));
 }
 
 function measureLogOdds(
-  finalMark: Mark,
-  voters: readonly Hypothesis[],
+  finalMark: Segment,
+  hypotheses: readonly SegmentHypothesis[],
 ): number {
   let support = 0;
   let total = 0;
-  for (let index = 0; index < voters.length; index++) {
-    const voter = voters[index];
-    total += voter.weight;
-    if (hasCharacter(voter, finalMark)) support += voter.weight;
+  for (let index = 0; index < hypotheses.length; index++) {
+    const hypothesis = hypotheses[index];
+    total += hypothesis.weight;
+    if (hasCharacter(hypothesis, finalMark)) support += hypothesis.weight;
   }
-  return Math.log(support / (total * (1 + MIN_DISSENT) - support));
+  return Math.log(support / (total * (1 + PRUNED_SHARE) - support));
 }
 
 function hasCharacter(
-  hypothesis: Hypothesis,
-  { symbol, endFrame }: Mark,
+  hypothesis: SegmentHypothesis,
+  { label: { code }, endEdge }: Segment,
 ): boolean {
-  let gapKind = getLastGapKind(hypothesis);
-  let mark = hypothesis.lastMark;
-  while (mark && mark.endFrame >= endFrame - ALIGNMENT_TOLERANCE_FRAMES) {
+  let nextKind = hypothesis.label.kind;
+  let segment: Segment | null = hypothesis.lastSegment;
+  while (
+    segment &&
+    segment.endEdge.frame >= endEdge.frame - ALIGNMENT_TOLERANCE_FRAMES
+  ) {
     if (
-      mark.symbol === symbol &&
-      gapKind !== ELEMENT_GAP &&
-      mark.endFrame <= endFrame + ALIGNMENT_TOLERANCE_FRAMES
+      segment.label.kind <= DAH &&
+      segment.label.code.symbol === code.symbol &&
+      nextKind !== ELEMENT_GAP &&
+      segment.endEdge.frame <= endEdge.frame + ALIGNMENT_TOLERANCE_FRAMES
     ) {
       return true;
     }
-    gapKind = mark.precedingKind;
-    mark = mark.previous;
+    nextKind = segment.label.kind;
+    segment = segment.previous;
   }
   return false;
 }

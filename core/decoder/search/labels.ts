@@ -1,6 +1,11 @@
 import type { LanguageState } from '@/core/decoder/language/LanguageState';
+import {
+  createSymbolSet,
+  getSymbolIndex,
+} from '@/core/decoder/language/symbols';
+import { ERROR_SIGN, UNKNOWN_SYMBOL } from '@/core/morse/alphabet';
 
-import { CODE_TREE, type CodeNode } from './codeTree';
+import { CODE_TREE, type CodeNode, MAX_ELEMENT_COUNT } from './codeTree';
 import {
   CHARACTER_GAP,
   DAH,
@@ -11,14 +16,13 @@ import {
   WORD_GAP,
 } from './segmentKinds';
 
-/**
- * Stands for a sequence of complete words: hypotheses that agree on it share
- * the object.
- */
+/** A sequence of complete words. Hypotheses that agree on it share the object. */
 export interface WordNode {
   /** Null once this word is committed. */
   previous: WordNode | null;
-  hasCommittedSuccessor?: true;
+  /** The language model after the word's last symbol. */
+  readonly language: LanguageState;
+  hasCommittedSuccessor: boolean;
 }
 
 /** Some text, shared by every hypothesis that has read it. */
@@ -27,8 +31,9 @@ interface TextNode {
   readonly word: WordNode;
   /** After a word, the state before its end until the text is first extended. */
   language: LanguageState;
-  /** Empty until the text is first extended: most are pruned before that. */
-  symbolProbabilities: readonly number[];
+  /** Of the next symbol; 0 until the text is first extended. */
+  unknownProbability: number;
+  errorSignProbability: number;
 }
 
 /**
@@ -40,112 +45,114 @@ export interface Label {
   readonly isMark: boolean;
   readonly text: TextNode;
   readonly code: CodeNode;
-  transitions: Transition[] | null;
-}
-
-interface Transition {
-  label: Label;
-  probability: number;
+  /** Probability of this label, given the one before it. */
+  readonly probability: number;
+  successors: Label[] | null;
 }
 
 /** Probability that the mark after a word gap starts no word. */
 const STRAY_MARK_PROBABILITY = 0.03;
 
-const NOT_PREDICTED: readonly number[] = [];
+const UNKNOWN_SET = createSymbolSet([getSymbolIndex(UNKNOWN_SYMBOL)]);
+const ERROR_SIGN_SET = createSymbolSet([getSymbolIndex(ERROR_SIGN)]);
 
-function createLabel(kind: SegmentKind, text: TextNode, code: CodeNode): Label {
-  return {
-    kind,
-    isMark: kind <= DAH || kind === STRAY_MARK,
-    text,
-    code,
-    transitions: null,
-  };
+function createLabel(
+  kind: SegmentKind,
+  text: TextNode,
+  code: CodeNode,
+  probability: number,
+): Label {
+  const isMark = kind <= DAH || kind === STRAY_MARK;
+  return { kind, isMark, text, code, probability, successors: null };
 }
 
-function createGapLabel(
-  kind: SegmentKind,
+function createText(word: WordNode, language: LanguageState): TextNode {
+  return { word, language, unknownProbability: 0, errorSignProbability: 0 };
+}
+
+/** Returns the gap after a word, or with no `previous` the gap before the first. */
+export function createWordGapLabel(
   language: LanguageState,
-  word: WordNode,
+  previous: WordNode | null = null,
+  probability = 1,
 ): Label {
+  const word = { previous, language, hasCommittedSuccessor: false };
   return createLabel(
-    kind,
-    { word, language, symbolProbabilities: NOT_PREDICTED },
+    WORD_GAP,
+    createText(word, language),
     CODE_TREE,
+    probability,
   );
 }
 
-/** Returns the gap before the first word. */
-export function createInitialLabel(language: LanguageState): Label {
-  return createGapLabel(WORD_GAP, language, { previous: null });
-}
-
-export function getTransitions(label: Label): Transition[] {
-  return (label.transitions ??= label.isMark
+export function getSuccessors(label: Label): Label[] {
+  return (label.successors ??= label.isMark
     ? listGaps(label)
     : listMarks(label));
 }
 
-function sumProbabilities(
-  { symbolProbabilities }: TextNode,
-  symbols: readonly number[],
-): number {
-  let sum = 0;
-  for (let index = 0; index < symbols.length; index++) {
-    sum += symbolProbabilities[symbols[index]];
-  }
-  return sum;
+/** Probability that the character and the word end with `mark`. */
+export function getWordEndProbability(mark: Label): number {
+  return (
+    getSuccessors(mark).find(({ kind }) => kind === WORD_GAP)?.probability ?? 0
+  );
 }
 
-function listMarks(gap: Label): Transition[] {
-  const { kind, text, code } = gap;
+/** Probability that the next symbol's pattern starts with that of `code`. */
+function sumPatternProbabilities(text: TextNode, code: CodeNode): number {
+  return (
+    text.language.sumProbabilities(code.fixedSymbols) +
+    text.unknownProbability * code.unknownShare +
+    text.errorSignProbability * code.errorSignShare
+  );
+}
+
+function listMarks({ kind, text, code }: Label): Label[] {
   if (kind === WORD_GAP) text.language = text.language.endWord();
   if (kind !== ELEMENT_GAP) {
-    text.symbolProbabilities = text.language.predictSymbols();
+    text.unknownProbability = text.language.sumProbabilities(UNKNOWN_SET);
+    text.errorSignProbability = text.language.sumProbabilities(ERROR_SIGN_SET);
   }
 
-  const { afterDit, afterDah } = code;
-  const ditMass = afterDit ? sumProbabilities(text, afterDit.symbols) : 0;
-  const dahMass = afterDah ? sumProbabilities(text, afterDah.symbols) : 0;
-  const transitions: Transition[] = [];
-  if (afterDit) {
-    transitions.push({
-      label: createLabel(DIT, text, afterDit),
-      probability: ditMass / (ditMass + dahMass),
-    });
-  }
-  if (afterDah) {
-    transitions.push({
-      label: createLabel(DAH, text, afterDah),
-      probability: dahMass / (ditMass + dahMass),
-    });
-  }
+  const afterDit = code.getChild('.');
+  const afterDah = code.getChild('-');
+  const ditMass = sumPatternProbabilities(text, afterDit);
+  const dahMass = sumPatternProbabilities(text, afterDah);
+  const marks = [
+    createLabel(DIT, text, afterDit, ditMass / (ditMass + dahMass)),
+    createLabel(DAH, text, afterDah, dahMass / (ditMass + dahMass)),
+  ];
   if (kind === WORD_GAP) {
-    const label = createLabel(STRAY_MARK, text, code);
-    label.transitions = [{ label: gap, probability: 1 }];
-    transitions.push({ label, probability: STRAY_MARK_PROBABILITY });
+    const strayMark = createLabel(
+      STRAY_MARK,
+      text,
+      code,
+      STRAY_MARK_PROBABILITY,
+    );
+    const nextGap = createLabel(WORD_GAP, text, code, 1);
+    strayMark.successors = [nextGap];
+    nextGap.successors = marks;
+    marks.push(strayMark);
   }
-  return transitions;
+  return marks;
 }
 
-function listGaps({ text, code }: Label): Transition[] {
-  const elementGap = createLabel(ELEMENT_GAP, text, code);
-  if (code.symbol === null) return [{ label: elementGap, probability: 1 }];
-
-  const endsCharacter =
-    text.symbolProbabilities[code.symbol] /
-    sumProbabilities(text, code.symbols);
+function listGaps({ text, code }: Label): Label[] {
   const language = text.language.appendSymbol(code.symbol);
+  const endsCharacter =
+    code.pattern.length < MAX_ELEMENT_COUNT
+      ? (language.lastSymbolProbability * code.share) /
+        sumPatternProbabilities(text, code)
+      : 1;
   const endsWord = language.getEndProbability();
   return [
-    { label: elementGap, probability: 1 - endsCharacter },
-    {
-      label: createGapLabel(CHARACTER_GAP, language, text.word),
-      probability: endsCharacter * (1 - endsWord),
-    },
-    {
-      label: createGapLabel(WORD_GAP, language, { previous: text.word }),
-      probability: endsCharacter * endsWord,
-    },
+    createLabel(ELEMENT_GAP, text, code, 1 - endsCharacter),
+    createLabel(
+      CHARACTER_GAP,
+      createText(text.word, language),
+      CODE_TREE,
+      endsCharacter * (1 - endsWord),
+    ),
+    createWordGapLabel(language, text.word, endsCharacter * endsWord),
   ];
 }

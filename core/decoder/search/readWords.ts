@@ -1,89 +1,87 @@
 import { SYMBOLS } from '@/core/decoder/language/symbols';
+import type { FrameRange } from '@/core/decoder/frames';
 import type { DecodedCharacter } from '@/core/decoder/types';
+import { UNKNOWN_SYMBOL } from '@/core/morse/alphabet';
 
 import { estimateConfidences } from './confidence';
-import { getLastGapKind, type Hypothesis, type Mark } from './Hypothesis';
-import { ELEMENT_GAP, WORD_GAP } from './segmentKinds';
+import type { Segment, SegmentHypothesis } from './SegmentHypothesis';
+import { DAH, ELEMENT_GAP, WORD_GAP } from './segmentKinds';
 import { estimateWpm } from './timingPriors';
 
 /** A word as the search read it. */
 export interface SearchWord {
   characters: DecodedCharacter[];
-  marks: Mark[];
+  /** The gap before the word, then its marks and gaps up to the last mark. */
+  segments: Segment[];
+  marks: FrameRange[];
   startFrame: number;
   endFrame: number;
   wpm: number;
   /** Expected length of the gap after the word. */
   wordGapFrames: number;
-  /** Mean absolute error of the log durations. */
-  timingError: number;
 }
 
-interface MarkGroup {
-  marks: Mark[];
+/** The path of one word. */
+export interface WordPath {
+  segments: Segment[];
   /** The last mark of each character. */
-  finalMarks: Mark[];
-  symbols: string[];
+  finalMarks: Segment[];
 }
 
-/**
- * Returns the uncommitted words of `hypothesis`, without an unfinished
- * character. Their confidences come from the agreement of `voters`.
- */
-export function readWords(
-  hypothesis: Hypothesis,
-  voters: readonly Hypothesis[],
-): SearchWord[] {
-  return groupMarks(hypothesis).map(({ marks, finalMarks, symbols }) => {
-    const { endFrame, timing } = marks[marks.length - 1];
-    const timingError = measureTimingError(marks);
-    const confidences = estimateConfidences(finalMarks, voters, timingError);
-    return {
-      characters: symbols.map((symbol, index) => ({
-        symbol,
-        confidence: confidences[index],
-      })),
-      marks,
-      startFrame: marks[0].startFrame,
-      endFrame,
-      wpm: estimateWpm(timing),
-      wordGapFrames: Math.exp(timing.means[WORD_GAP]),
-      timingError,
-    };
-  });
-}
-
-/** Returns the uncommitted marks of `hypothesis`, word by word. */
-export function groupMarks(hypothesis: Hypothesis): MarkGroup[] {
-  const groups: MarkGroup[] = [];
-  let gapKind = getLastGapKind(hypothesis);
-  for (
-    let mark = hypothesis.lastMark;
-    mark && !mark.precedingWord.hasCommittedSuccessor;
-    mark = mark.previous
-  ) {
-    if (gapKind !== ELEMENT_GAP && mark.symbol !== null) {
-      if (gapKind === WORD_GAP || groups.length === 0) {
-        groups.unshift({ marks: [], finalMarks: [], symbols: [] });
-      }
-      groups[0].finalMarks.unshift(mark);
-      groups[0].symbols.unshift(SYMBOLS[mark.symbol]);
-    }
-    groups[0]?.marks.unshift(mark);
-    gapKind = mark.precedingKind;
+/** The confidences come from the agreement of `hypotheses` with `path`. */
+export function readWord(
+  path: WordPath,
+  hypotheses: readonly SegmentHypothesis[],
+): SearchWord {
+  const { segments, finalMarks } = path;
+  const { endEdge, timing } = segments[segments.length - 1];
+  const confidences = estimateConfidences(path, hypotheses);
+  const marks: FrameRange[] = [];
+  for (let index = 1; index < segments.length; index += 2) {
+    marks.push([
+      segments[index - 1].endEdge.frame,
+      segments[index].endEdge.frame,
+    ]);
   }
-  return groups;
+  return {
+    characters: finalMarks.map(({ label: { code } }, index) => {
+      const symbol = SYMBOLS[code.symbol];
+      const confidence = confidences[index];
+      return symbol === UNKNOWN_SYMBOL
+        ? { symbol, confidence, pattern: code.pattern }
+        : { symbol, confidence };
+    }),
+    segments,
+    marks,
+    startFrame: marks[0][0],
+    endFrame: endEdge.frame,
+    wpm: estimateWpm(timing),
+    wordGapFrames: Math.exp(timing.means[WORD_GAP]),
+  };
 }
 
-function measureTimingError(marks: Mark[]): number {
-  const { means } = marks[marks.length - 1].timing;
-  let errorSum = 0;
-  marks.forEach(({ kind, precedingKind, startFrame, endFrame }, index) => {
-    errorSum += Math.abs(Math.log(endFrame - startFrame) - means[kind]);
-    if (index === 0) return;
-    errorSum += Math.abs(
-      Math.log(startFrame - marks[index - 1].endFrame) - means[precedingKind],
-    );
-  });
-  return errorSum / (2 * marks.length - 1);
+/** Returns the uncommitted words of `hypothesis`, without an unfinished character. */
+export function traceWords(hypothesis: SegmentHypothesis): WordPath[] {
+  const paths: WordPath[] = [];
+  let path: WordPath | null = null;
+  let nextKind = hypothesis.label.kind;
+  for (
+    let segment: Segment | null = hypothesis.lastSegment;
+    segment && !segment.label.text.word.hasCommittedSuccessor;
+    segment = segment.previous
+  ) {
+    if (segment.label.kind <= DAH && nextKind !== ELEMENT_GAP) {
+      path ??= { segments: [], finalMarks: [] };
+      path.finalMarks.push(segment);
+    }
+    path?.segments.push(segment);
+    if (path && segment.label.kind === WORD_GAP) {
+      path.segments.reverse();
+      path.finalMarks.reverse();
+      paths.push(path);
+      path = null;
+    }
+    nextKind = segment.label.kind;
+  }
+  return paths.reverse();
 }

@@ -11,7 +11,11 @@ function observeSegments(
     .fill(segments)
     .flat()
     .reduce(
-      (belief, [kind, frameCount]) => updateTiming(belief, kind, frameCount),
+      (estimate, [kind, frameCount]) =>
+        updateTiming(estimate, kind, {
+          frame: estimate.edgeFrame + frameCount,
+          variance: 0.06,
+        }),
       timing,
     );
 }
@@ -43,8 +47,12 @@ test('a heavy weight does not change the speed', () => {
   ).toBeCloseTo(12, 0);
 });
 
-test('one overlong dah hardly moves a settled belief', () => {
-  const timing = updateTiming(observeSegments(ELEMENTS_AT_12_WPM, 10), DAH, 90);
+test('one overlong dah hardly moves a settled estimate', () => {
+  const timing = observeSegments(
+    [[DAH, 90]],
+    1,
+    observeSegments(ELEMENTS_AT_12_WPM, 10),
+  );
 
   expect(Math.exp(timing.means[DAH])).toBeCloseTo(30, 0);
 });
@@ -65,5 +73,16 @@ test('uneven sending raises the jitter', () => {
     30,
   );
 
-  expect(uneven.elementJitter).toBeGreaterThan(10 * even.elementJitter);
+  expect(uneven.jitters[DIT]).toBeGreaterThan(10 * even.jitters[DIT]);
+});
+
+test('exact keying moves an uncertain edge to its expected time', () => {
+  const timing = observeSegments(ELEMENTS_AT_12_WPM, 10);
+
+  const { edgeFrame } = updateTiming(timing, ELEMENT_GAP, {
+    frame: timing.edgeFrame + 12,
+    variance: 3,
+  });
+
+  expect(edgeFrame - timing.edgeFrame).toBeCloseTo(10, 0);
 });

@@ -1,121 +1,222 @@
-import type { Mark } from '@/core/decoder/search/Hypothesis';
 import type { SearchWord } from '@/core/decoder/search/readWords';
+import type { Segment } from '@/core/decoder/search/SegmentHypothesis';
 import { clamp } from '@/core/dsp/statistics';
 
-import type { WordMeasures } from './measureMarks';
-import { scoreWord } from './scoreWord';
+import type { KeyedInterval } from './keyingModels';
+import type { ToneMeasures } from './measureTone';
+import { type KeyingScores, scoreKeying } from './scoreKeying';
 
-/** Level and time of the last word that passed. */
-export interface LastCopy {
-  markPower: number;
-  endFrame: number;
+/** A word that is Morse. */
+export interface PassedWord extends SearchWord {
+  tone: ToneMeasures;
 }
 
-interface SquelchState {
-  /** Running sum of the words' scores, in nats. */
-  score: number;
-  scoredEndFrame: number;
-  heldWords: readonly SearchWord[];
-  lastCopy: LastCopy;
+interface ScoredWord {
+  word: PassedWord;
+  scores: KeyingScores;
+  /** Most nats of evidence that carry over from the word before, and back to it. */
+  coupling: number;
+  /** The evidence of this word and of those before it. */
+  totals: KeyingScores;
+  history: readonly KeyedInterval[];
 }
 
-/** Words pass while the running score is above this. */
-const OPEN_SCORE = 1.5;
-/** The score is bounded, so that it can turn within a word or two. */
-const MAX_SCORE = 8;
-const MIN_SCORE = -5;
-/** One word lost in a fade does not close the squelch. */
-const MIN_WORD_SCORE = -6;
-/** Time constant with which a pause returns the score to 0. */
-const SCORE_DECAY_FRAMES = 200;
+/** Evidence that Morse needs against each other source. */
+const THRESHOLDS: KeyingScores = {
+  random: 4,
+  irregular: 4,
+  clocked: 5,
+  regular: 5,
+};
+/** The same for a few marks in long silence: data and beacons would have gone on. */
+const ISOLATED_THRESHOLDS: KeyingScores = {
+  random: 0,
+  irregular: -1,
+  clocked: -6,
+  regular: -7,
+};
+const NO_EVIDENCE: KeyingScores = {
+  random: 0,
+  irregular: 0,
+  clocked: 0,
+  regular: 0,
+};
+const MODELS = Object.keys(NO_EVIDENCE) as (keyof KeyingScores)[];
+
+/** The gap before a word is left out of its scores; this is a word gap's usual share. */
+const WORD_GAP_SCORE = 2;
+/** A word that static has damaged still passes between two good ones. */
+const MIN_WORD_SCORE = -11;
+/** The coupling of adjacent words of one station... */
+const MAX_COUPLING = 12;
+/** ...is halved by a pause this long... */
+const COUPLING_HALF_FRAMES = 500;
+/** ...and falls by this many nats per dB of a change of level beyond fading's. */
+const COUPLING_LOSS_PER_DB = 1;
+const MAX_FADING_DB = 7;
+
+/** Held words are shown after this silence as if isolated, and passed after the second. */
+const ISOLATED_PREVIEW_FRAMES = 120;
+const ISOLATED_FRAMES = 550;
+const MAX_HELD_WORD_COUNT = 12;
+
+const UNMEASURED_TONE: ToneMeasures = { markPower: 1, gapPower: 1, score: 0 };
+
+const mapScores = (
+  getScore: (model: keyof KeyingScores) => number,
+): KeyingScores => ({
+  random: getScore('random'),
+  irregular: getScore('irregular'),
+  clocked: getScore('clocked'),
+  regular: getScore('regular'),
+});
+
 /**
- * A doubtful word waits through a pause this long for the next one to vouch for
- * it...
+ * Passes the words that Morse explains better than every other source does. The
+ * source seldom changes between words, so a word is judged on the evidence of its
+ * neighbours too, and is held while later words may still decide for it.
  */
-const MAX_HOLD_FRAMES = 200;
-/** ...unless it scores below this, or this many later ones wait too. */
-const MIN_HOLD_SCORE = -1.5;
-const MAX_HELD_WORD_COUNT = 4;
-/** Time constant with which a silent station's level is forgotten. */
-const STATION_MEMORY_FRAMES = 1500;
-
-/** Passes words for as long as they look like readable Morse on a pure tone. */
 export class Squelch {
-  isLocked = false;
-  private readonly state: SquelchState;
+  private heldWords: ScoredWord[] = [];
+  private lastWord: ScoredWord | undefined;
   /** The same provisional word is previewed in many blocks. */
-  private readonly measuresByLastMark = new WeakMap<Mark, WordMeasures>();
+  private readonly scoredByLastMark = new WeakMap<Segment, ScoredWord>();
 
+  /** `measureTone` returns null if it cannot measure the word. */
   constructor(
-    private readonly measureWord: (word: SearchWord) => WordMeasures,
-    lastCopy: LastCopy = { markPower: 0, endFrame: 0 },
-  ) {
-    this.state = { score: 0, scoredEndFrame: 0, heldWords: [], lastCopy };
-  }
+    private readonly measureTone: (word: SearchWord) => ToneMeasures | null,
+  ) {}
 
-  getScore(): number {
-    return this.state.score;
-  }
-
-  getLastCopy(): LastCopy {
-    return this.state.lastCopy;
-  }
-
-  /** Returns the words that pass, with any held back earlier that now do. */
-  filterWords(words: readonly SearchWord[]): SearchWord[] {
-    return words.flatMap((word) => this.filterWord(word, this.state));
-  }
-
-  /** Returns what `filterWords` would, without changing the squelch. */
-  previewWords(words: readonly SearchWord[]): SearchWord[] {
-    const state = { ...this.state };
-    return words.flatMap((word) => this.filterWord(word, state));
-  }
-
-  dropHeldWords(): void {
-    this.state.heldWords = [];
-  }
-
-  private filterWord(
-    word: SearchWord,
-    state: SquelchState,
-  ): readonly SearchWord[] {
-    const lastMark = word.marks[word.marks.length - 1];
-    const measures =
-      this.measuresByLastMark.get(lastMark) ?? this.measureWord(word);
-    this.measuresByLastMark.set(lastMark, measures);
-
-    const { markPower, endFrame } = state.lastCopy;
-    const stationPower =
-      markPower * Math.exp((endFrame - word.endFrame) / STATION_MEMORY_FRAMES);
-    const { readability, likeness } = scoreWord(word, measures, {
-      stationPower,
-      isLocked: this.isLocked,
-    });
-    const wordScore = Math.max(MIN_WORD_SCORE, Math.min(readability, likeness));
-    const pauseFrames = Math.max(
-      0,
-      word.startFrame - state.scoredEndFrame - word.wordGapFrames,
+  /** Returns the log odds, in nats, that the last word was Morse; 0 before any. */
+  getLogOdds(): number {
+    const totals = this.lastWord?.totals ?? THRESHOLDS;
+    return Math.min(
+      ...MODELS.map((model) => totals[model] - THRESHOLDS[model]),
     );
-    const score = state.score * Math.exp(-pauseFrames / SCORE_DECAY_FRAMES);
-    // Speech counts against the words after it. A fade does not.
-    const minScore = likeness < 0 ? MIN_SCORE : Math.min(score, 0);
-    state.score = clamp(score + wordScore, minScore, MAX_SCORE);
-    state.scoredEndFrame = word.endFrame;
-
-    const candidates =
-      pauseFrames > MAX_HOLD_FRAMES ? [word] : [...state.heldWords, word];
-    const isOpen = state.score >= OPEN_SCORE;
-    // An unreadable word is a fade if the station goes on, and noise if it has stopped.
-    if (!isOpen || readability < 0) {
-      state.heldWords =
-        isOpen || wordScore > MIN_HOLD_SCORE
-          ? candidates.slice(-MAX_HELD_WORD_COUNT)
-          : [];
-      return [];
-    }
-    state.heldWords = [];
-    state.lastCopy = { markPower: measures.markPower, endFrame: word.endFrame };
-    return candidates;
   }
+
+  /**
+   * Returns the words that pass, with any held earlier that now do.
+   * `silentFrames` is the time since the last mark; Infinity ends the input.
+   */
+  filterWords(
+    words: readonly SearchWord[],
+    silentFrames: number,
+  ): PassedWord[] {
+    const passedWords = words.flatMap((word) => {
+      this.lastWord = this.scoreWord(word, this.lastWord);
+      const candidates = [...this.heldWords, this.lastWord];
+      const passed = selectWords(candidates, THRESHOLDS);
+      this.heldWords = candidates
+        .slice(candidates.indexOf(passed[passed.length - 1]) + 1)
+        .slice(-MAX_HELD_WORD_COUNT);
+      return passed;
+    });
+    if (silentFrames > ISOLATED_FRAMES) {
+      passedWords.push(...selectWords(this.heldWords, ISOLATED_THRESHOLDS));
+      this.heldWords = [];
+    }
+    return passedWords.map(({ word }) => word);
+  }
+
+  /** Returns the held words and `words` that would pass, without changing the squelch. */
+  previewWords(
+    words: readonly SearchWord[],
+    silentFrames: number,
+  ): PassedWord[] {
+    let { lastWord } = this;
+    const scoredWords = words.map(
+      (word) => (lastWord = this.scoreWord(word, lastWord)),
+    );
+    return selectWords(
+      [...this.heldWords, ...scoredWords],
+      silentFrames > ISOLATED_PREVIEW_FRAMES ? ISOLATED_THRESHOLDS : THRESHOLDS,
+    ).map(({ word }) => word);
+  }
+
+  /** Forgets the held words whose audio is about to be read again, from `frame` on. */
+  rewind(frame: number): void {
+    const earlierWords = this.heldWords.filter(
+      ({ word }) => word.endFrame < frame,
+    );
+    if (earlierWords.length < this.heldWords.length)
+      this.lastWord = earlierWords[earlierWords.length - 1];
+    this.heldWords = earlierWords;
+  }
+
+  private scoreWord(
+    word: SearchWord,
+    previous: ScoredWord | undefined,
+  ): ScoredWord {
+    const lastMark = word.segments[word.segments.length - 1];
+    const known = this.scoredByLastMark.get(lastMark);
+    if (known) return { ...known, word: { ...word, tone: known.word.tone } };
+
+    const tone =
+      this.measureTone(word) ?? previous?.word.tone ?? UNMEASURED_TONE;
+    const { scores, history } = scoreKeying(word, previous?.history ?? []);
+    scores.random += tone.score + WORD_GAP_SCORE;
+    scores.irregular += tone.score;
+    // Machines key pure tones too, so against them only an impure one counts.
+    scores.clocked += Math.min(tone.score, 0);
+
+    for (const model of MODELS)
+      scores[model] = Math.max(scores[model], MIN_WORD_SCORE);
+
+    const measuredWord = { ...word, tone };
+    const coupling = previous
+      ? computeCoupling(previous.word, measuredWord)
+      : 0;
+    const totals = addEvidence(
+      scores,
+      previous?.totals ?? NO_EVIDENCE,
+      coupling,
+    );
+    const scored = { word: measuredWord, scores, coupling, totals, history };
+    this.scoredByLastMark.set(lastMark, scored);
+    return scored;
+  }
+}
+
+function addEvidence(
+  own: KeyingScores,
+  adjacent: KeyingScores,
+  coupling: number,
+): KeyingScores {
+  return mapScores(
+    (model) => own[model] + clamp(adjacent[model], -coupling, coupling),
+  );
+}
+
+function computeCoupling(earlier: PassedWord, later: PassedWord): number {
+  const pauseFrames = Math.max(
+    0,
+    later.startFrame - earlier.endFrame - later.wordGapFrames,
+  );
+  const changeDb = Math.abs(
+    10 * Math.log10(later.tone.markPower / earlier.tone.markPower),
+  );
+  return Math.max(
+    0,
+    MAX_COUPLING / (1 + pauseFrames / COUPLING_HALF_FRAMES) -
+      COUPLING_LOSS_PER_DB * Math.max(0, changeDb - MAX_FADING_DB),
+  );
+}
+
+/** Returns the words whose evidence, with that of the later ones, reaches `thresholds`. */
+function selectWords(
+  words: readonly ScoredWord[],
+  thresholds: KeyingScores,
+): ScoredWord[] {
+  const selected: ScoredWord[] = [];
+  let later = NO_EVIDENCE;
+  for (let index = words.length - 1; index >= 0; index--) {
+    const coupling = words[index + 1]?.coupling ?? 0;
+    const evidence = addEvidence(words[index].totals, later, coupling);
+    if (MODELS.every((model) => evidence[model] > thresholds[model])) {
+      selected.unshift(words[index]);
+    }
+    later = addEvidence(words[index].scores, later, coupling);
+  }
+  return selected;
 }

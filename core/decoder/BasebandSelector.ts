@@ -1,0 +1,117 @@
+import type { BasebandSource } from './BasebandSource';
+import { EchoCanceller, RESIDUAL_POWER } from './echo/EchoCanceller';
+import { RoomTracker } from './echo/RoomTracker';
+import { Baseband } from './evidence/Baseband';
+import { KeyDetector } from './evidence/KeyDetector';
+import { measureRoughness } from './evidence/measureRoughness';
+import { WIDE_SAMPLES_PER_FRAME } from './frames';
+
+type BasebandKind = 'direct' | 'wide' | 'dereverberated';
+
+/** The wide baseband is used from the first speed up, and down to the second. */
+const MIN_FAST_WPM = 50;
+const MAX_ORDINARY_WPM = 40;
+/** Noise, and a neighbour's beat, can also read as fast keying. */
+const MIN_FAST_PEAK_TO_NOISE = 30;
+/** Keying that is too fast to read in frames at all has at least this roughness. */
+const MIN_FAST_ROUGHNESS = 0.1;
+/** How far back another baseband is read; its ring buffer holds little more. */
+const MAX_REREAD_SAMPLES = 750;
+/** Bounds the work of reading audio again. */
+const MIN_SWITCH_INTERVAL_FRAMES = 200;
+
+/**
+ * Chooses the baseband in which the key is detected: the channel's own, a wider
+ * one for fast keying, or one with a room's echo removed.
+ */
+export class BasebandSelector {
+  detector: KeyDetector;
+  private kind: BasebandKind = 'direct';
+  private extendBaseband: (maxBlockCount: number) => void = () => {};
+  private switchFrame = -Infinity;
+  private readonly roomTracker: RoomTracker;
+  private searchesForRoom = false;
+
+  constructor(private readonly source: BasebandSource) {
+    const { baseband } = source;
+    this.roomTracker = new RoomTracker(baseband);
+    this.detector = new KeyDetector(source, baseband);
+  }
+
+  /** True while the room search may still change the first word. */
+  isUndecided(): boolean {
+    return this.searchesForRoom && this.roomTracker.isUndecided();
+  }
+
+  /** Takes in the source's new frames; call once a block. */
+  update(searchesForRoom: boolean, maxBlockCount: number): void {
+    this.searchesForRoom = searchesForRoom;
+    if (this.searchesForRoom) this.roomTracker.update();
+    this.extendBaseband(maxBlockCount);
+  }
+
+  /**
+   * Replaces the detector if another baseband suits a strong signal at `wpm`,
+   * null if unknown. Returns the frame, from `earliestFrame` on, at which the new
+   * detector starts, or null if nothing changed.
+   */
+  switchBaseband(wpm: number | null, earliestFrame: number): number | null {
+    const nextFrame = this.detector.getNextFrame();
+    if (nextFrame < this.switchFrame + MIN_SWITCH_INTERVAL_FRAMES) return null;
+    const kind = this.chooseKind(wpm);
+    if (kind === this.kind) return null;
+    const { endFrame, startFrame: firstFrame } = this.source.baseband;
+    const maxRereadFrames =
+      MAX_REREAD_SAMPLES / (kind === 'wide' ? WIDE_SAMPLES_PER_FRAME : 1);
+    const startFrame = Math.ceil(
+      Math.max(earliestFrame, firstFrame, endFrame - maxRereadFrames),
+    );
+    this.switchFrame = nextFrame;
+    this.kind = kind;
+    this.detector = this.createDetector(startFrame);
+    return startFrame;
+  }
+
+  private chooseKind(wpm: number | null): BasebandKind {
+    const { detector, kind } = this;
+    const { localPeakPower, localNoisePower } = detector.levels;
+    if (this.roomTracker.room) return 'dereverberated';
+    if (kind === 'wide' && (wpm === null || wpm > MAX_ORDINARY_WPM))
+      return 'wide';
+    if (
+      kind === 'direct' &&
+      localPeakPower > MIN_FAST_PEAK_TO_NOISE * localNoisePower
+    ) {
+      const roughness = measureRoughness(
+        this.source.baseband,
+        detector.getNextFrame(),
+        localPeakPower,
+      );
+      if ((wpm ?? 0) > MIN_FAST_WPM || roughness > MIN_FAST_ROUGHNESS)
+        return 'wide';
+    }
+    return 'direct';
+  }
+
+  private createDetector(startFrame: number): KeyDetector {
+    const { source, roomTracker } = this;
+    if (this.kind === 'wide') {
+      const wide = new Baseband(startFrame * WIDE_SAMPLES_PER_FRAME);
+      this.extendBaseband = () => source.extendWideBaseband(wide);
+      source.extendWideBaseband(wide);
+      return new KeyDetector(source, wide, startFrame, WIDE_SAMPLES_PER_FRAME);
+    }
+    if (roomTracker.room) {
+      const canceller = new EchoCanceller(source.baseband, startFrame);
+      let { room } = roomTracker;
+      this.extendBaseband = (maxBlockCount) => {
+        room = roomTracker.room ?? room;
+        canceller.update(room, maxBlockCount);
+        this.detector.minNoisePower = RESIDUAL_POWER / room.gain ** 2;
+      };
+      return new KeyDetector(source, canceller.output);
+    }
+    this.extendBaseband = () => {};
+    return new KeyDetector(source, source.baseband, startFrame);
+  }
+}

@@ -1,0 +1,98 @@
+import { EDGE_PRIOR, type KeyEvidence } from './evidence/KeyEvidence';
+import { FRAME_MS } from './frames';
+import type { SearchWord } from './search/readWords';
+import { WordSearch } from './search/WordSearch';
+import { Squelch } from './squelch/Squelch';
+import type { DecodedCharacter } from './types';
+
+interface MarkTimes {
+  startMs: number;
+  endMs: number;
+}
+
+export interface MarkedWord extends MarkTimes {
+  characters: DecodedCharacter[];
+  wpm: number;
+  /** False if noise, speech, data or a beacon explains the keying better. */
+  isMorse: boolean;
+}
+
+export interface MarkQuality {
+  /** Standard deviation of the times. */
+  errorMs?: number;
+  /**
+   * Evidence in nats, for each word, that the sound is a keyed tone: 0 for none,
+   * and CLEAN_TONE_SCORE for a strong, pure and rectangular one.
+   */
+  toneScore?: number;
+}
+
+export const CLEAN_TONE_SCORE = 7.5;
+const DEFAULT_ERROR_MS = 3;
+/** Likelihood ratio of a reading that ignores one of the marks or gaps. */
+const CONTRADICTION_RATIO = 1e-12;
+/** Random keying falls silent after this long, so a longer interval says no more. */
+const MAX_INTERVAL_FRAMES = 150;
+const FINAL_SILENCE_MS = 10_000;
+
+/** Returns the search's input for `marks`, which are in order and do not overlap. */
+export function convertMarksToEvidence(
+  marks: readonly MarkTimes[],
+  errorMs = DEFAULT_ERROR_MS,
+): KeyEvidence[] {
+  const timesMs = marks.flatMap(({ startMs, endMs }) => [startMs, endMs]);
+  let previousFrame = 0;
+  let downFrameCount = 0;
+  return [
+    ...timesMs,
+    (timesMs[timesMs.length - 1] ?? 0) + FINAL_SILENCE_MS,
+  ].map((timeMs, index) => {
+    const frame = timeMs / FRAME_MS;
+    const isRise = index % 2 === 0;
+    const frameCount = frame - previousFrame;
+    const stays =
+      (1 - EDGE_PRIOR) ** -Math.min(frameCount, MAX_INTERVAL_FRAMES);
+    if (!isRise) downFrameCount += frameCount;
+    previousFrame = frame;
+    const variance = (errorMs / FRAME_MS) ** 2;
+    return {
+      staysUp: isRise ? stays : CONTRADICTION_RATIO,
+      staysDown: isRise ? CONTRADICTION_RATIO : stays,
+      edge:
+        index < timesMs.length
+          ? { isRise, frame, variance, weight: 1 / EDGE_PRIOR, downFrameCount }
+          : null,
+      endFrame: frame,
+    };
+  });
+}
+
+/** Reads marks whose times are known, and judges whether each word is Morse. */
+export function decodeMarks(
+  marks: readonly MarkTimes[],
+  { errorMs, toneScore = CLEAN_TONE_SCORE }: MarkQuality = {},
+): MarkedWord[] {
+  const search = new WordSearch(0);
+  const words: SearchWord[] = [];
+  for (const step of convertMarksToEvidence(marks, errorMs)) {
+    search.advance([step]);
+    words.push(...search.commitWords());
+  }
+  words.push(...search.flush());
+
+  const squelch = new Squelch(() => ({
+    markPower: 1,
+    gapPower: 0,
+    score: toneScore,
+  }));
+  const morseStartFrames = new Set(
+    squelch.filterWords(words, Infinity).map(({ startFrame }) => startFrame),
+  );
+  return words.map(({ characters, startFrame, endFrame, wpm }) => ({
+    characters,
+    startMs: startFrame * FRAME_MS,
+    endMs: endFrame * FRAME_MS,
+    wpm,
+    isMorse: morseStartFrames.has(startFrame),
+  }));
+}

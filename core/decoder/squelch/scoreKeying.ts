@@ -1,0 +1,68 @@
+import { getWordEndProbability } from '@/core/decoder/search/labels';
+import type { SearchWord } from '@/core/decoder/search/readWords';
+import { WORD_GAP } from '@/core/decoder/search/segmentKinds';
+import { estimateUnitFrames } from '@/core/decoder/search/timingPriors';
+
+import {
+  type KeyedInterval,
+  scoreClockedKeying,
+  scoreIrregularKeying,
+  scoreRegularPattern,
+} from './keyingModels';
+
+/** Log-likelihood ratios, in nats, of Morse against each source that is not Morse. */
+export interface KeyingScores {
+  /** Noise, or a key that moves at random. */
+  random: number;
+  irregular: number;
+  clocked: number;
+  regular: number;
+}
+
+/** The other models are fitted to this many intervals before a word. */
+const HISTORY_INTERVAL_COUNT = 32;
+/** Candidate edges that nearly coincide still bound an interval of this length. */
+const MIN_INTERVAL_FRAMES = 0.3;
+
+/** The language model learns to expect a repeat, which must not make a beacon Morse. */
+const MIN_CHARACTER_NATS = 1.5;
+
+/** Compares the probability of a word's keying as Morse with that under other models. */
+export function scoreKeying(
+  { segments, characters }: SearchWord,
+  history: readonly KeyedInterval[],
+): { scores: KeyingScores; history: KeyedInterval[] } {
+  const intervals: KeyedInterval[] = [];
+  const lastMark = segments[segments.length - 1];
+  let logText = Math.log(getWordEndProbability(lastMark.label));
+  let logDurations = 0;
+  for (let index = 1; index < segments.length; index++) {
+    const { label, endEdge, density } = segments[index];
+    const startEdge = segments[index - 1].endEdge;
+    intervals.push({
+      kind: label.kind,
+      frameCount: Math.max(
+        endEdge.frame - startEdge.frame,
+        MIN_INTERVAL_FRAMES,
+      ),
+      variance: endEdge.variance + startEdge.variance,
+    });
+    logText += Math.log(label.probability);
+    logDurations += Math.log(density);
+  }
+  intervals.push({ kind: WORD_GAP, frameCount: 0, variance: 0 });
+
+  const unitFrames = estimateUnitFrames(lastMark.timing);
+  const logMorse = logText + logDurations;
+  return {
+    scores: {
+      random: lastMark.logEvidence - segments[0].logEvidence,
+      irregular: logMorse - scoreIrregularKeying(history, intervals),
+      clocked: logMorse - scoreClockedKeying(history, intervals, unitFrames),
+      regular:
+        Math.min(logText, -MIN_CHARACTER_NATS * characters.length) -
+        scoreRegularPattern(history, intervals),
+    },
+    history: [...history, ...intervals].slice(-HISTORY_INTERVAL_COUNT),
+  };
+}
