@@ -1,15 +1,19 @@
 import { MIN_FREE_BYTES } from '@/constants/limits';
+import { parseTranscript } from '@/core/transcript/text';
 import { encodePcm16Wav } from '@/core/wav/encodeWav';
 import { listSessions } from '@/services/recordings/sessionRepository';
 import { simulateSignal } from '@/simulation/simulateSignal';
+import { createFakeExternalFile } from '@/test/fakes/createFakeExternalFile';
 import { createFakeServices, killApp } from '@/test/fakes/createFakeServices';
 import { CODEC_RATE_HZ, encodeFakeAac } from '@/test/fakes/fakeAacCodec';
 import { flushPromises } from '@/test/flushPromises';
 import { createDetails } from '@/test/logbookFixtures';
 import {
   answerQuestion,
+  getAudioUri,
   loadDetail,
   recordSession,
+  startRecorder,
 } from '@/test/sessionFixtures';
 
 import { createStores } from './createStores';
@@ -121,6 +125,38 @@ describe('pickAndImportFile', () => {
     },
   );
 
+  test('decodes a WAV file at 2 kHz', async () => {
+    const samples = SIGNAL.samples.filter((_, index) => index % 8 === 0);
+    const { session, transcript } = await loadDetail(
+      app,
+      await importBytes(encodePcm16Wav(samples, 2000)),
+    );
+    expect(session.preview).toBe(SIGNAL.text);
+    expect(transcript.stations).toHaveLength(1);
+  });
+
+  test('warns of a damaged part', async () => {
+    await importBytes(
+      await encodeFakeAac(SIGNAL.samples, { damagedPacketIndex: 40 }),
+    );
+    expect(app.notices.getState().latestNotice.message).toContain(
+      '0:03 of it could not be read',
+    );
+  });
+
+  test('lets a live session commit its words while it runs', async () => {
+    const recorder = startRecorder(app);
+    runAtProgress(0.1, () => recorder.appendWords(parseTranscript('QRZ')));
+    importBytes(WAV_BYTES);
+    const nextServices = await new Promise((resolve) =>
+      runAtProgress(0.5, () => resolve(killApp(services))),
+    );
+    app = await createStores(nextServices);
+    expect(await listSessions(app.database)).toMatchObject([
+      { preview: 'QRZ' },
+    ]);
+  });
+
   test('leaves nothing after Cancel', async () => {
     runAtProgress(0.5, app.recordings.getState().cancelImport);
     await importBytes(WAV_BYTES);
@@ -137,6 +173,49 @@ describe('pickAndImportFile', () => {
     app = await createStores(services);
     expect(app.notices.getState().latestNotice.title).toBe('File not finished');
     await expectEmptyStorage();
+  });
+});
+
+test('files that arrive together are imported in turn', async () => {
+  const files = ['a.wav', 'b.wav'].map((name) =>
+    createFakeExternalFile(services.fileStore, name, WAV_BYTES),
+  );
+  await Promise.all(files.map(app.recordings.getState().importFile));
+  expect(await listSessions(app.database)).toMatchObject([
+    { preview: SIGNAL.text },
+    { preview: SIGNAL.text },
+  ]);
+});
+
+describe('shareAudio', () => {
+  test('shares the whole recording under its name', async () => {
+    const session = await recordSession(app);
+    await app.recordings.getState().shareAudio({ ...session, name: 'Net' });
+    expect(services.sharing.sharedFiles).toEqual([
+      {
+        name: 'Net.wav',
+        bytes: services.fileStore.getFileBytes(getAudioUri(app, session.id)),
+      },
+    ]);
+  });
+
+  test('works on a full disk', async () => {
+    const session = await recordSession(app);
+    services.fileStore.freeBytes = 0;
+    await app.recordings.getState().shareAudio(session);
+    expect(services.sharing.sharedFiles).toMatchObject([
+      { name: session.audioUri },
+    ]);
+  });
+
+  test('leaves no copy once the recording is deleted', async () => {
+    const session = await recordSession(app);
+    await app.recordings.getState().shareAudio(session);
+    await answerQuestion(
+      app,
+      app.recordings.getState().deleteSession(session.id),
+    );
+    expect(services.fileStore.listFiles('exports')).toEqual([]);
   });
 });
 

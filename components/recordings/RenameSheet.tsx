@@ -35,6 +35,7 @@ export function RenameSheet({ session, isOpen, onClose }: RenameSheetProps) {
     <Sheet isOpen={isOpen} onClose={onClose} title="Rename recording">
       <TextField
         isInSheet
+        autoFocus
         label="Name"
         placeholder={formatSessionTitle({ ...session, name: null })}
         error={saving.isError ? SAVE_ERROR : undefined}

@@ -6,6 +6,7 @@ import { Screen } from '@/components/Screen';
 import { StationList } from '@/components/stations/StationList';
 import { ViewSwitch } from '@/components/stations/ViewSwitch';
 import { AlphabetContext } from '@/components/transcript/AlphabetContext';
+import { convertToAudioMs } from '@/core/recordings/audioTimeline';
 import { createSessionView } from '@/core/recordings/createSessionView';
 import { formatSessionTitle } from '@/core/recordings/formatSession';
 import { getStationLabel } from '@/core/transcript/labels';
@@ -43,6 +44,16 @@ export function SessionDetailView({ detail }: { detail: SessionDetail }) {
   function selectStation(id: number | null) {
     setStationId(id);
     setPane('transcript');
+  }
+
+  /** Also brings the station's first over into the spectrogram. */
+  function selectListedStation(id: number) {
+    selectStation(id);
+    const firstOver = transcript.overs.find((over) => over.stationId === id);
+    const audioMs = convertToAudioMs(detail.timeline, firstOver?.atMs ?? 0);
+    if (audioMs !== null && !playback.getState().isPlaying) {
+      playback.getState().seekTo(audioMs);
+    }
   }
 
   return (
@@ -84,7 +95,7 @@ export function SessionDetailView({ detail }: { detail: SessionDetail }) {
             <StationList
               transcript={transcript}
               followedStationId={stationId}
-              onSelect={selectStation}
+              onSelect={selectListedStation}
             />
           ) : (
             <SessionTranscript

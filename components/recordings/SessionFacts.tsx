@@ -12,7 +12,7 @@ import { AlphabetButton } from './AlphabetButton';
 import { AudioStatusBanner } from './AudioStatusBanner';
 import { RenameSheet } from './RenameSheet';
 import { SessionCallsigns } from './SessionCallsigns';
-import { describeSession } from './sessionLabels';
+import { describeOrigin } from './sessionLabels';
 
 interface SessionFactsProps {
   detail: SessionDetail;
@@ -26,13 +26,16 @@ export function SessionFacts({
   view,
   onAlphabetChange,
 }: SessionFactsProps) {
-  const { session, audioStatus } = detail;
+  const { session, transcript, audioStatus } = detail;
   const [isRenaming, setIsRenaming] = useState(false);
+  // The mean of several stations describes none of them.
+  const hasOneSignal = session.avgWpm > 0 && transcript.stations.length <= 1;
   return (
     <View style={styles.facts}>
       <View style={styles.summary}>
         <AppText variant="footnote" color="textMuted" style={styles.text}>
-          {describeSession(session)}
+          {describeOrigin(session)}
+          {hasOneSignal && `\n${session.avgWpm} WPM · ${session.toneHz} Hz`}
         </AppText>
         {view.rows.length > 0 && <AlphabetButton onChange={onAlphabetChange} />}
         <IconButton

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -6,6 +7,8 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
+import { AlphabetContext } from '@/components/transcript/AlphabetContext';
+import { getShownText } from '@/core/plainWords/presentWord';
 import {
   formatElapsedTime,
   formatSessionTitle,
@@ -13,15 +16,17 @@ import {
   formatStartTime,
 } from '@/core/recordings/formatSession';
 import type { SessionSummary } from '@/core/recordings/Session';
+import { parseTranscript } from '@/core/transcript/text';
 import { useStores } from '@/hooks/useStores';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { AutocorrectBadge } from './AutocorrectBadge';
-import { describeOrigin } from './sessionLabels';
+import { describeMissingText, describeOrigin } from './sessionLabels';
 
 export function SessionRow({ session }: { session: SessionSummary }) {
   const navigation = useNavigation();
   const { recordings } = useStores();
+  const alphabet = use(AlphabetContext);
   const title = formatSessionTitle(session);
   const date = formatStartDate(session.startedAt);
   const time = formatStartTime(session.startedAt);
@@ -53,11 +58,11 @@ export function SessionRow({ session }: { session: SessionSummary }) {
               color="textSecondary"
               numberOfLines={2}
             >
-              {session.preview}
+              {getShownText(parseTranscript(session.preview), alphabet)}
             </AppText>
           ) : (
             <AppText variant="caption" color="textMuted">
-              No text
+              {describeMissingText(session)}
             </AppText>
           )}
           <View style={styles.status}>

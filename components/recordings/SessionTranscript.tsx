@@ -6,9 +6,14 @@ import { GlossarySheet } from '@/components/transcript/GlossarySheet';
 import { OverSheet } from '@/components/transcript/OverSheet';
 import { PauseMarker } from '@/components/transcript/PauseMarker';
 import type { TranscriptTerm } from '@/core/glossary/types';
-import { findPausesAfter, getRowWords } from '@/core/recordings/TranscriptRow';
+import {
+  findPausesAfter,
+  getCorrectedOver,
+  getRowWords,
+} from '@/core/recordings/TranscriptRow';
 import type { SessionView } from '@/core/recordings/createSessionView';
 import type { Over, TranscriptWord } from '@/core/transcript/types';
+import { useRowFollowing } from '@/hooks/recordings/useRowFollowing';
 import { useWordPlayback } from '@/hooks/recordings/useWordPlayback';
 import type { SessionDetail } from '@/services/recordings/loadSessionDetail';
 import type { PlaybackStore } from '@/store/playbackStore';
@@ -48,6 +53,11 @@ export function SessionTranscript({
       setSelection({ term, word }),
     [],
   );
+  const showOver = useCallback(
+    (over: Over) => setOpenOver(getCorrectedOver(over, view.rows)),
+    [view],
+  );
+  const listRef = useRowFollowing(view.rows, detail.timeline, playback);
   const hasAudio = detail.audioStatus === 'available';
 
   function playSelection() {
@@ -60,16 +70,18 @@ export function SessionTranscript({
   return (
     <>
       <FlashList
+        ref={listRef}
         data={view.rows}
         renderItem={({ item: row, index }) => (
           <>
             <TranscriptRowView
               row={row}
+              times={detail.transcript}
               changedWords={view.correction?.changedWords}
               playingWord={getRowWords(row).find(
                 (word) => word === playingWord,
               )}
-              onOverPress={setOpenOver}
+              onOverPress={showOver}
               onTermPress={selectTerm}
               onWordPress={hasAudio ? playWord : undefined}
             />

@@ -4,8 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { OverHeader } from '@/components/transcript/OverHeader';
 import { TranscriptLineView } from '@/components/transcript/TranscriptLineView';
 import type { TranscriptTerm } from '@/core/glossary/types';
-import type { TranscriptRow } from '@/core/recordings/TranscriptRow';
-import type { Over, TranscriptWord } from '@/core/transcript/types';
+import {
+  getStartedOver,
+  type TranscriptRow,
+} from '@/core/recordings/TranscriptRow';
+import type {
+  Over,
+  SessionTimes,
+  TranscriptWord,
+} from '@/core/transcript/types';
 import { colors, spacing } from '@/theme/tokens';
 
 import {
@@ -16,6 +23,7 @@ import {
 
 interface TranscriptRowViewProps {
   row: TranscriptRow;
+  times: SessionTimes;
   /** Undefined if the session has no correction. */
   changedWords: ReadonlySet<TranscriptWord> | undefined;
   /** Undefined unless playback is in this row. */
@@ -27,6 +35,7 @@ interface TranscriptRowViewProps {
 
 export const TranscriptRowView = memo(function TranscriptRowView({
   row,
+  times,
   changedWords,
   playingWord,
   onOverPress,
@@ -34,9 +43,8 @@ export const TranscriptRowView = memo(function TranscriptRowView({
 }: TranscriptRowViewProps) {
   const { original, corrected } = row;
   const hasTwoColumns = useHasTwoColumns();
-  const header = original?.isFirst && (
-    <OverHeader over={original.over} onPress={onOverPress} />
-  );
+  const over = getStartedOver(row, times);
+  const header = over && <OverHeader over={over} onPress={onOverPress} />;
 
   if (corrected === null) {
     return (

@@ -6,6 +6,7 @@ import {
 } from '@/core/recordings/formatSession';
 import type { SessionSource, SessionSummary } from '@/core/recordings/Session';
 import { formatCount } from '@/core/text/formatCount';
+import { NO_TEXT_EXPLANATIONS } from '@/core/transcript/noTextReason';
 import type { StorageUsage } from '@/services/recordings/measureStorageUsage';
 
 const SOURCE_LABELS: Record<SessionSource, string> = {
@@ -26,10 +27,10 @@ export function describeOrigin(session: SessionSummary): string {
   ].join(' · ');
 }
 
-export function describeSession(session: SessionSummary): string {
-  const { avgWpm, toneHz } = session;
-  const signal = avgWpm > 0 ? [`${avgWpm} WPM`, `${toneHz} Hz`] : [];
-  return [describeOrigin(session), ...signal].join(' · ');
+export function describeMissingText({ noTextReason }: SessionSummary): string {
+  return noTextReason
+    ? `No text · ${NO_TEXT_EXPLANATIONS[noTextReason].title}`
+    : 'No text';
 }
 
 export function describeStorageUsage({

@@ -9,6 +9,8 @@ import type { PacketMuxer } from './createPacketMuxer';
 
 /** Bounds the work between two yields, and what a damaged packet can cost. */
 const MAX_SEGMENT_DURATION_S = 5;
+/** Bounds a segment whose packets declare no duration. */
+const MAX_SEGMENT_PACKET_COUNT = 1000;
 /** Opus, unlike the other codecs, only converges on its exact state. */
 const MIN_PRE_ROLL_S = 0.3;
 
@@ -48,7 +50,11 @@ async function* readPacketGroups(
   while (packet) {
     const packets: EncodedPacket[] = [];
     let durationS = 0;
-    while (packet && durationS < groupDurationS) {
+    while (
+      packet &&
+      durationS < groupDurationS &&
+      packets.length < MAX_SEGMENT_PACKET_COUNT
+    ) {
       packets.push(packet);
       durationS += packet.duration;
       packet = await sink.getNextPacket(packet);

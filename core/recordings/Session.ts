@@ -31,13 +31,13 @@ export interface SessionSummary extends SessionOrigin, SessionProgress {
   /** Null until the user renames the session. */
   name: string | null;
   autocorrectState: AutocorrectState;
+  /** Applies only to a session without received words. Null if it is unknown. */
+  noTextReason: NoTextReason | null;
   /** The start of the transcript. */
   preview: string;
 }
 
 export interface StoredSession extends SessionSummary {
-  /** Applies only to a session without received words. Null if it is unknown. */
-  noTextReason: NoTextReason | null;
   /** The text of every correction, that of the transcript first. */
   correctedTranscript: string | null;
 }

@@ -1,4 +1,11 @@
-import type { OverLine, Pause, TranscriptWord } from '@/core/transcript/types';
+import { buildTranscript } from '@/core/transcript/buildTranscript';
+import type {
+  Over,
+  OverLine,
+  Pause,
+  SessionTimes,
+  TranscriptWord,
+} from '@/core/transcript/types';
 
 /** The same passage in both transcripts. At least one side has words. */
 export interface TranscriptRow {
@@ -29,4 +36,26 @@ export function findPausesAfter(
     .slice(index, index + 2)
     .map(getRowStartMs);
   return pauses.filter(({ atMs }) => startMs < atMs && atMs <= endMs);
+}
+
+/** Returns the over that `row` starts, or null if it continues one. */
+export function getStartedOver(
+  { original, corrected }: TranscriptRow,
+  times: SessionTimes,
+): Over | null {
+  if (original) {
+    return original.isFirst ? original.over : null;
+  }
+  return buildTranscript(corrected ?? [], times).overs[0];
+}
+
+/** Returns `over` with the words that Autocorrect made of it, if it has any. */
+export function getCorrectedOver(
+  over: Over,
+  rows: readonly TranscriptRow[],
+): Over {
+  const words = rows
+    .filter(({ original }) => original?.over === over)
+    .flatMap(getRowWords);
+  return words.length > 0 ? { ...over, words } : over;
 }

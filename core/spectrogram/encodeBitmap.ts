@@ -5,13 +5,15 @@ const INFO_HEADER_BYTES = 40;
 const PALETTE_OFFSET = FILE_HEADER_BYTES + INFO_HEADER_BYTES;
 const COLOR_COUNT = 256;
 const BYTES_PER_COLOR = 4;
+/** Darkens the middle of the scale, where the gaps between dits lie. */
+const GAMMA = 1.5;
 
-/** Returns a BMP palette that blends evenly through the #RRGGBB `colors`. */
+/** Returns a BMP palette that blends through the #RRGGBB `colors`. */
 export function createPalette(colors: readonly string[]): Uint8Array {
   const stops = colors.map((color) => parseInt(color.slice(1), 16));
   const palette = new Uint8Array(COLOR_COUNT * BYTES_PER_COLOR);
   for (let index = 0; index < COLOR_COUNT; index++) {
-    const position = (index * (stops.length - 1)) / COLOR_COUNT;
+    const position = (index / COLOR_COUNT) ** GAMMA * (stops.length - 1);
     const [low, high] = stops.slice(Math.floor(position));
     const weight = position % 1;
     const blueGreenRed = [0, 8, 16].map(

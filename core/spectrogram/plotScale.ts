@@ -1,4 +1,5 @@
 import { SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
+import { clamp } from '@/core/dsp/statistics';
 import type { AudioTimeline } from '@/core/recordings/audioTimeline';
 import {
   convertToneToFraction,
@@ -9,10 +10,12 @@ import {
 
 import { TILE_DURATION_MS } from './tiles';
 
-/** In points, about one for each column: seven seconds fill a phone. */
-export const TILE_WIDTH = 96;
+/** In points, about one for each column: five seconds fill a phone. */
+export const TILE_WIDTH = 120;
 export const POINTS_PER_MS = TILE_WIDTH / TILE_DURATION_MS;
 
+/** The part of the plot's height that the highest station's words need. */
+const LABEL_FRACTION = 0.15;
 const FULL_TONE_RANGE: ToneRange = { minHz: 0, maxHz: SAMPLE_RATE_HZ / 2 };
 
 /** Maps time and tone to points from the top left of a whole recording's plot. */
@@ -26,9 +29,12 @@ export interface PlotScale {
 
 /** Without a station, the whole band shows what the audio holds instead. */
 export function chooseToneRange(tonesHz: readonly number[]): ToneRange {
-  return tonesHz.length > 0
-    ? fitToneRange(DEFAULT_TONE_RANGE, tonesHz)
-    : FULL_TONE_RANGE;
+  if (tonesHz.length === 0) {
+    return FULL_TONE_RANGE;
+  }
+  const { minHz, maxHz } = fitToneRange(DEFAULT_TONE_RANGE, tonesHz);
+  const labelTopHz = Math.max(...tonesHz) + LABEL_FRACTION * (maxHz - minHz);
+  return { minHz, maxHz: clamp(labelTopHz, maxHz, FULL_TONE_RANGE.maxHz) };
 }
 
 export function convertToneToY(

@@ -13,8 +13,8 @@ const COLUMN_LENGTH = convertMsToSamples(20);
 
 const FFT_LENGTH = 512;
 const BIN_WIDTH_HZ = SAMPLE_RATE_HZ / FFT_LENGTH;
-/** 48 ms separates both dits and stations 45 Hz apart. */
-const WINDOW_LENGTH = 384;
+/** 40 ms is a compromise between sharp dits and narrow traces. */
+const WINDOW_LENGTH = 320;
 const WINDOW = new Float64Array(WINDOW_LENGTH).map((_, index) =>
   evaluateHann((2 * index) / WINDOW_LENGTH - 1),
 );

@@ -1,3 +1,4 @@
+import { convertToStoredText } from '@/core/recordings/convertToStoredText';
 import { formatStartDate } from '@/core/recordings/formatSession';
 import type { SessionSummary } from '@/core/recordings/Session';
 import { normalizeTypedText } from '@/core/text/normalizeTypedText';
@@ -20,8 +21,7 @@ export async function searchSessions(
   let sessions = await listSessions(executor);
   // The longest term is the most telling, so its excerpt is applied last.
   for (const term of terms.slice(0, MAX_TERM_COUNT).sort(compareLengths)) {
-    // Operators write the digit zero with a slash.
-    const excerpts = await findExcerpts(executor, term.replaceAll('Ø', '0'));
+    const excerpts = await findExcerpts(executor, convertToStoredText(term));
     sessions = sessions
       .filter((session) => excerpts.has(session.id) || hasLabel(session, term))
       .map((session) => ({

@@ -14,7 +14,7 @@ const EXCERPT_LEAD_LENGTH = 20;
 
 const SUMMARY_COLUMNS = `
   id, name, startedAt, source, importedFileName, audioUri, durationMs,
-  audioDurationMs, avgWpm, toneHz, autocorrectState,
+  audioDurationMs, avgWpm, toneHz, autocorrectState, noTextReason,
   replace(substr(transcript, 1, ${PREVIEW_LENGTH}), char(10), ' ') AS preview`;
 
 const IS_LISTED = 'endedAt IS NOT NULL AND NOT isDeleting';
@@ -122,7 +122,7 @@ export async function findSession(
   sessionId: string,
 ): Promise<StoredSession | null> {
   const rows = await executor.getRows<StoredSession>(
-    `SELECT ${SUMMARY_COLUMNS}, noTextReason, correctedTranscript FROM Session
+    `SELECT ${SUMMARY_COLUMNS}, correctedTranscript FROM Session
      WHERE id = ? AND ${IS_LISTED}`,
     [sessionId],
   );

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { POINTS_PER_MS } from '@/core/spectrogram/plotScale';
+import { parseTranscript } from '@/core/transcript/text';
 import { encodePcm16Wav } from '@/core/wav/encodeWav';
 import { simulateSignal } from '@/simulation/simulateSignal';
 import { createStoreContext } from '@/store/StoreContext';
@@ -10,11 +12,18 @@ import {
   launchApp,
   playAudio,
   pressButton,
+  pressElement,
   restartApp,
+  runAndFlush,
+  typeText,
 } from '@/test/appDriver';
 import { createRealEngine } from '@/test/createRealEngine';
 import { createFakeServices, killApp } from '@/test/fakes/createFakeServices';
-import { recordSession } from '@/test/sessionFixtures';
+import {
+  createTone,
+  recordSession,
+  startRecorder,
+} from '@/test/sessionFixtures';
 
 const STATION = { wpm: 25, toneHz: 700, snrDb: 20 };
 const CALL = simulateSignal({ ...STATION, text: 'CQ DE K1ABD K' });
@@ -147,6 +156,7 @@ test('an imported file opens as a session whose transcript can be shared', async
   await pressButton('Open audio or video');
   await finishBackgroundTask(services);
 
+  await pressButton('Share');
   await pressButton('Share transcript');
   expect(services.sharing.sharedTexts).toEqual([
     expect.stringContaining(CALL.text),
@@ -172,4 +182,128 @@ test('Settings shows the storage that "Delete all recordings" frees', async () =
   await pressButton('Delete all recordings');
   await pressButton('Delete all');
   expect(screen.getByText('0 MB')).toBeOnTheScreen();
+});
+
+test('a missing file is not counted as storage', async () => {
+  const { fileStore } = await launchWithSession();
+  const [file] = fileStore.listFiles('recordings');
+  fileStore.deleteFile(fileStore.getUri('recordings', file.name));
+
+  await pressButton('Recordings');
+
+  expect(screen.getByText('1 session · 0 MB')).toBeOnTheScreen();
+});
+
+test('a file without Morse shows the reason and its spectrogram', async () => {
+  const services = await launchApp();
+  services.filePicker.setNextFile(
+    'hum.wav',
+    encodePcm16Wav(createTone(12), 8000),
+  );
+  await pressButton('Recordings');
+
+  await pressButton('Open audio or video');
+  await finishBackgroundTask(services);
+
+  expect(screen.getByText('A steady tone')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Spectrogram')).toBeOnTheScreen();
+});
+
+test('a renamed recording is found by its name after a restart', async () => {
+  const services = await launchWithSession();
+  await openLatestSession();
+  await pressButton('Rename recording');
+  await typeText('Name', 'Sunday net');
+  await pressButton('Save name');
+
+  await restartApp(services);
+  await pressButton('Recordings');
+  await typeText('Search recordings', 'sunday');
+
+  expect(screen.getByText('1 found')).toBeOnTheScreen();
+  expect(screen.getByText('Sunday net')).toBeOnTheScreen();
+});
+
+describe('a session with two stations and a sent over', () => {
+  let services;
+
+  function createWord(text, atMs, fields) {
+    const [word] = parseTranscript(text);
+    return {
+      ...word,
+      atMs,
+      endMs: atMs + 900,
+      stationId: 0,
+      toneHz: 500,
+      wpm: 20,
+      ...fields,
+    };
+  }
+
+  function tapSpectrogram(positionMs, locationY) {
+    const plot = screen.getByTestId('spectrogram');
+    const nativeEvent = { locationX: positionMs * POINTS_PER_MS, locationY };
+    return runAndFlush(() => {
+      fireEvent(plot, 'pressIn', { nativeEvent });
+      fireEvent.press(plot);
+    });
+  }
+
+  beforeEach(async () => {
+    const context = await createStoreContext(createFakeServices());
+    const recorder = startRecorder(context);
+    recorder.appendAudio(createTone(10));
+    recorder.appendWords([
+      createWord('LOWER', 1000),
+      createWord('HIGHER', 2000, {
+        stationId: 1,
+        toneHz: 1000,
+        isSelected: false,
+      }),
+      createWord('OURS', 4000, { direction: 'tx', stationId: null }),
+    ]);
+    await recorder.finish();
+    services = await launchApp(killApp(context.services));
+    await openLatestSession();
+  });
+
+  test('a tap on the spectrogram seeks', async () => {
+    await tapSpectrogram(7000, 60);
+
+    expect(screen.getByText('0:07')).toBeOnTheScreen();
+  });
+
+  test("a tap on the other station's trace shows its text", async () => {
+    await tapSpectrogram(2500, 25);
+
+    expect(screen.getByLabelText('Received: HIGHER')).toBeOnTheScreen();
+  });
+
+  test('Autocorrect gets only the words of the chosen station', async () => {
+    await pressElement('tab', /^Stations view/);
+    await pressButton(/1000 Hz/);
+    await pressButton('Autocorrect');
+
+    expect(services.autocorrectEngine.lastOptions.targetWords).toMatchObject([
+      { stationId: 1, startMs: 2000 },
+    ]);
+  });
+
+  test('a word that only Autocorrect found plays from its own time', async () => {
+    services.autocorrectEngine.words = [
+      createWord('FAINT', 8000, { startMs: 8000 }),
+    ];
+    await pressButton('Autocorrect');
+    await advanceTime(services, 1000);
+
+    await pressButton('FAINT');
+
+    expect(services.audioPlayback.players[0].status.positionMs).toBe(7800);
+  });
+
+  test('a sent word says that it has no audio', async () => {
+    await pressButton('OURS');
+
+    expect(screen.getByText('No audio for this part')).toBeOnTheScreen();
+  });
 });
