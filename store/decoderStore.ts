@@ -15,7 +15,11 @@ import type { Unsubscribe } from '@/services/system/Unsubscribe';
 import { confirmSpeakerOutput } from './confirmSpeakerOutput';
 import { createDecodingListener } from './decoder/createDecodingListener';
 import { getShownStationId } from './decoder/createTranscriptView';
-import { INITIAL_STATE, type DecoderState } from './decoder/decoderState';
+import {
+  EMPTY_WATERFALL,
+  INITIAL_STATE,
+  type DecoderState,
+} from './decoder/decoderState';
 import { TranscriptPresenter } from './decoder/TranscriptPresenter';
 import type { StoreContext } from './StoreContext';
 
@@ -88,10 +92,17 @@ export function createDecoderStore(context: StoreContext): DecoderStore {
 
       start: () => controller.startSession(),
       resume: () => controller.resumeCapture(),
-      clear: () => presenter.clear(),
       beginTransmission: () => controller.beginTransmission(),
       followTone: (toneHz, toleranceHz) =>
         controller.execute({ type: 'followTone', toneHz, toleranceHz }),
+
+      clear() {
+        presenter.clear();
+        if (get().status === 'idle') {
+          presenter.followStation(null);
+          set(EMPTY_WATERFALL);
+        }
+      },
 
       followStation(stationId) {
         controller.execute({ type: 'followStation', stationId });

@@ -35,12 +35,15 @@ type LiveTranscriptProps = Pick<
 
 /** The list holds the settled lines, so only its footer renders as text arrives. */
 export function LiveTranscript(props: LiveTranscriptProps) {
+  const isSample = useDecoder(isShowingSample);
   const earlierText = useEarlierText();
   const items = useSettledItems(earlierText.lines);
   const { isFollowing, resumeFollowing, listProps } = useAutoScroll<Item>();
   const renderListItem = useCallback(
-    ({ item }: { item: Item }) => <ItemView item={item} {...props} />,
-    [props],
+    ({ item }: { item: Item }) => (
+      <ItemView item={item} hasLinkLabel={isSample} {...props} />
+    ),
+    [isSample, props],
   );
 
   return (
@@ -99,6 +102,7 @@ function GrowingLines(props: LiveTranscriptProps) {
         <ItemView
           key={getItemKey(item)}
           item={item}
+          hasLinkLabel={item === lines.at(-1)}
           provisionalWords={provisionalWords}
           {...props}
         />

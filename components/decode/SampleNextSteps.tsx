@@ -22,7 +22,7 @@ export function SampleNextSteps() {
     { label: 'Listen', onPress: decoder.getState().start },
     { label: 'Open a file', onPress: recordings.getState().pickAndImportFile },
     {
-      label: 'Learn Morse',
+      label: 'Learn',
       onPress: () => navigation.navigate('Tabs', { screen: 'Learn' }),
     },
   ];
@@ -33,7 +33,7 @@ export function SampleNextSteps() {
         <AppText variant="caption" color="accent">
           Plain words
         </AppText>{' '}
-        above any line to see what it says. Then try Morse of your own:
+        above a line to see what it says. What next?
       </AppText>
       <View style={styles.steps}>
         {steps.map((step) => (

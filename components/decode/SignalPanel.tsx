@@ -20,7 +20,7 @@ import { ROW_HEIGHT } from './WaterfallPlot';
 const PLOT_HEIGHT = 56;
 const TALL_PLOT_HEIGHT = MAX_ROW_COUNT * ROW_HEIGHT;
 const LABEL_ROW_COUNT = 2;
-const TALL_LABEL_ROW_COUNT = 4;
+const TALL_LABEL_ROW_COUNT = 6;
 
 /** `isCollapsed` leaves one line: the level and the readouts. */
 export function SignalPanel({ isCollapsed = false }) {
@@ -36,7 +36,7 @@ export function SignalPanel({ isCollapsed = false }) {
       </Card>
     );
   }
-  const plotHeight = isTall ? TALL_PLOT_HEIGHT : PLOT_HEIGHT;
+  const scale = isCompact ? 0.5 : 1;
   return (
     <Card glow="accent" style={isCompact ? styles.compactPanel : styles.panel}>
       <View style={styles.readouts}>
@@ -44,8 +44,10 @@ export function SignalPanel({ isCollapsed = false }) {
         <SignalReadouts />
       </View>
       <Waterfall
-        plotHeight={isCompact ? plotHeight / 2 : plotHeight}
-        maxLabelRowCount={isTall ? TALL_LABEL_ROW_COUNT : LABEL_ROW_COUNT}
+        plotHeight={scale * (isTall ? TALL_PLOT_HEIGHT : PLOT_HEIGHT)}
+        maxLabelRowCount={
+          scale * (isTall ? TALL_LABEL_ROW_COUNT : LABEL_ROW_COUNT)
+        }
       />
       <View style={styles.footer}>
         <View style={styles.level}>

@@ -22,9 +22,10 @@ const MIN_HEIGHT_WITH_SWITCH = 150;
 /** The transcript and, once there is more than one conversation, the stations. */
 export function TranscriptCard() {
   const { decoder } = useStores();
-  const [view, setView] = useState<SessionView>('transcript');
+  const [chosenView, setView] = useState<SessionView>('transcript');
   const [hasRoom, setHasRoom] = useState(true);
   const hasStations = useDecoder((state) => state.stations.length > 0);
+  const view = hasStations ? chosenView : 'transcript';
   const hasSwitch =
     useDecoder(
       (state) => state.hasOtherStations || state.followedStationId !== null,
@@ -62,7 +63,7 @@ export function TranscriptCard() {
       style={styles.card}
     >
       {hasSwitch && <LiveViewSwitch view={view} onViewChange={setView} />}
-      {hasSwitch && hasStations && view === 'stations' ? (
+      {hasSwitch && view === 'stations' ? (
         <LiveStationList onSelect={showStation} />
       ) : (
         <TranscriptContent />

@@ -7,7 +7,7 @@ import { convertToneToFraction } from '@/core/waterfall/toneRange';
 import { useDecoder } from '@/hooks/decode/useDecoder';
 import { useWaterfallActions } from '@/hooks/decode/useWaterfallActions';
 import { getDisplayedToneHz, isDecoding } from '@/store/decoder/decoderState';
-import { colors, radii } from '@/theme/tokens';
+import { colors, opacities, radii } from '@/theme/tokens';
 
 import { FrequencyAxis } from './FrequencyAxis';
 import { useLabelLayout, WaterfallLabels } from './WaterfallLabels';
@@ -27,9 +27,7 @@ export function Waterfall({ plotHeight, maxLabelRowCount }: WaterfallProps) {
   const [width, setWidth] = useState(0);
   const range = useDecoder((state) => state.toneRange);
   const isFollowing = useDecoder((state) => state.followedStationId !== null);
-  const isEnabled = useDecoder(
-    (state) => isDecoding(state) || state.markers.length > 0,
-  );
+  const isRunning = useDecoder(isDecoding);
   const layout = useLabelLayout(width, maxLabelRowCount);
   const actionProps = useWaterfallActions(width, layout.labels);
 
@@ -41,12 +39,18 @@ export function Waterfall({ plotHeight, maxLabelRowCount }: WaterfallProps) {
           ? 'Waterfall: return to automatic'
           : 'Waterfall: lock onto a signal'
       }
-      disabled={!isEnabled}
+      disabled={!isRunning && layout.ticks.length === 0}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <WaterfallLabels layout={layout} />
       <View style={styles.screen}>
-        <View style={[styles.plot, { height: plotHeight }]}>
+        <View
+          style={[
+            styles.plot,
+            { height: plotHeight },
+            !isRunning && styles.stoppedPlot,
+          ]}
+        >
           {isFocused && <WaterfallPlot height={plotHeight} />}
           {isFollowing && <FollowedBand />}
         </View>
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
   },
   plot: { overflow: 'hidden' },
+  stoppedPlot: { opacity: opacities.disabled },
   band: {
     position: 'absolute',
     top: 0,

@@ -16,11 +16,13 @@ import {
 
 import { PanelText } from './PanelText';
 
-const LABEL_HEIGHT = spacing.lg;
+const LABEL_HEIGHT = 15;
 const LABEL_PADDING = 3;
-const TICK_HEIGHT = spacing.xs;
+/** The part of a tick that shows under each row of labels. */
+const TICK_HEIGHT = 3;
 /** Fewer stations rarely collide, and leave the panel as low as it can be. */
-const STATIONS_PER_ROW = 3;
+const MIN_COLLIDING_COUNT = 3;
+const LABELS_PER_ROW = 5;
 
 export type LabelLayout = ReturnType<typeof useLabelLayout>;
 
@@ -42,9 +44,12 @@ export function useLabelLayout(width: number, maxRowCount: number) {
   }));
   const rowCount = Math.min(
     maxRowCount,
-    1 + Math.floor(markers.length / STATIONS_PER_ROW),
+    markers.length < MIN_COLLIDING_COUNT
+      ? 1
+      : 1 + Math.round(markers.length / LABELS_PER_ROW),
   );
-  const rowHeight = Math.ceil(LABEL_HEIGHT * scale);
+  const labelHeight = Math.ceil(LABEL_HEIGHT * scale);
+  const rowHeight = labelHeight + TICK_HEIGHT;
   const labels = placeLabels(
     ticks.filter(({ marker }) => marker.callsign !== null),
     width,
@@ -52,9 +57,9 @@ export function useLabelLayout(width: number, maxRowCount: number) {
   ).map((label) => ({
     ...label,
     top: (rowCount - 1 - label.rowIndex) * rowHeight,
-    height: rowHeight,
+    height: labelHeight,
   }));
-  return { ticks, labels, height: rowCount * rowHeight + TICK_HEIGHT };
+  return { ticks, labels, height: rowCount * rowHeight };
 }
 
 /** Each station has a tick over its trace, which reaches up to its call sign. */
@@ -117,5 +122,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     borderRadius: spacing.xs,
   },
-  text: { fontFamily: fonts.monoBold },
+  text: { fontFamily: fonts.monoBold, lineHeight: LABEL_HEIGHT },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PanelText } from '@/components/decode/PanelText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { colors, fonts, radii, spacing } from '@/theme/tokens';
+import { colors, radii, spacing } from '@/theme/tokens';
 
 export type SessionView = 'transcript' | 'stations';
 
@@ -18,7 +18,7 @@ interface ViewSwitchProps {
   onUnfollow: () => void;
 }
 
-/** The Transcript and Stations tabs, and the station that is followed. */
+/** The Transcript and Stations tabs. A followed station names the first. */
 export function ViewSwitch({
   view,
   stationCount,
@@ -31,12 +31,14 @@ export function ViewSwitch({
     <View style={styles.bar}>
       <View role="tablist" style={styles.tabs}>
         <ViewTab
-          label="Transcript"
+          label={followedLabel ?? 'Transcript'}
+          name="Transcript"
           isSelected={view === 'transcript'}
           onPress={() => onViewChange('transcript')}
         />
         <ViewTab
           label="Stations"
+          name="Stations"
           count={stationCount}
           isMarked={isUserCalled}
           isSelected={view === 'stations'}
@@ -47,12 +49,12 @@ export function ViewSwitch({
         <Touchable
           aria-label={`Stop following ${followedLabel}`}
           onPress={onUnfollow}
-          style={styles.followed}
+          style={styles.unfollowButton}
         >
-          <PanelText color="accent" style={styles.followedLabel}>
-            {followedLabel}
+          <Icon name="lock-open-outline" size="sm" />
+          <PanelText color="textSecondary" style={styles.bold}>
+            Auto
           </PanelText>
-          <Icon name="close-circle-outline" color="accent" />
         </Touchable>
       )}
     </View>
@@ -60,6 +62,8 @@ export function ViewSwitch({
 }
 
 interface ViewTabProps {
+  /** Read by screen readers. */
+  name: string;
   label: string;
   count?: number;
   isMarked?: boolean;
@@ -68,6 +72,7 @@ interface ViewTabProps {
 }
 
 function ViewTab({
+  name,
   label,
   count,
   isMarked,
@@ -77,7 +82,7 @@ function ViewTab({
   return (
     <Touchable
       role="tab"
-      aria-label={[`${label} view`, count, isMarked && 'one is calling you']
+      aria-label={[`${name} view`, count, isMarked && 'one is calling you']
         .filter(Boolean)
         .join(', ')}
       aria-selected={isSelected}
@@ -112,9 +117,10 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  tabs: { flexDirection: 'row', paddingLeft: spacing.xs },
+  tabs: { flexDirection: 'row', flexShrink: 1, paddingLeft: spacing.xs },
   tab: {
     flexDirection: 'row',
+    flexShrink: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
@@ -122,19 +128,17 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   selectedTab: { borderColor: colors.accent },
-  bold: { fontWeight: '700' },
+  bold: { flexShrink: 1, fontWeight: '700' },
   count: {
     paddingHorizontal: spacing.sm,
     backgroundColor: colors.borderStrong,
     borderRadius: radii.pill,
   },
   markedCount: { backgroundColor: colors.gold },
-  followed: {
+  unfollowButton: {
     flexDirection: 'row',
-    flexShrink: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
   },
-  followedLabel: { flexShrink: 1, fontFamily: fonts.monoBold },
 });

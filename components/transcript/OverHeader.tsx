@@ -12,11 +12,17 @@ const HIT_SLOP = (TOUCH_TARGET_SIZE - HEADER_HEIGHT) / 2;
 
 interface OverHeaderProps {
   over: Over;
+  /** A label on every over would crowd the text. The default is the first. */
+  hasLinkLabel?: boolean;
   onPress: (over: Over) => void;
 }
 
 /** Who sent an over and when. It opens the over in plain words. */
-export function OverHeader({ over, onPress }: OverHeaderProps) {
+export function OverHeader({
+  over,
+  hasLinkLabel = over.id === 0,
+  onPress,
+}: OverHeaderProps) {
   const sender = getSenderLabel(over);
   const time = formatOverTime(over);
   return (
@@ -26,14 +32,16 @@ export function OverHeader({ over, onPress }: OverHeaderProps) {
       onPress={() => onPress(over)}
       style={styles.header}
     >
-      <PanelText
-        color={over.direction === 'tx' ? 'gold' : 'textSecondary'}
-        style={styles.sender}
-      >
-        {sender}
+      <PanelText style={styles.title}>
+        <PanelText
+          color={over.direction === 'tx' ? 'gold' : 'textSecondary'}
+          style={styles.sender}
+        >
+          {sender}
+        </PanelText>
+        {` · ${time}`}
       </PanelText>
-      <PanelText style={styles.time}>{time}</PanelText>
-      <PanelText style={styles.link}>Plain words</PanelText>
+      {hasLinkLabel && <PanelText style={styles.link}>Plain words</PanelText>}
       <Icon name="chevron-forward-outline" color="textMuted" size="sm" />
     </Touchable>
   );
@@ -46,7 +54,7 @@ const styles = StyleSheet.create({
     minHeight: HEADER_HEIGHT,
     marginBottom: -spacing.xs,
   },
-  sender: { flexShrink: 0, fontFamily: fonts.monoBold },
-  time: { flexShrink: 0, marginHorizontal: spacing.sm },
-  link: { flex: 1, textAlign: 'right' },
+  title: { flexGrow: 1, flexShrink: 0, marginRight: spacing.sm },
+  sender: { fontFamily: fonts.monoBold },
+  link: { flexShrink: 1 },
 });

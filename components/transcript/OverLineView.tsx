@@ -11,11 +11,13 @@ import {
 
 export interface OverLineViewProps extends TranscriptLineViewProps {
   line: OverLine;
+  hasLinkLabel?: boolean;
   onOverPress: (over: Over) => void;
 }
 
 /** A line under its over's header. The text extends the header's touch target. */
 export const OverLineView = memo(function OverLineView({
+  hasLinkLabel,
   onOverPress,
   ...lineProps
 }: OverLineViewProps) {
@@ -26,7 +28,13 @@ export const OverLineView = memo(function OverLineView({
       focusable={false}
       onPress={() => onOverPress(over)}
     >
-      {isFirst && <OverHeader over={over} onPress={onOverPress} />}
+      {isFirst && (
+        <OverHeader
+          over={over}
+          hasLinkLabel={hasLinkLabel}
+          onPress={onOverPress}
+        />
+      )}
       <TranscriptLineView {...lineProps} />
     </Pressable>
   );

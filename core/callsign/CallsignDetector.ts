@@ -30,6 +30,8 @@ const CQ_MODIFIER_PATTERN = /^(DX|[PSIW]OTA|WWFF|SKCC|CWT|SST|FD|QRP|\?)$/;
 const LABEL_PATTERN =
   /^(RIG|RADIO|TRX|TCVR|XCVR|AMP|ANT|ANTENNA|GRID|LOC|LOCATOR|YAESU|ICOM|KENWOOD|ELECRAFT|XIEGU|DRAKE)$/;
 const LABEL_MODIFIER_PATTERN = /^(IS|HR|HERE|A|AN|MY|OLD|NEW)$/;
+/** A report and the number after it, which may have letters for digits: 5NN T2N. */
+const CONTEST_EXCHANGE_PATTERN = /^[1-5E][1-9N][9N] [0-9ATNEO]+$/;
 const CLOSING_WORDS = ['K', 'KN', 'BK', 'AR', 'TU', 'UP', 'DE'];
 
 /** Finds call signs in the words of one station, in constant memory. */
@@ -89,7 +91,11 @@ export class CallsignDetector {
   /** Decides on a token that neither DE nor CQ introduces. */
   private isEstablished(token: string, kind: CallsignKind): boolean {
     const label = this.getPrecedingToken(token, LABEL_MODIFIER_PATTERN);
-    if (kind === 'ambiguous' || LABEL_PATTERN.test(label)) {
+    if (
+      kind === 'ambiguous' ||
+      LABEL_PATTERN.test(label) ||
+      CONTEST_EXCHANGE_PATTERN.test(`${label} ${token}`)
+    ) {
       return false;
     }
     return kind === 'standard' || this.history.includes(token);

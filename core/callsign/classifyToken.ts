@@ -18,6 +18,8 @@ const AMBIGUOUS_PATTERNS = [
   /^(R|RR|UR|TU|BK|G[AEMLN]|VY|FB)([3-5][1-9N][9N]|73)(K|BK|TU|EE|ES|GL|SK)?$/,
   /^(ES|VY|TU)73(CUL|OM|GL|TU|SK|EE)$/,
   /^(IS|ES|OM|HR|OK)5NN$|^5N9(K|BK|TU)$/,
+  // Park to park, and summit to summit.
+  /^(P2P|S2S)$/,
   // An S-meter reading: S9PLUS.
   /^S[1-9](PLUS|QR[MN]|QSB)$/,
   // A quantity joined to the preceding word: HR100W, UP10M.

@@ -7,8 +7,8 @@ const addRows = (count, tiles = []) =>
   );
 
 test('a run of equal cells is one line in the path of its shade', () => {
-  const [{ paths }] = addRow([], Float32Array.of(0, 0.15, 1, 1));
-  expect(paths).toEqual(['M1 7h1', '', '', '', '', 'M2 7h2']);
+  const [{ paths }] = addRow([], Float32Array.of(0.15, 0, 1, 1));
+  expect(paths).toEqual(['M0 7h1', '', '', '', '', 'M2 7h2']);
 });
 
 test('a new row leaves the full tiles unchanged', () => {

@@ -7,6 +7,9 @@ export const MAX_ROW_COUNT = 96;
 /** A cell is drawn in the path of the highest of these values that it reaches. */
 export const SHADE_THRESHOLDS = [0.1, 0.22, 0.34, 0.48, 0.64, 0.85];
 
+/** Leaves a dark gap between two stations 45 Hz apart. */
+const FLANK_SLOPE = 1.5;
+
 /** TILE_ROW_COUNT spectra, newest on top. */
 export interface WaterfallTile {
   id: number;
@@ -45,7 +48,8 @@ function traceRuns(spectrum: Float32Array, rowIndex: number): string[] {
   let runShade = -1;
   let runStart = 0;
   for (let bin = 0; bin <= spectrum.length; bin++) {
-    const shade = bin < spectrum.length ? findShade(spectrum[bin]) : -1;
+    const shade =
+      bin < spectrum.length ? findShade(sharpenBin(spectrum, bin)) : -1;
     if (shade !== runShade) {
       if (runShade >= 0) {
         fragments[runShade] += `M${runStart} ${rowIndex}h${bin - runStart}`;
@@ -55,6 +59,13 @@ function traceRuns(spectrum: Float32Array, rowIndex: number): string[] {
     }
   }
   return fragments;
+}
+
+/** Darkens the flanks of a peak, which would fill the gap to the next station. */
+function sharpenBin(spectrum: Float32Array, bin: number): number {
+  const value = spectrum[bin];
+  const peak = Math.max(value, spectrum[bin - 1] ?? 0, spectrum[bin + 1] ?? 0);
+  return value - FLANK_SLOPE * (peak - value);
 }
 
 /** Returns an index of SHADE_THRESHOLDS, or -1 for the background. */

@@ -115,7 +115,6 @@ export class SessionRecorder {
     }
   }
 
-
   /** Rejects if the rows cannot be written yet, and keeps retrying them. */
   async finish(): Promise<void> {
     try {
@@ -135,14 +134,15 @@ export class SessionRecorder {
   }
 
   private appendWord(word: TranscriptWord): void {
-    const changes =
-      word.direction === 'rx' ? this.callsignTracker.addWord(word) : null;
-    this.signalAverage.addWord(word);
-    this.rows.addChanges({
-      words: [word],
-      calls: changes?.changedCalls,
-      removedCallsigns: changes?.removals.map(({ callsign }) => callsign),
-    });
+    this.rows.addWord(word);
+    if (word.direction === 'rx') {
+      const { changedCalls, removals } = this.callsignTracker.addWord(word);
+      this.signalAverage.addWord(word);
+      this.rows.addChanges({
+        calls: changedCalls,
+        removedCallsigns: removals.map(({ callsign }) => callsign),
+      });
+    }
   }
 
   private async closeRows(endedAtMs: number): Promise<void> {

@@ -15,6 +15,7 @@ export class SessionRowWriter {
   /** Each write replaces the stored ones with these. */
   provisionalWords: readonly TranscriptWord[] = [];
   private storedProvisionalWords = this.provisionalWords;
+  private readonly pendingWords: TranscriptWord[] = [];
   private readonly pendingChanges: SessionChanges[] = [];
   private readonly queue = new SerialQueue();
   private nextFlush: Promise<void> | null = null;
@@ -24,13 +25,17 @@ export class SessionRowWriter {
     private readonly getSession: () => SessionOrigin & SessionProgress,
   ) {}
 
-  addChanges(changes: SessionChanges): void {
+  addWord(word: TranscriptWord): void {
+    this.pendingWords.push(word);
+  }
+
+  addChanges(changes: Omit<SessionChanges, 'words'>): void {
     this.pendingChanges.push(changes);
   }
 
   hasPendingChanges(): boolean {
     return (
-      this.pendingChanges.length > 0 ||
+      this.pendingWords.length + this.pendingChanges.length > 0 ||
       this.provisionalWords !== this.storedProvisionalWords
     );
   }
@@ -49,10 +54,12 @@ export class SessionRowWriter {
 
   private async writePendingChanges(): Promise<void> {
     const session = this.getSession();
+    const words = [...this.pendingWords];
     const batch = [...this.pendingChanges];
     const { provisionalWords } = this;
     await this.database.runTransaction(async (transaction) => {
       await saveSession(transaction, session);
+      await insertSessionContent(transaction, session.id, { words });
       for (const changes of batch) {
         await insertSessionContent(transaction, session.id, changes);
       }
@@ -65,6 +72,7 @@ export class SessionRowWriter {
         );
       }
     });
+    this.pendingWords.splice(0, words.length);
     this.pendingChanges.splice(0, batch.length);
     this.storedProvisionalWords = provisionalWords;
   }

@@ -18,9 +18,9 @@ import {
 /** Short enough that the writes of a live session run between two pages. */
 const PAGE_ROW_COUNT = 2000;
 
-const INSERT_WORD = `
-  INSERT INTO TranscriptEvent (sessionId, isProvisional, ${WORD_COLUMNS.join()})
-  VALUES (?, ?, ${WORD_COLUMNS.map(() => '?').join()})`;
+/** Every statement crosses the native bridge, so words are inserted in batches. */
+const INSERT_ROW_COUNT = 100;
+const ROW_PLACEHOLDERS = `(?, ?, ${WORD_COLUMNS.map(() => '?').join()})`;
 
 /** The rows that belong to a session, each list in order of arrival. */
 export interface SessionContent {
@@ -42,9 +42,7 @@ export async function insertSessionContent(
   sessionId: string,
   changes: SessionChanges,
 ): Promise<void> {
-  for (const word of changes.words ?? []) {
-    await insertWord(executor, sessionId, word, false);
-  }
+  await insertWords(executor, sessionId, changes.words ?? [], false);
   for (const callsign of changes.removedCallsigns ?? []) {
     await executor.run(
       'DELETE FROM DetectedCall WHERE sessionId = ? AND callsign = ?',
@@ -91,23 +89,30 @@ export async function replaceProvisionalWords(
     'DELETE FROM TranscriptEvent WHERE sessionId = ? AND isProvisional = 1',
     [sessionId],
   );
-  for (const word of words) {
-    await insertWord(executor, sessionId, markAsCut(word, true), true);
-  }
+  const cutWords = words.map((word) => markAsCut(word, true));
+  await insertWords(executor, sessionId, cutWords, true);
 }
 
-async function insertWord(
+async function insertWords(
   executor: SqlExecutor,
   sessionId: string,
-  word: TranscriptWord,
+  words: readonly TranscriptWord[],
   isProvisional: boolean,
 ): Promise<void> {
-  const row = convertWordToRow(word);
-  await executor.run(INSERT_WORD, [
-    sessionId,
-    Number(isProvisional),
-    ...WORD_COLUMNS.map((column) => row[column]),
-  ]);
+  for (let start = 0; start < words.length; start += INSERT_ROW_COUNT) {
+    const rows = words
+      .slice(start, start + INSERT_ROW_COUNT)
+      .map(convertWordToRow);
+    await executor.run(
+      `INSERT INTO TranscriptEvent (sessionId, isProvisional, ${WORD_COLUMNS.join()})
+       VALUES ${rows.map(() => ROW_PLACEHOLDERS).join()}`,
+      rows.flatMap((row) => [
+        sessionId,
+        Number(isProvisional),
+        ...WORD_COLUMNS.map((column) => row[column]),
+      ]),
+    );
+  }
 }
 
 export async function readSessionContent(

@@ -1,7 +1,6 @@
 import type { Readings } from '@/core/transcript/pipeline/types';
-import { findActiveStations } from '@/core/transcript/stationOrder';
 import type { TranscriptWord } from '@/core/transcript/types';
-import { DEFAULT_TONE_RANGE, fitToneRange } from '@/core/waterfall/toneRange';
+import { fitToneRange } from '@/core/waterfall/toneRange';
 import { addRow } from '@/core/waterfall/waterfall';
 import type { DecodingListener } from '@/services/decoding/DecodingEvent';
 import type { Notice } from '@/store/noticeStore';
@@ -12,7 +11,11 @@ import {
   FAILURE_NOTICES,
   SAVING_NOTICES,
 } from './decoderNotices';
-import { IDLE_ACTIVITY, type DecoderState } from './decoderState';
+import {
+  EMPTY_WATERFALL,
+  IDLE_ACTIVITY,
+  type DecoderState,
+} from './decoderState';
 import type { TranscriptPresenter } from './TranscriptPresenter';
 
 interface ListenerOptions {
@@ -37,10 +40,11 @@ export function createDecodingListener({
     hasReportedError = false;
     presenter.restart(startTimeMs);
     setState({
+      ...EMPTY_WATERFALL,
       status: sessionId === null ? 'sample' : 'listening',
       sessionId,
       transcriptSessionId: sessionId,
-      toneRange: DEFAULT_TONE_RANGE,
+
       fault: null,
     });
   }
@@ -106,9 +110,7 @@ function applyReadings(
   state: DecoderState,
   { signal, signals, spectrum }: Readings,
 ): Partial<DecoderState> {
-  const tonesHz = findActiveStations(state.stations).map(
-    ({ toneHz }) => toneHz,
-  );
+  const tonesHz = state.markers.map(({ toneHz }) => toneHz);
   return {
     // The tone stays on show between overs, as the speed does.
     signal: { ...signal, toneHz: signal.toneHz ?? state.signal.toneHz },

@@ -1,6 +1,10 @@
 import type { SignalStatus, StationStatus } from '@/core/decoder/types';
 import { buildTranscript } from '@/core/transcript/buildTranscript';
-import { formatTone, getStationLabel, roundTone } from '@/core/transcript/labels';
+import {
+  formatTone,
+  getStationLabel,
+  roundTone,
+} from '@/core/transcript/labels';
 import type { NoTextReason } from '@/core/transcript/noTextReason';
 import type { Transcript, TranscriptWord } from '@/core/transcript/types';
 import { DEFAULT_TONE_RANGE, type ToneRange } from '@/core/waterfall/toneRange';
@@ -23,7 +27,6 @@ interface ActivityState {
   signal: SignalStatus;
   /** Every keyed tone, from low to high. */
   signals: StationStatus[];
-  waterfallTiles: WaterfallTile[];
 }
 
 /** What stays on the screen after Stop. It is not updated in the background. */
@@ -42,6 +45,7 @@ export interface DecoderState extends ActivityState, TranscriptState {
   /** The Session that the text belongs to, or null for the sample. */
   transcriptSessionId: string | null;
   toneRange: ToneRange;
+  waterfallTiles: WaterfallTile[];
   fault: CaptureFault | null;
 }
 
@@ -51,19 +55,24 @@ export const IDLE_ACTIVITY: ActivityState = {
   savingState: 'saving',
   signal: { level: 0, threshold: 0.5, wpm: null, toneHz: null },
   signals: [],
+};
+
+export const EMPTY_WATERFALL = {
+  toneRange: DEFAULT_TONE_RANGE,
   waterfallTiles: [],
 };
 
 export const INITIAL_STATE: DecoderState = {
   ...IDLE_ACTIVITY,
   ...EMPTY_VIEW,
+  ...EMPTY_WATERFALL,
   transcript: buildTranscript([]),
   provisionalWords: [],
   shownProvisionalWords: [],
   followedStationId: null,
   noTextReason: null,
   transcriptSessionId: null,
-  toneRange: DEFAULT_TONE_RANGE,
+
   fault: null,
 };
 
