@@ -22,9 +22,12 @@ const TALL_PLOT_HEIGHT = MAX_ROW_COUNT * ROW_HEIGHT;
 const LABEL_ROW_COUNT = 2;
 const TALL_LABEL_ROW_COUNT = 6;
 
-/** `isCollapsed` leaves one line: the level and the readouts. */
-export function SignalPanel({ isCollapsed = false }) {
-  const isCompact = useIsCompact();
+/**
+ * `isShort` gives it its size on a small phone, and `isCollapsed` leaves one
+ * line: the level and the readouts.
+ */
+export function SignalPanel({ isShort = false, isCollapsed = false }) {
+  const isCompact = useIsCompact() || isShort;
   const [isTall, setIsTall] = useState(false);
   if (isCollapsed) {
     return (

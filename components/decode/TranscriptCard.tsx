@@ -7,22 +7,22 @@ import { StationList } from '@/components/stations/StationList';
 import { ViewSwitch, type SessionView } from '@/components/stations/ViewSwitch';
 import { ReadLastOverButton } from '@/components/transcript/ReadLastOverButton';
 import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useMinTranscriptHeight } from '@/hooks/decode/useMinTranscriptHeight';
 import { useStores } from '@/hooks/useStores';
 import {
   getFollowedLabel,
   getKeyingStationIds,
 } from '@/store/decoder/decoderState';
-import { colors } from '@/theme/tokens';
+import { colors, spacing } from '@/theme/tokens';
 
 import { TranscriptContent } from './TranscriptContent';
-
-/** A lower card needs all its height for the newest three lines. */
-const MIN_HEIGHT_WITH_SWITCH = 150;
 
 /** The transcript and, once there is more than one conversation, the stations. */
 export function TranscriptCard() {
   const { decoder } = useStores();
   const [chosenView, setView] = useState<SessionView>('transcript');
+  // A lower card needs all its height for the newest three lines.
+  const minHeightWithSwitch = useMinTranscriptHeight() + spacing.xl;
   const [hasRoom, setHasRoom] = useState(true);
   const hasStations = useDecoder((state) => state.stations.length > 0);
   const view = hasStations ? chosenView : 'transcript';
@@ -58,7 +58,7 @@ export function TranscriptCard() {
   return (
     <Card
       onLayout={({ nativeEvent }) =>
-        setHasRoom(nativeEvent.layout.height >= MIN_HEIGHT_WITH_SWITCH)
+        setHasRoom(nativeEvent.layout.height >= minHeightWithSwitch)
       }
       style={styles.card}
     >
