@@ -107,10 +107,13 @@ describe('the data of release 1.0.0', () => {
       app.services.fileStore.openForReading(getAudioUri(app, sessionId)),
     );
 
-    const { words } = new TranscriptPipeline().process(
-      reader.readSamples(0, reader.frameCount),
-      reader.sampleRateHz,
-    );
+    const words = new TranscriptPipeline()
+      .execute({
+        type: 'process',
+        samples: reader.readSamples(0, reader.frameCount),
+        sampleRateHz: reader.sampleRateHz,
+      })
+      .flatMap((event) => event.words ?? []);
 
     expect(formatTranscript(words)).toBe('CQ DE DL1AB K');
   });
