@@ -4,6 +4,7 @@ import {
   findValueEndBeforeTag,
   MAX_TAG_LENGTH,
 } from './findValueEnd';
+import { TagScanner, type Tag } from './TagScanner';
 
 export interface ParsedRecord extends AdifRecord {
   /** False if the file ends, or the next record starts, before its `<EOR>`. */
@@ -12,9 +13,6 @@ export interface ParsedRecord extends AdifRecord {
   overlongFieldNames: string[];
 }
 
-/** `<NAME>`, `<NAME:length>` or `<NAME:length:type>`. */
-const TAG_PATTERN =
-  /<([^<>:]{1,80})(?:: ?(\d{1,6}) ?(?::([A-Za-z](?=>))?[^<>]{0,20})?)?>/g;
 /** The rest of a word, and of its line up to the next tag. */
 const REMAINDER_PATTERN = new RegExp(
   `(?!\\s)[\\w\\u00c0-\\uffff][^<\\r\\n]{0,${MAX_TAG_LENGTH - 1}}`,
@@ -28,6 +26,7 @@ const MAX_LENGTH_ERROR = 256;
 /** Reads ADIF (.adi) text in chunks of any size, in memory that does not grow. */
 export class AdifReader {
   header: AdifFields = {};
+  private readonly scanner = new TagScanner();
   private unreadText = '';
   private record = createEmptyRecord();
   private finishedRecords: ParsedRecord[] = [];
@@ -48,25 +47,28 @@ export class AdifReader {
   /** Returns the index from which `text` must be read again with the next chunk. */
   private readTags(text: string, isLastChunk: boolean): number {
     let index = 0;
-    for (let tag = findTag(text, 0); tag; tag = findTag(text, index)) {
-      const name = tag[1].trim().toUpperCase();
-      index = tag.index + tag[0].length;
-      if (tag[2] === undefined) {
-        this.readMarker(name);
+    const { scanner } = this;
+    for (
+      let tag = scanner.findTag(text, 0);
+      tag;
+      tag = scanner.findTag(text, index)
+    ) {
+      index = scanner.endIndex;
+      const length = tag.valueLength;
+      if (length === null) {
+        this.readMarker(tag.name);
         continue;
       }
-      const length = Number(tag[2]);
       // Under every convention a value has at most two code units per count.
       if (!isLastChunk && index + 2 * length + MAX_TAG_LENGTH > text.length) {
-        return tag.index;
+        return scanner.startIndex;
       }
       const endIndex = this.findFieldEnd(text, index, length);
-      REMAINDER_PATTERN.lastIndex = endIndex;
-      const remainder = REMAINDER_PATTERN.exec(text)?.[0].trimEnd() ?? '';
-      this.addField(name, text.slice(index, endIndex) + remainder, tag[3]);
-      if (remainder) {
-        this.record.overlongFieldNames.push(name);
-      }
+      this.addField(
+        tag,
+        text.slice(index, endIndex),
+        readRemainder(text, endIndex),
+      );
       index = endIndex;
     }
     return Math.max(index, text.length - MAX_TAG_LENGTH);
@@ -91,14 +93,21 @@ export class AdifReader {
     }
   }
 
-  private addField(name: string, value: string, dataType?: string): void {
-    const { fields, dataTypes } = this.record;
+  private addField(
+    { name, dataType }: Tag,
+    value: string,
+    remainder: string,
+  ): void {
+    const { fields, dataTypes, overlongFieldNames } = this.record;
     if (name === 'CALL' && fields.CALL && fields.CALL !== value) {
       // Where one record ends and the next starts is unknown, so neither is used.
       this.record.isComplete = false;
       this.finishedRecords.push({ ...this.record, fields: { ...fields } });
     }
-    fields[name] = value || fields[name] || '';
+    fields[name] = value + remainder || fields[name] || '';
+    if (remainder) {
+      overlongFieldNames.push(name);
+    }
     if (dataType) {
       dataTypes[name] = dataType;
     }
@@ -117,9 +126,12 @@ export function isAdifText(text: string): boolean {
   return /<(EOH>|EOR>|CALL:\d)/i.test(text);
 }
 
-function findTag(text: string, startIndex: number): RegExpExecArray | null {
-  TAG_PATTERN.lastIndex = startIndex;
-  return TAG_PATTERN.exec(text);
+function readRemainder(text: string, index: number): string {
+  if (' <\r\n'.includes(text.charAt(index))) {
+    return '';
+  }
+  REMAINDER_PATTERN.lastIndex = index;
+  return REMAINDER_PATTERN.exec(text)?.[0].trimEnd() ?? '';
 }
 
 function createEmptyRecord(): ParsedRecord {

@@ -60,11 +60,27 @@ const DETAIL_NAMES = Object.keys(MAPPINGS) as DetailName[];
 
 /** Reads what a record states. An invalid date or time is returned empty. */
 export function readDetails(fields: AdifFields): ContactDetails {
-  const details: Partial<Record<DetailName, unknown>> = {};
-  for (const name of DETAIL_NAMES) {
-    details[name] = MAPPINGS[name].read(fields);
-  }
-  return details as ContactDetails;
+  return {
+    callsign: MAPPINGS.callsign.read(fields),
+    qsoDateUtc: MAPPINGS.qsoDateUtc.read(fields),
+    timeOnUtc: MAPPINGS.timeOnUtc.read(fields),
+    band: MAPPINGS.band.read(fields),
+    freqMHz: MAPPINGS.freqMHz.read(fields),
+    rstSent: MAPPINGS.rstSent.read(fields),
+    rstRcvd: MAPPINGS.rstRcvd.read(fields),
+    name: MAPPINGS.name.read(fields),
+    notes: MAPPINGS.notes.read(fields),
+    confirmed: MAPPINGS.confirmed.read(fields),
+    dxccCode: MAPPINGS.dxccCode.read(fields),
+    qth: MAPPINGS.qth.read(fields),
+    state: MAPPINGS.state.read(fields),
+    gridSquare: MAPPINGS.gridSquare.read(fields),
+    references: MAPPINGS.references.read(fields),
+    serialSent: MAPPINGS.serialSent.read(fields),
+    serialRcvd: MAPPINGS.serialRcvd.read(fields),
+    ownCall: MAPPINGS.ownCall.read(fields),
+    ownReferences: MAPPINGS.ownReferences.read(fields),
+  };
 }
 
 /**

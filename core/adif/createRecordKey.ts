@@ -10,16 +10,17 @@ const FNV_PRIME = 0x01000193;
 export function createRecordKey(fields: AdifFields): string {
   let hashSum = 0;
   for (const name in fields) {
-    if (fields[name]) {
-      hashSum += hashText(`${fields[name]}<${name}`);
+    const value = fields[name];
+    if (value) {
+      hashSum += hashText(name, hashText(value, FNV_OFFSET_BASIS));
     }
   }
   return `${fields.QSO_DATE}${fields.TIME_ON}${fields.CALL} ${hashSum}`;
 }
 
 /** 32-bit FNV-1a. */
-function hashText(text: string): number {
-  let hash = FNV_OFFSET_BASIS;
+function hashText(text: string, initialHash: number): number {
+  let hash = initialHash;
   for (let index = 0; index < text.length; index++) {
     hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
   }

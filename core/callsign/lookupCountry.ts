@@ -32,6 +32,9 @@ export function lookupCountry(callsign: string): Country | null {
   if (exactCountry) {
     return exactCountry;
   }
+  if (!normalizedCall.includes('/')) {
+    return findByLongestPrefix(normalizedCall);
+  }
 
   const { prefixes, homeCall, suffixes } = splitCallsign(normalizedCall);
   if (suffixes.some((suffix) => NO_ENTITY_SUFFIXES.has(suffix))) {

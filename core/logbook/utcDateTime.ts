@@ -72,12 +72,14 @@ export function convertToTimeMs({
   qsoDateUtc,
   timeOnUtc,
 }: UtcDateTime): number {
+  const date = Number(qsoDateUtc);
+  const time = Number(timeOnUtc);
   return Date.UTC(
-    Number(qsoDateUtc.slice(0, 4)),
-    Number(qsoDateUtc.slice(4, 6)) - 1,
-    Number(qsoDateUtc.slice(6)),
-    Number(timeOnUtc.slice(0, 2)),
-    Number(timeOnUtc.slice(2)),
+    Math.floor(date / 10_000),
+    (Math.floor(date / 100) % 100) - 1,
+    date % 100,
+    Math.floor(time / 100),
+    time % 100,
   );
 }
 

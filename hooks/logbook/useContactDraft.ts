@@ -10,6 +10,8 @@ import { useInitialValues } from './useInitialValues';
 export interface EditorDraft extends ContactDraft {
   /** Null for a new contact. */
   saved: Contact | null;
+  /** Empty for a saved contact. */
+  prefill: ContactPrefill;
 }
 
 /** The data is null if the contact no longer exists. */
@@ -20,9 +22,9 @@ export function useContactDraft(
   return useInitialValues(source, async (): Promise<EditorDraft | null> => {
     if ('contactId' in source) {
       const saved = await getContact(database, source.contactId);
-      return saved && { identity: saved, details: saved, saved };
+      return saved && { identity: saved, details: saved, saved, prefill: {} };
     }
     const draft = await logbook.getState().prepareContact(source.prefill);
-    return { ...draft, saved: null };
+    return { ...draft, saved: null, prefill: source.prefill };
   });
 }

@@ -3,10 +3,12 @@ import type { Contact, Tuning } from '@/core/logbook/Contact';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 
 import {
-  convertToColumns,
+  CONTACT_COLUMNS,
   convertToContact,
+  listColumnValues,
   type ContactRow,
 } from './contactRows';
+import { createRowSource } from './createRowSource';
 
 /** A radio is probably still on the frequency of a contact this recent. */
 const RECENT_CONTACT_AGE_MS = 60 * MS_PER_MINUTE;
@@ -19,14 +21,12 @@ export async function insertContacts(
   contacts: readonly Contact[],
   { isExported = false } = {},
 ): Promise<void> {
-  const rows = contacts.map(convertToColumns);
-  const columns = Object.keys(rows[0]);
   const exportNumber = isExported ? 0 : NEXT_EXPORT_NUMBER;
-  const placeholders = `(${'?, '.repeat(columns.length)}${exportNumber})`;
+  const { sql, parameters } = createRowSource(contacts.map(listColumnValues));
   await executor.run(
-    `INSERT INTO ContactVersion (${columns.join()}, exportNumber)
-     VALUES ${rows.map(() => placeholders).join()}`,
-    rows.flatMap(Object.values),
+    `INSERT INTO ContactVersion (${CONTACT_COLUMNS.join()}, exportNumber)
+     SELECT *, ${exportNumber} FROM ${sql}`,
+    parameters,
   );
 }
 
@@ -43,14 +43,13 @@ export async function updateContact(
     'SELECT * FROM ContactVersion WHERE id = ?',
     [contactId],
   );
+  const assignments = CONTACT_COLUMNS.map((column) => `${column} = ?`);
   for (const row of rows) {
-    const columns = convertToColumns(edit(convertToContact(row)));
-    const assignments = Object.keys(columns).map((name) => `${name} = ?`);
     await transaction.run(
       `UPDATE ContactVersion
        SET ${assignments.join()}, exportNumber = ${NEXT_EXPORT_NUMBER}
        WHERE versionId = ?`,
-      [...Object.values(columns), row.versionId],
+      [...listColumnValues(edit(convertToContact(row))), row.versionId],
     );
   }
 }

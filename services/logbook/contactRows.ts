@@ -1,6 +1,7 @@
 import type { Contact } from '@/core/logbook/Contact';
 import { getStartTimeMs } from '@/core/logbook/contactTime';
 import { createSearchText } from '@/core/logbook/searchText';
+import type { SqlValue } from '@/services/database/SqlConnection';
 
 /** Contacts per statement in a long task: a few milliseconds of work. */
 export const CONTACT_BATCH_SIZE = 100;
@@ -11,19 +12,14 @@ export const JSON_LIST = '(SELECT value FROM json_each(?))';
 type StructuredProperty =
   'confirmed' | 'references' | 'ownReferences' | 'importedRecord';
 
-/** The columns that follow from a Contact. */
-export interface ContactColumns extends Omit<Contact, StructuredProperty> {
+/** A row of the ContactVersion table, or of the Contact view over it. */
+export interface ContactRow extends Omit<Contact, StructuredProperty> {
+  versionId: number;
+  startTimeMs: number;
   confirmed: number;
   referenceList: string;
   ownReferenceList: string;
   importedJson: string | null;
-  startTimeMs: number;
-  searchText: string;
-}
-
-/** A row of the ContactVersion table, or of the Contact view over it. */
-export interface ContactRow extends ContactColumns {
-  versionId: number;
 }
 
 /** The columns that hold the Contact property of the same name. */
@@ -54,38 +50,64 @@ const PLAIN_COLUMNS = [
   'updatedAt',
 ] as const satisfies (keyof Contact)[];
 
-type PlainColumns = Pick<Contact, (typeof PLAIN_COLUMNS)[number]>;
+/** The columns that follow from a Contact, in the order of listColumnValues. */
+export const CONTACT_COLUMNS = [
+  ...PLAIN_COLUMNS,
+  'confirmed',
+  'referenceList',
+  'ownReferenceList',
+  'importedJson',
+  'startTimeMs',
+  'searchText',
+];
 
-export function convertToContact(row: ContactColumns): Contact {
-  return Object.assign(pickPlainColumns(row), {
+export function listColumnValues(contact: Contact): SqlValue[] {
+  const values = PLAIN_COLUMNS.map((column) => contact[column]);
+  values.push(
+    Number(contact.confirmed),
+    contact.references.join(),
+    contact.ownReferences.join(),
+    contact.importedRecord && JSON.stringify(contact.importedRecord),
+    getStartTimeMs(contact),
+    createSearchText(contact),
+  );
+  return values;
+}
+
+export function convertToContact(row: ContactRow): Contact {
+  return {
+    id: row.id,
+    callsign: row.callsign,
+    countryName: row.countryName,
+    dxccPrefix: row.dxccPrefix,
+    dxccCode: row.dxccCode,
+    qsoDateUtc: row.qsoDateUtc,
+    timeOnUtc: row.timeOnUtc,
+    freqMHz: row.freqMHz,
+    band: row.band,
+    mode: row.mode,
+    rstSent: row.rstSent,
+    rstRcvd: row.rstRcvd,
+    name: row.name,
+    notes: row.notes,
+    qth: row.qth,
+    state: row.state,
+    gridSquare: row.gridSquare,
+    serialSent: row.serialSent,
+    serialRcvd: row.serialRcvd,
+    ownCall: row.ownCall,
+    activationId: row.activationId,
+    sessionId: row.sessionId,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
     confirmed: row.confirmed === 1,
     references: splitList(row.referenceList),
     ownReferences: splitList(row.ownReferenceList),
     importedRecord: JSON.parse(row.importedJson ?? 'null'),
-  });
-}
-
-export function convertToColumns(contact: Contact): ContactColumns {
-  const { importedRecord } = contact;
-  return Object.assign(pickPlainColumns(contact), {
-    confirmed: Number(contact.confirmed),
-    referenceList: contact.references.join(),
-    ownReferenceList: contact.ownReferences.join(),
-    importedJson: importedRecord && JSON.stringify(importedRecord),
-    startTimeMs: getStartTimeMs(contact),
-    searchText: createSearchText(contact),
-  });
+  };
 }
 
 /** Returns the distinct items of a comma-separated column. */
 export function splitList(list: string | null): string[] {
   return list ? [...new Set(list.split(','))] : [];
-}
-
-function pickPlainColumns(source: PlainColumns): PlainColumns {
-  const columns: Partial<Record<keyof PlainColumns, unknown>> = {};
-  for (const column of PLAIN_COLUMNS) {
-    columns[column] = source[column];
-  }
-  return columns as PlainColumns;
 }

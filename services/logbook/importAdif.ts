@@ -56,9 +56,11 @@ async function stageFile(
     onProgress?.(reader.getProgress() * (1 - unwrittenShare / 2));
   }
 
+  const rows = await context.database.getRows('SELECT 1 FROM Contact LIMIT 1');
   const matcher = new RecordMatcher(
     context,
     new ImportWriter(source, report, reportProgress),
+    rows.length === 0,
   );
   await runInShortTransactions(context, async (transaction) => {
     const records = await converter.convertRecords(

@@ -138,6 +138,16 @@ describe('the editor', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/R is 1 to 5/);
   });
 
+  test('asks before it saves a date in the future', async () => {
+    await logContact({ 'Call sign': 'K1ABC', 'Date (UTC)': '20720108' });
+    expect(
+      screen.getByText(/8 Jan 2072 .* is in the future/),
+    ).toBeOnTheScreen();
+    await pressButton('Save anyway');
+    await finishTransitions();
+    expect(getRowLabels()).toHaveLength(1);
+  });
+
   test('keeps unsaved edits when the user declines to discard them', async () => {
     await openEditor({ Name: 'Bob' });
     await pressButton('Back');
@@ -166,18 +176,50 @@ describe('after an import', () => {
   beforeEach(async () => {
     await openLogbook();
     const text = createAdifText([
-      { CALL: 'G4ABC', QSO_DATE: '20261231' },
-      { CALL: 'K1ABC', QTH: 'Boston' },
+      { CALL: 'G4ABC', QSO_DATE: '20261231', DXCC: '223' },
+      { CALL: 'K1ABC', QTH: 'Boston', SKCC: '22743S' },
       { CALL: 'W1AW', MODE: 'FT8' },
     ]);
     services.filePicker.setNextFile('old.adi', Buffer.from(text));
     await pressButton('Import ADIF');
   });
 
-  test('a sheet reports what was added, skipped and not kept', () => {
+  test('a sheet reports what was added and skipped, and names the records', async () => {
+    await pressButton('Not CW: 1');
     expect(screen.getByText('2 contacts imported')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Not CW: 1')).toBeOnTheScreen();
-    expect(screen.getByText('QTH')).toBeOnTheScreen();
+    expect(screen.getByText('Record 3 · W1AW · 8 Jan 2027')).toBeOnTheScreen();
+  });
+
+  test('the editor shows the fields that a contact has, and folds the others', async () => {
+    await pressButton(/^K1ABC, /);
+    await pressButton('Imported fields: 1');
+    expect(screen.getByLabelText('QTH')).toHaveDisplayValue('Boston');
+    expect(screen.getByText('22743S')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Grid square')).toBeNull();
+  });
+
+  test('a corrected country is listed under the summary', async () => {
+    await pressButton(/^K1ABC, /);
+    await pressButton('Change country');
+    await typeText('Search countries', 'alask');
+    await pressButton('Alaska');
+    await pressButton('Save contact');
+    await pressButton('Countries by band');
+    expect(
+      screen.getByLabelText('Alaska worked, 20m worked'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a call corrected to another country drops the imported country', async () => {
+    await pressButton(/^G4ABC, /);
+    await typeText('Call sign', 'GM4ABC');
+    expect(screen.getByText('Scotland')).toBeOnTheScreen();
+  });
+
+  test('the grouping stays when a contact is added', async () => {
+    await pressElement('radio', 'By call sign');
+    await logContact({ 'Call sign': 'JA1XYZ' });
+    expect(screen.getByRole('radio', { name: 'By call sign' })).toBeChecked();
   });
 
   test('By call sign has a heading that opens each call sign', async () => {
@@ -231,5 +273,46 @@ describe('after an import', () => {
     await pressButton('Yes, it is saved');
     await finishTransitions();
     expect(screen.getByText('Every contact is exported')).toBeOnTheScreen();
+  });
+});
+
+describe('an activation', () => {
+  beforeEach(async () => {
+    await openLogbook();
+    await pressButton('Activations');
+    await pressButton('New activation');
+    await typeText('My parks or summit', 'us1234 w7y/tt172');
+    await typeText('My call sign', 'w9xyz');
+    await pressButton('Start activation');
+    await pressButton('Log contact');
+    await typeText('Call sign', 'K1ABC');
+    await pressButton('Save contact');
+  });
+
+  test('counts a contact toward the minimum of each programme', () => {
+    expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 4')).toBeOnTheScreen();
+  });
+
+  test('warns of a duplicate as its call is typed', async () => {
+    await pressButton('Log contact');
+    await typeText('Call sign', 'k1abc');
+    expect(screen.getByText('Duplicate')).toBeOnTheScreen();
+  });
+
+  test('warns that a contact has no band', () => {
+    expect(screen.getByText('1 contact without a band')).toBeOnTheScreen();
+  });
+
+  test('is corrected after its end, and exported under its new name', async () => {
+    await pressButton('End activation');
+    await pressButton('Edit activation');
+    await typeText('My parks or summit', 'us4321');
+    await typeText('Frequency', '14060');
+    await pressButton('Save activation');
+    await pressButton('Export US-4321');
+    expect(services.sharing.sharedFiles).toMatchObject([
+      { name: 'W9XYZ@US-4321-20270108.adi' },
+    ]);
   });
 });

@@ -9,20 +9,16 @@ import type { EditorDraft } from '@/hooks/logbook/useContactDraft';
 import { useContactForm } from '@/hooks/logbook/useContactForm';
 
 import { CallsignCard } from './CallsignCard';
+import { DuplicateWarning } from './DuplicateWarning';
 import { FieldPair } from './FieldPair';
 import { FormTextField } from './FormTextField';
 import { ImportedFieldsCard } from './ImportedFieldsCard';
 import { OptionalFields } from './OptionalFields';
+import { ReportField } from './ReportField';
 import { TuningCard } from './TuningCard';
 
 /** Separators are optional in a date and a time, so digits are enough. */
 const DIGIT_FIELD_PROPS = { isCode: true, keyboardType: 'number-pad' } as const;
-/** A report is replaced whole, and may be typed with letters, as in 5NN. */
-const RST_FIELD_PROPS = {
-  isCode: true,
-  keyboardType: 'numbers-and-punctuation',
-  selectTextOnFocus: true,
-} as const;
 
 interface ContactFormProps {
   title: string;
@@ -53,6 +49,7 @@ export function ContactForm({ title, draft }: ContactFormProps) {
     >
       <FormProvider {...form}>
         <CallsignCard />
+        {!draft.saved && <DuplicateWarning />}
         <Card>
           <FieldPair>
             <FormTextField
@@ -67,16 +64,8 @@ export function ContactForm({ title, draft }: ContactFormProps) {
             />
           </FieldPair>
           <FieldPair>
-            <FormTextField
-              name="rstSent"
-              label="RST sent"
-              {...RST_FIELD_PROPS}
-            />
-            <FormTextField
-              name="rstRcvd"
-              label="RST received"
-              {...RST_FIELD_PROPS}
-            />
+            <ReportField name="rstSent" prefill={draft.prefill} />
+            <ReportField name="rstRcvd" prefill={draft.prefill} />
           </FieldPair>
         </Card>
         <TuningCard offeredTuning={draft.saved ? null : draft.details} />

@@ -10,8 +10,8 @@ export function createReportMapping(
 ): FieldMapping<string> {
   return {
     read(fields) {
-      const report = convertReportsToOwnSide(fields)[name];
-      return report ? (parseRst(report) ?? report.trim()) : '';
+      const report = convertReportsToOwnSide(fields)[name] ?? '';
+      return /\D/.test(report) ? (parseRst(report) ?? report.trim()) : report;
     },
     write: (report, fields) => ({
       ...convertReportsToOwnSide(fields),

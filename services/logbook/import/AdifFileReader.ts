@@ -14,8 +14,8 @@ import {
 import type { ByteSource } from '@/core/wav/ByteSource';
 import { CONTACT_BATCH_SIZE } from '@/services/logbook/contactRows';
 
-/** Holds about 60 records, which Hermes parses within one frame. */
-const CHUNK_BYTES = 16_384;
+/** Holds about one batch of records, which Hermes parses within a frame. */
+const CHUNK_BYTES = 32_768;
 /** Far longer than any logger's header. */
 const PROBE_BYTES = 65_536;
 
@@ -70,14 +70,19 @@ export class AdifFileReader {
 
   /** The batch is empty if no record ends in the next chunk. */
   readBatch(): ParsedRecord[] {
-    if (this.records.length === 0) {
+    if (
+      this.records.length < CONTACT_BATCH_SIZE &&
+      this.offset < this.sizeBytes
+    ) {
       this.parseText(this.readText(CHUNK_BYTES));
     }
     return this.records.splice(0, CONTACT_BATCH_SIZE);
   }
 
   private parseText(text: string): void {
-    this.records = this.reader.read(text, this.offset >= this.sizeBytes);
+    this.records = this.records.concat(
+      this.reader.read(text, this.offset >= this.sizeBytes),
+    );
   }
 
   private readText(length: number): string {

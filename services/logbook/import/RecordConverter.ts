@@ -43,7 +43,8 @@ export class RecordConverter {
         this.reportRecord([conversion.rejectionReason], record, recordNumber);
         return [];
       }
-      return { record, recordNumber, ...conversion };
+      const { contact, warnings } = conversion;
+      return { record, recordNumber, contact, warnings };
     });
 
     const areFirst = await registerKeys(

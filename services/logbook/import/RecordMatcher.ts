@@ -28,6 +28,7 @@ export class RecordMatcher {
   constructor(
     private readonly context: TaskContext,
     private readonly writer: ImportWriter,
+    private readonly isLogEmpty: boolean,
   ) {}
 
   /** An exported ID identifies its contact even after a change of call or time. */
@@ -36,6 +37,9 @@ export class RecordMatcher {
     records: IncomingContact[],
     hasExportedId: (record: IncomingContact) => boolean,
   ): Promise<void> {
+    if (this.isLogEmpty) {
+      return this.writer.addRecords(transaction, records);
+    }
     const matches = await pairById(transaction, records.filter(hasExportedId));
     await this.writer.mergeRecords(transaction, matches);
     await this.matchByTime(transaction, excludeRecords(records, matches));
@@ -123,7 +127,7 @@ async function rankCandidates(
   const pairings = await pairByTime(transaction, records, windowMs);
   return pairings.flatMap((pairing) => {
     const rank = rankMatch(pairing.existing, pairing.contact);
-    return rank ? { ...pairing, ...rank } : [];
+    return rank ? Object.assign(pairing, rank) : [];
   });
 }
 

@@ -1,13 +1,15 @@
+import { MS_PER_MINUTE } from '@/constants/limits';
 import type { MatchRank } from '@/core/adif/rankMatch';
 import type { Contact } from '@/core/logbook/Contact';
 import { convertToTimeMs } from '@/core/logbook/utcDateTime';
-import type { SqlExecutor } from '@/services/database/SqlConnection';
+import type { SqlExecutor, SqlValue } from '@/services/database/SqlConnection';
 import {
   CONTACT_BATCH_SIZE,
   convertToContact,
   JSON_LIST,
   type ContactRow,
 } from '@/services/logbook/contactRows';
+import { createRowSource } from '@/services/logbook/createRowSource';
 
 /** A record of the file, as the contact that it would add. */
 export interface IncomingContact {
@@ -21,10 +23,9 @@ export interface Pairing extends IncomingContact {
   versionId: number;
 }
 
-/** For the `json_each` of createProbes. A window includes all of its last minute. */
-const IS_CANDIDATE = `callsign = probe.value ->> 0
-  AND startTimeMs BETWEEN probe.value ->> 1 AND (probe.value ->> 2) + 59999
-  AND versionId NOT IN MatchedVersion`;
+/** Tests a contact against a row of createTimeProbes. */
+const IS_CANDIDATE = `callsign = value1 AND startTimeMs >= value2
+  AND startTimeMs < value3 AND versionId NOT IN MatchedVersion`;
 const RANK_ORDER = 'distanceMs, differenceCount, recordNumber, versionId';
 
 /** Returns for each key whether this is its first use in the import. */
@@ -47,8 +48,8 @@ export function pairById(
   transaction: SqlExecutor,
   records: IncomingContact[],
 ): Promise<Pairing[]> {
-  const ids = records.map((record) => record.contact.id);
-  return pairRecords(transaction, records, 'Contact.id = probe.value', ids);
+  const probes = records.map(({ contact }, index) => [index, contact.id]);
+  return pairRecords(transaction, records, 'id = value1', probes);
 }
 
 /** Pairs each record with every unmatched contact of its call within `windowMs`. */
@@ -57,7 +58,7 @@ export function pairByTime(
   records: IncomingContact[],
   windowMs: number,
 ): Promise<Pairing[]> {
-  const probes = createProbes(records, windowMs);
+  const probes = createTimeProbes(records, windowMs);
   return pairRecords(transaction, records, IS_CANDIDATE, probes);
 }
 
@@ -67,41 +68,51 @@ export async function filterPairable(
   records: IncomingContact[],
   windowMs: number,
 ): Promise<IncomingContact[]> {
-  const rows = await transaction.getRows<{ key: number }>(
-    `SELECT key FROM json_each(?) AS probe
+  if (records.length === 0) {
+    return [];
+  }
+  const probes = createRowSource(createTimeProbes(records, windowMs));
+  const rows = await transaction.getRows<{ value0: number }>(
+    `SELECT value0 FROM ${probes.sql}
      WHERE EXISTS (SELECT 1 FROM Contact WHERE ${IS_CANDIDATE})`,
-    [JSON.stringify(createProbes(records, windowMs))],
+    probes.parameters,
   );
-  return rows.map((row) => records[row.key]);
+  return rows.map((row) => records[row.value0]);
 }
 
-function createProbes(records: IncomingContact[], windowMs: number) {
-  return records.map(({ contact }) => {
+/** A window includes all of its last minute. */
+function createTimeProbes(records: IncomingContact[], windowMs: number) {
+  return records.map(({ contact }, index) => {
     const minuteMs = convertToTimeMs(contact);
-    return [contact.callsign, minuteMs - windowMs, minuteMs + windowMs];
+    const endMs = minuteMs + windowMs + MS_PER_MINUTE;
+    return [index, contact.callsign, minuteMs - windowMs, endMs];
   });
 }
 
-/** `probes` has one item for each record, which `condition` reads as `probe`. */
+/** Each of `probes` is the index of a record, then the values for `condition`. */
 async function pairRecords(
   transaction: SqlExecutor,
   records: IncomingContact[],
   condition: string,
-  probes: unknown[],
+  probes: SqlValue[][],
 ): Promise<Pairing[]> {
   if (records.length === 0) {
     return [];
   }
-  const rows = await transaction.getRows<ContactRow & { key: number }>(
-    `SELECT probe.key, Contact.*
-     FROM json_each(?) AS probe CROSS JOIN Contact ON ${condition}`,
-    [JSON.stringify(probes)],
+  const { sql, parameters } = createRowSource(probes);
+  const rows = await transaction.getRows<ContactRow & { value0: number }>(
+    `SELECT value0, Contact.* FROM ${sql} CROSS JOIN Contact ON ${condition}`,
+    parameters,
   );
-  return rows.map((row) => ({
-    ...records[row.key],
-    existing: convertToContact(row),
-    versionId: row.versionId,
-  }));
+  return rows.map((row) => createPairing(records[row.value0], row));
+}
+
+function createPairing(
+  { recordNumber, contact }: IncomingContact,
+  row: ContactRow,
+): Pairing {
+  const existing = convertToContact(row);
+  return { recordNumber, contact, existing, versionId: row.versionId };
 }
 
 export async function deferRecords(
@@ -173,11 +184,7 @@ export async function takeBestCandidates(
   if (removedCount === 0) {
     return null;
   }
-  return rows.map((row) => ({
-    ...convertDeferredRow(row),
-    existing: convertToContact(row),
-    versionId: row.versionId,
-  }));
+  return rows.map((row) => createPairing(convertDeferredRow(row), row));
 }
 
 export async function deleteDeferredRecords(

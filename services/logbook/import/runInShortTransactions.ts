@@ -4,7 +4,7 @@ import type { Clock } from '@/services/system/Clock';
 import { TimeSlicer } from '@/services/system/TimeSlicer';
 
 /** How long another write may wait. Shorter transactions mostly commit. */
-const MAX_TRANSACTION_MS = 100;
+const MAX_TRANSACTION_MS = 200;
 /** Bounds the write-ahead log, however fast the steps are. */
 const MAX_STEPS_PER_TRANSACTION = 50;
 

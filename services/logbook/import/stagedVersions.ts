@@ -30,7 +30,8 @@ export async function stageContacts(
     await insertContacts(transaction, contacts, options);
     await transaction.run(
       `INSERT INTO StagedVersion
-       SELECT versionId FROM ContactVersion ORDER BY versionId DESC LIMIT ?`,
+       SELECT versionId FROM ContactVersion
+       WHERE versionId > (SELECT MAX(versionId) FROM ContactVersion) - ?`,
       [contacts.length],
     );
   }
