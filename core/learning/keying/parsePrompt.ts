@@ -1,0 +1,57 @@
+import { MORSE_PATTERNS, splitSymbols } from '@/core/morse/alphabet';
+import { PROSIGN_ALIASES } from '@/core/morse/normalizeMessage';
+import { normalizeTypedText } from '@/core/text/normalizeTypedText';
+
+import {
+  CHARACTER_GAP,
+  DAH,
+  DIT,
+  ELEMENT_GAP,
+  WORD_GAP,
+  type IntervalKind,
+} from './intervalKinds';
+
+export interface Prompt {
+  /** Without spaces. */
+  symbols: string[];
+  /** The marks and the gaps between them. */
+  kinds: IntervalKind[];
+  /** For each interval, its symbol. A space belongs to the symbol before it. */
+  symbolIndices: number[];
+}
+
+export function parsePrompt(text: string): Prompt {
+  const prompt: Prompt = { symbols: [], kinds: [], symbolIndices: [] };
+  for (const word of normalizeTypedText(text).split(/\s+/)) {
+    splitSymbols(word).forEach((symbol, index, { length }) =>
+      appendSymbol(
+        prompt,
+        PROSIGN_ALIASES[symbol] ?? symbol,
+        index === length - 1 ? WORD_GAP : CHARACTER_GAP,
+      ),
+    );
+  }
+  if (prompt.symbols.length === 0) {
+    throw new RangeError('text must hold at least one symbol');
+  }
+  prompt.kinds.pop();
+  prompt.symbolIndices.pop();
+  return prompt;
+}
+
+function appendSymbol(
+  { symbols, kinds, symbolIndices }: Prompt,
+  symbol: string,
+  spaceKind: IntervalKind,
+): void {
+  const pattern = MORSE_PATTERNS[symbol];
+  if (pattern === undefined) {
+    throw new RangeError(`text contains "${symbol}", which has no pattern`);
+  }
+  [...pattern].forEach((element, index) => {
+    const gapKind = index === pattern.length - 1 ? spaceKind : ELEMENT_GAP;
+    kinds.push(element === '-' ? DAH : DIT, gapKind);
+    symbolIndices.push(symbols.length, symbols.length);
+  });
+  symbols.push(symbol);
+}
