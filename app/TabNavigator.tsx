@@ -8,6 +8,7 @@ import { colors, fontSizes, spacing } from '@/theme/tokens';
 
 import type { TabParamList } from './routes';
 import { DecodeScreen } from './screens/DecodeScreen';
+import { LearnScreen } from './screens/learning/LearnScreen';
 import { LogbookScreen } from './screens/LogbookScreen';
 import { SendScreen } from './screens/SendScreen';
 
@@ -15,7 +16,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 const TAB_BAR_HEIGHT = 56;
 
-const TAB_ICONS: Record<keyof TabParamList | 'Learn', IconName> = {
+const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Decode: 'pulse-outline',
   Send: 'radio-outline',
   Learn: 'school-outline',
@@ -53,6 +54,7 @@ export function TabNavigator() {
           tabBarBadgeStyle: styles.badge,
         }}
       />
+      <Tab.Screen name="Learn" component={LearnScreen} />
       <Tab.Screen name="Logbook" component={LogbookScreen} />
     </Tab.Navigator>
   );

@@ -1,7 +1,8 @@
 import { computeSum } from '@/core/dsp/statistics';
 
-import { getLessonSymbols, getNewSymbols } from './course';
+import { getLessonSymbols, getNewSymbols, type Score } from './course';
 import { pickItem, type RandomSource } from './sampling';
+import { isMatch } from './scoreCopy';
 import { computeSymbolWeights, summarizeAnswers, type Answer } from './skills';
 
 /** Single symbols first, then groups, which train the ear for running text. */
@@ -19,29 +20,33 @@ export interface Question {
 }
 
 /**
- * Returns question `index` of the lesson, or null after the last. `answers`
- * holds the learner's history followed by the answers of this lesson.
+ * Returns question `index` of the lesson. `answers` holds the learner's history,
+ * followed by the answers of this lesson.
  */
 export function createQuestion(
   lessonNumber: number,
   index: number,
   answers: readonly Answer[],
   random: RandomSource,
-): Question | null {
+): Question {
   const newSymbols = getNewSymbols(lessonNumber);
   if (index < newSymbols.length) {
     return { symbols: [newSymbols[index]], isIntroduction: true };
   }
   const length = QUESTION_LENGTHS[index - newSymbols.length];
-  if (length === undefined) {
-    return null;
-  }
   const weights = computeLessonWeights(lessonNumber, answers);
   const symbols = Array.from(
     { length },
     () => pickItem([...weights], random, ([, weight]) => weight)[0],
   );
   return { symbols, isIntroduction: false };
+}
+
+export function scoreAnswers(answers: readonly Answer[]): Score {
+  return {
+    correctCount: answers.filter(isMatch).length,
+    totalCount: answers.length,
+  };
 }
 
 function computeLessonWeights(

@@ -8,6 +8,7 @@ import {
 
 import type { KeyingAnalysis } from './analyzeKeying';
 import type { SentCharacter } from './keying/groupCharacters';
+import { CHARACTER_GAP, ELEMENT_GAP, WORD_GAP } from './keying/intervalKinds';
 
 /**
  * Each ratio's ideal, and the range in which a listener is not troubled. Wide
@@ -33,7 +34,9 @@ export type CharacterFaultKind =
   | 'wrongPattern'
   | 'omitted'
   | 'split'
-  | 'joined';
+  | 'joined'
+  | 'hesitation'
+  | 'joinedWords';
 
 export type KeyingFault =
   | { kind: 'ratio'; ratioName: RatioName; ratio: number }
@@ -57,11 +60,16 @@ const CHARACTER_TESTS: [
   ],
   ['omitted', ({ sentPattern }) => sentPattern === ''],
   ['split', ({ isSplit }) => isSplit],
-  ['joined', ({ isJoinedToNext }) => isJoinedToNext],
+  ['joined', ({ gapKind }) => gapKind === ELEMENT_GAP],
+  ['hesitation', ({ gapKind, isWordEnd }) => gapKind === WORD_GAP && !isWordEnd],
+  ['joinedWords', ({ gapKind, isWordEnd }) => gapKind === CHARACTER_GAP && isWordEnd],
 ];
 
-/** Returns the fault that is most worth mending, or null for a good fist. */
-export function findMainFault(analysis: KeyingAnalysis): KeyingFault | null {
+/**
+ * Returns the fault that is most worth mending. Null needs both a fist within
+ * every limit and `isCopied`: that a listener read the intended text.
+ */
+export function findMainFault(analysis: KeyingAnalysis, isCopied: boolean): KeyingFault | null {
   const ratedFaults: RatedFault[] = [
     ...rateCharacters(analysis.characters),
     ...rateRatios(analysis),
@@ -73,7 +81,7 @@ export function findMainFault(analysis: KeyingAnalysis): KeyingFault | null {
   const worst = ratedFaults.reduce((first, second) =>
     second.severity > first.severity ? second : first,
   );
-  return worst.severity > 1 ? worst.fault : null;
+  return isCopied && worst.severity <= 1 ? null : worst.fault;
 }
 
 export function hasFault(character: SentCharacter): boolean {

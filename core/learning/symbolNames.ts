@@ -32,3 +32,9 @@ export function spellText(text: string): string {
     .map((word) => splitSymbols(word).map(getSymbolName).join(', '))
     .join('; ');
 }
+
+/** Returns "di-dah-dit" for `.-.`, as Morse is sounded out. */
+export function voicePattern(pattern: string): string {
+  const syllables = [...pattern].map((mark) => (mark === '-' ? 'dah' : 'di'));
+  return syllables.join('-').replace(/di$/, 'dit');
+}

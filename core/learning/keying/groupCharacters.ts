@@ -5,6 +5,7 @@ import {
   isMarkIndex,
   isSpace,
   WORD_GAP,
+  type IntervalKind,
 } from './intervalKinds';
 import type { Prompt } from './parsePrompt';
 
@@ -18,8 +19,8 @@ export interface SentCharacter {
   durationsMs: number[];
   /** A gap inside it is as long as this sender's gaps between characters. */
   isSplit: boolean;
-  /** The gap after it is as short as this sender's gaps inside characters. */
-  isJoinedToNext: boolean;
+  /** What the gap after it is in this sender's fist, if there is one. */
+  gapKind: IntervalKind | null;
 }
 
 /** Returns one entry for each symbol of the prompt. */
@@ -38,7 +39,7 @@ export function groupCharacters(
   );
   return intervalIndices.map((indices, symbolIndex) => {
     const kinds = indices.map((index) => sentKinds[index]);
-    const lastGapKind = kinds.pop();
+    const gapKind = kinds.pop() ?? null;
     return {
       symbol: prompt.symbols[symbolIndex],
       isWordEnd: wordEndIndices.has(symbolIndex),
@@ -48,7 +49,7 @@ export function groupCharacters(
         .join(''),
       durationsMs: indices.flatMap((index) => durationsMs[index] ?? []),
       isSplit: kinds.some(isSpace),
-      isJoinedToNext: lastGapKind !== undefined && !isSpace(lastGapKind),
+      gapKind,
     };
   });
 }

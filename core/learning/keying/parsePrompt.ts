@@ -39,6 +39,10 @@ export function parsePrompt(text: string): Prompt {
   return prompt;
 }
 
+export function parsePattern(pattern: string): IntervalKind[] {
+  return [...pattern].map((element) => (element === '-' ? DAH : DIT));
+}
+
 function appendSymbol(
   { symbols, kinds, symbolIndices }: Prompt,
   symbol: string,
@@ -48,9 +52,9 @@ function appendSymbol(
   if (pattern === undefined) {
     throw new RangeError(`text contains "${symbol}", which has no pattern`);
   }
-  [...pattern].forEach((element, index) => {
+  parsePattern(pattern).forEach((markKind, index) => {
     const gapKind = index === pattern.length - 1 ? spaceKind : ELEMENT_GAP;
-    kinds.push(element === '-' ? DAH : DIT, gapKind);
+    kinds.push(markKind, gapKind);
     symbolIndices.push(symbols.length, symbols.length);
   });
   symbols.push(symbol);

@@ -1,0 +1,93 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Card } from '@/components/Card';
+import { OptionsButton } from '@/components/learning/OptionsButton';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Screen } from '@/components/Screen';
+import { LESSON_ANSWER_COUNT } from '@/core/learning/drill';
+import type { Answer } from '@/core/learning/skills';
+import { useIsCompact } from '@/hooks/decode/useIsCompact';
+import { useStores } from '@/hooks/useStores';
+import { createLessonStore } from '@/store/learning/lessonStore';
+import type { PlayerStore } from '@/store/learning/playerStore';
+import { spacing } from '@/theme/tokens';
+
+import { Keypad } from './Keypad';
+import { LessonSummary } from './LessonSummary';
+import { MissReview } from './MissReview';
+import { QuestionPrompt } from './QuestionPrompt';
+
+interface LessonViewProps {
+  lessonNumber: number;
+  history: Answer[];
+  player: PlayerStore;
+  onStartLesson: (lessonNumber: number) => void;
+}
+
+/** One round of a lesson, from its introduction to its summary. */
+export function LessonView({
+  lessonNumber,
+  history,
+  player,
+  onStartLesson,
+}: LessonViewProps) {
+  const stores = useStores();
+  const isCompact = useIsCompact();
+  const [lesson] = useState(() =>
+    createLessonStore(stores, player, lessonNumber, history),
+  );
+  const { phase, question, answers, open, close, pressKey } = useStore(lesson);
+  useFocusEffect(
+    useCallback(() => {
+      open();
+      return close;
+    }, [open, close]),
+  );
+
+  if (phase === 'finished') {
+    return (
+      <LessonSummary
+        lessonNumber={lessonNumber}
+        answers={answers}
+        player={player}
+        onStartLesson={onStartLesson}
+      />
+    );
+  }
+  const Content = phase === 'missed' ? MissReview : QuestionPrompt;
+  return (
+    <Screen title={`Lesson ${lessonNumber}`} actions={<OptionsButton />}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <ProgressBar
+          label="Lesson progress"
+          fraction={answers.length / LESSON_ANSWER_COUNT}
+        />
+        <Card glow="accent" style={[styles.card, isCompact && styles.compact]}>
+          <Content lesson={lesson} player={player} />
+        </Card>
+      </ScrollView>
+      <Keypad
+        lessonNumber={lessonNumber}
+        hintedSymbol={question.isIntroduction ? question.symbols[0] : null}
+        onPress={pressKey}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  card: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  compact: { gap: spacing.sm, paddingVertical: spacing.sm },
+});
