@@ -56,7 +56,6 @@ export function describeReview(review: AttemptReview): Verdict {
   return { isGood: problem === null, finding, advice };
 }
 
-
 function describeProblem(review: AttemptReview): Remark | null {
   const { analysis, fault, copy, isPrompted } = review;
   if (analysis === null || (!isPrompted && copy.includes(UNKNOWN_SYMBOL))) {
@@ -65,9 +64,10 @@ function describeProblem(review: AttemptReview): Remark | null {
       'Letters have probably run together. Rest for the length of a dah after each one.',
     ];
   }
-  switch (fault?.kind) {
-    case undefined:
-      return null;
+  if (fault === null) {
+    return null;
+  }
+  switch (fault.kind) {
     case 'ratio':
       return describeRatio(fault.ratioName, fault.ratio);
     case 'uneven':
@@ -76,7 +76,10 @@ function describeProblem(review: AttemptReview): Remark | null {
         'Slow down until every dit is like the last, and every dah too.',
       ];
     default:
-      return describeSlip(fault.kind, analysis.characters.slice(fault.characterIndex));
+      return describeSlip(
+        fault.kind,
+        analysis.characters.slice(fault.characterIndex),
+      );
   }
 }
 
@@ -107,7 +110,10 @@ function describeSlip(
     }
     case 'omitted':
       return characters.every((character) => character.sentPattern === '')
-        ? [`You stopped before the ${name}.`, `It is ${rhythm}. Send the text to its end.`]
+        ? [
+            `You stopped before the ${name}.`,
+            `It is ${rhythm}. Send the text to its end.`,
+          ]
         : [`You left out the ${name}.`, `It is ${rhythm}.`];
     case 'split':
       return [

@@ -61,15 +61,24 @@ const CHARACTER_TESTS: [
   ['omitted', ({ sentPattern }) => sentPattern === ''],
   ['split', ({ isSplit }) => isSplit],
   ['joined', ({ gapKind }) => gapKind === ELEMENT_GAP],
-  ['hesitation', ({ gapKind, isWordEnd }) => gapKind === WORD_GAP && !isWordEnd],
-  ['joinedWords', ({ gapKind, isWordEnd }) => gapKind === CHARACTER_GAP && isWordEnd],
+  [
+    'hesitation',
+    ({ gapKind, isWordEnd }) => gapKind === WORD_GAP && !isWordEnd,
+  ],
+  [
+    'joinedWords',
+    ({ gapKind, isWordEnd }) => gapKind === CHARACTER_GAP && isWordEnd,
+  ],
 ];
 
 /**
  * Returns the fault that is most worth mending. Null needs both a fist within
  * every limit and `isCopied`: that a listener read the intended text.
  */
-export function findMainFault(analysis: KeyingAnalysis, isCopied: boolean): KeyingFault | null {
+export function findMainFault(
+  analysis: KeyingAnalysis,
+  isCopied: boolean,
+): KeyingFault | null {
   const ratedFaults: RatedFault[] = [
     ...rateCharacters(analysis.characters),
     ...rateRatios(analysis),

@@ -3,7 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { SEND_WPM_RANGE } from '@/constants/limits';
 import { clamp } from '@/core/dsp/statistics';
 import { describeReview } from '@/core/learning/describeReview';
-import { isSpace, type IntervalKind } from '@/core/learning/keying/intervalKinds';
+import {
+  isSpace,
+  type IntervalKind,
+} from '@/core/learning/keying/intervalKinds';
 import type { DetectedKeying } from '@/core/learning/keying/MarkDetector';
 import { timeSteps } from '@/core/learning/keying/timeSteps';
 import type { Progress } from '@/core/learning/Progress';
@@ -65,7 +68,8 @@ export function createAttemptStore(
     const { promptKind } = getSettings();
     return promptKind === 'free'
       ? null
-      : createPracticeText(stores, progress, promptKind, MIN_PROMPT_LENGTH).text;
+      : createPracticeText(stores, progress, promptKind, MIN_PROMPT_LENGTH)
+          .text;
   }
 
   return createStore<AttemptState>((set, get) => ({
@@ -108,7 +112,9 @@ export function createAttemptStore(
       set({ review });
       const { finding, advice } = describeReview(review);
       const { announce } = announcer.getState();
-      announce(`A listener copies ${spellText(review.copy)}. ${finding} ${advice}`);
+      announce(
+        `A listener copies ${spellText(review.copy)}. ${finding} ${advice}`,
+      );
     },
 
     discard() {
@@ -122,13 +128,17 @@ export function createAttemptStore(
       player.getState().stop();
       get().discard();
       set({ prompt });
-      announcer.getState().announce(`Send ${prompt ? spellText(prompt) : 'anything'}`);
+      announcer
+        .getState()
+        .announce(`Send ${prompt ? spellText(prompt) : 'anything'}`);
     },
 
     playAttempt() {
       const { review } = get();
       if (review) {
-        void player.getState().play({ id: ATTEMPT_SOUND_ID, marks: review.marks });
+        void player
+          .getState()
+          .play({ id: ATTEMPT_SOUND_ID, marks: review.marks });
       }
     },
 
@@ -137,7 +147,9 @@ export function createAttemptStore(
       const text = review?.text ?? prompt;
       const wpm = review?.analysis?.wpm ?? getSettings().keyerWpm;
       if (text) {
-        const { marks } = createKeying(text, { wpm: clamp(wpm, SEND_WPM_RANGE.min, SEND_WPM_RANGE.max) });
+        const { marks } = createKeying(text, {
+          wpm: clamp(wpm, SEND_WPM_RANGE.min, SEND_WPM_RANGE.max),
+        });
         void player.getState().play({ id: IDEAL_SOUND_ID, marks });
       }
     },

@@ -122,7 +122,9 @@ export function createCopyPracticeStore(
       player.getState().stop();
       set({ isRevealed: true, score, wasLastTyped: score !== null });
       const verdict = score ? `${getPercent(score)} percent. ` : '';
-      announcer.getState().announce(`${verdict}It was ${spellText(playedText)}`);
+      announcer
+        .getState()
+        .announce(`${verdict}It was ${spellText(playedText)}`);
       if (score) {
         recordScore(score);
       }

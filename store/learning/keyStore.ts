@@ -123,7 +123,8 @@ export function createKeyStore(
         get().close();
         lifetime = new AbortController();
         const { signal } = lifetime;
-        const openKey = keyType === 'external' ? openExternalKey : openScreenKey;
+        const openKey =
+          keyType === 'external' ? openExternalKey : openScreenKey;
         subscribe(signal);
         set({ status: 'opening' });
         return queue

@@ -139,7 +139,8 @@ export function createPlayerStore(stores: Stores): PlayerStore {
         notices.getState().showNotice({
           kind: 'error',
           title: 'The sound could not be played',
-          message: 'End the call or close the app that is using it, then try again.',
+          message:
+            'End the call or close the app that is using it, then try again.',
         });
       },
     };

@@ -96,5 +96,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  wideTile: { flexBasis: '100%', gap: spacing.sm, paddingHorizontal: spacing.md },
+  wideTile: {
+    flexBasis: '100%',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
 });

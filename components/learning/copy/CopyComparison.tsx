@@ -25,7 +25,10 @@ export function CopyComparison({ score }: { score: CopyScore }) {
   return (
     <>
       <View accessible style={styles.score}>
-        <AppText variant="display" color={isPassing(percent) ? 'gold' : 'accent'}>
+        <AppText
+          variant="display"
+          color={isPassing(percent) ? 'gold' : 'accent'}
+        >
           {percent} %
         </AppText>
         <AppText variant="caption" color="textSecondary">

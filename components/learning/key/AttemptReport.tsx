@@ -9,7 +9,11 @@ import { PlayButton } from '@/components/learning/PlayButton';
 import { describeReview } from '@/core/learning/describeReview';
 import type { AttemptReview } from '@/core/learning/reviewAttempt';
 import { spellText } from '@/core/learning/symbolNames';
-import { ATTEMPT_SOUND_ID, IDEAL_SOUND_ID, type AttemptStore } from '@/store/learning/attemptStore';
+import {
+  ATTEMPT_SOUND_ID,
+  IDEAL_SOUND_ID,
+  type AttemptStore,
+} from '@/store/learning/attemptStore';
 import type { PlayerStore } from '@/store/learning/playerStore';
 import { spacing } from '@/theme/tokens';
 

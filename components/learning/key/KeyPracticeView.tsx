@@ -31,7 +31,9 @@ export function KeyPracticeView({ progress }: { progress: Progress }) {
   const stores = useStores();
   const player = usePlayer();
   const [settings, updateSettings] = useLearningSettings();
-  const [attempt] = useState(() => createAttemptStore(stores, player, progress));
+  const [attempt] = useState(() =>
+    createAttemptStore(stores, player, progress),
+  );
   const review = useStore(attempt, (state) => state.review);
   const { isScreenReaderEnabled } = useStore(stores.announcer);
   const keyType =

@@ -33,7 +33,9 @@ export function LiveMarks({ attempt }: { attempt: AttemptStore }) {
           maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
           style={styles.status}
         >
-          {hasReview ? 'Key again when you like' : 'Waiting for your first mark'}
+          {hasReview
+            ? 'Key again when you like'
+            : 'Waiting for your first mark'}
         </AppText>
       )}
     </View>

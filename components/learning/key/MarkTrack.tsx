@@ -29,7 +29,11 @@ export function MarkTrack({ lengths, color }: MarkTrackProps) {
   }
   return (
     <Svg width={Math.ceil(width) + 1} height={UNIT_WIDTH} style={styles.track}>
-      <Path d={`M0 ${y}H${width}`} stroke={colors.textMuted} opacity={opacities.outline} />
+      <Path
+        d={`M0 ${y}H${width}`}
+        stroke={colors.textMuted}
+        opacity={opacities.outline}
+      />
       <Path d={marksPath} fill={colors[color]} />
     </Svg>
   );

@@ -55,7 +55,10 @@ export function TimedKey({ keyType, attempt, player }: TimedKeyProps) {
         {keyType === 'external' ? (
           <Banner kind="info" {...LISTENING_TEXTS[inputSource]} />
         ) : (
-          <KeySurface hasPaddles={keyType === 'paddles'} onChange={setContacts} />
+          <KeySurface
+            hasPaddles={keyType === 'paddles'}
+            onChange={setContacts}
+          />
         )}
       </>
     );

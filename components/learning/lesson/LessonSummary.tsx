@@ -28,6 +28,8 @@ import { useLearningSettings } from '@/hooks/learning/useLearningSettings';
 import type { PlayerStore } from '@/store/learning/playerStore';
 import { spacing } from '@/theme/tokens';
 
+import { ScoreRing } from './ScoreRing';
+
 interface LessonSummaryProps {
   lessonNumber: number;
   answers: Answer[];

@@ -55,7 +55,11 @@ export function MissReview({ lesson, player }: MissReviewProps) {
               ))}
             </View>
             {isRoomy && (
-              <AppText variant="caption" color="textMuted" style={styles.rhythm}>
+              <AppText
+                variant="caption"
+                color="textMuted"
+                style={styles.rhythm}
+              >
                 {voicePattern(MORSE_PATTERNS[symbols[0]])}
               </AppText>
             )}

@@ -18,7 +18,9 @@ interface HistoryChartsProps {
 export function HistoryCharts({ points, interval }: HistoryChartsProps) {
   const responseTimesMs = points.flatMap(({ responseMs }) => responseMs ?? []);
   const dates = [points[0], points[points.length - 1]].map((point) =>
-    DateTime.fromMillis(point.completedAtMs, { locale: 'en' }).toFormat('d MMM'),
+    DateTime.fromMillis(point.completedAtMs, { locale: 'en' }).toFormat(
+      'd MMM',
+    ),
   );
   return (
     <>
@@ -47,7 +49,8 @@ export function HistoryCharts({ points, interval }: HistoryChartsProps) {
         />
       )}
       <AppText variant="caption" color="textMuted" style={styles.period}>
-        {formatCount(points.length, interval)}, {[...new Set(dates)].join(' to ')}
+        {formatCount(points.length, interval)},{' '}
+        {[...new Set(dates)].join(' to ')}
       </AppText>
     </>
   );

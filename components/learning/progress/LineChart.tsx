@@ -41,7 +41,10 @@ export function LineChart({
   const lowest = Math.min(...values, target ?? Infinity);
   const highest = Math.max(...values, target ?? axisStep);
   const max = axisStep * Math.ceil(highest / axisStep);
-  const min = Math.min(max - axisStep, axisStep * Math.floor(lowest / axisStep));
+  const min = Math.min(
+    max - axisStep,
+    axisStep * Math.floor(lowest / axisStep),
+  );
   const getX = (index: number) =>
     formatPosition(lastIndex === 0 ? 0.5 : index / lastIndex, INSET.x);
   const getY = (value: number) =>

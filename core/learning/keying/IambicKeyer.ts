@@ -12,7 +12,10 @@ export type Element = 'dit' | 'dah';
 export type Contacts = Record<Element, boolean>;
 
 export const OPEN_CONTACTS: Contacts = { dit: false, dah: false };
-export const ELEMENT_UNITS: Record<Element, number> = { dit: 1, dah: DAH_UNITS };
+export const ELEMENT_UNITS: Record<Element, number> = {
+  dit: 1,
+  dah: DAH_UNITS,
+};
 
 const OPPOSITES: Record<Element, Element> = { dit: 'dah', dah: 'dit' };
 

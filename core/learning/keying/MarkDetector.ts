@@ -62,7 +62,10 @@ export class MarkDetector {
 
   /** Forgets all but the last `durationMs`, where mark times then begin. */
   keepLast(durationMs: number): void {
-    this.frames.splice(0, Math.max(0, this.frames.length - durationMs / HOP_MS));
+    this.frames.splice(
+      0,
+      Math.max(0, this.frames.length - durationMs / HOP_MS),
+    );
   }
 
   /** Later audio can change earlier marks, since it may show another tone. */
@@ -84,7 +87,8 @@ export class MarkDetector {
     }
     const earlier = frames[frames.length - STEADY_LAG_FRAMES]?.amplitudes;
     const isSteady =
-      earlier && measureChange(amplitudes, earlier, peakBin) < MAX_STEADY_CHANGE;
+      earlier &&
+      measureChange(amplitudes, earlier, peakBin) < MAX_STEADY_CHANGE;
     frames.push({
       amplitudes,
       totalPower: computeSum(powers),
@@ -150,7 +154,10 @@ function findCrossings(envelope: readonly number[], threshold: number): Mark[] {
     if (before > 0 === after > 0) continue;
     const timeMs = (index - after / (after - before)) * HOP_MS;
     const lastMark = marks[marks.length - 1];
-    if (after > 0 && (!lastMark || timeMs - lastMark.endMs >= MIN_INTERVAL_MS)) {
+    if (
+      after > 0 &&
+      (!lastMark || timeMs - lastMark.endMs >= MIN_INTERVAL_MS)
+    ) {
       marks.push({ startMs: timeMs, endMs: Infinity });
     } else if (lastMark) {
       lastMark.endMs = after > 0 ? Infinity : timeMs;
