@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-/** Two buttons of equal width, which stack when large text needs it. */
+/** Buttons in pairs, which stack when large text needs it. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
     <View style={styles.row}>
@@ -17,5 +17,5 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '48%' },
+  cell: { flexGrow: 1, minWidth: '48%', justifyContent: 'center' },
 });

@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { colors, fonts, type ColorName } from '@/theme/tokens';
 
 /** Makes a prosign's two letters about as wide as one large letter. */
-const PROSIGN_SCALE = 0.75;
+const PROSIGN_SCALE = 0.7;
 
 interface SymbolTextProps {
   symbol: string;
@@ -26,7 +26,7 @@ export function SymbolText({
       <AppText
         color={color}
         allowFontScaling={false}
-        style={[styles.text, { fontSize: size, lineHeight: 1.25 * size }]}
+        style={[/[A-Z]/.test(symbol) ? styles.letter : styles.sign, { fontSize: size, lineHeight: 1.25 * size }]}
       >
         {isProsign ? symbol.slice(1, -1) : symbol}
       </AppText>
@@ -36,5 +36,7 @@ export function SymbolText({
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 2 },
-  text: { fontFamily: fonts.monoBold },
+  // In the monospace font M, N and W look alike, but 0 and O do not.
+  letter: { fontWeight: '800' },
+  sign: { fontFamily: fonts.monoBold },
 });

@@ -101,7 +101,10 @@ test('a reversed letter is a wrong letter, not a short dah', () => {
 test.each([0, 0.1, 0.25])('evenness is 1 minus a jitter of %d', (jitter) => {
   const durationsMs = simulateFist(PANGRAM, { ...FIST, jitter });
 
-  expect(analyzeKeying(durationsMs, PANGRAM).evenness).toBeCloseTo(1 - jitter, 1);
+  expect(analyzeKeying(durationsMs, PANGRAM).evenness).toBeCloseTo(
+    1 - jitter,
+    1,
+  );
 });
 
 test('a ratio that the text cannot show is null', () => {

@@ -17,9 +17,33 @@ test.each([
   ['a beginner', [], undefined, 1],
   ['87 %', [[1, 87]], 1, 1],
   ['90 %', [[1, 90]], 1, 2],
-  ['a failed revision', [[9, 95], [3, 50]], 3, 10],
-  ['a skip ahead', [[1, 95], [20, 70]], 20, 20],
-  ['a return from a skip', [[1, 95], [20, 10]], 1, 2],
+  [
+    'a failed revision',
+    [
+      [9, 95],
+      [3, 50],
+    ],
+    3,
+    10,
+  ],
+  [
+    'a skip ahead',
+    [
+      [1, 95],
+      [20, 70],
+    ],
+    20,
+    20,
+  ],
+  [
+    'a return from a skip',
+    [
+      [1, 95],
+      [20, 10],
+    ],
+    1,
+    2,
+  ],
   ['the whole course', [[LESSON_COUNT, 100]], LESSON_COUNT, LESSON_COUNT],
 ])('the suggestion for %s', (_, bestPercents, lastLessonNumber, expected) => {
   expect(suggestLesson(new Map(bestPercents), lastLessonNumber)).toBe(expected);

@@ -21,12 +21,18 @@ test.each([
   [{ jitter: 0.08, characterGap: 3.6 }, 'A fist that others can copy.'],
   [{ dah: 2.1 }, 'Your dahs are 2.1 dits long. Aim for 3.'],
   [{ dah: 4.5 }, 'Your dahs are 4.5 dits long. Aim for 3.'],
-  [{ elementGap: 2 }, 'The gaps inside your letters are 2.0 dits long. Aim for 1.'],
+  [
+    { elementGap: 2 },
+    'The gaps inside your letters are 2.0 dits long. Aim for 1.',
+  ],
   [
     { dah: 2.4, characterGap: 1.2, wordGap: 3 },
     'The gaps between your letters are 1.2 dits long. Aim for 3.',
   ],
-  [{ wordGap: 3.5 }, 'The gaps between your words are 3.5 dits long. Aim for 7.'],
+  [
+    { wordGap: 3.5 },
+    'The gaps between your words are 3.5 dits long. Aim for 7.',
+  ],
   [{ jitter: 0.32 }, 'Your rhythm is uneven.'],
 ])('the fist %j is told "%s"', (fist, expected) => {
   expect(getFinding(PROMPT, fist)).toBe(expected);

@@ -59,7 +59,8 @@ export function createAttemptStore(
   player: PlayerStore,
   progress: Progress,
 ): AttemptStore {
-  const { announcer, learningSettings, services } = stores;
+  const { learningSettings, services } = stores;
+  const { announce } = player.getState();
   const getSettings = () => learningSettings.getState().values;
   let steps: IntervalKind[] = [];
   let cancelTimer: Unsubscribe | null = null;
@@ -111,7 +112,6 @@ export function createAttemptStore(
       const review = reviewAttempt(marks, prompt);
       set({ review });
       const { finding, advice } = describeReview(review);
-      const { announce } = announcer.getState();
       announce(
         `A listener copies ${spellText(review.copy)}. ${finding} ${advice}`,
       );
@@ -128,9 +128,7 @@ export function createAttemptStore(
       player.getState().stop();
       get().discard();
       set({ prompt });
-      announcer
-        .getState()
-        .announce(`Send ${prompt ? spellText(prompt) : 'anything'}`);
+      announce(`Send ${prompt ? spellText(prompt) : 'anything'}`);
     },
 
     playAttempt() {

@@ -52,7 +52,10 @@ test('selecting the selected kind keeps the text that was played', async () => {
   await practice.getState().selectKind('words');
   practice.getState().reveal();
 
-  expect(practice.getState()).toMatchObject({ isRevealed: true, playedText: text });
+  expect(practice.getState()).toMatchObject({
+    isRevealed: true,
+    playedText: text,
+  });
 });
 
 test('a text of another kind cannot be revealed before it is played', async () => {
@@ -62,7 +65,10 @@ test('a text of another kind cannot be revealed before it is played', async () =
   await harness.clock.advance(1000);
   practice.getState().reveal();
 
-  expect(practice.getState()).toMatchObject({ isRevealed: false, playedText: '' });
+  expect(practice.getState()).toMatchObject({
+    isRevealed: false,
+    playedText: '',
+  });
 });
 
 test('an early check counts only what was played', async () => {

@@ -29,6 +29,9 @@ const DISCARD_REQUEST = {
 /** Short enough to copy in one pass: about 20 s at 10 WPM. */
 const MIN_TEXT_LENGTH = 12;
 
+/** Time to move the thumbs from the button to the keyboard. */
+const START_DELAY_MS = 800;
+
 interface Exercise extends PracticeText {
   /** The characters of `text` that have been played whole. */
   playedText: string;
@@ -39,8 +42,8 @@ interface Exercise extends PracticeText {
 }
 
 interface CopyPracticeState extends Exercise {
-  /** False if the last text was revealed without an answer. */
-  wasLastTyped: boolean;
+  /** True if the last text was revealed without an answer. */
+  isListeningOnly: boolean;
   play(): void;
   setAnswer(answer: string): void;
   /** Shows what was played, and scores the answer if there is one. */
@@ -59,7 +62,8 @@ export function createCopyPracticeStore(
   player: PlayerStore,
   progress: Progress,
 ): CopyPracticeStore {
-  const { announcer, confirmations, learningSettings } = stores;
+  const { confirmations, learningSettings } = stores;
+  const { announce } = player.getState();
   const answers = [...progress.answers];
   const getKind = () => learningSettings.getState().values.practiceKind;
 
@@ -92,7 +96,7 @@ export function createCopyPracticeStore(
 
   return createStore<CopyPracticeState>((set, get) => ({
     ...createExercise(),
-    wasLastTyped: false,
+    isListeningOnly: false,
 
     play() {
       const { text, playedText, isRevealed } = get();
@@ -100,6 +104,7 @@ export function createCopyPracticeStore(
       void player.getState().play({
         id: TEXT_SOUND_ID,
         marks: keying.marks,
+        delayMs: START_DELAY_MS,
         onProgress(playedMs) {
           const state = get();
           const sentText = getSentText(keying, playedMs);
@@ -120,11 +125,9 @@ export function createCopyPracticeStore(
       }
       const score = answer.trim() ? scoreCopy(playedText, answer) : null;
       player.getState().stop();
-      set({ isRevealed: true, score, wasLastTyped: score !== null });
+      set({ isRevealed: true, score, isListeningOnly: score === null });
       const verdict = score ? `${getPercent(score)} percent. ` : '';
-      announcer
-        .getState()
-        .announce(`${verdict}It was ${spellText(playedText)}`);
+      announce(`${verdict}It was ${spellText(playedText)}`);
       if (score) {
         recordScore(score);
       }

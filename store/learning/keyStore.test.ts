@@ -16,7 +16,11 @@ let harness, services, clock, attempt, key;
 beforeEach(async () => {
   harness = await createLearningHarness({ keyerWpm: 12 });
   ({ services, clock } = harness);
-  attempt = createAttemptStore(harness.stores, harness.player, harness.progress);
+  attempt = createAttemptStore(
+    harness.stores,
+    harness.player,
+    harness.progress,
+  );
 });
 
 async function openKey(keyType) {
@@ -52,7 +56,10 @@ describe('the straight key', () => {
     await keyDurations(simulateFist(prompt));
     await clock.advance(1500);
 
-    expect(attempt.getState().review).toMatchObject({ copy: prompt, fault: null });
+    expect(attempt.getState().review).toMatchObject({
+      copy: prompt,
+      fault: null,
+    });
   });
 
   test('a second attempt holds none of the first', async () => {
@@ -145,7 +152,9 @@ describe.each(['straight', 'paddles'])('a held %s key', (keyType) => {
     interrupt();
     await clock.advance(1000);
 
-    expect(services.sidetone.oscillators[0].marks).toMatchObject([{ endMs: 90 }]);
+    expect(services.sidetone.oscillators[0].marks).toMatchObject([
+      { endMs: 90 },
+    ]);
     expect(key.getState().status).toBe('closed');
   });
 });
@@ -163,7 +172,14 @@ test('the sidetone does not reach an adapter if the user declines', async () => 
 describe("the learner's own key", () => {
   const sendPrompt = () =>
     services.audioInput.playAudio(
-      simulateSignal({ text: 'CQ TEST', wpm: 18, toneHz: 800, sampleRateHz: 16_000, snrDb: 25, tailMs: 2000 }),
+      simulateSignal({
+        text: 'CQ TEST',
+        wpm: 18,
+        toneHz: 800,
+        sampleRateHz: 16_000,
+        snrDb: 25,
+        tailMs: 2000,
+      }),
     );
 
   beforeEach(() => attempt.setState({ prompt: 'CQ TEST' }));
@@ -177,7 +193,9 @@ describe("the learner's own key", () => {
       copy: 'CQ TEST',
       analysis: { wpm: expect.closeTo(18, 0), dahRatio: expect.closeTo(3, 1) },
     });
-    expect(await harness.stores.database.getRows('SELECT id FROM Session')).toEqual([]);
+    expect(
+      await harness.stores.database.getRows('SELECT id FROM Session'),
+    ).toEqual([]);
     expect(services.fileStore.listFiles('recordings')).toEqual([]);
   });
 
@@ -219,6 +237,9 @@ describe("the learner's own key", () => {
     services.appLifecycle.setForeground(true);
     await clock.advance(0);
 
-    expect([refusedStatus, key.getState().status]).toEqual(['permissionDenied', 'ready']);
+    expect([refusedStatus, key.getState().status]).toEqual([
+      'permissionDenied',
+      'ready',
+    ]);
   });
 });

@@ -140,6 +140,8 @@ test('a failed save is shown, and the lesson goes on', async () => {
 
   await answer();
 
-  expect(stores.notices.getState().latestNotice.title).toBe('Progress not saved');
+  expect(stores.notices.getState().latestNotice.title).toBe(
+    'Progress not saved',
+  );
   expect(lesson.getState().phase).toBe('asking');
 });

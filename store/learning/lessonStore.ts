@@ -53,7 +53,10 @@ export function createLessonStore(
   lessonNumber: number,
   history: readonly Answer[],
 ): LessonStore {
-  const { announcer, services } = stores;
+  const { services } = stores;
+  const { announce } = player.getState();
+  const hasScreenReader = () =>
+    stores.announcer.getState().isScreenReaderEnabled;
   const { clock } = services;
   let questionIndex = 0;
   /** When the question's first playing ends. Null until it has begun. */
@@ -76,16 +79,16 @@ export function createLessonStore(
     const isMeaningful =
       symbols.length === 1 &&
       responseMs <= MAX_RESPONSE_MS &&
-      !announcer.getState().isScreenReaderEnabled;
+      !hasScreenReader();
     return isMeaningful ? responseMs : null;
   }
 
   return createStore<LessonState & LessonActions>((set, get) => {
     function askQuestion(): void {
       const { question } = get();
-      if (question.isIntroduction && announcer.getState().canAnnounce()) {
+      if (question.isIntroduction && hasScreenReader()) {
         const name = spellText(question.symbols[0]);
-        announcer.getState().announce(`This is ${name}. Listen, then tap it.`);
+        announce(`This is ${name}. Listen, then tap it.`);
         startTimer(get().playQuestion, 2 * SPEECH_PAUSE_MS);
       } else {
         get().playQuestion();
@@ -117,7 +120,6 @@ export function createLessonStore(
       const [text, chosenText] = [question.symbols, chosenSymbols].map(
         (symbols) => spellText(symbols.join('')),
       );
-      const { announce, canAnnounce } = announcer.getState();
       player.getState().stop();
       if (!question.isIntroduction) {
         recordAnswers();
@@ -127,7 +129,7 @@ export function createLessonStore(
         announce('Correct');
         startTimer(
           () => advance(player.getState().hasOutput),
-          canAnnounce() ? SPEECH_PAUSE_MS : PAUSE_MS,
+          hasScreenReader() ? SPEECH_PAUSE_MS : PAUSE_MS,
         );
       } else {
         set({ phase: 'missed' });
@@ -143,7 +145,7 @@ export function createLessonStore(
       if (answers.length === LESSON_ANSWER_COUNT) {
         set({ phase: 'finished' });
         const percent = getPercent(scoreAnswers(answers));
-        announcer.getState().announce(`Lesson finished: ${percent} percent`);
+        announce(`Lesson finished: ${percent} percent`);
         return;
       }
       soundEndMs = null;

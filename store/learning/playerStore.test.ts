@@ -29,7 +29,9 @@ test('Farnsworth gaps give the overall speed', () => {
 test('the speeds of Learn leave the on-air settings as they are', async () => {
   const onAirJson = await services.settingsStorage.getItem('settings');
 
-  stores.learningSettings.getState().updateSettings({ characterWpm: 30, overallWpm: 5, toneHz: 500 });
+  stores.learningSettings
+    .getState()
+    .updateSettings({ characterWpm: 30, overallWpm: 5, toneHz: 500 });
 
   expect(await services.settingsStorage.getItem('settings')).toBe(onAirJson);
 });

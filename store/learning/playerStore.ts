@@ -10,12 +10,14 @@ import { acquireExerciseOutput } from './acquireExerciseOutput';
 /** Comfortable on headphones. The on-air level is set for a radio's input. */
 export const EXERCISE_LEVEL = 0.5;
 /** Lets the previous sound fade, and a resumed output settle. */
-const LEAD_IN_MS = 120;
+const DEFAULT_DELAY_MS = 120;
 
 interface Sound {
   /** Names the sound for the control that shows it playing. */
   id: string;
   marks: readonly Mark[];
+  /** Silence before the first mark. */
+  delayMs?: number;
   /** `playedMs` counts from the first mark. */
   onProgress?(playedMs: number): void;
 }
@@ -35,13 +37,15 @@ interface PlayerState {
   acquireOutput(): Promise<boolean>;
   releaseOutput(): void;
   reportFailure(): void;
+  /** Speaks `text`, also on headphones once the user has agreed to them. */
+  announce(text: string): void;
 }
 
 export type PlayerStore = StoreApi<PlayerState>;
 
 /** Plays the sounds of one Learn screen. */
 export function createPlayerStore(stores: Stores): PlayerStore {
-  const { services, learningSettings, notices } = stores;
+  const { announcer, learningSettings, notices, services } = stores;
   let output: { lease: AbortController; ready: Promise<boolean> } | null = null;
   let playback = new AbortController();
 
@@ -60,17 +64,17 @@ export function createPlayerStore(stores: Stores): PlayerStore {
     }
 
     async function playSound(
-      { marks, onProgress }: Sound,
+      { marks, delayMs = DEFAULT_DELAY_MS, onProgress }: Sound,
       signal: AbortSignal,
     ) {
       const { toneHz } = learningSettings.getState().values;
-      const shiftMs = LEAD_IN_MS - marks[0].startMs;
+      const shiftMs = delayMs - marks[0].startMs;
       const shiftedMarks = marks.map(({ startMs, endMs }) => ({
         startMs: startMs + shiftMs,
         endMs: endMs + shiftMs,
       }));
       const reportProgress = (timeMs: number) =>
-        onProgress?.(timeMs - LEAD_IN_MS);
+        onProgress?.(timeMs - delayMs);
       services.keepAwake.activate('learning');
       reportProgress(
         await playPcm(services, {
@@ -133,6 +137,8 @@ export function createPlayerStore(stores: Stores): PlayerStore {
       },
 
       releaseOutput: () => output?.lease.abort(),
+
+      announce: (text) => announcer.getState().announce(text, get().hasOutput),
 
       reportFailure() {
         get().releaseOutput();

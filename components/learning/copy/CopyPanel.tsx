@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { ProgressBar } from '@/components/ProgressBar';
 import { spellText } from '@/core/learning/symbolNames';
 import type { CopyPracticeStore } from '@/store/learning/copyPracticeStore';
 import type { PlayerStore } from '@/store/learning/playerStore';
@@ -22,6 +23,8 @@ export function CopyPanel({ practice, player }: CopyPanelProps) {
 
   if (!isRevealed) {
     return (
+<>
+<ProgressBar label="Played so far" fraction={playedText.length / text.length} />
       <View style={styles.instruction}>
         <Icon
           name={isPlaying ? 'volume-high-outline' : 'ear-outline'}
@@ -29,10 +32,9 @@ export function CopyPanel({ practice, player }: CopyPanelProps) {
           size="lg"
         />
         <AppText variant="caption" color="textSecondary" style={styles.fill}>
-          Type what you hear to get a score, or only listen and then reveal the
-          text.
+          Check your copy for a score, or only listen and then reveal the text.
         </AppText>
-      </View>
+      </View></>
     );
   }
   return (

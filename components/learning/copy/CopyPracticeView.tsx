@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
@@ -39,6 +40,14 @@ export function CopyPracticeView({ progress }: { progress: Progress }) {
   const exercise = useStore(practice);
   const { playedText, answer, isRevealed } = exercise;
   const hasAnswer = answer.trim() !== '';
+  const isPlaying = useStore(player, (state) => state.soundId !== null);
+  const fieldRef = useRef<TextInput>(null);
+  const needsKeyboard = isPlaying && !isRevealed && !exercise.isListeningOnly;
+  useEffect(() => {
+    if (needsKeyboard) {
+      fieldRef.current?.focus();
+    }
+  }, [needsKeyboard]);
   useFocusEffect(exercise.open);
   useDiscardPrompt(hasAnswer && !isRevealed);
 
@@ -52,10 +61,11 @@ export function CopyPracticeView({ progress }: { progress: Progress }) {
         onPress={exercise.play}
       />
       {isRevealed ? (
-        <Button label="Next" onPress={exercise.playNextText} />
+        <Button label="Next" icon="play-skip-forward-outline" onPress={exercise.playNextText} />
       ) : (
         <Button
           label={hasAnswer ? 'Check' : 'Reveal'}
+ icon={hasAnswer ? 'checkmark-outline' : 'eye-outline'}
           variant={playedText ? 'solid' : 'outline'}
           isDisabled={!playedText}
           onPress={exercise.reveal}
@@ -87,8 +97,8 @@ export function CopyPracticeView({ progress }: { progress: Progress }) {
             label="Your copy"
             isLabelHidden
             isCode
-            // A learner who typed the last text must not miss this one's start.
-            autoFocus={exercise.wasLastTyped}
+            ref={fieldRef}
+            placeholder="Type what you hear"
             maxLength={MAX_ANSWER_LENGTH}
             returnKeyType="done"
             value={answer}

@@ -10,7 +10,7 @@ import type { SentCharacter } from '@/core/learning/keying/groupCharacters';
 import { IDEAL_UNITS } from '@/core/learning/keying/intervalKinds';
 import { parsePrompt } from '@/core/learning/keying/parsePrompt';
 import { getSymbolName } from '@/core/learning/symbolNames';
-import { MORSE_PATTERNS } from '@/core/morse/alphabet';
+import { MORSE_PATTERNS, splitSymbols } from '@/core/morse/alphabet';
 import { spacing } from '@/theme/tokens';
 
 import { MarkTrack } from './MarkTrack';
@@ -26,49 +26,71 @@ export const MarkComparison = memo(function MarkComparison({
   text,
   analysis,
 }: MarkComparisonProps) {
-  const { symbols, kinds, symbolIndices } = parsePrompt(text);
-  const idealLengths = symbols.map((): number[] => []);
-  kinds.forEach((kind, index) =>
-    idealLengths[symbolIndices[index]].push(IDEAL_UNITS[kind]),
-  );
-
   return (
-    <View style={styles.symbols}>
-      {symbols.map((symbol, index) => {
-        const sent = analysis?.characters[index];
-        const isFaulty = sent !== undefined && hasFault(sent);
-        return (
-          <View
-            key={index}
-            accessible
-            role="img"
-            aria-label={describeSymbol(symbol, sent)}
-            style={styles.symbol}
-          >
-            <View style={styles.name}>
-              <AppText
-                variant="monoBold"
-                color={isFaulty ? 'warning' : 'textSecondary'}
-              >
-                {symbol}
-              </AppText>
-              {isFaulty && (
-                <Icon name="warning-outline" color="warning" size="sm" />
-              )}
-            </View>
-            <MarkTrack lengths={idealLengths[index]} color="accent" />
-            {analysis && sent && (
-              <MarkTrack
-                lengths={sent.durationsMs.map((ms) => ms / analysis.ditMs)}
-                color="gold"
-              />
-            )}
-          </View>
-        );
-      })}
+    <View style={styles.flow}>
+      {listWords(text).map((word, wordIndex) => (
+        <View key={wordIndex} style={styles.flow}>
+          {word.map((ideal) => (
+            <SymbolMarks key={ideal.index} ideal={ideal} analysis={analysis} />
+          ))}
+        </View>
+      ))}
     </View>
   );
 });
+
+interface IdealSymbol {
+  symbol: string;
+  /** In the text, not counting spaces. */
+  index: number;
+  /** Of its marks and the gap after each, in dits. */
+  lengths: number[];
+}
+
+function listWords(text: string): IdealSymbol[][] {
+  const { symbols, kinds, symbolIndices } = parsePrompt(text);
+  const idealSymbols = symbols.map(
+    (symbol, index): IdealSymbol => ({ symbol, index, lengths: [] }),
+  );
+  kinds.forEach((kind, index) =>
+    idealSymbols[symbolIndices[index]].lengths.push(IDEAL_UNITS[kind]),
+  );
+  return text
+    .split(/ +/)
+    .map((word) => idealSymbols.splice(0, splitSymbols(word).length));
+}
+
+interface SymbolMarksProps {
+  ideal: IdealSymbol;
+  analysis?: KeyingAnalysis;
+}
+
+function SymbolMarks({ ideal, analysis }: SymbolMarksProps) {
+  const sent = analysis?.characters[ideal.index];
+  const isFaulty = sent !== undefined && hasFault(sent);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeSymbol(ideal.symbol, sent)}
+      style={styles.symbol}
+    >
+      <View style={styles.name}>
+        <AppText variant="monoBold" color={isFaulty ? 'warning' : 'textSecondary'}>
+          {ideal.symbol}
+        </AppText>
+        {isFaulty && <Icon name="warning-outline" color="warning" size="sm" />}
+      </View>
+      <MarkTrack lengths={ideal.lengths} color="accent" />
+      {analysis && sent && (
+        <MarkTrack
+          lengths={sent.durationsMs.map((durationMs) => durationMs / analysis.ditMs)}
+          color="gold"
+        />
+      )}
+    </View>
+  );
+}
 
 function describeSymbol(symbol: string, sent?: SentCharacter): string {
   const pattern = MORSE_PATTERNS[symbol];
@@ -79,7 +101,7 @@ function describeSymbol(symbol: string, sent?: SentCharacter): string {
 }
 
 const styles = StyleSheet.create({
-  symbols: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  flow: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', rowGap: spacing.md },
   symbol: { gap: spacing.xs, maxWidth: '100%', overflow: 'hidden' },
   name: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

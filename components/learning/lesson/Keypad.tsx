@@ -15,8 +15,8 @@ import { fontSizes, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 /** Letters, digits, punctuation, prosigns: where the eye looks for them. */
 const KEY_ORDER = [...new Set([...LETTERS, ...Object.keys(MORSE_PATTERNS)])];
-const MAX_KEY_HEIGHT = 104;
-const WINDOW_HEIGHT_SHARE = 0.42;
+const MAX_KEY_HEIGHT = 136;
+const WINDOW_HEIGHT_SHARE = 0.4;
 /** The gap between keys lies inside their touch targets. */
 const KEY_INSET = 3;
 

@@ -1,13 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Card } from '@/components/Card';
 import { OptionsButton } from '@/components/learning/OptionsButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
-import { LESSON_ANSWER_COUNT } from '@/core/learning/drill';
+import { CardHeading } from '@/components/send/CardHeading';
+import { LESSON_ANSWER_COUNT, scoreAnswers } from '@/core/learning/drill';
 import type { Answer } from '@/core/learning/skills';
 import { useIsCompact } from '@/hooks/decode/useIsCompact';
 import { useStores } from '@/hooks/useStores';
@@ -19,6 +20,9 @@ import { Keypad } from './Keypad';
 import { LessonSummary } from './LessonSummary';
 import { MissReview } from './MissReview';
 import { QuestionPrompt } from './QuestionPrompt';
+
+/** Fits a question and a miss alike, so that the card does not jump. */
+const CARD_HEIGHT = 280;
 
 interface LessonViewProps {
   lessonNumber: number;
@@ -64,13 +68,21 @@ export function LessonView({
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
+        {!isCompact && (
+          <CardHeading
+            title={question.isIntroduction ? 'New character' : `${scoreAnswers(answers).correctCount} right`}
+            readout={`${answers.length} of ${LESSON_ANSWER_COUNT}`}
+          />
+        )}
         <ProgressBar
           label="Lesson progress"
           fraction={answers.length / LESSON_ANSWER_COUNT}
         />
+        <View style={styles.stage}>
         <Card glow="accent" style={[styles.card, isCompact && styles.compact]}>
           <Content lesson={lesson} player={player} />
         </Card>
+</View>
       </ScrollView>
       <Keypad
         lessonNumber={lessonNumber}
@@ -84,10 +96,11 @@ export function LessonView({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  card: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
-  compact: { gap: spacing.sm, paddingVertical: spacing.sm },
+  stage: { flexGrow: 1, justifyContent: 'center' },
+  card: { minHeight: CARD_HEIGHT, justifyContent: 'center', gap: spacing.lg },
+  compact: { flexGrow: 1, minHeight: 0, gap: spacing.sm, paddingVertical: spacing.sm },
 });

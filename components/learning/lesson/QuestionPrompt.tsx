@@ -19,7 +19,7 @@ import {
 import type { PlayerStore } from '@/store/learning/playerStore';
 import { radii, spacing } from '@/theme/tokens';
 
-const SLOT_SIZES = { compact: 48, group: 80, single: 128 };
+const SLOT_SIZES = { compact: 48, group: 80, single: 144 };
 
 interface QuestionPromptProps {
   lesson: LessonStore;
@@ -89,7 +89,7 @@ export function QuestionPrompt({ lesson, player }: QuestionPromptProps) {
 
 function getInstruction({ symbols, isIntroduction }: Question): string {
   if (isIntroduction) {
-    return `This sound is ${getSymbolName(symbols[0])}. Tap it.`;
+    return `This sound is ${getSymbolName(symbols[0])}. Tap its key.`;
   }
   return symbols.length === 1
     ? 'What did you hear?'

@@ -16,7 +16,6 @@ interface HistoryChartsProps {
 }
 
 export function HistoryCharts({ points, interval }: HistoryChartsProps) {
-  const responseTimesMs = points.flatMap(({ responseMs }) => responseMs ?? []);
   const dates = [points[0], points[points.length - 1]].map((point) =>
     DateTime.fromMillis(point.completedAtMs, { locale: 'en' }).toFormat(
       'd MMM',
@@ -39,15 +38,13 @@ export function HistoryCharts({ points, interval }: HistoryChartsProps) {
         axisStep={4}
         formatValue={(wpm) => `${Math.round(wpm)} WPM`}
       />
-      {responseTimesMs.length > 0 && (
         <LineChart
           title="Answer time in lessons"
           color="textSecondary"
-          values={responseTimesMs}
+          values={points.map(({ responseMs }) => responseMs)}
           axisStep={1000}
           formatValue={formatResponseTime}
-        />
-      )}
+/>
       <AppText variant="caption" color="textMuted" style={styles.period}>
         {formatCount(points.length, interval)},{' '}
         {[...new Set(dates)].join(' to ')}

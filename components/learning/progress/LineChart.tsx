@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Circle, G, Line } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
 import { CardHeading } from '@/components/send/CardHeading';
@@ -20,8 +20,8 @@ const MAX_DOT_COUNT = 40;
 interface LineChartProps {
   title: string;
   color: ColorName;
-  /** Oldest first, and not empty. */
-  values: number[];
+  /** Oldest first. Nothing is drawn if all are null. */
+  values: (number | null)[];
   /** The axis runs between multiples of this. */
   axisStep: number;
   /** Drawn as a dashed line. */
@@ -37,22 +37,22 @@ export function LineChart({
   target,
   formatValue,
 }: LineChartProps) {
-  const lastIndex = values.length - 1;
-  const lowest = Math.min(...values, target ?? Infinity);
-  const highest = Math.max(...values, target ?? axisStep);
+  const numbers = values.filter((value) => value !== null);
+  if (numbers.length === 0) {
+    return null;
+  }
+  const highest = Math.max(...numbers, target ?? axisStep);
+  const lowest = Math.min(...numbers, target ?? Infinity);
   const max = axisStep * Math.ceil(highest / axisStep);
-  const min = Math.min(
-    max - axisStep,
-    axisStep * Math.floor(lowest / axisStep),
-  );
+  const min = Math.min(max - axisStep, axisStep * Math.floor(lowest / axisStep));
   const getX = (index: number) =>
-    formatPosition(lastIndex === 0 ? 0.5 : index / lastIndex, INSET.x);
+    formatPosition(values.length === 1 ? 0.5 : index / (values.length - 1), INSET.x);
   const getY = (value: number) =>
     formatPosition((max - value) / (max - min), INSET.y);
-  const renderRule = (value: number, lineProps: object) => (
-    <Line x1="0" x2="100%" y1={getY(value)} y2={getY(value)} {...lineProps} />
+  const points = values.flatMap((value, index) =>
+    value === null ? [] : { x: getX(index), y: getY(value) },
   );
-  const [first, last] = [values[0], values[lastIndex]].map(formatValue);
+  const [first, last] = [numbers[0], numbers[numbers.length - 1]].map(formatValue);
 
   return (
     <View
@@ -77,39 +77,47 @@ export function LineChart({
         </View>
         <View style={styles.plot}>
           <Svg width="100%" height={PLOT_HEIGHT}>
-            {renderRule(max, { stroke: colors.border })}
-            {renderRule(min, { stroke: colors.border })}
-            {target !== undefined &&
-              renderRule(target, {
-                stroke: colors.textMuted,
-                strokeDasharray: [2, 4],
-              })}
-            {values.slice(1).map((value, index) => (
-              <Line
-                key={index}
-                x1={getX(index)}
-                y1={getY(values[index])}
-                x2={getX(index + 1)}
-                y2={getY(value)}
-                stroke={colors[color]}
-                strokeWidth={2}
-                strokeLinecap="round"
-              />
-            ))}
-            {values.length <= MAX_DOT_COUNT &&
-              values.map((value, index) => (
-                <Circle
-                  key={index}
-                  cx={getX(index)}
-                  cy={getY(value)}
-                  r={index === lastIndex ? 4 : 2.5}
-                  fill={colors[color]}
-                />
-              ))}
+            <Rule y={getY(max)} />
+            <Rule y={getY(min)} />
+            {target !== undefined && <Rule y={getY(target)} isTarget />}
+            <Series points={points} color={colors[color]} />
           </Svg>
         </View>
       </View>
     </View>
+  );
+}
+
+function Rule({ y, isTarget = false }: { y: string; isTarget?: boolean }) {
+  return (
+    <Line
+      x1="0"
+      x2="100%"
+      y1={y}
+      y2={y}
+      stroke={isTarget ? colors.textMuted : colors.border}
+      strokeDasharray={isTarget ? [2, 4] : undefined}
+    />
+  );
+}
+
+interface SeriesProps {
+  /** In percentages, which need no layout pass but which a Path cannot take. */
+  points: { x: string; y: string }[];
+  color: string;
+}
+
+function Series({ points, color }: SeriesProps) {
+  const dots = points.length <= MAX_DOT_COUNT ? points : points.slice(-1);
+  return (
+    <G fill={color} stroke={color} strokeWidth={2} strokeLinecap="round">
+      {points.slice(1).map(({ x, y }, index) => (
+        <Line key={x} x1={points[index].x} y1={points[index].y} x2={x} y2={y} />
+      ))}
+      {dots.map(({ x, y }) => (
+        <Circle key={x} cx={x} cy={y} r={2} />
+      ))}
+    </G>
   );
 }
 

@@ -23,10 +23,30 @@ test.each([
   ['a short tap gives a whole dah', { 0: '-', 20: '' }, '-', '-'],
   ['a squeeze from rest starts with a dit', { 0: '.-', 250: '' }, '.-', '.-.'],
   ['a squeeze alternates', { 0: '-', 50: '.-', 700: '' }, '-.-', '-.-.'],
-  ['a tap during a dah is remembered', { 0: '-', 50: '', 100: '.', 130: '' }, '-.', '-.'],
-  ['a tap during a dit is remembered', { 0: '.', 30: '', 50: '-', 80: '' }, '.-', '.-'],
-  ['a second tap in the gap is remembered', { 0: '.', 40: '', 120: '.', 160: '' }, '..', '..'],
-  ['a tap inserts a dit among dahs', { 0: '-', 500: '.-', 550: '-', 1100: '' }, '--.-', '--.-'],
+  [
+    'a tap during a dah is remembered',
+    { 0: '-', 50: '', 100: '.', 130: '' },
+    '-.',
+    '-.',
+  ],
+  [
+    'a tap during a dit is remembered',
+    { 0: '.', 30: '', 50: '-', 80: '' },
+    '.-',
+    '.-',
+  ],
+  [
+    'a second tap in the gap is remembered',
+    { 0: '.', 40: '', 120: '.', 160: '' },
+    '..',
+    '..',
+  ],
+  [
+    'a tap inserts a dit among dahs',
+    { 0: '-', 500: '.-', 550: '-', 1100: '' },
+    '--.-',
+    '--.-',
+  ],
 ])('%s', (_, events, expectedInModeA, expectedInModeB) => {
   expect(keyPattern('A', events)).toBe(expectedInModeA);
   expect(keyPattern('B', events)).toBe(expectedInModeB);
