@@ -26,7 +26,10 @@ export function SymbolText({
       <AppText
         color={color}
         allowFontScaling={false}
-        style={[/[A-Z]/.test(symbol) ? styles.letter : styles.sign, { fontSize: size, lineHeight: 1.25 * size }]}
+        style={[
+          /[A-Z]/.test(symbol) ? styles.letter : styles.sign,
+          { fontSize: size, lineHeight: 1.25 * size },
+        ]}
       >
         {isProsign ? symbol.slice(1, -1) : symbol}
       </AppText>

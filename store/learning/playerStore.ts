@@ -73,8 +73,7 @@ export function createPlayerStore(stores: Stores): PlayerStore {
         startMs: startMs + shiftMs,
         endMs: endMs + shiftMs,
       }));
-      const reportProgress = (timeMs: number) =>
-        onProgress?.(timeMs - delayMs);
+      const reportProgress = (timeMs: number) => onProgress?.(timeMs - delayMs);
       services.keepAwake.activate('learning');
       reportProgress(
         await playPcm(services, {

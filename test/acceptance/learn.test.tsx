@@ -57,7 +57,9 @@ function touchKey(touches) {
 }
 
 function getSidetoneDurations() {
-  return listDurations(services.sidetone.oscillators.at(-1).marks).map(Math.round);
+  return listDurations(services.sidetone.oscillators.at(-1).marks).map(
+    Math.round,
+  );
 }
 
 async function copyAllButFirstSymbol() {
@@ -65,7 +67,10 @@ async function copyAllButFirstSymbol() {
   await pressElement('radio', 'Groups');
   await pressButton('Play');
   await advanceTime(services, 30_000);
-  await typeText('Your copy', getPlayedSymbols().slice(1).join('').toLowerCase());
+  await typeText(
+    'Your copy',
+    getPlayedSymbols().slice(1).join('').toLowerCase(),
+  );
   await pressButton('Check');
 }
 
@@ -111,7 +116,9 @@ test('progress survives a restart', async () => {
   await openTab('Learn');
   await pressButton('Progress');
 
-  expect(screen.getByLabelText(/^Accuracy chart: .* to 93 %/)).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(/^Accuracy chart: .* to 93 %/),
+  ).toBeOnTheScreen();
 });
 
 test('progress can be reset', async () => {
@@ -139,7 +146,9 @@ test('short dahs on the straight key are copied and named', async () => {
   await advanceTime(services, 3000);
 
   expect(screen.getByText('CQ TEST')).toBeOnTheScreen();
-  expect(screen.getByText('Your dahs are 2.1 dits long. Aim for 3.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Your dahs are 2.1 dits long. Aim for 3.'),
+  ).toBeOnTheScreen();
 });
 
 test.each([
@@ -186,7 +195,9 @@ test('a screen reader user keys with buttons and hears the copy', async () => {
     await pressButton(name);
   }
 
-  expect(services.screenReader.announcements.at(-1)).toMatch(/^A listener copies T, U\./);
+  expect(services.screenReader.announcements.at(-1)).toMatch(
+    /^A listener copies T, U\./,
+  );
 });
 
 test('the alphabet chart plays a character', async () => {

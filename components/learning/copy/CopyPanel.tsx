@@ -23,18 +23,23 @@ export function CopyPanel({ practice, player }: CopyPanelProps) {
 
   if (!isRevealed) {
     return (
-<>
-<ProgressBar label="Played so far" fraction={playedText.length / text.length} />
-      <View style={styles.instruction}>
-        <Icon
-          name={isPlaying ? 'volume-high-outline' : 'ear-outline'}
-          color={isPlaying ? 'accent' : 'textMuted'}
-          size="lg"
+      <>
+        <ProgressBar
+          label="Played so far"
+          fraction={playedText.length / text.length}
         />
-        <AppText variant="caption" color="textSecondary" style={styles.fill}>
-          Check your copy for a score, or only listen and then reveal the text.
-        </AppText>
-      </View></>
+        <View style={styles.instruction}>
+          <Icon
+            name={isPlaying ? 'volume-high-outline' : 'ear-outline'}
+            color={isPlaying ? 'accent' : 'textMuted'}
+            size="lg"
+          />
+          <AppText variant="caption" color="textSecondary" style={styles.fill}>
+            Check your copy for a score, or only listen and then reveal the
+            text.
+          </AppText>
+        </View>
+      </>
     );
   }
   return (

@@ -61,11 +61,15 @@ export function CopyPracticeView({ progress }: { progress: Progress }) {
         onPress={exercise.play}
       />
       {isRevealed ? (
-        <Button label="Next" icon="play-skip-forward-outline" onPress={exercise.playNextText} />
+        <Button
+          label="Next"
+          icon="play-skip-forward-outline"
+          onPress={exercise.playNextText}
+        />
       ) : (
         <Button
           label={hasAnswer ? 'Check' : 'Reveal'}
- icon={hasAnswer ? 'checkmark-outline' : 'eye-outline'}
+          icon={hasAnswer ? 'checkmark-outline' : 'eye-outline'}
           variant={playedText ? 'solid' : 'outline'}
           isDisabled={!playedText}
           onPress={exercise.reveal}

@@ -49,9 +49,11 @@ interface IdealSymbol {
 
 function listWords(text: string): IdealSymbol[][] {
   const { symbols, kinds, symbolIndices } = parsePrompt(text);
-  const idealSymbols = symbols.map(
-    (symbol, index): IdealSymbol => ({ symbol, index, lengths: [] }),
-  );
+  const idealSymbols = symbols.map((symbol, index): IdealSymbol => ({
+    symbol,
+    index,
+    lengths: [],
+  }));
   kinds.forEach((kind, index) =>
     idealSymbols[symbolIndices[index]].lengths.push(IDEAL_UNITS[kind]),
   );
@@ -76,7 +78,10 @@ function SymbolMarks({ ideal, analysis }: SymbolMarksProps) {
       style={styles.symbol}
     >
       <View style={styles.name}>
-        <AppText variant="monoBold" color={isFaulty ? 'warning' : 'textSecondary'}>
+        <AppText
+          variant="monoBold"
+          color={isFaulty ? 'warning' : 'textSecondary'}
+        >
           {ideal.symbol}
         </AppText>
         {isFaulty && <Icon name="warning-outline" color="warning" size="sm" />}
@@ -84,7 +89,9 @@ function SymbolMarks({ ideal, analysis }: SymbolMarksProps) {
       <MarkTrack lengths={ideal.lengths} color="accent" />
       {analysis && sent && (
         <MarkTrack
-          lengths={sent.durationsMs.map((durationMs) => durationMs / analysis.ditMs)}
+          lengths={sent.durationsMs.map(
+            (durationMs) => durationMs / analysis.ditMs,
+          )}
           color="gold"
         />
       )}
@@ -101,7 +108,12 @@ function describeSymbol(symbol: string, sent?: SentCharacter): string {
 }
 
 const styles = StyleSheet.create({
-  flow: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', rowGap: spacing.md },
+  flow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    rowGap: spacing.md,
+  },
   symbol: { gap: spacing.xs, maxWidth: '100%', overflow: 'hidden' },
   name: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

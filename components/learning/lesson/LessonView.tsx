@@ -70,7 +70,11 @@ export function LessonView({
       >
         {!isCompact && (
           <CardHeading
-            title={question.isIntroduction ? 'New character' : `${scoreAnswers(answers).correctCount} right`}
+            title={
+              question.isIntroduction
+                ? 'New character'
+                : `${scoreAnswers(answers).correctCount} right`
+            }
             readout={`${answers.length} of ${LESSON_ANSWER_COUNT}`}
           />
         )}
@@ -79,10 +83,13 @@ export function LessonView({
           fraction={answers.length / LESSON_ANSWER_COUNT}
         />
         <View style={styles.stage}>
-        <Card glow="accent" style={[styles.card, isCompact && styles.compact]}>
-          <Content lesson={lesson} player={player} />
-        </Card>
-</View>
+          <Card
+            glow="accent"
+            style={[styles.card, isCompact && styles.compact]}
+          >
+            <Content lesson={lesson} player={player} />
+          </Card>
+        </View>
       </ScrollView>
       <Keypad
         lessonNumber={lessonNumber}
@@ -102,5 +109,10 @@ const styles = StyleSheet.create({
   },
   stage: { flexGrow: 1, justifyContent: 'center' },
   card: { minHeight: CARD_HEIGHT, justifyContent: 'center', gap: spacing.lg },
-  compact: { flexGrow: 1, minHeight: 0, gap: spacing.sm, paddingVertical: spacing.sm },
+  compact: {
+    flexGrow: 1,
+    minHeight: 0,
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
 });

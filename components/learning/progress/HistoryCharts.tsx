@@ -38,13 +38,13 @@ export function HistoryCharts({ points, interval }: HistoryChartsProps) {
         axisStep={4}
         formatValue={(wpm) => `${Math.round(wpm)} WPM`}
       />
-        <LineChart
-          title="Answer time in lessons"
-          color="textSecondary"
-          values={points.map(({ responseMs }) => responseMs)}
-          axisStep={1000}
-          formatValue={formatResponseTime}
-/>
+      <LineChart
+        title="Answer time in lessons"
+        color="textSecondary"
+        values={points.map(({ responseMs }) => responseMs)}
+        axisStep={1000}
+        formatValue={formatResponseTime}
+      />
       <AppText variant="caption" color="textMuted" style={styles.period}>
         {formatCount(points.length, interval)},{' '}
         {[...new Set(dates)].join(' to ')}

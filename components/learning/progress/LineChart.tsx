@@ -44,15 +44,23 @@ export function LineChart({
   const highest = Math.max(...numbers, target ?? axisStep);
   const lowest = Math.min(...numbers, target ?? Infinity);
   const max = axisStep * Math.ceil(highest / axisStep);
-  const min = Math.min(max - axisStep, axisStep * Math.floor(lowest / axisStep));
+  const min = Math.min(
+    max - axisStep,
+    axisStep * Math.floor(lowest / axisStep),
+  );
   const getX = (index: number) =>
-    formatPosition(values.length === 1 ? 0.5 : index / (values.length - 1), INSET.x);
+    formatPosition(
+      values.length === 1 ? 0.5 : index / (values.length - 1),
+      INSET.x,
+    );
   const getY = (value: number) =>
     formatPosition((max - value) / (max - min), INSET.y);
   const points = values.flatMap((value, index) =>
     value === null ? [] : { x: getX(index), y: getY(value) },
   );
-  const [first, last] = [numbers[0], numbers[numbers.length - 1]].map(formatValue);
+  const [first, last] = [numbers[0], numbers[numbers.length - 1]].map(
+    formatValue,
+  );
 
   return (
     <View
