@@ -93,7 +93,7 @@ export function alignIntervals(
 
   const endCell = sentCount * width + band.endColumn;
   // A learner often stops early, so a final run of edits wins a close call.
-  const finalEditCost = edits[endCell] - EDIT_START_COST / 2;
+  const finalEditCost = edits[endCell] - EDIT_CONTINUATION_COST;
   const endsInEdit = finalEditCost < matches[endCell];
   return {
     promptIndices: traceAlignment(traces, band, endsInEdit),
