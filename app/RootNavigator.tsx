@@ -12,6 +12,13 @@ import { CallsignDetailScreen } from './screens/CallsignDetailScreen';
 import { ContactEditorScreen } from './screens/ContactEditorScreen';
 import { CountriesScreen } from './screens/CountriesScreen';
 import { GlossaryScreen } from './screens/GlossaryScreen';
+import { AlphabetScreen } from './screens/learning/AlphabetScreen';
+import { CopyPracticeScreen } from './screens/learning/CopyPracticeScreen';
+import { CourseScreen } from './screens/learning/CourseScreen';
+import { KeyPracticeScreen } from './screens/learning/KeyPracticeScreen';
+import { LearningSettingsScreen } from './screens/learning/LearningSettingsScreen';
+import { LessonScreen } from './screens/learning/LessonScreen';
+import { ProgressScreen } from './screens/learning/ProgressScreen';
 import { LicensesScreen } from './screens/LicensesScreen';
 import { MacrosScreen } from './screens/MacrosScreen';
 import { RecordingsScreen } from './screens/RecordingsScreen';
@@ -37,6 +44,21 @@ export function RootNavigator() {
         name="ActivationEditor"
         component={ActivationEditorScreen}
       />
+      <Stack.Screen name="Course" component={CourseScreen} />
+      <Stack.Screen name="Lesson" component={LessonScreen} />
+      <Stack.Screen name="CopyPractice" component={CopyPracticeScreen} />
+      <Stack.Screen
+        name="KeyPractice"
+        component={KeyPracticeScreen}
+        // A thumb that rolls on the left paddle must not leave the screen.
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name="Progress" component={ProgressScreen} />
+      <Stack.Screen
+        name="LearningSettings"
+        component={LearningSettingsScreen}
+      />
+      <Stack.Screen name="Alphabet" component={AlphabetScreen} />
       <Stack.Screen name="Glossary" component={GlossaryScreen} />
       <Stack.Screen name="Macros" component={MacrosScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
