@@ -17,8 +17,8 @@ import type { AudioStream } from './AudioStream';
 import { ImportError } from './ImportError';
 import { openAudioFile } from './openAudioFile';
 
-/** The declared duration can be an estimate, or that of a longer video track. */
-const MIN_COMPLETE_FRACTION = 0.8;
+/** A declared duration can exceed the sound's by this, as in a longer video. */
+const MAX_SHORTFALL_MS = 10_000;
 
 export type ImportServices = RecordingServices &
   Pick<Services, 'compressedAudioDecoder'>;
@@ -103,7 +103,7 @@ async function decodeIntoSession(
     }
     executeCommand({ type: 'end' });
     await recorder.finish();
-    const isCutOff = decodedMs < MIN_COMPLETE_FRACTION * audio.durationMs;
+    const isCutOff = audio.durationMs - decodedMs > MAX_SHORTFALL_MS;
     return {
       sessionId: recorder.sessionId,
       unreadableMs: damagedMs + (isCutOff ? audio.durationMs - decodedMs : 0),
