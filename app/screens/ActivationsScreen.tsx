@@ -29,7 +29,7 @@ export function ActivationsScreen() {
         {(summaries) =>
           summaries.length === 0 ? (
             <EmptyState
-              icon="trail-sign-outline"
+              icon="flag-outline"
               title="In a park or on a summit?"
               message="Start an activation. Zerobeat counts your contacts, warns of duplicates and writes the file for POTA, SOTA or WWFF."
             />

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { HeaderButton } from '@/components/HeaderButton';
-import { ActivationCount } from '@/components/logbook/activation/ActivationCount';
 import { EncodingSheet } from '@/components/logbook/import/EncodingSheet';
 import { ImportReportSheet } from '@/components/logbook/import/ImportReportSheet';
 import { LogbookBrowser } from '@/components/logbook/LogbookBrowser';
@@ -12,6 +11,7 @@ import { QueryBoundary } from '@/components/logbook/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { useIsTransferring } from '@/hooks/logbook/useIsTransferring';
 import { useLogbookQuery } from '@/hooks/logbook/useLogbookQuery';
+import { useRunningActivation } from '@/hooks/logbook/useRunningActivation';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useStores } from '@/hooks/useStores';
 import { getLogbookStatistics } from '@/services/logbook/contactStatistics';
@@ -19,6 +19,7 @@ import { getLogbookStatistics } from '@/services/logbook/contactStatistics';
 export function LogbookScreen() {
   const navigation = useNavigation();
   const isSearching = useIsKeyboardVisible();
+  const isActivating = useRunningActivation() !== null;
   const query = useLogbookQuery('statistics', getLogbookStatistics);
   const hasContacts = Boolean(query.data?.contactCount);
   const importProps = {
@@ -33,9 +34,9 @@ export function LogbookScreen() {
       title="Logbook"
       actions={
         <>
-          <ActivationCount />
           <HeaderButton
-            icon="trail-sign-outline"
+            icon={isActivating ? 'flag' : 'flag-outline'}
+            color={isActivating ? 'gold' : undefined}
             label="Activations"
             onPress={() => navigation.navigate('Activations')}
           />

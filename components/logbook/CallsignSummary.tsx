@@ -38,7 +38,7 @@ export function CallsignSummary({
         >
           {callsign}
         </AppText>
-        <CountryLine callsign={callsign} />
+        <CountryLine callsign={callsign} dxccCode={statistics.dxccCode} />
       </View>
       <Divider />
       <StatisticsRow

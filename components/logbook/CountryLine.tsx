@@ -4,9 +4,8 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { findEntity } from '@/core/callsign/entities';
 import { lookupCountry } from '@/core/callsign/lookupCountry';
+import { UNKNOWN_COUNTRY } from '@/core/logbook/searchText';
 import { spacing } from '@/theme/tokens';
-
-import { UNKNOWN_COUNTRY } from './contactText';
 
 const CONTINENT_NAMES: Record<string, string> = {
   AF: 'Africa',

@@ -48,7 +48,7 @@ export function LogbookBrowser({
     <>
       <SearchField
         label="Search contacts"
-        placeholder="Call, name, band, date or park"
+        placeholder="Call, name, band or date"
         value={searchText}
         onChangeText={setSearchText}
       />

@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import type { Contact } from '@/core/logbook/Contact';
+import { UNKNOWN_COUNTRY } from '@/core/logbook/searchText';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { ContactRow } from './ContactRow';
-import { formatDateTime, UNKNOWN_COUNTRY } from './contactText';
+import { formatDateTime } from './contactText';
 
 /** Screen readers treat a row as one element, so they get its link as an action. */
 const ROW_ACTIONS = [{ name: 'statistics', label: 'Call sign statistics' }];
@@ -15,7 +16,7 @@ const ROW_ACTIONS = [{ name: 'statistics', label: 'Call sign statistics' }];
 /** A contact in the Logbook. Its call sign opens that station's statistics. */
 export function LogbookRow({ contact }: { contact: Contact }) {
   const navigation = useNavigation();
-  const { callsign, countryName, name } = contact;
+  const { callsign, countryName, name, references } = contact;
   const openStatistics = () =>
     navigation.navigate('CallsignDetail', { callsign });
 
@@ -43,7 +44,7 @@ export function LogbookRow({ contact }: { contact: Contact }) {
         numberOfLines={1}
         style={styles.name}
       >
-        {name}
+        {[name, ...references].filter(Boolean).join(' · ')}
       </AppText>
     </ContactRow>
   );

@@ -40,5 +40,5 @@ export function StatisticsRow({ values }: StatisticsRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  column: { flexGrow: 1, flexShrink: 1, paddingRight: spacing.lg },
+  column: { flexGrow: 1, flexShrink: 1, paddingRight: spacing.sm },
 });

@@ -3,8 +3,6 @@ import { formatFrequency } from '@/core/logbook/parseFrequency';
 import { UNKNOWN_COUNTRY } from '@/core/logbook/searchText';
 import { formatDate, formatTime } from '@/core/logbook/utcDateTime';
 
-export { UNKNOWN_COUNTRY };
-
 export function formatDateTime({ qsoDateUtc, timeOnUtc }: Contact): string {
   return `${formatDate(qsoDateUtc)} ${formatTime(timeOnUtc)} UTC`;
 }

@@ -124,6 +124,9 @@ function selectKeptFields(fields: AdifFields, origin: FileOrigin): AdifFields {
       keptFields[name] = fields[name];
     }
   }
+  if (origin === 'lotw' && keptFields.QSL_RCVD) {
+    keptFields.LOTW_QSL_RCVD ??= keptFields.QSL_RCVD;
+  }
   if (origin === 'eqslInbox') {
     keptFields.EQSL_QSL_RCVD ??= 'Y';
     keptFields[APP_FIELDS.isReceivedCard] = 'Y';

@@ -107,13 +107,16 @@ function getOwnSideFields(contact: Contact): AdifFields {
 /** In a LoTW report `QSL_RCVD` is LoTW's confirmation, not a paper card. */
 function convertLotwStatus(fields: AdifFields): AdifFields {
   const { QSL_RCVD, QSLRDATE, ...otherFields } = fields;
-  return { LOTW_QSL_RCVD: QSL_RCVD, LOTW_QSLRDATE: QSLRDATE, ...otherFields };
+  return { LOTW_QSLRDATE: QSLRDATE, ...otherFields };
 }
 
 function findAdditions(fields: AdifFields, offered: AdifFields): AdifFields {
   const additions: AdifFields = {};
   for (const name in offered) {
-    if (isImprovement(name, fields[name], offered[name])) {
+    if (
+      isImprovement(name, fields[name], offered[name]) &&
+      !hidesOtherValue(name, fields, offered)
+    ) {
       additions[name] = offered[name];
     }
   }
@@ -133,6 +136,18 @@ function isImprovement(name: string, oldValue = '', newValue = ''): boolean {
   return QSL_STATUS_FIELD_PATTERN.test(name)
     ? rankStatus(newValue) > rankStatus(oldValue)
     : !hasValue(name, oldValue) && hasValue(name, newValue);
+}
+
+/** `NAME_INTL` is shown in place of `NAME`, so it must spell the same name. */
+function hidesOtherValue(
+  name: string,
+  fields: AdifFields,
+  offered: AdifFields,
+): boolean {
+  const plainName = /^(.*)_INTL$/.exec(name)?.[1];
+  return Boolean(
+    plainName && fields[plainName] && fields[plainName] !== offered[plainName],
+  );
 }
 
 function hasValue(name: string, value: string): boolean {

@@ -41,13 +41,14 @@ export function listEntities(): Entity[] {
   ].flatMap((dxccCode) => findEntityByCode(dxccCode) ?? []);
 }
 
-/** Returns the entity whose prefix is `query`, then those with it in their name. */
+/** Returns the entity with the prefix `query`, then those that it names. */
 export function searchEntities(query: string): Entity[] {
   const name = foldText(query.trim());
   const byPrefix = lookupCountry(query);
   const byName = listEntities().filter(
     ({ countryName, dxccCode }) =>
-      dxccCode !== byPrefix?.dxccCode && foldText(countryName).includes(name),
+      dxccCode !== byPrefix?.dxccCode &&
+      ` ${foldText(countryName)}`.includes(` ${name}`),
   );
   return byPrefix ? [byPrefix, ...byName] : byName;
 }

@@ -118,7 +118,10 @@ export function listOwnContacts({
   return contacts.filter((contact) => contact.activationId === id);
 }
 
-/** True if `callsign` was worked from here on the current band and UTC day. */
+/**
+ * True if `callsign` was worked from here on the current band and UTC day. An
+ * unknown band may be the same one.
+ */
 export function isDuplicate(
   activation: Activation | null,
   callsign: string,
@@ -130,7 +133,9 @@ export function isDuplicate(
     activation.contacts.some(
       (contact) =>
         contact.callsign === callsign &&
-        contact.band === activation.band &&
+        (!contact.band ||
+          !activation.band ||
+          contact.band === activation.band) &&
         contact.qsoDateUtc === qsoDateUtc &&
         activation.references.every((reference) =>
           contact.ownReferences.includes(reference),

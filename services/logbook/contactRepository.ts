@@ -3,8 +3,10 @@ import type { Contact, Tuning } from '@/core/logbook/Contact';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 
 import {
+  CONTACT_BATCH_SIZE,
   CONTACT_COLUMNS,
   convertToContact,
+  JSON_LIST,
   listColumnValues,
   type ContactRow,
 } from './contactRows';
@@ -31,25 +33,33 @@ export async function insertContacts(
 }
 
 /**
- * Applies `edit` to the contact, and to the version of it that a running
- * import has staged.
+ * Applies `edit` to each contact, and to the version of it that a running
+ * import has staged. Every contact must exist.
  */
-export async function updateContact(
+export async function updateContacts(
   transaction: SqlExecutor,
-  contactId: string,
+  contactIds: string[],
   edit: (contact: Contact) => Contact,
 ): Promise<void> {
-  const rows = await transaction.getRows<ContactRow>(
-    'SELECT * FROM ContactVersion WHERE id = ?',
-    [contactId],
+  const assignments = CONTACT_COLUMNS.map(
+    (column, index) => `${column} = value${index + 1}`,
   );
-  const assignments = CONTACT_COLUMNS.map((column) => `${column} = ?`);
-  for (const row of rows) {
+  for (let start = 0; start < contactIds.length; start += CONTACT_BATCH_SIZE) {
+    const rows = await transaction.getRows<ContactRow>(
+      `SELECT * FROM ContactVersion WHERE id IN ${JSON_LIST}`,
+      [JSON.stringify(contactIds.slice(start, start + CONTACT_BATCH_SIZE))],
+    );
+    const { sql, parameters } = createRowSource(
+      rows.map((row) => [
+        row.versionId,
+        ...listColumnValues(edit(convertToContact(row))),
+      ]),
+    );
     await transaction.run(
       `UPDATE ContactVersion
        SET ${assignments.join()}, exportNumber = ${NEXT_EXPORT_NUMBER}
-       WHERE versionId = ?`,
-      [...listColumnValues(edit(convertToContact(row))), row.versionId],
+       FROM ${sql} WHERE versionId = value0`,
+      parameters,
     );
   }
 }

@@ -37,6 +37,7 @@ test('summarises one call sign', async () => {
     confirmedCount: 1,
     firstDateUtc: '20250301',
     lastDateUtc: '20270108',
+    dxccCode: null,
     bands: ['160m', '10m'],
   });
 });
@@ -47,6 +48,7 @@ test('summarises a call sign that was never worked', async () => {
     confirmedCount: 0,
     firstDateUtc: null,
     lastDateUtc: null,
+    dxccCode: null,
     bands: [],
   });
 });

@@ -20,6 +20,8 @@ export interface CallsignStatistics {
   /** YYYYMMDD; null if there is no contact. */
   firstDateUtc: string | null;
   lastDateUtc: string | null;
+  /** The stated country of the latest contact. */
+  dxccCode: number | null;
   /** In order of frequency. */
   bands: string[];
 }
@@ -77,9 +79,11 @@ export async function getCallsignStatistics(
             TOTAL(confirmed) AS confirmedCount,
             MIN(qsoDateUtc) AS firstDateUtc,
             MAX(qsoDateUtc) AS lastDateUtc,
-            GROUP_CONCAT(DISTINCT band) AS bandList
+            GROUP_CONCAT(DISTINCT band) AS bandList,
+            (SELECT dxccCode FROM Contact WHERE callsign = ?
+             ORDER BY startTimeMs DESC LIMIT 1) AS dxccCode
      FROM Contact WHERE callsign = ?`,
-    [callsign],
+    [callsign, callsign],
   );
   const workedBands = new Set(bandList?.split(','));
   return {

@@ -6,7 +6,7 @@ import {
   getRunningActivation,
   setRunningActivation,
 } from './activationRepository';
-import { updateContact } from './contactRepository';
+import { updateContacts } from './contactRepository';
 
 /**
  * Gives every contact of the activation its corrected call and references.
@@ -30,14 +30,9 @@ export async function correctActivation(
        OR (COALESCE(band, freqMHz) IS NULL AND ? IS NOT NULL))`,
     [activationId, ownCall, ownReferences.join(), band],
   );
-  for (const { id } of rows) {
-    await updateContact(transaction, id, (contact) => {
-      const tuning = (contact.band ?? contact.freqMHz) ? {} : { freqMHz, band };
-      return editContact(
-        contact,
-        { ownCall, ownReferences, ...tuning },
-        timeMs,
-      );
-    });
-  }
+  const contactIds = rows.map((row) => row.id);
+  await updateContacts(transaction, contactIds, (contact) => {
+    const tuning = (contact.band ?? contact.freqMHz) ? {} : { freqMHz, band };
+    return editContact(contact, { ownCall, ownReferences, ...tuning }, timeMs);
+  });
 }

@@ -16,8 +16,9 @@ import { cleanUpImport, publishImport } from './import/stagedVersions';
 import type { TransferOptions } from './TransferOptions';
 
 /**
- * Merges the CW records of `file` into the logbook, all or nothing. Only one
- * import may run at a time. Rejects with NotAdifError or NotUtf8Error.
+ * Merges the CW records of `file` into the logbook, all or nothing, or rejects
+ * with NotAdifError or NotUtf8Error. It leaves hidden rows for cleanUpImport,
+ * and must not run beside that or another import.
  */
 export async function importAdif(
   { clock, createUuid }: Pick<Services, 'clock' | 'createUuid'>,
@@ -28,14 +29,9 @@ export async function importAdif(
   const reader = new AdifFileReader(file, options.encoding);
   const context = { clock, database, signal: options.signal };
   await cleanUpImport(context);
-  try {
-    const report = await stageFile(context, reader, createUuid(), options);
-    await publishImport(database);
-    return report;
-  } finally {
-    // What a full disk leaves is invisible, and the next launch removes it.
-    await cleanUpImport({ clock, database }).catch(() => undefined);
-  }
+  const report = await stageFile(context, reader, createUuid(), options);
+  await publishImport(database);
+  return report;
 }
 
 async function stageFile(

@@ -16,7 +16,7 @@ import {
   findRecentTuning,
   getContact,
   insertContacts,
-  updateContact,
+  updateContacts,
 } from './contactRepository';
 
 /** The first contacts are often heard before the user starts the activation. */
@@ -94,7 +94,7 @@ export async function changeContact(
   const membership = isMadeFrom({ ownCall, references }, details)
     ? {}
     : { activationId: await findActivationId(transaction, details) };
-  await updateContact(transaction, contactId, (version) =>
+  await updateContacts(transaction, [contactId], (version) =>
     editContact({ ...version, ...membership }, changes, timeMs),
   );
 }

@@ -2,6 +2,7 @@ import type { Encoding } from '@/core/adif/encodings';
 import type { ImportReport } from '@/core/adif/ImportReport';
 import type { ExternalFile } from '@/services/files/ExternalFile';
 import { NotUtf8Error } from '@/services/logbook/import/AdifFileReader';
+import { cleanUpImport } from '@/services/logbook/import/stagedVersions';
 import { importAdif } from '@/services/logbook/importAdif';
 import { CancellationError } from '@/services/system/TimeSlicer';
 
@@ -30,7 +31,20 @@ export async function importFile(
     await refreshLogbook(transfer);
   } finally {
     file.close();
+    scheduleCleanUp(transfer);
   }
+}
+
+/** Removes, in the background, the hidden rows that the last import left. */
+export function scheduleCleanUp({
+  database,
+  services,
+  stagingQueue,
+}: Omit<Transfer, 'signal'>): void {
+  // After a failure they stay hidden, and the next import or launch tries again.
+  stagingQueue
+    .enqueue(() => cleanUpImport({ database, clock: services.clock }))
+    .catch(() => undefined);
 }
 
 function runImport(
@@ -38,9 +52,11 @@ function runImport(
   file: ExternalFile,
   encoding?: Encoding,
 ): Promise<ImportReport> {
-  const { services, database } = transfer;
+  const { services, database, stagingQueue } = transfer;
   return runWithProgress(transfer, 'import', (options) =>
-    importAdif(services, database, file, { ...options, encoding }),
+    stagingQueue.enqueue(() =>
+      importAdif(services, database, file, { ...options, encoding }),
+    ),
   );
 }
 

@@ -152,8 +152,8 @@ describe('an import that fills one contact and adds others', () => {
     );
     const app = await createLogbookHarness(services);
     const contactsAtLaunch = await app.getContacts();
-    // A transfer waits for the clean-up that the launch has started.
-    await app.exportFile();
+    // An import waits for the clean-up that the launch has started.
+    await app.importFile('not a log');
     return { contactsAtLaunch, versions: await listVersions(app) };
   }
 

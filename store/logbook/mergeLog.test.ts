@@ -147,6 +147,12 @@ describe('a match', () => {
     });
   });
 
+  test('does not hide a name behind an international one', async () => {
+    await app.saveContacts({ name: 'Bob' });
+    await app.importRecords({ NAME: 'Jorg', NAME_INTL: 'Jörg' });
+    expect(await listValues('name')).toEqual(['Bob']);
+  });
+
   test('never clears Confirmed', async () => {
     await app.saveContacts({ confirmed: true });
     await app.importRecords({ QSL_RCVD: 'N' });

@@ -1,10 +1,13 @@
 import type { TransferOptions } from '@/services/logbook/TransferOptions';
+import type { SerialQueue } from '@/services/system/SerialQueue';
 import { roundProgress } from '@/store/roundProgress';
 
 import type { LogbookContext, TransferKind } from './logbookState';
 
 export interface Transfer extends LogbookContext {
   signal: AbortSignal;
+  /** Keeps an import apart from the clean-up after the previous one. */
+  stagingQueue: SerialQueue;
 }
 
 /** Shows the progress of `run`, and keeps the screen on until it ends. */

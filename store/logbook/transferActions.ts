@@ -1,4 +1,3 @@
-import { cleanUpImport } from '@/services/logbook/import/stagedVersions';
 import {
   describeLogFile,
   describeUploadFile,
@@ -8,7 +7,7 @@ import { SerialQueue } from '@/services/system/SerialQueue';
 import { CancellationError } from '@/services/system/TimeSlicer';
 
 import { exportFile, exportLog } from './exportFile';
-import { importFile } from './importFile';
+import { importFile, scheduleCleanUp } from './importFile';
 import type {
   LogbookContext,
   TransferActions,
@@ -23,21 +22,19 @@ type RunTransfer = (transfer: Transfer) => Promise<void>;
 export function createTransferActions(
   context: LogbookContext,
 ): TransferActions {
-  const { database, notices, services } = context;
-  const queue = new SerialQueue();
+  const { notices, services } = context;
+  const transferQueue = new SerialQueue();
+  const stagingQueue = new SerialQueue();
   let controller: AbortController | null = null;
   let pendingCount = 0;
-  // If this fails, the rows stay invisible and the next import tries again.
-  queue.enqueue(() =>
-    cleanUpImport({ database, clock: services.clock }).catch(() => undefined),
-  );
+  scheduleCleanUp({ ...context, stagingQueue });
 
   function enqueueTransfer(kind: TransferKind, run: RunTransfer) {
     pendingCount++;
-    return queue.enqueue(async () => {
+    return transferQueue.enqueue(async () => {
       controller = new AbortController();
       try {
-        await run({ ...context, signal: controller.signal });
+        await run({ ...context, stagingQueue, signal: controller.signal });
       } catch (error) {
         if (!(error instanceof CancellationError)) {
           notices.getState().showNotice(describeFailure(kind, error));

@@ -212,8 +212,8 @@ describe('after an import', () => {
 
   test('a call corrected to another country drops the imported country', async () => {
     await pressButton(/^G4ABC, /);
-    await typeText('Call sign', 'GM4ABC');
-    expect(screen.getByText('Scotland')).toBeOnTheScreen();
+    await typeText('Call sign', 'EI4ABC');
+    expect(screen.getByText('Ireland')).toBeOnTheScreen();
   });
 
   test('the grouping stays when a contact is added', async () => {
@@ -302,6 +302,12 @@ describe('an activation', () => {
 
   test('warns that a contact has no band', () => {
     expect(screen.getByText('1 contact without a band')).toBeOnTheScreen();
+  });
+
+  test('can be resumed after its end', async () => {
+    await pressButton('End activation');
+    await pressButton('Resume activation');
+    expect(screen.getByText(/^Running/)).toBeOnTheScreen();
   });
 
   test('is corrected after its end, and exported under its new name', async () => {

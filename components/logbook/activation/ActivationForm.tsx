@@ -57,7 +57,7 @@ export function ActivationForm({ title, draft }: ActivationFormProps) {
 function describeReferences(text: string): string {
   return (
     parseReferences(text)
-      ?.map((reference) => `${getProgramme(reference)} ${reference}`)
+      ?.map((reference) => `${getProgramme(reference)}\u00a0${reference}`)
       .join(' · ') || 'One or more, like US-1234, W7Y/TT-172 or KFF-1234.'
   );
 }

@@ -21,7 +21,7 @@ const ROWS = [
   [{ name: 'references', label: 'Their park or summit', ...REFERENCE_PROPS }],
   [
     { name: 'serialSent', label: 'Serial sent', ...SERIAL_PROPS },
-    { name: 'serialRcvd', label: 'Serial received', ...SERIAL_PROPS },
+    { name: 'serialRcvd', label: 'Serial rcvd', ...SERIAL_PROPS },
   ],
   [{ name: 'ownReferences', label: 'My park or summit', ...REFERENCE_PROPS }],
   [{ name: 'ownCall', label: 'My call sign', isCode: true }],

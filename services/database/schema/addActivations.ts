@@ -86,7 +86,11 @@ const CREATE_CONTACT_VIEW = `
 
 /** What an import would otherwise hold in memory. */
 const CREATE_IMPORT_TABLES = `
-  CREATE TABLE ImportedKey (key TEXT PRIMARY KEY) WITHOUT ROWID;
+  CREATE TABLE ImportedKey (
+    key TEXT PRIMARY KEY,
+    recordNumber INTEGER NOT NULL,
+    hash INTEGER NOT NULL
+  ) WITHOUT ROWID;
   CREATE TABLE DeferredRecord (
     recordNumber INTEGER PRIMARY KEY,
     contactJson TEXT NOT NULL

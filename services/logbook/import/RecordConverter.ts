@@ -1,6 +1,9 @@
 import type { ParsedRecord } from '@/core/adif/AdifReader';
-import { convertRecord } from '@/core/adif/convertRecord';
-import { createRecordKey } from '@/core/adif/createRecordKey';
+import {
+  convertRecord,
+  type ConversionWarning,
+} from '@/core/adif/convertRecord';
+import { hashRecord } from '@/core/adif/hashRecord';
 import {
   addToReport,
   type ImportReport,
@@ -10,7 +13,14 @@ import { parseDate } from '@/core/logbook/utcDateTime';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 
 import type { ImportSource } from './ImportWriter';
-import { registerKeys, type IncomingContact } from './matchTables';
+import type { IncomingContact } from './matchTables';
+import { registerKeys } from './registerKeys';
+
+interface ConvertedRecord extends IncomingContact {
+  record: ParsedRecord;
+  warnings: ConversionWarning[];
+  hash: number;
+}
 
 /** The hexadecimal digits at the end of a UUID that hold the record number. */
 const RECORD_NUMBER_DIGITS = 8;
@@ -18,13 +28,15 @@ const RECORD_NUMBER_DIGITS = 8;
 /** Numbers the records of a file, and reports those that it skips. */
 export class RecordConverter {
   private readonly timestamp: string;
+  private readonly idPrefix: string;
 
   constructor(
     private readonly source: ImportSource,
     private readonly report: ImportReport,
-    private readonly importUuid: string,
+    importUuid: string,
   ) {
     this.timestamp = new Date(source.timeMs).toISOString();
+    this.idPrefix = importUuid.slice(0, -RECORD_NUMBER_DIGITS);
   }
 
   /** Returns the CW contacts of the next records, without repeated ones. */
@@ -32,65 +44,82 @@ export class RecordConverter {
     transaction: SqlExecutor,
     records: ParsedRecord[],
   ): Promise<IncomingContact[]> {
-    const conversions = records.flatMap((record) => {
-      const recordNumber = ++this.report.recordCount;
-      const conversion = convertRecord(record, {
-        origin: this.source.origin,
-        id: this.createId(recordNumber),
-        timestamp: this.timestamp,
-      });
-      if ('rejectionReason' in conversion) {
-        this.reportRecord([conversion.rejectionReason], record, recordNumber);
-        return [];
-      }
-      const { contact, warnings } = conversion;
-      return { record, recordNumber, contact, warnings };
-    });
-
-    const areFirst = await registerKeys(
-      transaction,
-      conversions.map(({ record }) => createRecordKey(record.fields)),
+    const conversions = records.flatMap(
+      (record) => this.convertNext(record) ?? [],
     );
-    conversions.forEach(({ record, recordNumber, warnings }, index) =>
-      this.reportRecord(
-        areFirst[index] ? warnings : ['repeated'],
-        record,
-        recordNumber,
-      ),
-    );
-    const incoming = conversions
-      .filter((_, index) => areFirst[index])
-      .map(({ recordNumber, contact }) => ({ recordNumber, contact }));
-    await this.replaceReusedIds(transaction, incoming);
-    return incoming;
+    const repeats = await this.findRepeats(transaction, conversions);
+    for (const conversion of conversions) {
+      const { record, recordNumber, warnings } = conversion;
+      const topics = repeats.includes(conversion)
+        ? ['repeated' as const]
+        : warnings;
+      this.reportRecord(topics, record, recordNumber);
+    }
+    return conversions.filter((conversion) => !repeats.includes(conversion));
   }
 
   /** True if the record carries the ID of a contact that the app exported. */
-  hasExportedId({ recordNumber, contact }: IncomingContact): boolean {
-    return contact.id !== this.createId(recordNumber);
+  hasExportedId({ contact }: IncomingContact): boolean {
+    return !contact.id.startsWith(this.idPrefix);
   }
 
-  /** Another logger may copy a record, ID included, to make a new contact. */
-  private async replaceReusedIds(
-    transaction: SqlExecutor,
-    records: IncomingContact[],
-  ): Promise<void> {
-    const exported = records.filter((record) => this.hasExportedId(record));
-    const areFirst = await registerKeys(
-      transaction,
-      exported.map((record) => record.contact.id),
-    );
-    exported.forEach(({ recordNumber, contact }, index) => {
-      if (!areFirst[index]) {
-        contact.id = this.createId(recordNumber);
-      }
+  private convertNext(record: ParsedRecord): ConvertedRecord | null {
+    const recordNumber = ++this.report.recordCount;
+    const conversion = convertRecord(record, {
+      origin: this.source.origin,
+      id: this.createId(recordNumber),
+      timestamp: this.timestamp,
     });
+    if ('rejectionReason' in conversion) {
+      this.reportRecord([conversion.rejectionReason], record, recordNumber);
+      return null;
+    }
+    const { contact, warnings } = conversion;
+    return {
+      record,
+      recordNumber,
+      contact,
+      warnings,
+      hash: hashRecord(record.fields),
+    };
+  }
+
+  /** Returns the records that are identical to an earlier one. */
+  private async findRepeats(
+    transaction: SqlExecutor,
+    records: ConvertedRecord[],
+  ): Promise<ConvertedRecord[]> {
+    const collisions = await registerKeys(transaction, records, (record) =>
+      this.getKey(record),
+    );
+    const repeats = collisions.filter(
+      ({ record, firstHash }) => record.hash === firstHash,
+    );
+    // Another logger may copy a record, ID included, to make a new contact.
+    const copies = collisions
+      .filter((collision) => !repeats.includes(collision))
+      .map(({ record }) => record);
+    for (const { contact, recordNumber } of copies) {
+      contact.id = this.createId(recordNumber);
+    }
+    const repeatedCopies = await registerKeys(transaction, copies, (record) =>
+      this.getKey(record),
+    );
+    return [...repeats, ...repeatedCopies].map(({ record }) => record);
+  }
+
+  /** Starts with the time, so that a file in time order appends to the index. */
+  private getKey(record: ConvertedRecord): string {
+    const { id, qsoDateUtc, timeOnUtc, callsign } = record.contact;
+    return this.hasExportedId(record)
+      ? id
+      : `${qsoDateUtc}${timeOnUtc}${callsign} ${record.hash}`;
   }
 
   /** Ascending IDs append to their index, where random ones would rewrite it. */
   private createId(recordNumber: number): string {
     return (
-      this.importUuid.slice(0, -RECORD_NUMBER_DIGITS) +
+      this.idPrefix +
       recordNumber.toString(16).padStart(RECORD_NUMBER_DIGITS, '0')
     );
   }

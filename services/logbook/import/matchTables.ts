@@ -28,22 +28,6 @@ const IS_CANDIDATE = `callsign = value1 AND startTimeMs >= value2
   AND startTimeMs < value3 AND versionId NOT IN MatchedVersion`;
 const RANK_ORDER = 'distanceMs, differenceCount, recordNumber, versionId';
 
-/** Returns for each key whether this is its first use in the import. */
-export async function registerKeys(
-  transaction: SqlExecutor,
-  keys: string[],
-): Promise<boolean[]> {
-  if (keys.length === 0) {
-    return [];
-  }
-  const rows = await transaction.getRows<{ key: string }>(
-    `INSERT OR IGNORE INTO ImportedKey SELECT * FROM ${JSON_LIST} RETURNING key`,
-    [JSON.stringify(keys)],
-  );
-  const newKeys = new Set(rows.map((row) => row.key));
-  return keys.map((key) => newKeys.delete(key));
-}
-
 export function pairById(
   transaction: SqlExecutor,
   records: IncomingContact[],

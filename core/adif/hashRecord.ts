@@ -3,11 +3,8 @@ import type { AdifFields } from './AdifRecord';
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 
-/**
- * Returns a short text that identical records share, in any order of fields.
- * It starts with the time, so a file in time order appends to an index of keys.
- */
-export function createRecordKey(fields: AdifFields): string {
+/** Identical records have the same hash, in any order of fields. */
+export function hashRecord(fields: AdifFields): number {
   let hashSum = 0;
   for (const name in fields) {
     const value = fields[name];
@@ -15,7 +12,7 @@ export function createRecordKey(fields: AdifFields): string {
       hashSum += hashText(name, hashText(value, FNV_OFFSET_BASIS));
     }
   }
-  return `${fields.QSO_DATE}${fields.TIME_ON}${fields.CALL} ${hashSum}`;
+  return hashSum;
 }
 
 /** 32-bit FNV-1a. */
