@@ -7,7 +7,7 @@ import {
 } from './findMainFault';
 import type { SentCharacter } from './keying/groupCharacters';
 import type { AttemptReview } from './reviewAttempt';
-import { getSymbolName, voicePattern } from './symbolNames';
+import { getSymbolName, spellText, voicePattern } from './symbolNames';
 
 /** A longer pattern is counted, since nobody can read it aloud. */
 const MAX_SPOKEN_ELEMENT_COUNT = 8;
@@ -56,16 +56,26 @@ export function describeReview(review: AttemptReview): Verdict {
   return { isGood: problem === null, finding, advice };
 }
 
+/** For a screen reader. */
+export function describeCopy({ copy }: AttemptReview): string {
+  return `A listener copies ${spellText(copy) || 'nothing'}.`;
+}
+
 function describeProblem(review: AttemptReview): Remark | null {
-  const { analysis, fault, copy, isPrompted } = review;
-  if (analysis === null || (!isPrompted && copy.includes(UNKNOWN_SYMBOL))) {
+  const { analysis, fault, copy, text, isPrompted } = review;
+  if (!isPrompted && copy.includes(UNKNOWN_SYMBOL)) {
     return [
       'Some of your marks make no character.',
       'Letters have probably run together. Rest for the length of a dah after each one.',
     ];
   }
-  if (fault === null) {
-    return null;
+  if (analysis === null || fault === null) {
+    return analysis && copy === text
+      ? null
+      : [
+          'A listener could not be sure of that.',
+          'Send a few more letters, so that the ear can find your rhythm.',
+        ];
   }
   switch (fault.kind) {
     case 'ratio':

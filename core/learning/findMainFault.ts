@@ -17,8 +17,8 @@ import { CHARACTER_GAP, ELEMENT_GAP, WORD_GAP } from './keying/intervalKinds';
 export const RATIO_TARGETS = {
   dahRatio: { ideal: DAH_UNITS, min: 2.6, max: 3.6 },
   elementGapRatio: { ideal: ELEMENT_GAP_UNITS, min: 0.65, max: 1.4 },
-  characterGapRatio: { ideal: CHARACTER_GAP_UNITS, min: 2.5, max: 4.6 },
-  wordGapRatio: { ideal: WORD_GAP_UNITS, min: 5.5, max: 14 },
+  characterGapRatio: { ideal: CHARACTER_GAP_UNITS, min: 2.5, max: 4.2 },
+  wordGapRatio: { ideal: WORD_GAP_UNITS, min: 5, max: 14 },
 };
 
 export type RatioName = keyof typeof RATIO_TARGETS;
@@ -29,6 +29,7 @@ export const MIN_EVENNESS = 0.78;
 /** One slip outranks a slight habit, and many slips outrank a strong one. */
 const SLIP_SEVERITY = 1.5;
 const SLIP_SHARE_SEVERITY = 5;
+const MISCOPIED_MAX_SEVERITY = 0.5;
 
 export type CharacterFaultKind =
   | 'wrongPattern'
@@ -72,8 +73,8 @@ const CHARACTER_TESTS: [
 ];
 
 /**
- * Returns the fault that is most worth mending. Null needs both a fist within
- * every limit and `isCopied`: that a listener read the intended text.
+ * Returns the fault that is most worth mending, or null. The limits are tighter
+ * unless `isCopied`, which says that a listener read the intended text.
  */
 export function findMainFault(
   analysis: KeyingAnalysis,
@@ -90,7 +91,8 @@ export function findMainFault(
   const worst = ratedFaults.reduce((first, second) =>
     second.severity > first.severity ? second : first,
   );
-  return isCopied && worst.severity <= 1 ? null : worst.fault;
+  const maxSeverity = isCopied ? 1 : MISCOPIED_MAX_SEVERITY;
+  return worst.severity > maxSeverity ? worst.fault : null;
 }
 
 export function hasFault(character: SentCharacter): boolean {
@@ -106,7 +108,7 @@ export function rateRatio(ratioName: RatioName, ratio: number): number {
 function rateRatios(analysis: KeyingAnalysis): RatedFault[] {
   return RATIO_NAMES.flatMap((ratioName) => {
     const ratio = analysis[ratioName];
-    if (ratio === null) {
+    if (ratio === null || (ratioName === 'wordGapRatio' && hasSharedSpacingFault(analysis))) {
       return [];
     }
     return {
@@ -114,6 +116,19 @@ function rateRatios(analysis: KeyingAnalysis): RatedFault[] {
       severity: rateRatio(ratioName, ratio),
     };
   });
+}
+
+/** If all spaces are too short or too long, those of letters are mended first. */
+function hasSharedSpacingFault({
+  characterGapRatio,
+  wordGapRatio,
+}: KeyingAnalysis): boolean {
+  return (
+    characterGapRatio !== null &&
+    wordGapRatio !== null &&
+    rateRatio('characterGapRatio', characterGapRatio) > SLIP_SEVERITY &&
+    characterGapRatio < CHARACTER_GAP_UNITS === wordGapRatio < WORD_GAP_UNITS
+  );
 }
 
 function rateCharacters(characters: SentCharacter[]): RatedFault[] {

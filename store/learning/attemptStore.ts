@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { SEND_WPM_RANGE } from '@/constants/limits';
 import { clamp } from '@/core/dsp/statistics';
-import { describeReview } from '@/core/learning/describeReview';
+import { describeCopy, describeReview } from '@/core/learning/describeReview';
 import {
   isSpace,
   type IntervalKind,
@@ -113,7 +113,7 @@ export function createAttemptStore(
       set({ review });
       const { finding, advice } = describeReview(review);
       announce(
-        `A listener copies ${spellText(review.copy)}. ${finding} ${advice}`,
+        `${describeCopy(review)} ${finding} ${advice}`,
       );
     },
 

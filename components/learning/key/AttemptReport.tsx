@@ -6,9 +6,8 @@ import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
 import { ButtonRow } from '@/components/learning/ButtonRow';
 import { PlayButton } from '@/components/learning/PlayButton';
-import { describeReview } from '@/core/learning/describeReview';
+import { describeCopy, describeReview } from '@/core/learning/describeReview';
 import type { AttemptReview } from '@/core/learning/reviewAttempt';
-import { spellText } from '@/core/learning/symbolNames';
 import {
   ATTEMPT_SOUND_ID,
   IDEAL_SOUND_ID,
@@ -46,11 +45,11 @@ export function AttemptReport({ review, attempt, player }: AttemptReportProps) {
           </View>
         </View>
         <Divider />
-        <View accessible aria-label={`A listener copies ${spellText(copy)}`}>
+        <View accessible aria-label={describeCopy(review)}>
           <AppText variant="overline" color="textMuted">
             A listener copies
           </AppText>
-          <AppText variant="readout">{copy}</AppText>
+          <AppText variant={copy ? 'readout' : 'body'}>{copy || 'Nothing'}</AppText>
         </View>
       </Card>
       <Card>
