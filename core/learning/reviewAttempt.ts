@@ -5,6 +5,7 @@ import type { Mark } from '@/core/morse/keying';
 
 import { analyzeKeying, type KeyingAnalysis } from './analyzeKeying';
 import { findMainFault, type KeyingFault } from './findMainFault';
+import { listDurations } from './keying/marks';
 import { parsePrompt } from './keying/parsePrompt';
 
 export const MAX_ATTEMPT_MS = 120_000;
@@ -38,12 +39,6 @@ export function reviewAttempt(
   const analysis = text ? analyzeKeying(listDurations(marks), text) : null;
   const fault = analysis && findMainFault(analysis, copy === text);
   return { marks, copy, text, isPrompted: prompt !== null, analysis, fault };
-}
-
-/** Returns the lengths of the marks and of the gaps between them, in turn. */
-export function listDurations(marks: readonly Mark[]): number[] {
-  const edgesMs = marks.flatMap(({ startMs, endMs }) => [startMs, endMs]);
-  return edgesMs.slice(1).map((edgeMs, index) => edgeMs - edgesMs[index]);
 }
 
 /** Returns how long the key must rest before the attempt counts as finished. */

@@ -42,6 +42,11 @@ export function useTouchContacts(
     reportContacts(event);
   }
 
+  function releaseAll(event: GestureResponderEvent): void {
+    elementsByTouchRef.current.clear();
+    reportContacts(event);
+  }
+
   return {
     contacts,
     handlers: {
@@ -56,10 +61,8 @@ export function useTouchContacts(
         }
         reportContacts(event);
       },
-      onResponderTerminate(event) {
-        elementsByTouchRef.current.clear();
-        reportContacts(event);
-      },
+      onResponderRelease: releaseAll,
+      onResponderTerminate: releaseAll,
     },
   };
 }

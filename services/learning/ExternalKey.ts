@@ -10,8 +10,6 @@ import type { Unsubscribe } from '@/services/system/Unsubscribe';
 
 import type { KeyingListener, PracticeKey } from './PracticeKey';
 
-/** Audio that is kept while waiting, since a few dits may not yet show the tone. */
-const PRE_ROLL_MS = 4000;
 /** Covers the latency of the output and the input, and the room's echo. */
 const MUTE_HOLD_MS = 500;
 
@@ -27,7 +25,7 @@ interface ExternalKeyListener {
 
 /** The learner's own key and oscillator. Its audio is never saved. */
 export class ExternalKey implements PracticeKey {
-  private readonly detector = new MarkDetector();
+  private detector = new MarkDetector();
   private readonly capture: AudioCapture;
   private input: { resampler: Resampler; sampleRateHz: number } | null = null;
   private edgeCount = 0;
@@ -59,7 +57,7 @@ export class ExternalKey implements PracticeKey {
   }
 
   reset(): void {
-    this.detector.keepLast(0);
+    this.detector = new MarkDetector();
     this.edgeCount = 0;
   }
 
@@ -81,11 +79,7 @@ export class ExternalKey implements PracticeKey {
     if (this.input?.sampleRateHz !== sampleRateHz) {
       this.input = { resampler: new Resampler(sampleRateHz), sampleRateHz };
     }
-    this.detector.process(this.input.resampler.process(samples));
-    const keying = this.detector.readKeying();
-    if (keying.marks.length === 0) {
-      this.detector.keepLast(PRE_ROLL_MS);
-    }
+    const keying = this.detector.process(this.input.resampler.process(samples));
     const edgeCount = 2 * keying.marks.length + Number(keying.isKeyDown);
     if (edgeCount !== this.edgeCount) {
       this.edgeCount = edgeCount;

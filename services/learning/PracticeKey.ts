@@ -1,5 +1,5 @@
 import type { Contacts } from '@/core/learning/keying/IambicKeyer';
-import type { DetectedKeying } from '@/core/learning/keying/MarkDetector';
+import type { DetectedKeying } from '@/core/learning/keying/marks';
 
 /** Receives all marks of the attempt so far, after each change. */
 export type KeyingListener = (keying: DetectedKeying) => void;

@@ -7,7 +7,7 @@ import {
   isSpace,
   type IntervalKind,
 } from '@/core/learning/keying/intervalKinds';
-import type { DetectedKeying } from '@/core/learning/keying/MarkDetector';
+import type { DetectedKeying } from '@/core/learning/keying/marks';
 import { timeSteps } from '@/core/learning/keying/timeSteps';
 import type { Progress } from '@/core/learning/Progress';
 import {

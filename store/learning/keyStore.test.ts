@@ -1,5 +1,5 @@
 import { OPEN_CONTACTS } from '@/core/learning/keying/IambicKeyer';
-import { listDurations } from '@/core/learning/reviewAttempt';
+import { listDurations } from '@/core/learning/keying/marks';
 import { KEY_TIMEOUT_MS } from '@/services/learning/ScreenKey';
 import { simulateSignal } from '@/simulation/simulateSignal';
 import { createLearningHarness, simulateFist } from '@/test/learningFixtures';

@@ -145,3 +145,12 @@ test('a failed save is shown, and the lesson goes on', async () => {
   );
   expect(lesson.getState().phase).toBe('asking');
 });
+
+test('a lesson goes on after a visit to another screen between two questions', async () => {
+  await answer(true, 100);
+
+  lesson.getState().close();
+  lesson.getState().open();
+
+  expect(lesson.getState()).toMatchObject({ phase: 'asking', question: { symbols: ['M'] } });
+});

@@ -18,13 +18,12 @@ import { recordProgress } from './progressActions';
 export const QUESTION_SOUND_ID = 'question';
 
 const PAUSE_MS = 550;
-/** Lets a screen reader finish a short announcement before the next sound. */
-const SPEECH_PAUSE_MS = 2000;
+const SPOKEN_INTRODUCTION_MS = 3000;
 const INTRODUCTION_REPEAT_COUNT = 3;
 /** A longer wait is a distraction, and says nothing about the character. */
 const MAX_RESPONSE_MS = 10_000;
 
-export interface LessonState {
+interface LessonState {
   phase: 'asking' | 'correct' | 'missed' | 'finished';
   question: Question;
   chosenSymbols: string[];
@@ -53,11 +52,10 @@ export function createLessonStore(
   lessonNumber: number,
   history: readonly Answer[],
 ): LessonStore {
-  const { services } = stores;
+  const { clock, haptics } = stores.services;
   const { announce } = player.getState();
   const hasScreenReader = () =>
     stores.announcer.getState().isScreenReaderEnabled;
-  const { clock } = services;
   let questionIndex = 0;
   /** When the question's first playing ends. Null until it has begun. */
   let soundEndMs: number | null = null;
@@ -89,7 +87,7 @@ export function createLessonStore(
       if (question.isIntroduction && hasScreenReader()) {
         const name = spellText(question.symbols[0]);
         announce(`This is ${name}. Listen, then tap it.`);
-        startTimer(get().playQuestion, 2 * SPEECH_PAUSE_MS);
+        startTimer(get().playQuestion, SPOKEN_INTRODUCTION_MS);
       } else {
         get().playQuestion();
       }
@@ -117,23 +115,22 @@ export function createLessonStore(
 
     function judgeAnswer(): void {
       const { question, chosenSymbols } = get();
-      const [text, chosenText] = [question.symbols, chosenSymbols].map(
-        (symbols) => spellText(symbols.join('')),
-      );
       player.getState().stop();
       if (!question.isIntroduction) {
         recordAnswers();
       }
-      if (text === chosenText) {
+      if (chosenSymbols.join() === question.symbols.join()) {
         set({ phase: 'correct' });
         announce('Correct');
         startTimer(
           () => advance(player.getState().hasOutput),
-          hasScreenReader() ? SPEECH_PAUSE_MS : PAUSE_MS,
+          PAUSE_MS,
         );
       } else {
+        const text = spellText(question.symbols.join(''));
+        const chosenText = spellText(chosenSymbols.join(''));
         set({ phase: 'missed' });
-        services.haptics.playLightImpact();
+        haptics.playLightImpact();
         announce(`That was ${text}. You chose ${chosenText}.`);
       }
     }
@@ -173,6 +170,8 @@ export function createLessonStore(
       open() {
         if (get().phase === 'asking') {
           askQuestion();
+        } else if (get().phase === 'correct') {
+          advance(true);
         }
       },
 

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { shiftMarks } from '@/core/learning/keying/marks';
 import { createKeying, type Keying, type Mark } from '@/core/morse/keying';
 import { createToneSource } from '@/core/morse/synthesis';
 import { playPcm } from '@/services/sending/playPcm';
@@ -11,6 +12,8 @@ import { acquireExerciseOutput } from './acquireExerciseOutput';
 export const EXERCISE_LEVEL = 0.5;
 /** Lets the previous sound fade, and a resumed output settle. */
 const DEFAULT_DELAY_MS = 120;
+/** Lets a screen reader say the pressed control's name, or a short verdict. */
+const SPEECH_DELAY_MS = 1000;
 
 interface Sound {
   /** Names the sound for the control that shows it playing. */
@@ -31,7 +34,8 @@ interface PlayerState {
   keyText(text: string): Keying;
   /** Replaces the current sound. Resolves to whether it played to its end. */
   play(sound: Sound): Promise<boolean>;
-  playText(text: string, id?: string): Promise<boolean>;
+  /** The sound's ID is `text`. */
+  playText(text: string): Promise<boolean>;
   stop(): void;
   /** Resolves to `hasOutput`, having asked the user at most once per output. */
   acquireOutput(): Promise<boolean>;
@@ -68,12 +72,10 @@ export function createPlayerStore(stores: Stores): PlayerStore {
       signal: AbortSignal,
     ) {
       const { toneHz } = learningSettings.getState().values;
-      const shiftMs = delayMs - marks[0].startMs;
-      const shiftedMarks = marks.map(({ startMs, endMs }) => ({
-        startMs: startMs + shiftMs,
-        endMs: endMs + shiftMs,
-      }));
-      const reportProgress = (timeMs: number) => onProgress?.(timeMs - delayMs);
+      const { isScreenReaderEnabled } = announcer.getState();
+      const startMs = delayMs + (isScreenReaderEnabled ? SPEECH_DELAY_MS : 0);
+      const shiftedMarks = shiftMarks(marks, startMs - marks[0].startMs);
+      const reportProgress = (timeMs: number) => onProgress?.(timeMs - startMs);
       services.keepAwake.activate('learning');
       reportProgress(
         await playPcm(services, {
@@ -116,8 +118,8 @@ export function createPlayerStore(stores: Stores): PlayerStore {
         return true;
       },
 
-      playText: (text, id = text) =>
-        get().play({ id, marks: get().keyText(text).marks }),
+      playText: (text) =>
+        get().play({ id: text, marks: get().keyText(text).marks }),
 
       stop() {
         playback.abort();

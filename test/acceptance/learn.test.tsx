@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { listDurations } from '@/core/learning/reviewAttempt';
+import { listDurations } from '@/core/learning/keying/marks';
 import { decodePattern } from '@/core/morse/alphabet';
 import {
   advanceTime,

@@ -11,6 +11,7 @@ import type { KeyType } from '@/core/learning/learningSettings';
 import type { Progress } from '@/core/learning/Progress';
 import { useLearningSettings } from '@/hooks/learning/useLearningSettings';
 import { usePlayer } from '@/hooks/learning/usePlayer';
+import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 import { useStores } from '@/hooks/useStores';
 import { createAttemptStore } from '@/store/learning/attemptStore';
 
@@ -35,7 +36,7 @@ export function KeyPracticeView({ progress }: { progress: Progress }) {
     createAttemptStore(stores, player, progress),
   );
   const review = useStore(attempt, (state) => state.review);
-  const { isScreenReaderEnabled } = useStore(stores.announcer);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const keyType =
     settings.keyType ?? (isScreenReaderEnabled ? 'buttons' : 'straight');
   const offersButtons = isScreenReaderEnabled || keyType === 'buttons';

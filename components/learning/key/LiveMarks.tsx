@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
-import { listDurations } from '@/core/learning/reviewAttempt';
+import { listDurations } from '@/core/learning/keying/marks';
 import { convertWpmToDitMs } from '@/core/morse/timing';
 import { useLearningSettings } from '@/hooks/learning/useLearningSettings';
 import type { AttemptStore } from '@/store/learning/attemptStore';

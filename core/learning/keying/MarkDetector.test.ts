@@ -1,4 +1,4 @@
-import { listDurations } from '@/core/learning/reviewAttempt';
+import { listDurations } from '@/core/learning/keying/marks';
 import { listMarks } from '@/simulation/keyText';
 import { Random } from '@/simulation/Random';
 import { simulateSignal } from '@/simulation/simulateSignal';
@@ -24,7 +24,7 @@ function detectKeying(samples) {
   for (let start = 0; start < samples.length; start += BUFFER_LENGTH) {
     detector.process(samples.subarray(start, start + BUFFER_LENGTH));
   }
-  return detector.readKeying();
+  return detector.process(new Float32Array(0));
 }
 
 function expectTimedMarks({ samples, words }) {
@@ -36,6 +36,7 @@ function expectTimedMarks({ samples, words }) {
 test.each([
   ['a slow fist', { wpm: 5 }],
   ['a fast fist', { wpm: 35 }],
+['a fist that is followed by a long silence', { tailMs: 8000 }],
   ['a buzzer', { toneHz: 3100 }],
   ['an oscillator in noise', { snrDb: 12 }],
   ['an adapter without noise', { snrDb: undefined }],

@@ -3,12 +3,19 @@ import { convertSamplesToMs } from '@/core/dsp/sampleRate';
 import { computeQuantile, computeSum } from '@/core/dsp/statistics';
 import type { Mark } from '@/core/morse/keying';
 
+import { shiftMarks, type DetectedKeying } from './marks';
+
 /** 16 ms every 5 ms, in bins of 62.5 Hz from 250 to 3600 Hz. */
 const FRAME_LENGTH = 128;
 const HOP_LENGTH = 40;
 const HOP_MS = convertSamplesToMs(HOP_LENGTH);
 const FIRST_BIN = 3;
 const BIN_COUNT = 57;
+
+/** The tone and its level are estimated over this much audio. */
+const WINDOW_MS = 6000;
+/** A younger mark can still change, since later audio may show another tone. */
+const SETTLING_MS = 3000;
 
 /**
  * An oscillator's spectrum repeats exactly, which that of speech or of a key's
@@ -34,11 +41,6 @@ interface Frame {
   steadyBin: number | null;
 }
 
-export interface DetectedKeying {
-  marks: Mark[];
-  isKeyDown: boolean;
-}
-
 /**
  * Times the marks of a nearby oscillator or buzzer in 8 kHz audio, at half of
  * their amplitude. Unlike the decoder, it assumes nothing about their rhythm.
@@ -47,9 +49,36 @@ export class MarkDetector {
   private readonly bank = new GoertzelBank(FIRST_BIN, BIN_COUNT, FRAME_LENGTH);
   private readonly powers = new Float64Array(BIN_COUNT);
   private pendingSamples = new Float32Array(0);
-  private frames: Frame[] = [];
+  private readonly frames: Frame[] = [];
+  private firstFrameMs = 0;
+  private settledMarks: Mark[] = [];
 
-  process(samples: Float32Array): void {
+  /** Takes any number of samples, and returns all marks so far. */
+  process(samples: Float32Array): DetectedKeying {
+    const { frames } = this;
+    this.appendSamples(samples);
+    const marks = [...this.settledMarks, ...this.findUnsettledMarks()];
+    const nowMs = this.firstFrameMs + frames.length * HOP_MS;
+    this.settledMarks = marks.filter(({ endMs }) => endMs < nowMs - SETTLING_MS);
+    const expiredCount = Math.max(0, frames.length - WINDOW_MS / HOP_MS);
+    frames.splice(0, expiredCount);
+    this.firstFrameMs += expiredCount * HOP_MS;
+
+    const isKeyDown = marks[marks.length - 1]?.endMs === Infinity;
+    return { marks: isKeyDown ? marks.slice(0, -1) : marks, isKeyDown };
+  }
+
+  private findUnsettledMarks(): Mark[] {
+    const { frames, firstFrameMs, settledMarks } = this;
+    const settledEndMs = settledMarks[settledMarks.length - 1]?.endMs ?? 0;
+    const bin = findToneBin(frames);
+    const marks = bin === null ? [] : findMarks(frames, bin);
+    return shiftMarks(marks, firstFrameMs).filter(
+      ({ startMs }) => startMs > settledEndMs,
+    );
+  }
+
+  private appendSamples(samples: Float32Array): void {
     const input = new Float32Array(this.pendingSamples.length + samples.length);
     input.set(this.pendingSamples);
     input.set(samples, this.pendingSamples.length);
@@ -58,22 +87,6 @@ export class MarkDetector {
       this.appendFrame(input.subarray(start, start + FRAME_LENGTH));
     }
     this.pendingSamples = input.slice(start);
-  }
-
-  /** Forgets all but the last `durationMs`, where mark times then begin. */
-  keepLast(durationMs: number): void {
-    this.frames.splice(
-      0,
-      Math.max(0, this.frames.length - durationMs / HOP_MS),
-    );
-  }
-
-  /** Later audio can change earlier marks, since it may show another tone. */
-  readKeying(): DetectedKeying {
-    const bin = findToneBin(this.frames);
-    const marks = bin === null ? [] : findMarks(this.frames, bin);
-    const isKeyDown = marks[marks.length - 1]?.endMs === Infinity;
-    return { marks: isKeyDown ? marks.slice(0, -1) : marks, isKeyDown };
   }
 
   private appendFrame(samples: Float32Array): void {

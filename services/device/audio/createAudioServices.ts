@@ -1,4 +1,3 @@
-import type { Sidetone } from '@/services/audio/Sidetone';
 import type { Services } from '@/services/Services';
 import type { AppLifecycle } from '@/services/system/facilities';
 
@@ -12,8 +11,8 @@ import { SharedAudioContext } from './SharedAudioContext';
 
 type AudioServices = Pick<
   Services,
-  'audioInput' | 'audioOutput' | 'audioPlayback' | 'audioSession'
-> & { sidetone: Sidetone };
+  'audioInput' | 'audioOutput' | 'audioPlayback' | 'audioSession' | 'sidetone'
+>;
 
 /** Creates the adapters that share the phone's one audio session. */
 export function createAudioServices(appLifecycle: AppLifecycle): AudioServices {
