@@ -80,6 +80,11 @@ function describeProblem(review: AttemptReview): Remark | null {
   switch (fault.kind) {
     case 'ratio':
       return describeRatio(fault.ratioName, fault.ratio);
+    case 'otherText':
+      return [
+        'That sounded like another text.',
+        'Hear the text first and send it slowly, or choose Free to send your own.',
+      ];
     case 'uneven':
       return [
         'Your rhythm is uneven.',
@@ -116,7 +121,7 @@ function describeSlip(
         sentPattern.length > MAX_SPOKEN_ELEMENT_COUNT
           ? `${sentPattern.length} dits and dahs`
           : voicePattern(sentPattern);
-      return [`Your ${name} came out as ${sent}.`, `It is ${rhythm}.`];
+      return [`Your ${name} came out as ${sent}.`, `It should be ${rhythm}.`];
     }
     case 'omitted':
       return characters.every((character) => character.sentPattern === '')

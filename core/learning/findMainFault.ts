@@ -30,6 +30,9 @@ export const MIN_EVENNESS = 0.78;
 const SLIP_SEVERITY = 1.5;
 const SLIP_SHARE_SEVERITY = 5;
 const MISCOPIED_MAX_SEVERITY = 0.5;
+/** With more wrong characters than both of these, no single one is worth naming. */
+const MAX_SLIP_COUNT = 3;
+const MAX_SLIP_SHARE = 0.5;
 
 export type CharacterFaultKind =
   | 'wrongPattern'
@@ -42,6 +45,7 @@ export type CharacterFaultKind =
 export type KeyingFault =
   | { kind: 'ratio'; ratioName: RatioName; ratio: number }
   | { kind: CharacterFaultKind; characterIndex: number }
+  | { kind: 'otherText' }
   | { kind: 'uneven' };
 
 /** A severity of 1 is the limit of what is acceptable. */
@@ -80,6 +84,9 @@ export function findMainFault(
   analysis: KeyingAnalysis,
   isCopied: boolean,
 ): KeyingFault | null {
+  if (isOtherText(analysis.characters)) {
+    return { kind: 'otherText' };
+  }
   const ratedFaults: RatedFault[] = [
     ...rateCharacters(analysis.characters),
     ...rateRatios(analysis),
@@ -103,6 +110,16 @@ export function rateRatio(ratioName: RatioName, ratio: number): number {
   const { ideal, min, max } = RATIO_TARGETS[ratioName];
   const limit = ratio < ideal ? min : max;
   return Math.log(ratio / ideal) / Math.log(limit / ideal);
+}
+
+/** Characters after an early stop do not count. */
+function isOtherText(characters: SentCharacter[]): boolean {
+  const reachedCount =
+    characters.map(({ sentPattern }) => sentPattern !== '').lastIndexOf(true) + 1;
+  const wrongCount = characters
+    .slice(0, reachedCount)
+    .filter(({ symbol, sentPattern }) => sentPattern !== MORSE_PATTERNS[symbol]).length;
+  return wrongCount > Math.max(MAX_SLIP_COUNT, MAX_SLIP_SHARE * reachedCount);
 }
 
 function rateRatios(analysis: KeyingAnalysis): RatedFault[] {

@@ -40,6 +40,7 @@ test.each([
 
 test.each([
   ['PALIS CODE', 'Your R came out as di-dah-di-dit.'],
+  ['HELLO WORLD', 'That sounded like another text.'],
   ['PAIS CODE', 'You left out the R.'],
   ['PARIS C', 'You stopped before the O.'],
   ['ANARIS CODE', 'A pause broke your P in two.'],

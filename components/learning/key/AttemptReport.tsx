@@ -53,14 +53,6 @@ export function AttemptReport({ review, attempt, player }: AttemptReportProps) {
         </View>
       </Card>
       <Card>
-        {analysis && (
-          <>
-            <AppText variant="overline" color="textMuted">
-              Ideal marks, over yours
-            </AppText>
-            <MarkComparison text={text} analysis={analysis} />
-          </>
-        )}
         <ButtonRow>
           {analysis && (
             <PlayButton
@@ -80,6 +72,14 @@ export function AttemptReport({ review, attempt, player }: AttemptReportProps) {
             onPress={attempt.getState().playAttempt}
           />
         </ButtonRow>
+        {analysis && (
+          <>
+            <AppText variant="overline" color="textMuted">
+              Ideal marks, over yours
+            </AppText>
+            <MarkComparison text={text} analysis={analysis} />
+          </>
+        )}
       </Card>
       {analysis && (
         <Card>

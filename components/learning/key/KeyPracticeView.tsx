@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { OptionsButton } from '@/components/learning/OptionsButton';
@@ -14,6 +15,7 @@ import { usePlayer } from '@/hooks/learning/usePlayer';
 import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 import { useStores } from '@/hooks/useStores';
 import { createAttemptStore } from '@/store/learning/attemptStore';
+import { spacing } from '@/theme/tokens';
 
 import { AttemptButtons } from './AttemptButtons';
 import { AttemptReport } from './AttemptReport';
@@ -60,10 +62,12 @@ export function KeyPracticeView({ progress }: { progress: Progress }) {
   return (
     <Screen
       title="Key practice"
-      isScrollable
       actions={<OptionsButton />}
       footer={footer}
     >
+<ScrollView
+// A prompt and a report each start at their top.
+key={review ? 'report' : 'prompt'} contentContainerStyle={styles.content}>
       <SegmentedControl
         label="Type of key"
         options={KEY_TYPE_OPTIONS.filter(
@@ -77,6 +81,10 @@ export function KeyPracticeView({ progress }: { progress: Progress }) {
       ) : (
         <TextToSend attempt={attempt} />
       )}
-    </Screen>
+</ScrollView>    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

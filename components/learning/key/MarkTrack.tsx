@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { isMarkIndex } from '@/core/learning/keying/intervalKinds';
-import { colors, opacities, spacing, type ColorName } from '@/theme/tokens';
+import { colors, opacities, type ColorName } from '@/theme/tokens';
 
 /** The width of an ideal dit, which makes it a circle. */
-const UNIT_WIDTH = spacing.sm;
+const UNIT_WIDTH = 7;
 /** A hesitation or a stuck key is drawn no longer than this. */
 const MAX_INTERVAL_UNITS = 12;
 

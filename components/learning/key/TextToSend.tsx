@@ -33,12 +33,6 @@ export function TextToSend({ attempt }: { attempt: AttemptStore }) {
 
   return (
     <>
-      <SegmentedControl
-        label="Text to send"
-        options={PROMPT_KIND_OPTIONS}
-        value={settings.promptKind}
-        onChange={selectKind}
-      />
       <Card glow={isKeying ? 'gold' : 'accent'}>
         <AppText variant="overline" color="textMuted">
           {prompt ? 'Send this' : 'Send anything'}
@@ -57,6 +51,12 @@ export function TextToSend({ attempt }: { attempt: AttemptStore }) {
           </AppText>
         )}
       </Card>
+      <SegmentedControl
+        label="Text to send"
+        options={PROMPT_KIND_OPTIONS}
+        value={settings.promptKind}
+        onChange={selectKind}
+      />
     </>
   );
 }

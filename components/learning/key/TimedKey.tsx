@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useState, type ComponentProps } from 'react';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
+import { useHasLargeText } from '@/hooks/decode/useHasLargeText';
 import { useStores } from '@/hooks/useStores';
 import type { AttemptStore } from '@/store/learning/attemptStore';
 import { createKeyStore, type TimedKeyType } from '@/store/learning/keyStore';
@@ -53,7 +54,7 @@ export function TimedKey({ keyType, attempt, player }: TimedKeyProps) {
       <>
         <LiveMarks attempt={attempt} />
         {keyType === 'external' ? (
-          <Banner kind="info" {...LISTENING_TEXTS[inputSource]} />
+          <FooterBanner kind="info" {...LISTENING_TEXTS[inputSource]} />
         ) : (
           <KeySurface
             hasPaddles={keyType === 'paddles'}
@@ -64,7 +65,7 @@ export function TimedKey({ keyType, attempt, player }: TimedKeyProps) {
     );
   }
   return status === 'permissionDenied' ? (
-    <Banner
+    <FooterBanner
       kind="warning"
       title="Microphone access needed to hear your key"
       message="The keys on the screen work without it."
@@ -74,11 +75,17 @@ export function TimedKey({ keyType, attempt, player }: TimedKeyProps) {
       }}
     />
   ) : (
-    <Banner
+    <FooterBanner
       kind="info"
       title="The key is paused"
       message={PAUSE_REASONS[status]}
       action={{ label: 'Resume', onPress: open }}
     />
   );
+}
+
+/** The footer cannot scroll, so large text leaves room only for the title. */
+function FooterBanner({ message, ...props }: ComponentProps<typeof Banner>) {
+  const hasLargeText = useHasLargeText();
+  return <Banner {...props} message={hasLargeText ? undefined : message} />;
 }

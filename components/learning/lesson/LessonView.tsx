@@ -10,7 +10,6 @@ import { Screen } from '@/components/Screen';
 import { CardHeading } from '@/components/send/CardHeading';
 import { LESSON_ANSWER_COUNT, scoreAnswers } from '@/core/learning/drill';
 import type { Answer } from '@/core/learning/skills';
-import { useIsCompact } from '@/hooks/decode/useIsCompact';
 import { useStores } from '@/hooks/useStores';
 import { createLessonStore } from '@/store/learning/lessonStore';
 import type { PlayerStore } from '@/store/learning/playerStore';
@@ -23,6 +22,8 @@ import { QuestionPrompt } from './QuestionPrompt';
 
 /** Fits a question and a miss alike, so that the card does not jump. */
 const CARD_HEIGHT = 280;
+/** Above the keypad: the card, the count and the progress bar. */
+const MIN_REGULAR_HEIGHT = CARD_HEIGHT + 56;
 
 interface LessonViewProps {
   lessonNumber: number;
@@ -39,7 +40,7 @@ export function LessonView({
   onStartLesson,
 }: LessonViewProps) {
   const stores = useStores();
-  const isCompact = useIsCompact();
+  const [isCompact, setIsCompact] = useState(false);
   const [lesson] = useState(() =>
     createLessonStore(stores, player, lessonNumber, history),
   );
@@ -66,6 +67,7 @@ export function LessonView({
     <Screen title={`Lesson ${lessonNumber}`} actions={<OptionsButton />}>
       <ScrollView
         alwaysBounceVertical={false}
+ onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.height < MIN_REGULAR_HEIGHT)}
         contentContainerStyle={styles.content}
       >
         {!isCompact && (
@@ -87,7 +89,7 @@ export function LessonView({
             glow="accent"
             style={[styles.card, isCompact && styles.compact]}
           >
-            <Content lesson={lesson} player={player} />
+            <Content lesson={lesson} player={player} isCompact={isCompact} />
           </Card>
         </View>
       </ScrollView>

@@ -8,7 +8,6 @@ import { SoundTile } from '@/components/learning/SoundTile';
 import { SymbolText } from '@/components/learning/SymbolText';
 import { spellText, voicePattern } from '@/core/learning/symbolNames';
 import { MORSE_PATTERNS } from '@/core/morse/alphabet';
-import { useIsCompact } from '@/hooks/decode/useIsCompact';
 import type { LessonStore } from '@/store/learning/lessonStore';
 import type { PlayerStore } from '@/store/learning/playerStore';
 import { fontSizes, spacing } from '@/theme/tokens';
@@ -16,13 +15,14 @@ import { fontSizes, spacing } from '@/theme/tokens';
 interface MissReviewProps {
   lesson: LessonStore;
   player: PlayerStore;
+  isCompact: boolean;
 }
 
 /** What was played beside what the learner chose. Each plays when pressed. */
-export function MissReview({ lesson, player }: MissReviewProps) {
+export function MissReview({ lesson, player, isCompact }: MissReviewProps) {
   const { question, chosenSymbols, playComparison, showNextQuestion } =
     useStore(lesson);
-  const isRoomy = !useIsCompact() && chosenSymbols.length === 1;
+  const isRoomy = !isCompact && chosenSymbols.length === 1;
   const sides = [
     { title: 'It was', symbols: question.symbols, color: 'accent' },
     { title: 'You chose', symbols: chosenSymbols, color: 'error' },

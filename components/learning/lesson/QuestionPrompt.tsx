@@ -11,7 +11,6 @@ import {
 import { SymbolText } from '@/components/learning/SymbolText';
 import type { Question } from '@/core/learning/drill';
 import { getSymbolName } from '@/core/learning/symbolNames';
-import { useIsCompact } from '@/hooks/decode/useIsCompact';
 import {
   QUESTION_SOUND_ID,
   type LessonStore,
@@ -24,10 +23,11 @@ const SLOT_SIZES = { compact: 48, group: 80, single: 144 };
 interface QuestionPromptProps {
   lesson: LessonStore;
   player: PlayerStore;
+  isCompact: boolean;
 }
 
 /** One slot for each symbol of the question, filled by the learner's answer. */
-export function QuestionPrompt({ lesson, player }: QuestionPromptProps) {
+export function QuestionPrompt({ lesson, player, isCompact }: QuestionPromptProps) {
   const { phase, question, chosenSymbols, playQuestion } = useStore(lesson);
   const isPlaying = useStore(
     player,
@@ -35,7 +35,7 @@ export function QuestionPrompt({ lesson, player }: QuestionPromptProps) {
   );
   const { symbols, isIntroduction } = question;
   const regularSize = symbols.length === 1 ? 'single' : 'group';
-  const size = SLOT_SIZES[useIsCompact() ? 'compact' : regularSize];
+  const size = SLOT_SIZES[isCompact ? 'compact' : regularSize];
   const isCorrect = phase === 'correct';
   const shownSymbols = isIntroduction ? symbols : chosenSymbols;
 
