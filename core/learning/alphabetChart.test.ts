@@ -10,12 +10,18 @@ test('each symbol of the alphabet is on one page', () => {
   expect(symbols.sort()).toEqual(Object.keys(MORSE_PATTERNS).sort());
 });
 
-test.each(['punctuation', 'prosigns'])('all %s are explained in words', (page) => {
-  for (const { meaning } of listChartEntries(page, 'latin')) {
-    expect(meaning).toMatch(/[a-z]{3}/);
-  }
-});
+test.each(['punctuation', 'prosigns'])(
+  'all %s are explained in words',
+  (page) => {
+    for (const { meaning } of listChartEntries(page, 'latin')) {
+      expect(meaning).toMatch(/[a-z]{3}/);
+    }
+  },
+);
 
 test('the letters begin with the selected alphabet', () => {
-  expect(listChartEntries('letters', 'cyrillic')[0]).toEqual({ symbol: '\u0410', pattern: '.-' });
+  expect(listChartEntries('letters', 'cyrillic')[0]).toEqual({
+    symbol: '\u0410',
+    pattern: '.-',
+  });
 });

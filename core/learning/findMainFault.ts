@@ -115,17 +115,23 @@ export function rateRatio(ratioName: RatioName, ratio: number): number {
 /** Characters after an early stop do not count. */
 function isOtherText(characters: SentCharacter[]): boolean {
   const reachedCount =
-    characters.map(({ sentPattern }) => sentPattern !== '').lastIndexOf(true) + 1;
+    characters.map(({ sentPattern }) => sentPattern !== '').lastIndexOf(true) +
+    1;
   const wrongCount = characters
     .slice(0, reachedCount)
-    .filter(({ symbol, sentPattern }) => sentPattern !== MORSE_PATTERNS[symbol]).length;
+    .filter(
+      ({ symbol, sentPattern }) => sentPattern !== MORSE_PATTERNS[symbol],
+    ).length;
   return wrongCount > Math.max(MAX_SLIP_COUNT, MAX_SLIP_SHARE * reachedCount);
 }
 
 function rateRatios(analysis: KeyingAnalysis): RatedFault[] {
   return RATIO_NAMES.flatMap((ratioName) => {
     const ratio = analysis[ratioName];
-    if (ratio === null || (ratioName === 'wordGapRatio' && hasSharedSpacingFault(analysis))) {
+    if (
+      ratio === null ||
+      (ratioName === 'wordGapRatio' && hasSharedSpacingFault(analysis))
+    ) {
       return [];
     }
     return {

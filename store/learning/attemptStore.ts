@@ -112,9 +112,7 @@ export function createAttemptStore(
       const review = reviewAttempt(marks, prompt);
       set({ review });
       const { finding, advice } = describeReview(review);
-      announce(
-        `${describeCopy(review)} ${finding} ${advice}`,
-      );
+      announce(`${describeCopy(review)} ${finding} ${advice}`);
     },
 
     discard() {

@@ -152,5 +152,8 @@ test('a lesson goes on after a visit to another screen between two questions', a
   lesson.getState().close();
   lesson.getState().open();
 
-  expect(lesson.getState()).toMatchObject({ phase: 'asking', question: { symbols: ['M'] } });
+  expect(lesson.getState()).toMatchObject({
+    phase: 'asking',
+    question: { symbols: ['M'] },
+  });
 });

@@ -122,10 +122,7 @@ export function createLessonStore(
       if (chosenSymbols.join() === question.symbols.join()) {
         set({ phase: 'correct' });
         announce('Correct');
-        startTimer(
-          () => advance(player.getState().hasOutput),
-          PAUSE_MS,
-        );
+        startTimer(() => advance(player.getState().hasOutput), PAUSE_MS);
       } else {
         const text = spellText(question.symbols.join(''));
         const chosenText = spellText(chosenSymbols.join(''));

@@ -49,7 +49,9 @@ export function AttemptReport({ review, attempt, player }: AttemptReportProps) {
           <AppText variant="overline" color="textMuted">
             A listener copies
           </AppText>
-          <AppText variant={copy ? 'readout' : 'body'}>{copy || 'Nothing'}</AppText>
+          <AppText variant={copy ? 'readout' : 'body'}>
+            {copy || 'Nothing'}
+          </AppText>
         </View>
       </Card>
       <Card>

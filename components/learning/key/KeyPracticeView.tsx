@@ -60,31 +60,34 @@ export function KeyPracticeView({ progress }: { progress: Progress }) {
   );
 
   return (
-    <Screen
-      title="Key practice"
-      actions={<OptionsButton />}
-      footer={footer}
-    >
-<ScrollView
-// A prompt and a report each start at their top.
-key={review ? 'report' : 'prompt'} contentContainerStyle={styles.content}>
-      <SegmentedControl
-        label="Type of key"
-        options={KEY_TYPE_OPTIONS.filter(
-          ({ value }) => value !== 'buttons' || offersButtons,
+    <Screen title="Key practice" actions={<OptionsButton />} footer={footer}>
+      <ScrollView
+        // A prompt and a report each start at their top.
+        key={review ? 'report' : 'prompt'}
+        contentContainerStyle={styles.content}
+      >
+        <SegmentedControl
+          label="Type of key"
+          options={KEY_TYPE_OPTIONS.filter(
+            ({ value }) => value !== 'buttons' || offersButtons,
+          )}
+          value={keyType}
+          onChange={(value) => updateSettings({ keyType: value })}
+        />
+        {review ? (
+          <AttemptReport review={review} attempt={attempt} player={player} />
+        ) : (
+          <TextToSend attempt={attempt} />
         )}
-        value={keyType}
-        onChange={(value) => updateSettings({ keyType: value })}
-      />
-      {review ? (
-        <AttemptReport review={review} attempt={attempt} player={player} />
-      ) : (
-        <TextToSend attempt={attempt} />
-      )}
-</ScrollView>    </Screen>
+      </ScrollView>{' '}
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

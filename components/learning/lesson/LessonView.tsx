@@ -67,7 +67,9 @@ export function LessonView({
     <Screen title={`Lesson ${lessonNumber}`} actions={<OptionsButton />}>
       <ScrollView
         alwaysBounceVertical={false}
- onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.height < MIN_REGULAR_HEIGHT)}
+        onLayout={({ nativeEvent }) =>
+          setIsCompact(nativeEvent.layout.height < MIN_REGULAR_HEIGHT)
+        }
         contentContainerStyle={styles.content}
       >
         {!isCompact && (

@@ -27,7 +27,11 @@ interface QuestionPromptProps {
 }
 
 /** One slot for each symbol of the question, filled by the learner's answer. */
-export function QuestionPrompt({ lesson, player, isCompact }: QuestionPromptProps) {
+export function QuestionPrompt({
+  lesson,
+  player,
+  isCompact,
+}: QuestionPromptProps) {
   const { phase, question, chosenSymbols, playQuestion } = useStore(lesson);
   const isPlaying = useStore(
     player,

@@ -36,7 +36,7 @@ function expectTimedMarks({ samples, words }) {
 test.each([
   ['a slow fist', { wpm: 5 }],
   ['a fast fist', { wpm: 35 }],
-['a fist that is followed by a long silence', { tailMs: 8000 }],
+  ['a fist that is followed by a long silence', { tailMs: 8000 }],
   ['a buzzer', { toneHz: 3100 }],
   ['an oscillator in noise', { snrDb: 12 }],
   ['an adapter without noise', { snrDb: undefined }],

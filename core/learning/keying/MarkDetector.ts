@@ -59,7 +59,9 @@ export class MarkDetector {
     this.appendSamples(samples);
     const marks = [...this.settledMarks, ...this.findUnsettledMarks()];
     const nowMs = this.firstFrameMs + frames.length * HOP_MS;
-    this.settledMarks = marks.filter(({ endMs }) => endMs < nowMs - SETTLING_MS);
+    this.settledMarks = marks.filter(
+      ({ endMs }) => endMs < nowMs - SETTLING_MS,
+    );
     const expiredCount = Math.max(0, frames.length - WINDOW_MS / HOP_MS);
     frames.splice(0, expiredCount);
     this.firstFrameMs += expiredCount * HOP_MS;
