@@ -49,6 +49,9 @@ export const DEFAULT_DECODER_SETTINGS: BasebandDecoderSettings = {
   manualThreshold: null,
 };
 
+/** A weak signal has many candidate edges, and so many more readings. */
+const WEAK_BEAM_WIDTH = 250;
+const MIN_STRONG_PEAK_TO_NOISE = 25;
 /** The noise bandwidth of a frame, over that of a reported SNR. */
 const SNR_BANDWIDTH_RATIO = FRAMES_PER_SECOND / 2500;
 /** Lowest SNR of a frame that is reported: -24 dB in 2500 Hz. */
@@ -135,7 +138,11 @@ export class BasebandDecoder {
   ): ChannelWord[] {
     const { selector, search, squelch } = this;
     this.vocabulary.alphabet = settings.alphabet;
-    search.setBeamWidth(DEFAULT_BEAM_WIDTH * settings.searchEffort);
+    const { peakPower, noisePower } = this.getLevels();
+    const isStrong = peakPower > MIN_STRONG_PEAK_TO_NOISE * noisePower;
+    search.setBeamWidth(
+      isStrong ? DEFAULT_BEAM_WIDTH : WEAK_BEAM_WIDTH * settings.searchEffort,
+    );
     selector.update(settings.searchesForRoom, maxBlockCount);
 
     const words: ChannelWord[] = [];
@@ -153,9 +160,8 @@ export class BasebandDecoder {
         const earlierWords = search
           .getProvisionalWords()
           .filter(({ endFrame }) => endFrame < rereadFrame);
-        squelch.rewind(rereadFrame);
         words.push(...this.acceptWords(squelch.filterWords(earlierWords, 0)));
-        search.restart(rereadFrame);
+        search.restart(rereadFrame, squelch.rewind(rereadFrame));
         selector.update(settings.searchesForRoom, maxBlockCount);
       } else if (!selector.isUndecided()) {
         const passed = squelch.filterWords(
@@ -173,15 +179,10 @@ export class BasebandDecoder {
   }
 
   private acceptWords(words: readonly PassedWord[]): ChannelWord[] {
-    for (const { characters, endFrame } of words) {
+    for (const { spelling, minConfidence, endFrame } of words) {
       this.copiedFrame = endFrame + MARK_TAIL_FRAMES;
-      if (
-        characters.every(({ confidence }) => confidence > MIN_SHARED_CONFIDENCE)
-      ) {
-        this.vocabulary.addCertainWord(
-          characters.map(({ symbol }) => symbol).join(''),
-        );
-      }
+      if (minConfidence > MIN_SHARED_CONFIDENCE)
+        this.vocabulary.addCertainWord(spelling);
     }
     return words.map((word) => this.describeWord(word));
   }

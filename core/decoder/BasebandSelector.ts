@@ -4,17 +4,19 @@ import { RoomTracker } from './echo/RoomTracker';
 import { Baseband } from './evidence/Baseband';
 import { KeyDetector } from './evidence/KeyDetector';
 import { measureRoughness } from './evidence/measureRoughness';
-import { WIDE_SAMPLES_PER_FRAME } from './frames';
+import { FRAMES_PER_BLOCK, WIDE_SAMPLES_PER_FRAME } from './frames';
 
 type BasebandKind = 'direct' | 'wide' | 'dereverberated';
 
 /** The wide baseband is used from the first speed up, and down to the second. */
 const MIN_FAST_WPM = 50;
-const MAX_ORDINARY_WPM = 40;
+const MAX_ORDINARY_WPM = 35;
 /** Noise, and a neighbour's beat, can also read as fast keying. */
-const MIN_FAST_PEAK_TO_NOISE = 30;
-/** Keying that is too fast to read in frames at all has at least this roughness. */
-const MIN_FAST_ROUGHNESS = 0.1;
+const MIN_FAST_PEAK_TO_NOISE = 40;
+/** Roughness of fast keying, and of keying too fast for the search to measure its speed. */
+const MIN_FAST_ROUGHNESS = 0.05;
+const MIN_UNREADABLE_ROUGHNESS = 0.12;
+const WIDE_TIMEOUT_FRAMES = 200;
 /** How far back another baseband is read; its ring buffer holds little more. */
 const MAX_REREAD_SAMPLES = 750;
 /** Bounds the work of reading audio again. */
@@ -29,6 +31,7 @@ export class BasebandSelector {
   private kind: BasebandKind = 'direct';
   private extendBaseband: (maxBlockCount: number) => void = () => {};
   private switchFrame = -Infinity;
+  private strongFrame = -Infinity;
   private readonly roomTracker: RoomTracker;
   private searchesForRoom = false;
 
@@ -73,24 +76,25 @@ export class BasebandSelector {
   }
 
   private chooseKind(wpm: number | null): BasebandKind {
-    const { detector, kind } = this;
-    const { localPeakPower, localNoisePower } = detector.levels;
+    const frame = this.detector.getNextFrame();
+    const { localPeakPower, peakToNoise } = this.detector.levels;
+    const isStrong = peakToNoise > MIN_FAST_PEAK_TO_NOISE;
+    if (isStrong) this.strongFrame = frame;
+    const isFast =
+      this.kind === 'wide'
+        ? (wpm ?? Infinity) > MAX_ORDINARY_WPM &&
+          frame < this.strongFrame + WIDE_TIMEOUT_FRAMES
+        : isStrong &&
+          measureRoughness(
+            this.source.baseband,
+            frame + FRAMES_PER_BLOCK,
+            localPeakPower,
+          ) >
+            ((wpm ?? 0) > MIN_FAST_WPM
+              ? MIN_FAST_ROUGHNESS
+              : MIN_UNREADABLE_ROUGHNESS);
     if (this.roomTracker.room) return 'dereverberated';
-    if (kind === 'wide' && (wpm === null || wpm > MAX_ORDINARY_WPM))
-      return 'wide';
-    if (
-      kind === 'direct' &&
-      localPeakPower > MIN_FAST_PEAK_TO_NOISE * localNoisePower
-    ) {
-      const roughness = measureRoughness(
-        this.source.baseband,
-        detector.getNextFrame(),
-        localPeakPower,
-      );
-      if ((wpm ?? 0) > MIN_FAST_WPM || roughness > MIN_FAST_ROUGHNESS)
-        return 'wide';
-    }
-    return 'direct';
+    return isFast ? 'wide' : 'direct';
   }
 
   private createDetector(startFrame: number): KeyDetector {

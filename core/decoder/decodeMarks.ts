@@ -83,7 +83,8 @@ export function decodeMarks(
   const squelch = new Squelch(() => ({
     markPower: 1,
     gapPower: 0,
-    score: toneScore,
+    envelopeScore: toneScore,
+    spectrumScore: 0,
   }));
   const morseStartFrames = new Set(
     squelch.filterWords(words, Infinity).map(({ startFrame }) => startFrame),

@@ -1,5 +1,10 @@
 import type { Baseband } from '@/core/decoder/evidence/Baseband';
-import { FRAMES_PER_BLOCK, HISTORY_FRAMES } from '@/core/decoder/frames';
+import { PhaseStepMeter } from '@/core/decoder/evidence/PhaseStepMeter';
+import {
+  FRAMES_PER_BLOCK,
+  HISTORY_FRAMES,
+  HISTORY_MASK,
+} from '@/core/decoder/frames';
 
 import { ONSET_INDEX } from './fitRoom';
 import { identifyRoom, type Room } from './identifyRoom';
@@ -13,6 +18,10 @@ const ONSET_FRAMES = 3;
 const QUIET_FRAMES = 8;
 /** ...with at least this ratio of power. */
 const MIN_ONSET_RATIO = 16;
+const MIN_RISE_RATIO = 4;
+/** A tone and its echo have at least this autocorrelation in the frames after the onset. */
+const MIN_CARRIER_CORRELATION = 0.45;
+const CARRIER_TEST_FRAMES = 30;
 /** An onset below this share of the window's mean power is a noise. */
 const MIN_ONSET_POWER_RATIO = 0.2;
 /** Bounds the work in one block to about 10 ms on Hermes. */
@@ -81,18 +90,29 @@ export class RoomTracker {
       this.scanFrame + ONSET_FRAMES <= baseband.endFrame;
       this.scanFrame++
     ) {
+      if (!this.isRising(this.scanFrame)) continue;
       const onsetPower = this.averagePower(this.scanFrame, ONSET_FRAMES);
       if (!this.isOnset(this.scanFrame, onsetPower)) continue;
       const startFrame = this.scanFrame - ONSET_INDEX;
       if (startFrame + length > baseband.endFrame) break;
       if (
         onsetPower >
-        MIN_ONSET_POWER_RATIO * this.averagePower(startFrame, length)
+          MIN_ONSET_POWER_RATIO * this.averagePower(startFrame, length) &&
+        this.isCarrier(this.scanFrame)
       ) {
         return identifyRoom(baseband.readWindow(startFrame, length), this.room);
       }
     }
     return null;
+  }
+
+  /** A cheap test that every onset passes. */
+  private isRising(frame: number): boolean {
+    const { power } = this.baseband;
+    return (
+      power[(frame + 1) & HISTORY_MASK] >
+      MIN_RISE_RATIO * power[(frame - 2) & HISTORY_MASK]
+    );
   }
 
   private isOnset(frame: number, onsetPower: number): boolean {
@@ -103,6 +123,13 @@ export class RoomTracker {
         MIN_ONSET_RATIO *
           this.averagePower(frame - 1 - QUIET_FRAMES, QUIET_FRAMES)
     );
+  }
+
+  /** False for static, and for the start of noise after digital silence. */
+  private isCarrier(onsetFrame: number): boolean {
+    const meter = new PhaseStepMeter(this.baseband, onsetFrame);
+    meter.update(onsetFrame + CARRIER_TEST_FRAMES);
+    return meter.getCorrelation() > MIN_CARRIER_CORRELATION;
   }
 
   private averagePower(startFrame: number, frameCount: number): number {

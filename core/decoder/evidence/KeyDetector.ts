@@ -10,11 +10,12 @@ import { KeySmoother } from './KeySmoother';
 import {
   computeLikelihoods,
   computeManualLikelihoods,
-  type SampleLikelihoods,
+  type Observation,
 } from './likelihoods';
 import { type Levels, NO_LEVELS, NoiseEstimator } from './NoiseEstimator';
 import { PhaseReference, type PhaseReferenceOptions } from './PhaseReference';
 import { PhaseStepMeter } from './PhaseStepMeter';
+import { isSignalClear, selectStates } from './selectStates';
 
 /** Spans several marks. */
 const COHERENT_REFERENCE: PhaseReferenceOptions = {
@@ -49,6 +50,11 @@ const MAX_NORMALIZED_POWER = 1e5;
 /** Decay per sample of echo power: a reverberation time of 0.5 s. */
 const ECHO_DECAY = 0.76;
 
+/** Fading and flutter look clear for a few blocks at a time, but not for this many. */
+const MIN_CLEAR_BLOCKS = 8;
+/** A manual threshold gives every state the same likelihoods, so one is enough. */
+const MANUAL_STATES = [0];
+
 /** Turns a baseband into evidence about the key, a block at a time. */
 export class KeyDetector {
   levels: Levels = NO_LEVELS;
@@ -57,6 +63,7 @@ export class KeyDetector {
   private nextSample: number;
   private lastStrongSample = -Infinity;
   private precedingPower = 0;
+  private clearBlockCount = 0;
   /** Runs at the end of the input, ahead of the carrier tracker. */
   private readonly strengthMeter: PhaseStepMeter;
   private readonly carrierTracker: CarrierTracker;
@@ -140,18 +147,51 @@ export class KeyDetector {
   /** Gives the smoother the likelihoods of the block at `nextSample`. */
   private observeBlock(manualThreshold: number | null): void {
     this.levels = this.noiseEstimator.measureLevels(this.nextSample);
-    const block = this.smoother.appendBlock();
+    const { smoother } = this;
+    smoother.shiftBlocks();
     if (manualThreshold === null) {
-      this.computeBlockLikelihoods(block);
+      this.computeBlockLikelihoods();
       return;
     }
+    const block = smoother.prepareBlock(MANUAL_STATES);
     block.forEach((likelihoods, offset) => {
       const power = this.input.power[(this.nextSample + offset) & HISTORY_MASK];
       computeManualLikelihoods(Math.sqrt(power) / manualThreshold, likelihoods);
     });
   }
 
-  private computeBlockLikelihoods(block: readonly SampleLikelihoods[]): void {
+  /** Tries the probable states of a clear signal first, which is several times cheaper. */
+  private computeBlockLikelihoods(): void {
+    const { smoother } = this;
+    const observations = this.createObservations();
+    const probabilities = smoother.getStateProbabilities();
+    const evaluateStates = (stateIndices: number[]) =>
+      smoother
+        .prepareBlock(stateIndices)
+        .map((likelihoods, offset) =>
+          computeLikelihoods(observations[offset], likelihoods),
+        );
+
+    this.clearBlockCount = isSignalClear(probabilities)
+      ? this.clearBlockCount + 1
+      : 0;
+    if (this.clearBlockCount > MIN_CLEAR_BLOCKS) {
+      // One unexplained sample is an edge.
+      const isExplained = evaluateStates(selectStates(probabilities));
+      if (
+        isExplained
+          .slice(1)
+          .every((value, offset) => value || isExplained[offset])
+      )
+        return;
+      this.clearBlockCount = 0;
+    }
+    evaluateStates(
+      selectStates(probabilities, observations[0].nearbyPeakPower),
+    );
+  }
+
+  private createObservations(): Observation[] {
     const { nextSample: startSample, levels } = this;
     const noisePower = Math.max(levels.noisePower, this.minNoisePower);
     const blockNoisePower = Math.max(
@@ -167,25 +207,23 @@ export class KeyDetector {
       startSample,
       noisePower,
     );
-    block.forEach((likelihoods, offset) => {
+    return coherentPhases.map((coherentPhase, offset) => {
       const power = Math.min(
         this.input.power[(startSample + offset) & HISTORY_MASK],
         maxPower,
       );
       const burstPower = this.measureBurstPower(startSample + offset);
-      computeLikelihoods(
-        {
-          power: power / noisePower,
-          noisePower: clamp(burstPower, blockNoisePower, maxPower) / noisePower,
-          precedingPower: this.precedingPower / noisePower,
-          steadyPower: levels.steadyPower / noisePower,
-          nearbyPeakPower: levels.localPeakPower / noisePower,
-          coherentPhase: coherentPhases[offset],
-          localPhase: localPhases[offset],
-        },
-        likelihoods,
-      );
-      this.precedingPower += (1 - ECHO_DECAY) * (power - this.precedingPower);
+      const { precedingPower } = this;
+      this.precedingPower += (1 - ECHO_DECAY) * (power - precedingPower);
+      return {
+        power: power / noisePower,
+        noisePower: clamp(burstPower, blockNoisePower, maxPower) / noisePower,
+        precedingPower: precedingPower / noisePower,
+        steadyPower: levels.steadyPower / noisePower,
+        nearbyPeakPower: levels.localPeakPower / noisePower,
+        coherentPhase,
+        localPhase: localPhases[offset],
+      };
     });
   }
 

@@ -15,7 +15,6 @@ const SILENCE_PRIOR = 1 - computeSum(CHANNEL_STATES.map(({ prior }) => prior));
 /** The running weights of one channel state, with the key up and down. */
 interface StateWeights {
   readonly prior: number;
-  readonly stepProbability: number;
   up: number;
   down: number;
   laterUp: number;
@@ -28,29 +27,46 @@ interface Cell extends StateLikelihoods {
   /** Likelihood of the later samples, given this state. */
   laterUp: number;
   laterDown: number;
-  readonly next: Cell | null;
+  /** Probability of a step to the next cell's state; 0 if that is not the next level. */
+  stepProbability: number;
+  next: Cell | null;
 }
 
 interface Column extends SampleLikelihoods {
-  readonly first: Cell | null;
+  readonly cells: readonly Cell[];
+  first: Cell | null;
   laterSilence: number;
 }
 
 function createColumn(stateWeights: readonly StateWeights[]): Column {
-  const first = CHANNEL_STATES.reduceRight<Cell | null>(
-    (next, state, index) => ({
-      state,
-      weights: stateWeights[index],
-      gap: NaN,
-      mark: NaN,
-      edge: NaN,
-      laterUp: NaN,
-      laterDown: NaN,
-      next,
-    }),
-    null,
-  );
-  return { first, silence: NaN, laterSilence: NaN };
+  // NaN makes V8 store the fields as doubles from the start.
+  const cells = CHANNEL_STATES.map((state, index) => ({
+    state,
+    weights: stateWeights[index],
+    gap: NaN,
+    mark: NaN,
+    edge: NaN,
+    laterUp: NaN,
+    laterDown: NaN,
+    stepProbability: NaN,
+    next: null,
+  }));
+  return { cells, first: null, silence: NaN, laterSilence: NaN };
+}
+
+function linkCells(column: Column, stateIndices: readonly number[]): void {
+  let next: Cell | null = null;
+  let nextIndex = -1;
+  for (let position = stateIndices.length - 1; position >= 0; position--) {
+    const index = stateIndices[position];
+    const cell = column.cells[index];
+    cell.next = next;
+    cell.stepProbability =
+      nextIndex === index + 1 ? cell.state.stepProbability : 0;
+    next = cell;
+    nextIndex = index;
+  }
+  column.first = next;
 }
 
 /**
@@ -59,9 +75,8 @@ function createColumn(stateWeights: readonly StateWeights[]): Column {
  */
 export class KeySmoother {
   private readonly stateWeights = CHANNEL_STATES.map(
-    ({ prior, stepProbability }): StateWeights => ({
+    ({ prior }): StateWeights => ({
       prior,
-      stepProbability,
       up: prior,
       down: Number.MIN_VALUE,
       laterUp: NaN,
@@ -76,24 +91,47 @@ export class KeySmoother {
     createColumn(this.stateWeights),
   );
 
-  /** Drops the older block, and returns the new one for the caller to fill. */
-  appendBlock(): readonly SampleLikelihoods[] {
-    const block = this.columns.splice(0, BLOCK_SAMPLES);
-    this.columns.push(...block);
+  /** The states that are evaluated in the newer block. */
+  stateIndices: readonly number[] = [];
+
+  /** Returns each state's probability before the newer block. */
+  getStateProbabilities(): number[] {
+    const scale = 1 / (this.upTotal + this.downTotal + this.silence);
+    return this.stateWeights.map(({ up, down }) => scale * (up + down));
+  }
+
+  /** Drops the older block, to make room for a new one. */
+  shiftBlocks(): void {
+    this.columns.push(...this.columns.splice(0, BLOCK_SAMPLES));
+  }
+
+  /**
+   * Returns the newer block for the caller to fill. States other than
+   * `stateIndices`, which ascend, are impossible in it.
+   */
+  prepareBlock(stateIndices: readonly number[]): readonly SampleLikelihoods[] {
+    const block = this.columns.slice(BLOCK_SAMPLES);
+    block.forEach((column) => linkCells(column, stateIndices));
+    this.stateIndices = stateIndices;
     return block;
   }
 
   /** Returns the evidence of the older block. */
   smoothBlock(): SampleEvidence[] {
-    const { columns } = this;
-    this.stateWeights.forEach((weights) => {
-      weights.laterUp = 1;
-      weights.laterDown = 1;
+    const { columns, stateWeights } = this;
+    const isPossible = stateWeights.map(() => false);
+    this.stateIndices.forEach((index) => (isPossible[index] = true));
+    stateWeights.forEach((weights, index) => {
+      weights.laterUp = weights.laterDown = isPossible[index] ? 1 : 0;
     });
     columns.reduceRight(stepBackward, 1);
-    return columns
+    const evidence = columns
       .slice(0, BLOCK_SAMPLES)
       .map((column) => this.stepForward(column));
+    stateWeights.forEach((weights, index) => {
+      if (!isPossible[index]) weights.up = weights.down = 0;
+    });
+    return evidence;
   }
 
   private stepForward(column: Column): SampleEvidence {
@@ -118,8 +156,8 @@ export class KeySmoother {
       // Fading exchanges weight between adjacent levels.
       const { weights } = cell;
       const above = (cell.next ?? cell).weights;
-      const upOutflow = weights.stepProbability * (weights.up - above.up);
-      const downOutflow = weights.stepProbability * (weights.down - above.down);
+      const upOutflow = cell.stepProbability * (weights.up - above.up);
+      const downOutflow = cell.stepProbability * (weights.down - above.down);
       const wasUp = weights.up + upInflow - upOutflow + jumps * weights.prior;
       const wasDown = weights.down + downInflow - downOutflow;
       upInflow = upOutflow;
@@ -155,6 +193,7 @@ function stepBackward(laterSilence: number, column: Column): number {
   const silence = column.silence * laterSilence;
   let afterJump = SILENCE_PRIOR * silence;
   let below: StateWeights | null = null;
+  let stepProbability = 0;
   let belowUp = 0;
   let belowDown = 0;
   for (let cell = column.first; cell; cell = cell.next) {
@@ -168,14 +207,15 @@ function stepBackward(laterSilence: number, column: Column): number {
     weights.laterUp = up;
     weights.laterDown = down;
     if (below) {
-      const upFlow = below.stepProbability * (belowUp - up);
-      const downFlow = below.stepProbability * (belowDown - down);
+      const upFlow = stepProbability * (belowUp - up);
+      const downFlow = stepProbability * (belowDown - down);
       below.laterUp -= upFlow;
       below.laterDown -= downFlow;
       weights.laterUp += upFlow;
       weights.laterDown += downFlow;
     }
     below = weights;
+    stepProbability = cell.stepProbability;
     belowUp = up;
     belowDown = down;
   }

@@ -16,6 +16,8 @@ export interface Levels {
   steadyPower: number;
   peakPower: number;
   localPeakPower: number;
+  /** The local peak over the measured noise, which no steady tone or limit raises. */
+  peakToNoise: number;
 }
 
 export const NO_LEVELS: Levels = {
@@ -24,6 +26,7 @@ export const NO_LEVELS: Levels = {
   steadyPower: 0,
   peakPower: 0,
   localPeakPower: 0,
+  peakToNoise: 0,
 };
 
 /** Medians over 5 s, and over this many blocks on each side of the current one. */
@@ -96,11 +99,15 @@ export class NoiseEstimator {
     const mediumNoisePower = computeMedianNoise(
       sliceAround(noisePowers, MEDIUM_RADIUS_BLOCKS),
     );
+    const longNoisePower = computeMedianNoise(noisePowers);
+    const localNoisePower = computeMedianNoise(
+      sliceAround(noisePowers, LOCAL_RADIUS_BLOCKS),
+    );
     return {
       steadyPower,
       noisePower: Math.max(
         clamp(
-          computeMedianNoise(noisePowers),
+          longNoisePower,
           mediumNoisePower / MAX_CHANCE_RATIO,
           mediumNoisePower * MAX_CHANCE_RATIO,
         ),
@@ -108,11 +115,11 @@ export class NoiseEstimator {
         this.peakPower / MAX_PEAK_TO_NOISE,
         MIN_POWER,
       ),
-      localNoisePower: computeMedianNoise(
-        sliceAround(noisePowers, LOCAL_RADIUS_BLOCKS),
-      ),
+      localNoisePower,
       peakPower: this.peakPower,
       localPeakPower,
+      peakToNoise:
+        localPeakPower / Math.max(localNoisePower, longNoisePower, MIN_POWER),
     };
   }
 

@@ -40,10 +40,12 @@ export class PhaseStepMeter {
 
   /** True if a carrier dominates the noise, so that `getPhaseStep` is its own. */
   isStrong(): boolean {
-    return (
-      Math.hypot(this.real, this.imaginary) >
-      MIN_STRONG_CORRELATION * this.power
-    );
+    return this.getCorrelation() > MIN_STRONG_CORRELATION;
+  }
+
+  /** From 0 for white noise to 1 for a steady carrier. */
+  getCorrelation(): number {
+    return Math.hypot(this.real, this.imaginary) / this.power;
   }
 
   /** In cycles per sample, from -0.5 to 0.5. */

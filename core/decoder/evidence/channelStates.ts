@@ -23,22 +23,20 @@ interface ChannelMode {
 /** A mode at one level. */
 export interface ChannelState {
   mode: ChannelMode;
-  /** 0 for the mode's weakest state. */
-  level: number;
   /** Key-down amplitude, in noise amplitudes. */
   amplitude: number;
   prior: number;
-  /** Probability per sample of trading places with the next state. */
+  /** Probability per sample of a step to the next state, and back. */
   stepProbability: number;
 }
 
 /** Only flutter changes the level by more than 17 dB in a quarter of a second. */
 const MIN_PEAK_SHARE = 0.02;
 
-/** A weak signal on a quiet path, where knowing the phase is worth 2 dB. */
+/** A stable path. For a weak signal, knowing the phase is worth 2 dB. */
 const STEADY_MODE: ChannelMode = {
-  minSnrDb: -2,
-  maxSnrDb: 12,
+  minSnrDb: -4,
+  maxSnrDb: 26,
   stepDb: 2,
   stepProbability: 0.005,
   isCoherent: true,
@@ -131,7 +129,6 @@ function listLevels(mode: ChannelMode): ChannelState[] {
     Math.round((mode.maxSnrDb - mode.minSnrDb) / mode.stepDb) + 1;
   return Array.from({ length: levelCount }, (_, level) => ({
     mode,
-    level,
     amplitude: convertDbToAmplitude(mode.minSnrDb + level * mode.stepDb),
     prior: mode.prior / levelCount,
     stepProbability: level < levelCount - 1 ? mode.stepProbability : 0,

@@ -38,6 +38,8 @@ export interface SampleLikelihoods {
 
 /** Share of samples that no state explains, which bounds one sample's evidence. */
 const OUTLIER_PROBABILITY = 0.005;
+/** A state explains a sample that it makes this many times likelier than an outlier. */
+const MIN_EXPLAINED_TO_OUTLIER = 80;
 /** Share of gap samples that hold clicks or a weaker station... */
 const LEAK_PROBABILITY = 0.1;
 /** ...and their power over the key-down power. */
@@ -84,10 +86,11 @@ function evaluateNoiseDensity(power: number, variance: number): number {
   return evaluateDecay(power / variance) / variance;
 }
 
+/** Returns false if the sample is an outlier as a gap and as a mark in every state. */
 export function computeLikelihoods(
   observation: Observation,
   output: SampleLikelihoods,
-): void {
+): boolean {
   const { power, noisePower, nearbyPeakPower } = observation;
   const magnitude = Math.sqrt(power);
   const outlier =
@@ -97,10 +100,13 @@ export function computeLikelihoods(
 
   const minMarkPower = MIN_MARK_TO_STEADY * observation.steadyPower;
   let emptyGap = 0;
+  let echoRatio = NaN;
+  let isExplained = false;
   for (let cell = output.first; cell; cell = cell.next) {
-    const { mode, level, amplitude } = cell.state;
-    if (level === 0) {
-      emptyGap = evaluateEchoDensity(observation, mode.echoRatio);
+    const { mode, amplitude } = cell.state;
+    if (mode.echoRatio !== echoRatio) {
+      echoRatio = mode.echoRatio;
+      emptyGap = evaluateEchoDensity(observation, echoRatio);
     }
     const markPower = amplitude * amplitude;
     if (
@@ -128,7 +134,9 @@ export function computeLikelihoods(
     cell.edge =
       outlier +
       evaluateCarrierDensity(magnitude, phase, amplitude / 2, edgeVariance);
+    isExplained ||= emptyGap + cell.mark > MIN_EXPLAINED_TO_OUTLIER * outlier;
   }
+  return isExplained;
 }
 
 /** Density of a gap that holds noise and the echo of the preceding samples. */

@@ -50,7 +50,7 @@ const ADAPTATION_RATE = 0.2;
 /** ...and this far back towards PRIOR_SHARES. */
 const REVERSION_RATE = 0.1;
 /** Long enough to remember a call sign from one over to the next. */
-const RECENT_WORD_COUNT = 40;
+export const RECENT_WORD_COUNT = 40;
 /** Hypotheses mostly differ in this many last words, and share a lexicon of the rest. */
 const UNSHARED_WORD_COUNT = 3;
 /** Extra weight of a recent word that followed the same word as now. */

@@ -14,7 +14,7 @@ import { moveToEdge, type Timing, updateTiming } from './timing';
 import { TIMING_PRIORS } from './timingPriors';
 import { listBetweenWordOutcomes } from './wordGapOutcomes';
 
-export const DEFAULT_BEAM_WIDTH = 200;
+export const DEFAULT_BEAM_WIDTH = 60;
 /** Hypotheses this far below the best are dropped even from a beam that is not full. */
 const MIN_WEIGHT_RATIO = 0.00001;
 /** However full the beam, hypotheses this near the best mark or the best gap are kept. */
@@ -73,7 +73,10 @@ export class SegmentBeam {
       downFrameCount: 0,
     };
     const segment: Segment = {
-      label,
+      kind: label.kind,
+      text: label.text,
+      code: label.code,
+      probability: label.probability,
       endEdge,
       timing: moveToEdge(timing, endEdge),
       density: 1,
@@ -222,7 +225,10 @@ export class SegmentBeam {
   ): Segment {
     const { label, lastSegment } = source;
     return {
-      label,
+      kind: label.kind,
+      text: label.text,
+      code: label.code,
+      probability: label.probability,
       endEdge: edge,
       timing: timing
         ? moveToEdge(timing, edge)

@@ -1,12 +1,14 @@
 import type { KeyEdge } from '@/core/decoder/evidence/KeyEvidence';
 
-import type { Label } from './labels';
+import type { Label, TextPosition } from './labels';
 import { DAH, STRAY_MARK } from './segmentKinds';
 import { predictVariance, type Timing } from './timing';
 
-/** A finished mark or gap on the path of a hypothesis. */
-export interface Segment {
-  label: Label;
+/**
+ * A finished mark or gap on the path of a hypothesis. It does not refer to its
+ * label, which would keep every pruned successor in memory.
+ */
+export interface Segment extends TextPosition {
   endEdge: KeyEdge;
   /** The estimate after the segment. */
   timing: Timing;

@@ -1,8 +1,10 @@
+import { setMostRecent } from '@/core/collections/setMostRecent';
 import type { KeyEvidence } from '@/core/decoder/evidence/KeyEvidence';
 import { LanguageState } from '@/core/decoder/language/LanguageState';
 import type { WeightedWord } from '@/core/decoder/language/weightedWords';
+import { RECENT_WORD_COUNT } from '@/core/decoder/language/WordHistory';
 
-import type { WordNode } from './labels';
+import { getWordGapAfter, type WordNode } from './labels';
 import { readWord, type SearchWord, traceWords } from './readWords';
 import { SegmentBeam } from './SegmentBeam';
 import {
@@ -12,7 +14,7 @@ import {
   sumWeights,
 } from './SegmentHypothesis';
 import { CHARACTER_GAP } from './segmentKinds';
-import { predictVariance, type Timing } from './timing';
+import { predictVariance } from './timing';
 import { estimateWpm } from './timingPriors';
 
 /** A word is committed as soon as its alternatives have at most this probability. */
@@ -26,21 +28,24 @@ const DEADLINE_CHARACTER_GAPS = 2.6;
 const TRUNCATION_PROBABILITY = 0.01;
 /** Lighter hypotheses, relative to the best, affect no provisional text or deadline. */
 const MIN_SIGNIFICANT_WEIGHT = 0.02;
+/** One mark alone may be a dit or a dah. */
 const MIN_SPEED_SEGMENTS = 3;
 /** Flattens the probabilities of a word's readings, which pruning makes too sharp. */
 const READING_EXPONENT = 0.5;
 
 /** Reads words from key evidence, and commits each one when the beam agrees on it. */
 export class WordSearch {
-  private committedTiming: Timing | undefined;
+  private lastWord: SearchWord | undefined;
+  private provisionalWords: SearchWord[] = [];
+  /** The lowest confidence in the last copy of each recent word. */
+  private readonly confidences = new Map<string, number>();
   private beam: SegmentBeam;
 
-  /** `committedLanguage` is the language model after the words committed so far. */
   constructor(
     private startFrame: number,
-    private committedLanguage = new LanguageState(),
+    private readonly initialLanguage = new LanguageState(),
   ) {
-    this.beam = new SegmentBeam(startFrame, committedLanguage);
+    this.beam = new SegmentBeam(startFrame, initialLanguage);
   }
 
   setBeamWidth(width: number): void {
@@ -61,8 +66,15 @@ export class WordSearch {
   }
 
   getProvisionalWords(): SearchWord[] {
-    const hypotheses = this.listSignificantHypotheses();
-    return traceWords(this.beam.best).map((path) => readWord(path, hypotheses));
+    const earlierWords = this.provisionalWords;
+    this.provisionalWords = traceWords(this.beam.best).map((path) => {
+      const lastMark = path.segments[path.segments.length - 1];
+      return (
+        earlierWords.find((word) => word.lastMark === lastMark) ??
+        readWord(path, this.listSignificantHypotheses(), this.confidences)
+      );
+    });
+    return this.provisionalWords;
   }
 
   /** Returns the end of the best reading's last mark. */
@@ -91,30 +103,25 @@ export class WordSearch {
       }
     }
     beam.best = findBest(beam.hypotheses);
-    const words = traceWords(beam.best).map((path) => {
-      this.committedLanguage = path.finalMarks
-        .reduce(
-          (language, { label }) => language.appendSymbol(label.code.symbol),
-          this.committedLanguage,
-        )
-        .endWord();
-      return readWord(path, beam.hypotheses);
-    });
-    this.committedTiming = beam.best.lastSegment.timing;
-    this.restart(beam.frame);
+    const words = traceWords(beam.best).map((path) =>
+      readWord(path, beam.hypotheses, this.confidences),
+    );
+    words.forEach((word) => this.rememberWord(word));
+    this.restart(beam.frame, this.lastWord);
     return words;
   }
 
-  /** Drops what is not committed and goes on at `frame`, expecting the same speed. */
-  restart(frame: number): void {
+  /** Goes on at `frame` from a pause after `lastWord`, and drops all later text. */
+  restart(frame: number, lastWord: SearchWord | undefined): void {
     const { width } = this.beam;
-    this.beam = new SegmentBeam(
-      frame,
-      this.committedLanguage,
-      this.committedTiming,
-    );
+    const lastMark = lastWord?.lastMark;
+    const language = lastMark
+      ? getWordGapAfter(lastMark).text.language
+      : this.initialLanguage;
+    this.beam = new SegmentBeam(frame, language, lastMark?.timing);
     this.beam.width = width;
     this.startFrame = frame;
+    this.lastWord = lastWord;
   }
 
   private commitWord(): SearchWord | null {
@@ -131,16 +138,25 @@ export class WordSearch {
       return null;
     }
 
-    const word = readWord(traceWords(best)[0], hypotheses);
+    const word = readWord(traceWords(best)[0], hypotheses, this.confidences);
     beam.hypotheses = agreeing;
-    this.committedLanguage = candidate.language.endWord();
-    this.committedLanguage.setLastWordReadings(listReadings(hypotheses));
-    this.committedTiming = word.segments[word.segments.length - 1].timing;
-    word.segments[0].label.text.word.hasCommittedSuccessor = true;
+    candidate.language.endWord().setLastWordReadings(listReadings(hypotheses));
+    this.rememberWord(word);
+    word.segments[0].text.word.hasCommittedSuccessor = true;
     // Cutting the links to the past keeps memory flat.
     candidate.previous = null;
     word.segments[0].previous = null;
     return word;
+  }
+
+  private rememberWord(word: SearchWord): void {
+    this.lastWord = word;
+    setMostRecent(
+      this.confidences,
+      word.spelling,
+      word.minConfidence,
+      RECENT_WORD_COUNT,
+    );
   }
 
   private isPastDeadline(): boolean {
@@ -148,10 +164,10 @@ export class WordSearch {
     let laterCharacterCount = 0;
     for (
       let segment: Segment | null = best.lastSegment;
-      segment?.label.text.word.previous;
+      segment?.text.word.previous;
       segment = segment.previous
     ) {
-      if (segment.label.kind >= CHARACTER_GAP) laterCharacterCount++;
+      if (segment.kind >= CHARACTER_GAP) laterCharacterCount++;
     }
     if (laterCharacterCount >= DEADLINE_CHARACTERS) return true;
 

@@ -36,17 +36,21 @@ interface TextNode {
   errorSignProbability: number;
 }
 
-/**
- * A mark or gap at one position in one text. Labels form a tree that grows as
- * the search visits it, so each transition's probability is computed once.
- */
-export interface Label {
+/** A mark or gap at one position in one text. */
+export interface TextPosition {
   readonly kind: SegmentKind;
-  readonly isMark: boolean;
   readonly text: TextNode;
   readonly code: CodeNode;
-  /** Probability of this label, given the one before it. */
+  /** Probability of this position, given the one before it. */
   readonly probability: number;
+}
+
+/**
+ * Labels form a tree that grows as the search visits it, so each position's
+ * probability is computed once.
+ */
+export interface Label extends TextPosition {
+  readonly isMark: boolean;
   successors: Label[] | null;
 }
 
@@ -91,11 +95,9 @@ export function getSuccessors(label: Label): Label[] {
     : listMarks(label));
 }
 
-/** Probability that the character and the word end with `mark`. */
-export function getWordEndProbability(mark: Label): number {
-  return (
-    getSuccessors(mark).find(({ kind }) => kind === WORD_GAP)?.probability ?? 0
-  );
+/** Returns the label that ends the character and the word after `mark`. */
+export function getWordGapAfter(mark: TextPosition): Label {
+  return listGaps(mark)[WORD_GAP - ELEMENT_GAP];
 }
 
 /** Probability that the next symbol's pattern starts with that of `code`. */
@@ -137,7 +139,7 @@ function listMarks({ kind, text, code }: Label): Label[] {
   return marks;
 }
 
-function listGaps({ text, code }: Label): Label[] {
+function listGaps({ text, code }: TextPosition): Label[] {
   const language = text.language.appendSymbol(code.symbol);
   const endsCharacter =
     code.pattern.length < MAX_ELEMENT_COUNT

@@ -4,15 +4,23 @@ import type { DecodedCharacter } from '@/core/decoder/types';
 import { UNKNOWN_SYMBOL } from '@/core/morse/alphabet';
 
 import { estimateConfidences } from './confidence';
-import type { Segment, SegmentHypothesis } from './SegmentHypothesis';
+import { measureCharacters } from './measureCharacters';
+import {
+  findBest,
+  type Segment,
+  type SegmentHypothesis,
+} from './SegmentHypothesis';
 import { DAH, ELEMENT_GAP, WORD_GAP } from './segmentKinds';
 import { estimateWpm } from './timingPriors';
 
 /** A word as the search read it. */
 export interface SearchWord {
   characters: DecodedCharacter[];
+  spelling: string;
+  minConfidence: number;
   /** The gap before the word, then its marks and gaps up to the last mark. */
   segments: Segment[];
+  lastMark: Segment;
   marks: FrameRange[];
   startFrame: number;
   endFrame: number;
@@ -28,14 +36,31 @@ export interface WordPath {
   finalMarks: Segment[];
 }
 
-/** The confidences come from the agreement of `hypotheses` with `path`. */
+/** One mark at an unknown speed may be a dit or a dah, whatever the prior prefers. */
+const LONE_MARK_CONFIDENCE = 0.35;
+
+/**
+ * The confidences come from the agreement of `hypotheses` with `path`.
+ * `earlierConfidences` has the lowest confidence in the last copy of each word.
+ */
 export function readWord(
   path: WordPath,
   hypotheses: readonly SegmentHypothesis[],
+  earlierConfidences: ReadonlyMap<string, number>,
 ): SearchWord {
   const { segments, finalMarks } = path;
-  const { endEdge, timing } = segments[segments.length - 1];
-  const confidences = estimateConfidences(path, hypotheses);
+  const lastMark = segments[segments.length - 1];
+  const { endEdge, timing } = lastMark;
+  const spelling = finalMarks.map(({ code }) => SYMBOLS[code.symbol]).join('');
+  const isLoneMark =
+    timing.segmentCount === 1 && findBest(hypotheses).lastSegment === lastMark;
+  const confidences = isLoneMark
+    ? [LONE_MARK_CONFIDENCE]
+    : estimateConfidences(
+        spelling,
+        measureCharacters(path, hypotheses),
+        earlierConfidences.get(spelling),
+      );
   const marks: FrameRange[] = [];
   for (let index = 1; index < segments.length; index += 2) {
     marks.push([
@@ -44,14 +69,17 @@ export function readWord(
     ]);
   }
   return {
-    characters: finalMarks.map(({ label: { code } }, index) => {
+    characters: finalMarks.map(({ code }, index) => {
       const symbol = SYMBOLS[code.symbol];
       const confidence = confidences[index];
       return symbol === UNKNOWN_SYMBOL
         ? { symbol, confidence, pattern: code.pattern }
         : { symbol, confidence };
     }),
+    spelling,
+    minConfidence: Math.min(...confidences),
     segments,
+    lastMark,
     marks,
     startFrame: marks[0][0],
     endFrame: endEdge.frame,
@@ -67,21 +95,21 @@ export function traceWords(hypothesis: SegmentHypothesis): WordPath[] {
   let nextKind = hypothesis.label.kind;
   for (
     let segment: Segment | null = hypothesis.lastSegment;
-    segment && !segment.label.text.word.hasCommittedSuccessor;
+    segment && !segment.text.word.hasCommittedSuccessor;
     segment = segment.previous
   ) {
-    if (segment.label.kind <= DAH && nextKind !== ELEMENT_GAP) {
+    if (segment.kind <= DAH && nextKind !== ELEMENT_GAP) {
       path ??= { segments: [], finalMarks: [] };
       path.finalMarks.push(segment);
     }
     path?.segments.push(segment);
-    if (path && segment.label.kind === WORD_GAP) {
+    if (path && segment.kind === WORD_GAP) {
       path.segments.reverse();
       path.finalMarks.reverse();
       paths.push(path);
       path = null;
     }
-    nextKind = segment.label.kind;
+    nextKind = segment.kind;
   }
   return paths.reverse();
 }

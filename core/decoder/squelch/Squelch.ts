@@ -14,7 +14,7 @@ export interface PassedWord extends SearchWord {
 interface ScoredWord {
   word: PassedWord;
   scores: KeyingScores;
-  /** Most nats of evidence that carry over from the word before, and back to it. */
+  /** Share of MAX_COUPLINGS that holds between this word and the one before. */
   coupling: number;
   /** The evidence of this word and of those before it. */
   totals: KeyingScores;
@@ -23,14 +23,14 @@ interface ScoredWord {
 
 /** Evidence that Morse needs against each other source. */
 const THRESHOLDS: KeyingScores = {
-  random: 4,
+  random: 8,
   irregular: 4,
   clocked: 5,
   regular: 5,
 };
 /** The same for a few marks in long silence: data and beacons would have gone on. */
 const ISOLATED_THRESHOLDS: KeyingScores = {
-  random: 0,
+  random: 2,
   irregular: -1,
   clocked: -6,
   regular: -7,
@@ -43,16 +43,19 @@ const NO_EVIDENCE: KeyingScores = {
 };
 const MODELS = Object.keys(NO_EVIDENCE) as (keyof KeyingScores)[];
 
-/** The gap before a word is left out of its scores; this is a word gap's usual share. */
-const WORD_GAP_SCORE = 2;
 /** A word that static has damaged still passes between two good ones. */
 const MIN_WORD_SCORE = -11;
-/** The coupling of adjacent words of one station... */
-const MAX_COUPLING = 12;
+/** Most nats of evidence that carry over between adjacent words. The coupling... */
+const MAX_COUPLINGS: KeyingScores = {
+  random: 14,
+  irregular: 22,
+  clocked: 22,
+  regular: 22,
+};
 /** ...is halved by a pause this long... */
 const COUPLING_HALF_FRAMES = 500;
-/** ...and falls by this many nats per dB of a change of level beyond fading's. */
-const COUPLING_LOSS_PER_DB = 1;
+/** ...and falls by this much per dB of a change of level beyond fading's. */
+const COUPLING_LOSS_PER_DB = 0.1;
 const MAX_FADING_DB = 7;
 
 /** Held words are shown after this silence as if isolated, and passed after the second. */
@@ -60,7 +63,12 @@ const ISOLATED_PREVIEW_FRAMES = 120;
 const ISOLATED_FRAMES = 550;
 const MAX_HELD_WORD_COUNT = 12;
 
-const UNMEASURED_TONE: ToneMeasures = { markPower: 1, gapPower: 1, score: 0 };
+const UNMEASURED_TONE: ToneMeasures = {
+  markPower: 1,
+  gapPower: 1,
+  envelopeScore: 0,
+  spectrumScore: 0,
+};
 
 const mapScores = (
   getScore: (model: keyof KeyingScores) => number,
@@ -78,6 +86,7 @@ const mapScores = (
  */
 export class Squelch {
   private heldWords: ScoredWord[] = [];
+  private lastPassedWord: ScoredWord | undefined;
   private lastWord: ScoredWord | undefined;
   /** The same provisional word is previewed in many blocks. */
   private readonly scoredByLastMark = new WeakMap<Segment, ScoredWord>();
@@ -110,6 +119,7 @@ export class Squelch {
       this.heldWords = candidates
         .slice(candidates.indexOf(passed[passed.length - 1]) + 1)
         .slice(-MAX_HELD_WORD_COUNT);
+      this.lastPassedWord = passed[passed.length - 1] ?? this.lastPassedWord;
       return passed;
     });
     if (silentFrames > ISOLATED_FRAMES) {
@@ -125,6 +135,16 @@ export class Squelch {
     silentFrames: number,
   ): PassedWord[] {
     let { lastWord } = this;
+    // Scoring is costly, and the next word of an over in progress seldom fails.
+    if (
+      lastWord &&
+      lastWord === this.lastPassedWord &&
+      words.length > 0 &&
+      isNextWord(lastWord.word, words[0])
+    ) {
+      const { tone } = lastWord.word;
+      return words.map((word) => ({ ...word, tone }));
+    }
     const scoredWords = words.map(
       (word) => (lastWord = this.scoreWord(word, lastWord)),
     );
@@ -134,32 +154,31 @@ export class Squelch {
     ).map(({ word }) => word);
   }
 
-  /** Forgets the held words whose audio is about to be read again, from `frame` on. */
-  rewind(frame: number): void {
-    const earlierWords = this.heldWords.filter(
-      ({ word }) => word.endFrame < frame,
-    );
-    if (earlierWords.length < this.heldWords.length)
-      this.lastWord = earlierWords[earlierWords.length - 1];
-    this.heldWords = earlierWords;
+  /** Forgets the held words from `frame` on, and returns the last word before them. */
+  rewind(frame: number): SearchWord | undefined {
+    this.heldWords = this.heldWords.filter(({ word }) => word.endFrame < frame);
+    this.lastWord =
+      this.heldWords[this.heldWords.length - 1] ?? this.lastPassedWord;
+    return this.lastWord?.word;
   }
 
   private scoreWord(
     word: SearchWord,
     previous: ScoredWord | undefined,
   ): ScoredWord {
-    const lastMark = word.segments[word.segments.length - 1];
+    const { lastMark } = word;
     const known = this.scoredByLastMark.get(lastMark);
     if (known) return { ...known, word: { ...word, tone: known.word.tone } };
 
     const tone =
       this.measureTone(word) ?? previous?.word.tone ?? UNMEASURED_TONE;
     const { scores, history } = scoreKeying(word, previous?.history ?? []);
-    scores.random += tone.score + WORD_GAP_SCORE;
-    scores.irregular += tone.score;
-    // Machines key pure tones too, so against them only an impure one counts.
-    scores.clocked += Math.min(tone.score, 0);
-
+    // Noise and data are pure tones too, so against them only an impure one counts.
+    const impurity = Math.min(tone.spectrumScore, 0);
+    scores.random +=
+      tone.envelopeScore + impurity + scoreWordGap(previous?.word, word);
+    scores.irregular += tone.envelopeScore + tone.spectrumScore;
+    scores.clocked += impurity;
     for (const model of MODELS)
       scores[model] = Math.max(scores[model], MIN_WORD_SCORE);
 
@@ -178,14 +197,33 @@ export class Squelch {
   }
 }
 
+/** Only a gap of the expected length is evidence of Morse: a pause is not. */
+function scoreWordGap(
+  earlier: SearchWord | undefined,
+  later: SearchWord,
+): number {
+  return earlier && isNextWord(earlier, later)
+    ? later.segments[0].logEvidence - earlier.lastMark.logEvidence
+    : 0;
+}
+
+/** True if the timing estimate took the gap between the words for a word gap. */
+function isNextWord(earlier: SearchWord, later: SearchWord): boolean {
+  return (
+    later.segments[0].timing.segmentCount ===
+    earlier.lastMark.timing.segmentCount + 1
+  );
+}
+
 function addEvidence(
   own: KeyingScores,
   adjacent: KeyingScores,
   coupling: number,
 ): KeyingScores {
-  return mapScores(
-    (model) => own[model] + clamp(adjacent[model], -coupling, coupling),
-  );
+  return mapScores((model) => {
+    const limit = coupling * MAX_COUPLINGS[model];
+    return own[model] + clamp(adjacent[model], -limit, limit);
+  });
 }
 
 function computeCoupling(earlier: PassedWord, later: PassedWord): number {
@@ -198,7 +236,7 @@ function computeCoupling(earlier: PassedWord, later: PassedWord): number {
   );
   return Math.max(
     0,
-    MAX_COUPLING / (1 + pauseFrames / COUPLING_HALF_FRAMES) -
+    1 / (1 + pauseFrames / COUPLING_HALF_FRAMES) -
       COUPLING_LOSS_PER_DB * Math.max(0, changeDb - MAX_FADING_DB),
   );
 }

@@ -26,7 +26,8 @@ const MIN_LOG_VARIANCE = 0.1;
 /** Symbol lengths that are tried, in Morse units. */
 const MIN_CLOCK_UNITS = 0.35;
 const MAX_CLOCK_UNITS = 1.3;
-const CLOCK_STEP_RATIO = 1.03;
+const CLOCK_STEP_RATIO = 1.04;
+const CLOCK_FIT_INTERVALS = 32;
 /** Share of durations that are off the clock. */
 const OFF_CLOCK_PROBABILITY = 0.05;
 const HALF_SYMBOL_PROBABILITY = 0.2;
@@ -127,7 +128,10 @@ export function scoreClockedKeying(
   word: readonly KeyedInterval[],
   unitFrames: number,
 ): number {
-  const clock = findClock([...history, ...word], unitFrames);
+  const clock = findClock(
+    [...history, ...word].slice(-CLOCK_FIT_INTERVALS),
+    unitFrames,
+  );
   return Math.max(
     scoreClock(history, word, clock, 1),
     scoreClock(history, word, clock, 2),

@@ -11,8 +11,10 @@ import { clamp } from '@/core/dsp/statistics';
 export interface ToneMeasures {
   markPower: number;
   gapPower: number;
-  /** Log-likelihood ratio, in nats, of a keyed tone against any other sound. */
-  score: number;
+  /** Log-likelihood ratios, in nats, of a keyed tone: positive for rectangular marks... */
+  envelopeScore: number;
+  /** ...and for no other sound that moves with them. */
+  spectrumScore: number;
 }
 
 /** Older marks may have left the history. */
@@ -76,8 +78,8 @@ export function measureTone(
     markPower,
     gapPower,
     // FSK and harmonics have rectangular envelopes too.
-    score:
-      spectrumScore + (spectrumScore < 0 ? 0 : envelopeScore) - noisePenalty,
+    envelopeScore: (spectrumScore < 0 ? 0 : envelopeScore) - noisePenalty,
+    spectrumScore,
   };
 }
 

@@ -1,4 +1,4 @@
-import { getWordEndProbability } from '@/core/decoder/search/labels';
+import { getWordGapAfter } from '@/core/decoder/search/labels';
 import type { SearchWord } from '@/core/decoder/search/readWords';
 import { WORD_GAP } from '@/core/decoder/search/segmentKinds';
 import { estimateUnitFrames } from '@/core/decoder/search/timingPriors';
@@ -29,25 +29,24 @@ const MIN_CHARACTER_NATS = 1.5;
 
 /** Compares the probability of a word's keying as Morse with that under other models. */
 export function scoreKeying(
-  { segments, characters }: SearchWord,
+  { segments, lastMark, characters }: SearchWord,
   history: readonly KeyedInterval[],
 ): { scores: KeyingScores; history: KeyedInterval[] } {
   const intervals: KeyedInterval[] = [];
-  const lastMark = segments[segments.length - 1];
-  let logText = Math.log(getWordEndProbability(lastMark.label));
+  let logText = Math.log(getWordGapAfter(lastMark).probability);
   let logDurations = 0;
   for (let index = 1; index < segments.length; index++) {
-    const { label, endEdge, density } = segments[index];
+    const { kind, probability, endEdge, density } = segments[index];
     const startEdge = segments[index - 1].endEdge;
     intervals.push({
-      kind: label.kind,
+      kind,
       frameCount: Math.max(
         endEdge.frame - startEdge.frame,
         MIN_INTERVAL_FRAMES,
       ),
       variance: endEdge.variance + startEdge.variance,
     });
-    logText += Math.log(label.probability);
+    logText += Math.log(probability);
     logDurations += Math.log(density);
   }
   intervals.push({ kind: WORD_GAP, frameCount: 0, variance: 0 });
