@@ -6,7 +6,6 @@ import {
 } from '@/core/dsp/sampleRate';
 import { ROW_DURATION_MS } from '@/core/waterfall/waterfall';
 
-import { buildTranscript } from './buildTranscript';
 import { areWordsDrawnAlike } from './confidence';
 import {
   DIAGNOSIS_INTERVAL_MS,
@@ -20,9 +19,8 @@ import type {
   PipelineEvent,
 } from './pipeline/types';
 import { WordDecoder } from './pipeline/WordDecoder';
-import { SignalAverage } from './SignalAverage';
 import { createSentWords } from './text';
-import type { DetectedCall, SentText, TranscriptWord } from './types';
+import type { SentText, TranscriptWord } from './types';
 
 /** Covers the latency of output and input, and the echo of a room. */
 const MUTE_HOLD_MS = 300;
@@ -48,50 +46,6 @@ export class TranscriptPipeline {
   /** Counted in samples, because timers stop while an Android screen is locked. */
   private remainingMutedCount = 0;
   private transmissionStartMs = 0;
-
-  // DEPRECATED-START
-  private readonly deprecatedWords: TranscriptWord[] = [];
-  constructor(_ownCall?: string) {}
-  /** @deprecated Use `execute`. */
-  process(samples: Float32Array, sampleRateHz: number): TranscriptUpdate {
-    return this.collectUpdate({ type: 'process', samples, sampleRateHz });
-  }
-  /** @deprecated Use `execute`. */
-  flush(): TranscriptUpdate {
-    const update = this.collectUpdate({ type: 'end' });
-    return {
-      ...update,
-      calls: [...buildTranscript(this.deprecatedWords).calls],
-    };
-  }
-  /** @deprecated Use SignalAverage. */
-  getSummary() {
-    const average = new SignalAverage();
-    this.deprecatedWords.forEach((word) => average.addWord(word));
-    return average.getReading();
-  }
-  private collectUpdate(command: PipelineCommand): TranscriptUpdate {
-    const update: TranscriptUpdate = {
-      audio: new Float32Array(0),
-      words: [],
-      calls: [],
-    };
-    for (const event of this.execute(command)) {
-      if (event.type === 'audio') update.audio = event.samples;
-      if (event.type === 'decoderError') throw event.error;
-      if (event.type === 'words') {
-        this.deprecatedWords.push(...event.words);
-        update.words.push(
-          ...event.words.map(
-            (word) =>
-              ({ ...word, startMs: word.atMs }) as TranscriptUpdate['words'][0],
-          ),
-        );
-      }
-    }
-    return update;
-  }
-  // DEPRECATED-END
 
   /** Returns the events that `command` causes, in order. Never throws. */
   execute(command: PipelineCommand): PipelineEvent[] {
@@ -229,12 +183,3 @@ export class TranscriptPipeline {
     }
   }
 }
-
-// DEPRECATED-START
-/** @deprecated Use PipelineEvent. */
-export interface TranscriptUpdate {
-  audio: Float32Array;
-  words: (TranscriptWord & import('@/core/decoder/types').DecodedWord)[];
-  calls: DetectedCall[];
-}
-// DEPRECATED-END
