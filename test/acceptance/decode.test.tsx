@@ -141,7 +141,7 @@ describe('rendering', () => {
       (text, index) => ({
         text,
         wpm: 30,
-        toneHz: 600 + 150 * index,
+        toneHz: 600 + 150 * (index % 2),
       }),
     );
     const { samples, sampleRateHz } = simulateContact({ overs, tailMs: 0 });
