@@ -13,11 +13,14 @@ const COLUMN_LENGTH = convertMsToSamples(20);
 
 const FFT_LENGTH = 512;
 const BIN_WIDTH_HZ = SAMPLE_RATE_HZ / FFT_LENGTH;
-/** 40 ms is a compromise between sharp dits and narrow traces. */
-const WINDOW_LENGTH = 320;
-const WINDOW = new Float64Array(WINDOW_LENGTH).map((_, index) =>
-  evaluateHann((2 * index) / WINDOW_LENGTH - 1),
+/** 36 ms keeps dits sharp, and 64 ms separates stations that are 45 Hz apart. */
+const [SHORT_WINDOW, LONG_WINDOW] = [288, FFT_LENGTH].map((length) =>
+  new Float64Array(FFT_LENGTH).map((_, index) =>
+    evaluateHann((2 * index - FFT_LENGTH) / length),
+  ),
 );
+/** A range is this narrow only to show stations that are close together. */
+const MAX_ZOOMED_SPAN_HZ = 800;
 
 /** Columns, spread over the recording, from which its levels are measured. */
 const SURVEY_COLUMN_COUNT = 64;
@@ -51,7 +54,7 @@ export function measureLevelRange(
   const intervalMs = audio.durationMs / SURVEY_COLUMN_COUNT;
   const levelsDb = Array.from({ length: SURVEY_COLUMN_COUNT }, (_, index) => [
     ...measureColumn(
-      audio.readSamples(convertMsToSamples(index * intervalMs), WINDOW_LENGTH),
+      audio.readSamples(convertMsToSamples(index * intervalMs), FFT_LENGTH),
       toneRange,
     ),
   ]).flat();
@@ -71,10 +74,10 @@ export function computeTile(
   { minDb, maxDb }: LevelRange,
 ): SpectrogramTile {
   // Each window is centred on its column.
-  const start = tileIndex * TILE_LENGTH + (COLUMN_LENGTH - WINDOW_LENGTH) / 2;
+  const start = tileIndex * TILE_LENGTH + (COLUMN_LENGTH - FFT_LENGTH) / 2;
   const samples = audio.readSamples(
     Math.max(0, start),
-    TILE_LENGTH + WINDOW_LENGTH,
+    TILE_LENGTH + FFT_LENGTH,
   );
   const columns = Array.from(
     { length: TILE_LENGTH / COLUMN_LENGTH },
@@ -100,9 +103,11 @@ function measureColumn(
 ): Float32Array {
   const spectrum = createComplexArray(FFT_LENGTH);
   const { real, imaginary } = spectrum;
-  const length = Math.min(samples.length, WINDOW_LENGTH);
+  const weights =
+    maxHz - minHz <= MAX_ZOOMED_SPAN_HZ ? LONG_WINDOW : SHORT_WINDOW;
+  const length = Math.min(samples.length, FFT_LENGTH);
   for (let index = 0; index < length; index++) {
-    real[index] = samples[index] * WINDOW[index];
+    real[index] = samples[index] * weights[index];
   }
   applyFft(spectrum);
 

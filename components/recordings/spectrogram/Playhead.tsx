@@ -40,6 +40,7 @@ export function Playhead({ playback }: { playback: PlaybackStore }) {
 const styles = StyleSheet.create({
   playhead: {
     position: 'absolute',
+    left: -1,
     width: 2,
     height: '100%',
     backgroundColor: colors.gold,

@@ -7,15 +7,18 @@ import { colors, spacing } from '@/theme/tokens';
 
 const AXIS_WIDTH = 40;
 const LINE_HEIGHT = 14;
+const UNIT_LABEL = { text: 'Hz', top: spacing.xs };
 
 export function ToneAxis({ scale }: { scale: PlotScale }) {
-  const labels = getAxisTones(scale.toneRange).map((toneHz) => ({
-    text: String(toneHz),
-    top: convertToneToY(scale, toneHz) - LINE_HEIGHT / 2,
-  }));
+  const labels = getAxisTones(scale.toneRange)
+    .map((toneHz) => ({
+      text: String(toneHz),
+      top: convertToneToY(scale, toneHz) - LINE_HEIGHT / 2,
+    }))
+    .filter(({ top }) => top >= UNIT_LABEL.top + LINE_HEIGHT);
   return (
     <View style={styles.axis}>
-      {[{ text: 'Hz', top: spacing.xs }, ...labels].map(({ text, top }) => (
+      {[UNIT_LABEL, ...labels].map(({ text, top }) => (
         <AppText
           key={text}
           variant="footnote"

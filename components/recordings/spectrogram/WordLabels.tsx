@@ -19,7 +19,7 @@ const LABEL_PADDING = 2;
 /** Of a Latin glyph at the label's size, rounded up. */
 const CHARACTER_WIDTH = 8;
 /** From the middle of a trace to the label above it. */
-const TRACE_CLEARANCE = 5;
+const TRACE_CLEARANCE = 6;
 
 interface WordLabelsProps {
   /** The words of the transcript on the screen. They have priority. */
