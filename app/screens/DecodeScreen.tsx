@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CaptureFaultBanner } from '@/components/decode/CaptureFaultBanner';
 import { DecodeControls } from '@/components/decode/DecodeControls';
@@ -15,6 +15,7 @@ import { Screen } from '@/components/Screen';
 import { TransmissionBar } from '@/components/send/TransmissionBar';
 import { WordPressContext } from '@/components/transcript/WordPressContext';
 import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useRunningActivation } from '@/hooks/logbook/useRunningActivation';
 import { useFieldEditor } from '@/hooks/operating/useFieldEditor';
 import { useOperating } from '@/hooks/operating/useOperating';
 import { useOperatingLayout } from '@/hooks/operating/useOperatingLayout';
@@ -25,19 +26,25 @@ const HEADER_LINKS = [
   { route: 'Settings', icon: 'settings-outline' },
 ] as const;
 
+/** A narrower header has no room for both the title and the activation's count. */
+const MIN_WIDTH_WITH_COUNT = 360;
+
 export function DecodeScreen() {
   const navigation = useNavigation();
   const fault = useDecoder((state) => state.fault);
   const isOperating = useOperating((state) => state.isOpen);
+  const hasCount = useRunningActivation() !== null && isOperating;
+  const { width, fontScale } = useWindowDimensions();
   const editor = useFieldEditor();
   const { layout, handleLayout } = useOperatingLayout(editor.edit !== null);
 
   return (
     <Screen
       title="Decode"
+      isTitleHidden={hasCount && width / fontScale < MIN_WIDTH_WITH_COUNT}
       actions={
         <>
-          {isOperating && <ActivationCount />}
+          {hasCount && <ActivationCount />}
           <OpenFileIconButton />
           {HEADER_LINKS.map(({ route, icon }) => (
             <HeaderButton
@@ -58,7 +65,10 @@ export function DecodeScreen() {
         <ImportProgressCard />
         {fault && <CaptureFaultBanner fault={fault} />}
         {!fault && (!isOperating || layout.hasSignalLine) && (
-          <SignalPanel isCollapsed={isOperating && !layout.hasWaterfall} />
+          <SignalPanel
+            isShort={isOperating}
+            isCollapsed={isOperating && !layout.hasWaterfall}
+          />
         )}
         <WordPressContext value={editor.takeWord}>
           <TranscriptCard />

@@ -1,13 +1,12 @@
-import { MS_PER_MINUTE } from '@/constants/limits';
 import { splitCallsign } from '@/core/callsign/splitCallsign';
 
 import { attributeOvers } from './conversation/attributeOvers';
+import { selectNearbyOvers } from './conversation/selectNearbyOvers';
 import { draftFromStatements, type ContactDraft } from './draftContact';
 import { OWN_STATION, type ConversationOver, type Statement } from './types';
 
 /** Holds a pile-up and its answer, also while a crowded band is decoded. */
 const RECENT_OVER_COUNT = 40;
-const MAX_CONTACT_DURATION_MS = 60 * MS_PER_MINUTE;
 
 interface LiveSource {
   overs: readonly ConversationOver[];
@@ -44,12 +43,12 @@ export class LiveConversation {
     this.droppedOvers = [...contactOvers].filter(
       (over) => over.atMs < firstAtMs || this.droppedOvers.includes(over),
     );
+    const relevantOvers = isSameContact
+      ? [...contactOvers]
+      : selectNearbyOvers(source.overs, this.listHomeCalls());
     // An over that gains a word is replaced, but keeps its start.
-    const contactStarts = new Set([...contactOvers].map(({ atMs }) => atMs));
-    const startIndex = Math.min(
-      source.overs.length - RECENT_OVER_COUNT,
-      isSameContact ? Infinity : this.findContactStart(),
-    );
+    const contactStarts = new Set(relevantOvers.map(({ atMs }) => atMs));
+    const startIndex = source.overs.length - RECENT_OVER_COUNT;
     this.overs = this.droppedOvers.concat(
       source.overs.filter(
         ({ atMs }, index) => index >= startIndex || contactStarts.has(atMs),
@@ -98,17 +97,5 @@ export class LiveConversation {
     return this.statements.filter(({ sender, addressee }) =>
       homeCalls.includes((sender === OWN_STATION ? addressee : sender) ?? ''),
     );
-  }
-
-  /** Returns an index before the station's first mention in the last hour. */
-  private findContactStart(): number {
-    const { overs } = this.source;
-    const homeCalls = this.listHomeCalls();
-    const earliestMs = (overs.at(-1)?.atMs ?? 0) - MAX_CONTACT_DURATION_MS;
-    const index = overs.findIndex(
-      ({ atMs, text }) =>
-        atMs >= earliestMs && homeCalls.some((call) => text.includes(call)),
-    );
-    return index < 0 ? Infinity : index - RECENT_OVER_COUNT;
   }
 }

@@ -76,6 +76,18 @@ describe('the received report is 449', () => {
       'in thanks for answering a CQ',
       `${ANSWERED_CQ}\nTNX FER ANSWERING CQ UR 449`,
     ],
+    [
+      'when the next contact is joined to its end',
+      `${ANSWERED_CQ}\nW9XYZ 449\n> 579\n73 TU N4DEF DEF? UR 339`,
+    ],
+    [
+      'after a CQ that a pause splits',
+      'TU DE G3XYZ CQ POTA\nK1ABC K\n> W9XYZ\nW9XYZ 449',
+    ],
+    [
+      'from a caller that was not copied',
+      '> CQ\n@1500 GM TNX\n> K1ABC 599\n@1500 UR 339\nR 449',
+    ],
     ['with our call miscopied', `${ANSWERED_CQ}\nW9XYS DE K1ABC UR RST 449`],
     ['with a character of our call lost', `${ANSWERED_CQ}\nW9XZ UR 449 BK`],
     ['with an uncertain own call', `${ANSWERED_CQ}\nW9*YZ DE K1ABC UR 449`],

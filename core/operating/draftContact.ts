@@ -3,6 +3,7 @@ import { splitCallsign } from '@/core/callsign/splitCallsign';
 
 import { attributeOvers } from './conversation/attributeOvers';
 import { findLatestContact } from './conversation/findLatestContact';
+import { selectNearbyOvers } from './conversation/selectNearbyOvers';
 import { readExchange } from './exchange/readExchange';
 import { getHomeStates } from './exchange/states';
 import type { Exchange } from './exchange/types';
@@ -32,7 +33,12 @@ export function draftContact(
   callsign: string,
   ownCall?: string | null,
 ): ContactDraft {
-  return draftFromStatements(attributeOvers(overs, ownCall ?? ''), [callsign]);
+  const { homeCall } = splitCallsign(normalizeCallsign(callsign));
+  const statements = attributeOvers(
+    selectNearbyOvers(overs, [homeCall]),
+    ownCall ?? '',
+  );
+  return draftFromStatements(statements, [callsign]);
 }
 
 /** `callsigns` are the station's call and any miscopy that the user corrected. */

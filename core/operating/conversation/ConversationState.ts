@@ -7,7 +7,7 @@ export interface ConversationState {
   roster: StationRoster;
   /** Our latest statement. Its addressee is our partner. */
   lastSent: Statement | null;
-  /** The tone that we last heard before `lastSent`. */
+  /** The tone near ours that we last heard before `lastSent`. */
   answeredToneHz: number | null;
   /** The statements since `lastSent`. */
   received: Statement[];

@@ -11,7 +11,10 @@ import { attributeReceived } from './attributeReceived';
 import { attributeSent } from './attributeSent';
 import type { ConversationState } from './ConversationState';
 import { parseOver, type ParsedStatement } from './parseOver';
-import { StationRoster } from './StationRoster';
+import { isOnTone, StationRoster } from './StationRoster';
+
+/** A station that we answer is at most this far from our tone. */
+const MAX_CALLER_OFFSET_HZ = 300;
 
 /** A live transcript replaces only the over that gains a word. */
 const parsedOvers = new WeakMap<ConversationOver, ParsedStatement[]>();
@@ -39,7 +42,7 @@ export function attributeOvers(
     const parts = parsedOvers.get(over) ?? parseOver(over.text);
     parsedOvers.set(over, parts);
     return parts.map((parsed) =>
-      addStatement(state, over, reparseRepeatedSerial(state, parsed)),
+      addStatement(state, over, reparseInContext(state, over, parsed)),
     );
   });
   for (const statement of statements) {
@@ -49,17 +52,30 @@ export function attributeOvers(
   return statements;
 }
 
-/** After `NR?`, A2AA is the number 1211 and not a call from Botswana. */
-function reparseRepeatedSerial(
+/** Corrects two readings that only the previous statement shows to be wrong. */
+function reparseInContext(
   { lastSent, received, roster }: ConversationState,
+  { toneHz }: ConversationOver,
   parsed: ParsedStatement,
 ): ParsedStatement {
+  const previous = received.at(-1);
+  // A pause has separated a CQ from its call sign.
+  if (
+    parsed.kind === 'call' &&
+    previous?.signature === null &&
+    /^CQ( [A-Z]{2,})*$/.test(previous.text) &&
+    isOnTone(previous.over, toneHz)
+  ) {
+    const signatures = [...parsed.leadingCalls, ...parsed.signatures];
+    return { ...parsed, kind: 'cq', signatures };
+  }
+  // After `NR?`, A2AA is the number 1211 and not a call from Botswana.
   const isSerial =
     lastSent?.addressee &&
     parsed.text
       .split(' ')
       .every((word) => parseSerial(word) && !roster.getEntry(word)) &&
-    isRepeatRequest((received.at(-1) ?? lastSent).text);
+    isRepeatRequest((previous ?? lastSent).text);
   return isSerial
     ? { ...parsed, kind: 'message', leadingCalls: [], fragment: null }
     : parsed;
@@ -80,8 +96,10 @@ function addStatement(
   const statement = { over, text: parsed.text, kind: parsed.kind, ...parties };
   if (isOurs) {
     state.lastSent = statement;
-    state.answeredToneHz =
-      state.received.pop()?.over.toneHz ?? state.answeredToneHz;
+    const answered = state.received.findLast((received) =>
+      isOnTone(received.over, over.toneHz, MAX_CALLER_OFFSET_HZ),
+    );
+    state.answeredToneHz = answered?.over.toneHz ?? state.answeredToneHz;
     state.received = [];
   } else {
     state.received.push(statement);

@@ -53,25 +53,27 @@ export function attributeReceived(
     entry.isRunning ||=
       kind === 'cq' ||
       (hasFinished && signature !== null && addressee === null);
-    if (entry.isRunning && addressee === OWN_STATION) {
+    if (addressee === OWN_STATION) {
       claimOurCall(state, entry, parsed);
     }
   }
   return parties;
 }
 
-/** A station that had called CQ either answers our call, or now answers our CQ. */
+/** A station that addresses us answers our unaddressed call, or else our CQ. */
 function claimOurCall(
-  state: ConversationState,
+  { lastSent, isRunning, received }: ConversationState,
   entry: RosterEntry,
   { kind }: ParsedStatement,
 ): void {
-  const { lastSent } = state;
-  if (lastSent?.kind === 'call' && !getPartner(state)?.hasAnsweredUs) {
-    if (!lastSent.text.includes(lastSent.addressee ?? OWN_STATION)) {
-      lastSent.addressee = entry.homeCall;
-    }
-  } else if (state.isRunning && kind === 'call') {
+  const isUnclaimed =
+    lastSent?.kind === 'call' &&
+    !lastSent.text.includes(lastSent.addressee ?? OWN_STATION) &&
+    received.every(({ addressee }) => addressee !== OWN_STATION);
+  if (isUnclaimed && kind !== 'call') {
+    lastSent.addressee = entry.homeCall;
+    entry.isRunning = true;
+  } else if (isRunning && kind === 'call') {
     entry.isRunning = false;
   }
 }
@@ -123,7 +125,7 @@ function isOnPartnerTone(
   toneHz: number | null,
 ): boolean {
   return partner.toneHz === null
-    ? [answeredToneHz ?? toneHz, lastSent?.over.toneHz ?? null].some(
+    ? [answeredToneHz, lastSent?.over.toneHz ?? answeredToneHz ?? toneHz].some(
         (guessHz) => isOnTone({ toneHz: guessHz }, toneHz, MAX_DRIFT_HZ),
       )
     : isOnTone(partner, toneHz);

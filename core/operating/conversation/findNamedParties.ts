@@ -59,7 +59,7 @@ export function findNamedParties(
   const signature =
     // Of two copies of a signature, the one that is already known is right.
     signatures.find(findEntry) ??
-    signatures[0] ??
+    signatures.at(-1) ??
     leadingCalls.findLast(
       (call) =>
         call !== calledSign && !isOwnCall(call) && isLeadingSignature(call),

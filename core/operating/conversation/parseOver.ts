@@ -1,4 +1,5 @@
 import { classifyToken } from '@/core/callsign/classifyToken';
+import { areSimilarCallsigns } from '@/core/callsign/compareCallsigns';
 import { tokenizeWord } from '@/core/callsign/tokenizeWord';
 import { parseSerial } from '@/core/operating/cutNumbers';
 import { hasReport } from '@/core/operating/exchange/readExchange';
@@ -37,6 +38,7 @@ const MAX_THANKS_TOKEN_COUNT = 4;
 /** The start or the end of a call, with any uncertain character. */
 const FRAGMENT_PATTERN =
   /^([A-Z*]{1,2}\d[A-Z*]*|\d[A-Z]{2,3}|[A-Z]{1,2}\*[A-Z]{2,3})$/;
+const QUESTIONED_FRAGMENT_PATTERN = /^(?=.*[A-Z])\w{2,4}\?$/;
 const NON_FRAGMENT_PATTERN = /^(P2P|S2S|2FER|S\d|[\dTAEN*]+|\w*5NN|\w+[5\d]N)$/;
 
 export function isCall(token = ''): boolean {
@@ -76,17 +78,30 @@ function isStatementStart(
     return !INVITATION_PATTERN.test(words[index]) || index < words.length - 1;
   }
   if (isCqAt(words, index)) {
+    const isSignature = precedingWords.every(
+      (word) => word === 'DE' || isCall(word),
+    );
     return (
-      precedingWords.every((word) => !CQ_PATTERN.test(word) && !isCall(word)) ||
-      hasReport(precedingWords.join(' '))
+      !isSignature && !precedingWords.some((word) => CQ_PATTERN.test(word))
     );
   }
-  if (
-    !/\d/.test(words[index]) ||
-    previousWord === 'DE' ||
-    isCall(previousWord)
-  ) {
+  if (QUESTIONED_FRAGMENT_PATTERN.test(words[index])) {
+    return (
+      !isKeyword(words[index].slice(0, -1)) &&
+      (CLOSING_PATTERN.test(previousWord) || isCall(previousWord))
+    );
+  }
+  if (!/\d/.test(words[index]) || previousWord === 'DE') {
     return false;
+  }
+  if (isCall(previousWord)) {
+    // After a closing signature, a new call is the next station's.
+    return (
+      isCall(words[index]) &&
+      !areSimilarCallsigns(words[index], previousWord) &&
+      words[index + 1] !== 'DE' &&
+      precedingWords.some((word) => CLOSING_PATTERN.test(word))
+    );
   }
   const [call, ...rest] = words.slice(index, index + 3).flatMap(tokenizeWord);
   const nextToken = rest.find((token) => token !== call) ?? '';
@@ -159,7 +174,14 @@ function classifyStatement(tokens: string[], text: string): Statement['kind'] {
   if (isContestCq || tokens.some((_, index) => isCqAt(tokens, index))) {
     return 'cq';
   }
-  if (content.length === 0 && tokens.some(isCall)) {
+  // One stray word is the end of another caller's call.
+  const isStray =
+    content.length === 1 &&
+    /^[A-Z*]{2,3}$/.test(content[0]) &&
+    !isKeyword(content[0]) &&
+    !STATE_CODES.has(content[0]) &&
+    parseSerial(content[0]) === null;
+  if ((content.length === 0 || isStray) && tokens.some(isCall)) {
     return 'call';
   }
   const isThanks =

@@ -105,12 +105,13 @@ function readMention(
   if (isOnlyEcho) {
     return null;
   }
+  const isAfterSignOff = /\b(TU|GL) 73\b|\b73 (TU|GL|EE)\b/.test(lead);
   const evidence = isLabelled ? 'label' : 'position';
   return {
     copies: copies.filter(
       (copy) => isLabelled || USUAL_REPORT_PATTERN.test(copy),
     ),
-    evidence: isEcho ? 'echo' : evidence,
+    evidence: isEcho || isAfterSignOff ? 'echo' : evidence,
     endIndex,
   };
 }

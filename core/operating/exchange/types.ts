@@ -45,7 +45,7 @@ export interface Mention {
   /**
    * - `label`: a word such as RST introduces it.
    * - `position`: it stands where such a value usually does.
-   * - `echo`: it probably confirms the other station's value.
+   * - `echo`: it probably confirms the other station's value, or is a third's.
    */
   evidence: 'label' | 'position' | 'echo';
 }

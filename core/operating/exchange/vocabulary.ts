@@ -12,7 +12,7 @@ const Q_CODE_PATTERN = /^Q[RST][A-Z]$/;
 
 /** A closing word, a separator, a prosign, or the start of another value. */
 const VALUE_END_PATTERN =
-  /^(BK|K|KN|TU|TNX|TKS|THX|7[23]|GL|DE|ES|EE?|QSL|OP|NAME|NR|P2P|S2S|SKCC|[A-Z]*\?|[=+]|[<[].*)$/;
+  /^(BK|K|KN|TU|TNX|TKS|THX|7[23]|GL|DE|ES|EE?|QSL|OP|NAME|NR|P2P|S2S|SKCC|[A-Z]*\?|[=+*]|[<[].*)$/;
 
 export function isKeyword(word: string): boolean {
   return KEYWORDS.has(word) || Q_CODE_PATTERN.test(word);
