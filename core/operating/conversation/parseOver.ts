@@ -2,7 +2,6 @@ import { classifyToken } from '@/core/callsign/classifyToken';
 import { areSimilarCallsigns } from '@/core/callsign/compareCallsigns';
 import { tokenizeWord } from '@/core/callsign/tokenizeWord';
 import { parseSerial } from '@/core/operating/cutNumbers';
-import { hasReport } from '@/core/operating/exchange/readExchange';
 import { STATE_CODES } from '@/core/operating/exchange/states';
 import { isKeyword } from '@/core/operating/exchange/vocabulary';
 import type { Statement } from '@/core/operating/types';
