@@ -42,3 +42,27 @@ test('the DE of one station does not introduce the word of another', () => {
   });
   expect(listCalls(words)).toEqual([]);
 });
+
+describe('a confident copy of a weak signal', () => {
+  const createWeakWords = (text) => createWords({ text, snrDb: 0 });
+
+  test.each([
+    ['is uncertain alone', 'K1ABC', ['K1ABC~']],
+    ['is certain when repeated', 'K1ABC K1ABC', ['K1ABC']],
+    ['is certain within a steady passage', 'CQ DE K1ABC', ['K1ABC']],
+  ])('%s', (_name, text, expectedCalls) => {
+    expect(listCalls(createWeakWords(text))).toEqual(expectedCalls);
+  });
+
+  test('is uncertain after a fade', () => {
+    const words = createWeakWords('CQ DE K1ABC');
+    words[1].snrDb = -8;
+    expect(listCalls(words)).toEqual(['K1ABC~']);
+  });
+
+  test('is uncertain after a gap that could hide a character', () => {
+    const words = createWeakWords('CQ DE K1ABC');
+    words[2].atMs += 600;
+    expect(listCalls(words)).toEqual(['K1ABC~']);
+  });
+});

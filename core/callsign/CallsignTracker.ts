@@ -3,7 +3,7 @@ import type { DetectedCall, TranscriptWord } from '@/core/transcript/types';
 
 import { CallsignDetector, type CallsignMention } from './CallsignDetector';
 import { areSimilarCallsigns } from './compareCallsigns';
-import { computeCopyConfidence, isConfirmedBy } from './copyConfidence';
+import { CERTAIN_WEIGHT, CONTEXT_WORD_COUNT, weighCopy } from './weighCopy';
 
 /** A call that is no longer listed. */
 export interface CallsignRemoval {
@@ -24,11 +24,13 @@ export interface CallsignChanges {
 interface CallRecord {
   call: DetectedCall;
   /** The latest words that contain the call, oldest first. */
-  copies: TranscriptWord[];
+  copies: { word: TranscriptWord; weight: number }[];
 }
 
 interface StationRecord {
   detector: CallsignDetector;
+/** The latest words, oldest first. */
+words: TranscriptWord[];
   /** The latest distinct calls that the station has sent, oldest first. */
   callsigns: string[];
 }
@@ -50,11 +52,12 @@ export class CallsignTracker {
   /** Takes the received words, those of each station in order. */
   addWord(word: TranscriptWord): CallsignChanges {
     const station = this.stations.get(word.stationId) ?? {
-      detector: new CallsignDetector(),
+      detector: new CallsignDetector(), words: [],
       callsigns: [],
     };
     setMostRecent(this.stations, word.stationId, station, MAX_STATION_COUNT);
-    const { mentions, retractedWord } = station.detector.addWord(word);
+    station.words = [...station.words.slice(-CONTEXT_WORD_COUNT), word];
+const { mentions, retractedWord } = station.detector.addWord(word);
     const changes: CallsignChanges = {
       mentions: [],
       retractedWord,
@@ -68,7 +71,9 @@ export class CallsignTracker {
       const otherCallsigns = station.callsigns
         .filter((callsign) => callsign !== mention.callsign)
         .slice(-MAX_STATION_CALL_COUNT);
-      this.addMention(mention, otherCallsigns, changes);
+      const earlierWords = station.words.slice(0, station.words.indexOf(mention.word));
+const weight = weighCopy(mention.word, earlierWords);
+this.addMention(mention, weight, otherCallsigns, changes);
       station.callsigns = [...otherCallsigns, mention.callsign];
     }
     return changes;
@@ -76,7 +81,7 @@ export class CallsignTracker {
 
   private removeCopy(word: TranscriptWord, changes: CallsignChanges): void {
     for (const [callsign, record] of this.records) {
-      record.copies = record.copies.filter((copy) => copy !== word);
+      record.copies = record.copies.filter((copy) => copy.word !== word);
       if (record.copies.length === 0) {
         this.records.delete(callsign);
         changes.removals.push({ callsign, replacement: null });
@@ -85,12 +90,10 @@ export class CallsignTracker {
   }
 
   private addMention(
-    mention: CallsignMention,
-    otherCallsigns: string[],
-    changes: CallsignChanges,
+    mention: CallsignMention, weight: number, otherCallsigns: string[], changes: CallsignChanges,
   ): void {
     const previousCall = this.records.get(mention.callsign)?.call;
-    const record = this.addCopy(mention);
+    const record = this.addCopy(mention, weight);
     const variants = [
       ...this.findSimilarRecords(mention, otherCallsigns),
       record,
@@ -115,16 +118,16 @@ export class CallsignTracker {
     }
   }
 
-  private addCopy({ callsign, word }: CallsignMention): CallRecord {
+  private addCopy({ callsign, word }: CallsignMention, weight: number): CallRecord {
     const record = this.records.get(callsign) ?? {
       call: { callsign, atMs: word.atMs, isCertain: false },
       copies: [],
     };
     // The call before DE is mentioned a second time when DE arrives.
-    if (!record.copies.includes(word)) {
-      record.copies = [...record.copies, word].slice(-MAX_COPY_COUNT);
+    if (record.copies.every((copy) => copy.word !== word)) {
+      record.copies = [...record.copies, { word, weight }].slice(-MAX_COPY_COUNT);
     }
-    if (!record.call.isCertain && isConfirmedBy(record.copies)) {
+    if (!record.call.isCertain && scoreRecord(record) >= CERTAIN_WEIGHT) {
       record.call = { ...record.call, isCertain: true };
     }
     setMostRecent(this.records, callsign, record, MAX_CALL_COUNT);
@@ -142,7 +145,7 @@ export class CallsignTracker {
       .filter(
         ({ call, copies }) =>
           !(isCertain && call.isCertain) &&
-          copies.some(({ atMs }) => word.atMs - atMs <= MERGE_WINDOW_MS) &&
+          copies.some((copy) => word.atMs - copy.word.atMs <= MERGE_WINDOW_MS) &&
           areSimilarCallsigns(call.callsign, callsign),
       );
   }
@@ -155,7 +158,7 @@ function selectClearerRecord(first: CallRecord, second: CallRecord) {
 /** Ranks every certain call above every uncertain one. */
 function scoreRecord({ call, copies }: CallRecord): number {
   return copies.reduce(
-    (score, word) => score + computeCopyConfidence(word),
-    call.isCertain ? MAX_COPY_COUNT : 0,
+    (score, { weight }) => score + weight,
+    call.isCertain ? MAX_COPY_COUNT * CERTAIN_WEIGHT : 0,
   );
 }

@@ -84,6 +84,8 @@ test.each([
   ['a quantity', 'ANT 40M ANT3EL 14.025MHZ'],
   ['a quantity', 'DOUBLET 3X10M'],
   ['a summit', 'SOTA W7A/MN-001 W4C/CM001'],
+  ['an activator’s term', 'P2P P2P S2S'],
+  ['a cut serial number', '5NN T2N T2N 599 A2N'],
   ['a farewell', 'TNX4QSO TU73EE ES73CUL'],
   ['a digital mode', 'QRV JS8CALL ES JT65A'],
   ['an unknown prefix', 'DE Q1ABC'],
