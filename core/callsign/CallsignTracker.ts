@@ -29,8 +29,8 @@ interface CallRecord {
 
 interface StationRecord {
   detector: CallsignDetector;
-/** The latest words, oldest first. */
-words: TranscriptWord[];
+  /** The latest words, oldest first. */
+  words: TranscriptWord[];
   /** The latest distinct calls that the station has sent, oldest first. */
   callsigns: string[];
 }
@@ -52,12 +52,13 @@ export class CallsignTracker {
   /** Takes the received words, those of each station in order. */
   addWord(word: TranscriptWord): CallsignChanges {
     const station = this.stations.get(word.stationId) ?? {
-      detector: new CallsignDetector(), words: [],
+      detector: new CallsignDetector(),
+      words: [],
       callsigns: [],
     };
     setMostRecent(this.stations, word.stationId, station, MAX_STATION_COUNT);
     station.words = [...station.words.slice(-CONTEXT_WORD_COUNT), word];
-const { mentions, retractedWord } = station.detector.addWord(word);
+    const { mentions, retractedWord } = station.detector.addWord(word);
     const changes: CallsignChanges = {
       mentions: [],
       retractedWord,
@@ -71,9 +72,12 @@ const { mentions, retractedWord } = station.detector.addWord(word);
       const otherCallsigns = station.callsigns
         .filter((callsign) => callsign !== mention.callsign)
         .slice(-MAX_STATION_CALL_COUNT);
-      const earlierWords = station.words.slice(0, station.words.indexOf(mention.word));
-const weight = weighCopy(mention.word, earlierWords);
-this.addMention(mention, weight, otherCallsigns, changes);
+      const earlierWords = station.words.slice(
+        0,
+        station.words.indexOf(mention.word),
+      );
+      const weight = weighCopy(mention.word, earlierWords);
+      this.addMention(mention, weight, otherCallsigns, changes);
       station.callsigns = [...otherCallsigns, mention.callsign];
     }
     return changes;
@@ -90,7 +94,10 @@ this.addMention(mention, weight, otherCallsigns, changes);
   }
 
   private addMention(
-    mention: CallsignMention, weight: number, otherCallsigns: string[], changes: CallsignChanges,
+    mention: CallsignMention,
+    weight: number,
+    otherCallsigns: string[],
+    changes: CallsignChanges,
   ): void {
     const previousCall = this.records.get(mention.callsign)?.call;
     const record = this.addCopy(mention, weight);
@@ -118,14 +125,19 @@ this.addMention(mention, weight, otherCallsigns, changes);
     }
   }
 
-  private addCopy({ callsign, word }: CallsignMention, weight: number): CallRecord {
+  private addCopy(
+    { callsign, word }: CallsignMention,
+    weight: number,
+  ): CallRecord {
     const record = this.records.get(callsign) ?? {
       call: { callsign, atMs: word.atMs, isCertain: false },
       copies: [],
     };
     // The call before DE is mentioned a second time when DE arrives.
     if (record.copies.every((copy) => copy.word !== word)) {
-      record.copies = [...record.copies, { word, weight }].slice(-MAX_COPY_COUNT);
+      record.copies = [...record.copies, { word, weight }].slice(
+        -MAX_COPY_COUNT,
+      );
     }
     if (!record.call.isCertain && scoreRecord(record) >= CERTAIN_WEIGHT) {
       record.call = { ...record.call, isCertain: true };
@@ -145,7 +157,9 @@ this.addMention(mention, weight, otherCallsigns, changes);
       .filter(
         ({ call, copies }) =>
           !(isCertain && call.isCertain) &&
-          copies.some((copy) => word.atMs - copy.word.atMs <= MERGE_WINDOW_MS) &&
+          copies.some(
+            (copy) => word.atMs - copy.word.atMs <= MERGE_WINDOW_MS,
+          ) &&
           areSimilarCallsigns(call.callsign, callsign),
       );
   }

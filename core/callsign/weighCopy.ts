@@ -69,7 +69,9 @@ function isLastGapLong(words: TranscriptWord[]): boolean {
   const [lastGapDits, previousGapDits] = [1, 2].map((offset) =>
     measureGapDits(words, words.length - offset),
   );
-  return lastGapDits > MAX_GAP_RATIO * Math.max(WORD_GAP_UNITS, previousGapDits);
+  return (
+    lastGapDits > MAX_GAP_RATIO * Math.max(WORD_GAP_UNITS, previousGapDits)
+  );
 }
 
 /** Returns 0 at the start of an over. */
