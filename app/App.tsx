@@ -29,12 +29,12 @@ export function App({ services }: AppProps) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <GluestackUIProvider config={gluestackConfig} colorMode="dark">
-          <StatusBar style="light" />
-          <DoubleTapGuardContext value={doubleTapGuard}>
+        <DoubleTapGuardContext value={doubleTapGuard}>
+          <GluestackUIProvider config={gluestackConfig} colorMode="dark">
+            <StatusBar style="light" />
             <AppContent services={services} />
-          </DoubleTapGuardContext>
-        </GluestackUIProvider>
+          </GluestackUIProvider>
+        </DoubleTapGuardContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
