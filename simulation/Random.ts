@@ -59,4 +59,12 @@ export class Random {
   pick<Item>(items: readonly Item[]): Item {
     return items[this.integer(0, items.length - 1)];
   }
+
+  /** Picks an item with a probability in proportion to its weight. */
+  pickWeighted<Item>(entries: readonly [weight: number, item: Item][]): Item {
+    let remainder =
+      this.next() * entries.reduce((sum, [weight]) => sum + weight, 0);
+    const entry = entries.find(([weight]) => (remainder -= weight) < 0);
+    return (entry ?? entries[0])[1];
+  }
 }

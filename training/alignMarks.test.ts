@@ -2,7 +2,6 @@ import { listMarks } from '@/simulation/keyText';
 import { simulateSignal } from '@/simulation/simulateSignal';
 
 import { alignMarks } from './alignMarks';
-import { computeFeatureBlocks } from './examples';
 
 const signal = simulateSignal({
   text: 'TEST K1ABC',
@@ -11,21 +10,20 @@ const signal = simulateSignal({
   key: 'paddle',
   snrDb: 10,
 });
-const blocks = computeFeatureBlocks(signal.samples);
 
 test('the marks of a transcript are found within 15 ms', () => {
   const expectedMarks = listMarks(signal.words);
 
-  const errorsMs = listMarks(alignMarks(signal.text, blocks)).flatMap(
-    (mark, index) => [
-      mark.startMs - expectedMarks[index].startMs,
-      mark.endMs - expectedMarks[index].endMs,
-    ],
-  );
+  const errorsMs = listMarks(
+    alignMarks(signal.text, signal.samples, 600),
+  ).flatMap((mark, index) => [
+    mark.startMs - expectedMarks[index].startMs,
+    mark.endMs - expectedMarks[index].endMs,
+  ]);
 
   expect(Math.max(...errorsMs.map(Math.abs))).toBeLessThan(15);
 });
 
 test('a wrong transcript is rejected', () => {
-  expect(alignMarks('TEST K1ABQ', blocks)).toBeNull();
+  expect(alignMarks('TEST K1ABQ', signal.samples, 600)).toBeNull();
 });

@@ -1,12 +1,14 @@
-import {
-  FEATURE_COUNT,
-  type FeatureBlock,
-} from '@/core/autocorrect/frontEnd/features';
-import { FRAME_MS } from '@/core/decoder/frames';
+import { extractFeatures } from '@/core/autocorrect/frontEnd/extractFeatures';
+import { FEATURE_COUNT } from '@/core/autocorrect/frontEnd/features';
+import { runTaskSync } from '@/core/autocorrect/task';
+import { FRAMES_PER_DIT } from '@/core/autocorrect/timeScale';
 import { keyText, listMarks } from '@/simulation/keyText';
 import { Random } from '@/simulation/Random';
 import type { Interval, KeyedWord } from '@/simulation/types';
 
+import { createFixedTuning } from './fixedTuning';
+
+const FRAME_MS = 10;
 /** The magnitude over 20 ms, which is near 0 halfway up a mark's edge. */
 const MAGNITUDE_FEATURE_INDEX = 1;
 /** Shorter runs are noise, at any speed. */
@@ -14,12 +16,13 @@ const MIN_RUN_FRAMES = 2;
 /** Largest ratio of a mark's length to its length at the clip's mean speed. */
 const MAX_LENGTH_RATIO = 1.9;
 
-function readEnvelope(blocks: FeatureBlock[]): number[] {
-  return blocks.flatMap(({ features }) => [
-    ...features.filter(
+function computeEnvelope(samples: Float32Array, toneHz: number): number[] {
+  const tuning = createFixedTuning(toneHz, FRAMES_PER_DIT * FRAME_MS);
+  return [
+    ...runTaskSync(extractFeatures(samples, tuning)).filter(
       (_, index) => index % FEATURE_COUNT === MAGNITUDE_FEATURE_INDEX,
     ),
-  ]);
+  ];
 }
 
 /** Returns the frames of the `edgeCount` key edges that best fit `envelope`. */
@@ -58,12 +61,13 @@ function measureLengthShares(marks: Interval[]): number[] {
  */
 export function alignMarks(
   text: string,
-  blocks: FeatureBlock[],
+  samples: Float32Array,
+  toneHz: number,
 ): KeyedWord[] | null {
   const words = keyText({ text, wpm: 20 }, 0, new Random());
   const marks = listMarks(words);
   const expectedShares = measureLengthShares(marks);
-  const edges = findEdges(readEnvelope(blocks), 2 * marks.length);
+  const edges = findEdges(computeEnvelope(samples, toneHz), 2 * marks.length);
   marks.forEach((mark, index) => {
     mark.startMs = (edges[2 * index] - 0.5) * FRAME_MS;
     mark.endMs = (edges[2 * index + 1] - 0.5) * FRAME_MS;

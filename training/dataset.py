@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 import numpy as np
 
-from network import FRAMES_PER_BLOCK, STEPS_PER_BLOCK, WORD_GAP
+from network import BLOCK_FRAME_COUNT, BLOCK_STEP_COUNT, WORD_GAP
 
 # About three minutes of audio.
 BLOCKS_PER_BATCH = 540
@@ -53,7 +53,7 @@ class Dataset:
         self.feature_count = index["featureCount"]
         self.feature_scale = index["featureScale"]
         blocks = np.memmap(index_path.with_suffix(".bin"), np.int8, "r").reshape(
-            -1, FRAMES_PER_BLOCK, self.feature_count
+            -1, BLOCK_FRAME_COUNT, self.feature_count
         )
         start = 0
         for example in index["examples"]:
@@ -77,9 +77,9 @@ class Dataset:
             yield self.create_batch(examples, length)
 
     def create_batch(self, examples, length):
-        step_count = length * STEPS_PER_BLOCK
+        step_count = length * BLOCK_STEP_COUNT
         blocks = np.zeros(
-            (len(examples), length, FRAMES_PER_BLOCK, self.feature_count), np.float32
+            (len(examples), length, BLOCK_FRAME_COUNT, self.feature_count), np.float32
         )
         for row, (example_blocks, _) in zip(blocks, examples):
             row[: len(example_blocks)] = example_blocks

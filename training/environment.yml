@@ -3,5 +3,6 @@ channels:
   - conda-forge
 dependencies:
   - python=3.12
-  - tensorflow-cpu=2.19.1
+  # Conda chooses the CUDA build on a machine that has a GPU.
+  - tensorflow=2.19.1
   - keras=3.15

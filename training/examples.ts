@@ -1,92 +1,104 @@
-import { BLOCK_MS, STEP_MS } from '@/core/autocorrect/blocks';
-import { extractFeatures } from '@/core/autocorrect/frontEnd/extractFeatures';
-import type { FeatureBlock } from '@/core/autocorrect/frontEnd/features';
 import {
-  CHARACTER_GAP,
-  DAH,
-  DIT,
-  ELEMENT_GAP,
-  WORD_GAP,
-} from '@/core/decoder/search/segmentKinds';
-import { convertMsToSamples } from '@/core/dsp/sampleRate';
-import { MORSE_PATTERNS } from '@/core/morse/alphabet';
+  extractFeatures,
+  type Tuning,
+} from '@/core/autocorrect/frontEnd/extractFeatures';
+import { type KeyEdge, listKeyEdges } from '@/core/autocorrect/keyStates';
+import { runTaskSync } from '@/core/autocorrect/task';
+import { computeStepMs, measureDitMs } from '@/core/autocorrect/timeScale';
+import { convertMsToSamples, convertSamplesToMs } from '@/core/dsp/sampleRate';
+import { convertWpmToDitMs, DAH_UNITS } from '@/core/morse/timing';
+import { computeTuning } from '@/simulation/addTransmission';
 import { applyChannel } from '@/simulation/channel/applyChannel';
-import { listMarks } from '@/simulation/keyText';
 import type { Random } from '@/simulation/Random';
 import {
   type ContactOptions,
   simulateContact,
 } from '@/simulation/simulateContact';
 import { simulateNoise } from '@/simulation/simulateNoise';
-import type { Interval, KeyedWord, SimulatedSignal } from '@/simulation/types';
+import type { Interval, KeyedWord, Waveform } from '@/simulation/types';
 
-import { drawNoiseScene, drawSignalScene } from './drawScene';
+import { drawInterference, drawNoiseScene, drawSignalScene } from './drawScene';
+import { createFixedTuning, findStrongestTone } from './fixedTuning';
 
-const NOISE_EXAMPLE_FRACTION = 0.08;
+const NOISE_EXAMPLE_FRACTION = 0.07;
 const MUTED_EXAMPLE_FRACTION = 0.08;
-/** Beyond this distance from the track a tone is hardly in the features. */
-const MAX_TRACKING_ERROR_HZ = 45;
-const MAX_MISSED_MARK_FRACTION = 0.05;
 
-interface Example {
-  blocks: FeatureBlock[];
+export interface Example {
+  features: Float32Array;
   /** The step at which each key state begins. The first follows a word gap. */
-  edges: [step: number, state: number][];
+  edges: KeyEdge[];
 }
 
-export function computeFeatureBlocks(samples: Float32Array): FeatureBlock[] {
-  return [...extractFeatures([samples])].filter((block) => block !== null);
+export interface LabelledRecording extends Waveform {
+  words: KeyedWord[];
+  toneHz: number;
 }
 
-export function listKeyEdges(words: KeyedWord[]): Example['edges'] {
-  const edges: Example['edges'] = [];
-  let step = -1;
-  const addEdge = (timeMs: number, state: number) => {
-    step = Math.max(step + 1, Math.round(timeMs / STEP_MS));
-    edges.push([step, state]);
+function listCharacters(words: KeyedWord[]) {
+  return words.flatMap(({ characters }) =>
+    characters.map(({ pattern, marks }, index) => ({
+      pattern,
+      marks,
+      startMs: marks[0].startMs,
+      endMs: marks[marks.length - 1].endMs,
+      isWordEnd: index === characters.length - 1,
+    })),
+  );
+}
+
+function createExample(
+  samples: Float32Array,
+  tuning: Tuning,
+  words: KeyedWord[],
+): Example {
+  const stepMs = computeStepMs(tuning.ditMs);
+  return {
+    features: runTaskSync(extractFeatures(samples, tuning)),
+    edges: listKeyEdges(listCharacters(words), (timeMs) =>
+      Math.round(timeMs / stepMs),
+    ),
   };
-  for (const { characters } of words) {
-    characters.forEach(({ symbol, marks }, characterIndex) => {
-      const lastGap =
-        characterIndex === characters.length - 1 ? WORD_GAP : CHARACTER_GAP;
-      marks.forEach(({ startMs, endMs }, index) => {
-        addEdge(startMs, MORSE_PATTERNS[symbol][index] === '.' ? DIT : DAH);
-        addEdge(endMs, index === marks.length - 1 ? lastGap : ELEMENT_GAP);
-      });
-    });
-  }
-  return edges;
 }
 
-function createExample(blocks: FeatureBlock[], words: KeyedWord[]): Example {
-  return { blocks, edges: listKeyEdges(words) };
+/** Returns the dit of `words` with an error like the live decoder's. */
+function drawDitEstimateMs(words: KeyedWord[], random: Random): number {
+  const characters = listCharacters(words);
+  const elements = characters.map(({ pattern }) => pattern).join('');
+  // Nothing tells a lone dit from a lone dah, so the estimate must not either.
+  const isMisread = elements.length === 1 && random.chance(0.5);
+  const misreadRatio = elements === '.' ? 1 / DAH_UNITS : DAH_UNITS;
+  const deviation = random.pickWeighted([
+    [62, 0.03],
+    [28, 0.12],
+    [10, 0.35],
+  ]);
+  return (
+    measureDitMs(characters) *
+    (isMisread ? misreadRatio : 1) *
+    Math.exp(deviation * random.gaussian())
+  );
 }
 
-/** A label is valid only if the front end followed the labelled stations. */
-function isTracked(
+/** Returns the tone of each word with an error like the live decoder's. */
+function drawToneEstimates(
   scene: ContactOptions,
   words: KeyedWord[],
-  blocks: FeatureBlock[],
-): boolean {
+  random: Random,
+): Tuning['tones'] {
+  const deviationHz = random.logUniform(0.3, 3.5);
   const remainingWords = [...words];
-  const missedMarks = scene.overs.flatMap(
-    ({ text, toneHz, driftHzPerS = 0 }) => {
-      const marks = listMarks(remainingWords.splice(0, text.split(' ').length));
-      return marks.filter(({ startMs }) => {
-        const driftHz = (driftHzPerS * (startMs - marks[0].startMs)) / 1000;
-        const trackedHz = blocks[Math.floor(startMs / BLOCK_MS)].toneHz;
-        return Math.abs(toneHz + driftHz - trackedHz) > MAX_TRACKING_ERROR_HZ;
-      });
-    },
-  );
-  const followsNeighbor = scene.interference?.some(
-    ({ toneHz }) =>
-      blocks.filter((block) => Math.abs(block.toneHz - toneHz) < 8).length > 2,
-  );
-  return (
-    !followsNeighbor &&
-    missedMarks.length <= MAX_MISSED_MARK_FRACTION * listMarks(words).length
-  );
+  return scene.overs.flatMap((over) => {
+    const overWords = remainingWords.splice(0, over.text.split(' ').length);
+    return overWords.map(({ startMs, endMs }) => {
+      const elapsedMs = (startMs + endMs) / 2 - overWords[0].startMs;
+      const { frequencyHz } = computeTuning(over, elapsedMs / 1000);
+      return {
+        startMs,
+        endMs,
+        toneHz: frequencyHz + deviationHz * random.gaussian(),
+      };
+    });
+  });
 }
 
 /** The app records digital silence in place of its own transmissions. */
@@ -100,35 +112,62 @@ function muteOutside(
   samples.fill(0, convertMsToSamples(endMs + drawMarginMs()));
 }
 
-/** Returns null for a scene whose label would not match its features. */
+function simulateNoiseExample(random: Random): Example {
+  const wpm = random.logUniform(8, 70);
+  const { samples } = simulateNoise(drawNoiseScene(wpm, random));
+  if (random.chance(MUTED_EXAMPLE_FRACTION)) {
+    muteOutside(samples, { startMs: 2000, endMs: 6000 }, random);
+  }
+  const tuning = createFixedTuning(
+    findStrongestTone(samples),
+    convertWpmToDitMs(wpm),
+  );
+  return createExample(samples, tuning, []);
+}
+
 export function simulateExample(
   bandNoises: Float32Array[],
   random: Random,
-): Example | null {
-  const isMuted = random.chance(MUTED_EXAMPLE_FRACTION);
-  if (random.chance(NOISE_EXAMPLE_FRACTION)) {
-    const { samples } = simulateNoise(drawNoiseScene(random));
-    if (isMuted) muteOutside(samples, { startMs: 2000, endMs: 2100 }, random);
-    return createExample(computeFeatureBlocks(samples), []);
-  }
+): Example {
+  if (random.chance(NOISE_EXAMPLE_FRACTION))
+    return simulateNoiseExample(random);
   const scene = drawSignalScene(bandNoises, random);
   const { samples, words } = simulateContact(scene);
-  if (isMuted) {
+  if (random.chance(MUTED_EXAMPLE_FRACTION)) {
     const { endMs } = words[words.length - 1];
     muteOutside(samples, { startMs: words[0].startMs, endMs }, random);
   }
-  const blocks = computeFeatureBlocks(samples);
-  return isTracked(scene, words, blocks) ? createExample(blocks, words) : null;
+  const tuning = {
+    startMs: 0,
+    ditMs: drawDitEstimateMs(words, random),
+    tones: drawToneEstimates(scene, words, random),
+  };
+  return createExample(samples, tuning, words);
 }
 
-/** Adds fresh noise to a recording, so that it cannot be memorized. */
+/** Adds fresh noise, and sometimes a second station, to a recording. */
 export function augmentRecording(
-  { samples, sampleRateHz, words }: SimulatedSignal,
+  { samples, sampleRateHz, words, toneHz }: LabelledRecording,
   random: Random,
 ): Example {
   const waveform = { samples: samples.slice(), sampleRateHz };
-  // The first pass only brings the peak to 6 dB below the SNR's reference.
+  // The first pass only brings the peak to 0.5; the second takes 1 as 0 dB.
   applyChannel(waveform, {}, random);
-  applyChannel(waveform, { snrDb: 2 + random.logUniform(2, 60) }, random);
-  return createExample(computeFeatureBlocks(waveform.samples), words);
+  waveform.samples = waveform.samples.map((sample) => 2 * sample);
+  const durationMs = convertSamplesToMs(samples.length);
+  applyChannel(
+    waveform,
+    {
+      snrDb: random.logUniform(4, 70) - 11,
+      interference: random.chance(0.2)
+        ? [drawInterference(toneHz, durationMs, random)]
+        : [],
+    },
+    random,
+  );
+  const tuning = createFixedTuning(
+    toneHz + random.gaussian(),
+    drawDitEstimateMs(words, random),
+  );
+  return createExample(waveform.samples, tuning, words);
 }

@@ -1,4 +1,4 @@
-"""Exports the network as a streaming .tflite model with static shapes.
+"""Converts the network to and from a streaming .tflite model with static shapes.
 
 Input: features of CHUNK_BLOCKS blocks, 1 or 0 for each block (inside or
 outside the recording), and the state. Output: probabilities, and the next state.
@@ -7,9 +7,11 @@ The results equal those of a complete clip, `delayBlocks` blocks later.
 
 import json
 
+import numpy as np
 import tensorflow as tf
+from tensorflow.lite.tools import flatbuffer_utils
 
-from network import FRAMES_PER_BLOCK, POSITIONS_PER_BLOCK
+from network import BLOCK_FRAME_COUNT, FRAMES_PER_POSITION, POSITIONS_PER_BLOCK
 
 CHUNK_BLOCKS = 8
 # Must be at least the look-ahead of the network.
@@ -60,7 +62,7 @@ class StreamTimeline:
 
 def export_model(network, model_path, layout_path):
     """Writes the model, and as JSON the sizes that its caller needs."""
-    feature_shape = [1, CHUNK_BLOCKS * FRAMES_PER_BLOCK, network.feature_count]
+    feature_shape = [1, CHUNK_BLOCKS * BLOCK_FRAME_COUNT, network.feature_count]
     probe = StreamTimeline(tf.zeros([CHUNK_BLOCKS]), state=None)
     network.compute_transitions(tf.zeros(feature_shape), probe)
     lengths = [feature_shape[1] * feature_shape[2], CHUNK_BLOCKS, probe.state_length]
@@ -86,3 +88,27 @@ def export_model(network, model_path, layout_path):
         "stateLength": probe.state_length,
     }
     layout_path.write_text(json.dumps(layout, indent=2) + "\n")
+
+
+def import_weights(network, model_path):
+    """Loads an exported model. Features that were appended since get weight 0."""
+    model = flatbuffer_utils.read_model(str(model_path))
+    graph = model.subgraphs[0]
+
+    def read_tensor(index):
+        tensor = graph.tensors[index]
+        return model.buffers[tensor.buffer].data.view(np.float32).reshape(tensor.shape)
+
+    operators = [
+        operator
+        for operator in graph.operators
+        if flatbuffer_utils.opcode_to_name(model, operator.opcodeIndex) == "CONV_2D"
+    ]
+    for layer, operator in zip(network.list_convolutions(), operators, strict=True):
+        kernel, bias = map(read_tensor, operator.inputs[1:])
+        if layer is network.stem:
+            kernel = kernel.reshape(-1, kernel.shape[-1] // FRAMES_PER_POSITION)
+            missing_count = network.feature_count - kernel.shape[1]
+            kernel = np.pad(kernel, [(0, 0), (0, missing_count)])
+        layer.matrix.assign(kernel.reshape(len(bias), -1).T)
+        layer.bias.assign(bias)

@@ -4,7 +4,7 @@ import numpy as np
 import tensorflow as tf
 
 from dataset import EDGE_OFFSETS
-from network import STATE_COUNT, STEPS_PER_BLOCK
+from network import STATE_COUNT, BLOCK_STEP_COUNT
 
 # In nats per block. Examples far above it are beyond copying.
 LOSS_SCALE = 0.5
@@ -48,7 +48,7 @@ def compute_example_losses(transitions, batch):
 
 def compute_loss(transitions, batch):
     """Sums the examples' losses, compressed so that hopeless ones count less."""
-    block_count = tf.cast(tf.shape(transitions)[1] // STEPS_PER_BLOCK, tf.float32)
+    block_count = tf.cast(tf.shape(transitions)[1] // BLOCK_STEP_COUNT, tf.float32)
     scale = LOSS_SCALE * block_count
     losses = compute_example_losses(transitions, batch)
     return scale * tf.reduce_sum(tf.math.log1p(losses / scale))

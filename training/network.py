@@ -3,21 +3,23 @@
 Activations have the shape [batch, 1, position, channel].
 """
 
+import itertools
+
 import keras
 import numpy as np
 import tensorflow as tf
 
-# These mirror core/autocorrect/blocks.ts and keyStates.ts.
-FRAMES_PER_BLOCK = 32
-STEPS_PER_BLOCK = 16
+# These mirror core/autocorrect/timeScale.ts and keyStates.ts.
+BLOCK_FRAME_COUNT = 32
+BLOCK_STEP_COUNT = 16
 MARK_STATE_COUNT = 2
 STATE_COUNT = 5
 WORD_GAP = 4
 
-# The hidden layers have one position per 40 ms.
+# The hidden layers have one position per dit.
 POSITIONS_PER_BLOCK = 8
-FRAMES_PER_POSITION = FRAMES_PER_BLOCK // POSITIONS_PER_BLOCK
-STEPS_PER_POSITION = STEPS_PER_BLOCK // POSITIONS_PER_BLOCK
+FRAMES_PER_POSITION = BLOCK_FRAME_COUNT // POSITIONS_PER_BLOCK
+STEPS_PER_POSITION = BLOCK_STEP_COUNT // POSITIONS_PER_BLOCK
 
 CHANNEL_COUNT = 96
 CONTEXT_CHANNEL_COUNT = 64
@@ -82,6 +84,9 @@ class ResidualStack(keras.Layer):
         self.mixers = [Convolution(*size, gain=0.05) for _ in dilations]
         self.built = True
 
+    def list_convolutions(self):
+        return [layer for pair in zip(self.filters, self.mixers) for layer in pair]
+
     def transform(self, values, timeline):
         for dilation, layer, mixer in zip(self.dilations, self.filters, self.mixers):
             hidden, values = layer.convolve(values, dilation, timeline)
@@ -102,6 +107,10 @@ class ContextGate(keras.Layer):
         self.scale = Convolution(CONTEXT_CHANNEL_COUNT, CHANNEL_COUNT, gain=0.1)
         self.shift = Convolution(CONTEXT_CHANNEL_COUNT, CHANNEL_COUNT, gain=0.1)
         self.built = True
+
+    def list_convolutions(self):
+        stack = self.stack.list_convolutions()
+        return [self.summarizer, *stack, self.scale, self.shift]
 
     def transform(self, values, timeline):
         summary = tf.nn.relu(self.summarizer.project(values))
@@ -131,6 +140,12 @@ class KeyingNetwork(keras.Model):
             CHANNEL_COUNT, STEPS_PER_POSITION * STATE_COUNT**2, gain=0.1
         )
         self.built = True
+
+    def list_convolutions(self):
+        """Returns every layer that has weights, in order of execution."""
+        parts = [self.stages[0], *itertools.chain(*zip(self.gates, self.stages[1:]))]
+        hidden = [layer for part in parts for layer in part.list_convolutions()]
+        return [self.stem, *hidden, self.head]
 
     def compute_transitions(self, features, timeline):
         """Maps [batch, frame, feature] to [batch, step, state, next state]."""

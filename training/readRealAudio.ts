@@ -5,14 +5,14 @@ import { Resampler } from '@/core/dsp/Resampler';
 import { SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
 import { readCorpus } from '@/scripts/accuracy/readCorpus';
 import { readWavFile } from '@/scripts/readWavFile';
-import type { SimulatedSignal } from '@/simulation/types';
 
 import { alignMarks } from './alignMarks';
-import { computeFeatureBlocks } from './examples';
+import type { LabelledRecording } from './examples';
+import { findStrongestTone } from './fixedTuning';
 
 export interface RealAudio {
   bandNoises: Float32Array[];
-  recordings: SimulatedSignal[];
+  recordings: LabelledRecording[];
 }
 
 function readSamples(filePath: string): Float32Array {
@@ -26,13 +26,14 @@ function readBandNoises(directory: string): Float32Array[] {
     .map((fileName) => readSamples(path.join(directory, fileName)));
 }
 
-function readRecordings(directory: string): SimulatedSignal[] {
+function readRecordings(directory: string): LabelledRecording[] {
   return readCorpus(directory, 'train').flatMap((entry) => {
     const samples = readSamples(entry.filePath);
     const text = entry.text.replaceAll('<BT>', '=').replaceAll('<AR>', '+');
-    const words = alignMarks(text, computeFeatureBlocks(samples));
+    const toneHz = findStrongestTone(samples);
+    const words = alignMarks(text, samples, toneHz);
     return words
-      ? [{ samples, sampleRateHz: SAMPLE_RATE_HZ, text, words }]
+      ? [{ samples, sampleRateHz: SAMPLE_RATE_HZ, toneHz, words }]
       : [];
   });
 }

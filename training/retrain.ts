@@ -1,5 +1,5 @@
-// Usage: npm run train -- [--noise DIRECTORY] [--corpus DIRECTORY]
-//                         [--hours N] [--steps N] [--python PATH]
+// Usage: npm run train -- [--noise DIRECTORY] [--corpus DIRECTORY] [--hours N]
+//                         [--steps N] [--initial-model FILE] [--python PATH]
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
@@ -22,12 +22,13 @@ const countSchema = v.pipe(
   v.integer(),
   v.minValue(1),
 );
-const directorySchema = v.pipe(v.string(), v.transform(resolveArgumentPath));
+const pathSchema = v.pipe(v.string(), v.transform(resolveArgumentPath));
 const optionsSchema = v.object({
-  noise: v.optional(directorySchema),
-  corpus: v.optional(directorySchema),
+  noise: v.optional(pathSchema),
+  corpus: v.optional(pathSchema),
   hours: v.optional(countSchema, '175'),
   steps: v.optional(countSchema, '18000'),
+  'initial-model': v.optional(pathSchema),
   python: v.optional(v.string(), 'python'),
 });
 
@@ -46,7 +47,14 @@ function parseOptions(): v.InferOutput<typeof optionsSchema> {
 }
 
 function retrainModel(): void {
-  const { noise, corpus, hours, steps, python } = parseOptions();
+  const {
+    noise,
+    corpus,
+    hours,
+    steps,
+    python,
+    'initial-model': initialModel,
+  } = parseOptions();
   const runPython = (...pythonArguments: string[]) =>
     execFileSync(python, ['-u', ...pythonArguments], {
       stdio: 'inherit',
@@ -69,6 +77,7 @@ function retrainModel(): void {
     String(steps),
     MODEL_PATH,
     LAYOUT_PATH,
+    ...(initialModel ? ['--initial-model', initialModel] : []),
   );
 }
 

@@ -9,7 +9,7 @@ import keras
 import tensorflow as tf
 
 from dataset import BLOCKS_PER_BATCH, Batch, Dataset
-from export import export_model
+from export import export_model, import_weights
 from loss import compute_loss
 from network import ClipTimeline, KeyingNetwork
 
@@ -44,8 +44,7 @@ def compute_learning_rate(step, step_count):
     return PEAK_LEARNING_RATE * min(step / WARMUP_STEPS, 1 - step / step_count)
 
 
-def train_network(dataset, step_count, checkpoint_path):
-    network = KeyingNetwork(dataset.feature_count)
+def train_network(network, dataset, step_count, checkpoint_path):
     optimizer = keras.optimizers.Muon(weight_decay=WEIGHT_DECAY, global_clipnorm=1.0)
     train_on_batch = create_training_step(network, optimizer)
     batches = itertools.chain.from_iterable(
@@ -59,7 +58,6 @@ def train_network(dataset, step_count, checkpoint_path):
             print(f"step {step}: loss {loss_sum / REPORT_INTERVAL_STEPS:.4f}")
             loss_sum = 0.0
             network.save_weights(checkpoint_path)
-    return network
 
 
 def main():
@@ -68,11 +66,17 @@ def main():
     parser.add_argument("step_count", type=int)
     parser.add_argument("model_path", type=Path)
     parser.add_argument("layout_path", type=Path)
+    parser.add_argument("--initial-model", type=Path)
     arguments = parser.parse_args()
 
     keras.utils.set_random_seed(1)
-    network = train_network(
-        Dataset(arguments.shard_directory),
+    dataset = Dataset(arguments.shard_directory)
+    network = KeyingNetwork(dataset.feature_count)
+    if arguments.initial_model:
+        import_weights(network, arguments.initial_model)
+    train_network(
+        network,
+        dataset,
         arguments.step_count,
         arguments.shard_directory / "checkpoint.weights.h5",
     )

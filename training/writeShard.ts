@@ -1,46 +1,49 @@
-import { closeSync, openSync, writeFileSync, writeSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 
-import { BLOCK_MS, FRAMES_PER_BLOCK } from '@/core/autocorrect/blocks';
 import {
   FEATURE_COUNT,
   FEATURE_LIMIT,
 } from '@/core/autocorrect/frontEnd/features';
+import { BLOCK_FRAME_COUNT } from '@/core/autocorrect/timeScale';
 import { Random } from '@/simulation/Random';
 
 import { augmentRecording, simulateExample } from './examples';
 import type { RealAudio } from './readRealAudio';
 
-const SHARD_DURATION_MS = 3_600_000;
-const RECORDED_EXAMPLE_FRACTION = 0.18;
-/** Features are stored as int8, which makes an hour 9 MB. */
+/** One hour at 20 WPM. */
+const SHARD_BLOCK_COUNT = 7500;
+const RECORDED_EXAMPLE_FRACTION = 0.15;
+/** Features are stored as int8, which makes a shard 8 MB. */
 const FEATURE_SCALE = 127 / FEATURE_LIMIT;
 
-/** Writes one hour of examples to `basePath`.bin and `basePath`.json. */
+function quantizeFeatures(features: Float32Array): Uint8Array {
+  const quantized = new Int8Array(features.length);
+  for (let index = 0; index < features.length; index++) {
+    quantized[index] = Math.floor(features[index] * FEATURE_SCALE + 0.5);
+  }
+  return new Uint8Array(quantized.buffer);
+}
+
+/** Writes about an hour of examples to `basePath`.bin and `basePath`.json. */
 export function writeShard(
   basePath: string,
   { bandNoises, recordings }: RealAudio,
   seed: number,
 ): void {
   const random = new Random(seed);
-  const featureFile = openSync(`${basePath}.bin`, 'w');
-  const quantized = new Int8Array(FRAMES_PER_BLOCK * FEATURE_COUNT);
+  const featureBytes = [];
   const examples = [];
-  for (let durationMs = 0; durationMs < SHARD_DURATION_MS;) {
-    const example =
+  for (let totalBlockCount = 0; totalBlockCount < SHARD_BLOCK_COUNT;) {
+    const { features, edges } =
       recordings.length > 0 && random.chance(RECORDED_EXAMPLE_FRACTION)
         ? augmentRecording(random.pick(recordings), random)
         : simulateExample(bandNoises, random);
-    if (!example) continue;
-    for (const { features } of example.blocks) {
-      for (let index = 0; index < features.length; index++) {
-        quantized[index] = Math.floor(features[index] * FEATURE_SCALE + 0.5);
-      }
-      writeSync(featureFile, quantized);
-    }
-    examples.push({ blockCount: example.blocks.length, edges: example.edges });
-    durationMs += example.blocks.length * BLOCK_MS;
+    const blockCount = features.length / (BLOCK_FRAME_COUNT * FEATURE_COUNT);
+    featureBytes.push(quantizeFeatures(features));
+    examples.push({ blockCount, edges });
+    totalBlockCount += blockCount;
   }
-  closeSync(featureFile);
+  writeFileSync(`${basePath}.bin`, Buffer.concat(featureBytes));
   writeFileSync(
     `${basePath}.json`,
     JSON.stringify({

@@ -1,39 +1,36 @@
 import { loadNodeModel } from '@/scripts/autocorrect/loadNodeModel';
 import { simulateSignal } from '@/simulation/simulateSignal';
+import { measureMaxDifference } from '@/test/autocorrectFixtures';
+import { createFixedTuning } from '@/training/fixedTuning';
 
 import { extractFeatures } from './frontEnd/extractFeatures';
 import { NetworkStream } from './NetworkStream';
+import { runTaskSync } from './task';
 
-async function computeTransitions(model, blocks) {
+async function computeTransitions(model, texts) {
   const stream = new NetworkStream(model.run);
   const outputs = [];
-  for (const block of blocks) outputs.push(...(await stream.process(block)));
-  while (stream.hasPendingBlocks())
-    outputs.push(...(await stream.process(null)));
-  return outputs.flatMap(({ transitions }) => [...transitions]);
+  for (const text of texts) {
+    const { samples } = simulateSignal({
+      text,
+      wpm: 20,
+      toneHz: 700,
+      snrDb: -9,
+    });
+    await stream.appendPassage(
+      runTaskSync(extractFeatures(samples, createFixedTuning(700, 60))),
+    );
+    outputs.push(...stream.takeOutputs().map((output) => output.slice()));
+  }
+  await stream.flush();
+  return [...outputs, ...stream.takeOutputs()];
 }
 
-test('the output does not depend on where the chunks are cut', async () => {
+test('the output of a passage depends neither on its neighbors nor on the chunks', async () => {
   const model = await loadNodeModel();
-  const { samples } = simulateSignal({
-    text: 'CQ DE K1ABC',
-    wpm: 20,
-    toneHz: 700,
-    snrDb: -9,
-  });
-  const blocks = [...extractFeatures([samples])].filter(Boolean);
 
-  const aligned = await computeTransitions(model, blocks);
-  const shifted = await computeTransitions(model, [
-    null,
-    null,
-    null,
-    ...blocks,
-  ]);
+  const [alone] = await computeTransitions(model, ['DE K1ABC']);
+  const [, between] = await computeTransitions(model, ['CQ', 'DE K1ABC', 'K']);
 
-  expect(shifted).toHaveLength(aligned.length);
-  const differences = shifted.map((value, index) =>
-    Math.abs(value - aligned[index]),
-  );
-  expect(Math.max(...differences)).toBeLessThan(1e-4);
+  expect(measureMaxDifference(between, alone)).toBeLessThan(1e-4);
 });

@@ -1,86 +1,106 @@
-import { describeWords } from '@/core/decoder/describeWords';
-import { FRAME_MS } from '@/core/decoder/frames';
-import type { DecodedWord } from '@/core/decoder/types';
-import { computeQuantile } from '@/core/dsp/statistics';
-import { convertDitMsToWpm } from '@/core/morse/timing';
+import { LanguageState } from '@/core/decoder/language/LanguageState';
+import { SessionVocabulary } from '@/core/decoder/language/SessionVocabulary';
+import { WordHistory } from '@/core/decoder/language/WordHistory';
+import type {
+  DecodedCharacter,
+  DecodedWord,
+  LiveWord,
+} from '@/core/decoder/types';
+import { decodePattern, UNKNOWN_SYMBOL } from '@/core/morse/alphabet';
+import type { Alphabet } from '@/core/settings/settings';
 
-import type { TransitionBlock } from './NetworkStream';
-import {
-  AMBIGUITY_RADIUS_BLOCKS,
-  createAmbiguityStage,
-} from './search/ambiguity';
-import type { PrefixSearch } from './search/PrefixSearch';
-import type { DecidedSymbol } from './search/trace';
-import {
-  createSpacingStage,
-  type SpacedSymbol,
-  SPACING_RADIUS_SYMBOLS,
-} from './spacing';
-import { createSquelchStage, SQUELCH_RADIUS_SYMBOLS } from './squelch';
+import type { Passage } from './planPassages';
+import type { LatticeSymbol } from './search/lattice';
+import { PrefixSearch } from './search/PrefixSearch';
+import { RepetitionIndex } from './search/RepetitionIndex';
+import type { SearchWeights } from './search/weights';
+import type { Task } from './task';
+import { computeStepMs, findNearestRange } from './timeScale';
 
-/** Turns the network's output into words, which it passes to `onWord`. */
+/**
+ * The search counts the same audio twice, through the network and through the
+ * live decoder. This exponent on the odds makes up for that.
+ */
+const CONFIDENCE_EXPONENT = 0.7;
+
+function createCharacter({
+  pattern,
+  probability,
+}: LatticeSymbol): DecodedCharacter {
+  const symbol = decodePattern(pattern);
+  const confidence = 1 / (1 + (1 / probability - 1) ** CONFIDENCE_EXPONENT);
+  return symbol === UNKNOWN_SYMBOL
+    ? { symbol, pattern, confidence }
+    : { symbol, confidence };
+}
+
+/** Turns the network's output for each passage into words. */
 export class Transcriber {
-  private readonly rateBlock = createAmbiguityStage();
-  private readonly gateSymbol = createSquelchStage();
-  private readonly respaceSymbol = createSpacingStage();
-  private symbols: SpacedSymbol[] = [];
-  private lastWord: DecodedWord | null = null;
+  private readonly repetitions: RepetitionIndex;
+  /** The corrected words of the over that each live word belongs to. */
+  private readonly oversByLiveWord = new Map<LiveWord, DecodedWord[]>();
+  private language: LanguageState;
 
+  /** Each station's `liveWords` are in order of time. */
   constructor(
-    private readonly search: PrefixSearch,
-    private readonly onWord: (word: DecodedWord) => void,
-  ) {}
-
-  process(block: TransitionBlock | null): void {
-    const rated = this.rateBlock(block);
-    if (!rated) return;
-    for (const symbol of this.search.process(rated)) this.filterSymbol(symbol);
-  }
-
-  flush(): void {
-    for (let count = 0; count < AMBIGUITY_RADIUS_BLOCKS; count++) {
-      this.process(null);
+    liveWords: readonly LiveWord[],
+    private readonly weights: SearchWeights,
+    alphabet?: Alphabet,
+  ) {
+    this.repetitions = new RepetitionIndex(liveWords);
+    this.language = new LanguageState(
+      new WordHistory(new SessionVocabulary(alphabet)),
+    );
+    const latestOvers = new Map<number, DecodedWord[]>();
+    for (const word of liveWords) {
+      const over = (!word.isOverStart && latestOvers.get(word.stationId)) || [];
+      latestOvers.set(word.stationId, over);
+      this.oversByLiveWord.set(word, over);
     }
-    for (const symbol of this.search.flush()) this.filterSymbol(symbol);
-    for (let count = 0; count < SQUELCH_RADIUS_SYMBOLS; count++) {
-      this.filterSymbol(null);
+  }
+
+  *transcribePassage(passage: Passage, transitions: Float32Array): Task<void> {
+    const search = new PrefixSearch(
+      passage,
+      this.language,
+      this.repetitions,
+      this.weights,
+    );
+    const { symbols, language } = yield* search.findText(transitions);
+    this.language = language;
+    while (symbols.length > 0) {
+      const wordLength = symbols.findIndex(({ isWordEnd }) => isWordEnd) + 1;
+      this.appendWord(symbols.splice(0, wordLength), passage);
     }
-    for (let count = 0; count < SPACING_RADIUS_SYMBOLS; count++) {
-      this.appendSymbol(null);
-    }
-    this.endWord();
   }
 
-  private filterSymbol(decided: DecidedSymbol | null): void {
-    const gated = this.gateSymbol(decided);
-    if (gated?.isMorse) this.appendSymbol(gated.symbol);
+  /** Returns the words so far, over by over. */
+  listWords(): DecodedWord[] {
+    return [...new Set(this.oversByLiveWord.values())]
+      .filter((over) => over.length > 0)
+      .sort(([first], [second]) => first.startMs - second.startMs)
+      .flat();
   }
 
-  private appendSymbol(decided: DecidedSymbol | null): void {
-    const symbol = this.respaceSymbol(decided);
-    if (!symbol) return;
-    if (symbol.startsWord) this.endWord();
-    this.symbols.push(symbol);
-  }
-
-  private endWord(): void {
-    const { symbols } = this;
-    if (symbols.length === 0) return;
-    const last = symbols[symbols.length - 1];
-    const tonesHz = symbols.map(({ toneHz }) => toneHz);
-    const word = {
-      characters: symbols.map(({ symbol, confidence }) => ({
-        symbol,
-        confidence,
-      })),
-      startFrame: symbols[0].startMs / FRAME_MS,
-      endFrame: last.endMs / FRAME_MS,
-      wordGapFrames: last.wordGapMs / FRAME_MS,
-      wpm: convertDitMsToWpm(last.ditMs),
-      toneHz: computeQuantile(tonesHz, 0.5),
+  /** The word takes its station and measurements from the nearest live word. */
+  private appendWord(symbols: LatticeSymbol[], passage: Passage): void {
+    const stepMs = computeStepMs(passage.ditMs);
+    const range = {
+      startMs: passage.startMs + symbols[0].startStep * stepMs,
+      endMs: passage.startMs + symbols[symbols.length - 1].endStep * stepMs,
     };
-    [this.lastWord] = describeWords([word], this.lastWord, 0);
-    this.symbols = [];
-    this.onWord(this.lastWord);
+    const liveWord = findNearestRange(passage.liveWords, range);
+    const { stationId, toneHz, wpm, snrDb, isCut } = liveWord;
+    const over = this.oversByLiveWord.get(liveWord);
+    over?.push({
+      characters: symbols.map(createCharacter),
+      ...range,
+      isOverStart: over.length === 0,
+      stationId,
+      toneHz,
+      wpm,
+      snrDb,
+      isCut,
+    });
   }
 }

@@ -1,6 +1,11 @@
-import { correctAudio } from '@/core/autocorrect/correctAudio';
+import {
+  correctAudio,
+  type CorrectionOptions,
+} from '@/core/autocorrect/correctAudio';
 import type { SearchWeights } from '@/core/autocorrect/search/weights';
 import type { DecodedWord } from '@/core/decoder/types';
+import { SAMPLE_RATE_HZ } from '@/core/dsp/sampleRate';
+import { type AudioSource, MemoryAudioSource } from '@/core/wav/AudioSource';
 import type { InferenceModel } from '@/services/autocorrect/InferenceModel';
 
 import { loadNodeModel } from './loadNodeModel';
@@ -12,25 +17,39 @@ export const NETWORK_ONLY_WEIGHTS: SearchWeights = {
   elementBonus: 0,
   symbolBonus: 0,
   wordBonus: 0,
-  clearLanguageScale: 0,
+  minSymbolScore: 0,
   liveSymbol: 0,
   liveBoundaryBonus: 0,
+  liveDeparture: -Infinity,
+  liveEdge: -Infinity,
+  liveStay: -Infinity,
+  newWord: 0,
   repetitionBonus: 0,
 };
 
+type NodeOptions = Omit<CorrectionOptions, 'runModel'>;
+
 let modelPromise: Promise<InferenceModel> | undefined;
 
-/** Runs Autocorrect on 8 kHz `samples` under Node. */
-export async function correctSamples(
-  samples: Float32Array,
-  weights?: SearchWeights,
+/** Runs Autocorrect under Node. */
+export async function correctSource(
+  audio: AudioSource,
+  options?: NodeOptions,
 ): Promise<DecodedWord[]> {
   const model = await (modelPromise ??= loadNodeModel());
-  const words: DecodedWord[] = [];
-  await correctAudio([samples], {
+  return correctAudio(audio, {
+    ...options,
     runModel: (input) => model.run(input),
-    onWord: (word) => words.push(word),
-    weights,
   });
-  return words;
+}
+
+/** `samples` are at 8 kHz. */
+export function correctSamples(
+  samples: Float32Array,
+  options?: NodeOptions,
+): Promise<DecodedWord[]> {
+  return correctSource(
+    new MemoryAudioSource([samples], SAMPLE_RATE_HZ),
+    options,
+  );
 }

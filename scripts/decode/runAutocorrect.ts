@@ -1,34 +1,41 @@
-import { computeMean } from '@/core/dsp/statistics';
 import type { SearchWeights } from '@/core/autocorrect/search/weights';
-import { detectCallsigns } from '@/core/callsign/detectCallsigns';
-import { Resampler } from '@/core/dsp/Resampler';
-import { formatTranscript } from '@/core/transcript/text';
 import type { AudioSource } from '@/core/wav/AudioSource';
 import {
-  correctSamples,
+  correctSource,
   NETWORK_ONLY_WEIGHTS,
 } from '@/scripts/autocorrect/correctSamples';
 
-import type { DecodeResult } from './engines';
+import { createDecodeResult, type DecodeResult } from './engines';
+
+interface EngineOptions {
+  includesStations?: boolean;
+  weights?: SearchWeights;
+}
 
 export async function runAutocorrect(
   audio: AudioSource,
-  weights?: SearchWeights,
+  { includesStations, weights }: EngineOptions = {},
 ): Promise<DecodeResult> {
-  const words = await correctSamples(
-    new Resampler(audio.sampleRateHz).process(
-      audio.readSamples(0, audio.frameCount),
-    ),
-    weights,
-  );
-  return {
-    words,
-    callsigns: detectCallsigns(formatTranscript(words)),
-    wpm: Math.round(computeMean(words.map(({ wpm }) => wpm)) || 0),
-    toneHz: Math.round(computeMean(words.map(({ toneHz }) => toneHz)) || 0),
-  };
+  async function correctStations(includesAllStations: boolean) {
+    const words = await correctSource(audio, { includesAllStations, weights });
+    return createDecodeResult(
+      words.map((word) => ({
+        ...word,
+        direction: 'rx',
+        atMs: word.startMs,
+        isSelected: true,
+      })),
+    );
+  }
+
+  const transcript = await correctStations(false);
+  if (!includesStations) return transcript;
+  return { ...transcript, stations: (await correctStations(true)).stations };
 }
 
-export function runNetwork(audio: AudioSource): Promise<DecodeResult> {
-  return runAutocorrect(audio, NETWORK_ONLY_WEIGHTS);
+export function runNetwork(
+  audio: AudioSource,
+  options?: EngineOptions,
+): Promise<DecodeResult> {
+  return runAutocorrect(audio, { ...options, weights: NETWORK_ONLY_WEIGHTS });
 }

@@ -1,26 +1,13 @@
+import type { CopyOptions } from '@/core/autocorrect/liveCopy';
 import type { DecodedWord } from '@/core/decoder/types';
 
-/** A stored word, timed from the start of the audio file. */
-export interface TargetWord {
-  stationId: number;
-  toneHz: number;
-  startMs: number;
-  endMs: number;
-}
-
-export interface AutocorrectOptions {
-  /**
-   * The words of the chosen station or of the transcript, in order of time.
-   * Their overs are corrected, and the result has their `stationId`. Omitted:
-   * the overs that the selection policy chooses.
-   */
-  targetWords?: readonly TargetWord[];
-}
+export type { TargetWord } from '@/core/autocorrect/liveCopy';
+export type AutocorrectOptions = CopyOptions;
 
 export interface Correction {
   /** One over a line. */
   text: string;
-  /** In order of time, which counts from the start of the audio file. */
+  /** Over by over. Times count from the start of the audio file. */
   words: DecodedWord[];
 }
 

@@ -24,7 +24,7 @@ function createHarness({ samples, sampleRateHz } = simulateSignal(CALL)) {
   const controller = new AbortController();
   const runEngine = async (onProgress = () => {}) =>
     (await engine.run(uri, onProgress, controller.signal)).text;
-  return { clock, files, uri, loadModel, controller, runEngine };
+  return { clock, files, uri, loadModel, controller, engine, runEngine };
 }
 
 test('each over is on its own line', async () => {
@@ -88,6 +88,29 @@ test('cancelling stops the work at once and closes the file', async () => {
   await expect(result).rejects.toBeInstanceOf(CancellationError);
   expect(lastFraction).toBeLessThan(0.35);
   expect(files.openHandleCount).toBe(0);
+});
+
+test('cancelling does not wait for the model, which the next run uses', async () => {
+  const { files, loadModel, controller, engine, uri, runEngine } =
+    createHarness();
+  let finishLoading;
+  loadModel.mockReturnValueOnce(
+    new Promise((resolve) => (finishLoading = resolve)),
+  );
+
+  const result = runEngine();
+  controller.abort();
+
+  await expect(result).rejects.toBeInstanceOf(CancellationError);
+  expect(files.openHandleCount).toBe(0);
+  finishLoading(modelPromise);
+  const { text } = await engine.run(
+    uri,
+    () => {},
+    new AbortController().signal,
+  );
+  expect(text).toBe(CALL.text);
+  expect(loadModel).toHaveBeenCalledTimes(1);
 });
 
 test('a missing file is a failure that names the file', async () => {

@@ -1,20 +1,12 @@
 import { correctAudio } from '@/core/autocorrect/correctAudio';
-import type { DecodedWord } from '@/core/decoder/types';
-import { Resampler } from '@/core/dsp/Resampler';
-import { convertMsToSamples } from '@/core/dsp/sampleRate';
 import { formatTranscript } from '@/core/transcript/text';
-import type { AudioSource } from '@/core/wav/AudioSource';
 import { WavReader } from '@/core/wav/WavReader';
 import type { FileStore } from '@/services/files/FileStore';
 import type { Clock } from '@/services/system/Clock';
-import { TimeSlicer } from '@/services/system/TimeSlicer';
+import { CancellationError, TimeSlicer } from '@/services/system/TimeSlicer';
 
 import type { AutocorrectEngine } from './AutocorrectEngine';
 import type { InferenceModel, LoadInferenceModel } from './InferenceModel';
-
-/** Audio per unit of work, which then takes less than a frame on a phone. */
-const CHUNK_LENGTH = convertMsToSamples(100);
-const READ_DURATION_MS = 1000;
 
 interface EngineServices {
   files: Pick<FileStore, 'openForReading'>;
@@ -22,14 +14,17 @@ interface EngineServices {
   loadModel: LoadInferenceModel;
 }
 
-function* readResampledChunks(audio: AudioSource): Generator<Float32Array> {
-  const resampler = new Resampler(audio.sampleRateHz);
-  for (const input of audio.readChunks(READ_DURATION_MS)) {
-    const samples = resampler.process(input);
-    for (let start = 0; start < samples.length; start += CHUNK_LENGTH) {
-      yield samples.subarray(start, start + CHUNK_LENGTH);
-    }
-  }
+/** Rejects as soon as `signal` is aborted, and leaves `promise` running. */
+function waitUnlessAborted<Value>(
+  promise: Promise<Value>,
+  signal: AbortSignal,
+): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const cancelWait = () => reject(new CancellationError());
+    if (signal.aborted) cancelWait();
+    signal.addEventListener('abort', cancelWait);
+    promise.then(resolve, reject);
+  });
 }
 
 /** The model is loaded by the first run. Runs must not overlap. */
@@ -38,21 +33,28 @@ export function createAutocorrectEngine({
   clock,
   loadModel,
 }: EngineServices): AutocorrectEngine {
-  let loadedModel: InferenceModel | undefined;
+  let modelPromise: Promise<InferenceModel> | undefined;
+
+  function getModel(): Promise<InferenceModel> {
+    modelPromise ??= loadModel().catch((error: unknown) => {
+      modelPromise = undefined;
+      throw error;
+    });
+    return modelPromise;
+  }
 
   return {
-    async run(audioUri, onProgress, signal) {
+    async run(audioUri, onProgress, signal, options) {
       const file = files.openForReading(audioUri);
       try {
         const audio = new WavReader(file);
-        const model = (loadedModel ??= await loadModel());
+        const model = await waitUnlessAborted(getModel(), signal);
         const slicer = new TimeSlicer(clock, signal);
-        const words: DecodedWord[] = [];
-        await correctAudio(readResampledChunks(audio), {
+        const words = await correctAudio(audio, {
+          ...options,
           runModel: (input) => model.run(input),
-          onWord: (word) => words.push(word),
-          onCheckpoint(processedMs) {
-            onProgress(Math.min(1, processedMs / audio.durationMs));
+          onCheckpoint(progressFraction) {
+            onProgress(progressFraction);
             return slicer.yieldIfDue();
           },
         });

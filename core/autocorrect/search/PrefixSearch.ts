@@ -1,148 +1,185 @@
-import { STEP_MS } from '@/core/autocorrect/blocks';
-import {
-  KEY_STATE_COUNT,
-  TRANSITION_COUNT,
-} from '@/core/autocorrect/keyStates';
 import {
   CHARACTER_GAP,
+  DAH,
+  DIT,
   ELEMENT_GAP,
+  KEY_STATE_COUNT,
+  TRANSITION_COUNT,
   WORD_GAP,
-} from '@/core/decoder/search/segmentKinds';
-
-import type { RatedBlock } from './ambiguity';
-import { Beam, Hypothesis } from './Beam';
-import type { LiveCopy } from './LiveCopy';
+} from '@/core/autocorrect/keyStates';
+import type { Passage } from '@/core/autocorrect/planPassages';
+import type { Task } from '@/core/autocorrect/task';
 import {
-  createEmptyPrefix,
-  extendPrefix,
-  type Prefix,
-  SYMBOLS_BY_PATTERN,
-} from './Prefix';
-import type { DecidedSymbol, Trace } from './trace';
-import type { SearchWeights } from './weights';
-import { WordDecider } from './WordDecider';
+  BLOCK_STEP_COUNT,
+  computeStepMs,
+  countToleranceSteps,
+} from '@/core/autocorrect/timeScale';
+import type { LanguageState } from '@/core/decoder/language/LanguageState';
+import { decodePattern, UNKNOWN_SYMBOL } from '@/core/morse/alphabet';
 
-/** Chance that a sender left no gap where the live decoder ends a symbol. */
-const RUN_TOGETHER_PROBABILITY = 1e-3;
+import { type LatticeSymbol, readLattice } from './lattice';
+import { LiveEvidence } from './LiveEvidence';
+import { type Extension, Prefix, PrefixBeam } from './PrefixBeam';
+import type { RepetitionIndex } from './RepetitionIndex';
+import { TextContext, WordBoundary } from './TextContext';
+import type { SearchWeights } from './weights';
+
+/** Keeps a word of any length possible. */
+const MIN_CONTINUATION_PROBABILITY = 0.01;
 
 /** One step in which every state leads to a word gap. */
 const FINAL_TRANSITIONS = new Float32Array(TRANSITION_COUNT).map((_, index) =>
   index % KEY_STATE_COUNT === WORD_GAP ? 1 : 0,
 );
 
-/** Beam search for the text that best explains the network's transitions. */
+export interface SearchResult {
+  symbols: LatticeSymbol[];
+  /** The language model's state after the text. */
+  language: LanguageState;
+}
+
+function getContext({ text }: Prefix): TextContext {
+  return text instanceof WordBoundary ? text.getNextContext() : text;
+}
+
+/** Beam search for the text that best explains one passage's transitions. */
 export class PrefixSearch {
-  private readonly beam = new Beam([new Hypothesis(createEmptyPrefix())]);
-  private readonly decider = new WordDecider(this.beam);
-  private timeMs = 0;
-  private toneHz = 0;
-  private isConfirmed = false;
-  private ambiguity = 0;
+  private readonly beam: PrefixBeam;
+  private readonly liveEvidence: LiveEvidence;
+  /** The prefixes that end in a word gap, by their last word. */
+  private readonly wordEnds = new Map<string, Prefix>();
 
   constructor(
+    private readonly passage: Passage,
+    language: LanguageState,
+    private readonly repetitions: RepetitionIndex,
     private readonly weights: SearchWeights,
-    private readonly liveCopy: LiveCopy,
-  ) {}
-
-  /** Returns the symbols of the words that this block decides. */
-  process({ toneHz, transitions, ambiguity }: RatedBlock): DecidedSymbol[] {
-    this.toneHz = toneHz;
-    this.ambiguity = ambiguity;
-    this.isConfirmed = this.liveCopy.hasStation(toneHz, this.timeMs);
-    this.liveCopy.discardOldWords(this.timeMs);
-    this.advanceBeam(transitions);
-    return this.decider.decideWords(this.timeMs);
+  ) {
+    this.beam = new PrefixBeam(
+      new Prefix(WORD_GAP, '', new TextContext(language)),
+    );
+    this.liveEvidence = new LiveEvidence(passage, weights);
   }
 
-  /** Ends the last word, and returns all symbols not yet decided. */
-  flush(): DecidedSymbol[] {
-    this.advanceBeam(FINAL_TRANSITIONS);
-    return this.decider.decideWords(Infinity);
-  }
-
-  private advanceBeam(transitions: Float32Array): void {
-    for (
-      let offset = 0;
-      offset < transitions.length;
-      offset += TRANSITION_COUNT
-    ) {
-      this.beam.advance(transitions, offset, this.followTransition);
-      this.timeMs += STEP_MS;
+  *findText(networkTransitions: Float32Array): Task<SearchResult> {
+    const { beam, wordEnds } = this;
+    const transitions = new Float32Array(
+      networkTransitions.length + TRANSITION_COUNT,
+    );
+    transitions.set(networkTransitions);
+    this.liveEvidence.protectLivePath(transitions);
+    transitions.set(FINAL_TRANSITIONS, networkTransitions.length);
+    while (beam.step * TRANSITION_COUNT < transitions.length) {
+      beam.advance(transitions, this.followTransition);
+      if (beam.step % BLOCK_STEP_COUNT !== 0) continue;
+      wordEnds.forEach(
+        ({ probability }, word) => probability > 0 || wordEnds.delete(word),
+      );
+      yield;
     }
+    return this.finishSearch();
+  }
+
+  /** Joins all prefixes, whose last words become variants of one another. */
+  private finishSearch(): SearchResult {
+    const prefixes = [...this.beam.prefixes].sort(
+      (first, second) => second.probability - first.probability,
+    );
+    const context = getContext(prefixes[0]);
+    if (context.previousWord !== '') {
+      context.language.setLastWordReadings(
+        [...this.wordEnds]
+          .filter(([, prefix]) => prefix.probability > 0)
+          .map(([word, prefix]) => [word, prefix.probability]),
+      );
+    }
+    const end = new Prefix(WORD_GAP, '', context);
+    for (const prefix of prefixes)
+      this.beam.addContribution(prefix, end, prefix.probability);
+    const toleranceSteps = countToleranceSteps(this.passage.ditMs);
+    return {
+      symbols: end.nextArc ? readLattice(end.nextArc, toleranceSteps) : [],
+      language: context.language,
+    };
   }
 
   private readonly followTransition = (
-    source: Hypothesis,
+    source: Prefix,
     state: number,
     probability: number,
   ): void => {
-    if (state === ELEMENT_GAP && this.isLiveSymbolEnd(source)) {
-      const splitProbability = probability * RUN_TOGETHER_PROBABILITY;
-      this.followTransition(source, CHARACTER_GAP, splitProbability);
+    source.extensions ??= new Array(KEY_STATE_COUNT);
+    const { target, weight, context } = (source.extensions[state] ??=
+      this.extendPrefix(source, state));
+    let contribution = probability * weight;
+    if (context) {
+      contribution *= Math.exp(
+        this.liveEvidence.scoreAgreement(
+          source.pattern,
+          state === WORD_GAP,
+          this.beam.step,
+        ),
+      );
+      if (target.text instanceof WordBoundary)
+        target.text.addText(context, contribution);
     }
-    source.successors ??= new Array(KEY_STATE_COUNT);
-    const target = (source.successors[state] ??= new Hypothesis(
-      extendPrefix(source.prefix, state, this.weights),
-    ));
-    const { symbol, logWeight } = target.prefix;
-    const score = symbol
-      ? this.scoreSymbol(source, target.prefix, symbol)
-      : logWeight;
-    const weight = score === 0 ? 1 : Math.exp(score);
-    if (!this.beam.addContribution(target, probability * weight)) return;
-    target.trace = symbol ? this.extendTrace(source, symbol) : source.trace;
-    target.symbolStartMs =
-      source.prefix.pattern === '' ? this.timeMs : source.symbolStartMs;
+    this.beam.addContribution(source, target, contribution);
   };
 
-  private isLiveSymbolEnd({ prefix }: Hypothesis): boolean {
-    const symbol = SYMBOLS_BY_PATTERN.get(prefix.pattern);
-    return Boolean(symbol && this.liveCopy.findSymbol(symbol, this.timeMs));
+  private extendPrefix(source: Prefix, state: number): Extension {
+    const { pattern, text } = source;
+    switch (state) {
+      case DIT:
+        return { target: new Prefix(state, `${pattern}.`, text), weight: 1 };
+      case DAH:
+        return { target: new Prefix(state, `${pattern}-`, text), weight: 1 };
+      case ELEMENT_GAP:
+        return { target: new Prefix(state, pattern, text), weight: 1 };
+    }
+    const previous = getContext(source);
+    // Only FINAL_TRANSITIONS turns a character gap into a word gap.
+    if (pattern === '') return this.endWord(previous, 0);
+
+    const context = previous.appendSymbol(decodePattern(pattern));
+    const score = this.scoreSymbol(previous, pattern);
+    if (state !== CHARACTER_GAP) return this.endWord(context, score);
+    const probability = Math.max(
+      MIN_CONTINUATION_PROBABILITY,
+      1 - context.language.getEndProbability(),
+    );
+    return {
+      target: new Prefix(state, '', context),
+      weight: Math.exp(score) * probability ** this.weights.boundary,
+      context,
+    };
   }
 
-  /** Log-weight of ending `symbol` now, for agreeing with the live decoder. */
-  private scoreAgreement(symbol: string, endsWord: boolean): number {
+  private scoreSymbol(context: TextContext, pattern: string): number {
     const { weights } = this;
-    const live = this.liveCopy.findSymbol(symbol, this.timeMs);
-    if (!live) return 0;
-    const boundaryScore =
-      live.endsWord === endsWord
-        ? weights.liveBoundaryBonus * live.confidence
-        : 0;
-    return weights.liveSymbol * live.certainty + boundaryScore;
-  }
-
-  private scoreSymbol(
-    source: Hypothesis,
-    target: Prefix,
-    symbol: string,
-  ): number {
-    const { clearLanguageScale, repetitionBonus } = this.weights;
-    const languageScale =
-      clearLanguageScale + (1 - clearLanguageScale) * this.ambiguity;
-    const endsWord = target.state === WORD_GAP;
-    const score =
-      languageScale * target.logWeight + this.scoreAgreement(symbol, endsWord);
-    if (!endsWord) return score;
-    const word = source.prefix.context.word + symbol;
-    return (
-      score +
-      repetitionBonus * this.liveCopy.getRepetitionConfidence(word, this.timeMs)
+    const symbol = decodePattern(pattern);
+    if (symbol === UNKNOWN_SYMBOL) return weights.minSymbolScore;
+    return Math.max(
+      weights.minSymbolScore,
+      weights.symbol * Math.log(context.getSymbolProbability(symbol)) +
+        weights.elementBonus * pattern.length +
+        weights.symbolBonus,
     );
   }
 
-  private extendTrace(source: Hypothesis, symbol: string): Trace {
-    return {
-      previous: source.trace,
-      index: source.trace ? source.trace.index + 1 : 0,
-      symbol,
-      startsWord: source.prefix.context.word === '',
-      startMs: source.symbolStartMs,
-      endMs: this.timeMs,
-      toneHz: this.toneHz,
-      isConfirmed: this.isConfirmed,
-      endsLiveWord:
-        this.liveCopy.findSymbol(symbol, this.timeMs)?.endsWord ?? false,
-    };
+  private endWord(context: TextContext, symbolScore: number): Extension {
+    const { weights, passage } = this;
+    const target =
+      this.wordEnds.get(context.word) ??
+      new Prefix(WORD_GAP, '', new WordBoundary());
+    this.wordEnds.set(context.word, target);
+    const timeMs =
+      passage.startMs + this.beam.step * computeStepMs(passage.ditMs);
+    const score =
+      symbolScore +
+      weights.boundary * Math.log(context.language.getEndProbability()) +
+      weights.wordBonus +
+      weights.repetitionBonus *
+        this.repetitions.getConfidence(context.word, timeMs);
+    return { target, weight: Math.exp(score), context };
   }
 }
