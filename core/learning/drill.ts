@@ -1,8 +1,8 @@
 import { computeSum } from '@/core/dsp/statistics';
+import { isMatch } from '@/core/text/alignSymbols';
 
 import { getLessonSymbols, getNewSymbols, type Score } from './course';
 import { pickItem, type RandomSource } from './sampling';
-import { isMatch } from './scoreCopy';
 import { computeSymbolWeights, summarizeAnswers, type Answer } from './skills';
 
 /** Single symbols first, then groups, which train the ear for running text. */

@@ -99,7 +99,7 @@ export function computeSymbolWeights(
   return new Map(symbols.map((symbol) => [symbol, getWeight(symbol)]));
 }
 
-export function isOftenMissed(skill: SymbolSkill): boolean {
+function isOftenMissed(skill: SymbolSkill): boolean {
   return skill.missCount / skill.answerCount >= WEAK_MISS_RATE;
 }
 

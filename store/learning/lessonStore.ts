@@ -86,7 +86,7 @@ export function createLessonStore(
       const { question } = get();
       if (question.isIntroduction && hasScreenReader()) {
         const name = spellText(question.symbols[0]);
-        announce(`This is ${name}. Listen, then tap it.`);
+        announce(`This is ${name}. Listen, then tap its key.`);
         startTimer(get().playQuestion, SPOKEN_INTRODUCTION_MS);
       } else {
         get().playQuestion();

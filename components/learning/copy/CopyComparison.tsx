@@ -3,12 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { SymbolText } from '@/components/learning/SymbolText';
 import { getPercent, isPassing } from '@/core/learning/course';
-import {
-  isMatch,
-  type CopyScore,
-  type SymbolPair,
-} from '@/core/learning/scoreCopy';
+import type { CopyScore } from '@/core/learning/scoreCopy';
 import { getSymbolName } from '@/core/learning/symbolNames';
+import { isMatch, type SymbolPair } from '@/core/text/alignSymbols';
 import { formatCount } from '@/core/text/formatCount';
 import {
   applyOpacity,

@@ -12,7 +12,7 @@ export type Element = 'dit' | 'dah';
 export type Contacts = Record<Element, boolean>;
 
 export const OPEN_CONTACTS: Contacts = { dit: false, dah: false };
-export const ELEMENT_UNITS: Record<Element, number> = {
+const ELEMENT_UNITS: Record<Element, number> = {
   dit: 1,
   dah: DAH_UNITS,
 };

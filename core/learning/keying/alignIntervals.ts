@@ -4,7 +4,9 @@ import type { IntervalKind } from './intervalKinds';
 const EDIT_START_COST = 5;
 const EDIT_CONTINUATION_COST = 1;
 /** How many elements the keying may stray beyond the difference in length. */
-const MIN_BAND_MARGIN = 8;
+const MIN_BAND_MARGIN = 16;
+/** Divided by the number of intervals, this gives shorter keying a wider margin. */
+const MARGIN_CELL_BUDGET = 30_000;
 
 /** Bits of a cell's trace: how its best match and its best edit were reached. */
 const MATCH_FOLLOWS_EDIT = 1;
@@ -103,7 +105,8 @@ export function alignIntervals(
 
 function createBand(sentCount: number, promptCount: number): Band {
   const endShift = (promptCount - sentCount) / 2;
-  const margin = MIN_BAND_MARGIN + Math.ceil(Math.sqrt(sentCount) / 4);
+  const fullMargin = Math.min(sentCount, promptCount) / 2 + 1;
+  const margin = Math.ceil(Math.min(fullMargin, Math.max(MIN_BAND_MARGIN, MARGIN_CELL_BUDGET / sentCount)));
   const minShift = Math.min(0, endShift) - margin;
   return {
     minShift,
