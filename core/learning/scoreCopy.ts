@@ -3,7 +3,11 @@ import {
   normalizeMessage,
   PROSIGN_ALIASES,
 } from '@/core/morse/normalizeMessage';
-import { alignSymbols, isMatch, type SymbolPair } from '@/core/text/alignSymbols';
+import {
+  alignSymbols,
+  isMatch,
+  type SymbolPair,
+} from '@/core/text/alignSymbols';
 
 import type { Score } from './course';
 import type { Answer } from './skills';

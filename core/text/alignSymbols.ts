@@ -12,7 +12,10 @@ export function isMatch({ symbol, chosenSymbol }: SymbolPair): boolean {
  * Aligns a copy, `chosen`, with `symbols` by the fewest edits. In a tie, a
  * missing or extra symbol goes before a wrong one.
  */
-export function alignSymbols(symbols: string[], chosen: string[]): SymbolPair[] {
+export function alignSymbols(
+  symbols: string[],
+  chosen: string[],
+): SymbolPair[] {
   const distances = computeDistances(symbols, chosen);
   const pairs: SymbolPair[] = [];
   let row = 0;
@@ -51,4 +54,3 @@ function computeDistances(symbols: string[], chosen: string[]): number[][] {
   }
   return distances;
 }
-

@@ -106,7 +106,12 @@ export function alignIntervals(
 function createBand(sentCount: number, promptCount: number): Band {
   const endShift = (promptCount - sentCount) / 2;
   const fullMargin = Math.min(sentCount, promptCount) / 2 + 1;
-  const margin = Math.ceil(Math.min(fullMargin, Math.max(MIN_BAND_MARGIN, MARGIN_CELL_BUDGET / sentCount)));
+  const margin = Math.ceil(
+    Math.min(
+      fullMargin,
+      Math.max(MIN_BAND_MARGIN, MARGIN_CELL_BUDGET / sentCount),
+    ),
+  );
   const minShift = Math.min(0, endShift) - margin;
   return {
     minShift,
