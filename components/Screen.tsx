@@ -18,6 +18,7 @@ import {
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { TransmissionBar } from './send/TransmissionBar';
 import { ToastHeightContext } from './ToastHeightContext';
 
 interface ScreenProps {
@@ -30,6 +31,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Wraps `children` in a padded ScrollView. Leave it off around a list. */
   isScrollable?: boolean;
+  /** Set where the screen has its own Stop for a transmission. */
+  hasStopControl?: boolean;
   children: ReactNode;
 }
 
@@ -39,6 +42,7 @@ export function Screen({
   actions,
   footer,
   isScrollable = false,
+  hasStopControl = false,
   children,
 }: ScreenProps) {
   const navigation = useNavigation();
@@ -85,6 +89,7 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
+        {!hasStopControl && <TransmissionBar />}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
