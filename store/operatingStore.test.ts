@@ -148,6 +148,13 @@ describe('answering a CQ', () => {
     expect(app.services.audioOutput.streams).toEqual([]);
   });
 
+  test('above 1000 Hz and skipping it returns to our own tone', async () => {
+    const app = await openReply(1150);
+    app.operating.getState().closeContact();
+    await sendMacro(app, 'contest.again');
+    expect(getSentOvers(app)).toMatchObject([{ toneHz: 700 }]);
+  });
+
   test('while following another station copies the reply', async () => {
     const app = await createApp();
     await receiveText(app, 'CQ DE G3XYZ K', 900);

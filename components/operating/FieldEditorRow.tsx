@@ -44,6 +44,11 @@ export function FieldEditorRow({ edit, editor }: FieldEditorRowProps) {
           containerStyle={styles.field}
         />
         <IconButton
+          icon="close-outline"
+          label="Cancel"
+          onPress={editor.cancelEdit}
+        />
+        <IconButton
           icon="checkmark-outline"
           label="Done"
           variant="solid"

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -8,10 +9,11 @@ import { OutgoingText } from './OutgoingText';
 import { StopButton } from './StopButton';
 import { TransmissionProgress } from './TransmissionProgress';
 
-/** On Decode: a transmission that was started on another screen. */
+/** Keeps Stop one tap away on a screen that has no sending controls. */
 export function TransmissionBar() {
   const transmission = useTransmission();
-  if (transmission === null) {
+  const isFocused = useIsFocused();
+  if (transmission === null || !isFocused) {
     return null;
   }
   return (
@@ -29,6 +31,8 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderColor: applyOpacity('gold', opacities.outline),

@@ -88,6 +88,10 @@ describe('the received report is 449', () => {
       'from a caller that was not copied',
       '> CQ\n@1500 GM TNX\n> K1ABC 599\n@1500 UR 339\nR 449',
     ],
+    [
+      'before a signed over to the next station',
+      'W9XYZ DE K1ABC UR 449 N4DEF DE K1ABC UR 339',
+    ],
     ['with our call miscopied', `${ANSWERED_CQ}\nW9XYS DE K1ABC UR RST 449`],
     ['with a character of our call lost', `${ANSWERED_CQ}\nW9XZ UR 449 BK`],
     ['with an uncertain own call', `${ANSWERED_CQ}\nW9*YZ DE K1ABC UR 449`],

@@ -1,7 +1,7 @@
 import { parseConversation } from '@/test/parseConversation';
 
 import { attributeOvers } from './conversation/attributeOvers';
-import { findCallers } from './findCallers';
+import { findCallers, findRole } from './findCallers';
 
 const OWN_CALL = 'W9XYZ';
 const CONTACT = '> K1ABC UR 599 BK\nTU 559 MA DE K1ABC\n> TU 73';
@@ -23,10 +23,25 @@ test.each([
     `K1ABC\n@800 N4DEF\n${CONTACT}\n@600 G3XYZ`,
     ['G3XYZ', 'N4DEF'],
   ],
+  [
+    'a station that called CQ here before us',
+    'CQ K1ABC\n> CQ W9XYZ\nK1ABC',
+    ['K1ABC'],
+  ],
   ['a caller before our next CQ', 'K1ABC\n> CQ DE W9XYZ K', []],
 ])('after our CQ, %s gives the right callers', (_, script, expected) => {
   const overs = parseConversation(`> CQ DE W9XYZ K\n${script}`);
   expect(findCallers(attributeOvers(overs, OWN_CALL), OWN_CALL)).toEqual(
     expected,
   );
+});
+
+test.each([
+  ['> CQ W9XYZ\nK1ABC\n> K1ABC 599\nTU 599', 'running'],
+  ['> CQ W9XYZ\nCQ DE K1ABC K', 'answering'],
+  ['> K1ABC DE W9XYZ K\nW9XYZ DE K1ABC K', 'answering'],
+  ['W9XYZ DE K1ABC K', 'answering'],
+])('after %j our role with K1ABC is %s', (script, expected) => {
+  const statements = attributeOvers(parseConversation(script), OWN_CALL);
+  expect(findRole(statements, 'K1ABC')).toBe(expected);
 });

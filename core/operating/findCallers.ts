@@ -2,6 +2,7 @@ import { areSimilarCallsigns } from '@/core/callsign/compareCallsigns';
 import { splitCallsign } from '@/core/callsign/splitCallsign';
 
 import { isCall } from './conversation/parseOver';
+import type { Role } from './macros/defaultMacros';
 import { OWN_STATION, type Statement } from './types';
 
 /** A caller that we have not answered for this long has tuned away. */
@@ -58,4 +59,30 @@ export function findCallers(
   return [...callers.values()]
     .sort((first, second) => second.round - first.round)
     .map(({ callsign }) => callsign);
+}
+
+/** We are `running` if `callsign` came to our frequency and called us. */
+export function findRole(
+  statements: readonly Statement[],
+  callsign: string,
+): Role {
+  const { homeCall } = splitCallsign(callsign);
+  let role: Role = 'answering';
+  let lastSent: Statement | null = null;
+  for (const statement of statements) {
+    const { sender, addressee, kind, text } = statement;
+    if (sender === OWN_STATION) {
+      lastSent = statement;
+    } else if (sender === homeCall && kind === 'cq') {
+      role = 'answering';
+    } else if (
+      addressee === OWN_STATION &&
+      text.includes(homeCall) &&
+      lastSent !== null &&
+      lastSent.addressee !== homeCall
+    ) {
+      role = 'running';
+    }
+  }
+  return role;
 }

@@ -23,6 +23,7 @@ export interface FieldEditor {
   setText(text: string): void;
   /** Returns false, and shows the error, if the text is invalid. */
   finishEdit(): boolean;
+  cancelEdit(): void;
   /** Null unless a field is selected. */
   takeWord: ((word: string) => void) | null;
 }
@@ -56,13 +57,12 @@ export function useFieldEditor(): FieldEditor {
       if (edit?.field === 'qth') {
         // A town may have several words, so its editor stays open.
         const text = edit.isChanged ? `${edit.text} ${word}`.trim() : word;
-        editField('qth', parseCardValue('qth', text) ?? '');
         setEdit({ field: 'qth', text, isChanged: true });
       } else if (edit) {
         commitEdit(edit.field, word);
       }
     },
-    [edit, commitEdit, editField],
+    [edit, commitEdit],
   );
 
   function finishEdit(): boolean {
@@ -76,6 +76,7 @@ export function useFieldEditor(): FieldEditor {
   return {
     edit,
     finishEdit,
+    cancelEdit: () => setEdit(null),
     takeWord: edit && takeWord,
     setText: (text) =>
       setEdit(edit && { field: edit.field, text, isChanged: true }),

@@ -1,6 +1,6 @@
 import { haveSameHomeCall } from '@/core/callsign/compareCallsigns';
 import { draftFromStatements } from '@/core/operating/draftContact';
-import { findCallers } from '@/core/operating/findCallers';
+import { findCallers, findRole } from '@/core/operating/findCallers';
 import { LiveConversation } from '@/core/operating/LiveConversation';
 import type { Role } from '@/core/operating/macros/defaultMacros';
 import { findStationOver } from '@/core/operating/stationSignal';
@@ -62,19 +62,22 @@ export class ContactReader {
     };
   }
 
-  openContact(callsign: string, role: Role): OpenContact {
+  /** Without a `role`, takes it from the conversation. */
+  openContact(callsign: string, role?: Role): OpenContact {
     const closed = this.closedContacts.get(callsign);
-    if (closed) {
-      const reopened = this.switchContact(closed);
-      if (reopened.draft.timeMs === closed.draft.timeMs) {
-        return role === 'running' ? { ...reopened, role } : reopened;
-      }
-    }
-    return this.switchContact({
-      copiedCallsign: callsign,
-      role,
-      edits: { callsign },
-    });
+    const reopened = closed && this.switchContact(closed);
+    const contact =
+      reopened && reopened.draft.timeMs === closed.draft.timeMs
+        ? reopened
+        : this.switchContact({
+            copiedCallsign: callsign,
+            role: 'answering',
+            edits: { callsign },
+          });
+    return {
+      ...contact,
+      role: role ?? findRole(this.conversation.statements, callsign),
+    };
   }
 
   /** As `readContact`, for a contact whose call signs may differ from the last. */

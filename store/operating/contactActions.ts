@@ -37,6 +37,17 @@ export function createContactActions(context: ActionContext): ContactActions {
     }
   });
 
+  // A message from Send returns us to our own tone.
+  sender.subscribe(({ transmission }) => {
+    if (
+      transmission?.kind === 'message' &&
+      get().answeredOver &&
+      !get().contact
+    ) {
+      set({ answeredOver: null });
+    }
+  });
+
   return {
     async openForCq() {
       set({ isOpen: true });
@@ -46,14 +57,13 @@ export function createContactActions(context: ActionContext): ContactActions {
       await decoder.getState().start();
     },
 
-    openContact(callsign) {
-      if (!get().isOpen) {
-        readTranscript(context);
+    openContact(callsign, role) {
+      if (sender.getState().transmission?.kind === 'cq') {
+        sender.getState().stop();
       }
-      const { callers, contact } = get();
-      if (contact?.copiedCallsign !== callsign) {
-        const role = callers.includes(callsign) ? 'running' : 'answering';
+      if (get().contact?.copiedCallsign !== callsign) {
         replaceContact(context, reader.openContact(callsign, role));
+        set({ callers: reader.listCallers() });
       }
       // The user may have followed another station in the meantime.
       decoder.getState().followStation(getFollowedStationId(get().contact));

@@ -50,7 +50,7 @@ export interface ContactActions {
   /** Opens the view for calling CQ, and starts to listen. Sends nothing. */
   openForCq(): Promise<void>;
   /** Opens the view with `callsign` on the card. Sends nothing. */
-  openContact(callsign: string): void;
+  openContact(callsign: string, role?: Role): void;
   closeContact(): void;
   /** Stops sending and returns to the listening view. */
   closeView(): Promise<void>;

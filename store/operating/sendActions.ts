@@ -69,7 +69,7 @@ export function createSendActions(context: ActionContext): SendActions {
           .getState()
           .send(
             { kind: 'macro', text, signal: getSignal() },
-            { onStart: () => get().openContact(callsign) },
+            { onStart: () => get().openContact(callsign, 'running') },
           );
       }
     },

@@ -29,7 +29,7 @@ export function showContact(
   }
 }
 
-/** As showContact, and keeps the edits of the contact that leaves the card. */
+/** As showContact. We leave the previous contact's tone, but keep its edits. */
 export function replaceContact(
   context: ActionContext,
   contact: OpenContact | null,
@@ -37,6 +37,7 @@ export function replaceContact(
   const previous = context.store.getState().contact;
   if (previous !== null) {
     context.reader.rememberClosedContact(previous);
+    context.store.setState({ answeredOver: null });
   }
   showContact(context, contact);
 }

@@ -3,6 +3,8 @@ import { isNearCopy } from '@/core/operating/isNearCopy';
 import { OWN_STATION } from '@/core/operating/types';
 import { SAME_STATION_HZ } from '@/core/stations/stationTones';
 
+/** A station that calls us is at most this far from our tone. */
+export const MAX_CALLER_OFFSET_HZ = 300;
 /** Longer than any over, so that a partner is not forgotten during ours. */
 const MEMORY_DURATION_MS = 15 * 60_000;
 

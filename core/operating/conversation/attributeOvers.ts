@@ -11,10 +11,7 @@ import { attributeReceived } from './attributeReceived';
 import { attributeSent } from './attributeSent';
 import type { ConversationState } from './ConversationState';
 import { parseOver, type ParsedStatement } from './parseOver';
-import { isOnTone, StationRoster } from './StationRoster';
-
-/** A station that we answer is at most this far from our tone. */
-const MAX_CALLER_OFFSET_HZ = 300;
+import { isOnTone, MAX_CALLER_OFFSET_HZ, StationRoster } from './StationRoster';
 
 /** A live transcript replaces only the over that gains a word. */
 const parsedOvers = new WeakMap<ConversationOver, ParsedStatement[]>();

@@ -146,14 +146,9 @@ function inferAddressee(
     return null;
   }
   // A station that gives only its own call answers whoever calls CQ nearest.
-  const ownToneHz = state.lastSent?.over.toneHz ?? null;
   const runner = state.roster
     .listEntries()
-    .filter(({ isRunning }) => isRunning)
-    .filter(
-      (other) => !state.isRunning || !isOnTone(other, ownToneHz, MAX_OFFSET_HZ),
-    )
-    .find((other) => isOnTone(other, toneHz, MAX_OFFSET_HZ));
+    .find((other) => other.isRunning && isOnTone(other, toneHz, MAX_OFFSET_HZ));
   return runner?.homeCall ?? (state.isRunning ? OWN_STATION : null);
 }
 

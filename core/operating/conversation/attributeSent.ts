@@ -7,7 +7,7 @@ import {
   type Parties,
 } from './ConversationState';
 import type { ParsedStatement } from './parseOver';
-import { isOnTone } from './StationRoster';
+import { isOnTone, MAX_CALLER_OFFSET_HZ } from './StationRoster';
 
 /** Decides whom a statement of ours is for, and updates the roster. */
 export function attributeSent(
@@ -26,7 +26,9 @@ export function attributeSent(
         inferAddressee(state, over, parsed));
 
   roster.clearAddressees();
-  state.isRunning ||= parsed.kind === 'cq';
+  if (parsed.kind === 'cq') {
+    takeFrequency(state, over.toneHz);
+  }
   if (addressee !== null) {
     applyCallCorrection(state, addressee);
     const entry = roster.touchEntry(addressee, over.atMs);
@@ -39,6 +41,14 @@ export function attributeSent(
       (state.isRunning || (isCaller && parsed.kind !== 'call'));
   }
   return { sender: OWN_STATION, addressee, signature: null };
+}
+
+/** A station that called CQ where we now do has left, or may call us. */
+function takeFrequency(state: ConversationState, toneHz: number | null): void {
+  state.isRunning = true;
+  for (const entry of state.roster.listEntries()) {
+    entry.isRunning &&= !isOnTone(entry, toneHz, MAX_CALLER_OFFSET_HZ);
+  }
 }
 
 function findNamedAddressee(

@@ -2,12 +2,14 @@ import { hasReport } from '@/core/operating/exchange/readExchange';
 import type { Turn } from '@/core/operating/exchange/types';
 import { OWN_STATION, type Statement } from '@/core/operating/types';
 
-/** After a sign-off and this much silence, any report belongs to a new contact. */
+/** This much silence stands in for a missed sign-off, or a missed call. */
 const MAX_RESUME_GAP_MS = 5 * 60_000;
 
 /** Consecutive statements of one side of a contact. */
 export interface ContactTurn extends Turn {
   isSent: boolean;
+  /** Since the previous turn began, a side has signed off or turned to others. */
+  followsEnd: boolean;
   statements: Statement[];
 }
 
@@ -24,7 +26,6 @@ function collectTurns(
 ): ContactTurn[] {
   const isStation = (call: string | null) => homeCalls.includes(call ?? '');
   const turns: ContactTurn[] = [];
-  // Either side has signed off, or has turned to other stations.
   let hasEnded = false;
   let isTurnOpen = false;
 
@@ -46,8 +47,8 @@ function collectTurns(
       previous.statements.push(statement);
     } else {
       const prompt = previous?.isSent === isSent ? '' : previous?.text;
-      const isPresumed = hasEnded;
-      turns.push({ isSent, text, prompt, isPresumed, statements: [statement] });
+      const followsEnd = hasEnded;
+      turns.push({ isSent, text, prompt, followsEnd, statements: [statement] });
       hasEnded = false;
     }
     hasEnded ||= kind === 'signOff';
@@ -80,12 +81,14 @@ export function findLatestContact(
   let hasEnded = false;
 
   turns.forEach((turn, index) => {
-    hasEnded ||= turn.isPresumed === true;
+    hasEnded ||= turn.followsEnd;
     const gapMs =
       index > 0 ? getStartMs(turn) - getStartMs(turns[index - 1]) : 0;
-    const isOpening =
-      isCallTurn(turn) || (hasEnded && gapMs > MAX_RESUME_GAP_MS);
-    if (isOpening && (hasEnded || openingTurn === null)) {
+    const isAfterGap = gapMs > MAX_RESUME_GAP_MS;
+    const isOpening = isCallTurn(turn)
+      ? hasEnded || isAfterGap || openingTurn === null
+      : hasEnded && isAfterGap;
+    if (isOpening) {
       callIndex = index;
     }
     if ((openingTurn === null || callIndex !== null) && hasReport(turn.text)) {

@@ -1,10 +1,18 @@
 import { classifyToken } from '@/core/callsign/classifyToken';
-import { areSimilarCallsigns } from '@/core/callsign/compareCallsigns';
 import { tokenizeWord } from '@/core/callsign/tokenizeWord';
 import { parseSerial } from '@/core/operating/cutNumbers';
 import { STATE_CODES } from '@/core/operating/exchange/states';
 import { isKeyword } from '@/core/operating/exchange/vocabulary';
 import type { Statement } from '@/core/operating/types';
+
+import {
+  ANSWER_PATTERN,
+  CLOSING_PATTERN,
+  isCall,
+  isCqAt,
+  OPENING_PATTERN,
+} from './procedureWords';
+import { splitStatements } from './splitStatements';
 
 /** What the text of a statement says about who sent it to whom. */
 export interface ParsedStatement extends Pick<Statement, 'text' | 'kind'> {
@@ -20,15 +28,10 @@ export interface ParsedStatement extends Pick<Statement, 'text' | 'kind'> {
   fragment: string | null;
 }
 
-const INVITATION_PATTERN = /^(K|KN|BK)$|<(KN|BK)>$/;
-const CQ_PATTERN = /^((CQ)+|QRZ\??)$/;
-const CLOSING_PATTERN = /^(TU|TNX|7[23]|GL|EE?|SK|<SK>|QSL|CFM|NW|NOW|QRZ\??)$/;
-const OPENING_PATTERN =
-  /^(R+|BK|<BK>|<KA>|TU|TNX|QSL|CFM|OK|SRI|PSE|G[AEM]|NW|NOW|ES|DR|AGN|QRZ|[EIT=?*]|EE)$/;
+/** What a plain call holds besides call signs. A single letter but R is noise. */
 const PROCEDURE_PATTERN =
   /^(DE|KN|BK|AR|PSE|P2P|S2S|QRP|DX|<(KN|BK|KA)>|[A-QS-Z+=*/])$/;
-/** What follows the call of a station that is being answered. */
-const ANSWER_PATTERN = /^(UR|G[AEM]|RST|[1-5E][1-9N][9N]|\?)$/;
+/** 73 or SK, but not as an age, a temperature, a serial number or a province. */
 const SIGN_OFF_PATTERN =
   /(^| )(?!(AGE|TEMP|IS|ABT|NR|[5E]NN|599) )(\S+ )(7[23]|<?SK>?|CL)( |$)|^(7[23]|<?SK>?)( |$)/;
 const THANKS_PATTERN = /^(TU|TNX|EE)$/;
@@ -37,95 +40,17 @@ const MAX_THANKS_TOKEN_COUNT = 4;
 /** The start or the end of a call, with any uncertain character. */
 const FRAGMENT_PATTERN =
   /^([A-Z*]{1,2}\d[A-Z*]*|\d[A-Z]{2,3}|[A-Z]{1,2}\*[A-Z]{2,3})$/;
-const QUESTIONED_FRAGMENT_PATTERN = /^(?=.*[A-Z])\w{2,4}\?$/;
 const NON_FRAGMENT_PATTERN = /^(P2P|S2S|2FER|S\d|[\dTAEN*]+|\w*5NN|\w+[5\d]N)$/;
-
-export function isCall(token = ''): boolean {
-  const kind = classifyToken(token);
-  return kind !== null && kind !== 'ambiguous' && !/^(P2P|S2S)$/.test(token);
-}
 
 /** Beside DE, any word with a digit is meant as a call, however garbled. */
 function resemblesCall(token = ''): boolean {
   return token.length > 3 ? /[A-Z]\d|\*/.test(token) : isCall(token);
 }
 
-/** `TNX FER ANSWERING MY CQ` and `INFO ON QRZ` call nobody. */
-function isCqAt(words: string[], index: number): boolean {
-  const [previousWord = '', nextWord] = [words[index - 1], words[index + 1]];
-  const isInSentence =
-    /^[A-Z]{2,}$/.test(previousWord) &&
-    !CLOSING_PATTERN.test(previousWord) &&
-    !OPENING_PATTERN.test(previousWord) &&
-    (previousWord === 'ON' || !STATE_CODES.has(previousWord));
-  return (
-    CQ_PATTERN.test(words[index]) &&
-    nextWord !== 'ZONE' &&
-    (!isInSentence || nextWord === 'CQ' || nextWord === 'DE')
-  );
-}
-
-/** True where the sender turns to another station, or hands over to it. */
-function isStatementStart(
-  words: string[],
-  index: number,
-  precedingWords: string[],
-): boolean {
-  const previousWord = words[index - 1];
-  // As the first word, BK opens an over.
-  if (precedingWords.length > 1 && INVITATION_PATTERN.test(previousWord)) {
-    return !INVITATION_PATTERN.test(words[index]) || index < words.length - 1;
-  }
-  if (isCqAt(words, index)) {
-    const isSignature = precedingWords.every(
-      (word) => word === 'DE' || isCall(word),
-    );
-    return (
-      !isSignature && !precedingWords.some((word) => CQ_PATTERN.test(word))
-    );
-  }
-  if (QUESTIONED_FRAGMENT_PATTERN.test(words[index])) {
-    return (
-      !isKeyword(words[index].slice(0, -1)) &&
-      (CLOSING_PATTERN.test(previousWord) || isCall(previousWord))
-    );
-  }
-  if (!/\d/.test(words[index]) || previousWord === 'DE') {
-    return false;
-  }
-  if (isCall(previousWord)) {
-    // After a closing signature, a new call is the next station's.
-    return (
-      isCall(words[index]) &&
-      !areSimilarCallsigns(words[index], previousWord) &&
-      words[index + 1] !== 'DE' &&
-      precedingWords.some((word) => CLOSING_PATTERN.test(word))
-    );
-  }
-  const [call, ...rest] = words.slice(index, index + 3).flatMap(tokenizeWord);
-  const nextToken = rest.find((token) => token !== call) ?? '';
-  return (
-    isCall(call) &&
-    (CLOSING_PATTERN.test(previousWord)
-      ? ANSWER_PATTERN.test(nextToken)
-      : nextToken === 'UR' && precedingWords.length > 1)
-  );
-}
-
 /** Splits the text of an over into statements, and finds the calls in each. */
 export function parseOver(text: string): ParsedStatement[] {
   const words = text.toUpperCase().match(/\S+/g) ?? [];
-  const groups: string[][] = [];
-  words.forEach((word, index) => {
-    if (
-      index === 0 ||
-      isStatementStart(words, index, groups[groups.length - 1])
-    ) {
-      groups.push([]);
-    }
-    groups[groups.length - 1].push(word);
-  });
-  return groups.map(parseStatement);
+  return splitStatements(words).map(parseStatement);
 }
 
 function parseStatement(words: string[]): ParsedStatement {
