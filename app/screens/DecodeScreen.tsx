@@ -12,7 +12,6 @@ import { OperatingControls } from '@/components/operating/OperatingControls';
 import { ImportProgressCard } from '@/components/recordings/ImportProgressCard';
 import { OpenFileIconButton } from '@/components/recordings/OpenFileButton';
 import { Screen } from '@/components/Screen';
-import { TransmissionBar } from '@/components/send/TransmissionBar';
 import { WordPressContext } from '@/components/transcript/WordPressContext';
 import { useDecoder } from '@/hooks/decode/useDecoder';
 import { useRunningActivation } from '@/hooks/logbook/useRunningActivation';
@@ -56,6 +55,7 @@ export function DecodeScreen() {
           ))}
         </>
       }
+      hasStopControl={isOperating}
       footer={!isOperating && <DecodeControls />}
     >
       <View
@@ -74,11 +74,7 @@ export function DecodeScreen() {
           <TranscriptCard />
         </WordPressContext>
         <StationBar isVisible={!isOperating || layout.hasChips} />
-        {isOperating ? (
-          <OperatingControls layout={layout} editor={editor} />
-        ) : (
-          <TransmissionBar />
-        )}
+        {isOperating && <OperatingControls layout={layout} editor={editor} />}
       </View>
     </Screen>
   );

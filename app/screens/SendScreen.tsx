@@ -21,6 +21,7 @@ export function SendScreen() {
     <Screen
       title="Send"
       isScrollable
+      hasStopControl
       actions={
         <>
           <OutputBadge route={outputRoute} />

@@ -1,15 +1,16 @@
+import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
 import { SettingRow } from '@/components/SettingRow';
 import { SettingSlider } from '@/components/settings/SettingSlider';
 import { SettingSwitch } from '@/components/settings/SettingSwitch';
+import { useTransmission } from '@/hooks/send/useTransmission';
 import { useStores } from '@/hooks/useStores';
 import { TEST_TONE_DURATION_S } from '@/services/sending/createKeyedTone';
-
-import { SendButton } from './SendButton';
 
 /** Rows for a Settings card. */
 export function RadioSettings() {
   const { sender } = useStores();
+  const isSending = useTransmission() !== null;
   return (
     <>
       <SettingSlider
@@ -22,7 +23,9 @@ export function RadioSettings() {
         title="Test tone"
         description={`${TEST_TONE_DURATION_S} s of tone, to set VOX`}
       >
-        <SendButton
+        <Button
+          icon="radio-outline"
+          isDisabled={isSending}
           label="Send"
           accessibilityLabel="Send test tone"
           variant="outline"

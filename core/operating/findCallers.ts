@@ -1,7 +1,7 @@
 import { areSimilarCallsigns } from '@/core/callsign/compareCallsigns';
 import { splitCallsign } from '@/core/callsign/splitCallsign';
 
-import { isCall } from './conversation/parseOver';
+import { isCall } from './conversation/procedureWords';
 import type { Role } from './macros/defaultMacros';
 import { OWN_STATION, type Statement } from './types';
 

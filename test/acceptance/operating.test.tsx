@@ -224,6 +224,15 @@ test('a double tap on Stop does not send the rest', async () => {
   expect(services.audioOutput.streams).toHaveLength(1);
 });
 
+test('Stop is one tap away on another tab', async () => {
+  const services = await launchOperator();
+  await pressButton('Call CQ');
+  await pressButton('Send CQ');
+  await openTab('Logbook');
+  await pressButton('Stop sending');
+  expect(services.audioOutput.streams[0].isClosed).toBe(true);
+});
+
 test('a repeated CQ ends when a station calls', async () => {
   const services = await launchOperator({
     macroSet: 'contest',

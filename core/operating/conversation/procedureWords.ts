@@ -11,7 +11,7 @@ export const ANSWER_PATTERN = /^(UR|G[AEM]|RST|[1-5E][1-9N][9N]|\?)$/;
 
 export function isCall(token = ''): boolean {
   const kind = classifyToken(token);
-  return kind !== null && kind !== 'ambiguous' && !/^(P2P|S2S)$/.test(token);
+  return kind !== null && kind !== 'ambiguous';
 }
 
 /** `TNX FER ANSWERING MY CQ` and `INFO ON QRZ` call nobody. */
