@@ -154,7 +154,7 @@ export class LiveDecoder {
     const station = channel
       ? (registry.findStationOf(channel) ??
         registry.findOrAddStation(channel.toneHz))
-      : registry.findOrAddStation(toneHz, toleranceHz);
+      : registry.reserveStation(toneHz, toleranceHz);
     return station.id;
   }
 

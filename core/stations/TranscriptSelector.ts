@@ -106,7 +106,9 @@ export class TranscriptSelector {
     );
     const overs = [...latestActivities.values()];
     return words.map((word) => {
-      const over = recordWord(selection.activities, word);
+      const committed = recordWord(selection.activities, word);
+      const latest = latestActivities.get(word.stationId);
+      const over = latest?.startMs === committed.startMs ? latest : committed;
       const isSelected =
         this.followedId === null
           ? this.selectOver(selection, over, overs)

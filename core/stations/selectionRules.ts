@@ -1,3 +1,5 @@
+import { convertPowerToDb } from '@/core/dsp/decibels';
+
 import {
   type Activity,
   areSimultaneous,
@@ -28,6 +30,8 @@ const PRIORITY_MAX_HZ = 1200;
 const PRIORITY_STEP_DB = 30;
 /** A shorter over may be noise, so its priority does not displace a station. */
 const MIN_PRIORITY_WORDS_MS = 1000;
+/** A shorter over ranks lower, so that a loud fragment displaces no message. */
+const FULL_RANK_WORDS_MS = 2500;
 /** Covers the error of a level that is measured on one word. */
 const RANK_MARGIN_DB = 1;
 /** Stations that start within this time of the first compete by rank. */
@@ -66,13 +70,17 @@ function comparePriorities(
   return getPriority(first, transmission) - getPriority(second, transmission);
 }
 
+function computeRankDb({ levelDb, wordsMs }: Activity): number {
+  return levelDb + convertPowerToDb(Math.min(1, wordsMs / FULL_RANK_WORDS_MS) ** 2);
+}
+
 function isHigherRanked(
   first: Activity,
   second: Activity,
   band: BandState,
 ): boolean {
   const priorityDb = PRIORITY_STEP_DB * comparePriorities(first, second, band);
-  return first.levelDb + priorityDb > second.levelDb + RANK_MARGIN_DB;
+  return computeRankDb(first) + priorityDb > computeRankDb(second) + RANK_MARGIN_DB;
 }
 
 /** Returns whether the station of `over` takes the place of the main station. */
@@ -110,8 +118,7 @@ export function isReply(over: Activity, band: BandState): boolean {
     // An over that the main station interrupts remains a reply.
     return !areSimultaneous(main, over) || over.startMs < main.startMs;
   }
-  const hasListened =
-    !areSimultaneous(main, over) &&
+  const hasListened = over.startMs > band.acquiredMs && !areSimultaneous(main, over) &&
     over.previousEndMs < main.startMs + MAX_REPLY_OVERLAP_MS;
   const isBandBusy = overs.some(
     (other) =>

@@ -40,6 +40,8 @@ export class StationRegistry {
   gapEndMs = -Infinity;
   private stations: Station[] = [];
   private readonly stationsBySource = new WeakMap<WordSource, Station>();
+  /** The last station that a tap chose, and how far the tap may have missed. */
+  private reservation: { station: Station; toleranceHz: number } | null = null;
   private nextId = 0;
 
   getStation(stationId: number | null): Station | undefined {
@@ -51,7 +53,16 @@ export class StationRegistry {
     return this.stationsBySource.get(source) ?? this.findStation(source.toneHz);
   }
 
-  /** Returns the station nearest to `toneHz`, or a new one if none is within `toleranceHz`. */
+  /**
+   * Returns the station nearest to `toneHz`. If none is within `toleranceHz`, a
+   * new one is kept for the first word in that range.
+   */
+  reserveStation(toneHz: number, toleranceHz: number): Station {
+    const station = this.findOrAddStation(toneHz, toleranceHz);
+    this.reservation = { station, toleranceHz };
+    return station;
+  }
+
   findOrAddStation(toneHz: number, toleranceHz?: number): Station {
     let station = this.findStation(toneHz, toleranceHz);
     if (!station) {
@@ -106,12 +117,15 @@ export class StationRegistry {
     return liveWords;
   }
 
-  /** A station that a tap added before any signal takes the first one near it. */
   private findStation(
     toneHz: number,
     toleranceHz?: number,
   ): Station | undefined {
-    return findNearestTone(this.stations, toneHz, toleranceHz);
+    const reserved = this.reservation;
+    return (
+      findNearestTone(this.stations, toneHz, toleranceHz) ??
+      (reserved && !reserved.station.lastWord ? findNearestTone([reserved.station], toneHz, reserved.toleranceHz) : undefined)
+    );
   }
 
   /** Returns whether a station has sent a whole over, such as a call, in the pause. */
