@@ -12,6 +12,8 @@ export interface Activity {
   toneHz: number;
   startMs: number;
   endMs: number;
+  /** Start of the station's first over since it was last silent for long. */
+  firstStartMs: number;
   /** End of the over before it. */
   previousEndMs: number;
   /** Total duration of its words. */
@@ -25,6 +27,9 @@ export type Activities = Map<number, Activity>;
 
 /** A reply may start this long before the over that it answers has ended. */
 export const MAX_REPLY_OVERLAP_MS = 500;
+
+/** A station that has been silent for this long no longer holds the transcript. */
+export const RELEASE_MS = 10_000;
 
 /** Adds `word` to its station's activity, and returns that. */
 export function recordWord(
@@ -49,6 +54,10 @@ export function recordWord(
     toneHz,
     startMs: over.startMs,
     endMs,
+    firstStartMs:
+      latest && startMs - latest.endMs < RELEASE_MS
+        ? latest.firstStartMs
+        : startMs,
     previousEndMs: over.previousEndMs,
     wordsMs,
     levelDb: levelDb + ((over.levelDb - levelDb) * over.wordsMs) / wordsMs,

@@ -4,6 +4,7 @@ import {
   type Activity,
   areSimultaneous,
   MAX_REPLY_OVERLAP_MS,
+  RELEASE_MS,
 } from './activity';
 import { isSameStation, isWithinReplyRange } from './stationTones';
 
@@ -36,12 +37,12 @@ const FULL_RANK_WORDS_MS = 2500;
 const RANK_MARGIN_DB = 1;
 /** Stations that start within this time of the first compete by rank. */
 const ACQUISITION_MS = 3000;
+/** After this the choice stands, however the stations fade. */
+const MAX_COMPETITION_MS = 15_000;
 /** An answer to our transmission starts within this time... */
 const MAX_REPLY_DELAY_MS = 10_000;
 /** ...and a distant station that is heard sooner than this was sending all along. */
 const MIN_DISTANT_REPLY_DELAY_MS = 700;
-/** A station that has been silent for this long no longer holds the transcript. */
-const RELEASE_MS = 10_000;
 
 const Priority = { NONE: 0, USUAL_TONE: 1, NEAR_OWN_TONE: 2, ON_OWN_TONE: 3 };
 
@@ -71,7 +72,9 @@ function comparePriorities(
 }
 
 function computeRankDb({ levelDb, wordsMs }: Activity): number {
-  return levelDb + convertPowerToDb(Math.min(1, wordsMs / FULL_RANK_WORDS_MS) ** 2);
+  return (
+    levelDb + convertPowerToDb(Math.min(1, wordsMs / FULL_RANK_WORDS_MS) ** 2)
+  );
 }
 
 function isHigherRanked(
@@ -80,7 +83,9 @@ function isHigherRanked(
   band: BandState,
 ): boolean {
   const priorityDb = PRIORITY_STEP_DB * comparePriorities(first, second, band);
-  return computeRankDb(first) + priorityDb > computeRankDb(second) + RANK_MARGIN_DB;
+  return (
+    computeRankDb(first) + priorityDb > computeRankDb(second) + RANK_MARGIN_DB
+  );
 }
 
 /** Returns whether the station of `over` takes the place of the main station. */
@@ -93,7 +98,9 @@ export function isNewMain(over: Activity, band: BandState): boolean {
     );
   }
   const isCompeting =
-    over.startMs < acquiredMs + ACQUISITION_MS && areSimultaneous(main, over);
+    over.firstStartMs < acquiredMs + ACQUISITION_MS &&
+    over.endMs < acquiredMs + MAX_COMPETITION_MS &&
+    areSimultaneous(main, over);
   const hasPriority =
     comparePriorities(over, main, band) > 0 &&
     over.wordsMs > MIN_PRIORITY_WORDS_MS;
@@ -118,13 +125,14 @@ export function isReply(over: Activity, band: BandState): boolean {
     // An over that the main station interrupts remains a reply.
     return !areSimultaneous(main, over) || over.startMs < main.startMs;
   }
-  const hasListened = over.startMs > band.acquiredMs && !areSimultaneous(main, over) &&
+  const hasListened =
+    over.startMs > band.acquiredMs &&
+    !areSimultaneous(main, over) &&
     over.previousEndMs < main.startMs + MAX_REPLY_OVERLAP_MS;
   const isBandBusy = overs.some(
-    (other) =>
-      other !== main &&
-      other.stationId !== over.stationId &&
-      over.startMs - other.endMs < RELEASE_MS,
+    (first, index) =>
+      over.startMs - first.endMs < RELEASE_MS &&
+      overs.slice(0, index).some((second) => areSimultaneous(first, second)),
   );
   const isInRange = !isBandBusy || isWithinReplyRange(over.toneHz, main.toneHz);
   const isBestCaller =

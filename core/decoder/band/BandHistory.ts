@@ -38,7 +38,7 @@ export class BandHistory {
     () => new Float32Array(BIN_COUNT),
   );
   private readonly audio = new SampleHistory(
-    HISTORY_FRAMES * SAMPLES_PER_FRAME,
+    HISTORY_SPECTRA * FRAMES_PER_SPECTRUM * SAMPLES_PER_FRAME,
   );
   private readonly analyzer = new SpectrumAnalyzer(SPECTRUM_WINDOW_SAMPLES);
 

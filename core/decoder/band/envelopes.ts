@@ -1,13 +1,17 @@
 import { MIN_POWER } from '@/core/decoder/frames';
 import { BIN_WIDTH_HZ, findNearestBin } from '@/core/decoder/passband';
+import { interpolatePeak } from '@/core/dsp/interpolatePeak';
 import { computeQuantile } from '@/core/dsp/statistics';
 
 import { type BandHistory, SPECTRUM_MASK } from './BandHistory';
 import type { BandSurvey } from './BandSurvey';
 import { measureSidePower, selectSideBins } from './sideBins';
 
-/** A tone's frequency in each recent spectrum, as a ring buffer. */
-export type ToneTrack = Float32Array;
+export interface TrackedTone {
+  readonly toneHz: number;
+  /** Its frequency in each recent spectrum, as a ring buffer. Omitted: constant. */
+  readonly track?: Float32Array;
+}
 
 /** The power of one tone in consecutive spectra, without a steady carrier. */
 export interface Envelope {
@@ -15,26 +19,41 @@ export interface Envelope {
   peakPower: number;
 }
 
-const SIDE_OFFSETS = [2, 3, 4, 5, 6];
+/** The nearest bin outside a tone's main lobe. */
+const FIRST_SIDE_OFFSET = 2;
 /** Quantiles are taken over every so many spectra, since adjacent ones overlap. */
 const QUANTILE_STRIDE = 3;
-/** In white noise, the mean power over the median of the higher side. */
-const NOISE_TO_MEDIAN_SIDE = 0.92;
+/** A neighbour's key clicks leave more than this share of the spectra clear. */
+const FLOOR_QUANTILE = 0.2;
+/** In white noise, the mean power over that quantile of the higher side. */
+const NOISE_TO_FLOOR = 1.4;
 /** Keeps the chance variation of one spectrum's sides mostly below their median. */
 const INSTANT_SIDE_GAIN = 0.7;
+const MAX_TONE_ERROR_HZ = 6;
 
-function estimateMedian(values: Float64Array): number {
+function estimateQuantile(values: Float64Array, fraction: number): number {
   const subset: number[] = [];
   for (let index = values.length - 1; index >= 0; index -= QUANTILE_STRIDE) {
     if (values[index] > 0) subset.push(values[index]);
   }
-  return computeQuantile(subset, 0.5);
+  return computeQuantile(subset, fraction);
+}
+
+function isPeakAt(amplitudes: Float32Array, toneHz: number): boolean {
+  const lowerBin = Math.floor(toneHz / BIN_WIDTH_HZ);
+  const bin =
+    amplitudes[lowerBin] > amplitudes[lowerBin + 1] ? lowerBin : lowerBin + 1;
+  return (
+    amplitudes[bin] > Math.max(amplitudes[bin - 1], amplitudes[bin + 1]) &&
+    Math.abs(interpolatePeak(amplitudes, bin) * BIN_WIDTH_HZ - toneHz) <
+      MAX_TONE_ERROR_HZ
+  );
 }
 
 /** Reads envelopes from `startIndex` to the latest spectrum of a band. */
 export class EnvelopeReader {
   readonly length: number;
-  private readonly envelopes = new Map<number | ToneTrack, Envelope>();
+  private readonly envelopes = new Map<TrackedTone, Envelope>();
 
   constructor(
     private readonly band: BandHistory,
@@ -44,8 +63,7 @@ export class EnvelopeReader {
     this.length = band.spectrumCount - startIndex;
   }
 
-  /** `tone` is a fixed frequency in Hz, or a track. */
-  readEnvelope(tone: number | ToneTrack): Envelope {
+  readEnvelope(tone: TrackedTone): Envelope {
     let envelope = this.envelopes.get(tone);
     if (!envelope) {
       envelope = this.measureEnvelope(tone);
@@ -58,13 +76,17 @@ export class EnvelopeReader {
    * Returns the noise power at `toneHz` in each spectrum. It is that of the
    * higher side, and follows static, key clicks and a receiver's AGC.
    */
-  readNoisePowers(toneHz: number): Float64Array {
+  readNoisePowers(
+    toneHz: number,
+    others: readonly TrackedTone[],
+  ): Float64Array {
     const { startIndex, length } = this;
     const { spectra } = this.band;
     const { below, above } = selectSideBins(
       this.survey.powers,
-      findNearestBin(toneHz),
-      SIDE_OFFSETS,
+      toneHz,
+      FIRST_SIDE_OFFSET,
+      others.map((other) => other.toneHz),
     );
     const powers = new Float64Array(length);
     for (let offset = 0; offset < length; offset++) {
@@ -73,7 +95,8 @@ export class EnvelopeReader {
       const powerAbove = measureSidePower(amplitudes, above);
       powers[offset] = powerBelow > powerAbove ? powerBelow : powerAbove;
     }
-    const floor = NOISE_TO_MEDIAN_SIDE * estimateMedian(powers) + MIN_POWER;
+    const floor =
+      NOISE_TO_FLOOR * estimateQuantile(powers, FLOOR_QUANTILE) + MIN_POWER;
     for (let offset = 0; offset < length; offset++) {
       const power = INSTANT_SIDE_GAIN * powers[offset];
       powers[offset] = power > floor ? power : floor;
@@ -81,19 +104,42 @@ export class EnvelopeReader {
     return powers;
   }
 
-  private measureEnvelope(tone: number | ToneTrack): Envelope {
+  /**
+   * Of the spectra above `markPower` from `startOffset` on, returns the share that
+   * peak at `toneHz`, as does the spectrum before.
+   */
+  measureSteadyFraction(
+    toneHz: number,
+    markPower: number,
+    startOffset: number,
+  ): number {
+    const bin = findNearestBin(toneHz);
+    let markCount = 0;
+    let steadyCount = 0;
+    let wasOnTone = false;
+    for (let offset = startOffset; offset < this.length; offset++) {
+      const amplitudes = this.band.getSpectrum(this.startIndex + offset);
+      const isMark = amplitudes[bin] ** 2 > markPower;
+      const isOnTone = isMark && isPeakAt(amplitudes, toneHz);
+      if (isMark) markCount++;
+      if (isOnTone && wasOnTone) steadyCount++;
+      wasOnTone = isOnTone;
+    }
+    return steadyCount / markCount;
+  }
+
+  private measureEnvelope({ toneHz, track }: TrackedTone): Envelope {
     const { startIndex, length } = this;
     const { spectra } = this.band;
-    const isFixed = typeof tone === 'number';
     const powers = new Float64Array(length);
     let bin = 0;
     for (let offset = 0; offset < length; offset++) {
       const index = (startIndex + offset) & SPECTRUM_MASK;
-      bin = ((isFixed ? tone : tone[index]) / BIN_WIDTH_HZ + 0.5) | 0;
+      bin = ((track ? track[index] : toneHz) / BIN_WIDTH_HZ + 0.5) | 0;
       powers[offset] = spectra[index][bin];
     }
     const carrierAmplitude = this.survey.hasCarrier(bin)
-      ? estimateMedian(powers)
+      ? estimateQuantile(powers, 0.5)
       : 0;
     let peakPower = MIN_POWER;
     for (let offset = 0; offset < length; offset++) {

@@ -4,12 +4,12 @@ import {
   MAX_BACKLOG_FRAMES,
 } from '@/core/decoder/band/BandHistory';
 import type { BandSurvey } from '@/core/decoder/band/BandSurvey';
-import type { ToneVerdict } from '@/core/decoder/band/ToneVerifier';
+import { scoreSpectrum } from '@/core/decoder/band/scoreSpectrum';
+import type { KeyedTone } from '@/core/decoder/band/ToneVerifier';
 import {
   BasebandDecoder,
   type BasebandDecoderSettings,
   type ChannelWord,
-  LOOKAHEAD_FRAMES,
 } from '@/core/decoder/BasebandDecoder';
 import {
   type FrameRange,
@@ -18,17 +18,15 @@ import {
 } from '@/core/decoder/frames';
 import type { SessionVocabulary } from '@/core/decoder/language/SessionVocabulary';
 
-import { type Clearance, FULL_CLEARANCE_HZ } from './channelFilter';
-import { Demodulator } from './Demodulator';
-import { CARRIER_WINDOW_FRAMES, findSteadyCarrier } from './findSteadyCarrier';
+import { CarrierFinder } from './CarrierFinder';
+import { Demodulator, FULL_CLEARANCE } from './Demodulator';
 import { InterferenceMeter } from './InterferenceMeter';
-import { findClickSources, measureClearance } from './neighbors';
-import { scoreSpectrum } from './scoreSpectrum';
+import {
+  compareClearances,
+  findInterferers,
+  measureClearance,
+} from './neighbors';
 import { ToneTracker } from './ToneTracker';
-
-export interface TunedWord extends ChannelWord {
-  toneHz: number;
-}
 
 /** What all channels of a session share. */
 export interface ChannelContext {
@@ -39,16 +37,10 @@ export interface ChannelContext {
 
 /** Longer than a word gap at 3 WPM. */
 const IDLE_FRAMES = 400;
-/** A smaller change of the clearance is not worth a new filter. */
-const CLEARANCE_TOLERANCE_HZ = 4;
-/** A neighbour this far inside the clearance has been leaking through the filter. */
-const LEAKAGE_MARGIN_HZ = 20;
+/** Most tones without text never return. One that does is read from where it stopped. */
+const TEXTLESS_IDLE_FRAMES = 100;
 /** A restart reads this much again, to learn the station's timing anew. */
 const RESTART_FRAMES = 400;
-/** Mains hum puts a line every 50 Hz into the filter's 200 Hz. */
-const MAX_CARRIER_COUNT = 4;
-/** A notch any nearer to the tone would distort its marks. */
-const MIN_CARRIER_OFFSET_HZ = 3;
 
 function alignToBlock(frame: number): number {
   return Math.ceil(frame / FRAMES_PER_BLOCK) * FRAMES_PER_BLOCK;
@@ -59,36 +51,33 @@ export class Channel {
   readonly tracker: ToneTracker;
   demodulator: Demodulator;
   decoder: BasebandDecoder;
-  provisionalWords: TunedWord[] = [];
-  lastWord: TunedWord | null = null;
+  provisionalWords: ChannelWord[] = [];
+  lastWord: ChannelWord | null = null;
   /** Key-down power. */
   power: number;
   /** The user has chosen this tone, so other sounds are no reason to doubt it. */
   isFollowed = false;
   private readonly interference: InterferenceMeter;
-  private clearance: Clearance = {
-    belowHz: FULL_CLEARANCE_HZ,
-    aboveHz: FULL_CLEARANCE_HZ,
-  };
+  private clearance = FULL_CLEARANCE;
   private neighbors: readonly Channel[] = [];
-  private readonly carriersHz: number[] = [];
-  private carrierSearchFrame: number;
+  private readonly carrierFinder: CarrierFinder;
   private verifiedFrame: number;
+  /** A neighbour may have extended the baseband further. */
+  private advancedFrame = 0;
   /** No word that lies before this frame is returned. */
   private committedFrame: number;
 
   constructor(
     private readonly context: ChannelContext,
-    toneHz: number,
-    verdict: ToneVerdict,
+    tone: KeyedTone,
     private startFrame: number,
   ) {
-    this.tracker = new ToneTracker(context.band, toneHz);
+    this.tracker = new ToneTracker(context.band, tone.toneHz);
     this.interference = new InterferenceMeter(context.band);
-    this.power = verdict.peakPower;
-    this.verifiedFrame = verdict.lastFrame;
+    this.power = tone.peakPower;
+    this.verifiedFrame = tone.lastFrame;
     this.committedFrame = startFrame;
-    this.carrierSearchFrame = Math.max(0, startFrame) + CARRIER_WINDOW_FRAMES;
+    this.carrierFinder = new CarrierFinder(startFrame);
     this.demodulator = new Demodulator(
       context.band,
       this.tracker,
@@ -102,7 +91,7 @@ export class Channel {
   }
 
   /** Returns the latest word, committed or not. */
-  getLatestWord(): TunedWord | null {
+  getLatestWord(): ChannelWord | null {
     return (
       this.provisionalWords[this.provisionalWords.length - 1] ?? this.lastWord
     );
@@ -116,97 +105,73 @@ export class Channel {
     );
   }
 
-  /** Returns the number of frames of the band that have not been demodulated. */
+  /** Returns the number of frames of the band that the decoder has not been given. */
   getBacklogFrames(): number {
-    return (
-      this.context.band.frameCount -
-      this.decoder.getDecodedFrame() -
-      LOOKAHEAD_FRAMES
-    );
+    return this.context.band.frameCount - this.advancedFrame;
   }
 
   /** An idle channel has decoded all of its keying, and need not be advanced. */
   isIdle(): boolean {
     return (
       this.provisionalWords.length === 0 &&
-      this.decoder.getDecodedFrame() - this.getKeyedFrame() > IDLE_FRAMES
+      this.decoder.getDecodedFrame() - this.getKeyedFrame() >
+        (this.lastWord ? IDLE_FRAMES : TEXTLESS_IDLE_FRAMES)
     );
   }
 
-  addVerdict(verdict: ToneVerdict): void {
-    this.verifiedFrame = Math.max(this.verifiedFrame, verdict.lastFrame);
-    this.power = verdict.peakPower;
+  confirmKeying(tone: KeyedTone): void {
+    this.verifiedFrame = Math.max(this.verifiedFrame, tone.lastFrame);
+    this.power = tone.peakPower;
   }
 
   /** Fits the filter and the interference meter to the other channels. */
   setNeighbors(neighbors: readonly Channel[]): void {
     this.neighbors = neighbors;
-    this.interference.selectBins(this.context.survey.powers, this.toneHz);
-    this.interference.clickSources = findClickSources(this, neighbors);
+    this.interference.selectBins(
+      this.context.survey.powers,
+      this.toneHz,
+      neighbors.map((neighbor) => neighbor.toneHz),
+    );
+    this.interference.interferers = findInterferers(this, neighbors);
     const clearance = measureClearance(this, neighbors);
-    const narrowingsHz = [
-      this.clearance.belowHz - clearance.belowHz,
-      this.clearance.aboveHz - clearance.aboveHz,
-    ];
-    if (narrowingsHz.every((hz) => Math.abs(hz) < CLEARANCE_TOLERANCE_HZ))
-      return;
+    const change = compareClearances(this.clearance, clearance);
+    if (change === 'same') return;
     this.clearance = clearance;
     const { baseband } = this.demodulator;
-    if (
-      Math.max(...narrowingsHz) > LEAKAGE_MARGIN_HZ &&
-      baseband.endFrame > baseband.startFrame &&
-      !this.isIdle()
-    ) {
-      this.restart();
-    } else {
-      this.demodulator.setClearance(clearance);
-    }
+    const isDecoding =
+      baseband.endFrame > baseband.startFrame && !this.isIdle();
+    if (change === 'leaking' && isDecoding) this.restart();
+    else this.demodulator.setClearance(clearance);
   }
 
   /** Decodes up to `maxBlockCount` blocks, and returns the words committed. */
   advance(
     settings: BasebandDecoderSettings,
     maxBlockCount: number,
-  ): TunedWord[] {
-    this.extendBaseband(2 * maxBlockCount);
-    return this.commitWords(this.decoder.advance(settings, maxBlockCount));
+  ): ChannelWord[] {
+    this.extendBaseband(maxBlockCount);
+    // The extra block lets the decoder shorten its own delay.
+    return this.commitWords(this.decoder.advance(settings, maxBlockCount + 1));
   }
 
   /** Commits all that has been demodulated, which is never read again. */
-  flush(settings: BasebandDecoderSettings): TunedWord[] {
+  flush(settings: BasebandDecoderSettings): ChannelWord[] {
     const words = this.commitWords(this.decoder.flush(settings));
     this.startFrame = this.decoder.getDecodedFrame();
     return words;
   }
 
   private extendBaseband(maxBlockCount: number): void {
-    const { band } = this.context;
     for (
       let count = 0;
-      count < maxBlockCount &&
-      this.demodulator.baseband.endFrame < band.frameCount;
+      count < maxBlockCount && this.getBacklogFrames() > 0;
       count++
     ) {
-      const { baseband } = this.demodulator;
-      this.demodulator.extendBaseband(baseband.endFrame + FRAMES_PER_BLOCK);
-      if (baseband.endFrame >= this.carrierSearchFrame) this.searchForCarrier();
+      this.advancedFrame += FRAMES_PER_BLOCK;
+      this.demodulator.extendBaseband(this.advancedFrame);
+      if (this.carrierFinder.searchBaseband(this.demodulator.baseband))
+        this.restart();
     }
-  }
-
-  private searchForCarrier(): void {
-    const { baseband } = this.demodulator;
-    this.carrierSearchFrame = baseband.endFrame + CARRIER_WINDOW_FRAMES;
-    if (this.carriersHz.length >= MAX_CARRIER_COUNT) return;
-    const aliasHz = findSteadyCarrier(baseband);
-    if (aliasHz === null) return;
-    const offsetCycles =
-      (aliasHz + this.tracker.getShiftHz() - this.toneHz) / FRAMES_PER_SECOND;
-    const offsetHz =
-      (offsetCycles - Math.round(offsetCycles)) * FRAMES_PER_SECOND;
-    if (Math.abs(offsetHz) < MIN_CARRIER_OFFSET_HZ) return;
-    this.carriersHz.push(this.toneHz + offsetHz);
-    this.carrierSearchFrame = baseband.endFrame;
-    this.restart();
   }
 
   /** Reads the last seconds again, through the present filter and notches. */
@@ -224,14 +189,15 @@ export class Channel {
       band,
       this.tracker,
       alignToBlock(startFrame),
-      this.carriersHz,
+      this.clearance,
+      this.carrierFinder.carriersHz,
     );
-    this.demodulator.setClearance(this.clearance);
     this.decoder = this.createDecoder();
   }
 
   private createDecoder(): BasebandDecoder {
     const { demodulator, interference, tracker } = this;
+    this.advancedFrame = demodulator.baseband.startFrame;
     const source = {
       baseband: demodulator.baseband,
       getToneHz: () => {
@@ -263,7 +229,7 @@ export class Channel {
     return this.isFollowed ? Math.max(0, score) : score;
   }
 
-  private commitWords(words: ChannelWord[]): TunedWord[] {
+  private commitWords(words: ChannelWord[]): ChannelWord[] {
     const committedWords = this.selectNewWords(words);
     this.lastWord = committedWords[committedWords.length - 1] ?? this.lastWord;
     this.committedFrame = this.lastWord?.endFrame ?? this.committedFrame;
@@ -271,11 +237,17 @@ export class Channel {
     return committedWords;
   }
 
-  /** Leaves out the words that were returned before a restart. */
-  private selectNewWords(words: ChannelWord[]): TunedWord[] {
+  /** Leaves out other stations' leakage, and the words returned before a restart. */
+  private selectNewWords(words: ChannelWord[]): ChannelWord[] {
     return words
       .filter(
-        (word) => word.startFrame + word.endFrame > 2 * this.committedFrame,
+        (word) =>
+          word.startFrame + word.endFrame > 2 * this.committedFrame &&
+          !this.interference.isLeakage(
+            this.demodulator.baseband,
+            word.marks,
+            word.markPower,
+          ),
       )
       .map((word) => ({
         ...word,

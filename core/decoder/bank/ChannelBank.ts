@@ -4,8 +4,15 @@ import {
 } from '@/core/decoder/band/BandHistory';
 import { BandSurvey } from '@/core/decoder/band/BandSurvey';
 import { pickPeakTone } from '@/core/decoder/band/pickPeakTone';
-import { MIN_SEPARATION_HZ } from '@/core/decoder/band/ToneVerifier';
-import { DEFAULT_DECODER_SETTINGS } from '@/core/decoder/BasebandDecoder';
+import {
+  type KeyedTone,
+  MAX_EXTRA_MARK_COUNT,
+  MIN_SEPARATION_HZ,
+} from '@/core/decoder/band/ToneVerifier';
+import {
+  type ChannelWord,
+  DEFAULT_DECODER_SETTINGS,
+} from '@/core/decoder/BasebandDecoder';
 import { FRAMES_PER_BLOCK } from '@/core/decoder/frames';
 import { SessionVocabulary } from '@/core/decoder/language/SessionVocabulary';
 import {
@@ -16,9 +23,11 @@ import {
 import { clamp } from '@/core/dsp/statistics';
 import { findNearestTone, isSameStation } from '@/core/stations/stationTones';
 
-import { Channel, type ChannelContext, type TunedWord } from './Channel';
+import { Channel, type ChannelContext } from './Channel';
 import { MAX_ACTIVE_CHANNEL_COUNT, planWork } from './planWork';
-import { type DetectedTone, ToneDetector } from './ToneDetector';
+import { ToneDetector } from './ToneDetector';
+
+export type UndecodedTone = Pick<KeyedTone, 'toneHz' | 'lastFrame'>;
 
 /** A channel starts this long before its first mark, to measure the noise. */
 const LEAD_FRAMES = 100;
@@ -29,13 +38,11 @@ const RANGE_TOLERANCE_HZ = 10;
 const MAX_CHANNEL_COUNT = MAX_ACTIVE_CHANNEL_COUNT + 12;
 const NEIGHBOR_UPDATE_FRAMES = 100;
 /** A channel that lags by this much is about to lose its audio. */
-const EXPIRY_FRAMES = MAX_BACKLOG_FRAMES + 100;
+const EXPIRY_FRAMES = MAX_BACKLOG_FRAMES + 50;
 /** Channels that closed without text are remembered for about 20 s. */
 const FAILURE_DECAY_PER_BLOCK = 0.995;
 /** Beyond this many channels without text, each raises the marks that a tone needs. */
 const FREE_FAILURE_COUNT = 2;
-/** Morse at an ordinary speed has this many marks within three seconds. */
-const MAX_EXTRA_MARK_COUNT = 8;
 
 /** Keeps one Channel on each keyed tone of the band. */
 export class ChannelBank {
@@ -45,8 +52,8 @@ export class ChannelBank {
   /** The channel of the transcript, which is served first. */
   primaryChannel: Channel | undefined;
   /** The latest keyed tones that were given no channel. */
-  fskTone: DetectedTone | null = null;
-  outOfRangeTone: DetectedTone | null = null;
+  fskTone: UndecodedTone | null = null;
+  outOfRangeTone: UndecodedTone | null = null;
   private readonly context: ChannelContext;
   private readonly detector: ToneDetector;
   /** No channel starts before this frame. */
@@ -55,7 +62,7 @@ export class ChannelBank {
 
   constructor(
     private readonly band: BandHistory,
-    private readonly onWords: (channel: Channel, words: TunedWord[]) => void,
+    private readonly onWords: (channel: Channel, words: ChannelWord[]) => void,
   ) {
     this.survey = new BandSurvey(band);
     this.context = {
@@ -63,7 +70,10 @@ export class ChannelBank {
       survey: this.survey,
       vocabulary: new SessionVocabulary(),
     };
-    this.detector = new ToneDetector(band, this.survey);
+    this.detector = new ToneDetector(band, this.survey, this.channels, {
+      onKeyedTone: (tone, channel) => this.handleKeyedTone(tone, channel),
+      onFskTone: (toneHz, channel) => this.handleFskTone(toneHz, channel),
+    });
   }
 
   /** Takes in the band's latest block. */
@@ -141,47 +151,47 @@ export class ChannelBank {
 
   private detectTones(): void {
     this.failureCount *= FAILURE_DECAY_PER_BLOCK;
-    this.detector.detectTones(
-      this.channels,
-      this.earliestFrame,
-      this.getExtraMarkCount(),
-      (tone) => this.handleTone(tone),
-    );
+    this.detector.detectTones(this.earliestFrame, this.getExtraMarkCount());
   }
 
-  private handleTone(tone: DetectedTone): void {
-    const { toneHz, channel } = tone;
+  private handleKeyedTone(tone: KeyedTone, channel: Channel | undefined): void {
+    const { toneHz } = tone;
     if (
       toneHz < MIN_TONE_HZ - RANGE_TOLERANCE_HZ ||
       toneHz > MAX_TONE_HZ + RANGE_TOLERANCE_HZ
     ) {
       this.outOfRangeTone = tone;
-    } else if (tone.isFsk && !channel?.lastWord) {
-      this.fskTone = tone;
-    } else if (
-      channel &&
-      (!channel.isIdle() || Math.abs(toneHz - channel.toneHz) < RESUME_RANGE_HZ)
-    ) {
-      const wasIdle = channel.isIdle();
-      channel.addVerdict(tone);
-      if (wasIdle) this.updateNeighbors();
-    } else if (channel || this.channels.length < MAX_CHANNEL_COUNT) {
+    } else if (!channel) {
+      if (this.channels.length < MAX_CHANNEL_COUNT)
+        this.openChannel(tone, this.earliestFrame);
+    } else if (!channel.isIdle()) {
+      channel.confirmKeying(tone);
+    } else if (Math.abs(toneHz - channel.toneHz) < RESUME_RANGE_HZ) {
+      channel.confirmKeying(tone);
+      this.updateNeighbors();
+    } else {
       this.closeChannels((other) => other === channel);
-      this.openChannel(tone);
+      this.openChannel(
+        tone,
+        Math.max(this.earliestFrame, channel.decoder.getDecodedFrame()),
+      );
     }
   }
 
-  private openChannel(tone: DetectedTone): void {
-    const { band, survey } = this;
-    const startFrame = Math.max(
-      tone.firstFrame - LEAD_FRAMES,
-      this.earliestFrame,
-      tone.channel?.lastWord?.endFrame ?? -Infinity,
-    );
-    const toneHz = survey.hasCarrier(findNearestBin(tone.toneHz))
+  /** Drops the channel's pending text. If it was Morse, a new channel reads it again. */
+  private handleFskTone(toneHz: number, channel: Channel | undefined): void {
+    this.fskTone = { toneHz, lastFrame: this.band.frameCount };
+    if (channel) this.channels.splice(this.channels.indexOf(channel), 1);
+  }
+
+  private openChannel(tone: KeyedTone, earliestFrame: number): void {
+    const startFrame = Math.max(tone.firstFrame - LEAD_FRAMES, earliestFrame);
+    const toneHz = this.survey.hasCarrier(findNearestBin(tone.toneHz))
       ? tone.toneHz
-      : pickPeakTone(band, tone.toneHz, tone.firstFrame);
-    this.channels.push(new Channel(this.context, toneHz, tone, startFrame));
+      : pickPeakTone(this.band, tone.toneHz, tone.firstFrame);
+    this.channels.push(
+      new Channel(this.context, { ...tone, toneHz }, startFrame),
+    );
     this.updateNeighbors();
   }
 
@@ -206,11 +216,7 @@ export class ChannelBank {
 
   private updateNeighbors(): void {
     for (const channel of this.channels) {
-      channel.setNeighbors(
-        this.channels.filter(
-          (other) => other !== channel && (other.lastWord || !other.isIdle()),
-        ),
-      );
+      channel.setNeighbors(this.channels.filter((other) => other !== channel));
     }
   }
 

@@ -7,65 +7,116 @@ import {
   selectSideBins,
   type SideBins,
 } from '@/core/decoder/band/sideBins';
-import { HISTORY_MASK } from '@/core/decoder/frames';
-import { findNearestBin } from '@/core/decoder/passband';
+import type { Baseband } from '@/core/decoder/evidence/Baseband';
+import {
+  type FrameRange,
+  HISTORY_FRAMES,
+  HISTORY_MASK,
+} from '@/core/decoder/frames';
 
 import type { Demodulator } from './Demodulator';
 
-export interface ClickSource {
+export interface Interferer {
   channel: { demodulator: Demodulator };
+  /** An idle channel is silent past the end of its baseband. */
+  isIdle: boolean;
   /** Power of a click in our channel over the squared step of its amplitude. */
-  gain: number;
+  clickGain: number;
+  /** Most power that its harmonic may have in our channel, over its own. */
+  harmonicGain: number;
 }
 
-/** 80 to 155 Hz from the tone: past its own sidebands, inside a CW filter. */
-const STATIC_OFFSETS = [5, 6, 7, 8, 9, 10];
+/** 80 Hz from the tone: past its own sidebands, inside a CW filter. */
+const FIRST_STATIC_OFFSET = 5;
 /** A channel passes 4.3 times the noise of a bin. The rest is a margin. */
 const STATIC_GAIN = 3.4;
-/** A step of 1 in a tone d Hz away makes a click of amplitude this / d. */
-const CLICK_WIDTH_HZ = 16;
+/** Soft keying makes weaker clicks. One is at most this many times its power in a bin. */
+const MAX_CLICK_GAIN = 25;
+/** A frame is the station's own with this many times the power that others explain. */
+const OWN_POWER_RATIO = 3;
+/** Even beside continuous keying, such frames hold more of its marks' amplitude. */
+const MIN_OWN_FRACTION = 0.15;
 
-export function computeClickGain(distanceHz: number): number {
-  return (CLICK_WIDTH_HZ / distanceHz) ** 2;
-}
-
-/** Measures the static and the other stations' key clicks in one channel. */
+/** Measures the static and the other stations' leakage in one channel. */
 export class InterferenceMeter {
-  clickSources: ClickSource[] = [];
+  interferers: Interferer[] = [];
   private sideBins: SideBins = { below: [], above: [] };
+  /** Power that clicks and harmonics may explain, for each measured frame. */
+  private readonly leakagePowers = new Float32Array(HISTORY_FRAMES);
 
   constructor(private readonly band: BandHistory) {}
 
   /** Chooses the bins beside `toneHz` in which static is measured. */
-  selectBins(meanPowers: Float64Array, toneHz: number): void {
+  selectBins(
+    meanPowers: Float64Array,
+    toneHz: number,
+    otherTonesHz: number[],
+  ): void {
     this.sideBins = selectSideBins(
       meanPowers,
-      findNearestBin(toneHz),
-      STATIC_OFFSETS,
+      toneHz,
+      FIRST_STATIC_OFFSET,
+      otherTonesHz,
     );
   }
 
+  /** Returns the power of static and key clicks in `frame`. */
   measurePower(frame: number): number {
-    const { clickSources, sideBins } = this;
+    const { sideBins } = this;
     const amplitudes = this.band.getSpectrum(findNearestSpectrum(frame));
     const powerBelow = measureSidePower(amplitudes, sideBins.below);
     const powerAbove = measureSidePower(amplitudes, sideBins.above);
-    // Static is on both sides of the tone.
-    let power =
-      STATIC_GAIN * (powerBelow < powerAbove ? powerBelow : powerAbove);
-    for (let index = 0; index < clickSources.length; index++) {
-      const { channel, gain } = clickSources[index];
-      power += gain * measureSquaredStep(channel.demodulator, frame);
-    }
-    return power;
+    // Static is on both sides of the tone, and a click on at least one.
+    const lowerPower = powerBelow < powerAbove ? powerBelow : powerAbove;
+    const higherPower = powerBelow + powerAbove - lowerPower;
+    return (
+      STATIC_GAIN * lowerPower +
+      this.measureClicks(frame, MAX_CLICK_GAIN * higherPower)
+    );
   }
-}
 
-function measureSquaredStep(demodulator: Demodulator, frame: number): number {
-  const { baseband } = demodulator;
-  if (baseband.endFrame <= frame + 1) demodulator.extendBaseband(frame + 2);
-  if (baseband.endFrame <= frame + 1 || frame <= baseband.startFrame) return 0;
-  const before = baseband.power[(frame - 1) & HISTORY_MASK];
-  const after = baseband.power[(frame + 1) & HISTORY_MASK];
-  return before + after - 2 * Math.sqrt(before * after);
+  /** Returns whether other stations explain nearly all of a word's `marks`. */
+  isLeakage(baseband: Baseband, marks: readonly FrameRange[]): boolean {
+    if (this.interferers.length === 0) return false;
+    const { leakagePowers } = this;
+    const { power } = baseband;
+    let totalAmplitude = 0;
+    let ownAmplitude = 0;
+    marks.forEach((mark) => {
+      for (let frame = Math.round(mark[0]); frame < mark[1]; frame++) {
+        const framePower = power[frame & HISTORY_MASK];
+        const amplitude = Math.sqrt(framePower);
+        const leakagePower =
+          leakagePowers[(frame - 1) & HISTORY_MASK] +
+          leakagePowers[frame & HISTORY_MASK] +
+          leakagePowers[(frame + 1) & HISTORY_MASK];
+        totalAmplitude += amplitude;
+        if (framePower > OWN_POWER_RATIO * leakagePower)
+          ownAmplitude += amplitude;
+      }
+    });
+    return ownAmplitude < MIN_OWN_FRACTION * totalAmplitude;
+  }
+
+  private measureClicks(frame: number, maxPower: number): number {
+    const { interferers } = this;
+    let clickPower = 0;
+    let harmonicPower = 0;
+    for (let index = 0; index < interferers.length; index++) {
+      const { channel, isIdle, clickGain, harmonicGain } = interferers[index];
+      const { baseband } = channel.demodulator;
+      if (!isIdle && baseband.endFrame <= frame + 1)
+        channel.demodulator.extendBaseband(frame + 2);
+      if (baseband.endFrame <= frame + 1 || frame <= baseband.startFrame)
+        continue;
+      const before = baseband.power[(frame - 1) & HISTORY_MASK];
+      const after = baseband.power[(frame + 1) & HISTORY_MASK];
+      clickPower +=
+        clickGain * (before + after - 2 * Math.sqrt(before * after));
+      harmonicPower += harmonicGain * after;
+    }
+    if (clickPower > maxPower) clickPower = maxPower;
+    this.leakagePowers[frame & HISTORY_MASK] = clickPower + harmonicPower;
+    return clickPower;
+  }
 }

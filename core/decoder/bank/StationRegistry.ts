@@ -1,3 +1,4 @@
+import type { ChannelWord } from '@/core/decoder/BasebandDecoder';
 import { FRAME_MS, MIN_POWER } from '@/core/decoder/frames';
 import type { LiveWord } from '@/core/decoder/types';
 import { convertPowerToDb } from '@/core/dsp/decibels';
@@ -7,8 +8,6 @@ import {
   isSameStation,
   isWithinReplyRange,
 } from '@/core/stations/stationTones';
-
-import type { TunedWord } from './Channel';
 
 export interface Station {
   id: number;
@@ -24,8 +23,10 @@ interface WordSource {
 
 /** How far a finger on the waterfall may miss a signal. */
 export const TAP_RANGE_HZ = 70;
-/** Between a character gap (0.43 word gaps) and a word gap. */
-const MAX_CUT_GAP_RATIO = 0.6;
+/** A word is whole after this many word gaps of silence: over a character gap. */
+const MIN_LEADING_WORD_GAPS = 0.6;
+/** After it, a character gap and an unfinished dah may both pass for silence. */
+const MIN_TRAILING_WORD_GAPS = 0.9;
 
 /** Longer than a word gap, in which an unrelated station may start by chance. */
 const MIN_OVER_MS = 500;
@@ -77,7 +78,7 @@ export class StationRegistry {
     return station;
   }
 
-  commitWords(source: WordSource, words: readonly TunedWord[]): LiveWord[] {
+  commitWords(source: WordSource, words: readonly ChannelWord[]): LiveWord[] {
     return words.flatMap((word) => {
       const liveWords = this.describeWords(source, [word]);
       liveWords.forEach((liveWord) => this.recordWord(source, liveWord));
@@ -86,7 +87,7 @@ export class StationRegistry {
   }
 
   /** Returns what `commitWords` would, without recording the words. */
-  describeWords(source: WordSource, words: readonly TunedWord[]): LiveWord[] {
+  describeWords(source: WordSource, words: readonly ChannelWord[]): LiveWord[] {
     const liveWords: LiveWord[] = [];
     let previousWord = this.stationsBySource.get(source)?.lastWord ?? null;
     for (const word of words) {
@@ -124,7 +125,9 @@ export class StationRegistry {
     const reserved = this.reservation;
     return (
       findNearestTone(this.stations, toneHz, toleranceHz) ??
-      (reserved && !reserved.station.lastWord ? findNearestTone([reserved.station], toneHz, reserved.toleranceHz) : undefined)
+      (reserved && !reserved.station.lastWord
+        ? findNearestTone([reserved.station], toneHz, reserved.toleranceHz)
+        : undefined)
     );
   }
 
@@ -156,15 +159,12 @@ export class StationRegistry {
     );
   }
 
-  private convertWord(word: TunedWord): LiveWord {
+  private convertWord(word: ChannelWord): LiveWord {
     const convertToMs = (frame: number) =>
       Math.max(0, this.gapEndMs, frame * FRAME_MS + this.offsetMs);
     const startMs = convertToMs(word.startFrame);
     const endMs = convertToMs(word.endFrame);
-    const silenceMs = Math.min(
-      startMs - this.gapEndMs,
-      this.gapStartMs - endMs,
-    );
+    const wordGapMs = word.wordGapFrames * FRAME_MS;
     return {
       characters: word.characters,
       marks: word.marks.map((mark) => ({
@@ -177,7 +177,9 @@ export class StationRegistry {
       toneHz: word.toneHz,
       snrDb: word.snrDb,
       levelDb: convertPowerToDb(Math.max(word.markPower, MIN_POWER)),
-      isCut: silenceMs < MAX_CUT_GAP_RATIO * word.wordGapFrames * FRAME_MS,
+      isCut:
+        startMs - this.gapEndMs < MIN_LEADING_WORD_GAPS * wordGapMs ||
+        this.gapStartMs - endMs < MIN_TRAILING_WORD_GAPS * wordGapMs,
       stationId: 0,
       isOverStart: true,
     };

@@ -3,10 +3,9 @@ import {
   findNearestSpectrum,
 } from '@/core/decoder/band/BandHistory';
 import type { BandSurvey } from '@/core/decoder/band/BandSurvey';
-import { MAX_MARK_SCORE } from '@/core/decoder/band/measureKeying';
 import {
+  type KeyedTone,
   MIN_SEPARATION_HZ,
-  type ToneVerdict,
   ToneVerifier,
 } from '@/core/decoder/band/ToneVerifier';
 import { FRAMES_PER_BLOCK } from '@/core/decoder/frames';
@@ -15,32 +14,33 @@ import { findNearestTone } from '@/core/stations/stationTones';
 
 import type { Channel } from './Channel';
 
-export interface DetectedTone extends ToneVerdict {
-  toneHz: number;
-  /** The open channel that covers the tone. */
-  channel: Channel | undefined;
+/** `channel` is the open one that covers the tone. Both may open or close channels. */
+export interface ToneListener {
+  onKeyedTone(tone: KeyedTone, channel: Channel | undefined): void;
+  onFskTone(toneHz: number, channel: Channel | undefined): void;
 }
 
-/** Noise reaches this score about once in ten minutes; one strong dit does too. */
-const MIN_SCORE = 30;
 /** A tone this near a channel may be one stray mark of it, so it needs several. */
 const STRAY_MARK_RANGE_HZ = 75;
 const STRAY_MARK_COUNT = 2;
 const VERIFIED_FRAMES = 650;
-const MAX_VERIFICATIONS_PER_BLOCK = 3;
-/** The wait before a peak is tested again doubles up to this. */
+const MAX_TESTS_PER_BLOCK = 3;
+/** The wait before a peak is tested again grows by this factor, up to a limit. */
+const RETRY_GROWTH = 1.5;
 const MAX_RETRY_FRAMES = 100;
-/** A channel whose last word is this recent needs no test. */
-const RECENT_WORD_FRAMES = 150;
+/** A channel whose last word is this recent is known to be keyed. */
+const RECENT_WORD_FRAMES = 300;
 
-/** Decides which of the surveyed peaks to verify in each block. */
+/** Decides which of the surveyed peaks to test in each block. */
 export class ToneDetector {
-  private readonly retryFrames = new Float64Array(BIN_COUNT);
+  private readonly retryFrames = new Float64Array(BIN_COUNT).fill(-Infinity);
   private readonly retryIntervals = new Float64Array(BIN_COUNT);
 
   constructor(
     private readonly band: BandHistory,
     private readonly survey: BandSurvey,
+    private readonly channels: readonly Channel[],
+    private readonly listener: ToneListener,
   ) {}
 
   /** Makes every peak due for a test. */
@@ -48,17 +48,9 @@ export class ToneDetector {
     this.retryFrames.fill(-Infinity);
   }
 
-  /**
-   * Calls `onTone` for each verified peak. `onTone` may add to `channels`. A new
-   * tone needs `extraMarkCount` marks more than the least detectable one.
-   */
-  detectTones(
-    channels: readonly Channel[],
-    earliestFrame: number,
-    extraMarkCount: number,
-    onTone: (tone: DetectedTone) => void,
-  ): void {
-    const { band, survey } = this;
+  /** A new tone needs `extraMarkCount` marks more than the least detectable one. */
+  detectTones(earliestFrame: number, extraMarkCount: number): void {
+    const { band, survey, channels } = this;
     const startFrame = Math.max(
       0,
       earliestFrame,
@@ -69,35 +61,48 @@ export class ToneDetector {
       survey,
       findNearestSpectrum(startFrame),
     );
-    let verificationCount = 0;
-    for (const { toneHz } of [...survey.peaks, ...survey.blockPeaks]) {
+    let testCount = 0;
+    for (const { toneHz } of survey.peaks.concat(survey.blockPeaks)) {
       const bin = findNearestBin(toneHz);
       if (band.frameCount < this.retryFrames[bin]) continue;
       const channel = findNearestTone(channels, toneHz, MIN_SEPARATION_HZ);
-      const wordFrame = channel?.getLatestWord()?.endFrame ?? -Infinity;
-      if (band.frameCount - wordFrame < RECENT_WORD_FRAMES) continue;
-      if (verificationCount++ === MAX_VERIFICATIONS_PER_BLOCK) return;
-
+      if (this.isRecent(channel?.lastWord)) continue;
+      if (testCount++ === MAX_TESTS_PER_BLOCK) return;
       this.scheduleRetry(bin);
-      const others = channels.filter(
-        (other) => other !== channel && !other.isIdle(),
-      );
-      const strayMarkCount = findNearestTone(
-        others,
-        toneHz,
-        STRAY_MARK_RANGE_HZ,
-      )
-        ? STRAY_MARK_COUNT
-        : 0;
-      const markCount = channel?.lastWord
-        ? 0
-        : Math.max(extraMarkCount, strayMarkCount);
-      const verdict = verifier.verifyTone(
-        toneHz,
-        others.map((other) => other.tracker.track),
-        MIN_SCORE + markCount * MAX_MARK_SCORE,
-      );
-      if (verdict) onTone({ ...verdict, toneHz, channel });
+      this.testPeak(verifier, toneHz, channel, extraMarkCount);
+    }
+  }
+
+  private isRecent(word?: { endFrame: number } | null): boolean {
+    return (
+      this.band.frameCount - (word?.endFrame ?? -Infinity) < RECENT_WORD_FRAMES
+    );
+  }
+
+  private testPeak(
+    verifier: ToneVerifier,
+    toneHz: number,
+    channel: Channel | undefined,
+    extraMarkCount: number,
+  ): void {
+    const stations = this.channels
+      .filter((other) => other !== channel && !other.isIdle())
+      .map((other) => other.tracker);
+    const strayMarkCount = findNearestTone(
+      stations,
+      toneHz,
+      STRAY_MARK_RANGE_HZ,
+    )
+      ? STRAY_MARK_COUNT
+      : 0;
+    const markCount = channel?.lastWord
+      ? 0
+      : Math.max(extraMarkCount, strayMarkCount);
+    const tone = verifier.verifyTone(toneHz, stations, markCount);
+    if ((tone || channel) && verifier.isFsk({ toneHz })) {
+      this.listener.onFskTone(toneHz, channel);
+    } else if (tone) {
+      this.listener.onKeyedTone(tone, channel);
     }
   }
 
@@ -106,10 +111,7 @@ export class ToneDetector {
     const isNewPeak = frameCount - this.retryFrames[bin] > MAX_RETRY_FRAMES;
     this.retryIntervals[bin] = isNewPeak
       ? FRAMES_PER_BLOCK
-      : Math.min(
-          MAX_RETRY_FRAMES,
-          1.5 * this.retryIntervals[bin] + FRAMES_PER_BLOCK / 2,
-        );
+      : Math.min(MAX_RETRY_FRAMES, RETRY_GROWTH * this.retryIntervals[bin]);
     this.retryFrames[bin] = frameCount + this.retryIntervals[bin];
   }
 }

@@ -5,7 +5,7 @@ import {
   SPECTRUM_MASK,
 } from '@/core/decoder/band/BandHistory';
 import { SURVEY_BLOCKS } from '@/core/decoder/band/BandSurvey';
-import type { ToneTrack } from '@/core/decoder/band/envelopes';
+import type { TrackedTone } from '@/core/decoder/band/envelopes';
 import {
   BIN_WIDTH_HZ,
   findNearestBin,
@@ -18,7 +18,7 @@ import { clamp } from '@/core/dsp/statistics';
 /** Share of the distance to the surveyed peak that the tone moves in one block. */
 const DRIFT_RATE = 0.2;
 /** A pure tone is this many times the amplitude three bins from it. */
-const MIN_PURITY = 8;
+const MIN_PURITY = 12;
 const PURITY_OFFSET_BINS = 3;
 /** A mark of the station has at least this share of its recent amplitude. */
 const MIN_AMPLITUDE_RATIO = 0.6;
@@ -29,7 +29,10 @@ const MIN_DEVIATION_COUNT = 3;
 const MIN_DEVIATION_HZ = 8;
 /** How far from the tone a mark is sought while it is steady, and while it moves. */
 const STEADY_RANGE_HZ = 35;
-const MOVING_RANGE_HZ = 90;
+const MOVING_RANGE_HZ = 130;
+/** A mark further off is another station's, unless it slides by this per spectrum. */
+const MIN_SLOPE_HZ = 1.5;
+const MAX_SLOPE_HZ = 15;
 /** The tone counts as moving for one second after a deviation. */
 const MOVING_SPECTRA = 40;
 
@@ -38,13 +41,15 @@ const MOVING_SPECTRA = 40;
  * any strength. A fast move, as when the dial is turned or Morse is whistled,
  * is followed from spectrum to spectrum and is summed up as the shift.
  */
-export class ToneTracker {
-  readonly track: ToneTrack;
+export class ToneTracker implements TrackedTone {
+  readonly track: Float32Array;
   private readonly shiftsHz = new Float32Array(HISTORY_SPECTRA);
   private shiftHz = 0;
   private nextIndex: number;
   private recentAmplitude = 0;
   private deviationCount = 0;
+  private lastMarkHz: number | null = null;
+  private lastOwnMarkIndex: number;
   private lastMoveIndex = -Infinity;
 
   constructor(
@@ -53,6 +58,7 @@ export class ToneTracker {
   ) {
     this.track = new Float32Array(HISTORY_SPECTRA).fill(toneHz);
     this.nextIndex = band.spectrumCount;
+    this.lastOwnMarkIndex = band.spectrumCount;
   }
 
   getToneHz(spectrumIndex: number): number {
@@ -82,6 +88,10 @@ export class ToneTracker {
       this.toneHz += DRIFT_RATE * (peakToneHz - this.toneHz);
     }
     for (; this.nextIndex < this.band.spectrumCount; this.nextIndex++) {
+      this.recentAmplitude = Math.max(
+        this.band.getSpectrum(this.nextIndex)[findNearestBin(this.toneHz)],
+        AMPLITUDE_DECAY * this.recentAmplitude,
+      );
       this.followMark(isAvailable);
       this.track[this.nextIndex & SPECTRUM_MASK] = this.toneHz;
       this.shiftsHz[this.nextIndex & SPECTRUM_MASK] = this.shiftHz;
@@ -90,18 +100,29 @@ export class ToneTracker {
 
   private followMark(isAvailable: (toneHz: number) => boolean): void {
     const isMoving = this.nextIndex - this.lastMoveIndex < MOVING_SPECTRA;
-    const markHz = this.measureMarkTone(
-      isMoving ? MOVING_RANGE_HZ : STEADY_RANGE_HZ,
-    );
+    const markHz =
+      this.measureMarkTone(STEADY_RANGE_HZ) ??
+      this.measureMarkTone(MOVING_RANGE_HZ);
+    const { lastMarkHz } = this;
+    this.lastMarkHz = markHz;
     if (markHz === null) return;
     const deviationHz = markHz - this.toneHz;
-    const isDeviating = Math.abs(deviationHz) > MIN_DEVIATION_HZ;
-    if (isDeviating && !isAvailable(markHz)) return;
-    this.deviationCount = isDeviating ? this.deviationCount + 1 : 0;
-    if (this.deviationCount >= (isMoving ? 1 : MIN_DEVIATION_COUNT)) {
+    if (Math.abs(deviationHz) > MIN_DEVIATION_HZ) {
+      if (!isAvailable(markHz)) return;
+      if (Math.abs(deviationHz) < STEADY_RANGE_HZ) this.deviationCount++;
+      const slopeHz =
+        Math.sign(deviationHz) * (markHz - (lastMarkHz ?? markHz));
+      const isSliding =
+        this.nextIndex - this.lastOwnMarkIndex < MOVING_SPECTRA &&
+        slopeHz > MIN_SLOPE_HZ &&
+        slopeHz < MAX_SLOPE_HZ;
+      if (!isMoving && !isSliding && this.deviationCount < MIN_DEVIATION_COUNT)
+        return;
       this.lastMoveIndex = this.nextIndex;
-    } else if (!isMoving) {
-      return;
+    } else {
+      this.deviationCount = 0;
+      this.lastOwnMarkIndex = this.nextIndex;
+      if (!isMoving) return;
     }
     this.toneHz = markHz;
     this.shiftHz += deviationHz;
@@ -117,10 +138,7 @@ export class ToneTracker {
       if (amplitudes[bin] > amplitudes[peakBin]) peakBin = bin;
     }
     const amplitude = amplitudes[peakBin];
-    this.recentAmplitude = Math.max(
-      amplitudes[findNearestBin(centerHz)],
-      AMPLITUDE_DECAY * this.recentAmplitude,
-    );
+
     const isPureMark =
       amplitude > MIN_AMPLITUDE_RATIO * this.recentAmplitude &&
       amplitude > amplitudes[peakBin - 1] &&

@@ -1,20 +1,33 @@
+import { FRAMES_PER_SECOND } from '@/core/decoder/frames';
+
 import type { Channel } from './Channel';
-import { type Clearance, FULL_CLEARANCE_HZ } from './channelFilter';
-import { type ClickSource, computeClickGain } from './InterferenceMeter';
+import type { Clearance } from './ChannelFilter';
+import { FULL_CLEARANCE } from './Demodulator';
+import type { Interferer } from './InterferenceMeter';
 
 /** A neighbour this much weaker does less harm than a narrower filter would. */
 const MIN_NEIGHBOR_POWER_RATIO = 0.01;
 /** Keeps the passband open when two stations drift together. */
 const MIN_CLEARANCE_HZ = 40;
-/** Clicks this far below a station's marks change nothing. */
-const MIN_CLICK_POWER_RATIO = 0.01;
-const MAX_CLICK_SOURCE_COUNT = 3;
+/** A smaller change of the clearance is not worth a new filter. */
+const CLEARANCE_TOLERANCE_HZ = 4;
+/** This far inside its stopband edge, a filter is only 30 dB down. */
+const LEAKAGE_MARGIN_HZ = 10;
+/** Leakage this far below a station's marks changes nothing. */
+const MIN_LEAKAGE_RATIO = 1e-5;
+const MAX_INTERFERER_COUNT = 3;
+/** A step of 1 in a tone d Hz away makes a click of amplitude up to this / d. */
+const CLICK_WIDTH_HZ = 24;
+/** Distortion in a receiver or a speaker keeps harmonics 15 dB down. */
+const MAX_HARMONIC_GAIN = 0.03;
+/** The passband of a channel's filter. */
+const HARMONIC_RANGE_HZ = 70;
 
 export function measureClearance(
   channel: Channel,
   neighbors: readonly Channel[],
 ): Clearance {
-  const clearance = { belowHz: FULL_CLEARANCE_HZ, aboveHz: FULL_CLEARANCE_HZ };
+  const clearance = { ...FULL_CLEARANCE };
   for (const { toneHz, power } of neighbors) {
     if (power < MIN_NEIGHBOR_POWER_RATIO * channel.power) continue;
     const side = toneHz < channel.toneHz ? 'belowHz' : 'aboveHz';
@@ -27,25 +40,61 @@ export function measureClearance(
   return clearance;
 }
 
-/** Returns the neighbours whose key clicks are strongest in `channel`. */
-export function findClickSources(
+/** `leaking` means that a new neighbour lies well inside the earlier filter. */
+export function compareClearances(
+  earlier: Clearance,
+  later: Clearance,
+): 'same' | 'different' | 'leaking' {
+  const sides = ['belowHz', 'aboveHz'] as const;
+  if (
+    sides.some(
+      (side) =>
+        later[side] <
+        Math.min(earlier[side], FRAMES_PER_SECOND) - LEAKAGE_MARGIN_HZ,
+    )
+  ) {
+    return 'leaking';
+  }
+  return sides.every(
+    (side) => Math.abs(later[side] - earlier[side]) < CLEARANCE_TOLERANCE_HZ,
+  )
+    ? 'same'
+    : 'different';
+}
+
+/** Returns the neighbours that leak the most power into `channel`. */
+export function findInterferers(
   channel: Channel,
   neighbors: readonly Channel[],
-): ClickSource[] {
+): Interferer[] {
   return neighbors
-    .filter((neighbor) => !neighbor.isIdle())
-    .map((neighbor) => ({
-      channel: neighbor,
-      gain: computeClickGain(neighbor.toneHz - channel.toneHz),
-    }))
-    .filter(
-      (source) =>
-        source.gain * source.channel.power >
-        MIN_CLICK_POWER_RATIO * channel.power,
-    )
-    .sort(
-      (first, second) =>
-        second.gain * second.channel.power - first.gain * first.channel.power,
-    )
-    .slice(0, MAX_CLICK_SOURCE_COUNT);
+    .map((neighbor) => {
+      const clickGain =
+        (CLICK_WIDTH_HZ /
+          Math.max(
+            MIN_CLEARANCE_HZ,
+            Math.abs(neighbor.toneHz - channel.toneHz),
+          )) **
+        2;
+      const harmonicGain = isNearHarmonic(channel.toneHz, neighbor.toneHz)
+        ? MAX_HARMONIC_GAIN
+        : 0;
+      return {
+        channel: neighbor,
+        isIdle: neighbor.isIdle(),
+        clickGain,
+        harmonicGain,
+        power: (clickGain + harmonicGain) * neighbor.power,
+      };
+    })
+    .filter(({ power }) => power > MIN_LEAKAGE_RATIO * channel.power)
+    .sort((first, second) => second.power - first.power)
+    .slice(0, MAX_INTERFERER_COUNT);
+}
+
+function isNearHarmonic(toneHz: number, fundamentalHz: number): boolean {
+  const order = Math.round(toneHz / fundamentalHz);
+  return (
+    order > 1 && Math.abs(toneHz - order * fundamentalHz) < HARMONIC_RANGE_HZ
+  );
 }

@@ -1,5 +1,4 @@
 import { findPeakBins } from '@/core/decoder/band/BandSurvey';
-import type { ToneVerdict } from '@/core/decoder/band/ToneVerifier';
 import { FRAMES_PER_SECOND, MIN_POWER } from '@/core/decoder/frames';
 import { BIN_WIDTH_HZ } from '@/core/decoder/passband';
 import type { BandStatus, StationStatus } from '@/core/decoder/types';
@@ -7,7 +6,7 @@ import { convertPowerToDb } from '@/core/dsp/decibels';
 import { interpolatePeak } from '@/core/dsp/interpolatePeak';
 
 import type { Channel } from './Channel';
-import type { ChannelBank } from './ChannelBank';
+import type { ChannelBank, UndecodedTone } from './ChannelBank';
 
 /** Covers the decoder's delay, and the interval between two tests of a tone. */
 const KEYING_HOLD_FRAMES = 130;
@@ -49,7 +48,7 @@ export function describeTones(
   frameCount: number,
 ): Pick<BandStatus, 'steadyToneHz' | 'nonMorseToneHz' | 'outOfRangeToneHz'> {
   const isRecent = (frame: number) => frameCount - frame < TONE_HOLD_FRAMES;
-  const getRecentToneHz = (tone: (ToneVerdict & { toneHz: number }) | null) =>
+  const getRecentToneHz = (tone: UndecodedTone | null) =>
     tone && isRecent(tone.lastFrame) ? tone.toneHz : null;
   const nonMorseChannel = bank
     .listActiveChannels()

@@ -1,11 +1,5 @@
-import {
-  type BandHistory,
-  findNearestSpectrum,
-} from '@/core/decoder/band/BandHistory';
-import {
-  type BandSurvey,
-  MEAN_SIDEBAND_WIDTH_HZ,
-} from '@/core/decoder/band/BandSurvey';
+import { type BandHistory, findNearestSpectrum } from './BandHistory';
+import { type BandSurvey, MEAN_SIDEBAND_WIDTH_HZ } from './BandSurvey';
 import { type FrameRange, MIN_POWER } from '@/core/decoder/frames';
 import {
   BIN_COUNT,
