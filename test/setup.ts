@@ -43,3 +43,8 @@ jest.mock('@exodus/bytes/encoding.js', () => {
   globalThis.Buffer = nodeBuffer;
   return library;
 });
+
+// Query results would otherwise wait for a timer, and timers are fake.
+jest
+  .requireActual('@tanstack/react-query')
+  .notifyManager.setScheduler(queueMicrotask);
