@@ -21,6 +21,16 @@ test('missed symbols are weaker than slow ones, and known ones are not weak', ()
   expect(findWeakSymbols(answers)).toEqual(['U', 'M']);
 });
 
+test('a single miss is listed after a habit', () => {
+  const answers = [
+    ...createAnswers('K', 1, { chosenSymbol: null }),
+    ...createAnswers('M', 5, { chosenSymbol: null }),
+    ...createAnswers('M', 5),
+  ];
+
+  expect(findWeakSymbols(answers)).toEqual(['M', 'K']);
+});
+
 test('old misses are forgotten', () => {
   const answers = [
     ...createAnswers('K', 10, { chosenSymbol: 'M' }),

@@ -15,7 +15,7 @@ const UNTESTED_WEIGHT = 2;
 /** Below this, a difference in response time is the thumb's and not the ear's. */
 const MIN_USUAL_RESPONSE_MS = 500;
 
-const MIN_JUDGED_ANSWER_COUNT = 3;
+const RELIABLE_ANSWER_COUNT = 3;
 const WEAK_MISS_RATE = 0.15;
 const WEAK_SLOWNESS = 0.5;
 
@@ -99,19 +99,21 @@ export function computeSymbolWeights(
   return new Map(symbols.map((symbol) => [symbol, getWeight(symbol)]));
 }
 
-function isOftenMissed(skill: SymbolSkill): boolean {
-  return skill.missCount / skill.answerCount >= WEAK_MISS_RATE;
+function isWeak({ answerCount, missCount, slowness }: SymbolSkill): boolean {
+  return (
+    missCount / answerCount >= WEAK_MISS_RATE ||
+    (slowness >= WEAK_SLOWNESS && answerCount >= RELIABLE_ANSWER_COUNT)
+  );
 }
 
-/** Returns the skills that need work, the weakest first. */
+/** Returns the skills that need work, the most certainly weak first. */
 export function findWeakSkills(skills: readonly SymbolSkill[]): SymbolSkill[] {
+  const getRank = (skill: SymbolSkill) =>
+    (getDifficulty(skill) * skill.answerCount) /
+    (skill.answerCount + RELIABLE_ANSWER_COUNT);
   return skills
-    .filter(
-      (skill) =>
-        skill.answerCount >= MIN_JUDGED_ANSWER_COUNT &&
-        (isOftenMissed(skill) || skill.slowness >= WEAK_SLOWNESS),
-    )
-    .sort((first, second) => getDifficulty(second) - getDifficulty(first));
+    .filter(isWeak)
+    .sort((first, second) => getRank(second) - getRank(first));
 }
 
 /** Returns the symbol that was most often chosen instead, if more than once. */

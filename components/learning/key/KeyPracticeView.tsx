@@ -79,7 +79,7 @@ export function KeyPracticeView({ progress }: { progress: Progress }) {
         ) : (
           <TextToSend attempt={attempt} />
         )}
-      </ScrollView>{' '}
+      </ScrollView>
     </Screen>
   );
 }
