@@ -7,6 +7,7 @@ import type {
 import {
   correctSession,
   UnusableAudioError,
+  type CorrectionChoice,
 } from '@/services/recordings/correctSession';
 import { SerialQueue } from '@/services/system/SerialQueue';
 import { CancellationError } from '@/services/system/TimeSlicer';
@@ -28,10 +29,13 @@ interface AutocorrectStoreState {
   /** The latest job of each session since launch; newer than any loaded row. */
   jobs: Partial<Record<string, AutocorrectJob>>;
   /**
-   * Corrects one station, or by default the transcript. Jobs run one at a time.
-   * Resolves when this one ends; never rejects.
+   * By default corrects the transcript, in the alphabet of Settings. Jobs run one
+   * at a time. Resolves when this one ends; never rejects.
    */
-  startJob(session: SessionSummary, stationId?: number | null): Promise<void>;
+  startJob(
+    session: SessionSummary,
+    choice?: Partial<CorrectionChoice>,
+  ): Promise<void>;
   /** Resolves once the job, if there is one, has released the recording. */
   cancelJob(sessionId: string): Promise<void>;
 }
@@ -53,7 +57,7 @@ export function selectJobState(
 interface ActiveJob {
   /** With the state to restore if the job is cancelled. */
   session: SessionSummary;
-  stationId: number | null;
+  choice: CorrectionChoice;
   controller: AbortController;
   /** Undefined while the job is queued. */
   completion?: Promise<void>;
@@ -94,7 +98,7 @@ export function createAutocorrectStore(
 
   async function runJob({
     session,
-    stationId,
+    choice,
     controller: { signal },
   }: ActiveJob): Promise<void> {
     const onProgress = (fraction: number) =>
@@ -102,8 +106,8 @@ export function createAutocorrectStore(
     try {
       onProgress(0);
       await correctSession(services, database, {
+        ...choice,
         session,
-        stationId,
         ownCall: settings.getState().values.ownCall,
         onProgress,
         signal,
@@ -123,7 +127,10 @@ export function createAutocorrectStore(
 
   async function startJob(
     session: SessionSummary,
-    stationId: number | null = null,
+    {
+      stationId = null,
+      alphabet = settings.getState().values.alphabet,
+    }: Partial<CorrectionChoice> = {},
   ): Promise<void> {
     const state = selectJobState(store.getState(), session);
     if (state === 'queued' || state === 'running') {
@@ -131,7 +138,7 @@ export function createAutocorrectStore(
     }
     const job: ActiveJob = {
       session: { ...session, autocorrectState: state },
-      stationId,
+      choice: { stationId, alphabet },
       controller: new AbortController(),
     };
     activeJobs.set(session.id, job);

@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { useStore } from 'zustand';
 
 import { Button, type ButtonProps } from '@/components/Button';
+import { AlphabetContext } from '@/components/transcript/AlphabetContext';
 import type { SessionSummary } from '@/core/recordings/Session';
 import { getStationLabel } from '@/core/transcript/labels';
 import type { Station } from '@/core/transcript/types';
@@ -34,6 +36,7 @@ export function AutocorrectControl({
   station,
   hasCorrection,
 }: AutocorrectControlProps) {
+  const alphabet = use(AlphabetContext);
   const autocorrect = useStore(useStores().autocorrect);
   const jobState = selectJobState(autocorrect, session);
 
@@ -59,7 +62,9 @@ export function AutocorrectControl({
       )}
       <Button
         {...BUTTONS[state]}
-        onPress={() => autocorrect.startJob(session, station?.id)}
+        onPress={() =>
+          autocorrect.startJob(session, { stationId: station?.id, alphabet })
+        }
       />
     </>
   );

@@ -6,7 +6,7 @@ import { convertToAudioMs, type AudioTimeline } from './audioTimeline';
 export interface Correction {
   /** The station that was chosen, or null for the session's transcript. */
   stationId: number | null;
-  /** In order of session time. */
+  /** Over by over, in session time. */
   words: TranscriptWord[];
 }
 

@@ -30,7 +30,13 @@ function createText(
 ) {
   return {
     transcript: buildTranscript(words),
-    corrections: [{ stationId, words: correctedWords }],
+    corrections: [
+      {
+        stationId,
+        words: correctedWords,
+        transcript: buildTranscript(correctedWords),
+      },
+    ],
     timeline: {
       segments: [{ sessionStartMs: 0, audioStartMs: 0 }],
       audioDurationMs,

@@ -8,9 +8,14 @@ import { isCorrectable, type Correction } from './Correction';
 import { getRowWords, type TranscriptRow } from './TranscriptRow';
 import { sortByTime } from './wordTimes';
 
+export interface CorrectionText extends Correction {
+  /** Of the corrected words alone. */
+  transcript: Transcript;
+}
+
 export interface SessionText {
   transcript: Transcript;
-  corrections: Correction[];
+  corrections: CorrectionText[];
   timeline: AudioTimeline;
 }
 
@@ -23,10 +28,8 @@ export interface SessionView {
   originalWords: TranscriptWord[];
   bestWords: TranscriptWord[];
   /** Null until Autocorrect has run for this choice. */
-  correction: {
-    words: TranscriptWord[];
-    changedWords: ReadonlySet<TranscriptWord>;
-  } | null;
+  correction:
+    (CorrectionText & { changedWords: ReadonlySet<TranscriptWord> }) | null;
 }
 
 export function createSessionView(
@@ -56,6 +59,6 @@ export function createSessionView(
     rows,
     originalWords,
     bestWords: sortByTime(rows.flatMap(getRowWords)),
-    correction: { words: correction.words, changedWords },
+    correction: { ...correction, changedWords },
   };
 }

@@ -1,5 +1,4 @@
 import type { Alphabet } from '@/core/settings/settings';
-import { buildTranscript } from '@/core/transcript/buildTranscript';
 import { formatOvers } from '@/core/transcript/formatOvers';
 import { selectOvers } from '@/core/transcript/selectOvers';
 import type { Transcript } from '@/core/transcript/types';
@@ -16,7 +15,7 @@ export function formatSessionText(
 ): string {
   const { name, importedFileName, startedAt } = session;
   const correctedText = formatOvers(
-    buildTranscript(correction?.words ?? []).overs,
+    correction?.transcript.overs ?? [],
     alphabet,
   );
   return [

@@ -19,7 +19,7 @@ export function listSessionCalls(
   );
   const calls = new Map<string, DetectedCall>();
   for (const call of [
-    ...buildTranscript(correction?.words ?? []).calls,
+    ...(correction?.transcript.calls ?? []),
     ...transcript.calls.filter(({ callsign }) => shownCallsigns.has(callsign)),
   ]) {
     if (

@@ -7,6 +7,7 @@ import {
 import { isCorrectable } from '@/core/recordings/Correction';
 import { createSessionView } from '@/core/recordings/createSessionView';
 import type { SessionSummary } from '@/core/recordings/Session';
+import type { Alphabet } from '@/core/settings/settings';
 import type { TranscriptWord } from '@/core/transcript/types';
 import type { TargetWord } from '@/services/autocorrect/AutocorrectEngine';
 import type { Database } from '@/services/database/Database';
@@ -24,10 +25,14 @@ export class UnusableAudioError extends Error {}
 type CorrectionServices = RecordingServices &
   Pick<Services, 'autocorrectEngine'>;
 
-interface CorrectionRequest {
-  session: SessionSummary;
+export interface CorrectionChoice {
   /** Null corrects the session's transcript. */
   stationId: number | null;
+  alphabet: Alphabet;
+}
+
+interface CorrectionRequest extends CorrectionChoice {
+  session: SessionSummary;
   ownCall: string;
   onProgress(fraction: number): void;
   signal: AbortSignal;
@@ -65,7 +70,14 @@ export async function correctSession(
 async function runEngine(
   services: CorrectionServices,
   database: Database,
-  { session, stationId, ownCall, onProgress, signal }: CorrectionRequest,
+  {
+    session,
+    stationId,
+    alphabet,
+    ownCall,
+    onProgress,
+    signal,
+  }: CorrectionRequest,
 ): Promise<TranscriptWord[]> {
   const detail = await loadSessionDetail(
     services,
@@ -84,7 +96,7 @@ async function runEngine(
     onProgress,
     signal,
     // Without measured words, the engine finds the stations itself.
-    targetWords.length > 0 ? { targetWords } : {},
+    targetWords.length > 0 ? { alphabet, targetWords } : { alphabet },
   );
   return words.map((word) => convertToSessionWord(word, detail.timeline));
 }

@@ -1,6 +1,10 @@
-import type { SessionText } from '@/core/recordings/createSessionView';
+import type {
+  CorrectionText,
+  SessionText,
+} from '@/core/recordings/createSessionView';
 import type { StoredSession } from '@/core/recordings/Session';
 import { TranscriptBuilder } from '@/core/transcript/TranscriptBuilder';
+import type { Transcript, TranscriptWord } from '@/core/transcript/types';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 import { TimeSlicer } from '@/services/system/TimeSlicer';
 
@@ -37,21 +41,34 @@ export async function loadSessionDetail(
   // A file does not tell when it was recorded.
   const startTimeMs =
     session.source === 'import' ? null : Date.parse(session.startedAt);
-  const builder = new TranscriptBuilder(startTimeMs, ownCall);
   const slicer = new TimeSlicer(clock);
-  pauses.forEach((pause) => builder.addPause(pause));
-  for (let start = 0; start < words.length; start += BATCH_WORD_COUNT) {
-    words
-      .slice(start, start + BATCH_WORD_COUNT)
-      .forEach((word) => builder.addWord(word));
-    await slicer.yieldIfDue();
+
+  async function buildInSlices(
+    allWords: TranscriptWord[],
+  ): Promise<Transcript> {
+    const builder = new TranscriptBuilder(startTimeMs, ownCall);
+    pauses.forEach((pause) => builder.addPause(pause));
+    for (let start = 0; start < allWords.length; start += BATCH_WORD_COUNT) {
+      allWords
+        .slice(start, start + BATCH_WORD_COUNT)
+        .forEach((word) => builder.addWord(word));
+      await slicer.yieldIfDue();
+    }
+    return builder.getTranscript();
   }
 
+  const corrections: CorrectionText[] = [];
+  for (const correction of await readCorrections(executor, sessionId)) {
+    corrections.push({
+      ...correction,
+      transcript: await buildInSlices(correction.words),
+    });
+  }
   return {
     session,
     audioStatus: inspectRecording(fileStore, session.audioUri).status,
     timeline: { segments, audioDurationMs: session.audioDurationMs },
-    transcript: builder.getTranscript(),
-    corrections: await readCorrections(executor, sessionId),
+    transcript: await buildInSlices(words),
+    corrections,
   };
 }
