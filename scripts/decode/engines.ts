@@ -94,11 +94,11 @@ export function getEngine(name: string): Engine {
       return runLiveDecoder;
     case 'autocorrect':
       // Imported on demand, since the live engine needs no inference runtime.
-      return async (audio) =>
-        (await import('./runAutocorrect')).runAutocorrect(audio);
+      return async (audio, options) =>
+        (await import('./runAutocorrect')).runAutocorrect(audio, options);
     case 'network':
-      return async (audio) =>
-        (await import('./runAutocorrect')).runNetwork(audio);
+      return async (audio, options) =>
+        (await import('./runAutocorrect')).runNetwork(audio, options);
     default:
       throw new Error(
         `--engine must be live, autocorrect or network, got "${name}"`,

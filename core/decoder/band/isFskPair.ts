@@ -1,3 +1,5 @@
+import { correlateAmplitudes } from '@/core/dsp/correlateAmplitudes';
+
 import type { Envelope } from './envelopes';
 
 /** The last three seconds in which either tone is on are compared. */
@@ -37,33 +39,4 @@ function countChanges(
   );
   return signs.subarray(1).filter((sign, index) => sign !== signs[index])
     .length;
-}
-
-function correlateAmplitudes(
-  firstPowers: Float64Array,
-  secondPowers: Float64Array,
-): number {
-  const { length } = firstPowers;
-  const { sqrt } = Math;
-  let firstSum = 0;
-  let secondSum = 0;
-  let firstEnergy = 0;
-  let secondEnergy = 0;
-  let productSum = 0;
-  for (let index = 0; index < length; index++) {
-    const first = sqrt(firstPowers[index]);
-    const second = sqrt(secondPowers[index]);
-    firstSum += first;
-    secondSum += second;
-    firstEnergy += first * first;
-    secondEnergy += second * second;
-    productSum += first * second;
-  }
-  return (
-    (length * productSum - firstSum * secondSum) /
-    sqrt(
-      (length * firstEnergy - firstSum ** 2) *
-        (length * secondEnergy - secondSum ** 2),
-    )
-  );
 }

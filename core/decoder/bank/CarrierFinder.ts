@@ -22,6 +22,8 @@ const TRANSFORM_LENGTH = 512;
 const GAP_QUANTILE = 0.2;
 /** Subtracting a carrier must leave at most this share of the power in the gaps. */
 const MAX_RESIDUAL_RATIO = 0.6;
+/** On the station's tone it must leave far less: a weak station's own carrier leaves half. */
+const MAX_ON_TONE_RESIDUAL_RATIO = 0.25;
 const MIN_CARRIER_RATIO = 1 - MAX_RESIDUAL_RATIO;
 /** Frames quieter than this share of a carrier's power show that it was absent... */
 export const ABSENT_POWER_RATIO = 0.1;
@@ -46,14 +48,14 @@ export class CarrierFinder {
   }
 
   /** Returns whether a new carrier was added. `baseband` is free of the known ones. */
-  searchBaseband(baseband: Baseband): boolean {
+  searchBaseband(baseband: Baseband, toneHz: number): boolean {
     const { carriersHz } = this;
     if (
       baseband.endFrame < this.nextSearchFrame ||
       carriersHz.length === MAX_CARRIER_COUNT
     )
       return false;
-    const carrierHz = findSteadyCarrier(baseband);
+    const carrierHz = findSteadyCarrier(baseband, toneHz);
     if (
       carrierHz === null ||
       carriersHz.some((knownHz) => isSameLine(knownHz, carrierHz))
@@ -67,7 +69,7 @@ export class CarrierFinder {
 }
 
 function isSameLine(firstHz: number, secondHz: number): boolean {
-  const distanceHz = Math.abs(firstHz - secondHz);
+  const distanceHz = Math.abs(firstHz - secondHz) % FRAMES_PER_SECOND;
   return (
     Math.min(distanceHz, FRAMES_PER_SECOND - distanceHz) <
     MIN_CARRIER_SPACING_HZ
@@ -79,7 +81,7 @@ function isSameLine(firstHz: number, secondHz: number): boolean {
  * CARRIER_WINDOW_FRAMES of `baseband`. Subtracting it lowers the power in the
  * gaps, whereas subtracting a keyed tone's own carrier raises it.
  */
-function findSteadyCarrier(baseband: Baseband): number | null {
+function findSteadyCarrier(baseband: Baseband, toneHz: number): number | null {
   const samples = baseband.readWindow(
     baseband.endFrame - CARRIER_WINDOW_FRAMES,
     CARRIER_WINDOW_FRAMES,
@@ -123,9 +125,12 @@ function findSteadyCarrier(baseband: Baseband): number | null {
       (value, index) => value - predict(index).imaginary,
     ),
   });
-  return computeQuantile(residualPowers, GAP_QUANTILE) <
-    MAX_RESIDUAL_RATIO * gapPower
-    ? cyclesPerFrame * FRAMES_PER_SECOND
+  const carrierHz = cyclesPerFrame * FRAMES_PER_SECOND;
+  const maxRatio = isSameLine(carrierHz, toneHz)
+    ? MAX_ON_TONE_RESIDUAL_RATIO
+    : MAX_RESIDUAL_RATIO;
+  return computeQuantile(residualPowers, GAP_QUANTILE) < maxRatio * gapPower
+    ? carrierHz
     : null;
 }
 

@@ -21,6 +21,7 @@ import type { SessionVocabulary } from '@/core/decoder/language/SessionVocabular
 import { CarrierFinder } from './CarrierFinder';
 import { Demodulator, FULL_CLEARANCE } from './Demodulator';
 import { InterferenceMeter } from './InterferenceMeter';
+import { isLeakage } from './isLeakage';
 import {
   compareClearances,
   findInterferers,
@@ -169,7 +170,12 @@ export class Channel {
     ) {
       this.advancedFrame += FRAMES_PER_BLOCK;
       this.demodulator.extendBaseband(this.advancedFrame);
-      if (this.carrierFinder.searchBaseband(this.demodulator.baseband))
+      if (
+        this.carrierFinder.searchBaseband(
+          this.demodulator.baseband,
+          this.toneHz,
+        )
+      )
         this.restart();
     }
   }
@@ -237,17 +243,21 @@ export class Channel {
     return committedWords;
   }
 
+  private isLeakage({ marks }: ChannelWord): boolean {
+    const { interferers, leakagePowers } = this.interference;
+    return (
+      interferers.length > 0 &&
+      isLeakage(this.demodulator.baseband.power, leakagePowers, marks)
+    );
+  }
+
   /** Leaves out other stations' leakage, and the words returned before a restart. */
   private selectNewWords(words: ChannelWord[]): ChannelWord[] {
     return words
       .filter(
         (word) =>
           word.startFrame + word.endFrame > 2 * this.committedFrame &&
-          !this.interference.isLeakage(
-            this.demodulator.baseband,
-            word.marks,
-            word.markPower,
-          ),
+          !this.isLeakage(word),
       )
       .map((word) => ({
         ...word,

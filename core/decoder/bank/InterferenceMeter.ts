@@ -7,12 +7,7 @@ import {
   selectSideBins,
   type SideBins,
 } from '@/core/decoder/band/sideBins';
-import type { Baseband } from '@/core/decoder/evidence/Baseband';
-import {
-  type FrameRange,
-  HISTORY_FRAMES,
-  HISTORY_MASK,
-} from '@/core/decoder/frames';
+import { HISTORY_FRAMES, HISTORY_MASK } from '@/core/decoder/frames';
 
 import type { Demodulator } from './Demodulator';
 
@@ -32,17 +27,13 @@ const FIRST_STATIC_OFFSET = 5;
 const STATIC_GAIN = 3.4;
 /** Soft keying makes weaker clicks. One is at most this many times its power in a bin. */
 const MAX_CLICK_GAIN = 25;
-/** A frame is the station's own with this many times the power that others explain. */
-const OWN_POWER_RATIO = 3;
-/** Even beside continuous keying, such frames hold more of its marks' amplitude. */
-const MIN_OWN_FRACTION = 0.15;
 
 /** Measures the static and the other stations' leakage in one channel. */
 export class InterferenceMeter {
   interferers: Interferer[] = [];
   private sideBins: SideBins = { below: [], above: [] };
   /** Power that clicks and harmonics may explain, for each measured frame. */
-  private readonly leakagePowers = new Float32Array(HISTORY_FRAMES);
+  readonly leakagePowers = new Float32Array(HISTORY_FRAMES);
 
   constructor(private readonly band: BandHistory) {}
 
@@ -73,29 +64,6 @@ export class InterferenceMeter {
       STATIC_GAIN * lowerPower +
       this.measureClicks(frame, MAX_CLICK_GAIN * higherPower)
     );
-  }
-
-  /** Returns whether other stations explain nearly all of a word's `marks`. */
-  isLeakage(baseband: Baseband, marks: readonly FrameRange[]): boolean {
-    if (this.interferers.length === 0) return false;
-    const { leakagePowers } = this;
-    const { power } = baseband;
-    let totalAmplitude = 0;
-    let ownAmplitude = 0;
-    marks.forEach((mark) => {
-      for (let frame = Math.round(mark[0]); frame < mark[1]; frame++) {
-        const framePower = power[frame & HISTORY_MASK];
-        const amplitude = Math.sqrt(framePower);
-        const leakagePower =
-          leakagePowers[(frame - 1) & HISTORY_MASK] +
-          leakagePowers[frame & HISTORY_MASK] +
-          leakagePowers[(frame + 1) & HISTORY_MASK];
-        totalAmplitude += amplitude;
-        if (framePower > OWN_POWER_RATIO * leakagePower)
-          ownAmplitude += amplitude;
-      }
-    });
-    return ownAmplitude < MIN_OWN_FRACTION * totalAmplitude;
   }
 
   private measureClicks(frame: number, maxPower: number): number {
