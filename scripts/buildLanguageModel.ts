@@ -33,6 +33,9 @@ const OVER_COUNTS: [TextKind, number][] = [
   ['contest', 30_000],
   ['conversation', 12_000],
 ];
+/** Film dialogue has words that a guess at a weak signal must never show. */
+const OFFENSIVE_WORD =
+  /FUCK|SHIT|BITCH|CUNT|WHORE|SLUT|ASSHOLE|BASTARD|GODDAM|^(NIGG|FAG|RETARD|PISS|PUSS|COCKS|DICKH|DYKE|CHINK|RAPE|RAPI[NS]|NEGRO|PORN|PENIS|VAGINA|NAZI)|^(ASS|ASSES|ARSE|COCK|TITS?|PRICKS?|SPIC|GOOKS?|JAPS?|DUMBASS|JACKASS)$/;
 const ENGLISH_WORD_COUNT = 16_000;
 /** Flattens the counts: film dialogue is not what operators talk about. */
 const ENGLISH_COUNT_EXPONENT = 0.85;
@@ -63,7 +66,12 @@ function readEnglishWords(): WeightedWord[] {
       word.toUpperCase(),
       count ** ENGLISH_COUNT_EXPONENT,
     ])
-    .filter(([word]) => /^[A-Z]+$/.test(word) && !fragment.test(word))
+    .filter(
+      ([word]) =>
+        /^[A-Z]+$/.test(word) &&
+        !fragment.test(word) &&
+        !OFFENSIVE_WORD.test(word),
+    )
     .slice(0, ENGLISH_WORD_COUNT);
 }
 

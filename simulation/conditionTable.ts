@@ -207,6 +207,13 @@ export const CONDITIONS = {
     agcDecayMs: random.logUniform(100, 1000),
     snrDb: random.uniform(-3, 10),
   }),
+  'ringing-filter': (random, toneHz) => ({
+    filter: { centerHz: toneHz, bandwidthHz: random.uniform(50, 100) },
+    agcDecayMs: random.logUniform(100, 1000),
+    snrDb: random.uniform(-6, 10),
+    leadMs: 4000,
+    tailMs: 4000,
+  }),
   'no-signal-white': () => ({ noise: {} }),
   'no-signal-filtered': (random, toneHz) => ({
     noise: {

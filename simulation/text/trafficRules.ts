@@ -8,7 +8,10 @@ export const TRAFFIC_RULES = {
     CQ {$activity} CQ {$activity} DE {$own} {$own} {invitation} |
     QRL? QRL? DE {$own} | QRZ? DE {$own} K | {$other} DE {$own} {$own} {invitation} |
     {$own} {$own} | CQ DE {$own} UP | VVV VVV DE {$own} {$own} {grid} |
-    QST QST QST DE {$own} {$own} | CQ DX {$own} {$own} UP {1-5}`,
+    QST QST QST DE {$own} {$own} | CQ DX {$own} {$own} UP {1-5} |
+    CQ {$activity} DE {$own} {$own} REF {$reference} {$reference} K`,
+  reference: `US-{1000-9999} | US-{1000-9999} | K-{1000-9999} | DE-0{100-999} |
+    GB-0{100-999} | CA-{1000-5999} | G/LD-0{10-99} | W7W/KG-{100-199}`,
   cq: `CQ CQ CQ DE {$own} {$own} {$own} {invitation} | CQ CQ DE {$own} {$own} K |
     CQ CQ CQ DE {$own} {$own} K | CQ CQ DE {$own} {$own} {invitation}`,
   activity: 'DX|DX|DX|POTA|POTA|SOTA|SKCC|QRP|WWFF|IOTA|FISTS|EU|NA|JA|VK|AS',

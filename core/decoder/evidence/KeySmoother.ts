@@ -1,6 +1,6 @@
 import { computeSum } from '@/core/dsp/statistics';
 
-import { CHANNEL_STATES } from './channelStates';
+import { CHANNEL_STATES, RINGING_NOISE_MODE } from './channelStates';
 import { BLOCK_SAMPLES, EDGE_PRIOR, type SampleEvidence } from './KeyEvidence';
 import type { SampleLikelihoods, StateLikelihoods } from './likelihoods';
 
@@ -143,7 +143,7 @@ export class KeySmoother {
 
     const stayScale = scale * STAY_PRIOR;
     const edgeScale = scale * EDGE_PRIOR;
-    const silence = this.silence * column.laterSilence;
+    let silence = this.silence * column.laterSilence;
     let staysUpTotal = silence;
     let risesTotal = 0;
     let staysDownTotal = Number.MIN_VALUE;
@@ -173,6 +173,7 @@ export class KeySmoother {
 
       const { laterUp, laterDown } = cell;
       staysUpTotal += staysUp * laterUp;
+      if (cell.state.mode === RINGING_NOISE_MODE) silence += staysUp * laterUp;
       fallsTotal += falls * laterUp;
       staysDownTotal += staysDown * laterDown;
       risesTotal += rises * laterDown;

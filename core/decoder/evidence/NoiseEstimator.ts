@@ -35,8 +35,8 @@ const MEDIUM_RADIUS_BLOCKS = 6;
 const LOCAL_RADIUS_BLOCKS = 2;
 /** A medium-term median that differs from the long one by more is a change of gain. */
 const MAX_CHANCE_RATIO = 1.4;
-/** Per block: a reply 30 dB weaker is audible after about a second. */
-const PEAK_DECAY = 0.8;
+/** Per block: a reply 30 dB weaker is audible within a second. */
+const PEAK_DECAY = 0.7;
 /**
  * 2 in gaps; less in marks, where the adjacent samples' noise adds to the
  * quadrature.

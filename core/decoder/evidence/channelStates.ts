@@ -124,6 +124,19 @@ const ECHO_MODE: ChannelMode = {
   prior: 0.05,
 };
 
+/** No station: noise behind a narrow filter, which keeps its phase as a carrier does. */
+export const RINGING_NOISE_MODE: ChannelMode = {
+  minSnrDb: -4,
+  maxSnrDb: 16,
+  stepDb: 4,
+  stepProbability: 0.02,
+  isCoherent: false,
+  ripple: 0,
+  echoRatio: 0,
+  minPeakShare: 0,
+  prior: 0.05,
+};
+
 function listLevels(mode: ChannelMode): ChannelState[] {
   const levelCount =
     Math.round((mode.maxSnrDb - mode.minSnrDb) / mode.stepDb) + 1;
@@ -143,4 +156,5 @@ export const CHANNEL_STATES: readonly ChannelState[] = [
   SCATTER_MODE,
   LIGHT_ECHO_MODE,
   ECHO_MODE,
+  RINGING_NOISE_MODE,
 ].flatMap(listLevels);

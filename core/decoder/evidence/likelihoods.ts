@@ -2,7 +2,8 @@ import { evaluateScaledBesselI0 } from '@/core/dsp/bessel';
 import { evaluateDecay } from '@/core/dsp/decay';
 import { clamp } from '@/core/dsp/statistics';
 
-import type { ChannelState } from './channelStates';
+import { type ChannelState, RINGING_NOISE_MODE } from './channelStates';
+import { EDGE_PRIOR } from './KeyEvidence';
 import type { PhasePrior } from './PhaseReference';
 
 /** One sample of baseband, with powers in units of the long-term noise power. */
@@ -54,6 +55,10 @@ const ECHO_VARIANCE_RATIO = 0.5;
 /** Keeps a square that rounds below zero from becoming NaN. */
 const ROUNDING_MARGIN = 1e-9;
 
+/** Von Mises concentration of the phase of noise behind a filter of 50 to 100 Hz. */
+const RINGING_CONCENTRATION = 0.7;
+const RINGING_NORMALIZER = evaluateScaledBesselI0(RINGING_CONCENTRATION);
+
 /** Nats of evidence from a sample at 0 or at twice a manual threshold. */
 const MANUAL_EVIDENCE_NATS = 6;
 
@@ -98,6 +103,10 @@ export function computeLikelihoods(
     ((noisePower + power) * (noisePower + power));
   output.silence = outlier + evaluateNoiseDensity(power, noisePower);
 
+  const ringingPhaseDensity =
+    evaluateDecay(
+      RINGING_CONCENTRATION * Math.abs(1 - observation.localPhase.alignment),
+    ) / RINGING_NORMALIZER;
   const minMarkPower = MIN_MARK_TO_STEADY * observation.steadyPower;
   let emptyGap = 0;
   let echoRatio = NaN;
@@ -109,6 +118,17 @@ export function computeLikelihoods(
       emptyGap = evaluateEchoDensity(observation, echoRatio);
     }
     const markPower = amplitude * amplitude;
+    if (mode === RINGING_NOISE_MODE) {
+      // Without a station the key always stays up, so the prior of that is divided out.
+      cell.gap =
+        (outlier +
+          ringingPhaseDensity *
+            evaluateNoiseDensity(power, noisePower + markPower)) /
+        (1 - EDGE_PRIOR);
+      cell.mark = 0;
+      cell.edge = 0;
+      continue;
+    }
     if (
       markPower < minMarkPower ||
       markPower < mode.minPeakShare * nearbyPeakPower

@@ -18,7 +18,7 @@ import { predictVariance } from './timing';
 import { estimateWpm } from './timingPriors';
 
 /** A word is committed as soon as its alternatives have at most this probability. */
-const MAX_ALTERNATIVE_SHARE = 0.005;
+const MAX_ALTERNATIVE_SHARE = 0.002;
 /** The best reading is committed regardless after this many later characters... */
 const DEADLINE_CHARACTERS = 8;
 /** ...or after a silence of this many frames, and of this many character gaps. */
@@ -32,6 +32,7 @@ const MIN_SIGNIFICANT_WEIGHT = 0.02;
 const MIN_SPEED_SEGMENTS = 3;
 /** Flattens the probabilities of a word's readings, which pruning makes too sharp. */
 const READING_EXPONENT = 0.5;
+const MAX_READING_COUNT = 8;
 
 /** Reads words from key evidence, and commits each one when the beam agrees on it. */
 export class WordSearch {
@@ -56,10 +57,14 @@ export class WordSearch {
     steps.forEach((step) => this.beam.advance(step));
   }
 
-  /** Returns the words that have become final. */
-  commitWords(): SearchWord[] {
+  /** Returns the complete words that the beam agrees on, or with `isFinal` all of them. */
+  commitWords(isFinal = false): SearchWord[] {
     const words: SearchWord[] = [];
-    for (let word = this.commitWord(); word; word = this.commitWord()) {
+    for (
+      let word = this.commitWord(isFinal);
+      word;
+      word = this.commitWord(isFinal)
+    ) {
       words.push(word);
     }
     return words;
@@ -103,10 +108,12 @@ export class WordSearch {
       }
     }
     beam.best = findBest(beam.hypotheses);
-    const words = traceWords(beam.best).map((path) =>
-      readWord(path, beam.hypotheses, this.confidences),
-    );
-    words.forEach((word) => this.rememberWord(word));
+    const words = this.commitWords(true);
+    for (const path of traceWords(beam.best)) {
+      const word = readWord(path, beam.hypotheses, this.confidences);
+      this.rememberWord(word);
+      words.push(word);
+    }
     this.restart(beam.frame, this.lastWord);
     return words;
   }
@@ -124,23 +131,36 @@ export class WordSearch {
     this.lastWord = lastWord;
   }
 
-  private commitWord(): SearchWord | null {
+  private commitWord(isFinal: boolean): SearchWord | null {
     const { beam } = this;
-    const { best, hypotheses } = beam;
-    const candidate = findUncommittedWord(best);
-    if (!candidate) return null;
+    const { hypotheses } = beam;
+    if (!findUncommittedWord(beam.best)) return null;
 
-    const agreeing = hypotheses.filter(
+    const readings = listReadings(hypotheses);
+    const [candidate, weight] = readings[0];
+    const isAgreed =
+      weight > (1 - MAX_ALTERNATIVE_SHARE) * sumWeights(hypotheses);
+    if (!isAgreed && !isFinal && !this.isPastDeadline()) return null;
+
+    beam.hypotheses = hypotheses.filter(
       (hypothesis) => findUncommittedWord(hypothesis) === candidate,
     );
-    const alternativeShare = 1 - sumWeights(agreeing) / sumWeights(hypotheses);
-    if (alternativeShare > MAX_ALTERNATIVE_SHARE && !this.isPastDeadline()) {
-      return null;
-    }
-
-    const word = readWord(traceWords(best)[0], hypotheses, this.confidences);
-    beam.hypotheses = agreeing;
-    candidate.language.endWord().setLastWordReadings(listReadings(hypotheses));
+    beam.best = findBest(beam.hypotheses);
+    const word = readWord(
+      traceWords(beam.best)[0],
+      hypotheses,
+      this.confidences,
+    );
+    candidate.language
+      .endWord()
+      .setLastWordReadings(
+        readings
+          .slice(0, MAX_READING_COUNT)
+          .map((reading) => [
+            reading[0].language.prefix,
+            reading[1] ** READING_EXPONENT,
+          ]),
+      );
     this.rememberWord(word);
     word.segments[0].text.word.hasCommittedSuccessor = true;
     // Cutting the links to the past keeps memory flat.
@@ -197,18 +217,14 @@ function findUncommittedWord({ label }: SegmentHypothesis): WordNode | null {
   return word.previous && word;
 }
 
-/** Returns the spellings of the first uncommitted word, with their probabilities. */
+/** Returns the readings of the first uncommitted word, by falling total weight. */
 function listReadings(
   hypotheses: readonly SegmentHypothesis[],
-): WeightedWord[] {
-  const weights = new Map<string, number>();
-  for (const hypothesis of hypotheses) {
-    const spelling = findUncommittedWord(hypothesis)?.language.prefix;
-    if (!spelling) continue;
-    weights.set(spelling, (weights.get(spelling) ?? 0) + hypothesis.weight);
-  }
-  return [...weights].map(([spelling, weight]) => [
-    spelling,
-    weight ** READING_EXPONENT,
-  ]);
+): [word: WordNode, weight: number][] {
+  const weights = new Map<WordNode, number>();
+  hypotheses.forEach((hypothesis) => {
+    const word = findUncommittedWord(hypothesis);
+    if (word) weights.set(word, (weights.get(word) ?? 0) + hypothesis.weight);
+  });
+  return [...weights].sort((first, second) => second[1] - first[1]);
 }

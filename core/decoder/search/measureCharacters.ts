@@ -60,7 +60,7 @@ export function measureCharacters(
     const character = measures[characterIndex];
     character.mismatchUnits = Math.max(
       character.mismatchUnits,
-      mismatch / unitFrames,
+      Math.min(mismatch / unitFrames, MAX_MISMATCH_UNITS),
     );
     const error =
       Math.log(Math.max(frameCount, EDGE_MISMATCH_FRAMES)) - timing.means[kind];

@@ -1,7 +1,7 @@
 import { SYMBOLS } from '@/core/decoder/language/symbols';
 import type { FrameRange } from '@/core/decoder/frames';
 import type { DecodedCharacter } from '@/core/decoder/types';
-import { UNKNOWN_SYMBOL } from '@/core/morse/alphabet';
+import { MORSE_PATTERNS } from '@/core/morse/alphabet';
 
 import { estimateConfidences } from './confidence';
 import { measureCharacters } from './measureCharacters';
@@ -72,7 +72,7 @@ export function readWord(
     characters: finalMarks.map(({ code }, index) => {
       const symbol = SYMBOLS[code.symbol];
       const confidence = confidences[index];
-      return symbol === UNKNOWN_SYMBOL
+      return code.pattern !== MORSE_PATTERNS[symbol]
         ? { symbol, confidence, pattern: code.pattern }
         : { symbol, confidence };
     }),

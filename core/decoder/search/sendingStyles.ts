@@ -32,7 +32,7 @@ export interface SendingStyle {
 
 /** A program that keeps to the standard. */
 const EXACT_STYLE: SendingStyle = {
-  probability: 0.3,
+  probability: 0.28,
   wpm: 22,
   speedDeviation: 0.65,
   weightDeviation: 0.15,
@@ -111,11 +111,11 @@ const IRREGULAR_STYLE: SendingStyle = {
 
 const FARNSWORTH_STYLE: SendingStyle = {
   ...EXACT_STYLE,
-  probability: 0.06,
+  probability: 0.05,
   wpm: 20,
   speedDeviation: 0.3,
-  characterGapUnits: 9,
-  spacingDeviation: 0.6,
+  characterGapUnits: 7.5,
+  spacingDeviation: 0.5,
   scalesSpaces: [false, false],
   wordGapDeviation: 0.12,
 };
@@ -123,7 +123,7 @@ const FARNSWORTH_STYLE: SendingStyle = {
 /** A drill: characters or words at standard timing, with time to answer between them. */
 const DRILL_STYLE: SendingStyle = {
   ...EXACT_STYLE,
-  probability: 0.03,
+  probability: 0.06,
   wpm: 20,
   speedDeviation: 0.35,
   scalesSpaces: [true, false],

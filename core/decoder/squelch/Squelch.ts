@@ -58,6 +58,10 @@ const COUPLING_HALF_FRAMES = 500;
 const COUPLING_LOSS_PER_DB = 0.1;
 const MAX_FADING_DB = 7;
 
+/** Traces of distant stations fill the pauses of a strong one; a reply is clearer. */
+const MAX_BACKGROUND_POWER_RATIO = 0.1;
+const BACKGROUND_PENALTY = 10;
+
 /** Held words are shown after this silence as if isolated, and passed after the second. */
 const ISOLATED_PREVIEW_FRAMES = 120;
 const ISOLATED_FRAMES = 550;
@@ -179,6 +183,7 @@ export class Squelch {
       tone.envelopeScore + impurity + scoreWordGap(previous?.word, word);
     scores.irregular += tone.envelopeScore + tone.spectrumScore;
     scores.clocked += impurity;
+    if (this.isBackground(word, tone)) scores.random -= BACKGROUND_PENALTY;
     for (const model of MODELS)
       scores[model] = Math.max(scores[model], MIN_WORD_SCORE);
 
@@ -194,6 +199,16 @@ export class Squelch {
     const scored = { word: measuredWord, scores, coupling, totals, history };
     this.scoredByLastMark.set(lastMark, scored);
     return scored;
+  }
+
+  /** True for a word in a pause of a much stronger station. */
+  private isBackground(word: SearchWord, { markPower }: ToneMeasures): boolean {
+    const station = this.lastPassedWord?.word;
+    return (
+      station !== undefined &&
+      markPower < MAX_BACKGROUND_POWER_RATIO * station.tone.markPower &&
+      !isNextWord(station, word)
+    );
   }
 }
 
