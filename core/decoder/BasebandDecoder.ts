@@ -80,7 +80,9 @@ export class BasebandDecoder {
       source.baseband.startFrame,
       new LanguageState(new WordHistory(vocabulary)),
     );
-    this.squelch = new Squelch(({ marks }) => measureTone(marks, source));
+    this.squelch = new Squelch(({ marks }) =>
+      measureTone(marks, source, this.selector.wideBaseband),
+    );
   }
 
   /** Returns the noise power and the peak power of the last seconds. */

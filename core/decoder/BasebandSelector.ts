@@ -11,11 +11,13 @@ type BasebandKind = 'direct' | 'wide' | 'dereverberated';
 /** The wide baseband is used from the first speed up, and down to the second. */
 const MIN_FAST_WPM = 50;
 const MAX_ORDINARY_WPM = 35;
-/** Noise, and a neighbour's beat, can also read as fast keying. */
-const MIN_FAST_PEAK_TO_NOISE = 40;
-/** Roughness of fast keying, and of keying too fast for the search to measure its speed. */
-const MIN_FAST_ROUGHNESS = 0.05;
-const MIN_UNREADABLE_ROUGHNESS = 0.12;
+/**
+ * Noise, flutter and a neighbour's beat can also look fast. These tell keying from
+ * them: if the search has read it as fast, and if it is too fast to be read at all.
+ */
+const FAST_KEYING = { minPeakToNoise: 15, minRoughness: 0.035 };
+const UNREADABLE_KEYING = { minPeakToNoise: 35, minRoughness: 0.11 };
+/** The wide baseband is left after this long without a strong signal. */
 const WIDE_TIMEOUT_FRAMES = 200;
 /** How far back another baseband is read; its ring buffer holds little more. */
 const MAX_REREAD_SAMPLES = 750;
@@ -28,6 +30,8 @@ const MIN_SWITCH_INTERVAL_FRAMES = 200;
  */
 export class BasebandSelector {
   detector: KeyDetector;
+  /** Null unless it is in use. */
+  wideBaseband: Baseband | null = null;
   private kind: BasebandKind = 'direct';
   private extendBaseband: (maxBlockCount: number) => void = () => {};
   private switchFrame = -Infinity;
@@ -60,14 +64,19 @@ export class BasebandSelector {
    */
   switchBaseband(wpm: number | null, earliestFrame: number): number | null {
     const nextFrame = this.detector.getNextFrame();
+    if (this.detector.levels.peakToNoise > FAST_KEYING.minPeakToNoise)
+      this.strongFrame = nextFrame;
     if (nextFrame < this.switchFrame + MIN_SWITCH_INTERVAL_FRAMES) return null;
-    const kind = this.chooseKind(wpm);
+    const kind = this.chooseKind(wpm, nextFrame);
     if (kind === this.kind) return null;
     const { endFrame, startFrame: firstFrame } = this.source.baseband;
     const maxRereadFrames =
       MAX_REREAD_SAMPLES / (kind === 'wide' ? WIDE_SAMPLES_PER_FRAME : 1);
     const startFrame = Math.ceil(
-      Math.max(earliestFrame, firstFrame, endFrame - maxRereadFrames),
+      // What was read before a timeout was read in the right baseband.
+      this.hasWideTimedOut(nextFrame) && wpm !== null
+        ? nextFrame
+        : Math.max(earliestFrame, firstFrame, endFrame - maxRereadFrames),
     );
     this.switchFrame = nextFrame;
     this.kind = kind;
@@ -75,32 +84,39 @@ export class BasebandSelector {
     return startFrame;
   }
 
-  private chooseKind(wpm: number | null): BasebandKind {
-    const frame = this.detector.getNextFrame();
-    const { localPeakPower, peakToNoise } = this.detector.levels;
-    const isStrong = peakToNoise > MIN_FAST_PEAK_TO_NOISE;
-    if (isStrong) this.strongFrame = frame;
-    const isFast =
-      this.kind === 'wide'
-        ? (wpm ?? Infinity) > MAX_ORDINARY_WPM &&
-          frame < this.strongFrame + WIDE_TIMEOUT_FRAMES
-        : isStrong &&
-          measureRoughness(
-            this.source.baseband,
-            frame + FRAMES_PER_BLOCK,
-            localPeakPower,
-          ) >
-            ((wpm ?? 0) > MIN_FAST_WPM
-              ? MIN_FAST_ROUGHNESS
-              : MIN_UNREADABLE_ROUGHNESS);
+  private chooseKind(wpm: number | null, frame: number): BasebandKind {
     if (this.roomTracker.room) return 'dereverberated';
+    if (this.kind === 'wide') {
+      const isFast =
+        (wpm ?? Infinity) > MAX_ORDINARY_WPM && !this.hasWideTimedOut(frame);
+      return isFast ? 'wide' : 'direct';
+    }
+    const { localPeakPower, peakToNoise } = this.detector.levels;
+    const limits = (wpm ?? 0) > MIN_FAST_WPM ? FAST_KEYING : UNREADABLE_KEYING;
+    const isFast =
+      peakToNoise > limits.minPeakToNoise &&
+      measureRoughness(
+        this.source.baseband,
+        frame + FRAMES_PER_BLOCK,
+        localPeakPower,
+      ) > limits.minRoughness;
     return isFast ? 'wide' : 'direct';
+  }
+
+  private hasWideTimedOut(frame: number): boolean {
+    return (
+      this.kind === 'wide' && frame > this.strongFrame + WIDE_TIMEOUT_FRAMES
+    );
   }
 
   private createDetector(startFrame: number): KeyDetector {
     const { source, roomTracker } = this;
-    if (this.kind === 'wide') {
-      const wide = new Baseband(startFrame * WIDE_SAMPLES_PER_FRAME);
+    const wide =
+      this.kind === 'wide'
+        ? new Baseband(startFrame * WIDE_SAMPLES_PER_FRAME)
+        : null;
+    this.wideBaseband = wide;
+    if (wide) {
       this.extendBaseband = () => source.extendWideBaseband(wide);
       source.extendWideBaseband(wide);
       return new KeyDetector(source, wide, startFrame, WIDE_SAMPLES_PER_FRAME);

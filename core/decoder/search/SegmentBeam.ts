@@ -18,10 +18,11 @@ export const DEFAULT_BEAM_WIDTH = 60;
 /** Hypotheses this far below the best are dropped even from a beam that is not full. */
 const MIN_WEIGHT_RATIO = 1e-6;
 /**
- * Lower for an operator's first segments: until dits and dahs have both been
+ * The beam is wider for an operator's first segments: until dits and dahs have both been
  * heard, a common word at a wrong speed can far outweigh a rare one.
  */
 const INITIAL_WEIGHT_RATIO = 1e-11;
+const INITIAL_BEAM_WIDTH = 150;
 const INITIAL_SEGMENT_COUNT = 30;
 /** However full the beam, hypotheses this near the best mark or the best gap are kept. */
 const MAX_WEIGHT_RATIO = 0.05;
@@ -288,7 +289,8 @@ export class SegmentBeam {
     hypotheses.length = keptCount;
     const { segmentCount } = best.lastSegment.timing;
     const isInitial = segmentCount > 0 && segmentCount < INITIAL_SEGMENT_COUNT;
-    const fill = keptCount / this.width;
+    const fill =
+      keptCount / Math.max(this.width, isInitial ? INITIAL_BEAM_WIDTH : 0);
     const step = clamp(fill * fill, MIN_THRESHOLD_STEP, MAX_THRESHOLD_STEP);
     this.minWeightRatio = clamp(
       this.minWeightRatio * step,

@@ -13,6 +13,7 @@ export interface SendingStyle {
   wpm: number;
   speedDeviation: number;
   /** In units that each mark gains and the gap after it loses. */
+  weightUnits: number;
   weightDeviation: number;
   dahUnits: number;
   dahDeviation: number;
@@ -32,10 +33,11 @@ export interface SendingStyle {
 
 /** A program that keeps to the standard. */
 const EXACT_STYLE: SendingStyle = {
-  probability: 0.28,
-  wpm: 22,
-  speedDeviation: 0.65,
-  weightDeviation: 0.15,
+  probability: 0.25,
+  wpm: 19,
+  speedDeviation: 0.6,
+  weightUnits: 0,
+  weightDeviation: 0.09,
   dahUnits: DAH_UNITS,
   dahDeviation: 0.015,
   elementGapDeviation: 0.03,
@@ -47,6 +49,17 @@ const EXACT_STYLE: SendingStyle = {
   elementJitter: 0.025,
   characterGapJitter: 0.025,
   wordGapJitter: 0.025,
+};
+
+/** The same so fast that the ramps of a mark take a large part of it. */
+const FAST_STYLE: SendingStyle = {
+  ...EXACT_STYLE,
+  probability: 0.03,
+  wpm: 62,
+  speedDeviation: 0.3,
+  weightUnits: -0.12,
+  weightDeviation: 0.2,
+  elementGapDeviation: 0.06,
 };
 
 /** A contest logger or memory keyer, with its own lengths of the spaces. */
@@ -133,6 +146,7 @@ const DRILL_STYLE: SendingStyle = {
 
 export const SENDING_STYLES = [
   EXACT_STYLE,
+  FAST_STYLE,
   MEMORY_KEYER_STYLE,
   PADDLE_STYLE,
   HAND_STYLE,

@@ -34,7 +34,9 @@ function createPrior(style: SendingStyle, origin: number): Timing {
   ];
   const unitFrames = convertWpmToDitMs(style.wpm) / FRAME_MS;
   return {
-    means: units.map((unit) => Math.log(unit * unitFrames)),
+    means: units.map((unit, kind) =>
+      Math.log((unit + weightSigns[kind] * style.weightUnits) * unitFrames),
+    ),
     covariance: units.flatMap((_, row) =>
       units.map((__, column) =>
         computeSum(factors.map((factor) => factor[row] * factor[column])),

@@ -32,7 +32,7 @@ const THRESHOLDS: KeyingScores = {
 const ISOLATED_THRESHOLDS: KeyingScores = {
   random: 2,
   irregular: -1,
-  clocked: -6,
+  clocked: -10,
   regular: -7,
 };
 const NO_EVIDENCE: KeyingScores = {

@@ -31,6 +31,8 @@ const CLOCK_FIT_INTERVALS = 32;
 /** Share of durations that are off the clock. */
 const OFF_CLOCK_PROBABILITY = 0.05;
 const HALF_SYMBOL_PROBABILITY = 0.2;
+/** Of a run of at least five spaces, which ends the word. */
+const LOG_WORD_GAP_PROBABILITY = -4 * Math.LN2;
 /** As much as exact Morse is allowed, so that precision favours neither. */
 const CLOCK_JITTER = 0.025;
 /** Nats that fitting the clock gains by chance, over all fitted intervals. */
@@ -132,9 +134,12 @@ export function scoreClockedKeying(
     [...history, ...word].slice(-CLOCK_FIT_INTERVALS),
     unitFrames,
   );
-  return Math.max(
-    scoreClock(history, word, clock, 1),
-    scoreClock(history, word, clock, 2),
+  return (
+    LOG_WORD_GAP_PROBABILITY +
+    Math.max(
+      scoreClock(history, word, clock, 1),
+      scoreClock(history, word, clock, 2),
+    )
   );
 }
 

@@ -4,6 +4,7 @@ import {
   type FrameRange,
   HISTORY_MASK,
   MIN_POWER,
+  WIDE_SAMPLES_PER_FRAME,
 } from '@/core/decoder/frames';
 import { clamp } from '@/core/dsp/statistics';
 
@@ -18,13 +19,13 @@ export interface ToneMeasures {
 }
 
 /** Older marks may have left the history. */
-const MAX_MARK_AGE_FRAMES = 800;
+const MAX_MARK_AGE_SAMPLES = 800;
 /** Frames after the last mark that count as its gap. */
-const TRAILING_GAP_FRAMES = 8;
+const TRAILING_GAP_FRAMES = 7;
 /** Error of a rectangular envelope, over the mark power, that is no evidence either way. */
 const NEUTRAL_ENVELOPE_ERROR = 0.1;
 const ENVELOPE_SCORE_PER_NAT = 2;
-const MAX_ENVELOPE_SCORE = 5;
+const MAX_ENVELOPE_SCORE = 7;
 /** Variance of the magnitude of noise, over its power. */
 const NOISE_RIPPLE = 0.21;
 /** Marks of noise are mostly data or static. Auroral Morse passes on its timing. */
@@ -33,53 +34,78 @@ const MAX_CHANCE_NOISE_SHARE = 0.25;
 /** Noise is uncorrelated at this lag, even behind a 50 Hz filter. */
 const CARRIER_LAG_FRAMES = 2;
 
-/** Returns null if all `marks` are too old to measure. */
+/**
+ * Returns null if all `marks` are too old to measure. The envelope is taken from
+ * `wideBaseband`, if there is one.
+ */
 export function measureTone(
   marks: readonly FrameRange[],
-  source: BasebandSource,
+  source: Pick<BasebandSource, 'baseband' | 'scoreSpectrum'>,
+  wideBaseband: Baseband | null = null,
 ): ToneMeasures | null {
-  const { baseband } = source;
-  const { power, endFrame } = baseband;
-  const markRanges: FrameRange[] = [];
-  const gapRanges: FrameRange[] = [];
-  marks.forEach(([start, end], index) => {
-    if (start < endFrame - MAX_MARK_AGE_FRAMES) return;
-    const gapEnd = marks[index + 1]?.[0] ?? end + TRAILING_GAP_FRAMES;
-    markRanges.push(findInterior(start, end));
-    gapRanges.push(findInterior(end, gapEnd));
-  });
-  if (markRanges.length === 0) return null;
-
-  const markPower =
-    averageFrames(markRanges, (index) => power[index]) + MIN_POWER;
-  const gapPower =
-    averageFrames(gapRanges, (index) => power[index]) + MIN_POWER;
-  const markMagnitude = averageFrames(markRanges, (index) =>
-    Math.sqrt(power[index]),
+  const baseband = wideBaseband ?? source.baseband;
+  const samplesPerFrame = wideBaseband ? WIDE_SAMPLES_PER_FRAME : 1;
+  const recentMarks = marks.filter(
+    ([start]) =>
+      start * samplesPerFrame >= baseband.endFrame - MAX_MARK_AGE_SAMPLES,
   );
-  const ripple = 1 - markMagnitude ** 2 / markPower;
+  if (recentMarks.length === 0) return null;
+  const gaps = recentMarks.map(([, end], index): FrameRange => [
+    end,
+    recentMarks[index + 1]?.[0] ?? end + TRAILING_GAP_FRAMES,
+  ]);
+  const findInteriors = (ranges: FrameRange[], scale = 1) =>
+    ranges.map(([start, end]) => findInterior(scale * start, scale * end));
+
+  const spectrumScore = source.scoreSpectrum(
+    findInteriors(recentMarks),
+    findInteriors(gaps),
+  );
+  const { markPower, gapPower, ripple, noiseShare } = measureEnvelope(
+    baseband,
+    findInteriors(recentMarks, samplesPerFrame),
+    findInteriors(gaps, samplesPerFrame),
+  );
   const envelopeError = ripple + gapPower / markPower;
-  const incoherence =
-    1 -
-    measureCarrierPower(markRanges, baseband) /
-      Math.max(markPower - gapPower, MIN_POWER);
-  const noiseShare = Math.min(incoherence, ripple / NOISE_RIPPLE, 1);
+  const shapeScore = clamp(
+    ENVELOPE_SCORE_PER_NAT *
+      Math.log(NEUTRAL_ENVELOPE_ERROR / Math.abs(envelopeError)),
+    0,
+    // FSK and harmonics have rectangular envelopes too.
+    spectrumScore < 0 ? 0 : MAX_ENVELOPE_SCORE,
+  );
   const noisePenalty =
     NOISE_PENALTY_PER_MARK *
     marks.length *
     Math.max(0, noiseShare - MAX_CHANCE_NOISE_SHARE);
-  const envelopeScore = clamp(
-    ENVELOPE_SCORE_PER_NAT * Math.log(NEUTRAL_ENVELOPE_ERROR / envelopeError),
-    0,
-    MAX_ENVELOPE_SCORE,
-  );
-  const spectrumScore = source.scoreSpectrum(markRanges, gapRanges);
   return {
     markPower,
     gapPower,
-    // FSK and harmonics have rectangular envelopes too.
-    envelopeScore: (spectrumScore < 0 ? 0 : envelopeScore) - noisePenalty,
+    envelopeScore: shapeScore - noisePenalty,
     spectrumScore,
+  };
+}
+
+/** `ripple` and `noiseShare` are 0 for a steady carrier. */
+function measureEnvelope(
+  baseband: Baseband,
+  marks: FrameRange[],
+  gaps: FrameRange[],
+) {
+  const { power } = baseband;
+  const markPower = averageFrames(marks, (index) => power[index]) + MIN_POWER;
+  const gapPower = averageFrames(gaps, (index) => power[index]) + MIN_POWER;
+  const markMagnitude = averageFrames(marks, (index) =>
+    Math.sqrt(power[index]),
+  );
+  const ripple = 1 - markMagnitude ** 2 / markPower;
+  const keyedPower = Math.max(markPower - gapPower, MIN_POWER);
+  const incoherence = 1 - measureCarrierPower(marks, baseband) / keyedPower;
+  return {
+    markPower,
+    gapPower,
+    ripple,
+    noiseShare: Math.min(incoherence, ripple / NOISE_RIPPLE, 1),
   };
 }
 

@@ -24,8 +24,11 @@ const HISTORY_INTERVAL_COUNT = 32;
 /** Candidate edges that nearly coincide still bound an interval of this length. */
 const MIN_INTERVAL_FRAMES = 0.3;
 
-/** The language model learns to expect a repeat, which must not make a beacon Morse. */
-const MIN_CHARACTER_NATS = 1.5;
+/**
+ * Cost of a character against a regular pattern. It is fixed, because the
+ * language model learns to expect a beacon's repeats.
+ */
+const NATS_PER_CHARACTER = 2;
 
 /** Compares the probability of a word's keying as Morse with that under other models. */
 export function scoreKeying(
@@ -59,7 +62,7 @@ export function scoreKeying(
       irregular: logMorse - scoreIrregularKeying(history, intervals),
       clocked: logMorse - scoreClockedKeying(history, intervals, unitFrames),
       regular:
-        Math.min(logText, -MIN_CHARACTER_NATS * characters.length) -
+        -NATS_PER_CHARACTER * characters.length -
         scoreRegularPattern(history, intervals),
     },
     history: [...history, ...intervals].slice(-HISTORY_INTERVAL_COUNT),
