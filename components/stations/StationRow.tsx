@@ -81,10 +81,11 @@ export const StationRow = memo(function StationRow({
       {callsign !== null && (
         <AppText variant="footnote" color="textMuted">
           {details.countryName}
-          {details.badge && ' · '}
-          <AppText variant="footnote" color={details.badge?.color}>
-            {details.badge?.label}
-          </AppText>
+          {details.badges.map(({ label, color }) => (
+            <AppText key={label} variant="footnote" color={color}>
+              {` · ${label}`}
+            </AppText>
+          ))}
         </AppText>
       )}
       <AppText variant="monoCaption" color="textSecondary" numberOfLines={1}>

@@ -17,11 +17,7 @@ export interface CallsignChipsProps {
 }
 
 /** One row of chips, which scrolls out to the edges of a padded screen. */
-export function CallsignChips({
-  calls,
-  header,
-  onPress,
-}: CallsignChipsProps) {
+export function CallsignChips({ calls, header, onPress }: CallsignChipsProps) {
   if (calls.length === 0 && !header) {
     return null;
   }
@@ -51,7 +47,11 @@ const CallsignChip = memo(function CallsignChip({
   isCertain,
   onPress,
 }: Call & Pick<CallsignChipsProps, 'onPress'>) {
-  const { badge, countryName, label } = useCallsignDetails(callsign, isCertain);
+  const { badges, countryName, label } = useCallsignDetails(
+    callsign,
+    isCertain,
+  );
+  const badge = badges.at(0);
   return (
     <Touchable
       aria-label={label}

@@ -139,8 +139,8 @@ export class TranscriptPipeline {
   }
 
   private followTone(toneHz: number, toleranceHz: number): void {
-    const stationId = this.decoder.followTone(toneHz, toleranceHz);
-    this.events.push({ type: 'follow', stationId });
+    const result = this.decoder.followTone(toneHz, toleranceHz);
+    this.events.push({ type: 'follow', ...result });
   }
 
   private adaptEffort(processingMs: number): void {

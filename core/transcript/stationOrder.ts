@@ -15,12 +15,17 @@ export function isCallingUser(station: Station, ownCall: string): boolean {
   );
 }
 
-/** Returns the stations that sent shortly before the latest word, by tone. */
-export function findActiveStations(stations: readonly Station[]): Station[] {
+/** Returns the followed station and those that sent shortly before the latest word, by tone. */
+export function findActiveStations(
+  stations: readonly Station[],
+  followedStationId: number | null = null,
+): Station[] {
   const latestMs = Math.max(...stations.map(getLastHeardMs));
   return stations
     .filter(
-      (station) => latestMs - getLastHeardMs(station) < ACTIVE_DURATION_MS,
+      (station) =>
+        station.id === followedStationId ||
+        latestMs - getLastHeardMs(station) < ACTIVE_DURATION_MS,
     )
     .sort((first, second) => first.toneHz - second.toneHz);
 }

@@ -1,3 +1,6 @@
+import { LiveDecoder } from '@/core/decoder/LiveDecoder';
+import { simulateScene } from '@/simulation/simulateScene';
+
 import { addRow, MAX_ROW_COUNT, TILE_ROW_COUNT } from './waterfall';
 
 const addRows = (count, tiles = []) =>
@@ -20,4 +23,22 @@ test('only the tiles that the tall waterfall shows are kept', () => {
   expect(addRows(3 * MAX_ROW_COUNT)).toHaveLength(
     MAX_ROW_COUNT / TILE_ROW_COUNT + 1,
   );
+});
+
+test('two tones 45 Hz apart have a darker cell between them', () => {
+  const decoder = new LiveDecoder();
+  const { samples } = simulateScene({
+    overs: [700, 745].map((toneHz) => ({
+      text: 'T',
+      wpm: 5,
+      toneHz,
+      startMs: 1000,
+    })),
+    snrDb: 10,
+  });
+  decoder.process(samples.subarray(0, 10_400));
+  decoder.readSpectrum();
+  decoder.process(samples.subarray(10_400, 11_200));
+  const [{ paths }] = addRow([], decoder.readSpectrum());
+  expect(paths.findLast(Boolean).match(/M/g)).toHaveLength(2);
 });

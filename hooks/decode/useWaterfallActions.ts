@@ -8,6 +8,7 @@ import { findNearestTone } from '@/core/stations/stationTones';
 import { convertFractionToTone } from '@/core/waterfall/toneRange';
 import { useStores } from '@/hooks/useStores';
 import type { StationMarker } from '@/store/decoder/createMarkers';
+import type { DecoderState } from '@/store/decoder/decoderState';
 import { TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 const ACTION_STEPS: Record<string, number> = {
@@ -38,14 +39,15 @@ export function useWaterfallActions(width: number, labels: LabelBounds[]) {
   }
 
   function chooseStationAt(x: number, y: number) {
-    const { toneRange, markers, signals, followTone } = decoder.getState();
+    const state = decoder.getState();
+    const { toneRange, followTone } = state;
     const toneHz = convertFractionToTone(toneRange, x / width);
     const toleranceHz =
       convertFractionToTone(toneRange, (x + TOUCH_TARGET_SIZE / 2) / width) -
       toneHz;
     const target =
       labels.find((label) => containsPoint(label, x, y))?.marker ??
-      findNearestTone([...signals, ...markers], toneHz, toleranceHz);
+      findNearestTone(listTargets(state), toneHz, toleranceHz);
     if (target === undefined || target.stationId === null) {
       followTone(toneHz, toleranceHz);
     } else {
@@ -87,6 +89,19 @@ export function useWaterfallActions(width: number, labels: LabelBounds[]) {
     onPressIn: readTouch,
     onPress: handlePress,
   };
+}
+
+/** A followed tone is a target even while nothing sends on it. */
+function listTargets({
+  signal,
+  signals,
+  markers,
+  followedStationId,
+}: DecoderState) {
+  const { toneHz } = signal;
+  return followedStationId === null || toneHz === null
+    ? [...signals, ...markers]
+    : [...signals, ...markers, { stationId: followedStationId, toneHz }];
 }
 
 function containsPoint(bounds: LabelBounds, x: number, y: number): boolean {

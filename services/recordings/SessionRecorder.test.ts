@@ -12,6 +12,7 @@ import {
   recordSession,
   startRecorder,
 } from '@/test/sessionFixtures';
+import { createWords } from '@/test/transcriptFixtures';
 
 import { readSessionContent } from './sessionContentRepository';
 
@@ -167,4 +168,40 @@ test('a session that ended on a full disk is saved once the user makes room', as
   expect((await loadDetail(app, recorder.sessionId)).session.preview).toBe(
     'CQ DE',
   );
+});
+
+test('a word keeps its measurements, its cut and an unknown pattern', async () => {
+  const { recorder, readContent } = await startSession();
+  const words = createWords({
+    text: 'IT*S',
+    stationId: 3,
+    isCut: true,
+    isSelected: false,
+  });
+  words[0].characters[2].pattern = '.--.--.';
+  recorder.appendWords(words);
+  await recorder.finish();
+  expect((await readContent()).words).toEqual(words);
+});
+
+test('a stored miscopy is replaced by the clearer call', async () => {
+  const { recorder, readContent } = await startSession();
+  for (const word of createWords('K1AdC K1ABC')) {
+    recorder.appendWords([word]);
+    await flushPromises();
+  }
+  expect((await readContent()).calls).toMatchObject([
+    { callsign: 'K1ABC', isCertain: true },
+  ]);
+});
+
+test('a final word replaces its provisional row', async () => {
+  const { recorder, readContent } = await startSession();
+  const words = createWords('QUICK');
+  recorder.record({ type: 'words', words: [], provisionalWords: words });
+  recorder.appendAudio(createTone(1));
+  await flushPromises();
+  recorder.record({ type: 'words', words, provisionalWords: [] });
+  await flushPromises();
+  expect((await readContent()).words).toEqual(words);
 });

@@ -91,6 +91,7 @@ export function createDecodingListener({
       case 'pause':
         return presenter.addPause(event.pause);
       case 'follow':
+        setState({ signal: event.signal });
         return presenter.followStation(event.stationId);
       case 'readings':
         return setState(applyReadings(getState(), event.readings));

@@ -61,14 +61,17 @@ export function createTranscriptView(
   { followedStationId, clearedAtMs, ownCall }: ViewOptions,
   previous: TranscriptView,
 ): TranscriptView {
-  const overs = selectOvers(transcript, getShownStationId(transcript, followedStationId))
+  const overs = selectOvers(
+    transcript,
+    getShownStationId(transcript, followedStationId),
+  )
     .slice(-MAX_SHOWN_OVER_COUNT)
     .filter((over) => getLastWordMs(over) > clearedAtMs)
     .map((over) => removeClearedWords(over, clearedAtMs));
   const stations = transcript.stations.filter(
     ({ latestOver }) => getLastWordMs(latestOver) > clearedAtMs,
   );
-  const activeStations = findActiveStations(stations);
+  const activeStations = findActiveStations(stations, followedStationId);
   const callsigns = listCallsigns(overs, activeStations)
     .filter((callsign) => !haveSameHomeCall(callsign, ownCall))
     .slice(0, MAX_CHIP_COUNT);

@@ -80,8 +80,13 @@ export function isDecoding({ status }: DecoderState): boolean {
   return status === 'listening' || status === 'sample';
 }
 
-export function getDisplayedToneHz({ signal }: DecoderState): number | null {
-  return signal.toneHz && roundTone(signal.toneHz);
+export function getDisplayedToneHz({
+  signal,
+  markers,
+}: DecoderState): number | null {
+  const toneHz =
+    signal.toneHz ?? markers.find((marker) => marker.isFollowed)?.toneHz;
+  return toneHz === undefined ? null : roundTone(toneHz);
 }
 
 export function hasText(state: DecoderState): boolean {

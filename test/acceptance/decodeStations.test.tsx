@@ -84,3 +84,12 @@ test('a tap on another signal moves the lock, and a second tap releases it', asy
   await tapWaterfall(890);
   expect(screen.queryByLabelText(/^Locked tone/)).toBeNull();
 });
+
+test('a tap where nothing sends locks onto that tone, and another unlocks', async () => {
+  await decodeOvers(CALLER);
+  await tapWaterfall(1000);
+  expect(screen.getByLabelText('Locked tone: 1000 Hz')).toBeOnTheScreen();
+  expect(getLineTexts()).toEqual([CALLER.text]);
+  await tapWaterfall(1000);
+  expect(screen.queryByLabelText(/^Locked tone/)).toBeNull();
+});

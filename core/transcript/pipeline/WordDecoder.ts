@@ -58,13 +58,13 @@ export class WordDecoder {
     this.updatePrimaryStation();
   }
 
-  /** Returns the ID of the station that is now followed. */
-  followTone(toneHz: number, toleranceHz: number): number {
+  /** Returns the station that is now followed. */
+  followTone(toneHz: number, toleranceHz: number) {
     const stationId = this.exportStationId(
       this.decoder.findStationNear(toneHz, toleranceHz),
     );
     this.followStation(stationId);
-    return stationId;
+    return { stationId, signal: this.decoder.getSignalStatus() };
   }
 
   applySettings(settings: DecodingSettings): void {

@@ -61,7 +61,7 @@ export type PipelineEvent =
     }
   | { type: 'pause'; pause: Pause }
   /** The result of `followTone`. */
-  | { type: 'follow'; stationId: number }
+  | { type: 'follow'; stationId: number; signal: SignalStatus }
   | { type: 'readings'; readings: Readings }
   /** The explanation for the lack of text has changed. */
   | { type: 'diagnosis'; diagnosis: Diagnosis }
