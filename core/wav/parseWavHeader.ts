@@ -14,6 +14,8 @@ const EXTENSIBLE_FORMAT_BYTES = 40;
 /** With this tag, the real one is at the start of the subformat GUID. */
 const EXTENSIBLE_FORMAT_TAG = 0xfffe;
 
+const MP3_FORMAT_TAG = 0x0055;
+
 const FIELD_OFFSETS = {
   formatTag: 0,
   channelCount: 2,
@@ -26,7 +28,7 @@ const COMPRESSED_FORMAT_NAMES: Partial<Record<number, string>> = {
   0x0002: 'Microsoft ADPCM',
   0x0011: 'IMA ADPCM',
   0x0031: 'GSM 6.10',
-  0x0055: 'MP3',
+  [MP3_FORMAT_TAG]: 'MP3',
 };
 
 interface WavFormat {
@@ -46,6 +48,15 @@ export interface WavHeader extends WavFormat {
 export function isSupportedSampleRate(sampleRateHz: number): boolean {
   return (
     MIN_SAMPLE_RATE_HZ <= sampleRateHz && sampleRateHz <= MAX_SAMPLE_RATE_HZ
+  );
+}
+
+/** True for a WAV file that only wraps a stream of MP3 frames. */
+export function hasMp3Data(source: ByteSource): boolean {
+  const { format, isLittleEndian } = findWavChunks(source);
+  const view = readView(source, format.offset, BASIC_FORMAT_BYTES);
+  return (
+    view.getUint16(FIELD_OFFSETS.formatTag, isLittleEndian) === MP3_FORMAT_TAG
   );
 }
 

@@ -7,7 +7,7 @@ import { identifyFormat, type FormatName } from '@/core/media/identifyFormat';
 import type { SegmentedAudio } from '@/core/media/MediaSegment';
 import { splitAdpcmWav } from '@/core/media/splitAdpcmWav';
 import type { ByteSource } from '@/core/wav/ByteSource';
-import { isSupportedSampleRate } from '@/core/wav/parseWavHeader';
+import { hasMp3Data, isSupportedSampleRate } from '@/core/wav/parseWavHeader';
 import { WavError } from '@/core/wav/WavError';
 import { WavReader } from '@/core/wav/WavReader';
 import type { CompressedAudioDecoder } from '@/services/audio/CompressedAudioDecoder';
@@ -52,11 +52,11 @@ export async function openAudioFile(
     throw new ImportError({ reason: 'unsupportedFormat', formatName });
   }
   try {
-    const audio =
-      formatName === 'WAV'
-        ? splitAdpcmWav(file)
-        : await openMediaFile(file, slicer);
-    return audio ? openSegments(audio, decoder) : openWav(file);
+    if (formatName !== 'WAV' || hasMp3Data(file)) {
+      return openSegments(await openMediaFile(file, slicer), decoder);
+    }
+    const adpcmAudio = splitAdpcmWav(file);
+    return adpcmAudio ? openSegments(adpcmAudio, decoder) : openWav(file);
   } catch (error) {
     if (error instanceof ImportError || error instanceof CancellationError) {
       throw error;
