@@ -42,6 +42,8 @@ interface DecoderActions {
   followTone(toneHz: number, toleranceHz: number): void;
   /** Resolves to the transcript's overs, with those cleared or dropped. */
   loadShownOvers(): Promise<Over[]>;
+  /** An activation's call replaces that of the settings while it runs. */
+  setActivationCall(callsign: string | null): void;
   /** Mutes decoding and recording, also of a session that starts later. */
   beginTransmission(): void;
   /** Adds `sentText` to the transcript, and unmutes after a short hold. */
@@ -55,6 +57,8 @@ export type DecoderStore = StoreApi<DecoderState & DecoderActions>;
 export function createDecoderStore(context: StoreContext): DecoderStore {
   const { services, database, settings, notices } = context;
   const wordListeners = new Set<WordListener>();
+
+  let activationCall: string | null = null;
 
   const store = createStore<DecoderState & DecoderActions>((set, get) => {
     const presenter = new TranscriptPresenter(
@@ -80,7 +84,7 @@ export function createDecoderStore(context: StoreContext): DecoderStore {
     );
     settings.subscribe(({ values }) => {
       controller.applySettings(values);
-      presenter.setOwnCall(values.ownCall);
+      presenter.setOwnCall(activationCall ?? values.ownCall);
     });
     services.appLifecycle.addForegroundListener((isForeground) => {
       controller.setDisplayed(isForeground);
@@ -107,6 +111,11 @@ export function createDecoderStore(context: StoreContext): DecoderStore {
       followStation(stationId) {
         controller.execute({ type: 'followStation', stationId });
         presenter.followStation(stationId);
+      },
+
+      setActivationCall(callsign) {
+        activationCall = callsign;
+        presenter.setOwnCall(callsign ?? settings.getState().values.ownCall);
       },
 
       async loadShownOvers() {

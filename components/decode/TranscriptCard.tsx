@@ -98,6 +98,7 @@ function LiveStationList({ onSelect }: { onSelect(stationId: number): void }) {
     <StationList
       transcript={{ stations: useDecoder((state) => state.stations) }}
       followedStationId={useDecoder((state) => state.followedStationId)}
+      ownCall={useDecoder((state) => state.ownCall)}
       keyingStationIds={useDecoder(useShallow(getKeyingStationIds))}
       onSelect={onSelect}
     />

@@ -15,6 +15,8 @@ interface StationListProps {
   followedStationId: number | null;
   /** The stations that are sending now, in a live session. */
   keyingStationIds?: readonly number[];
+  /** Defaults to the call in the settings. */
+  ownCall?: string;
   onSelect: (stationId: number) => void;
 }
 
@@ -23,9 +25,11 @@ export function StationList({
   transcript: { stations },
   followedStationId,
   keyingStationIds = [],
+  ownCall: sessionCall,
   onSelect,
 }: StationListProps) {
-  const [ownCall] = useSetting('ownCall');
+  const [settingsCall] = useSetting('ownCall');
+  const ownCall = sessionCall ?? settingsCall;
   const sortedStations = useMemo(
     () => sortStations(stations, ownCall),
     [stations, ownCall],

@@ -1,10 +1,11 @@
+import { isCqAt } from '@/core/operating/conversation/procedureWords';
+
 import type { OverDraft } from './OverDraft';
 import type { DetectedCall, Station } from './types';
 
 /** Reaches back over one contact. */
 const RECENT_OVER_COUNT = 12;
 
-const CQ_PATTERN = /^((CQ)+|QRZ\??)$/;
 /** A contest CQ is short, and TEST in a longer over is the English word. */
 const MAX_CONTEST_CQ_WORD_COUNT = 6;
 
@@ -59,7 +60,7 @@ export class StationDraft {
 
 function hasCq({ texts, mentions }: OverDraft): boolean {
   return (
-    texts.some((text) => CQ_PATTERN.test(text)) ||
+    texts.some((_text, index) => isCqAt(texts, index)) ||
     (texts.length <= MAX_CONTEST_CQ_WORD_COUNT &&
       mentions.length > 0 &&
       texts.includes('TEST'))

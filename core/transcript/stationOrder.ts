@@ -1,6 +1,5 @@
-import leven from 'leven';
-
 import { splitCallsign } from '@/core/callsign/splitCallsign';
+import { isNearCopy } from '@/core/operating/isNearCopy';
 
 import type { Over, Station } from './types';
 
@@ -10,8 +9,8 @@ const ACTIVE_DURATION_MS = 3 * 60_000;
 /** One miscopied character still means the user. */
 export function isCallingUser(station: Station, ownCall: string): boolean {
   const ownHomeCall = splitCallsign(ownCall).homeCall;
-  return station.calledCallsigns.some(
-    (callsign) => leven(splitCallsign(callsign).homeCall, ownHomeCall) <= 1,
+  return station.calledCallsigns.some((callsign) =>
+    isNearCopy(splitCallsign(callsign).homeCall, ownHomeCall),
   );
 }
 

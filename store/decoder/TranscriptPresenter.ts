@@ -76,8 +76,10 @@ export class TranscriptPresenter {
   }
 
   setOwnCall(ownCall: string): void {
-    this.builder.ownCall = ownCall;
-    this.updateOptions({ ownCall });
+    if (ownCall !== this.options.ownCall) {
+      this.builder.ownCall = ownCall;
+      this.updateOptions({ ownCall });
+    }
   }
 
   setNoTextReason(noTextReason: NoTextReason | null): void {
@@ -126,6 +128,7 @@ export class TranscriptPresenter {
       transcript,
       ...this.getProvisionalState(),
       noTextReason: this.noTextReason,
+      ownCall: this.options.ownCall,
       followedStationId: this.options.followedStationId,
     });
   }

@@ -39,6 +39,8 @@ export interface TranscriptState extends TranscriptView {
   shownProvisionalWords: TranscriptWord[];
   followedStationId: number | null;
   noTextReason: NoTextReason | null;
+  /** Gets no chip, and marks the stations that send it. */
+  ownCall: string;
 }
 
 export interface DecoderState extends ActivityState, TranscriptState {
@@ -71,6 +73,7 @@ export const INITIAL_STATE: DecoderState = {
   shownProvisionalWords: [],
   followedStationId: null,
   noTextReason: null,
+  ownCall: '',
   transcriptSessionId: null,
 
   fault: null,
