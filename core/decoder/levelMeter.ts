@@ -3,7 +3,7 @@ import { clamp } from '@/core/dsp/statistics';
 
 import type { Channel } from './bank/Channel';
 import { MIN_POWER } from './frames';
-import { findNearestBin, MAX_TONE_HZ, MIN_TONE_HZ } from './passband';
+import { findNearestBin, FIRST_TONE_BIN, LAST_TONE_BIN } from './passband';
 import type { ManualLevels, SignalStatus } from './types';
 
 interface LevelSource {
@@ -14,8 +14,6 @@ interface LevelSource {
   channel: Channel | undefined;
 }
 
-const FIRST_BIN = findNearestBin(MIN_TONE_HZ);
-const LAST_BIN = findNearestBin(MAX_TONE_HZ);
 /** Level of the noise while no tone is followed. */
 const IDLE_NOISE_LEVEL = 0.15;
 /** A threshold of 0 would make every frame a mark. */
@@ -43,8 +41,8 @@ function measurePowers({ amplitudes, meanPowers, channel }: LevelSource) {
       ...channel.decoder.getLevels(),
     };
   }
-  let loudestBin = FIRST_BIN;
-  for (let bin = FIRST_BIN; bin <= LAST_BIN; bin++) {
+  let loudestBin = FIRST_TONE_BIN;
+  for (let bin = FIRST_TONE_BIN; bin <= LAST_TONE_BIN; bin++) {
     if (meanPowers[bin] > meanPowers[loudestBin]) loudestBin = bin;
   }
   const noisePower = meanPowers[loudestBin];

@@ -10,8 +10,9 @@ export function computeQuantile(
   values: ArrayLike<number>,
   fraction: number,
 ): number {
-  const list: number[] = [];
-  for (let index = 0; index < values.length; index++) list.push(values[index]);
+  const { length } = values;
+  const list = new Array<number>(length);
+  for (let index = 0; index < length; index++) list[index] = values[index];
   const rank = Math.round(fraction * (list.length - 1));
   for (let first = 0, last = list.length - 1; first < last;) {
     const pivot = list[rank];

@@ -1,4 +1,5 @@
 import {
+  type FrameRange,
   FRAMES_PER_BLOCK,
   FRAMES_PER_SECOND,
   HISTORY_FRAMES,
@@ -75,6 +76,19 @@ export class BandHistory {
       frame * SAMPLES_PER_FRAME - sampleCount / 2,
       sampleCount,
     );
+  }
+
+  /** Returns the spectra centred within `ranges`, and at least one for each. */
+  listSpectra(ranges: readonly FrameRange[]): Float32Array[] {
+    const spectra: Float32Array[] = [];
+    ranges.forEach((range) => {
+      const firstIndex = findNearestSpectrum(range[0] + 1);
+      const lastIndex = Math.max(firstIndex, findNearestSpectrum(range[1] - 1));
+      for (let index = firstIndex; index <= lastIndex; index++) {
+        spectra.push(this.getSpectrum(index));
+      }
+    });
+    return spectra;
   }
 
   /** Returns the amplitudes of spectrum `index`, or of the latest if it is later. */

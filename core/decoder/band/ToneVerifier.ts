@@ -1,16 +1,19 @@
-import type { FrameRange } from '@/core/decoder/frames';
 import { findNearestBin } from '@/core/decoder/passband';
 
 import {
   type BandHistory,
   FRAMES_PER_SPECTRUM,
   SPECTRA_PER_BLOCK,
-  SPECTRUM_MASK,
 } from './BandHistory';
 import type { BandSurvey } from './BandSurvey';
-import { type Envelope, EnvelopeReader, type TrackedTone } from './envelopes';
+import { EnvelopeReader, type TrackedTone } from './EnvelopeReader';
 import { isFskPair } from './isFskPair';
-import { MAX_MARK_SCORE, measureKeying } from './measureKeying';
+import { isSteadyTone } from './isSteadyTone';
+import {
+  findMarkOffsets,
+  MAX_MARK_SCORE,
+  measureKeying,
+} from './measureKeying';
 import { scoreSpectrum } from './scoreSpectrum';
 
 export interface KeyedTone {
@@ -23,29 +26,19 @@ export interface KeyedTone {
 
 /** Peaks that are closer than this share a main lobe, so they are one tone. */
 export const MIN_SEPARATION_HZ = 35;
-/**
- * Keying sidebands d Hz from a tone have at most (this / d)² of its power. A run
- * of dits at 100 WPM comes closest.
- */
-const MAX_SIDEBAND_WIDTH_HZ = 25;
-const TYPICAL_SIDEBAND_RATIO = 0.1;
-/** Noise reaches this score about once in ten minutes; one strong dit does too. */
-const MIN_SCORE = 30;
 /** Morse at an ordinary speed has this many marks within three seconds. */
 export const MAX_EXTRA_MARK_COUNT = 8;
-/** With fewer marks, a tone whose last two seconds sound like speech or music is refused. */
-const MIN_SPECTRUM_SCORE = -0.5;
-const SCORED_SPECTRA = 80;
-/** A chirping transmitter starts each mark up to this far from its tone. */
-const MAX_CHIRP_HZ = 200;
-/** A chirp passes through a frequency, where a station stays for this share of its marks. */
-const MIN_STEADY_FRACTION = 0.15;
+/** White noise seldom reaches this score, and one strong dit does. */
+const MIN_SCORE = 30;
 /** A harmonic's level relative to its tone varies by up to this ratio. */
 const IN_STEP_MARGIN = 3;
 /** A tone that is this much weaker is not the source of another. */
 const MIN_SOURCE_POWER_RATIO = 0.1;
-/** A spectrum with this share of a tone's peak power is part of a mark. */
-const MARK_POWER_RATIO = 0.15;
+/** A chirping transmitter starts each mark up to this far from its tone. */
+const MAX_CHIRP_HZ = 200;
+/** A tone with few marks is refused if its last two seconds score below this. */
+const MIN_SPECTRUM_SCORE = -0.5;
+const SCORED_SPECTRA = 80;
 /** The two tones of an FSK signal are at most this far apart, in Hz and in power. */
 const MAX_FSK_SHIFT_HZ = 1100;
 const MAX_FSK_POWER_RATIO = 10;
@@ -57,10 +50,9 @@ const MAX_FSK_POWER_RATIO = 10;
  */
 export class ToneVerifier {
   private readonly reader: EnvelopeReader;
-  private readonly masks = new Map<Envelope, Float64Array>();
 
   constructor(
-    private readonly band: BandHistory,
+    band: BandHistory,
     private readonly survey: BandSurvey,
     startIndex: number,
   ) {
@@ -82,63 +74,42 @@ export class ToneVerifier {
     const { powers, peakPower } = reader.readEnvelope({ toneHz });
     const others = [...stations, ...this.listStrongerPeaks(toneHz, stations)];
     const noisePowers = reader.readNoisePowers(toneHz, others);
-    const sidebandPowers = new Float64Array(reader.length);
-    if (measureKeying(powers, noisePowers, sidebandPowers).score < minScore)
-      return null;
+    if (measureKeying(powers, noisePowers).score < minScore) return null;
 
     const sources = others.filter(
       (other) =>
         reader.readEnvelope(other).peakPower >
         MIN_SOURCE_POWER_RATIO * peakPower,
     );
-    const isKeyedInGapsOf = (source: TrackedTone) => {
-      const envelope = reader.readEnvelope(source);
-      const gain = (IN_STEP_MARGIN * peakPower) / envelope.peakPower;
-      return (
-        measureKeying(powers, noisePowers, this.getMask(envelope), gain)
-          .score >= MIN_SCORE
-      );
-    };
-    if (!sources.every(isKeyedInGapsOf)) return null;
+    const isIndependent = sources.every((source) => {
+      const gain =
+        (IN_STEP_MARGIN * peakPower) / reader.readEnvelope(source).peakPower;
+      const mask = { powers: reader.readMask(source), gain };
+      return measureKeying(powers, noisePowers, mask).score >= MIN_SCORE;
+    });
+    if (!isIndependent) return null;
 
-    sources.forEach((source) =>
-      this.addSidebands(sidebandPowers, source, toneHz),
-    );
-    const { score, lastOffset } = measureKeying(
-      powers,
-      noisePowers,
-      sidebandPowers,
-    );
-    const markPower = MARK_POWER_RATIO * peakPower;
-    const firstOffset = powers.findIndex(
-      (power, offset) =>
-        power > markPower + TYPICAL_SIDEBAND_RATIO * sidebandPowers[offset],
-    );
-    const hasGap = powers
-      .subarray(firstOffset)
-      .some((power) => power < markPower);
-    if (score < minScore || !hasGap) return null;
+    const sidebandPowers = reader.readSidebandPowers(toneHz, sources);
+    const { score, lastOffset } = measureKeying(powers, noisePowers, {
+      powers: sidebandPowers,
+      gain: 1,
+    });
+    const marks =
+      score < minScore ? null : findMarkOffsets(powers, sidebandPowers);
+    if (!marks) return null;
+
     const mayBeChirp = sources.some(
       (source) => Math.abs(source.toneHz - toneHz) < MAX_CHIRP_HZ,
     );
-    if (
-      mayBeChirp &&
-      reader.measureSteadyFraction(toneHz, markPower, firstOffset) <
-        MIN_STEADY_FRACTION
-    )
-      return null;
-    const hasManyMarks =
-      score > MIN_SCORE + MAX_EXTRA_MARK_COUNT * MAX_MARK_SCORE;
-    if (
-      !hasManyMarks &&
-      this.scoreSpectrum(toneHz, stations, powers, markPower, lastOffset) <
-        MIN_SPECTRUM_SCORE
-    )
+    if (mayBeChirp && !isSteadyTone(reader, toneHz, marks.offsets)) return null;
+    const hasFewMarks =
+      score < MIN_SCORE + MAX_EXTRA_MARK_COUNT * MAX_MARK_SCORE;
+    if (hasFewMarks && this.isSpeechOrMusic(toneHz, stations, marks.offsets))
       return null;
     return {
       toneHz,
-      peakPower,
-      firstFrame: (reader.startIndex + firstOffset) * FRAMES_PER_SPECTRUM,
+      peakPower: marks.peakPower,
+      firstFrame: (reader.startIndex + marks.offsets[0]) * FRAMES_PER_SPECTRUM,
       lastFrame: (reader.startIndex + lastOffset) * FRAMES_PER_SPECTRUM,
     };
   }
@@ -159,32 +130,36 @@ export class ToneVerifier {
     });
   }
 
-  /** Scores the spectra up to `lastOffset`, of which those above `markPower` are marks. */
-  private scoreSpectrum(
+  private isSpeechOrMusic(
     toneHz: number,
     stations: readonly TrackedTone[],
-    powers: Float64Array,
-    markPower: number,
-    lastOffset: number,
-  ): number {
-    const { band, survey, reader } = this;
-    const marks: FrameRange[] = [];
-    const gaps: FrameRange[] = [];
-    const endOffset = Math.min(reader.length, lastOffset + SPECTRA_PER_BLOCK);
-    for (
-      let offset = Math.max(0, endOffset - SCORED_SPECTRA);
-      offset < endOffset;
-      offset++
-    ) {
-      const frame = (reader.startIndex + offset) * FRAMES_PER_SPECTRUM;
-      if (powers[offset] > markPower) marks.push([frame, frame]);
-      else if (marks.length > 0) gaps.push([frame, frame]);
+    markOffsets: number[],
+  ): boolean {
+    const { reader } = this;
+    const endOffset = Math.min(
+      reader.length,
+      markOffsets[markOffsets.length - 1] + SPECTRA_PER_BLOCK,
+    );
+    const offsets = markOffsets.filter(
+      (offset) => offset >= endOffset - SCORED_SPECTRA,
+    );
+    const inMarks: Float32Array[] = [];
+    const inGaps: Float32Array[] = [];
+    for (let offset = offsets[0]; offset < endOffset; offset++) {
+      const isMark = offset === offsets[inMarks.length];
+      (isMark ? inMarks : inGaps).push(reader.getSpectrum(offset));
     }
     const neighbors = stations.map((station) => ({
       toneHz: station.toneHz,
       power: reader.readEnvelope(station).peakPower,
     }));
-    return scoreSpectrum({ band, survey, toneHz, neighbors }, marks, gaps);
+    return (
+      scoreSpectrum(
+        { toneHz, neighbors, meanPowers: this.survey.keyedPowers },
+        inMarks,
+        inGaps,
+      ) < MIN_SPECTRUM_SCORE
+    );
   }
 
   private listStrongerPeaks(
@@ -201,43 +176,4 @@ export class ToneVerifier {
         ),
     );
   }
-
-  private addSidebands(
-    sidebandPowers: Float64Array,
-    source: TrackedTone,
-    toneHz: number,
-  ): void {
-    const { startIndex, length } = this.reader;
-    const mask = this.getMask(this.reader.readEnvelope(source));
-    const { track, toneHz: sourceHz } = source;
-    const squaredWidth = MAX_SIDEBAND_WIDTH_HZ ** 2;
-    for (let offset = 0; offset < length; offset++) {
-      const distanceHz =
-        toneHz -
-        (track ? track[(startIndex + offset) & SPECTRUM_MASK] : sourceHz);
-      sidebandPowers[offset] +=
-        (mask[offset] * squaredWidth) / (distanceHz * distanceHz + 1);
-    }
-  }
-
-  private getMask(envelope: Envelope): Float64Array {
-    let mask = this.masks.get(envelope);
-    if (!mask) {
-      mask = dilatePowers(envelope.powers);
-      this.masks.set(envelope, mask);
-    }
-    return mask;
-  }
-}
-
-/** Returns the maximum of each three adjacent powers, which covers a mark's edges. */
-function dilatePowers(powers: Float64Array): Float64Array {
-  const dilated = powers.slice();
-  for (let offset = powers.length - 1; offset > 0; offset--) {
-    const earlier = powers[offset - 1];
-    const later = powers[offset];
-    if (later > earlier) dilated[offset - 1] = later;
-    else if (earlier > dilated[offset]) dilated[offset] = earlier;
-  }
-  return dilated;
 }

@@ -1,6 +1,6 @@
 import { correlateAmplitudes } from '@/core/dsp/correlateAmplitudes';
 
-import type { Envelope } from './envelopes';
+import type { Envelope } from './EnvelopeReader';
 
 /** The last three seconds in which either tone is on are compared. */
 const MAX_SPECTRUM_COUNT = 120;

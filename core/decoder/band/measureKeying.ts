@@ -18,16 +18,21 @@ const MARK_END_RATIO = 0.3;
 /** A mask holds noise too, which is not to be counted twice. */
 const MASK_NOISE_RATIO = 2;
 
+/** A spectrum with this share of a tone's peak power is part of a mark. */
+const MARK_POWER_RATIO = 0.15;
+/** Sidebands at an ordinary speed, over their upper bound. */
+const TYPICAL_SIDEBAND_RATIO = 0.1;
+
 /**
- * Runs a cumulative sum test on a tone's `powers`. Power up to `maskPowers` may
+ * Runs a cumulative sum test on a tone's `powers`. Power up to the `mask` may
  * stem from other tones, so it counts neither for the tone nor against it.
  */
 export function measureKeying(
   powers: Float64Array,
   noisePowers: Float64Array,
-  maskPowers: Float64Array,
-  maskGain = 1,
+  mask = { powers, gain: 0 },
 ): KeyingEvidence {
+  const { powers: maskPowers, gain: maskGain } = mask;
   const { length } = powers;
   let bestScore = 0;
   let lastOffset = 0;
@@ -62,4 +67,29 @@ export function measureKeying(
     }
   }
   return { score: bestScore, lastOffset };
+}
+
+/**
+ * Returns the offsets at which a tone is keyed down and clear of other tones'
+ * sidebands; null unless a mark has ended, since a carrier has one long mark.
+ */
+export function findMarkOffsets(
+  powers: Float64Array,
+  sidebandPowers: Float64Array,
+): { offsets: number[]; peakPower: number } | null {
+  const ownPowers = powers.map(
+    (power, offset) => power - TYPICAL_SIDEBAND_RATIO * sidebandPowers[offset],
+  );
+  const peakPower = ownPowers.reduce(
+    (peak, power) => (power > peak ? power : peak),
+    0,
+  );
+  const markPower = MARK_POWER_RATIO * peakPower;
+  const offsets: number[] = [];
+  let hasGap = false;
+  for (let offset = 0; offset < powers.length; offset++) {
+    if (ownPowers[offset] > markPower) offsets.push(offset);
+    hasGap ||= offsets.length > 0 && powers[offset] < markPower;
+  }
+  return hasGap ? { offsets, peakPower } : null;
 }

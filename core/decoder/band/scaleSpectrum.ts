@@ -1,9 +1,8 @@
 import { MIN_POWER } from '@/core/decoder/frames';
 import {
   BIN_COUNT,
-  findNearestBin,
-  MAX_TONE_HZ,
-  MIN_TONE_HZ,
+  FIRST_TONE_BIN,
+  LAST_TONE_BIN,
 } from '@/core/decoder/passband';
 import { computeQuantile } from '@/core/dsp/statistics';
 
@@ -11,6 +10,8 @@ import type { BandHistory } from './BandHistory';
 
 /** Power ratio between display values 1 and 0: 30 dB. */
 const DISPLAY_RANGE = 1000;
+/** The median is taken over every so many bins, since adjacent ones overlap. */
+const MEDIAN_STRIDE = 3;
 
 /**
  * Returns the mean of the spectra from `startIndex` on as display values, with
@@ -28,13 +29,16 @@ export function scaleSpectrum(
       values[bin] += amplitude * amplitude;
     }
   }
-  const inBand = values.subarray(
-    findNearestBin(MIN_TONE_HZ),
-    findNearestBin(MAX_TONE_HZ) + 1,
-  );
+  const sampledPowers: number[] = [];
+  let peakPower = 0;
+  for (let bin = FIRST_TONE_BIN; bin <= LAST_TONE_BIN; bin++) {
+    const power = values[bin];
+    if (power > peakPower) peakPower = power;
+    if (bin % MEDIAN_STRIDE === 0) sampledPowers.push(power);
+  }
   const floor = Math.max(
-    computeQuantile(inBand, 0.5),
-    Math.max(...inBand) / DISPLAY_RANGE,
+    computeQuantile(sampledPowers, 0.5),
+    peakPower / DISPLAY_RANGE,
     MIN_POWER,
   );
   const scale = 1 / Math.log(DISPLAY_RANGE);

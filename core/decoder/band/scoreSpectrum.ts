@@ -1,6 +1,4 @@
-import { type BandHistory, findNearestSpectrum } from './BandHistory';
-import { type BandSurvey, MEAN_SIDEBAND_WIDTH_HZ } from './BandSurvey';
-import { type FrameRange, MIN_POWER } from '@/core/decoder/frames';
+import { MIN_POWER } from '@/core/decoder/frames';
 import {
   BIN_COUNT,
   findNearestBin,
@@ -8,9 +6,11 @@ import {
 } from '@/core/decoder/passband';
 import { clamp, computeQuantile } from '@/core/dsp/statistics';
 
-export interface SpectrumContext {
-  band: BandHistory;
-  survey: BandSurvey;
+import { MEAN_SIDEBAND_WIDTH_HZ } from './BandSurvey';
+
+interface SpectrumContext {
+  /** Of each bin, over the last seconds. */
+  meanPowers: Float64Array;
   toneHz: number;
   /** The other stations, with their key-down power. */
   neighbors: readonly { toneHz: number; power: number }[];
@@ -28,6 +28,8 @@ const CHANCE_POWER_RATIO = 2;
 const STATIC_PEAK_TO_MEDIAN = 3;
 /** Correlated power over ours: between Morse (0.01) and speech or music (0.3). */
 const NEUTRAL_POWER_RATIO = 0.08;
+/** A bin with a lower mean power, over ours, cannot lower the score. */
+const NEGLIGIBLE_POWER_RATIO = 0.003;
 const MAX_SCORE = 2.5;
 
 /**
@@ -37,17 +39,14 @@ const MAX_SCORE = 2.5;
  */
 export function scoreSpectrum(
   context: SpectrumContext,
-  marks: readonly FrameRange[],
-  gaps: readonly FrameRange[],
+  markSpectra: Float32Array[],
+  gapSpectra: Float32Array[],
 ): number {
-  const markSpectra = listSpectra(context.band, marks);
-  const gapSpectra = listSpectra(context.band, gaps);
   const markPower =
     averagePower(markSpectra, findNearestBin(context.toneHz)) + MIN_POWER;
-  const negligiblePower =
-    markPower * NEUTRAL_POWER_RATIO * Math.exp(-MAX_SCORE);
-  const excesses = listUnexplainedBins(context, negligiblePower).map((bin) => {
-    if (context.survey.keyedPowers[bin] < negligiblePower / 4) return 0;
+  const negligiblePower = NEGLIGIBLE_POWER_RATIO * markPower;
+  const excesses = listUnexplainedBins(context, markPower).map((bin) => {
+    if (context.meanPowers[bin] < negligiblePower) return 0;
     const inMarks = averagePower(markSpectra, bin);
     const inGaps = averagePower(gapSpectra, bin);
     return Math.max(
@@ -69,7 +68,7 @@ export function scoreSpectrum(
 /** Returns every second bin that holds no known tone or harmonic of ours. */
 function listUnexplainedBins(
   { toneHz, neighbors }: SpectrumContext,
-  negligiblePower: number,
+  markPower: number,
 ): number[] {
   const isExplained = new Uint8Array(BIN_COUNT);
   const markExplained = (
@@ -81,8 +80,8 @@ function listUnexplainedBins(
   };
   neighbors.forEach((neighbor) => {
     const sidebandsHz =
-      (MEAN_SIDEBAND_WIDTH_HZ * Math.sqrt(neighbor.power / negligiblePower)) /
-      2;
+      MEAN_SIDEBAND_WIDTH_HZ *
+      Math.sqrt(neighbor.power / (NEUTRAL_POWER_RATIO * markPower));
     markExplained(
       neighbor.toneHz,
       clamp(findNearestBin(sidebandsHz), TONE_RADIUS_BINS, MAX_SIDEBAND_BINS),
@@ -101,21 +100,6 @@ function listUnexplainedBins(
     if (!isExplained[bin]) bins.push(bin);
   }
   return bins;
-}
-
-function listSpectra(
-  band: BandHistory,
-  ranges: readonly FrameRange[],
-): Float32Array[] {
-  const spectra: Float32Array[] = [];
-  ranges.forEach(([startFrame, endFrame]) => {
-    const firstIndex = findNearestSpectrum(startFrame + 0.5);
-    const lastIndex = Math.max(firstIndex, findNearestSpectrum(endFrame - 1.5));
-    for (let index = firstIndex; index <= lastIndex; index++) {
-      spectra.push(band.getSpectrum(index));
-    }
-  });
-  return spectra;
 }
 
 function averagePower(spectra: Float32Array[], bin: number): number {

@@ -32,16 +32,18 @@ export const MAX_ABSENT_FRAMES = 5;
 
 /** Spans a word gap, in which a room's echo of the station itself dies away. */
 const PRESENCE_FRAMES = 600;
+const MAX_INTERVAL_FRAMES = 800;
 /** Mains hum puts a line every 50 Hz into a filter's 200 Hz. */
 const MAX_CARRIER_COUNT = 4;
 /** A line this near a known carrier is what is left of that carrier. */
 const MIN_CARRIER_SPACING_HZ = 2;
 
-/** Searches one channel for steady carriers, every CARRIER_WINDOW_FRAMES. */
+/** Searches one channel for steady carriers, less often as it finds none. */
 export class CarrierFinder {
   /** Modulo the frame rate. */
   readonly carriersHz: number[] = [];
   private nextSearchFrame: number;
+  private intervalFrames = HALF_WINDOW_FRAMES;
 
   constructor(startFrame: number) {
     this.nextSearchFrame = Math.max(0, startFrame) + CARRIER_WINDOW_FRAMES;
@@ -60,7 +62,11 @@ export class CarrierFinder {
       carrierHz === null ||
       carriersHz.some((knownHz) => isSameLine(knownHz, carrierHz))
     ) {
-      this.nextSearchFrame = baseband.endFrame + CARRIER_WINDOW_FRAMES;
+      this.nextSearchFrame = baseband.endFrame + this.intervalFrames;
+      this.intervalFrames = Math.min(
+        2 * this.intervalFrames,
+        MAX_INTERVAL_FRAMES,
+      );
       return false;
     }
     carriersHz.push(carrierHz);

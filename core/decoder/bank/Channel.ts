@@ -38,6 +38,8 @@ export interface ChannelContext {
 
 /** Longer than a word gap at 3 WPM. */
 const IDLE_FRAMES = 400;
+/** After this pause the tone is tested again, in time to keep the channel awake. */
+const PAUSE_FRAMES = 300;
 /** Most tones without text never return. One that does is read from where it stopped. */
 const TEXTLESS_IDLE_FRAMES = 100;
 /** A restart reads this much again, to learn the station's timing anew. */
@@ -117,6 +119,15 @@ export class Channel {
       this.provisionalWords.length === 0 &&
       this.decoder.getDecodedFrame() - this.getKeyedFrame() >
         (this.lastWord ? IDLE_FRAMES : TEXTLESS_IDLE_FRAMES)
+    );
+  }
+
+  /** Returns whether the channel has given text and has not paused since. */
+  isCopying(): boolean {
+    const word = this.lastWord && this.getLatestWord();
+    return (
+      word !== null &&
+      this.decoder.getDecodedFrame() - word.endFrame < PAUSE_FRAMES
     );
   }
 
@@ -221,16 +232,14 @@ export class Channel {
     marks: readonly FrameRange[],
     gaps: readonly FrameRange[],
   ): number {
+    const { band, survey } = this.context;
+    const toneHz = this.tracker.getToneHz(
+      findNearestSpectrum(marks[marks.length - 1][1]),
+    );
     const score = scoreSpectrum(
-      {
-        ...this.context,
-        toneHz: this.tracker.getToneHz(
-          findNearestSpectrum(marks[marks.length - 1][1]),
-        ),
-        neighbors: this.neighbors,
-      },
-      marks,
-      gaps,
+      { toneHz, neighbors: this.neighbors, meanPowers: survey.keyedPowers },
+      band.listSpectra(marks),
+      band.listSpectra(gaps),
     );
     return this.isFollowed ? Math.max(0, score) : score;
   }

@@ -28,8 +28,6 @@ const MAX_TESTS_PER_BLOCK = 3;
 /** The wait before a peak is tested again grows by this factor, up to a limit. */
 const RETRY_GROWTH = 1.5;
 const MAX_RETRY_FRAMES = 100;
-/** A channel whose last word is this recent is known to be keyed. */
-const RECENT_WORD_FRAMES = 300;
 
 /** Decides which of the surveyed peaks to test in each block. */
 export class ToneDetector {
@@ -66,17 +64,11 @@ export class ToneDetector {
       const bin = findNearestBin(toneHz);
       if (band.frameCount < this.retryFrames[bin]) continue;
       const channel = findNearestTone(channels, toneHz, MIN_SEPARATION_HZ);
-      if (this.isRecent(channel?.lastWord)) continue;
+      if (channel?.isCopying()) continue;
       if (testCount++ === MAX_TESTS_PER_BLOCK) return;
       this.scheduleRetry(bin);
       this.testPeak(verifier, toneHz, channel, extraMarkCount);
     }
-  }
-
-  private isRecent(word?: { endFrame: number } | null): boolean {
-    return (
-      this.band.frameCount - (word?.endFrame ?? -Infinity) < RECENT_WORD_FRAMES
-    );
   }
 
   private testPeak(

@@ -5,7 +5,7 @@ import {
   SPECTRUM_MASK,
 } from '@/core/decoder/band/BandHistory';
 import { SURVEY_BLOCKS } from '@/core/decoder/band/BandSurvey';
-import type { TrackedTone } from '@/core/decoder/band/envelopes';
+import type { TrackedTone } from '@/core/decoder/band/EnvelopeReader';
 import {
   BIN_WIDTH_HZ,
   findNearestBin,

@@ -17,7 +17,7 @@ const LEAKAGE_MARGIN_HZ = 10;
 const MIN_LEAKAGE_RATIO = 1e-5;
 const MAX_INTERFERER_COUNT = 3;
 /** A step of 1 in a tone d Hz away makes a click of amplitude up to this / d. */
-const CLICK_WIDTH_HZ = 24;
+const CLICK_WIDTH_HZ = 20;
 /** Distortion in a receiver or a speaker keeps harmonics 15 dB down. */
 const MAX_HARMONIC_GAIN = 0.03;
 /** The passband of a channel's filter. */

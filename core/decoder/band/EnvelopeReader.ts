@@ -1,6 +1,5 @@
 import { MIN_POWER } from '@/core/decoder/frames';
 import { BIN_WIDTH_HZ, findNearestBin } from '@/core/decoder/passband';
-import { interpolatePeak } from '@/core/dsp/interpolatePeak';
 import { computeQuantile } from '@/core/dsp/statistics';
 
 import { type BandHistory, SPECTRUM_MASK } from './BandHistory';
@@ -17,6 +16,8 @@ export interface TrackedTone {
 export interface Envelope {
   powers: Float64Array;
   peakPower: number;
+  /** Cache of `readMask`. */
+  mask?: Float64Array;
 }
 
 /** The nearest bin outside a tone's main lobe. */
@@ -27,9 +28,13 @@ const QUANTILE_STRIDE = 3;
 const FLOOR_QUANTILE = 0.2;
 /** In white noise, the mean power over that quantile of the higher side. */
 const NOISE_TO_FLOOR = 1.4;
-/** Keeps the chance variation of one spectrum's sides mostly below their median. */
+/** Keeps the chance variation of one spectrum's sides mostly below the floor. */
 const INSTANT_SIDE_GAIN = 0.7;
-const MAX_TONE_ERROR_HZ = 6;
+/**
+ * Keying sidebands d Hz from a tone have at most (this / d)² of its power. A run
+ * of dits at 100 WPM comes closest.
+ */
+const MAX_SIDEBAND_WIDTH_HZ = 25;
 
 function estimateQuantile(values: Float64Array, fraction: number): number {
   const subset: number[] = [];
@@ -39,15 +44,16 @@ function estimateQuantile(values: Float64Array, fraction: number): number {
   return computeQuantile(subset, fraction);
 }
 
-function isPeakAt(amplitudes: Float32Array, toneHz: number): boolean {
-  const lowerBin = Math.floor(toneHz / BIN_WIDTH_HZ);
-  const bin =
-    amplitudes[lowerBin] > amplitudes[lowerBin + 1] ? lowerBin : lowerBin + 1;
-  return (
-    amplitudes[bin] > Math.max(amplitudes[bin - 1], amplitudes[bin + 1]) &&
-    Math.abs(interpolatePeak(amplitudes, bin) * BIN_WIDTH_HZ - toneHz) <
-      MAX_TONE_ERROR_HZ
-  );
+/** Returns the maximum of each three adjacent powers. */
+function dilatePowers(powers: Float64Array): Float64Array {
+  const dilated = powers.slice();
+  for (let offset = powers.length - 1; offset > 0; offset--) {
+    const earlier = powers[offset - 1];
+    const later = powers[offset];
+    if (later > earlier) dilated[offset - 1] = later;
+    else if (earlier > dilated[offset]) dilated[offset] = earlier;
+  }
+  return dilated;
 }
 
 /** Reads envelopes from `startIndex` to the latest spectrum of a band. */
@@ -104,28 +110,36 @@ export class EnvelopeReader {
     return powers;
   }
 
-  /**
-   * Of the spectra above `markPower` from `startOffset` on, returns the share that
-   * peak at `toneHz`, as does the spectrum before.
-   */
-  measureSteadyFraction(
+  /** Returns the envelope's powers, widened to cover each mark's edges. */
+  readMask(tone: TrackedTone): Float64Array {
+    const envelope = this.readEnvelope(tone);
+    return (envelope.mask ??= dilatePowers(envelope.powers));
+  }
+
+  /** Returns the most power that the keying of `sources` may put at `toneHz`. */
+  readSidebandPowers(
     toneHz: number,
-    markPower: number,
-    startOffset: number,
-  ): number {
-    const bin = findNearestBin(toneHz);
-    let markCount = 0;
-    let steadyCount = 0;
-    let wasOnTone = false;
-    for (let offset = startOffset; offset < this.length; offset++) {
-      const amplitudes = this.band.getSpectrum(this.startIndex + offset);
-      const isMark = amplitudes[bin] ** 2 > markPower;
-      const isOnTone = isMark && isPeakAt(amplitudes, toneHz);
-      if (isMark) markCount++;
-      if (isOnTone && wasOnTone) steadyCount++;
-      wasOnTone = isOnTone;
-    }
-    return steadyCount / markCount;
+    sources: readonly TrackedTone[],
+  ): Float64Array {
+    const { startIndex, length } = this;
+    const powers = new Float64Array(length);
+    const squaredWidth = MAX_SIDEBAND_WIDTH_HZ ** 2;
+    sources.forEach((source) => {
+      const mask = this.readMask(source);
+      const { track, toneHz: sourceHz } = source;
+      for (let offset = 0; offset < length; offset++) {
+        const distanceHz =
+          toneHz -
+          (track ? track[(startIndex + offset) & SPECTRUM_MASK] : sourceHz);
+        powers[offset] +=
+          (mask[offset] * squaredWidth) / (distanceHz * distanceHz + 1);
+      }
+    });
+    return powers;
+  }
+
+  getSpectrum(offset: number): Float32Array {
+    return this.band.getSpectrum(this.startIndex + offset);
   }
 
   private measureEnvelope({ toneHz, track }: TrackedTone): Envelope {
