@@ -35,7 +35,6 @@ export function RenameSheet({ session, isOpen, onClose }: RenameSheetProps) {
     <Sheet isOpen={isOpen} onClose={onClose} title="Rename recording">
       <TextField
         isInSheet
-        autoFocus
         label="Name"
         placeholder={formatSessionTitle({ ...session, name: null })}
         error={saving.isError ? SAVE_ERROR : undefined}
