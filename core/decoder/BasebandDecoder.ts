@@ -58,6 +58,8 @@ const SNR_BANDWIDTH_RATIO = FRAMES_PER_SECOND / 2500;
 const MIN_FRAME_SNR = 0.1;
 /** Other channels expect a call sign whose characters all have this confidence. */
 const MIN_SHARED_CONFIDENCE = 0.9;
+const MIN_CLEAR_CONFIDENCE = 0.9;
+const MIN_CLEAR_PROVISIONAL_CONFIDENCE = 0.5;
 /** The filter spreads a mark this far beyond its end. */
 const MARK_TAIL_FRAMES = 2;
 
@@ -70,6 +72,9 @@ export class BasebandDecoder {
   private readonly squelch: Squelch;
   /** The audio before this frame has been returned as words. */
   private copiedFrame = -Infinity;
+  /** The lowest confidence in the last word returned, and in the uncommitted ones. */
+  private lastConfidence = 0;
+  private provisionalConfidence = 1;
 
   constructor(
     private readonly source: BasebandSource,
@@ -116,8 +121,12 @@ export class BasebandDecoder {
     maxBlockCount: number,
   ): ChannelWord[] {
     const words = this.decodeBlocks(settings, maxBlockCount, false);
+    const uncommittedWords = this.search.getProvisionalWords();
+    this.provisionalConfidence = Math.min(
+      ...uncommittedWords.map((word) => word.minConfidence),
+    );
     this.provisionalWords = this.squelch
-      .previewWords(this.search.getProvisionalWords(), this.getSilentFrames())
+      .previewWords(uncommittedWords, this.getSilentFrames())
       .map((word) => this.describeWord(word));
     return words;
   }
@@ -145,7 +154,10 @@ export class BasebandDecoder {
     search.setBeamWidth(
       isStrong ? DEFAULT_BEAM_WIDTH : WEAK_BEAM_WIDTH * settings.searchEffort,
     );
-    selector.update(settings.searchesForRoom, maxBlockCount);
+    const isCopying = this.isCopyingClearly();
+    const searchesForRoom =
+      settings.searchesForRoom && (!isCopying || selector.hasRoom());
+    selector.update(searchesForRoom, maxBlockCount);
 
     const words: ChannelWord[] = [];
     let frameBudget = maxBlockCount * FRAMES_PER_BLOCK;
@@ -154,17 +166,17 @@ export class BasebandDecoder {
       search.advance(selector.detector.detectBlock(settings.manualThreshold));
       frameBudget -= this.getDecodedFrame() - startFrame;
 
-      const rereadFrame = selector.switchBaseband(
-        search.getWpm(),
-        this.copiedFrame,
-      );
+      const rereadFrame =
+        isCopying && !selector.wideBaseband
+          ? null
+          : selector.switchBaseband(search.getWpm(), this.copiedFrame);
       if (rereadFrame !== null) {
         const earlierWords = search
           .getProvisionalWords()
           .filter(({ endFrame }) => endFrame < rereadFrame);
         words.push(...this.acceptWords(squelch.filterWords(earlierWords, 0)));
         search.restart(rereadFrame, squelch.rewind(rereadFrame));
-        selector.update(settings.searchesForRoom, maxBlockCount);
+        selector.update(searchesForRoom, maxBlockCount);
       } else if (!selector.isUndecided()) {
         const passed = squelch.filterWords(
           search.commitWords(),
@@ -176,12 +188,22 @@ export class BasebandDecoder {
     return words;
   }
 
+  /** While the text is certain, no other baseband can do better. */
+  private isCopyingClearly(): boolean {
+    return (
+      this.lastConfidence > MIN_CLEAR_CONFIDENCE &&
+      this.getMorseLogOdds() > 0 &&
+      this.provisionalConfidence > MIN_CLEAR_PROVISIONAL_CONFIDENCE
+    );
+  }
+
   private getSilentFrames(): number {
     return this.getDecodedFrame() - this.getLastMarkFrame();
   }
 
   private acceptWords(words: readonly PassedWord[]): ChannelWord[] {
     for (const { spelling, minConfidence, endFrame } of words) {
+      this.lastConfidence = minConfidence;
       this.copiedFrame = endFrame + MARK_TAIL_FRAMES;
       if (minConfidence > MIN_SHARED_CONFIDENCE)
         this.vocabulary.addCertainWord(spelling);

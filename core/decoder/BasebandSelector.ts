@@ -15,8 +15,8 @@ const MAX_ORDINARY_WPM = 35;
  * Noise, flutter and a neighbour's beat can also look fast. These tell keying from
  * them: if the search has read it as fast, and if it is too fast to be read at all.
  */
-const FAST_KEYING = { minPeakToNoise: 15, minRoughness: 0.035 };
-const UNREADABLE_KEYING = { minPeakToNoise: 35, minRoughness: 0.11 };
+const FAST_KEYING = { minPeakToNoise: 9, minRoughness: 0.035 };
+const UNREADABLE_KEYING = { minPeakToNoise: 25, minRoughness: 0.11 };
 /** The wide baseband is left after this long without a strong signal. */
 const WIDE_TIMEOUT_FRAMES = 200;
 /** How far back another baseband is read; its ring buffer holds little more. */
@@ -64,7 +64,7 @@ export class BasebandSelector {
    */
   switchBaseband(wpm: number | null, earliestFrame: number): number | null {
     const nextFrame = this.detector.getNextFrame();
-    if (this.detector.levels.peakToNoise > FAST_KEYING.minPeakToNoise)
+    if (this.detector.levels.peakToNoise > UNREADABLE_KEYING.minPeakToNoise)
       this.strongFrame = nextFrame;
     if (nextFrame < this.switchFrame + MIN_SWITCH_INTERVAL_FRAMES) return null;
     const kind = this.chooseKind(wpm, nextFrame);
@@ -73,8 +73,9 @@ export class BasebandSelector {
     const maxRereadFrames =
       MAX_REREAD_SAMPLES / (kind === 'wide' ? WIDE_SAMPLES_PER_FRAME : 1);
     const startFrame = Math.ceil(
-      // What was read before a timeout was read in the right baseband.
-      this.hasWideTimedOut(nextFrame) && wpm !== null
+      // A strong signal before a timeout was read in the right baseband.
+      this.hasWideTimedOut(nextFrame) &&
+        this.strongFrame > this.switchFrame - WIDE_TIMEOUT_FRAMES
         ? nextFrame
         : Math.max(earliestFrame, firstFrame, endFrame - maxRereadFrames),
     );

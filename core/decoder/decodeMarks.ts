@@ -60,7 +60,14 @@ export function convertMarksToEvidence(
       staysDown: isRise ? CONTRADICTION_RATIO : stays,
       edge:
         index < timesMs.length
-          ? { isRise, frame, variance, weight: 1 / EDGE_PRIOR, downFrameCount }
+          ? {
+              isRise,
+              frame,
+              variance,
+              weight: 1 / EDGE_PRIOR,
+              markPower: 1,
+              downFrameCount,
+            }
           : null,
       endFrame: frame,
     };

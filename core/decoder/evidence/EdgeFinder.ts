@@ -25,6 +25,7 @@ interface EdgeSample {
   fallSlope: number;
   /** Probability that the key was down before this sample. */
   downProbability: number;
+  markPower: number;
 }
 
 const KEY_UP_SAMPLE: EdgeSample = {
@@ -35,6 +36,7 @@ const KEY_UP_SAMPLE: EdgeSample = {
   riseSlope: 1,
   fallSlope: 1,
   downProbability: 0,
+  markPower: 0,
 };
 
 /**
@@ -98,7 +100,12 @@ export class EdgeFinder {
     return steps;
   }
 
-  private appendSample({ rise, fall, silence }: SampleEvidence): void {
+  private appendSample({
+    rise,
+    fall,
+    silence,
+    markPower,
+  }: SampleEvidence): void {
     const { window, downProbability } = this;
     const previous = window[window.length - 1];
     // Random keying has no edges during silence, so there is no prior to divide out.
@@ -118,6 +125,7 @@ export class EdgeFinder {
       riseSlope: (previous.staysUp * rises) / (previous.rises * staysDown),
       fallSlope: (previous.staysDown * falls) / (previous.falls * staysUp),
       downProbability,
+      markPower,
     });
     this.downProbability +=
       (1 - downProbability) * rise - downProbability * fall;
@@ -158,6 +166,7 @@ export class EdgeFinder {
         (squareSum / mass - offset * offset + POSITION_VARIANCE) /
         samplesPerFrame ** 2,
       weight: (peak * mass) / samplesPerFrame,
+      markPower: center.markPower,
       downFrameCount: (this.downSampleCount + offset / 2) / samplesPerFrame,
     };
   }

@@ -163,11 +163,12 @@ export class KeyDetector {
   /** Tries the probable states of a clear signal first, which is several times cheaper. */
   private computeBlockLikelihoods(): void {
     const { smoother } = this;
-    const observations = this.createObservations();
+    const noisePower = Math.max(this.levels.noisePower, this.minNoisePower);
+    const observations = this.createObservations(noisePower);
     const probabilities = smoother.getStateProbabilities();
     const evaluateStates = (stateIndices: number[]) =>
       smoother
-        .prepareBlock(stateIndices)
+        .prepareBlock(stateIndices, noisePower)
         .map((likelihoods, offset) =>
           computeLikelihoods(observations[offset], likelihoods),
         );
@@ -191,9 +192,8 @@ export class KeyDetector {
     );
   }
 
-  private createObservations(): Observation[] {
+  private createObservations(noisePower: number): Observation[] {
     const { nextSample: startSample, levels } = this;
-    const noisePower = Math.max(levels.noisePower, this.minNoisePower);
     const blockNoisePower = Math.max(
       noisePower,
       levels.localNoisePower / LOCAL_NOISE_MARGIN,

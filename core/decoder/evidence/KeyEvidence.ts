@@ -9,6 +9,8 @@ export interface SampleEvidence {
   fall: number;
   /** Probability that no station is sending, given that the key was up. */
   silence: number;
+  /** Expected power of the mark, given that it ends in this sample. */
+  markPower: number;
 }
 
 /**
@@ -27,6 +29,8 @@ export interface KeyEdge {
   weight: number;
   /** Expected number of key-down frames before the edge, under random keying. */
   downFrameCount: number;
+  /** Of the mark that a falling edge ends. */
+  markPower: number;
 }
 
 /** One step of the search's input: an interval without an edge, then a possible edge. */

@@ -1,7 +1,7 @@
 import { computeSum } from '@/core/dsp/statistics';
 import modelData from '@/data/generated/languageModel.json';
 
-import { CODE_GROUP_MODELS } from './codeGroupModels';
+import { CODE_GROUP_MODELS, SINGLE_SYMBOL_MODEL } from './codeGroupModels';
 import { extendShapeContext, extendSpellingContext } from './contexts';
 import { createContextModel } from './createContextModel';
 import { createLexicon } from './createLexicon';
@@ -82,7 +82,6 @@ function createFixedRoots() {
   return {
     traffic: getLexicon(modelData.traffic),
     english: getLexicon(modelData.english),
-    letter: getLexicon(modelData.letter),
     spelling: createContextModel(modelData.spelling, extendSpellingContext),
     callsign: createContextModel(modelData.callsign, extendShapeContext),
     number: createContextModel(modelData.number, extendShapeContext),
@@ -152,7 +151,7 @@ export class WordHistory {
     addSource('traffic', roots.traffic);
     addSource('callsign', roots.callsign, CALLSIGN_RATIOS[wordClass]);
     addSource('number', roots.number);
-    addSource('letter', roots.letter);
+    addSource('letter', SINGLE_SYMBOL_MODEL);
     const recent = this.listRecentLexicons();
     const recentWeight = computeSum(recent.map((node) => node.totalWeight));
     recent.forEach((node) =>

@@ -7,6 +7,7 @@ import {
 } from '@/core/morse/alphabet';
 import type { Alphabet } from '@/core/settings/settings';
 
+import { createLexicon } from './createLexicon';
 import { PrefixNode } from './PrefixNode';
 import { SYMBOLS, WORD_END } from './symbols';
 
@@ -72,3 +73,11 @@ export const CODE_GROUP_MODELS: Record<Alphabet, PrefixNode> = {
   cyrillic: createCodeGroupModel(getCyrillicWeight, FOREIGN_WORD_END_ODDS),
   wabun: createCodeGroupModel(getWabunWeight, FOREIGN_WORD_END_ODDS),
 };
+
+/** Words of one symbol, as in a drill. */
+export const SINGLE_SYMBOL_MODEL = createLexicon(
+  SYMBOLS.filter((_, index) => index !== WORD_END).map((symbol) => [
+    symbol,
+    getLatinWeight(symbol),
+  ]),
+);

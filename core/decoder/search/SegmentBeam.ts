@@ -3,6 +3,7 @@ import type { LanguageState } from '@/core/decoder/language/LanguageState';
 import { clamp } from '@/core/dsp/statistics';
 
 import { evaluateDensity, evaluateSurvival } from './durations';
+import { weighLevelChange } from './weighLevelChange';
 import { createWordGapLabel, getSuccessors, type Label } from './labels';
 import {
   createHypothesis,
@@ -78,6 +79,7 @@ export class SegmentBeam {
       variance: 0,
       weight: 1,
       downFrameCount: 0,
+      markPower: 0,
     };
     const segment: Segment = {
       kind: label.kind,
@@ -161,7 +163,12 @@ export class SegmentBeam {
       if (hypothesis.label.isMark === edge.isRise) continue;
       if (hypothesis.weight * edge.weight <= minWeight) continue;
       if (hypothesis.label.kind < WORD_GAP) {
-        endSegment(hypothesis, evaluateDensity(hypothesis, edge), null);
+        endSegment(
+          hypothesis,
+          evaluateDensity(hypothesis, edge) *
+            weighLevelChange(hypothesis, edge),
+          null,
+        );
         continue;
       }
       const minDensity = minWeight / (hypothesis.pathWeight * edge.weight);

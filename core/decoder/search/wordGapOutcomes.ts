@@ -30,7 +30,7 @@ const BREAK_IN_PROBABILITY = 0.002;
 /** A faster operator may reply this soon, within a slow one's word gap. */
 const MIN_HANDOVER_FRAMES = 50;
 /** A stray mark lasts at least this many dahs, log-uniformly over five nats. */
-const MIN_STRAY_DAHS = 2;
+const MIN_STRAY_DAHS = 1.8;
 const STRAY_DENSITY = 0.2;
 
 /**
@@ -46,7 +46,9 @@ export function listBetweenWordOutcomes(
   const { timing } = hypothesis.lastSegment;
   const frameCount = edge.frame - startFrame;
   if (label.kind === STRAY_MARK) {
-    return frameCount > MIN_STRAY_DAHS * expectedFrames
+    const longDahFrames =
+      expectedFrames * Math.exp(2 * Math.sqrt(hypothesis.variance));
+    return frameCount > MIN_STRAY_DAHS * longDahFrames
       ? [{ density: STRAY_DENSITY / frameCount, timing }]
       : [];
   }

@@ -33,6 +33,9 @@ const OFF_CLOCK_PROBABILITY = 0.05;
 const HALF_SYMBOL_PROBABILITY = 0.2;
 /** Of a run of at least five spaces, which ends the word. */
 const LOG_WORD_GAP_PROBABILITY = -4 * Math.LN2;
+/** Data slower than 30 baud is rare: nats for each squared nat of a longer symbol. */
+const SLOW_CLOCK_FRAMES = 3.3;
+const SLOW_CLOCK_PENALTY = 2;
 /** As much as exact Morse is allowed, so that precision favours neither. */
 const CLOCK_JITTER = 0.025;
 /** Nats that fitting the clock gains by chance, over all fitted intervals. */
@@ -135,7 +138,9 @@ export function scoreClockedKeying(
     unitFrames,
   );
   return (
-    LOG_WORD_GAP_PROBABILITY +
+    LOG_WORD_GAP_PROBABILITY -
+    SLOW_CLOCK_PENALTY *
+      Math.max(0, Math.log(unitFrames / SLOW_CLOCK_FRAMES)) ** 2 +
     Math.max(
       scoreClock(history, word, clock, 1),
       scoreClock(history, word, clock, 2),
