@@ -154,10 +154,8 @@ export class BasebandDecoder {
     search.setBeamWidth(
       isStrong ? DEFAULT_BEAM_WIDTH : WEAK_BEAM_WIDTH * settings.searchEffort,
     );
-    const isCopying = this.isCopyingClearly();
-    const searchesForRoom =
-      settings.searchesForRoom && (!isCopying || selector.hasRoom());
-    selector.update(searchesForRoom, maxBlockCount);
+    selector.isCopyClear = this.isCopyClear();
+    selector.update(settings.searchesForRoom, maxBlockCount);
 
     const words: ChannelWord[] = [];
     let frameBudget = maxBlockCount * FRAMES_PER_BLOCK;
@@ -166,17 +164,17 @@ export class BasebandDecoder {
       search.advance(selector.detector.detectBlock(settings.manualThreshold));
       frameBudget -= this.getDecodedFrame() - startFrame;
 
-      const rereadFrame =
-        isCopying && !selector.wideBaseband
-          ? null
-          : selector.switchBaseband(search.getWpm(), this.copiedFrame);
+      const rereadFrame = selector.switchBaseband(
+        search.getWpm(),
+        this.copiedFrame,
+      );
       if (rereadFrame !== null) {
         const earlierWords = search
           .getProvisionalWords()
           .filter(({ endFrame }) => endFrame < rereadFrame);
         words.push(...this.acceptWords(squelch.filterWords(earlierWords, 0)));
         search.restart(rereadFrame, squelch.rewind(rereadFrame));
-        selector.update(searchesForRoom, maxBlockCount);
+        selector.update(settings.searchesForRoom, maxBlockCount);
       } else if (!selector.isUndecided()) {
         const passed = squelch.filterWords(
           search.commitWords(),
@@ -188,8 +186,7 @@ export class BasebandDecoder {
     return words;
   }
 
-  /** While the text is certain, no other baseband can do better. */
-  private isCopyingClearly(): boolean {
+  private isCopyClear(): boolean {
     return (
       this.lastConfidence > MIN_CLEAR_CONFIDENCE &&
       this.getMorseLogOdds() > 0 &&

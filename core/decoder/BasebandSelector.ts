@@ -32,6 +32,8 @@ export class BasebandSelector {
   detector: KeyDetector;
   /** Null unless it is in use. */
   wideBaseband: Baseband | null = null;
+  /** Set while the text is certain, when no other baseband can do better. */
+  isCopyClear = false;
   private kind: BasebandKind = 'direct';
   private extendBaseband: (maxBlockCount: number) => void = () => {};
   private switchFrame = -Infinity;
@@ -52,7 +54,8 @@ export class BasebandSelector {
 
   /** Takes in the source's new frames; call once a block. */
   update(searchesForRoom: boolean, maxBlockCount: number): void {
-    this.searchesForRoom = searchesForRoom;
+    this.searchesForRoom =
+      searchesForRoom && (!this.isCopyClear || this.roomTracker.room !== null);
     if (this.searchesForRoom) this.roomTracker.update();
     this.extendBaseband(maxBlockCount);
   }
@@ -95,6 +98,7 @@ export class BasebandSelector {
     const { localPeakPower, peakToNoise } = this.detector.levels;
     const limits = (wpm ?? 0) > MIN_FAST_WPM ? FAST_KEYING : UNREADABLE_KEYING;
     const isFast =
+      !this.isCopyClear &&
       peakToNoise > limits.minPeakToNoise &&
       measureRoughness(
         this.source.baseband,
