@@ -23,12 +23,13 @@ const LABEL_ROW_COUNT = 2;
 const TALL_LABEL_ROW_COUNT = 6;
 
 /**
- * `isShort` gives it its size on a small phone, and `isCollapsed` leaves one
+ * `isShort` fixes it at its size on a small phone, and `isCollapsed` leaves one
  * line: the level and the readouts.
  */
 export function SignalPanel({ isShort = false, isCollapsed = false }) {
   const isCompact = useIsCompact() || isShort;
-  const [isTall, setIsTall] = useState(false);
+  const [isTallChosen, setIsTallChosen] = useState(false);
+  const isTall = isTallChosen && !isShort;
   if (isCollapsed) {
     return (
       <Card glow="accent" style={[styles.readouts, styles.collapsedPanel]}>
@@ -56,13 +57,15 @@ export function SignalPanel({ isShort = false, isCollapsed = false }) {
         <View style={styles.level}>
           <LevelBar />
         </View>
-        <Touchable
-          aria-label={isTall ? 'Shorter waterfall' : 'Taller waterfall'}
-          onPress={() => setIsTall(!isTall)}
-          style={styles.heightButton}
-        >
-          <Icon name={isTall ? 'contract-outline' : 'expand-outline'} />
-        </Touchable>
+        {!isShort && (
+          <Touchable
+            aria-label={isTall ? 'Shorter waterfall' : 'Taller waterfall'}
+            onPress={() => setIsTallChosen(!isTall)}
+            style={styles.heightButton}
+          >
+            <Icon name={isTall ? 'contract-outline' : 'expand-outline'} />
+          </Touchable>
+        )}
       </View>
       <SavingWarning />
     </Card>
@@ -142,12 +145,13 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    // The button's touch target overlaps the axis and the card's padding.
-    marginVertical: -spacing.xs,
-    marginRight: -spacing.md,
+    minHeight: spacing.xl,
   },
   level: { flex: 1 },
   heightButton: {
+    // The touch target overlaps the axis and the card's padding.
+    marginVertical: -spacing.xs,
+    marginRight: -spacing.md,
     width: TOUCH_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

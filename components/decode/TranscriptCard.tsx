@@ -8,6 +8,7 @@ import { ViewSwitch, type SessionView } from '@/components/stations/ViewSwitch';
 import { ReadLastOverButton } from '@/components/transcript/ReadLastOverButton';
 import { useDecoder } from '@/hooks/decode/useDecoder';
 import { useMinTranscriptHeight } from '@/hooks/decode/useMinTranscriptHeight';
+import { useOperating } from '@/hooks/operating/useOperating';
 import { useStores } from '@/hooks/useStores';
 import {
   getFollowedLabel,
@@ -21,7 +22,8 @@ import { TranscriptContent } from './TranscriptContent';
 export function TranscriptCard() {
   const { decoder } = useStores();
   const [chosenView, setView] = useState<SessionView>('transcript');
-  // A lower card needs all its height for the newest three lines.
+  const isOperating = useOperating((state) => state.isOpen);
+  // While operating, a lower card needs its height for the newest three lines.
   const minHeightWithSwitch = useMinTranscriptHeight() + spacing.xl;
   const [hasRoom, setHasRoom] = useState(true);
   const hasStations = useDecoder((state) => state.stations.length > 0);
@@ -29,7 +31,8 @@ export function TranscriptCard() {
   const hasSwitch =
     useDecoder(
       (state) => state.hasOtherStations || state.followedStationId !== null,
-    ) && hasRoom;
+    ) &&
+    (hasRoom || !isOperating);
 
   // A station that is chosen, wherever, is shown at once, as is a new session.
   useEffect(

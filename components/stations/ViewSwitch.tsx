@@ -87,7 +87,11 @@ function ViewTab({
         .join(', ')}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.tab, isSelected && styles.selectedTab]}
+      style={[
+        styles.tab,
+        count === undefined && styles.shrinkableTab,
+        isSelected && styles.selectedTab,
+      ]}
     >
       <PanelText
         variant="caption"
@@ -120,13 +124,13 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', flexShrink: 1, paddingLeft: spacing.xs },
   tab: {
     flexDirection: 'row',
-    flexShrink: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },
+  shrinkableTab: { flexShrink: 1 },
   selectedTab: { borderColor: colors.accent },
   bold: { flexShrink: 1, fontWeight: '700' },
   count: {

@@ -23,7 +23,7 @@ const AXIS_STEPS_HZ = [100, 200, 500, 1000];
 const MAX_AXIS_STEP_COUNT = 5.5;
 /** Leaves room for half a label on the left, and for the unit on the right. */
 const AXIS_START_FRACTION = 0.06;
-const AXIS_END_FRACTION = 0.84;
+const AXIS_END_FRACTION = 0.8;
 
 /** Returns a range that shows `tonesHz`: `current` itself while that suits. */
 export function fitToneRange(

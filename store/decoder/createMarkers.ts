@@ -47,5 +47,5 @@ export function createMarkers(
 }
 
 function getPriority(marker: StationMarker): number {
-  return Number(marker.isFollowed || marker.isCallingUser);
+  return 2 * Number(marker.isFollowed) + Number(marker.isCallingUser);
 }
