@@ -5,17 +5,31 @@ import type {
   SqlValue,
 } from '@/services/database/SqlConnection';
 
+const MAX_CACHED_STATEMENTS = 64;
+
 /** Real SQLite on Node, with the defaults of the phone's build. */
 export function createNodeSqlConnection(
   sqlite: BetterSqlite.Database,
 ): SqlConnection {
   sqlite.pragma('foreign_keys = OFF');
   sqlite.pragma('temp_store = MEMORY');
+  const statements = new Map<string, BetterSqlite.Statement<[SqlValue[]]>>();
+
+  // better-sqlite3 cannot finalize a statement, and is meant to reuse them.
+  function getStatement(sql: string) {
+    if (statements.size === MAX_CACHED_STATEMENTS) {
+      statements.clear();
+    }
+    const statement = statements.get(sql) ?? sqlite.prepare<[SqlValue[]]>(sql);
+    statements.set(sql, statement);
+    return statement;
+  }
+
   return {
     run: async (sql, parameters = []) =>
-      sqlite.prepare(sql).run(parameters).changes,
+      getStatement(sql).run(parameters).changes,
     getRows: async <Row>(sql: string, parameters: SqlValue[] = []) =>
-      sqlite.prepare<[SqlValue[]], Row>(sql).all(parameters),
+      getStatement(sql).all(parameters) as Row[],
     async runScript(sql) {
       sqlite.exec(sql);
     },
