@@ -1,7 +1,7 @@
 import { createContext, use, useLayoutEffect, useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
-import { DoubleTapGuard } from '@/core/input/DoubleTapGuard';
+import { DoubleTapGuard, type Tap } from '@/core/input/DoubleTapGuard';
 
 /** One guard serves all controls, because the second tap may hit any of them. */
 export const DoubleTapGuardContext = createContext(new DoubleTapGuard());
@@ -16,17 +16,27 @@ export function useGuardedPress(
   isDisabled: boolean,
 ): (event: GestureResponderEvent) => void {
   const guard = use(DoubleTapGuardContext);
-  const pressCountAtChangeRef = useRef(0);
+  const tapCountAtChangeRef = useRef(0);
 
   useLayoutEffect(() => {
-    pressCountAtChangeRef.current = guard.getPressCount();
+    tapCountAtChangeRef.current = guard.getTapCount();
   }, [guard, label, isDisabled]);
 
   return (event) => {
-    // The touch's own time does not depend on how long the JS thread was busy.
-    const timeMs = event?.timeStamp ?? performance.now();
-    if (guard.acceptPress(timeMs, pressCountAtChangeRef.current)) {
+    if (guard.acceptTap(readTap(event), tapCountAtChangeRef.current)) {
       onPress(event);
     }
+  };
+}
+
+/**
+ * The touch's own time does not depend on how long the JS thread was busy. A
+ * press by a screen reader or a keyboard has no position.
+ */
+function readTap(event?: GestureResponderEvent): Tap {
+  return {
+    timeMs: event?.timeStamp ?? performance.now(),
+    x: event?.nativeEvent?.pageX ?? 0,
+    y: event?.nativeEvent?.pageY ?? 0,
   };
 }

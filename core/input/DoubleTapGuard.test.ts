@@ -1,23 +1,31 @@
 import { DoubleTapGuard } from './DoubleTapGuard';
 
-/** Returns a guard that accepted one press at 0 ms. */
-function createPressedGuard() {
-  const guard = new DoubleTapGuard();
-  guard.acceptPress(0, 0);
-  return guard;
-}
+const UNCHANGED = 0;
+const CHANGED_BY_FIRST_TAP = 1;
+
+const createTap = (timeMs, y = 0) => ({ timeMs, x: 0, y });
+
+let guard;
+
+beforeEach(() => {
+  guard = new DoubleTapGuard();
+  guard.acceptTap(createTap(0), UNCHANGED);
+});
 
 test('a control that the first tap changed ignores the second', () => {
-  expect(createPressedGuard().acceptPress(200, 1)).toBe(false);
+  expect(guard.acceptTap(createTap(200), CHANGED_BY_FIRST_TAP)).toBe(false);
 });
 
 test('an unchanged control accepts quick taps', () => {
-  expect(createPressedGuard().acceptPress(100, 0)).toBe(true);
+  expect(guard.acceptTap(createTap(100), UNCHANGED)).toBe(true);
+});
+
+test('a quick tap elsewhere on the screen counts', () => {
+  expect(guard.acceptTap(createTap(200, 300), CHANGED_BY_FIRST_TAP)).toBe(true);
 });
 
 test('an ignored tap does not extend the interval', () => {
-  const guard = createPressedGuard();
-  guard.acceptPress(200, 1);
+  guard.acceptTap(createTap(200), CHANGED_BY_FIRST_TAP);
 
-  expect(guard.acceptPress(400, 1)).toBe(true);
+  expect(guard.acceptTap(createTap(400), CHANGED_BY_FIRST_TAP)).toBe(true);
 });
