@@ -50,10 +50,15 @@ describe('the data of release 1.0.0', () => {
       manualThreshold: 0.4,
       repeatIntervalS: 30,
       autoSaveAudio: false,
-      farnsworthSpacing: true,
-      farnsworthWpm: 12,
       outputLevel: 0.5,
       voxLeadIn: true,
+    });
+  });
+
+  test('gives its Farnsworth speeds to Learn', () => {
+    expect(app.learningSettings.getState().values).toMatchObject({
+      characterWpm: 28,
+      overallWpm: 12,
     });
   });
 

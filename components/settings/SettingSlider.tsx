@@ -12,7 +12,6 @@ import { useSetting } from '@/hooks/useSetting';
 /** `scale` converts the stored value to `unit`. */
 const NUMERIC_SETTINGS = {
   wpm: { range: SEND_WPM_RANGE, unit: 'WPM', scale: 1 },
-  farnsworthWpm: { range: SEND_WPM_RANGE, unit: 'WPM', scale: 1 },
   toneHz: { range: SEND_TONE_HZ_RANGE, unit: 'Hz', scale: 1 },
   repeatIntervalS: { range: REPEAT_INTERVAL_S_RANGE, unit: 's', scale: 1 },
   outputLevel: { range: OUTPUT_LEVEL_RANGE, unit: '%', scale: 100 },

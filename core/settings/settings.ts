@@ -27,9 +27,6 @@ const settingsSchema = v.object({
   manualThreshold: v.fallback(createRangeSchema(MANUAL_THRESHOLD_RANGE), 0.5),
   repeatIntervalS: v.fallback(createRangeSchema(REPEAT_INTERVAL_S_RANGE), 10),
   autoSaveAudio: v.fallback(v.boolean(), true),
-  farnsworthSpacing: v.fallback(v.boolean(), false),
-  /** Overall speed with Farnsworth spacing; characters keep `wpm`. */
-  farnsworthWpm: v.fallback(createRangeSchema(SEND_WPM_RANGE), 10),
   outputLevel: v.fallback(createRangeSchema(OUTPUT_LEVEL_RANGE), 0.8),
   voxLeadIn: v.fallback(v.boolean(), false),
   macroSet: v.fallback(
