@@ -48,6 +48,7 @@ describe('a confident copy of a weak signal', () => {
 
   test.each([
     ['is uncertain alone', 'K1ABC', ['K1ABC~']],
+    ['outweighs an earlier miscopy', 'K1ABD K1AbC K1AbC K1ABC', ['K1ABC~']],
     ['is certain when repeated', 'K1ABC K1ABC', ['K1ABC']],
     ['is certain within a steady passage', 'CQ DE K1ABC', ['K1ABC']],
   ])('%s', (_name, text, expectedCalls) => {

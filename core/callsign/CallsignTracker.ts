@@ -23,6 +23,8 @@ export interface CallsignChanges {
 
 interface CallRecord {
   call: DetectedCall;
+  /** A merged call is not listed, but returns if more copies make it the clearer. */
+  isMerged: boolean;
   /** The latest words that contain the call, oldest first. */
   copies: { word: TranscriptWord; weight: number }[];
 }
@@ -102,26 +104,27 @@ export class CallsignTracker {
     const previousCall = this.records.get(mention.callsign)?.call;
     const record = this.addCopy(mention, weight);
     const variants = [
-      ...this.findSimilarRecords(mention, otherCallsigns),
       record,
+      ...this.findSimilarRecords(mention, otherCallsigns),
     ];
-    const { call: clearestCall } = variants.reduce(selectClearerRecord);
-    for (const { call } of variants) {
-      if (call !== clearestCall && !call.isCertain) {
-        this.records.delete(call.callsign);
+    const clearest = variants.reduce(selectClearerRecord);
+    const wasMerged = record.isMerged;
+    for (const variant of variants) {
+      const { callsign, isCertain } = variant.call;
+      variant.isMerged =
+        !isCertain && scoreRecord(variant) < scoreRecord(clearest);
+      if (variant.isMerged) {
         changes.removals.push({
-          callsign: call.callsign,
-          replacement: clearestCall.callsign,
+          callsign,
+          replacement: clearest.call.callsign,
         });
       }
     }
 
-    const isListed = this.records.has(mention.callsign);
-    changes.mentions.push(
-      isListed ? mention : { ...mention, callsign: clearestCall.callsign },
-    );
-    if (isListed && record.call !== previousCall) {
-      changes.changedCalls.push(record.call);
+    const { call } = record.isMerged ? clearest : record;
+    changes.mentions.push({ ...mention, callsign: call.callsign });
+    if (!record.isMerged && (wasMerged || call !== previousCall)) {
+      changes.changedCalls.push(call);
     }
   }
 
@@ -131,6 +134,7 @@ export class CallsignTracker {
   ): CallRecord {
     const record = this.records.get(callsign) ?? {
       call: { callsign, atMs: word.atMs, isCertain: false },
+      isMerged: false,
       copies: [],
     };
     // The call before DE is mentioned a second time when DE arrives.
@@ -155,7 +159,8 @@ export class CallsignTracker {
     return otherCallsigns
       .flatMap((other) => this.records.get(other) ?? [])
       .filter(
-        ({ call, copies }) =>
+        ({ call, isMerged, copies }) =>
+          !isMerged &&
           !(isCertain && call.isCertain) &&
           copies.some(
             (copy) => word.atMs - copy.word.atMs <= MERGE_WINDOW_MS,

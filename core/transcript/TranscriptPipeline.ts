@@ -6,7 +6,7 @@ import {
 } from '@/core/dsp/sampleRate';
 import { ROW_DURATION_MS } from '@/core/waterfall/waterfall';
 
-import { areWordsDrawnAlike } from './confidence';
+import { areWordsDrawnAlike, markAsCut } from './confidence';
 import {
   DIAGNOSIS_INTERVAL_MS,
   NoTextDiagnoser,
@@ -149,11 +149,16 @@ export class TranscriptPipeline {
     }
   }
 
+  /** The words in progress are cut, on both sides of the replacement. */
   private replaceDecoder(): void {
     this.decoder = new WordDecoder(this.elapsedMs, this.decoder.nextStationId);
     if (this.settings) {
       this.decoder.applySettings(this.settings);
     }
+    this.decoder.skip(0);
+    this.emitReceivedWords(
+      this.provisionalWords.map((word) => markAsCut(word, true)),
+    );
   }
 
   private emitReceivedWords(words: TranscriptWord[]): void {

@@ -16,10 +16,24 @@ export function selectOvers(
       .filter((over) => over.stationId === stationId)
       .flatMap((over) => over.callsigns),
   );
-  return overs.filter(
-    (over) =>
-      over.stationId === stationId ||
-      (over.direction === 'tx' && over.isSelected) ||
-      answeredCalls.has(over.sender),
-  );
+  const shownOvers: Over[] = [];
+  let partnerOver: Over | undefined;
+  let isReplyDue = false;
+  for (const over of overs) {
+    if (over.stationId === stationId) {
+      isReplyDue = true;
+      shownOvers.push(over);
+    } else if (over.direction === 'tx' && over.isSelected) {
+      shownOvers.push(over);
+    } else if (
+      answeredCalls.has(over.sender) ||
+      // The reply may be unsigned, or come from the next caller on that tone.
+      (isReplyDue && over.stationId === partnerOver?.stationId)
+    ) {
+      partnerOver = over;
+      isReplyDue = false;
+      shownOvers.push(over);
+    }
+  }
+  return shownOvers;
 }

@@ -102,3 +102,13 @@ test('the word of a side station leaves the lines unchanged', () => {
   addWords(words.slice(1));
   expect(state.lines).toBe(lines);
 });
+
+test('following shows an unsigned reply from the tone of the partner', () => {
+  const { presenter, getLineTexts } = presentOvers(
+    createSideOver('DL1AA', 1),
+    'DL1AA DE G4XYZ PSE QRS',
+    { ...createSideOver('OK', 1), wpm: 12 },
+  );
+  presenter.followStation(0);
+  expect(getLineTexts().at(-1)).toBe('OK');
+});

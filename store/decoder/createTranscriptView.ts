@@ -33,7 +33,7 @@ export interface TranscriptView {
   markers: StationMarker[];
   /** True if there is more to see than one conversation. */
   hasOtherStations: boolean;
-  /** The other station in `lines` while one is followed. */
+  /** The station, besides the followed one, whose next words belong in `lines`. */
   partnerStationId: number | null;
   /** The calls in `lines`, newest first, and then those of other stations. */
   chipCalls: DetectedCall[];
@@ -98,7 +98,7 @@ export function createTranscriptView(
       (stations.length === 2 &&
         (previous.hasOtherStations ||
           stations.some(({ latestOver }) => !latestOver.isSelected))),
-    partnerStationId: findPartnerStationId(overs, followedStationId),
+    partnerStationId: findPartnerStationId(overs, stations, followedStationId),
     chipCalls: reuseIfEqual(chipCalls, previous.chipCalls),
   };
 }
@@ -139,13 +139,18 @@ function keepPairOrder(callsigns: string[], previous: DetectedCall[]) {
   return hasSwapped ? [second, first, ...rest] : callsigns;
 }
 
-function findPartnerStationId(overs: Over[], followedStationId: number | null) {
-  return followedStationId === null
-    ? null
-    : (overs.findLast(
-        ({ stationId }) =>
-          stationId !== null && stationId !== followedStationId,
-      )?.stationId ?? null);
+function findPartnerStationId(
+  overs: Over[],
+  stations: Station[],
+  followedStationId: number | null,
+): number | null {
+  const partnerOver = overs.findLast(
+    ({ stationId }) => stationId !== null && stationId !== followedStationId,
+  );
+  return (
+    stations.find(({ latestOver }) => latestOver.id === partnerOver?.id)?.id ??
+    null
+  );
 }
 
 function reuseIfEqual<Item>(items: Item[], previousItems: Item[]): Item[] {
