@@ -7,6 +7,9 @@ const CALLSIGN_PATTERN = /^(?=.*[A-Z])[A-Z0-9]+(\/[A-Z0-9]+)*$/;
 
 /** Trims and upper-cases `text`, and reads a slashed zero (Ø) as 0. */
 export function normalizeCallsign(text: string): string {
+  if (CALLSIGN_PATTERN.test(text)) {
+    return text;
+  }
   return normalizeTypedText(text)
     .replace(/[Ø∅]/g, '0')
     .replace(/ ?\/ ?/g, '/');

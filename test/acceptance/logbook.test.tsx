@@ -54,11 +54,13 @@ test('a fresh install shows the empty state and disables Export', async () => {
 test('Save tapped twice lists one contact under its UTC date', async () => {
   await openLogbook();
   await openEditor({ 'Call sign': ' k1abc ', Frequency: '14025' });
+  await finishTransitions();
   const saveButton = screen.getByRole('button', { name: 'Save contact' });
   await runAndFlush(() => {
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
   });
+  await finishTransitions();
   expect(screen.getByText('Fri 8 Jan 2027')).toBeOnTheScreen();
   expect(getRowLabels()).toEqual([
     'K1ABC, United States, 8 Jan 2027 01:30 UTC, 20m',
@@ -211,7 +213,7 @@ describe('after an import', () => {
   });
 
   test('a call corrected to another country drops the imported country', async () => {
-    await pressButton(/^G4ABC, /);
+    await pressButton(/^G4ABC, England/);
     await typeText('Call sign', 'EI4ABC');
     expect(screen.getByText('Ireland')).toBeOnTheScreen();
   });

@@ -60,6 +60,9 @@ const CREATE_CONTACT_VERSIONS = `
   CREATE INDEX ContactByCallsign ON ContactVersion (callsign DESC, startTimeMs);
   CREATE INDEX ContactByCountry
     ON ContactVersion (dxccPrefix, band, confirmed, exportNumber);
+  -- A search scans this instead of the table, whose imported records are wide.
+  CREATE INDEX ContactSearch
+    ON ContactVersion (versionId, searchText, startTimeMs, callsign);
   CREATE INDEX ContactBySession ON ContactVersion (sessionId)
     WHERE sessionId IS NOT NULL;
   CREATE INDEX ContactByActivation
