@@ -19,14 +19,15 @@ const NEXT_EXPORT_NUMBER = '(SELECT nextExportNumber FROM LogbookState)';
 
 /** Adds a version of each contact. `contacts` must not be empty. */
 export async function insertContacts(
-  executor: SqlExecutor,
+  transaction: SqlExecutor,
   contacts: readonly Contact[],
   { isExported = false } = {},
 ): Promise<void> {
   const exportNumber = isExported ? 0 : NEXT_EXPORT_NUMBER;
   const { sql, parameters } = createRowSource(contacts.map(listColumnValues));
-  await executor.run(
-    `INSERT INTO ContactVersion (${CONTACT_COLUMNS.join()}, exportNumber)
+  // OR FAIL spares SQLite a statement journal; the transaction rolls back.
+  await transaction.run(
+    `INSERT OR FAIL INTO ContactVersion (${CONTACT_COLUMNS.join()}, exportNumber)
      SELECT *, ${exportNumber} FROM ${sql}`,
     parameters,
   );

@@ -35,7 +35,9 @@ const CREATE_CONTACT_VERSIONS = `
     referenceList TEXT NOT NULL DEFAULT '',
     ownReferenceList TEXT NOT NULL DEFAULT '',
     activationId TEXT,
-    sessionId TEXT REFERENCES Session (id) ON DELETE SET NULL,
+    -- An immediate constraint would give each INSERT a statement journal.
+    sessionId TEXT REFERENCES Session (id) ON DELETE SET NULL
+      DEFERRABLE INITIALLY DEFERRED,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL,
     importedJson TEXT

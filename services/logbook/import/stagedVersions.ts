@@ -29,7 +29,7 @@ export async function stageContacts(
   if (contacts.length > 0) {
     await insertContacts(transaction, contacts, options);
     await transaction.run(
-      `INSERT INTO StagedVersion
+      `INSERT OR FAIL INTO StagedVersion
        SELECT versionId FROM ContactVersion
        WHERE versionId > (SELECT MAX(versionId) FROM ContactVersion) - ?`,
       [contacts.length],
