@@ -1,4 +1,5 @@
 import { BandHistory } from '@/core/decoder/band/BandHistory';
+import { BandSurvey } from '@/core/decoder/band/BandSurvey';
 import { Demodulator } from '@/core/decoder/bank/Demodulator';
 import { ToneTracker } from '@/core/decoder/bank/ToneTracker';
 import { Baseband } from '@/core/decoder/evidence/Baseband';
@@ -52,6 +53,13 @@ export function fillBand(
     while (band.analyzeBlock()) onBlock();
   }
   return band;
+}
+
+export function surveyBand(samples) {
+  const band = new BandHistory();
+  const survey = new BandSurvey(band);
+  fillBand(samples, band, () => survey.update());
+  return { band, survey };
 }
 
 /** Returns the baseband of up to 10 s of `samples`. */

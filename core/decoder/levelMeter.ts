@@ -36,9 +36,12 @@ export function computeManualThreshold(levels: ManualLevels): number {
  */
 function measurePowers({ amplitudes, meanPowers, channel }: LevelSource) {
   if (channel) {
+    const { noisePower, peakPower } = channel.decoder.getLevels();
     return {
       power: amplitudes[findNearestBin(channel.toneHz)] ** 2,
-      ...channel.decoder.getLevels(),
+      noisePower,
+      // In a pause, the gain stays at the station's level.
+      peakPower: Math.max(peakPower, channel.getLatestWord()?.markPower ?? 0),
     };
   }
   let loudestBin = FIRST_TONE_BIN;

@@ -94,7 +94,9 @@ export function isNewMain(over: Activity, band: BandState): boolean {
   if (!main) {
     return !overs.some(
       (other) =>
-        areSimultaneous(other, over) && isHigherRanked(other, over, band),
+        over.endMs - other.endMs < RELEASE_MS &&
+        areSimultaneous(other, over) &&
+        isHigherRanked(other, over, band),
     );
   }
   const isCompeting =

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { encodePcm16Wav } from '@/core/wav/encodeWav';
+import { simulateScene } from '@/simulation/simulateScene';
 import { simulateSignal } from '@/simulation/simulateSignal';
 
 const directory = mkdtempSync(path.join(tmpdir(), 'zerobeat-'));
@@ -65,6 +66,27 @@ test('decode prints JSON for readable files and the cause for the others', () =>
   });
   expect(stderr).toMatch(/song\.mp3: .*MP3/);
   expect(status).toBe(1);
+});
+
+test('decode --all adds every station, in order of first appearance', () => {
+  const { samples } = simulateScene({
+    overs: [
+      { text: 'CQ DE K1ABC', wpm: 20, toneHz: 700, startMs: 900 },
+      { text: 'TEST G4XYZ G4XYZ', wpm: 26, toneHz: 2100, startMs: 300 },
+    ],
+    snrDb: 20,
+  });
+  writeFile('band.wav', encodePcm16Wav(samples, 8000));
+
+  const { stdout } = runScript('decode', '--all', '--json', 'band.wav');
+
+  expect(JSON.parse(stdout)['band.wav']).toMatchObject({
+    text: 'CQ DE K1ABC',
+    stations: [
+      { toneHz: 2100, wpm: 26, text: 'TEST G4XYZ G4XYZ', callsigns: ['G4XYZ'] },
+      { toneHz: 700, wpm: 20, text: 'CQ DE K1ABC', callsigns: ['K1ABC'] },
+    ],
+  });
 });
 
 test('bench:accuracy weighs conditions equally and keeps no-signal out of the mean', () => {

@@ -35,13 +35,22 @@ const INSTANT_SIDE_GAIN = 0.7;
  * of dits at 100 WPM comes closest.
  */
 const MAX_SIDEBAND_WIDTH_HZ = 25;
+const MAX_ABSENT_FRACTION = 0.2;
 
+/** Leaves out digital silence. */
 function estimateQuantile(values: Float64Array, fraction: number): number {
   const subset: number[] = [];
   for (let index = values.length - 1; index >= 0; index -= QUANTILE_STRIDE) {
     if (values[index] > 0) subset.push(values[index]);
   }
   return computeQuantile(subset, fraction);
+}
+
+/** Returns 0 if the tone is often absent, as is one long dah. */
+function estimateCarrierAmplitude(amplitudes: Float64Array): number {
+  const median = estimateQuantile(amplitudes, 0.5);
+  const absentCount = amplitudes.filter((amplitude) => amplitude < median / 4).length;
+  return absentCount < MAX_ABSENT_FRACTION * amplitudes.length ? median : 0;
 }
 
 /** Returns the maximum of each three adjacent powers. */
@@ -153,7 +162,7 @@ export class EnvelopeReader {
       powers[offset] = spectra[index][bin];
     }
     const carrierAmplitude = this.survey.hasCarrier(bin)
-      ? estimateQuantile(powers, 0.5)
+      ? estimateCarrierAmplitude(powers)
       : 0;
     let peakPower = MIN_POWER;
     for (let offset = 0; offset < length; offset++) {

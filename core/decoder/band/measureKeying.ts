@@ -8,12 +8,12 @@ export interface KeyingEvidence {
 
 /** Power over noise that counts neither way: half-way to a tone at -16 dB. */
 const NEUTRAL_RATIO = 1.5;
-/** A click fills at most two spectra, so it cannot score as high as a mark. */
-const MAX_SPECTRUM_SCORE = 11;
+/** One spectrum may be a chance peak in a crash of static. The shortest dit fills two. */
+const MAX_SPECTRUM_SCORE = 16;
 /** Makes the score of a strong signal count its marks, whatever their length. */
 export const MAX_MARK_SCORE = 35;
 /** A mark has ended when the power has fallen to this share of its peak. */
-const MARK_END_RATIO = 0.3;
+const MARK_END_RATIO = 0.4;
 
 /** A mask holds noise too, which is not to be counted twice. */
 const MASK_NOISE_RATIO = 2;
@@ -89,7 +89,8 @@ export function findMarkOffsets(
   let hasGap = false;
   for (let offset = 0; offset < powers.length; offset++) {
     if (ownPowers[offset] > markPower) offsets.push(offset);
-    hasGap ||= offsets.length > 0 && powers[offset] < markPower;
+    hasGap ||=
+      offsets.length > 0 && powers[offset] < MARK_END_RATIO * peakPower;
   }
   return hasGap ? { offsets, peakPower } : null;
 }

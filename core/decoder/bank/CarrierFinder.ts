@@ -32,6 +32,8 @@ export const MAX_ABSENT_FRAMES = 5;
 
 /** Spans a word gap, in which a room's echo of the station itself dies away. */
 const PRESENCE_FRAMES = 600;
+/** The canceller of the known carriers blanks the first frames of a baseband. */
+const SETTLING_FRAMES = 10;
 const MAX_INTERVAL_FRAMES = 800;
 /** Mains hum puts a line every 50 Hz into a filter's 200 Hz. */
 const MAX_CARRIER_COUNT = 4;
@@ -151,19 +153,21 @@ function findStrongestFrequency(samples: ComplexArray): number {
   return (bin - 1 + interpolatePeak(adjacentPowers, 1)) / TRANSFORM_LENGTH;
 }
 
-/** Digital silence is no dropout. */
 function hasDropout(
   { power, startFrame, endFrame }: Baseband,
   minPower: number,
 ): boolean {
   let absentCount = 0;
   for (
-    let frame = Math.max(startFrame, endFrame - PRESENCE_FRAMES);
+    let frame = Math.max(
+      Math.max(0, startFrame) + SETTLING_FRAMES,
+      endFrame - PRESENCE_FRAMES,
+    );
     frame < endFrame;
     frame++
   ) {
     const framePower = power[frame & HISTORY_MASK];
-    absentCount = framePower > 0 && framePower < minPower ? absentCount + 1 : 0;
+    absentCount = framePower < minPower ? absentCount + 1 : 0;
     if (absentCount > MAX_ABSENT_FRAMES) return true;
   }
   return false;

@@ -14,14 +14,12 @@ import {
 import {
   type FrameRange,
   FRAMES_PER_BLOCK,
-  FRAMES_PER_SECOND,
 } from '@/core/decoder/frames';
 import type { SessionVocabulary } from '@/core/decoder/language/SessionVocabulary';
 
 import { CarrierFinder } from './CarrierFinder';
 import { Demodulator, FULL_CLEARANCE } from './Demodulator';
 import { InterferenceMeter } from './InterferenceMeter';
-import { isLeakage } from './isLeakage';
 import {
   compareClearances,
   findInterferers,
@@ -144,7 +142,10 @@ export class Channel {
       this.toneHz,
       neighbors.map((neighbor) => neighbor.toneHz),
     );
-    this.interference.interferers = findInterferers(this, neighbors);
+    this.interference.setInterferers(findInterferers(this, neighbors), [
+      this.advancedFrame - RESTART_FRAMES,
+      this.advancedFrame,
+    ]);
     const clearance = measureClearance(this, neighbors);
     const change = compareClearances(this.clearance, clearance);
     if (change === 'same') return;
@@ -252,21 +253,13 @@ export class Channel {
     return committedWords;
   }
 
-  private isLeakage({ marks }: ChannelWord): boolean {
-    const { interferers, leakagePowers } = this.interference;
-    return (
-      interferers.length > 0 &&
-      isLeakage(this.demodulator.baseband.power, leakagePowers, marks)
-    );
-  }
-
   /** Leaves out other stations' leakage, and the words returned before a restart. */
   private selectNewWords(words: ChannelWord[]): ChannelWord[] {
     return words
       .filter(
         (word) =>
           word.startFrame + word.endFrame > 2 * this.committedFrame &&
-          !this.isLeakage(word),
+          !this.interference.isLeakage(this.demodulator.baseband, word.marks),
       )
       .map((word) => ({
         ...word,

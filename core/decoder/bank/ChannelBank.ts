@@ -86,18 +86,15 @@ export class ChannelBank {
       this.updateNeighbors();
     }
     this.advanceChannels();
-    this.closeChannels((channel) => channel.getBacklogFrames() > EXPIRY_FRAMES);
+    this.closeLaggingChannels(EXPIRY_FRAMES);
   }
 
   /** Commits all pending text. No later channel reads the audio so far again. */
   flush(): void {
     this.detector.resetRetries();
     this.detectTones();
-    this.closeChannels((channel) => channel.isIdle());
     this.advanceChannels(Infinity);
-    this.closeChannels(
-      (channel) => channel.demodulator.baseband.endFrame < this.band.frameCount,
-    );
+    this.closeLaggingChannels(0);
     for (const channel of this.channels) {
       this.onWords(channel, channel.flush(this.settings));
     }
@@ -170,7 +167,7 @@ export class ChannelBank {
       channel.confirmKeying(tone);
       this.updateNeighbors();
     } else {
-      this.closeChannels((other) => other === channel);
+      this.closeChannel(channel);
       this.openChannel(
         tone,
         Math.max(this.earliestFrame, channel.decoder.getDecodedFrame()),
@@ -181,7 +178,7 @@ export class ChannelBank {
   /** Drops the channel's pending text. If it was Morse, a new channel reads it again. */
   private handleFskTone(toneHz: number, channel: Channel | undefined): void {
     this.fskTone = { toneHz, lastFrame: this.band.frameCount };
-    if (channel) this.channels.splice(this.channels.indexOf(channel), 1);
+    if (channel) this.removeChannel(channel);
   }
 
   private openChannel(tone: KeyedTone, earliestFrame: number): void {
@@ -195,23 +192,36 @@ export class ChannelBank {
     this.updateNeighbors();
   }
 
-  private closeChannels(shouldClose: (channel: Channel) => boolean): void {
-    for (const channel of this.channels.filter(shouldClose)) {
-      this.onWords(channel, channel.flush(this.settings));
-      this.channels.splice(this.channels.indexOf(channel), 1);
-      if (!channel.lastWord) this.failureCount++;
+  private closeChannel(channel: Channel): void {
+    this.onWords(channel, channel.flush(this.settings));
+    this.removeChannel(channel);
+    if (!channel.lastWord) this.failureCount++;
+  }
+
+  private removeChannel(channel: Channel): void {
+    this.channels.splice(this.channels.indexOf(channel), 1);
+  }
+
+  /** A channel that was shed has stopped within a word, so its pending text is dropped. */
+  private closeLaggingChannels(maxBacklogFrames: number): void {
+    for (const channel of this.channels.filter(
+      (open) => open.getBacklogFrames() > maxBacklogFrames,
+    )) {
+      if (channel.isIdle()) this.closeChannel(channel);
+      else this.removeChannel(channel);
     }
   }
 
   /** Of two channels that have drifted onto one tone, keeps the older. */
   private closeMergedChannels(): void {
-    const activeChannels = this.channels.filter((channel) => !channel.isIdle());
-    this.closeChannels((channel) => {
-      const oldest = activeChannels.find((other) =>
-        isSameStation(other.toneHz, channel.toneHz),
-      );
-      return oldest !== undefined && oldest !== channel;
-    });
+    this.channels
+      .filter((channel) => !channel.isIdle())
+      .filter((channel, index, active) =>
+        active
+          .slice(0, index)
+          .some((older) => isSameStation(older.toneHz, channel.toneHz)),
+      )
+      .forEach((channel) => this.removeChannel(channel));
   }
 
   private updateNeighbors(): void {

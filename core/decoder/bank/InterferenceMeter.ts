@@ -7,9 +7,15 @@ import {
   selectSideBins,
   type SideBins,
 } from '@/core/decoder/band/sideBins';
-import { HISTORY_FRAMES, HISTORY_MASK } from '@/core/decoder/frames';
+import type { Baseband } from '@/core/decoder/evidence/Baseband';
+import {
+  type FrameRange,
+  HISTORY_FRAMES,
+  HISTORY_MASK,
+} from '@/core/decoder/frames';
 
 import type { Demodulator } from './Demodulator';
+import { isLeakage } from './isLeakage';
 
 export interface Interferer {
   channel: { demodulator: Demodulator };
@@ -17,8 +23,8 @@ export interface Interferer {
   isIdle: boolean;
   /** Power of a click in our channel over the squared step of its amplitude. */
   clickGain: number;
-  /** Most power that its harmonic may have in our channel, over its own. */
-  harmonicGain: number;
+  /** Most power that its tone or a harmonic may have in our channel, over its own. */
+  toneGain: number;
 }
 
 /** 80 Hz from the tone: past its own sidebands, inside a CW filter. */
@@ -30,10 +36,10 @@ const MAX_CLICK_GAIN = 25;
 
 /** Measures the static and the other stations' leakage in one channel. */
 export class InterferenceMeter {
-  interferers: Interferer[] = [];
+  private interferers: Interferer[] = [];
   private sideBins: SideBins = { below: [], above: [] };
-  /** Power that clicks and harmonics may explain, for each measured frame. */
-  readonly leakagePowers = new Float32Array(HISTORY_FRAMES);
+  /** Power that the interferers may explain, for each measured frame. */
+  private readonly leakagePowers = new Float32Array(HISTORY_FRAMES);
 
   constructor(private readonly band: BandHistory) {}
 
@@ -48,6 +54,27 @@ export class InterferenceMeter {
       toneHz,
       FIRST_STATIC_OFFSET,
       otherTonesHz,
+    );
+  }
+
+  /** A new interferer has been keying for a while, so `pastFrames` are measured again. */
+  setInterferers(interferers: Interferer[], pastFrames: FrameRange): void {
+    const hasNew = interferers.some(
+      ({ channel, toneGain }) =>
+        toneGain > 0 &&
+        !this.interferers.some((known) => known.channel === channel),
+    );
+    this.interferers = interferers;
+    for (let frame = pastFrames[0]; hasNew && frame < pastFrames[1]; frame++) {
+      this.measurePower(frame);
+    }
+  }
+
+  /** Returns whether the interferers explain a word's `marks` in `baseband`. */
+  isLeakage(baseband: Baseband, marks: readonly FrameRange[]): boolean {
+    return (
+      this.interferers.length > 0 &&
+      isLeakage(baseband.power, this.leakagePowers, marks)
     );
   }
 
@@ -69,9 +96,9 @@ export class InterferenceMeter {
   private measureClicks(frame: number, maxPower: number): number {
     const { interferers } = this;
     let clickPower = 0;
-    let harmonicPower = 0;
+    let tonePower = 0;
     for (let index = 0; index < interferers.length; index++) {
-      const { channel, isIdle, clickGain, harmonicGain } = interferers[index];
+      const { channel, isIdle, clickGain, toneGain } = interferers[index];
       const { baseband } = channel.demodulator;
       if (!isIdle && baseband.endFrame <= frame + 1)
         channel.demodulator.extendBaseband(frame + 2);
@@ -81,10 +108,10 @@ export class InterferenceMeter {
       const after = baseband.power[(frame + 1) & HISTORY_MASK];
       clickPower +=
         clickGain * (before + after - 2 * Math.sqrt(before * after));
-      harmonicPower += harmonicGain * after;
+      tonePower += toneGain * after;
     }
     if (clickPower > maxPower) clickPower = maxPower;
-    this.leakagePowers[frame & HISTORY_MASK] = clickPower + harmonicPower;
+    this.leakagePowers[frame & HISTORY_MASK] = clickPower + tonePower;
     return clickPower;
   }
 }

@@ -21,15 +21,16 @@ const CLICK_WIDTH_HZ = 20;
 /** Distortion in a receiver or a speaker keeps harmonics 15 dB down. */
 const MAX_HARMONIC_GAIN = 0.03;
 /** The passband of a channel's filter. */
-const HARMONIC_RANGE_HZ = 70;
+const PASSBAND_HZ = 85;
 
 export function measureClearance(
   channel: Channel,
   neighbors: readonly Channel[],
 ): Clearance {
   const clearance = { ...FULL_CLEARANCE };
-  for (const { toneHz, power } of neighbors) {
-    if (power < MIN_NEIGHBOR_POWER_RATIO * channel.power) continue;
+  for (const { toneHz } of neighbors.filter((neighbor) =>
+    isFilteredOut(channel, neighbor),
+  )) {
     const side = toneHz < channel.toneHz ? 'belowHz' : 'aboveHz';
     const distanceHz = Math.max(
       MIN_CLEARANCE_HZ,
@@ -76,15 +77,13 @@ export function findInterferers(
             Math.abs(neighbor.toneHz - channel.toneHz),
           )) **
         2;
-      const harmonicGain = isNearHarmonic(channel.toneHz, neighbor.toneHz)
-        ? MAX_HARMONIC_GAIN
-        : 0;
+      const toneGain = estimateToneGain(channel, neighbor);
       return {
         channel: neighbor,
         isIdle: neighbor.isIdle(),
         clickGain,
-        harmonicGain,
-        power: (clickGain + harmonicGain) * neighbor.power,
+        toneGain,
+        power: (clickGain + toneGain) * neighbor.power,
       };
     })
     .filter(({ power }) => power > MIN_LEAKAGE_RATIO * channel.power)
@@ -92,9 +91,14 @@ export function findInterferers(
     .slice(0, MAX_INTERFERER_COUNT);
 }
 
-function isNearHarmonic(toneHz: number, fundamentalHz: number): boolean {
-  const order = Math.round(toneHz / fundamentalHz);
-  return (
-    order > 1 && Math.abs(toneHz - order * fundamentalHz) < HARMONIC_RANGE_HZ
-  );
+function isFilteredOut(channel: Channel, neighbor: Channel): boolean {
+  return neighbor.power >= MIN_NEIGHBOR_POWER_RATIO * channel.power;
+}
+
+function estimateToneGain(channel: Channel, neighbor: Channel): number {
+  const order = Math.round(channel.toneHz / neighbor.toneHz);
+  if (Math.abs(channel.toneHz - order * neighbor.toneHz) > PASSBAND_HZ)
+    return 0;
+  if (order > 1) return MAX_HARMONIC_GAIN;
+  return isFilteredOut(channel, neighbor) ? 0 : 1;
 }

@@ -13,7 +13,7 @@ export const MAX_ACTIVE_CHANNEL_COUNT = 20;
 /** Blocks decoded in one callback, which bounds its time, unless more channels are active. */
 const BLOCK_BUDGET = 9;
 /** Lets a channel catch up even when the others use the whole budget. */
-const MIN_CATCH_UP_BLOCKS = 4;
+const MIN_CATCH_UP_BLOCKS = 3;
 /** This many channels, a station and its partner, get the full search. */
 const FULL_SEARCH_COUNT = 2;
 /** Still copies a clear signal without error. */
@@ -40,7 +40,7 @@ export function planWork(
   );
   let spareBlockCount = Math.max(
     MIN_CATCH_UP_BLOCKS,
-    BLOCK_BUDGET - channelCount,
+    Math.round(effort * BLOCK_BUDGET) - channelCount,
   );
   return backlogsFrames.slice(0, channelCount).map((backlogFrames, rank) => {
     const extraBlockCount = clamp(
