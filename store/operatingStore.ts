@@ -21,9 +21,12 @@ export interface OperatingStores extends Pick<
   operating: OperatingStore;
 }
 
-/** An activation replaces the conversation macros with its own while it runs. */
-function followActivation({ logbook, settings }: OperatingContext): void {
+type BaseStores = Omit<OperatingContext, keyof OperatingStores>;
+
+/** While it runs, an activation sets the own call and replaces the conversation macros. */
+function followActivation({ decoder, logbook, settings }: BaseStores): void {
   logbook.subscribe(({ activation }, previous) => {
+    decoder.getState().setActivationCall(activation?.ownCall ?? null);
     const { values, updateSettings } = settings.getState();
     if (
       activation?.id !== previous.activation?.id &&
@@ -36,13 +39,14 @@ function followActivation({ logbook, settings }: OperatingContext): void {
 
 /** Creates the stores of the operating view. */
 export async function createOperatingStores(
-  stores: Omit<OperatingContext, 'composer' | 'macros'>,
+  stores: BaseStores,
 ): Promise<OperatingStores> {
+  // Before any await, since the logbook is already loading its activation.
+  followActivation(stores);
   const composer = createComposerStore(stores.sender);
   const macros = await createMacroStore(stores);
   const context = { ...stores, composer, macros };
   const reader = new ContactReader(context);
-  followActivation(context);
 
   const operating = createStore<OperatingState>((_set, _get, store) => ({
     isOpen: false,

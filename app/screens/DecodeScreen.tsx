@@ -18,15 +18,15 @@ import { useRunningActivation } from '@/hooks/logbook/useRunningActivation';
 import { useFieldEditor } from '@/hooks/operating/useFieldEditor';
 import { useOperating } from '@/hooks/operating/useOperating';
 import { useOperatingLayout } from '@/hooks/operating/useOperatingLayout';
-import { spacing } from '@/theme/tokens';
+import { MAX_CHROME_FONT_SCALE, spacing } from '@/theme/tokens';
 
 const HEADER_LINKS = [
   { route: 'Recordings', icon: 'albums-outline' },
   { route: 'Settings', icon: 'settings-outline' },
 ] as const;
 
-/** A narrower header has no room for both the title and the activation's count. */
-const MIN_WIDTH_WITH_COUNT = 360;
+/** Parts of the header, in points. Only the title grows with the text size. */
+const HEADER_WIDTHS = { title: 100, buttons: 216, count: 44 };
 
 export function DecodeScreen() {
   const navigation = useNavigation();
@@ -34,13 +34,17 @@ export function DecodeScreen() {
   const isOperating = useOperating((state) => state.isOpen);
   const hasCount = useRunningActivation() !== null && isOperating;
   const { width, fontScale } = useWindowDimensions();
+  const minHeaderWidth =
+    HEADER_WIDTHS.title * Math.min(fontScale, MAX_CHROME_FONT_SCALE) +
+    HEADER_WIDTHS.buttons +
+    (hasCount ? HEADER_WIDTHS.count : 0);
   const editor = useFieldEditor();
   const { layout, handleLayout } = useOperatingLayout(editor.edit !== null);
 
   return (
     <Screen
       title="Decode"
-      isTitleHidden={hasCount && width / fontScale < MIN_WIDTH_WITH_COUNT}
+      isTitleHidden={width < minHeaderWidth}
       actions={
         <>
           {hasCount && <ActivationCount />}

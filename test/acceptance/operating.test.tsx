@@ -87,9 +87,8 @@ test('ten callers take 22 taps and are exported with what they sent', async () =
   await typeText('My parks or summit', 'US-1234');
   await typeText('Frequency', '14.062');
   await pressButton('Start activation');
-  while (!screen.queryByLabelText('Decode tab')) {
-    await pressButton('Back');
-  }
+  await pressButton('Back');
+  await pressButton('Back');
   await openTab('Decode');
 
   let tapCount = 0;
