@@ -25,7 +25,12 @@ export async function createPreviewServices(
     ...portableServices,
     audioInput: createSimulatedInput(hardware),
     audioOutput: {
-      openStream: async (onChunkEnded) => new WebAudioStream(onChunkEnded),
+      openStream: async (onChunkEnded) =>
+        new WebAudioStream(onChunkEnded, () =>
+          hardware.setState(({ transmissionCount }) => ({
+            transmissionCount: transmissionCount + 1,
+          })),
+        ),
     },
     audioPlayback: createBrowserPlayback(fileStore),
     audioSession: createSimulatedSession(hardware),

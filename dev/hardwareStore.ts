@@ -9,6 +9,8 @@ export interface HardwareState {
   scenario: Scenario;
   /** Seconds of input captured per second. */
   inputSpeed: number;
+  /** Output streams that have closed. */
+  transmissionCount: number;
   isInputAudible: boolean;
   isPermissionRefused: boolean;
   isAdapterConnected: boolean;
@@ -26,6 +28,7 @@ export function createHardwareStore(): HardwareStore {
   return createStore<HardwareState>(() => ({
     scenario: SCENARIOS[0],
     inputSpeed: 1,
+    transmissionCount: 0,
     isInputAudible: true,
     isPermissionRefused: false,
     isAdapterConnected: false,

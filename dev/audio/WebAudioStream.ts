@@ -19,7 +19,10 @@ export class WebAudioStream implements OutputStream {
   private readonly timeline = new QueueTimeline();
   private isClosed = false;
 
-  constructor(private readonly onChunkEnded: () => void) {
+  constructor(
+    private readonly onChunkEnded: () => void,
+    private readonly onClose: () => void,
+  ) {
     this.output.connect(this.context.destination);
   }
 
@@ -48,6 +51,7 @@ export class WebAudioStream implements OutputStream {
       return;
     }
     this.isClosed = true;
+    this.onClose();
     scheduleCloseRamp(this.output.gain, this.context.currentTime);
     await new Promise((resolve) =>
       setTimeout(resolve, CLOSE_DURATION_S * 1000),

@@ -2,6 +2,7 @@ import type { HardwareState, HardwareStore } from '@/dev/hardwareStore';
 import type { AudioInput, CaptureListener } from '@/services/audio/AudioInput';
 import type { Unsubscribe } from '@/services/system/Unsubscribe';
 
+import type { InputSignal } from './scenarios';
 import { SignalLoop } from './SignalLoop';
 
 const BUFFER_DURATION_MS = 100;
@@ -66,15 +67,24 @@ function startCapture(
     }
   });
 
+  let answerCount = 0;
+  function replaceSignal(signal: InputSignal) {
+    loop.close();
+    loop = new SignalLoop(signal);
+    loop.setAudible(isMonitored(hardware.getState()));
+  }
+
   const unsubscribe = hardware.subscribe((state, previous) => {
-    if (state.scenario !== previous.scenario) {
-      loop.close();
-      loop = new SignalLoop(state.scenario.createSignal());
-    }
-    if (
-      state.scenario !== previous.scenario ||
-      isMonitored(state) !== isMonitored(previous)
+    const { scenario } = state;
+    if (scenario !== previous.scenario) {
+      answerCount = 0;
+      replaceSignal(scenario.createSignal());
+    } else if (
+      scenario.createAnswer &&
+      state.transmissionCount > previous.transmissionCount
     ) {
+      replaceSignal(scenario.createAnswer(answerCount++));
+    } else if (isMonitored(state) !== isMonitored(previous)) {
       loop.setAudible(isMonitored(state));
     }
     if (state.isPermissionRefused && !previous.isPermissionRefused) {
