@@ -4,44 +4,44 @@ import type { NoTextReason } from '@/core/transcript/noTextReason';
 import type { Diagnosis } from './types';
 
 export const DIAGNOSIS_INTERVAL_MS = 1000;
-/** Consecutive statuses with one reason, so that the explanation is steady. */
-const MIN_RUN_LENGTH = 5;
-/** A quiet band is normal, and is explained later. */
-const MIN_NOISE_RUN_LENGTH = 20;
-/** Silence and noise surround any sound, so they count less overall. */
-const BACKGROUND_WEIGHT = 0.1;
+/** The current reason is the dominant one among this many statuses. */
+const WINDOW_LENGTH = 10;
+/** Statuses without text before a reason is given. A quiet band is normal. */
+const MIN_STATUS_COUNT = 6;
+const MIN_NOISE_STATUS_COUNT = 20;
+/** Silence and noise surround any sound, so they count less. */
+const BACKGROUND_WEIGHT = 0.28;
+
+type ReasonWeights = Map<NoTextReason, number>;
 
 /** Turns the decoder's facts about the band into one reason for having no text. */
 export class NoTextDiagnoser {
   private diagnosis: Diagnosis = { currentReason: null, overallReason: null };
-  private readonly weights = new Map<NoTextReason, number>();
-  private runReason: NoTextReason | null = null;
-  private runLength = 0;
+  private readonly overallWeights: ReasonWeights = new Map();
+  /** Since the last word, oldest first. */
+  private recentReasons: NoTextReason[] = [];
   private hasText = false;
 
   /** Call for each received word. */
   reportText(): void {
     this.hasText = true;
-    this.runLength = 0;
+    this.recentReasons = [];
   }
 
   /** Returns the diagnosis if `status` has changed it. */
   addStatus(status: BandStatus): Diagnosis | null {
     const reason = findReason(status);
-    const isBackground = reason === 'silence' || reason === 'noise';
-    this.weights.set(
-      reason,
-      (this.weights.get(reason) ?? 0) + (isBackground ? BACKGROUND_WEIGHT : 1),
+    addWeight(this.overallWeights, reason);
+    this.recentReasons = [...this.recentReasons, reason].slice(
+      -MIN_NOISE_STATUS_COUNT,
     );
-    this.runLength = reason === this.runReason ? this.runLength + 1 : 1;
-    this.runReason = reason;
 
-    const minLength =
-      reason === 'noise' ? MIN_NOISE_RUN_LENGTH : MIN_RUN_LENGTH;
     const previous = this.diagnosis;
     this.diagnosis = {
-      currentReason: this.runLength >= minLength ? reason : null,
-      overallReason: this.hasText ? null : this.findDominantReason(),
+      currentReason: this.findCurrentReason(),
+      overallReason: this.hasText
+        ? null
+        : findDominantReason(this.overallWeights),
     };
     return this.diagnosis.currentReason === previous.currentReason &&
       this.diagnosis.overallReason === previous.overallReason
@@ -49,12 +49,29 @@ export class NoTextDiagnoser {
       : this.diagnosis;
   }
 
-  private findDominantReason(): NoTextReason {
-    const [[reason]] = [...this.weights].sort(
-      ([, first], [, second]) => second - first,
-    );
-    return reason;
+  private findCurrentReason(): NoTextReason | null {
+    const weights: ReasonWeights = new Map();
+    this.recentReasons
+      .slice(-WINDOW_LENGTH)
+      .forEach((reason) => addWeight(weights, reason));
+    const dominantReason = findDominantReason(weights);
+    const minCount =
+      dominantReason === 'noise' ? MIN_NOISE_STATUS_COUNT : MIN_STATUS_COUNT;
+    return this.recentReasons.length >= minCount ? dominantReason : null;
   }
+}
+
+function addWeight(weights: ReasonWeights, reason: NoTextReason): void {
+  const weight =
+    reason === 'silence' || reason === 'noise' ? BACKGROUND_WEIGHT : 1;
+  weights.set(reason, (weights.get(reason) ?? 0) + weight);
+}
+
+function findDominantReason(weights: ReasonWeights): NoTextReason {
+  const [[reason]] = [...weights].sort(
+    ([, first], [, second]) => second - first,
+  );
+  return reason;
 }
 
 /** Clipping creates tones of its own, so it precedes the facts about tones. */
