@@ -15,3 +15,9 @@ export const LAST_TONE_BIN = findNearestBin(MAX_TONE_HZ);
 export function findNearestBin(toneHz: number): number {
   return Math.round(toneHz / BIN_WIDTH_HZ);
 }
+
+export function isInToneRange(toneHz: number): boolean {
+  return (
+    toneHz > MIN_TONE_HZ - BIN_WIDTH_HZ && toneHz < MAX_TONE_HZ + BIN_WIDTH_HZ
+  );
+}

@@ -108,9 +108,18 @@ describe('selectTranscript', () => {
       'another station after a long silence',
       [
         [700, 0, 5, -10],
-        [900, 1, 30],
+        [900, 1, 14],
+        [900, 18, 24],
       ],
       [700, 900],
+    ],
+    [
+      'no weaker over that was sent beside it',
+      [
+        [700, 0, 5, -10],
+        [900, 1, 30],
+      ],
+      [700],
     ],
   ])('shows %s', (_, overs, expectedTonesHz) => {
     const words = selectTranscript(

@@ -132,11 +132,10 @@ export class TranscriptSelector {
       acquiredMs: selection.acquiredMs,
       transmission: this.transmission,
     };
-    if (isReleased(band, over.endMs)) band.main = undefined;
     if (isNewMain(over, band)) {
       selection.mainId = stationId;
       selection.partnerId = null;
-      if (!band.main) selection.acquiredMs = over.startMs;
+      if (isReleased(band, over.endMs)) selection.acquiredMs = over.startMs;
       return true;
     }
     const isPartner = isReply(over, band);

@@ -91,12 +91,10 @@ function isHigherRanked(
 /** Returns whether the station of `over` takes the place of the main station. */
 export function isNewMain(over: Activity, band: BandState): boolean {
   const { overs, main, acquiredMs } = band;
-  if (!main) {
+  if (!main || isReleased(band, over.endMs)) {
     return !overs.some(
       (other) =>
-        over.endMs - other.endMs < RELEASE_MS &&
-        areSimultaneous(other, over) &&
-        isHigherRanked(other, over, band),
+        areSimultaneous(other, over) && isHigherRanked(other, over, band),
     );
   }
   const isCompeting =

@@ -49,7 +49,9 @@ function estimateQuantile(values: Float64Array, fraction: number): number {
 /** Returns 0 if the tone is often absent, as is one long dah. */
 function estimateCarrierAmplitude(amplitudes: Float64Array): number {
   const median = estimateQuantile(amplitudes, 0.5);
-  const absentCount = amplitudes.filter((amplitude) => amplitude < median / 4).length;
+  const absentCount = amplitudes.filter(
+    (amplitude) => amplitude < median / 4,
+  ).length;
   return absentCount < MAX_ABSENT_FRACTION * amplitudes.length ? median : 0;
 }
 

@@ -11,10 +11,7 @@ import {
   type BasebandDecoderSettings,
   type ChannelWord,
 } from '@/core/decoder/BasebandDecoder';
-import {
-  type FrameRange,
-  FRAMES_PER_BLOCK,
-} from '@/core/decoder/frames';
+import { type FrameRange, FRAMES_PER_BLOCK } from '@/core/decoder/frames';
 import type { SessionVocabulary } from '@/core/decoder/language/SessionVocabulary';
 
 import { CarrierFinder } from './CarrierFinder';
@@ -250,6 +247,7 @@ export class Channel {
     this.lastWord = committedWords[committedWords.length - 1] ?? this.lastWord;
     this.committedFrame = this.lastWord?.endFrame ?? this.committedFrame;
     this.provisionalWords = this.selectNewWords(this.decoder.provisionalWords);
+    this.power = committedWords[0]?.markPower ?? this.power;
     return committedWords;
   }
 

@@ -15,11 +15,7 @@ import {
 } from '@/core/decoder/BasebandDecoder';
 import { FRAMES_PER_BLOCK } from '@/core/decoder/frames';
 import { SessionVocabulary } from '@/core/decoder/language/SessionVocabulary';
-import {
-  findNearestBin,
-  MAX_TONE_HZ,
-  MIN_TONE_HZ,
-} from '@/core/decoder/passband';
+import { findNearestBin, isInToneRange } from '@/core/decoder/passband';
 import { clamp } from '@/core/dsp/statistics';
 import { findNearestTone, isSameStation } from '@/core/stations/stationTones';
 
@@ -29,12 +25,12 @@ import { ToneDetector } from './ToneDetector';
 
 export type UndecodedTone = Pick<KeyedTone, 'toneHz' | 'lastFrame'>;
 
-/** A channel starts this long before its first mark, to measure the noise. */
-const LEAD_FRAMES = 100;
+/** A channel starts this long before its first clear mark, which may end a fade. */
+const LEAD_FRAMES = 200;
+/** Silence before the first sample, for a recording that starts on a mark. */
+const INITIAL_SILENCE_FRAMES = 50;
 /** An idle channel resumes for a tone this near; another operator gets a new one. */
 const RESUME_RANGE_HZ = 12;
-/** Measurement error at the ends of the tone range. */
-const RANGE_TOLERANCE_HZ = 10;
 const MAX_CHANNEL_COUNT = MAX_ACTIVE_CHANNEL_COUNT + 12;
 const NEIGHBOR_UPDATE_FRAMES = 100;
 /** A channel that lags by this much is about to lose its audio. */
@@ -57,7 +53,7 @@ export class ChannelBank {
   private readonly context: ChannelContext;
   private readonly detector: ToneDetector;
   /** No channel starts before this frame. */
-  private earliestFrame = -LEAD_FRAMES;
+  private earliestFrame = -INITIAL_SILENCE_FRAMES;
   private failureCount = 0;
 
   constructor(
@@ -153,10 +149,7 @@ export class ChannelBank {
 
   private handleKeyedTone(tone: KeyedTone, channel: Channel | undefined): void {
     const { toneHz } = tone;
-    if (
-      toneHz < MIN_TONE_HZ - RANGE_TOLERANCE_HZ ||
-      toneHz > MAX_TONE_HZ + RANGE_TOLERANCE_HZ
-    ) {
+    if (!isInToneRange(toneHz)) {
       this.outOfRangeTone = tone;
     } else if (!channel) {
       if (this.channels.length < MAX_CHANNEL_COUNT)
@@ -182,7 +175,11 @@ export class ChannelBank {
   }
 
   private openChannel(tone: KeyedTone, earliestFrame: number): void {
-    const startFrame = Math.max(tone.firstFrame - LEAD_FRAMES, earliestFrame);
+    const startFrame = Math.max(
+      tone.firstFrame - LEAD_FRAMES,
+      this.band.frameCount - MAX_BACKLOG_FRAMES,
+      earliestFrame,
+    );
     const toneHz = this.survey.hasCarrier(findNearestBin(tone.toneHz))
       ? tone.toneHz
       : pickPeakTone(this.band, tone.toneHz, tone.firstFrame);

@@ -3,13 +3,19 @@ import {
   findNearestSpectrum,
 } from '@/core/decoder/band/BandHistory';
 import type { BandSurvey } from '@/core/decoder/band/BandSurvey';
+import type { TrackedTone } from '@/core/decoder/band/EnvelopeReader';
 import {
   type KeyedTone,
+  MAX_EXTRA_MARK_COUNT,
   MIN_SEPARATION_HZ,
   ToneVerifier,
 } from '@/core/decoder/band/ToneVerifier';
 import { FRAMES_PER_BLOCK } from '@/core/decoder/frames';
-import { BIN_COUNT, findNearestBin } from '@/core/decoder/passband';
+import {
+  BIN_COUNT,
+  findNearestBin,
+  isInToneRange,
+} from '@/core/decoder/passband';
 import { findNearestTone } from '@/core/stations/stationTones';
 
 import type { Channel } from './Channel';
@@ -28,6 +34,17 @@ const MAX_TESTS_PER_BLOCK = 3;
 /** The wait before a peak is tested again grows by this factor, up to a limit. */
 const RETRY_GROWTH = 1.5;
 const MAX_RETRY_FRAMES = 100;
+
+function countRequiredMarks(
+  toneHz: number,
+  stations: readonly TrackedTone[],
+): number {
+  // No decoder will check such a tone, so a few bass notes must not pass for one.
+  if (!isInToneRange(toneHz)) return MAX_EXTRA_MARK_COUNT;
+  return findNearestTone(stations, toneHz, STRAY_MARK_RANGE_HZ)
+    ? STRAY_MARK_COUNT
+    : 0;
+}
 
 /** Decides which of the surveyed peaks to test in each block. */
 export class ToneDetector {
@@ -80,16 +97,9 @@ export class ToneDetector {
     const stations = this.channels
       .filter((other) => other !== channel && !other.isIdle())
       .map((other) => other.tracker);
-    const strayMarkCount = findNearestTone(
-      stations,
-      toneHz,
-      STRAY_MARK_RANGE_HZ,
-    )
-      ? STRAY_MARK_COUNT
-      : 0;
     const markCount = channel?.lastWord
       ? 0
-      : Math.max(extraMarkCount, strayMarkCount);
+      : Math.max(extraMarkCount, countRequiredMarks(toneHz, stations));
     const tone = verifier.verifyTone(toneHz, stations, markCount);
     if ((tone || channel) && verifier.isFsk({ toneHz })) {
       this.listener.onFskTone(toneHz, channel);

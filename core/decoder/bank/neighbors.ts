@@ -20,6 +20,8 @@ const MAX_INTERFERER_COUNT = 3;
 const CLICK_WIDTH_HZ = 20;
 /** Distortion in a receiver or a speaker keeps harmonics 15 dB down. */
 const MAX_HARMONIC_GAIN = 0.03;
+/** Gain of the narrowest filter for a neighbour that is inside its clearance. */
+const TRANSITION_GAIN = 0.1;
 /** The passband of a channel's filter. */
 const PASSBAND_HZ = 85;
 
@@ -100,5 +102,9 @@ function estimateToneGain(channel: Channel, neighbor: Channel): number {
   if (Math.abs(channel.toneHz - order * neighbor.toneHz) > PASSBAND_HZ)
     return 0;
   if (order > 1) return MAX_HARMONIC_GAIN;
-  return isFilteredOut(channel, neighbor) ? 0 : 1;
+  if (!isFilteredOut(channel, neighbor)) return 1;
+  return Math.abs(channel.toneHz - neighbor.toneHz) <
+    MIN_CLEARANCE_HZ + CLEARANCE_TOLERANCE_HZ
+    ? TRANSITION_GAIN
+    : 0;
 }
