@@ -1,5 +1,5 @@
 import { type ComplexArray, createComplexArray } from './complexArray';
-import { applyFft } from './fft';
+import { applyFftToBitReversed, getBitReversedIndices } from './fft';
 import { createHannWindow } from './kernels';
 
 /**
@@ -27,7 +27,7 @@ export class SpectrumAnalyzer {
   /** Writes bins 1 to `frameLength` / 2 - 1 of `amplitudes`. */
   measureAmplitudes(frame: Float32Array, amplitudes: Float32Array): void {
     this.packFrame(frame);
-    applyFft(this.packed);
+    applyFftToBitReversed(this.packed);
     const { cosines, sines } = this;
     const { real, imaginary } = this.packed;
     const { sqrt } = Math;
@@ -57,10 +57,12 @@ export class SpectrumAnalyzer {
     const { window } = this;
     const { real, imaginary } = this.packed;
     const { length } = real;
+    const reversedIndices = getBitReversedIndices(length);
     for (let index = 0, even = 0; index < length; index++, even += 2) {
       const odd = even + 1;
-      real[index] = window[even] * frame[even];
-      imaginary[index] = window[odd] * frame[odd];
+      const target = reversedIndices[index];
+      real[target] = window[even] * frame[even];
+      imaginary[target] = window[odd] * frame[odd];
     }
   }
 }

@@ -31,11 +31,21 @@ function getTables(length: number): FftTables {
 
 /** In-place Fourier transform. The length must be a power of two. */
 export function applyFft(values: ComplexArray): void {
+  const reversedIndices = getBitReversedIndices(values.real.length);
+  permuteValues(values.real, reversedIndices);
+  permuteValues(values.imaginary, reversedIndices);
+  applyFftToBitReversed(values);
+}
+
+export function getBitReversedIndices(length: number): Uint32Array {
+  return getTables(length).reversedIndices;
+}
+
+/** As `applyFft`, for input that is already in bit-reversed order. */
+export function applyFftToBitReversed(values: ComplexArray): void {
   const { real, imaginary } = values;
   const { length } = real;
   const tables = getTables(length);
-  permuteValues(real, tables.reversedIndices);
-  permuteValues(imaginary, tables.reversedIndices);
   const hasOddStageCount = Math.clz32(length) % 2 === 0;
   if (hasOddStageCount) {
     applyRadix2Stage(real);
@@ -65,8 +75,9 @@ function applyRadix4Stage(
 ): void {
   const { length } = real;
   const mergedSpan = 4 * span;
+  const twiddleStride = (length / mergedSpan) | 0;
   for (let offset = 0; offset < span; offset++) {
-    const twiddleIndex = (offset * length) / mergedSpan;
+    const twiddleIndex = offset * twiddleStride;
     // In bit-reversed order, b holds the samples that are two steps after a's.
     const cosineB = cosines[2 * twiddleIndex];
     const sineB = sines[2 * twiddleIndex];

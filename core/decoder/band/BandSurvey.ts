@@ -15,10 +15,10 @@ export interface Peak {
 export const SURVEY_BLOCKS = 30;
 /** Bins on each side of a peak in which its floor is sought. */
 export const FLOOR_RADIUS_BINS = 4;
-/** Peak over floor: three deviations of noise over the window... */
-const MIN_PEAK_RATIO = 1.45;
-/** ...and what noise seldom reaches within one block. */
-const MIN_BLOCK_PEAK_RATIO = 10;
+/** Height of a peak in units of its floor: three deviations of noise. */
+const MIN_PROMINENCE = 0.5;
+/** Peak over floor that noise seldom reaches within one block. */
+const MIN_BLOCK_PEAK_RATIO = 14;
 /**
  * Keying changes the amplitude within 100 ms, and a carrier does not. The mean
  * power of Morse at any speed is at most this many times the squared change.
@@ -66,7 +66,8 @@ export class BandSurvey {
     this.replaceBlock(block);
     this.removeRoundingError(this.blockCount % BIN_COUNT);
     const minPower = MIN_PEAK_TO_CEILING * this.measureNoiseCeiling();
-    this.peaks = this.findPeaks(this.keyedPowers, MIN_PEAK_RATIO, minPower);
+    const filledFraction = Math.min(1, this.blockCount / SURVEY_BLOCKS);
+this.peaks = this.findPeaks(this.keyedPowers, 1 + MIN_PROMINENCE / Math.sqrt(filledFraction), minPower);
     this.blockPeaks = this.findPeaks(
       block.powers,
       MIN_BLOCK_PEAK_RATIO,
