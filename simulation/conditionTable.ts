@@ -88,6 +88,12 @@ export const CONDITIONS = {
     wpm: random.uniform(14, 22),
     snrDb: -12,
   }),
+  'hand-key-minus-14db': (random) => ({
+    key: 'paddle',
+    wpm: random.uniform(18, 32),
+    fading: { rateHz: 0.2, steadyFraction: 0.92 },
+    snrDb: -14,
+  }),
   'drift-minus-12db': (random) => ({
     driftHzPerS: random.uniform(-3.5, 3.5),
     snrDb: -12,

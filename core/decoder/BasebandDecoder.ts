@@ -9,7 +9,8 @@ import { WordHistory } from './language/WordHistory';
 import { DEFAULT_BEAM_WIDTH } from './search/SegmentBeam';
 import { WordSearch } from './search/WordSearch';
 import { measureTone } from './squelch/measureTone';
-import { type PassedWord, Squelch } from './squelch/Squelch';
+import type { MeasuredWord } from './squelch/scoreWord';
+import { Squelch } from './squelch/Squelch';
 import type { DecodedCharacter } from './types';
 
 /** The delay of all stages. `flush` needs this much silence after the last audio. */
@@ -49,9 +50,12 @@ export const DEFAULT_DECODER_SETTINGS: BasebandDecoderSettings = {
   manualThreshold: null,
 };
 
-/** A weak signal has many candidate edges, and so many more readings. */
-const WEAK_BEAM_WIDTH = 250;
-const MIN_STRONG_PEAK_TO_NOISE = 25;
+/** A weak signal has many candidate edges, and a new operator many possible timings. */
+const WEAK_BEAM_WIDTH = 400;
+const INITIAL_BEAM_WIDTH = 150;
+/** Enough to notice when data or speech gives way to Morse. */
+const OTHER_SOURCE_BEAM_WIDTH = 20;
+const MIN_STRONG_PEAK_TO_NOISE = 20;
 /** The noise bandwidth of a frame, over that of a reported SNR. */
 const SNR_BANDWIDTH_RATIO = FRAMES_PER_SECOND / 2500;
 /** Lowest SNR of a frame that is reported: -24 dB in 2500 Hz. */
@@ -86,7 +90,10 @@ export class BasebandDecoder {
       new LanguageState(new WordHistory(vocabulary)),
     );
     this.squelch = new Squelch(({ marks }) =>
-      measureTone(marks, source, this.selector.wideBaseband),
+      measureTone(marks, source, {
+        wideBaseband: this.selector.wideBaseband,
+        hasCarrier: this.getCarrierHz() !== null,
+      }),
     );
   }
 
@@ -149,11 +156,7 @@ export class BasebandDecoder {
   ): ChannelWord[] {
     const { selector, search, squelch } = this;
     this.vocabulary.alphabet = settings.alphabet;
-    const { peakPower, noisePower } = this.getLevels();
-    const isStrong = peakPower > MIN_STRONG_PEAK_TO_NOISE * noisePower;
-    search.setBeamWidth(
-      isStrong ? DEFAULT_BEAM_WIDTH : WEAK_BEAM_WIDTH * settings.searchEffort,
-    );
+    search.setBeamWidth(this.chooseBeamWidth(settings.searchEffort));
     selector.isCopyClear = this.isCopyClear();
     selector.update(settings.searchesForRoom, maxBlockCount);
 
@@ -186,6 +189,19 @@ export class BasebandDecoder {
     return words;
   }
 
+  /** The width is a limit: certain text keeps only a few hypotheses. */
+  private chooseBeamWidth(searchEffort: number): number {
+    if (this.squelch.isOtherSource()) return OTHER_SOURCE_BEAM_WIDTH;
+    const { peakPower, noisePower } = this.getLevels();
+    const isWeak = peakPower < MIN_STRONG_PEAK_TO_NOISE * noisePower;
+    if (!isWeak && !this.search.isTimingUnknown()) return DEFAULT_BEAM_WIDTH;
+    const width =
+      isWeak && this.getCarrierHz() !== null
+        ? WEAK_BEAM_WIDTH
+        : INITIAL_BEAM_WIDTH;
+    return Math.max(DEFAULT_BEAM_WIDTH, width * searchEffort);
+  }
+
   private isCopyClear(): boolean {
     return (
       this.lastConfidence > MIN_CLEAR_CONFIDENCE &&
@@ -198,7 +214,7 @@ export class BasebandDecoder {
     return this.getDecodedFrame() - this.getLastMarkFrame();
   }
 
-  private acceptWords(words: readonly PassedWord[]): ChannelWord[] {
+  private acceptWords(words: readonly MeasuredWord[]): ChannelWord[] {
     for (const { spelling, minConfidence, endFrame } of words) {
       this.lastConfidence = minConfidence;
       this.copiedFrame = endFrame + MARK_TAIL_FRAMES;
@@ -208,7 +224,7 @@ export class BasebandDecoder {
     return words.map((word) => this.describeWord(word));
   }
 
-  private describeWord(word: PassedWord): ChannelWord {
+  private describeWord(word: MeasuredWord): ChannelWord {
     const { markPower, gapPower } = word.tone;
     const frameSnr = Math.max(markPower / gapPower - 1, MIN_FRAME_SNR);
     return {

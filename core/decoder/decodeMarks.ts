@@ -29,6 +29,7 @@ export interface MarkQuality {
 
 export const CLEAN_TONE_SCORE = 7.5;
 const DEFAULT_ERROR_MS = 3;
+const BEAM_WIDTH = 150;
 /** Likelihood ratio of a reading that ignores one of the marks or gaps. */
 const CONTRADICTION_RATIO = 1e-12;
 /** Random keying falls silent after this long, so a longer interval says no more. */
@@ -60,14 +61,7 @@ export function convertMarksToEvidence(
       staysDown: isRise ? CONTRADICTION_RATIO : stays,
       edge:
         index < timesMs.length
-          ? {
-              isRise,
-              frame,
-              variance,
-              weight: 1 / EDGE_PRIOR,
-              markPower: 1,
-              downFrameCount,
-            }
+          ? { isRise, frame, variance, weight: 1 / EDGE_PRIOR, downFrameCount }
           : null,
       endFrame: frame,
     };
@@ -80,6 +74,7 @@ export function decodeMarks(
   { errorMs, toneScore = CLEAN_TONE_SCORE }: MarkQuality = {},
 ): MarkedWord[] {
   const search = new WordSearch(0);
+  search.setBeamWidth(BEAM_WIDTH);
   const words: SearchWord[] = [];
   for (const step of convertMarksToEvidence(marks, errorMs)) {
     search.advance([step]);

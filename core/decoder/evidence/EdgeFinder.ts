@@ -6,7 +6,7 @@ import {
 } from './KeyEvidence';
 
 /** An edge collects the likelihood of this many samples on each side of its peak. */
-export const EDGE_RADIUS_SAMPLES = 4;
+export const EDGE_RADIUS_SAMPLES = 5;
 /** Bounds the evidence of one sample, which rests on a model of the channel. */
 const MIN_STAY_PROBABILITY = 0.004;
 /** A peak with less probability under random keying is no candidate. */
@@ -25,7 +25,6 @@ interface EdgeSample {
   fallSlope: number;
   /** Probability that the key was down before this sample. */
   downProbability: number;
-  markPower: number;
 }
 
 const KEY_UP_SAMPLE: EdgeSample = {
@@ -36,7 +35,6 @@ const KEY_UP_SAMPLE: EdgeSample = {
   riseSlope: 1,
   fallSlope: 1,
   downProbability: 0,
-  markPower: 0,
 };
 
 /**
@@ -100,12 +98,7 @@ export class EdgeFinder {
     return steps;
   }
 
-  private appendSample({
-    rise,
-    fall,
-    silence,
-    markPower,
-  }: SampleEvidence): void {
+  private appendSample({ rise, fall, silence }: SampleEvidence): void {
     const { window, downProbability } = this;
     const previous = window[window.length - 1];
     // Random keying has no edges during silence, so there is no prior to divide out.
@@ -125,7 +118,6 @@ export class EdgeFinder {
       riseSlope: (previous.staysUp * rises) / (previous.rises * staysDown),
       fallSlope: (previous.staysDown * falls) / (previous.falls * staysUp),
       downProbability,
-      markPower,
     });
     this.downProbability +=
       (1 - downProbability) * rise - downProbability * fall;
@@ -166,7 +158,6 @@ export class EdgeFinder {
         (squareSum / mass - offset * offset + POSITION_VARIANCE) /
         samplesPerFrame ** 2,
       weight: (peak * mass) / samplesPerFrame,
-      markPower: center.markPower,
       downFrameCount: (this.downSampleCount + offset / 2) / samplesPerFrame,
     };
   }

@@ -13,29 +13,16 @@ import {
   type Observation,
 } from './likelihoods';
 import { type Levels, NO_LEVELS, NoiseEstimator } from './NoiseEstimator';
-import { PhaseReference, type PhaseReferenceOptions } from './PhaseReference';
+import { PHASE_REFERENCES, PhaseReference } from './PhaseReference';
 import { PhaseStepMeter } from './PhaseStepMeter';
 import { isSignalClear, selectStates } from './selectStates';
 
-/** Spans several marks. */
-const COHERENT_REFERENCE: PhaseReferenceOptions = {
-  decay: 0.968,
-  lookaheadSamples: 60,
-  concentrationGain: 1.5,
-  maxConcentration: 60,
-};
-/** Spans part of one mark. */
-const LOCAL_REFERENCE: PhaseReferenceOptions = {
-  decay: 0.6,
-  lookaheadSamples: 6,
-  concentrationGain: 0.6,
-  maxConcentration: 8,
-};
-
 /** Samples after a block that must exist before it is detected... */
 const LOOKAHEAD_SAMPLES = 30;
-/** ...and the same for a weak signal, whose carrier takes longer to measure. */
-const WEAK_LOOKAHEAD_SAMPLES = 200;
+/** ...the same for a weak signal, whose phase takes longer to measure... */
+const WEAK_LOOKAHEAD_SAMPLES = 70;
+/** ...and while its carrier has not been found. */
+const SEARCH_LOOKAHEAD_SAMPLES = 220;
 /** A signal counts as strong for this long after its last strong mark. */
 const STRONG_HOLD_SAMPLES = 100;
 
@@ -68,8 +55,7 @@ export class KeyDetector {
   private readonly strengthMeter: PhaseStepMeter;
   private readonly carrierTracker: CarrierTracker;
   private readonly noiseEstimator: NoiseEstimator;
-  private readonly coherentReference: PhaseReference;
-  private readonly localReference: PhaseReference;
+  private readonly phaseReferences: PhaseReference[];
   private readonly smoother = new KeySmoother();
   private readonly edgeFinder: EdgeFinder;
 
@@ -94,8 +80,9 @@ export class KeyDetector {
     this.noiseEstimator = new NoiseEstimator(output, (sample) =>
       this.measureBurstPower(sample),
     );
-    this.coherentReference = new PhaseReference(output, COHERENT_REFERENCE);
-    this.localReference = new PhaseReference(output, LOCAL_REFERENCE);
+    this.phaseReferences = PHASE_REFERENCES.map(
+      (options) => new PhaseReference(output, options),
+    );
     this.edgeFinder = new EdgeFinder(startSample, samplesPerFrame);
   }
 
@@ -121,8 +108,11 @@ export class KeyDetector {
     }
     const isStrong =
       this.nextSample < this.lastStrongSample + STRONG_HOLD_SAMPLES;
-    const lookahead =
-      isFinal || isStrong ? LOOKAHEAD_SAMPLES : WEAK_LOOKAHEAD_SAMPLES;
+    const weakLookahead =
+      this.carrierTracker.frequency === null
+        ? SEARCH_LOOKAHEAD_SAMPLES
+        : WEAK_LOOKAHEAD_SAMPLES;
+    const lookahead = isFinal || isStrong ? LOOKAHEAD_SAMPLES : weakLookahead;
     return this.nextSample + BLOCK_SAMPLES + lookahead <= endSample;
   }
 
@@ -132,9 +122,7 @@ export class KeyDetector {
     carrierTracker.update(
       Math.min(
         this.input.endFrame,
-        this.nextSample +
-          2 * BLOCK_SAMPLES +
-          COHERENT_REFERENCE.lookaheadSamples,
+        this.nextSample + 2 * BLOCK_SAMPLES + WEAK_LOOKAHEAD_SAMPLES,
       ),
     );
     if (this.nextSample === carrierTracker.output.startFrame)
@@ -163,12 +151,11 @@ export class KeyDetector {
   /** Tries the probable states of a clear signal first, which is several times cheaper. */
   private computeBlockLikelihoods(): void {
     const { smoother } = this;
-    const noisePower = Math.max(this.levels.noisePower, this.minNoisePower);
-    const observations = this.createObservations(noisePower);
+    const observations = this.createObservations();
     const probabilities = smoother.getStateProbabilities();
     const evaluateStates = (stateIndices: number[]) =>
       smoother
-        .prepareBlock(stateIndices, noisePower)
+        .prepareBlock(stateIndices)
         .map((likelihoods, offset) =>
           computeLikelihoods(observations[offset], likelihoods),
         );
@@ -192,22 +179,18 @@ export class KeyDetector {
     );
   }
 
-  private createObservations(noisePower: number): Observation[] {
+  private createObservations(): Observation[] {
     const { nextSample: startSample, levels } = this;
+    const noisePower = Math.max(levels.noisePower, this.minNoisePower);
     const blockNoisePower = Math.max(
       noisePower,
       levels.localNoisePower / LOCAL_NOISE_MARGIN,
     );
     const maxPower = MAX_NORMALIZED_POWER * noisePower;
-    const localPhases = this.localReference.estimateBlock(
-      startSample,
-      noisePower,
+    const phasesByReference = this.phaseReferences.map((reference) =>
+      reference.estimateBlock(startSample, noisePower),
     );
-    const coherentPhases = this.coherentReference.estimateBlock(
-      startSample,
-      noisePower,
-    );
-    return coherentPhases.map((coherentPhase, offset) => {
+    return phasesByReference[0].map((_, offset) => {
       const power = Math.min(
         this.input.power[(startSample + offset) & HISTORY_MASK],
         maxPower,
@@ -221,8 +204,7 @@ export class KeyDetector {
         precedingPower: precedingPower / noisePower,
         steadyPower: levels.steadyPower / noisePower,
         nearbyPeakPower: levels.localPeakPower / noisePower,
-        coherentPhase,
-        localPhase: localPhases[offset],
+        phases: phasesByReference.map((phases) => phases[offset]),
       };
     });
   }

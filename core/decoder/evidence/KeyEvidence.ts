@@ -9,15 +9,13 @@ export interface SampleEvidence {
   fall: number;
   /** Probability that no station is sending, given that the key was up. */
   silence: number;
-  /** Expected power of the mark, given that it ends in this sample. */
-  markPower: number;
 }
 
 /**
  * `rise` and `fall` of a station when the audio says nothing: random keying
- * with an edge every 17 samples. The search substitutes Morse timing for it.
+ * with an edge every 14 samples. The search substitutes Morse timing for it.
  */
-export const EDGE_PRIOR = 0.06;
+export const EDGE_PRIOR = 0.07;
 
 /** A time at which the key may have moved. */
 export interface KeyEdge {
@@ -29,8 +27,6 @@ export interface KeyEdge {
   weight: number;
   /** Expected number of key-down frames before the edge, under random keying. */
   downFrameCount: number;
-  /** Of the mark that a falling edge ends. */
-  markPower: number;
 }
 
 /** One step of the search's input: an interval without an edge, then a possible edge. */

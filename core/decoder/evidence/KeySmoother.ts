@@ -36,8 +36,6 @@ interface Column extends SampleLikelihoods {
   readonly cells: readonly Cell[];
   first: Cell | null;
   laterSilence: number;
-  /** The unit of the states' powers. */
-  noisePower: number;
 }
 
 function createColumn(stateWeights: readonly StateWeights[]): Column {
@@ -53,13 +51,7 @@ function createColumn(stateWeights: readonly StateWeights[]): Column {
     stepProbability: NaN,
     next: null,
   }));
-  return {
-    cells,
-    first: null,
-    silence: NaN,
-    laterSilence: NaN,
-    noisePower: NaN,
-  };
+  return { cells, first: null, silence: NaN, laterSilence: NaN };
 }
 
 function linkCells(column: Column, stateIndices: readonly number[]): void {
@@ -117,15 +109,9 @@ export class KeySmoother {
    * Returns the newer block for the caller to fill. States other than
    * `stateIndices`, which ascend, are impossible in it.
    */
-  prepareBlock(
-    stateIndices: readonly number[],
-    noisePower = 1,
-  ): readonly SampleLikelihoods[] {
+  prepareBlock(stateIndices: readonly number[]): readonly SampleLikelihoods[] {
     const block = this.columns.slice(BLOCK_SAMPLES);
-    block.forEach((column) => {
-      linkCells(column, stateIndices);
-      column.noisePower = noisePower;
-    });
+    block.forEach((column) => linkCells(column, stateIndices));
     this.stateIndices = stateIndices;
     return block;
   }
@@ -161,8 +147,7 @@ export class KeySmoother {
     let staysUpTotal = silence;
     let risesTotal = 0;
     let staysDownTotal = Number.MIN_VALUE;
-    let fallsTotal = Number.MIN_VALUE;
-    let amplitudeTotal = Number.MIN_VALUE;
+    let fallsTotal = 0;
     let upTotal = 0;
     let downTotal = 0;
     let upInflow = 0;
@@ -190,7 +175,6 @@ export class KeySmoother {
       staysUpTotal += staysUp * laterUp;
       if (cell.state.mode === RINGING_NOISE_MODE) silence += staysUp * laterUp;
       fallsTotal += falls * laterUp;
-      amplitudeTotal += falls * laterUp * cell.state.amplitude;
       staysDownTotal += staysDown * laterDown;
       risesTotal += rises * laterDown;
     }
@@ -200,7 +184,6 @@ export class KeySmoother {
       rise: risesTotal / (risesTotal + staysUpTotal),
       fall: fallsTotal / (fallsTotal + staysDownTotal),
       silence: silence / (risesTotal + staysUpTotal),
-      markPower: column.noisePower * (amplitudeTotal / fallsTotal) ** 2,
     };
   }
 }

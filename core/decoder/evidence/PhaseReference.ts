@@ -4,7 +4,7 @@ import { evaluateScaledBesselI0 } from '@/core/dsp/bessel';
 import type { Baseband } from './Baseband';
 import { BLOCK_SAMPLES } from './KeyEvidence';
 
-export interface PhaseReferenceOptions {
+interface PhaseReferenceOptions {
   /** Weight of a sample relative to its neighbour nearer the centre. */
   decay: number;
   /** Samples after a block that are included, where they exist. */
@@ -14,6 +14,22 @@ export interface PhaseReferenceOptions {
   /** How far the phase can be trusted, however strong the signal. */
   maxConcentration: number;
 }
+
+const LOCAL_REFERENCE: PhaseReferenceOptions = {
+  decay: 0.6,
+  lookaheadSamples: 6,
+  concentrationGain: 0.6,
+  maxConcentration: 8,
+};
+const COHERENT_REFERENCE: PhaseReferenceOptions = {
+  decay: 0.964,
+  lookaheadSamples: 50,
+  concentrationGain: 1.5,
+  maxConcentration: 30,
+};
+export const PHASE_REFERENCES = [LOCAL_REFERENCE, COHERENT_REFERENCE];
+export const WITHIN_MARK = 0;
+export const ACROSS_MARKS = 1;
 
 /** What the other samples say about the carrier's phase in one sample. */
 export interface PhasePrior {

@@ -1,5 +1,7 @@
 import { convertDbToAmplitude } from '@/core/dsp/decibels';
 
+import { ACROSS_MARKS, WITHIN_MARK } from './PhaseReference';
+
 /** One way in which the path from the key to the decoder can behave. */
 interface ChannelMode {
   /** Key-down power over the noise in one sample, lowest and highest level. */
@@ -8,8 +10,8 @@ interface ChannelMode {
   stepDb: number;
   /** Probability per sample of moving one level up, and one down. */
   stepProbability: number;
-  /** Whether the carrier keeps its phase from mark to mark. */
-  isCoherent: boolean;
+  /** Index in PHASE_REFERENCES: for how long the carrier keeps its phase. */
+  coherence: number;
   /** Variance of a mark's amplitude beyond the noise, over its power. */
   ripple: number;
   /** Share of the preceding samples' power that comes back as echo. */
@@ -33,13 +35,13 @@ export interface ChannelState {
 /** Only flutter changes the level by more than 17 dB in a quarter of a second. */
 const MIN_PEAK_SHARE = 0.02;
 
-/** A stable path. For a weak signal, knowing the phase is worth 2 dB. */
+/** A weak signal on a stable path, where knowing the phase is worth 2 dB. */
 const STEADY_MODE: ChannelMode = {
   minSnrDb: -4,
-  maxSnrDb: 26,
+  maxSnrDb: 12,
   stepDb: 2,
   stepProbability: 0.005,
-  isCoherent: true,
+  coherence: ACROSS_MARKS,
   ripple: 0.005,
   echoRatio: 0,
   minPeakShare: MIN_PEAK_SHARE,
@@ -51,8 +53,8 @@ const INCOHERENT_MODE: ChannelMode = {
   minSnrDb: 4,
   maxSnrDb: 26.5,
   stepDb: 2.5,
-  stepProbability: 0.015,
-  isCoherent: false,
+  stepProbability: 0.02,
+  coherence: WITHIN_MARK,
   ripple: 0.01,
   echoRatio: 0,
   minPeakShare: MIN_PEAK_SHARE,
@@ -61,15 +63,15 @@ const INCOHERENT_MODE: ChannelMode = {
 
 /** Fades that can take the signal below the noise, where a mark leaves no trace. */
 const FADING_MODE: ChannelMode = {
-  minSnrDb: -7,
+  minSnrDb: -10,
   maxSnrDb: 26,
   stepDb: 3,
   stepProbability: 0.04,
-  isCoherent: true,
+  coherence: ACROSS_MARKS,
   ripple: 0.02,
   echoRatio: 0,
   minPeakShare: 0,
-  prior: 0.03,
+  prior: 0.04,
 };
 
 /** Fading so fast that the level changes within a mark. */
@@ -78,7 +80,7 @@ const FLUTTER_MODE: ChannelMode = {
   maxSnrDb: 25,
   stepDb: 4,
   stepProbability: 0.2,
-  isCoherent: false,
+  coherence: WITHIN_MARK,
   ripple: 0.06,
   echoRatio: 0,
   minPeakShare: 0,
@@ -91,7 +93,7 @@ const SCATTER_MODE: ChannelMode = {
   maxSnrDb: 18,
   stepDb: 4,
   stepProbability: 0.005,
-  isCoherent: false,
+  coherence: WITHIN_MARK,
   ripple: 1.5,
   echoRatio: 0,
   minPeakShare: 0,
@@ -104,7 +106,7 @@ const LIGHT_ECHO_MODE: ChannelMode = {
   maxSnrDb: 26.5,
   stepDb: 2.5,
   stepProbability: 0.005,
-  isCoherent: false,
+  coherence: WITHIN_MARK,
   ripple: 0.012,
   echoRatio: 0.03,
   minPeakShare: MIN_PEAK_SHARE,
@@ -117,7 +119,7 @@ const ECHO_MODE: ChannelMode = {
   maxSnrDb: 25,
   stepDb: 3,
   stepProbability: 0.003,
-  isCoherent: false,
+  coherence: WITHIN_MARK,
   ripple: 0.06,
   echoRatio: 0.2,
   minPeakShare: MIN_PEAK_SHARE,
@@ -126,11 +128,11 @@ const ECHO_MODE: ChannelMode = {
 
 /** No station: noise behind a narrow filter, which keeps its phase as a carrier does. */
 export const RINGING_NOISE_MODE: ChannelMode = {
-  minSnrDb: -4,
-  maxSnrDb: 16,
+  minSnrDb: -1,
+  maxSnrDb: 15,
   stepDb: 4,
   stepProbability: 0.02,
-  isCoherent: false,
+  coherence: WITHIN_MARK,
   ripple: 0,
   echoRatio: 0,
   minPeakShare: 0,

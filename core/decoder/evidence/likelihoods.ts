@@ -4,7 +4,7 @@ import { clamp } from '@/core/dsp/statistics';
 
 import { type ChannelState, RINGING_NOISE_MODE } from './channelStates';
 import { EDGE_PRIOR } from './KeyEvidence';
-import type { PhasePrior } from './PhaseReference';
+import { type PhasePrior, WITHIN_MARK } from './PhaseReference';
 
 /** One sample of baseband, with powers in units of the long-term noise power. */
 export interface Observation {
@@ -16,8 +16,8 @@ export interface Observation {
   steadyPower: number;
   /** Highest power within about 0.25 s, static aside. */
   nearbyPeakPower: number;
-  coherentPhase: PhasePrior;
-  localPhase: PhasePrior;
+  /** From each of PHASE_REFERENCES. */
+  phases: readonly PhasePrior[];
 }
 
 /** Likelihood of one sample in one channel state, for each position of the key. */
@@ -105,7 +105,8 @@ export function computeLikelihoods(
 
   const ringingPhaseDensity =
     evaluateDecay(
-      RINGING_CONCENTRATION * Math.abs(1 - observation.localPhase.alignment),
+      RINGING_CONCENTRATION *
+        Math.abs(1 - observation.phases[WITHIN_MARK].alignment),
     ) / RINGING_NORMALIZER;
   const minMarkPower = MIN_MARK_TO_STEADY * observation.steadyPower;
   let emptyGap = 0;
@@ -138,9 +139,7 @@ export function computeLikelihoods(
       cell.edge = 0;
       continue;
     }
-    const phase = mode.isCoherent
-      ? observation.coherentPhase
-      : observation.localPhase;
+    const phase = observation.phases[mode.coherence];
     const leak = evaluateNoiseDensity(
       power,
       noisePower + LEAK_POWER_RATIO * markPower,
@@ -161,7 +160,7 @@ export function computeLikelihoods(
 
 /** Density of a gap that holds noise and the echo of the preceding samples. */
 function evaluateEchoDensity(
-  { power, noisePower, precedingPower, localPhase }: Observation,
+  { power, noisePower, precedingPower, phases }: Observation,
   echoRatio: number,
 ): number {
   if (echoRatio === 0) return evaluateNoiseDensity(power, noisePower);
@@ -169,7 +168,7 @@ function evaluateEchoDensity(
   const variance = noisePower + ECHO_VARIANCE_RATIO * echoPower;
   return evaluateCarrierDensity(
     Math.sqrt(power),
-    localPhase,
+    phases[WITHIN_MARK],
     Math.sqrt(echoPower),
     variance,
   );

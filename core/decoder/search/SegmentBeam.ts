@@ -3,7 +3,6 @@ import type { LanguageState } from '@/core/decoder/language/LanguageState';
 import { clamp } from '@/core/dsp/statistics';
 
 import { evaluateDensity, evaluateSurvival } from './durations';
-import { weighLevelChange } from './weighLevelChange';
 import { createWordGapLabel, getSuccessors, type Label } from './labels';
 import {
   createHypothesis,
@@ -23,7 +22,6 @@ const MIN_WEIGHT_RATIO = 1e-6;
  * heard, a common word at a wrong speed can far outweigh a rare one.
  */
 const INITIAL_WEIGHT_RATIO = 1e-11;
-const INITIAL_BEAM_WIDTH = 150;
 const INITIAL_SEGMENT_COUNT = 30;
 /** However full the beam, hypotheses this near the best mark or the best gap are kept. */
 const MAX_WEIGHT_RATIO = 0.05;
@@ -79,7 +77,6 @@ export class SegmentBeam {
       variance: 0,
       weight: 1,
       downFrameCount: 0,
-      markPower: 0,
     };
     const segment: Segment = {
       kind: label.kind,
@@ -94,6 +91,12 @@ export class SegmentBeam {
     };
     this.best = createHypothesis(label, segment, 1);
     this.hypotheses = [this.best];
+  }
+
+  /** True during an operator's first segments. */
+  isTimingUnknown(): boolean {
+    const { segmentCount } = this.best.lastSegment.timing;
+    return segmentCount > 0 && segmentCount < INITIAL_SEGMENT_COUNT;
   }
 
   advance(evidence: KeyEvidence): void {
@@ -163,12 +166,7 @@ export class SegmentBeam {
       if (hypothesis.label.isMark === edge.isRise) continue;
       if (hypothesis.weight * edge.weight <= minWeight) continue;
       if (hypothesis.label.kind < WORD_GAP) {
-        endSegment(
-          hypothesis,
-          evaluateDensity(hypothesis, edge) *
-            weighLevelChange(hypothesis, edge),
-          null,
-        );
+        endSegment(hypothesis, evaluateDensity(hypothesis, edge), null);
         continue;
       }
       const minDensity = minWeight / (hypothesis.pathWeight * edge.weight);
@@ -294,14 +292,11 @@ export class SegmentBeam {
       }
     }
     hypotheses.length = keptCount;
-    const { segmentCount } = best.lastSegment.timing;
-    const isInitial = segmentCount > 0 && segmentCount < INITIAL_SEGMENT_COUNT;
-    const fill =
-      keptCount / Math.max(this.width, isInitial ? INITIAL_BEAM_WIDTH : 0);
+    const fill = keptCount / this.width;
     const step = clamp(fill * fill, MIN_THRESHOLD_STEP, MAX_THRESHOLD_STEP);
     this.minWeightRatio = clamp(
       this.minWeightRatio * step,
-      isInitial ? INITIAL_WEIGHT_RATIO : MIN_WEIGHT_RATIO,
+      this.isTimingUnknown() ? INITIAL_WEIGHT_RATIO : MIN_WEIGHT_RATIO,
       MAX_WEIGHT_RATIO,
     );
   }

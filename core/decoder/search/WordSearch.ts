@@ -1,8 +1,8 @@
 import { setMostRecent } from '@/core/collections/setMostRecent';
 import type { KeyEvidence } from '@/core/decoder/evidence/KeyEvidence';
 import { LanguageState } from '@/core/decoder/language/LanguageState';
-import type { WeightedWord } from '@/core/decoder/language/weightedWords';
 import { RECENT_WORD_COUNT } from '@/core/decoder/language/WordHistory';
+import { computeSum } from '@/core/dsp/statistics';
 
 import { getWordGapAfter, type WordNode } from './labels';
 import { readWord, type SearchWord, traceWords } from './readWords';
@@ -17,8 +17,13 @@ import { CHARACTER_GAP } from './segmentKinds';
 import { predictVariance } from './timing';
 import { estimateWpm } from './timingPriors';
 
+type Reading = [word: WordNode, weight: number];
+
 /** A word is committed as soon as its alternatives have at most this probability. */
 const MAX_ALTERNATIVE_SHARE = 0.002;
+/** With at most this, it is committed once the next word has begun. */
+const LIKELY_ALTERNATIVE_SHARE = 0.05;
+const LIKELY_CHARACTERS = 1;
 /** The best reading is committed regardless after this many later characters... */
 const DEADLINE_CHARACTERS = 8;
 /** ...or after a silence of this many frames, and of this many character gaps. */
@@ -51,6 +56,10 @@ export class WordSearch {
 
   setBeamWidth(width: number): void {
     this.beam.width = width;
+  }
+
+  isTimingUnknown(): boolean {
+    return this.beam.isTimingUnknown();
   }
 
   advance(steps: readonly KeyEvidence[]): void {
@@ -137,10 +146,8 @@ export class WordSearch {
     if (!findUncommittedWord(beam.best)) return null;
 
     const readings = listReadings(hypotheses);
-    const [candidate, weight] = readings[0];
-    const isAgreed =
-      weight > (1 - MAX_ALTERNATIVE_SHARE) * sumWeights(hypotheses);
-    if (!isAgreed && !isFinal && !this.isPastDeadline()) return null;
+    const [candidate] = readings[0];
+    if (!isFinal && !this.isDecided(readings)) return null;
 
     beam.hypotheses = hypotheses.filter(
       (hypothesis) => findUncommittedWord(hypothesis) === candidate,
@@ -179,8 +186,24 @@ export class WordSearch {
     );
   }
 
-  private isPastDeadline(): boolean {
-    const { best, frame } = this.beam;
+  private isDecided(readings: readonly Reading[]): boolean {
+    const totalWeight = sumWeights(this.beam.hypotheses);
+    const alternativeShare = 1 - readings[0][1] / totalWeight;
+    if (alternativeShare < MAX_ALTERNATIVE_SHARE) return true;
+    const characterCount = this.countLaterCharacters();
+    const unfinishedShare =
+      1 - computeSum(readings.map((reading) => reading[1])) / totalWeight;
+    const isLikely =
+      alternativeShare < LIKELY_ALTERNATIVE_SHARE &&
+      unfinishedShare < MAX_ALTERNATIVE_SHARE;
+    return (
+      characterCount >= (isLikely ? LIKELY_CHARACTERS : DEADLINE_CHARACTERS) ||
+      this.hasSendingStopped()
+    );
+  }
+
+  private countLaterCharacters(): number {
+    const { best } = this.beam;
     let laterCharacterCount = 0;
     for (
       let segment: Segment | null = best.lastSegment;
@@ -189,8 +212,11 @@ export class WordSearch {
     ) {
       if (segment.kind >= CHARACTER_GAP) laterCharacterCount++;
     }
-    if (laterCharacterCount >= DEADLINE_CHARACTERS) return true;
+    return laterCharacterCount;
+  }
 
+  private hasSendingStopped(): boolean {
+    const { best, frame } = this.beam;
     // Widely spaced characters read as one-letter words until a word gap is heard.
     const silentFrames = frame - best.startFrame;
     return (
@@ -218,9 +244,7 @@ function findUncommittedWord({ label }: SegmentHypothesis): WordNode | null {
 }
 
 /** Returns the readings of the first uncommitted word, by falling total weight. */
-function listReadings(
-  hypotheses: readonly SegmentHypothesis[],
-): [word: WordNode, weight: number][] {
+function listReadings(hypotheses: readonly SegmentHypothesis[]): Reading[] {
   const weights = new Map<WordNode, number>();
   hypotheses.forEach((hypothesis) => {
     const word = findUncommittedWord(hypothesis);

@@ -65,7 +65,7 @@ const FAST_STYLE: SendingStyle = {
 /** A contest logger or memory keyer, with its own lengths of the spaces. */
 const MEMORY_KEYER_STYLE: SendingStyle = {
   ...EXACT_STYLE,
-  probability: 0.22,
+  probability: 0.19,
   wpm: 27,
   speedDeviation: 0.4,
   weightDeviation: 0.18,
@@ -125,8 +125,8 @@ const IRREGULAR_STYLE: SendingStyle = {
 const FARNSWORTH_STYLE: SendingStyle = {
   ...EXACT_STYLE,
   probability: 0.05,
-  wpm: 20,
-  speedDeviation: 0.3,
+  wpm: 21,
+  speedDeviation: 0.27,
   characterGapUnits: 7.5,
   spacingDeviation: 0.5,
   scalesSpaces: [false, false],
@@ -144,6 +144,13 @@ const DRILL_STYLE: SendingStyle = {
   wordGapDeviation: 0.6,
 };
 
+/** The same at a pace that varies. */
+const UNEVEN_DRILL_STYLE: SendingStyle = {
+  ...DRILL_STYLE,
+  probability: 0.03,
+  wordGapJitter: 0.3,
+};
+
 export const SENDING_STYLES = [
   EXACT_STYLE,
   FAST_STYLE,
@@ -153,4 +160,5 @@ export const SENDING_STYLES = [
   IRREGULAR_STYLE,
   FARNSWORTH_STYLE,
   DRILL_STYLE,
+  UNEVEN_DRILL_STYLE,
 ];

@@ -23,6 +23,9 @@ const PRIOR_COUNT = 1.5;
 /** More regular durations are the other models' to explain. */
 const MIN_LOG_VARIANCE = 0.1;
 
+/** Gaps this long separate bursts, and have a distribution of their own. */
+const MIN_PAUSE_UNITS = 7;
+
 /** Symbol lengths that are tried, in Morse units. */
 const MIN_CLOCK_UNITS = 0.35;
 const MAX_CLOCK_UNITS = 1.3;
@@ -67,14 +70,17 @@ function evaluateNormalDensity(error: number, variance: number): number {
 export function scoreIrregularKeying(
   history: readonly KeyedInterval[],
   word: readonly KeyedInterval[],
+  unitFrames: number,
 ): number {
-  const [marks, gaps] = [true, false].map(() => ({
+  const [marks, gaps, pauses] = Array.from({ length: 3 }, () => ({
     count: PRIOR_COUNT,
     mean: PRIOR_LOG_FRAMES,
     variance: PRIOR_LOG_VARIANCE,
   }));
   const observeInterval = (interval: KeyedInterval) => {
-    const moments = isMark(interval) ? marks : gaps;
+    const isPause =
+      !isMark(interval) && interval.frameCount > MIN_PAUSE_UNITS * unitFrames;
+    const moments = isPause ? pauses : isMark(interval) ? marks : gaps;
     const logFrames = Math.log(interval.frameCount);
     const error = logFrames - moments.mean;
     const variance = Math.max(moments.variance, MIN_LOG_VARIANCE);
@@ -82,7 +88,11 @@ export function scoreIrregularKeying(
     moments.mean += error / (moments.count - 1);
     moments.variance +=
       (error * (logFrames - moments.mean) - moments.variance) / moments.count;
-    return Math.log(evaluateNormalDensity(error, variance)) - logFrames;
+    return (
+      Math.log(evaluateNormalDensity(error, variance)) -
+      logFrames -
+      (isPause ? Math.LN2 : 0)
+    );
   };
   history.filter(isInsideWord).forEach(observeInterval);
   return computeSum(word.filter(isInsideWord).map(observeInterval));

@@ -18,6 +18,13 @@ export interface ToneMeasures {
   spectrumScore: number;
 }
 
+interface ToneContext {
+  /** The envelope is taken from this one, if it is in use. */
+  wideBaseband?: Baseband | null;
+  /** Whether the last seconds have a spectral line. */
+  hasCarrier?: boolean;
+}
+
 /** Older marks may have left the history. */
 const MAX_MARK_AGE_SAMPLES = 800;
 /** Frames after the last mark that count as its gap. */
@@ -26,22 +33,23 @@ const TRAILING_GAP_FRAMES = 7;
 const NEUTRAL_ENVELOPE_ERROR = 0.1;
 const ENVELOPE_SCORE_PER_NAT = 2;
 const MAX_ENVELOPE_SCORE = 7;
+/** Marks too weak to have a shape still add up to a spectral line. */
+const CARRIER_SCORE = 2.5;
 /** Variance of the magnitude of noise, over its power. */
 const NOISE_RIPPLE = 0.21;
 /** Marks of noise are mostly data or static. Auroral Morse passes on its timing. */
 const NOISE_PENALTY_PER_MARK = 2;
 const MAX_CHANCE_NOISE_SHARE = 0.25;
-/** Noise is uncorrelated at this lag, even behind a 50 Hz filter. */
-const CARRIER_LAG_FRAMES = 2;
+/** Fast data is uncorrelated at one of these lags, and so is noise behind a 50 Hz filter. */
+const CARRIER_LAGS = [1, 2];
 
 /**
- * Returns null if all `marks` are too old to measure. The envelope is taken from
- * `wideBaseband`, if there is one.
+ * Returns null if all `marks` are too old to measure.
  */
 export function measureTone(
   marks: readonly FrameRange[],
   source: Pick<BasebandSource, 'baseband' | 'scoreSpectrum'>,
-  wideBaseband: Baseband | null = null,
+  { wideBaseband = null, hasCarrier = false }: ToneContext = {},
 ): ToneMeasures | null {
   const baseband = wideBaseband ?? source.baseband;
   const samplesPerFrame = wideBaseband ? WIDE_SAMPLES_PER_FRAME : 1;
@@ -70,7 +78,7 @@ export function measureTone(
   const shapeScore = clamp(
     ENVELOPE_SCORE_PER_NAT *
       Math.log(NEUTRAL_ENVELOPE_ERROR / Math.abs(envelopeError)),
-    0,
+    hasCarrier && spectrumScore >= 0 ? CARRIER_SCORE : 0,
     // FSK and harmonics have rectangular envelopes too.
     spectrumScore < 0 ? 0 : MAX_ENVELOPE_SCORE,
   );
@@ -100,7 +108,12 @@ function measureEnvelope(
   );
   const ripple = 1 - markMagnitude ** 2 / markPower;
   const keyedPower = Math.max(markPower - gapPower, MIN_POWER);
-  const incoherence = 1 - measureCarrierPower(marks, baseband) / keyedPower;
+  const incoherence =
+    1 -
+    Math.min(
+      ...CARRIER_LAGS.map((lag) => measureCarrierPower(marks, baseband, lag)),
+    ) /
+      keyedPower;
   return {
     markPower,
     gapPower,
@@ -113,18 +126,15 @@ function measureEnvelope(
 function measureCarrierPower(
   marks: readonly FrameRange[],
   { real, imaginary }: Baseband,
+  lag: number,
 ): number {
   let sumReal = 0;
   let sumImaginary = 0;
   let pairCount = 0;
   for (const [startFrame, endFrame] of marks) {
-    for (
-      let frame = startFrame + CARRIER_LAG_FRAMES;
-      frame < endFrame;
-      frame++
-    ) {
+    for (let frame = startFrame + lag; frame < endFrame; frame++) {
       const now = frame & HISTORY_MASK;
-      const then = (frame - CARRIER_LAG_FRAMES) & HISTORY_MASK;
+      const then = (frame - lag) & HISTORY_MASK;
       sumReal += real[now] * real[then] + imaginary[now] * imaginary[then];
       sumImaginary += imaginary[now] * real[then] - real[now] * imaginary[then];
       pairCount++;

@@ -29,10 +29,11 @@ const MIN_INTERVAL_FRAMES = 0.3;
  * language model learns to expect a beacon's repeats.
  */
 const NATS_PER_CHARACTER = 2;
+const NATS_PER_MARK = 0.7;
 
 /** Compares the probability of a word's keying as Morse with that under other models. */
 export function scoreKeying(
-  { segments, lastMark, characters }: SearchWord,
+  { segments, lastMark, characters, marks }: SearchWord,
   history: readonly KeyedInterval[],
 ): { scores: KeyingScores; history: KeyedInterval[] } {
   const intervals: KeyedInterval[] = [];
@@ -59,11 +60,14 @@ export function scoreKeying(
   return {
     scores: {
       random: lastMark.logEvidence - segments[0].logEvidence,
-      irregular: logMorse - scoreIrregularKeying(history, intervals),
+      irregular:
+        logMorse - scoreIrregularKeying(history, intervals, unitFrames),
       clocked: logMorse - scoreClockedKeying(history, intervals, unitFrames),
       regular:
-        -NATS_PER_CHARACTER * characters.length -
-        scoreRegularPattern(history, intervals),
+        -Math.max(
+          NATS_PER_CHARACTER * characters.length,
+          NATS_PER_MARK * marks.length,
+        ) - scoreRegularPattern(history, intervals),
     },
     history: [...history, ...intervals].slice(-HISTORY_INTERVAL_COUNT),
   };
