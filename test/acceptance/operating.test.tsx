@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { createSilence } from '@/simulation/createSilence';
 import { simulateSignal } from '@/simulation/simulateSignal';
 import {
-  finishBackgroundTask,
   finishTransitions,
   launchWithSettings,
   openTab,
@@ -33,7 +32,7 @@ function receiveText(services, text, toneHz = 700) {
       wpm: 28,
       snrDb: 15,
       leadMs: 1000,
-      tailMs: 2000,
+      tailMs: 3000,
     }),
   );
 }
@@ -106,7 +105,6 @@ test('ten callers take 22 taps and are exported with what they sent', async () =
   }
   await pressButton(/^Activation: 10 of 10/);
   await pressButton('Export US-1234');
-  await finishBackgroundTask(services);
 
   expect(tapCount).toBeLessThanOrEqual(22);
   expect(readRecords(services.sharing.sharedFiles[0].bytes)).toMatchObject(
