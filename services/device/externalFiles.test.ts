@@ -144,5 +144,11 @@ describe('incomingFiles', () => {
         ]);
       },
     );
+
+    test('opens a Share that arrived before JavaScript ran', async () => {
+      receiveShare(contentProvider.addFile('content://media/video/17', BYTES));
+
+      expect(await receiveFiles({})).toHaveLength(1);
+    });
   }
 });

@@ -10,15 +10,13 @@ import {
   openTemporaryCopy,
 } from './externalFiles';
 
-/** expo-sharing reports a Share as a link to this host. */
-const SHARE_URL_PATTERN = /^[^:]+:\/\/expo-sharing$/;
 /** Where iOS copies the file of an app that does not open files in place. */
 const INBOX_URL_PATTERN = /^file:.*\/Documents\/Inbox\/[^/]+$/;
 
 export const incomingFiles: IncomingFiles = {
   addListener(listener) {
     function handleUrl(url: string | null): void {
-      const pendingFile = url === null ? null : openUrl(url);
+      const pendingFile = openUrl(url ?? '');
       if (pendingFile) {
         listener(pendingFile);
       }
@@ -38,8 +36,9 @@ function openUrl(url: string): Promise<ExternalFile> | null {
   if (Platform.OS === 'ios') {
     return INBOX_URL_PATTERN.test(url) ? openInboxFile(url) : null;
   }
-  const uri = SHARE_URL_PATTERN.test(url) ? takeSharedUri() : url;
-  return uri?.startsWith('content://') ? openProvidedFile(uri) : null;
+  // expo-sharing holds the file of a Share, and `url` at most announces it.
+  const uri = takeSharedUri() ?? url;
+  return uri.startsWith('content://') ? openProvidedFile(uri) : null;
 }
 
 function takeSharedUri(): string | undefined {
