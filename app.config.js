@@ -117,6 +117,7 @@ module.exports = {
       'expo-sharing',
       { android: { enabled: true, singleShareMimeTypes: OPENED_MIME_TYPES } },
     ],
+    './plugins/withAndroidIncomingIntents',
     './plugins/withAndroidReleasePermissions',
     './plugins/withAndroidTransferExclusion',
     './plugins/withIosBackupExclusion',
