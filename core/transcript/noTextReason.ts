@@ -39,7 +39,7 @@ export const NO_TEXT_EXPLANATIONS: Record<
       'There is a signal, but it lacks Morse timing. It may be speech, music or a data mode.',
   },
   noise: {
-    title: 'Only noise',
+    title: 'No Morse found',
     message:
       'No tone stands out. Tune to a signal, or move closer to the speaker.',
   },

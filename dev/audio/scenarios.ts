@@ -6,12 +6,16 @@ import { simulateSignal } from '@/simulation/simulateSignal';
 import { generateContact } from '@/simulation/text/generateContact';
 import type { SimulatedSignal, Transmission } from '@/simulation/types';
 
+import { simulateCaller } from './simulateCaller';
+
 export type InputSignal = Pick<SimulatedSignal, 'samples' | 'sampleRateHz'>;
 
 /** What the simulated microphone hears, in a loop. */
 export interface Scenario {
   label: string;
   createSignal(): InputSignal;
+  /** Returns what replaces the signal when the app has ended a transmission. */
+  createAnswer?(transmissionIndex: number): InputSignal;
 }
 
 type Station = Omit<Transmission, 'text'>;
@@ -61,6 +65,11 @@ export const SCENARIOS: Scenario[] = [
         snrDb: 12,
         tailMs: 10_000,
       }),
+  },
+  {
+    label: 'Callers who answer your CQ',
+    createSignal: () => simulateNoise({ durationMs: 60_000 }),
+    createAnswer: simulateCaller,
   },
   {
     label: 'Weak and hand-sent',
