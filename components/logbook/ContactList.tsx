@@ -6,6 +6,7 @@ import {
   useContactPages,
   type ContactPages,
 } from '@/hooks/logbook/useContactPages';
+import { useScrollRestoration } from '@/hooks/logbook/useScrollRestoration';
 import type {
   ContactFilter,
   ListedContact,
@@ -50,6 +51,7 @@ function LoadedList({
   emptyState,
 }: LoadedListProps) {
   const listRef = useRef<FlashListRef<ListedContact>>(null);
+  const savePosition = useScrollRestoration(listRef);
   const Row = filter.callsign === undefined ? LogbookRow : HistoryRow;
 
   useEffect(() => {
@@ -80,6 +82,7 @@ function LoadedList({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
+      onScroll={savePosition}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       keyboardDismissMode="on-drag"

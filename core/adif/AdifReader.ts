@@ -26,7 +26,6 @@ const MAX_LENGTH_ERROR = 256;
 /** Reads ADIF (.adi) text in chunks of any size, in memory that does not grow. */
 export class AdifReader {
   header: AdifFields = {};
-  private readonly scanner = new TagScanner();
   private unreadText = '';
   private record = createEmptyRecord();
   private finishedRecords: ParsedRecord[] = [];
@@ -47,12 +46,8 @@ export class AdifReader {
   /** Returns the index from which `text` must be read again with the next chunk. */
   private readTags(text: string, isLastChunk: boolean): number {
     let index = 0;
-    const { scanner } = this;
-    for (
-      let tag = scanner.findTag(text, 0);
-      tag;
-      tag = scanner.findTag(text, index)
-    ) {
+    const scanner = new TagScanner(text);
+    for (let tag = scanner.findTag(0); tag; tag = scanner.findTag(index)) {
       index = scanner.endIndex;
       const length = tag.valueLength;
       if (length === null) {

@@ -12,17 +12,17 @@ export interface Tag {
 const TAG_PATTERN =
   /^([^<:]{1,80})(?:: ?(\d{1,6}) ?(?::(?:([A-Za-z])|[^<]{0,20}))?)?$/;
 
-/** A real log has a few hundred distinct tags. */
-const MAX_CACHED_TAGS = 4096;
-
-/** Finds tags in text. A file repeats its tags, so each is parsed only once. */
+/** Finds the tags of a text. Records repeat their tags, so each is parsed once. */
 export class TagScanner {
   /** The indices of the last tag found: of its `<`, and after its `>`. */
   startIndex = 0;
   endIndex = 0;
   private readonly tagsByText = new Map<string, Tag>();
 
-  findTag(text: string, fromIndex: number): Tag | null {
+  constructor(private readonly text: string) {}
+
+  findTag(fromIndex: number): Tag | null {
+    const { text } = this;
     let openIndex = text.indexOf('<', fromIndex);
     let closeIndex = -1;
     for (; openIndex >= 0; openIndex = text.indexOf('<', openIndex + 1)) {
@@ -49,20 +49,17 @@ export class TagScanner {
     if (cachedTag) {
       return cachedTag;
     }
-    // A copy, since a slice would keep its whole chunk of the file in memory.
-    const match = TAG_PATTERN.exec([...tagText].join(''));
+    const match = TAG_PATTERN.exec(tagText);
     if (match === null) {
       return null;
     }
-    const [text, name, length, dataType] = match;
+    const [, name, length, dataType] = match;
     const tag = {
       name: name.trim().toUpperCase(),
       valueLength: length === undefined ? null : Number(length),
       dataType,
     };
-    if (this.tagsByText.size < MAX_CACHED_TAGS) {
-      this.tagsByText.set(text, tag);
-    }
+    this.tagsByText.set(tagText, tag);
     return tag;
   }
 }

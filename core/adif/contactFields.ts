@@ -122,7 +122,7 @@ function writeDetail<Name extends DetailName>(
   }
 }
 
-export function omitEmptyFields(fields: AdifFields): AdifFields {
+function omitEmptyFields(fields: AdifFields): AdifFields {
   const filledFields: AdifFields = {};
   for (const name in fields) {
     if (fields[name]) {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -24,6 +25,7 @@ export interface ContactPages {
 /** Loads the contacts of `filter` a page at a time, and keeps them current. */
 export function useContactPages(filter: ContactFilter) {
   const { database } = useStores();
+  const isFocused = useIsFocused();
   const query = useInfiniteQuery({
     queryKey: [LOGBOOK_QUERY_KEY, 'contacts', filter],
     queryFn: async ({ pageParam: offset }): Promise<ContactPages> => ({
@@ -34,13 +36,15 @@ export function useContactPages(filter: ContactFilter) {
     getNextPageParam: (lastPage, pages) =>
       lastPage.items.length === PAGE_SIZE ? pages.length * PAGE_SIZE : null,
     select: joinPages,
+    // A hidden list must not reload its pages for each contact logged on Decode.
+    enabled: isFocused,
     placeholderData: keepPreviousData,
     // A list that is shown again starts at its top, and needs only one page.
     gcTime: 0,
   });
 
   function loadNextPage(): void {
-    if (query.hasNextPage) {
+    if (isFocused && query.hasNextPage) {
       query.fetchNextPage({ cancelRefetch: false });
     }
   }

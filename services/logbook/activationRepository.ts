@@ -29,6 +29,8 @@ type WithReferenceList<Value> = Omit<Value, 'references'> & {
   referenceList: string;
 };
 
+const MAX_DATE_UTC = '99991231';
+
 export async function getRunningActivation(
   executor: SqlExecutor,
 ): Promise<RunningActivation | null> {
@@ -91,14 +93,14 @@ export async function getActivation(
 ): Promise<Activation | null> {
   const running = await getRunningActivation(executor);
   const isRunning = running?.id === activationId;
-  const ended = await describeByContacts(executor, activationId);
-  const stored = isRunning ? running : ended;
+  const logged = await describeByContacts(executor, activationId);
+  const stored = isRunning ? running : logged;
   if (stored === null) {
     return null;
   }
   const { startTimeMs, ...details } = stored;
   const firstDateUtc = getUtcDateTime(
-    ended?.startTimeMs ?? startTimeMs,
+    logged?.startTimeMs ?? startTimeMs,
   ).qsoDateUtc;
   const activation = { ...details, isRunning, firstDateUtc };
   return {
@@ -123,22 +125,22 @@ async function describeByContacts(
 
 async function listCountedContacts(
   executor: SqlExecutor,
-  { id, references, firstDateUtc }: Omit<Activation, 'contacts'>,
+  { id, isRunning, references, firstDateUtc }: Omit<Activation, 'contacts'>,
 ): Promise<CountedContact[]> {
-  const firstDates = references.map((reference) => [
-    reference,
+  const conditions = references.map((reference) =>
     COUNTING_RULES[getProgramme(reference)].period === 'allVisits'
-      ? ''
-      : firstDateUtc,
-  ]);
-  const conditions = firstDates.map(
-    () => ' OR (instr(ownReferenceList, ?) AND qsoDateUtc >= ?)',
+      ? 'instr(ownReferenceList, ?)'
+      : '(instr(ownReferenceList, ?) AND qsoDateUtc BETWEEN firstDate AND lastDate)',
   );
   const rows = await executor.getRows<ContactRow>(
-    `SELECT activationId, callsign, band, qsoDateUtc, ownReferenceList
-     FROM Contact
-     WHERE activationId IS NOT NULL AND (activationId = ?${conditions.join('')})`,
-    [id, ...firstDates.flat()],
+    `WITH Period (firstDate, lastDate) AS (
+       SELECT ?, COALESCE(?, MAX(qsoDateUtc)) FROM Contact WHERE activationId = ?
+     )
+     SELECT activationId, callsign, band, qsoDateUtc, ownReferenceList
+     FROM Period CROSS JOIN Contact
+     WHERE activationId IS NOT NULL
+       AND (activationId = ? OR ${conditions.join(' OR ')})`,
+    [firstDateUtc, isRunning ? MAX_DATE_UTC : null, id, id, ...references],
   );
   return rows.map(({ ownReferenceList, ...row }) => ({
     ...row,

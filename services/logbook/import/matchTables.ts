@@ -2,7 +2,7 @@ import { MS_PER_MINUTE } from '@/constants/limits';
 import type { MatchRank } from '@/core/adif/rankMatch';
 import type { Contact } from '@/core/logbook/Contact';
 import { convertToTimeMs } from '@/core/logbook/utcDateTime';
-import type { SqlExecutor, SqlValue } from '@/services/database/SqlConnection';
+import type { SqlExecutor } from '@/services/database/SqlConnection';
 import {
   CONTACT_BATCH_SIZE,
   convertToContact,
@@ -28,22 +28,46 @@ const IS_CANDIDATE = `callsign = value1 AND startTimeMs >= value2
   AND startTimeMs < value3 AND versionId NOT IN MatchedVersion`;
 const RANK_ORDER = 'distanceMs, differenceCount, recordNumber, versionId';
 
-export function pairById(
+export async function pairById(
   transaction: SqlExecutor,
   records: IncomingContact[],
 ): Promise<Pairing[]> {
-  const probes = records.map(({ contact }, index) => [index, contact.id]);
-  return pairRecords(transaction, records, 'id = value1', probes);
+  if (records.length === 0) {
+    return [];
+  }
+  const ids = records.map((record) => record.contact.id);
+  const rows = await transaction.getRows<ContactRow>(
+    `SELECT * FROM Contact WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(ids)],
+  );
+  return rows.map((row) => createPairing(records[ids.indexOf(row.id)], row));
 }
 
 /** Pairs each record with every unmatched contact of its call within `windowMs`. */
-export function pairByTime(
+export async function pairByTime(
   transaction: SqlExecutor,
   records: IncomingContact[],
   windowMs: number,
 ): Promise<Pairing[]> {
-  const probes = createTimeProbes(records, windowMs);
-  return pairRecords(transaction, records, IS_CANDIDATE, probes);
+  if (records.length === 0) {
+    return [];
+  }
+  const probes = createRowSource(createTimeProbes(records, windowMs));
+  // Reads a contact once, however many records it is a candidate for.
+  const rows = await transaction.getRows<ContactRow & { indexList: string }>(
+    `SELECT * FROM (
+       SELECT versionId, GROUP_CONCAT(value0) AS indexList
+       FROM ${probes.sql} CROSS JOIN Contact ON ${IS_CANDIDATE}
+       GROUP BY versionId
+     ) CROSS JOIN ContactVersion USING (versionId)`,
+    probes.parameters,
+  );
+  return rows.flatMap((row) => {
+    const existing = convertToContact(row);
+    return row.indexList
+      .split(',')
+      .map((index) => createPairing(records[Number(index)], row, existing));
+  });
 }
 
 /** Returns the records for which pairByTime would find a contact. */
@@ -64,7 +88,7 @@ export async function filterPairable(
   return rows.map((row) => records[row.value0]);
 }
 
-/** A window includes all of its last minute. */
+/** Returns each record's index, call and window, which includes its last minute. */
 function createTimeProbes(records: IncomingContact[], windowMs: number) {
   return records.map(({ contact }, index) => {
     const minuteMs = convertToTimeMs(contact);
@@ -73,29 +97,11 @@ function createTimeProbes(records: IncomingContact[], windowMs: number) {
   });
 }
 
-/** Each of `probes` is the index of a record, then the values for `condition`. */
-async function pairRecords(
-  transaction: SqlExecutor,
-  records: IncomingContact[],
-  condition: string,
-  probes: SqlValue[][],
-): Promise<Pairing[]> {
-  if (records.length === 0) {
-    return [];
-  }
-  const { sql, parameters } = createRowSource(probes);
-  const rows = await transaction.getRows<ContactRow & { value0: number }>(
-    `SELECT value0, Contact.* FROM ${sql} CROSS JOIN Contact ON ${condition}`,
-    parameters,
-  );
-  return rows.map((row) => createPairing(records[row.value0], row));
-}
-
 function createPairing(
   { recordNumber, contact }: IncomingContact,
   row: ContactRow,
+  existing = convertToContact(row),
 ): Pairing {
-  const existing = convertToContact(row);
   return { recordNumber, contact, existing, versionId: row.versionId };
 }
 
