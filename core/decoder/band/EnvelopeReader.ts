@@ -70,7 +70,7 @@ function dilatePowers(powers: Float64Array): Float64Array {
 /** Reads envelopes from `startIndex` to the latest spectrum of a band. */
 export class EnvelopeReader {
   readonly length: number;
-  private readonly envelopes = new Map<TrackedTone, Envelope>();
+  private readonly envelopes = new Map<Float32Array | number, Envelope>();
 
   constructor(
     private readonly band: BandHistory,
@@ -81,10 +81,11 @@ export class EnvelopeReader {
   }
 
   readEnvelope(tone: TrackedTone): Envelope {
-    let envelope = this.envelopes.get(tone);
+    const key = tone.track ?? findNearestBin(tone.toneHz);
+    let envelope = this.envelopes.get(key);
     if (!envelope) {
       envelope = this.measureEnvelope(tone);
-      this.envelopes.set(tone, envelope);
+      this.envelopes.set(key, envelope);
     }
     return envelope;
   }

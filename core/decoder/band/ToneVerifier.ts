@@ -8,12 +8,12 @@ import {
 import type { BandSurvey } from './BandSurvey';
 import { EnvelopeReader, type TrackedTone } from './EnvelopeReader';
 import { isFskPair } from './isFskPair';
-import { isSteadyTone } from './isSteadyTone';
 import {
   findMarkOffsets,
   MAX_MARK_SCORE,
   measureKeying,
 } from './measureKeying';
+import { measureSteadyFraction } from './measureSteadyFraction';
 import { scoreSpectrum } from './scoreSpectrum';
 
 export interface KeyedTone {
@@ -22,6 +22,13 @@ export interface KeyedTone {
   /** The first and the last frame with a mark. */
   firstFrame: number;
   lastFrame: number;
+}
+
+/** A tone that has a channel. */
+export interface KnownTone extends TrackedTone {
+  /** Key-down power. */
+  power: number;
+  mayBeMorse: boolean;
 }
 
 /** Peaks that are closer than this share a main lobe, so they are one tone. */
@@ -36,9 +43,13 @@ const IN_STEP_MARGIN = 3;
 const MIN_SOURCE_POWER_RATIO = 0.1;
 /** A chirping transmitter starts each mark up to this far from its tone. */
 const MAX_CHIRP_HZ = 200;
-/** A tone with few marks is refused if its last two seconds score below this. */
+/** A chirp stays below this, and a weak station among neighbours above it. */
+const MIN_STEADY_FRACTION = 0.15;
+/** A voice stays below this. */
+const OSCILLATOR_STEADY_FRACTION = 0.5;
+/** A tone is refused if its last four seconds score below this. */
 const MIN_SPECTRUM_SCORE = -0.5;
-const SCORED_SPECTRA = 80;
+const SCORED_SPECTRA = 160;
 /** The two tones of an FSK signal are at most this far apart, in Hz and in power. */
 const MAX_FSK_SHIFT_HZ = 1100;
 const MAX_FSK_POWER_RATIO = 10;
@@ -66,7 +77,7 @@ export class ToneVerifier {
    */
   verifyTone(
     toneHz: number,
-    stations: readonly TrackedTone[],
+    stations: readonly KnownTone[],
     extraMarkCount: number,
   ): KeyedTone | null {
     const { reader } = this;
@@ -101,10 +112,23 @@ export class ToneVerifier {
     const mayBeChirp = sources.some(
       (source) => Math.abs(source.toneHz - toneHz) < MAX_CHIRP_HZ,
     );
-    if (mayBeChirp && !isSteadyTone(reader, toneHz, marks.offsets)) return null;
-    const hasFewMarks =
-      score < MIN_SCORE + MAX_EXTRA_MARK_COUNT * MAX_MARK_SCORE;
-    if (hasFewMarks && this.isSpeechOrMusic(toneHz, stations, marks.offsets))
+    if (
+      mayBeChirp &&
+      measureSteadyFraction(reader, toneHz, marks.offsets) < MIN_STEADY_FRACTION
+    )
+      return null;
+    const hasManyMarks =
+      score > MIN_SCORE + MAX_EXTRA_MARK_COUNT * MAX_MARK_SCORE;
+    if (
+      this.isSpeechOrMusic(
+        toneHz,
+        stations,
+        marks.offsets,
+        hasManyMarks &&
+          measureSteadyFraction(reader, toneHz, marks.offsets) >
+            OSCILLATOR_STEADY_FRACTION,
+      )
+    )
       return null;
     return {
       toneHz,
@@ -132,8 +156,9 @@ export class ToneVerifier {
 
   private isSpeechOrMusic(
     toneHz: number,
-    stations: readonly TrackedTone[],
+    stations: readonly KnownTone[],
     markOffsets: number[],
+    ignoresInStepTones: boolean,
   ): boolean {
     const { reader } = this;
     const endOffset = Math.min(
@@ -149,13 +174,15 @@ export class ToneVerifier {
       const isMark = offset === offsets[inMarks.length];
       (isMark ? inMarks : inGaps).push(reader.getSpectrum(offset));
     }
-    const neighbors = stations.map((station) => ({
-      toneHz: station.toneHz,
-      power: reader.readEnvelope(station).peakPower,
-    }));
+    const neighbors = stations.filter((station) => station.mayBeMorse);
     return (
       scoreSpectrum(
-        { toneHz, neighbors, meanPowers: this.survey.keyedPowers },
+        {
+          toneHz,
+          neighbors,
+          ignoresInStepTones,
+          meanPowers: this.survey.keyedPowers,
+        },
         inMarks,
         inGaps,
       ) < MIN_SPECTRUM_SCORE
@@ -164,7 +191,7 @@ export class ToneVerifier {
 
   private listStrongerPeaks(
     toneHz: number,
-    stations: readonly TrackedTone[],
+    stations: readonly KnownTone[],
   ): TrackedTone[] {
     const knownTones = [{ toneHz }, ...stations];
     const power = this.survey.keyedPowers[findNearestBin(toneHz)];

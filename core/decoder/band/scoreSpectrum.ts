@@ -12,6 +12,8 @@ interface SpectrumContext {
   /** Of each bin, over the last seconds. */
   meanPowers: Float64Array;
   toneHz: number;
+  /** Over many marks, whatever is keyed in step is part of the station. */
+  ignoresInStepTones?: boolean;
   /** The other stations, with their key-down power. */
   neighbors: readonly { toneHz: number; power: number }[];
 }
@@ -51,7 +53,7 @@ export function scoreSpectrum(
     const inGaps = averagePower(gapSpectra, bin);
     return Math.max(
       0,
-      inMarks - CHANCE_POWER_RATIO * inGaps,
+      context.ignoresInStepTones ? 0 : inMarks - CHANCE_POWER_RATIO * inGaps,
       inGaps - CHANCE_POWER_RATIO * inMarks,
     );
   });

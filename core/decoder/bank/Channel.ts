@@ -5,7 +5,7 @@ import {
 } from '@/core/decoder/band/BandHistory';
 import type { BandSurvey } from '@/core/decoder/band/BandSurvey';
 import { scoreSpectrum } from '@/core/decoder/band/scoreSpectrum';
-import type { KeyedTone } from '@/core/decoder/band/ToneVerifier';
+import type { KeyedTone, KnownTone } from '@/core/decoder/band/ToneVerifier';
 import {
   BasebandDecoder,
   type BasebandDecoderSettings,
@@ -37,6 +37,8 @@ const IDLE_FRAMES = 400;
 const PAUSE_FRAMES = 300;
 /** Most tones without text never return. One that does is read from where it stopped. */
 const TEXTLESS_IDLE_FRAMES = 100;
+/** Morse at an ordinary speed gives provisional text within this time. */
+const TRIAL_FRAMES = 300;
 /** A restart reads this much again, to learn the station's timing anew. */
 const RESTART_FRAMES = 400;
 
@@ -59,6 +61,7 @@ export class Channel {
   private clearance = FULL_CLEARANCE;
   private neighbors: readonly Channel[] = [];
   private readonly carrierFinder: CarrierFinder;
+  private readonly firstMarkFrame: number;
   private verifiedFrame: number;
   /** A neighbour may have extended the baseband further. */
   private advancedFrame = 0;
@@ -73,6 +76,7 @@ export class Channel {
     this.tracker = new ToneTracker(context.band, tone.toneHz);
     this.interference = new InterferenceMeter(context.band);
     this.power = tone.peakPower;
+    this.firstMarkFrame = tone.firstFrame;
     this.verifiedFrame = tone.lastFrame;
     this.committedFrame = startFrame;
     this.carrierFinder = new CarrierFinder(startFrame);
@@ -124,6 +128,19 @@ export class Channel {
       word !== null &&
       this.decoder.getDecodedFrame() - word.endFrame < PAUSE_FRAMES
     );
+  }
+
+  /** False once enough has been decoded that Morse would have given text. */
+  mayBeMorse(): boolean {
+    return (
+      this.getLatestWord() !== null ||
+      this.decoder.getDecodedFrame() - this.firstMarkFrame < TRIAL_FRAMES
+    );
+  }
+
+  describeTone(): KnownTone {
+    const { toneHz, track } = this.tracker;
+    return { toneHz, track, power: this.power, mayBeMorse: this.mayBeMorse() };
   }
 
   confirmKeying(tone: KeyedTone): void {

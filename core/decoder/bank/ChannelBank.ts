@@ -99,13 +99,14 @@ export class ChannelBank {
 
   /** Returns the channels that are not idle, in order of priority. */
   listActiveChannels(): Channel[] {
-    const getClass = (channel: Channel) =>
-      channel === this.primaryChannel ? 1 : 0;
+    const getPriority = (channel: Channel) =>
+      channel === this.primaryChannel ? 2 : Number(channel.mayBeMorse());
     return this.channels
       .filter((channel) => !channel.isIdle())
       .sort(
         (first, second) =>
-          getClass(second) - getClass(first) || second.power - first.power,
+          getPriority(second) - getPriority(first) ||
+          second.power - first.power,
       );
   }
 

@@ -13,6 +13,7 @@ import {
 import { FRAMES_PER_BLOCK } from '@/core/decoder/frames';
 import {
   BIN_COUNT,
+  BIN_WIDTH_HZ,
   findNearestBin,
   isInToneRange,
 } from '@/core/decoder/passband';
@@ -31,6 +32,9 @@ const STRAY_MARK_RANGE_HZ = 75;
 const STRAY_MARK_COUNT = 2;
 const VERIFIED_FRAMES = 650;
 const MAX_TESTS_PER_BLOCK = 3;
+/** Speech offers new peaks without end, so bursts of tests are rationed. */
+const MEAN_TESTS_PER_BLOCK = 1.5;
+const MAX_TEST_ALLOWANCE = 40;
 /** The wait before a peak is tested again grows by this factor, up to a limit. */
 const RETRY_GROWTH = 1.5;
 const MAX_RETRY_FRAMES = 100;
@@ -48,8 +52,11 @@ function countRequiredMarks(
 
 /** Decides which of the surveyed peaks to test in each block. */
 export class ToneDetector {
-  private readonly retryFrames = new Float64Array(BIN_COUNT).fill(-Infinity);
+  private readonly retryFrames = new Float64Array(BIN_COUNT).fill(
+    -MAX_RETRY_FRAMES,
+  );
   private readonly retryIntervals = new Float64Array(BIN_COUNT);
+  private testAllowance = MAX_TEST_ALLOWANCE;
 
   constructor(
     private readonly band: BandHistory,
@@ -60,12 +67,22 @@ export class ToneDetector {
 
   /** Makes every peak due for a test. */
   resetRetries(): void {
-    this.retryFrames.fill(-Infinity);
+    this.retryFrames.fill(-MAX_RETRY_FRAMES);
+    this.testAllowance = MAX_TEST_ALLOWANCE;
   }
 
   /** A new tone needs `extraMarkCount` marks more than the least detectable one. */
   detectTones(earliestFrame: number, extraMarkCount: number): void {
     const { band, survey, channels } = this;
+    this.testAllowance = Math.min(
+      this.testAllowance + MEAN_TESTS_PER_BLOCK,
+      MAX_TEST_ALLOWANCE,
+    );
+    const dueTonesHz = this.listDueTones().slice(
+      0,
+      Math.min(this.testAllowance, MAX_TESTS_PER_BLOCK),
+    );
+    if (dueTonesHz.length === 0) return;
     const startFrame = Math.max(
       0,
       earliestFrame,
@@ -76,16 +93,36 @@ export class ToneDetector {
       survey,
       findNearestSpectrum(startFrame),
     );
-    let testCount = 0;
-    for (const { toneHz } of survey.peaks.concat(survey.blockPeaks)) {
-      const bin = findNearestBin(toneHz);
-      if (band.frameCount < this.retryFrames[bin]) continue;
-      const channel = findNearestTone(channels, toneHz, MIN_SEPARATION_HZ);
-      if (channel?.isCopying()) continue;
-      if (testCount++ === MAX_TESTS_PER_BLOCK) return;
-      this.scheduleRetry(bin);
-      this.testPeak(verifier, toneHz, channel, extraMarkCount);
+    for (const toneHz of dueTonesHz) {
+      this.testAllowance--;
+      this.scheduleRetry(findNearestBin(toneHz));
+      this.testPeak(
+        verifier,
+        toneHz,
+        findNearestTone(channels, toneHz, MIN_SEPARATION_HZ),
+        extraMarkCount,
+      );
     }
+  }
+
+  /** Returns the peaks whose test is due, those that have waited longest first. */
+  private listDueTones(): number[] {
+    const { band, survey, channels, retryFrames } = this;
+    const getRetryFrame = (toneHz: number) =>
+      retryFrames[findNearestBin(toneHz)];
+    return survey.peaks
+      .concat(
+        survey.blockPeaks.filter(
+          ({ toneHz }) => !findNearestTone(survey.peaks, toneHz, BIN_WIDTH_HZ),
+        ),
+      )
+      .map(({ toneHz }) => toneHz)
+      .filter(
+        (toneHz) =>
+          getRetryFrame(toneHz) <= band.frameCount &&
+          !findNearestTone(channels, toneHz, MIN_SEPARATION_HZ)?.isCopying(),
+      )
+      .sort((first, second) => getRetryFrame(first) - getRetryFrame(second));
   }
 
   private testPeak(
@@ -96,7 +133,7 @@ export class ToneDetector {
   ): void {
     const stations = this.channels
       .filter((other) => other !== channel && !other.isIdle())
-      .map((other) => other.tracker);
+      .map((other) => other.describeTone());
     const markCount = channel?.lastWord
       ? 0
       : Math.max(extraMarkCount, countRequiredMarks(toneHz, stations));

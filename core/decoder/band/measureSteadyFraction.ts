@@ -4,22 +4,20 @@ import { interpolatePeak } from '@/core/dsp/interpolatePeak';
 import type { EnvelopeReader } from './EnvelopeReader';
 
 const MAX_TONE_ERROR_HZ = 6;
-/** Noise and neighbours disturb most spectra of a weak station, but not this share. */
-const MIN_STEADY_FRACTION = 0.15;
 
 /**
- * Returns whether the spectra at `markOffsets` peak at `toneHz` twice in a row.
- * A chirp passes through a frequency in one.
+ * Returns the share of the spectra at `markOffsets` that peak at `toneHz`, as
+ * does the one before. A gliding tone passes through a frequency in one.
  */
-export function isSteadyTone(
+export function measureSteadyFraction(
   reader: EnvelopeReader,
   toneHz: number,
   markOffsets: number[],
-): boolean {
+): number {
   const steadyOffsets = markOffsets
     .filter((offset) => isPeakAt(reader.getSpectrum(offset), toneHz))
     .filter((offset, index, offsets) => offsets[index - 1] === offset - 1);
-  return steadyOffsets.length >= MIN_STEADY_FRACTION * markOffsets.length;
+  return steadyOffsets.length / markOffsets.length;
 }
 
 function isPeakAt(amplitudes: Float32Array, toneHz: number): boolean {
