@@ -35,7 +35,8 @@ export interface NormalizedMessage {
   rejectedSymbols: string[];
 }
 
-function replaceTypography(text: string): string {
+/** Upper-cases `text`, with dashes, slashes, zeros and spaces in ASCII. */
+export function replaceTypography(text: string): string {
   return text
     .normalize('NFC')
     .replace(FORMATTING_CHARACTERS, '')
