@@ -25,6 +25,8 @@ interface ScreenProps {
   title: string;
   /** Leaves `title` to screen readers, where the actions need its width. */
   isTitleHidden?: boolean;
+  /** For a screen that needs all the height that the keyboard leaves. */
+  isHeaderHidden?: boolean;
   /** HeaderButtons at the end of the header. */
   actions?: ReactNode;
   /** Stays under the thumb, above the keyboard and the home bar. */
@@ -39,6 +41,7 @@ interface ScreenProps {
 export function Screen({
   title,
   isTitleHidden = false,
+  isHeaderHidden = false,
   actions,
   footer,
   isScrollable = false,
@@ -58,7 +61,13 @@ export function Screen({
   return (
     <View style={[styles.screen, safeAreaStyle]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.header, isTab && styles.tabHeader]}>
+        <View
+          style={[
+            styles.header,
+            isTab && styles.tabHeader,
+            isHeaderHidden && styles.hiddenHeader,
+          ]}
+        >
           {!isTab && (
             <IconButton
               icon="chevron-back"
@@ -106,6 +115,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
   },
+  hiddenHeader: { display: 'none' },
   hiddenTitle: { color: 'transparent' },
   tabHeader: { paddingLeft: spacing.lg },
   scrollContent: {
