@@ -25,8 +25,8 @@ const MIN_BLOCK_PEAK_RATIO = 14;
  */
 const MAX_POWER_TO_CHANGE = 4;
 
-/** On average, sidebands d Hz from a tone have up to (this / d)² of its power. */
-export const MEAN_SIDEBAND_WIDTH_HZ = 8;
+/** Keying sidebands d Hz from a tone have about (this / d)² of its power. */
+export const SIDEBAND_WIDTH_HZ = 8;
 /** From 300 Hz, above a room's rumble. 220 Hz are wider than any keyed tone. */
 const FIRST_CEILING_BIN = 19;
 const CEILING_SPAN_BINS = 14;
@@ -67,7 +67,11 @@ export class BandSurvey {
     this.removeRoundingError(this.blockCount % BIN_COUNT);
     const minPower = MIN_PEAK_TO_CEILING * this.measureNoiseCeiling();
     const filledFraction = Math.min(1, this.blockCount / SURVEY_BLOCKS);
-this.peaks = this.findPeaks(this.keyedPowers, 1 + MIN_PROMINENCE / Math.sqrt(filledFraction), minPower);
+    this.peaks = this.findPeaks(
+      this.keyedPowers,
+      1 + MIN_PROMINENCE / Math.sqrt(filledFraction),
+      minPower,
+    );
     this.blockPeaks = this.findPeaks(
       block.powers,
       MIN_BLOCK_PEAK_RATIO,
@@ -80,7 +84,7 @@ this.peaks = this.findPeaks(this.keyedPowers, 1 + MIN_PROMINENCE / Math.sqrt(fil
     return this.peaks.some(
       (other) =>
         other.power > power &&
-        other.power * MEAN_SIDEBAND_WIDTH_HZ ** 2 >
+        other.power * SIDEBAND_WIDTH_HZ ** 2 >
           power * (other.toneHz - toneHz) ** 2,
     );
   }

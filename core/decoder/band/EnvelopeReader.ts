@@ -3,7 +3,7 @@ import { BIN_WIDTH_HZ, findNearestBin } from '@/core/decoder/passband';
 import { computeQuantile } from '@/core/dsp/statistics';
 
 import { type BandHistory, SPECTRUM_MASK } from './BandHistory';
-import type { BandSurvey } from './BandSurvey';
+import { type BandSurvey, SIDEBAND_WIDTH_HZ } from './BandSurvey';
 import { measureSidePower, selectSideBins } from './sideBins';
 
 export interface TrackedTone {
@@ -30,11 +30,6 @@ const FLOOR_QUANTILE = 0.2;
 const NOISE_TO_FLOOR = 1.4;
 /** Keeps the chance variation of one spectrum's sides mostly below the floor. */
 const INSTANT_SIDE_GAIN = 0.7;
-/**
- * Keying sidebands d Hz from a tone have at most (this / d)² of its power. A run
- * of dits at 100 WPM comes closest.
- */
-const MAX_SIDEBAND_WIDTH_HZ = 25;
 const MAX_ABSENT_FRACTION = 0.2;
 
 /** Leaves out digital silence. */
@@ -128,14 +123,14 @@ export class EnvelopeReader {
     return (envelope.mask ??= dilatePowers(envelope.powers));
   }
 
-  /** Returns the most power that the keying of `sources` may put at `toneHz`. */
+  /** Returns the power that the keying of `sources` may put at `toneHz`. */
   readSidebandPowers(
     toneHz: number,
     sources: readonly TrackedTone[],
   ): Float64Array {
     const { startIndex, length } = this;
     const powers = new Float64Array(length);
-    const squaredWidth = MAX_SIDEBAND_WIDTH_HZ ** 2;
+    const squaredWidth = SIDEBAND_WIDTH_HZ ** 2;
     sources.forEach((source) => {
       const mask = this.readMask(source);
       const { track, toneHz: sourceHz } = source;

@@ -20,8 +20,6 @@ const MASK_NOISE_RATIO = 2;
 
 /** A spectrum with this share of a tone's peak power is part of a mark. */
 const MARK_POWER_RATIO = 0.15;
-/** Sidebands at an ordinary speed, over their upper bound. */
-const TYPICAL_SIDEBAND_RATIO = 0.1;
 
 /**
  * Runs a cumulative sum test on a tone's `powers`. Power up to the `mask` may
@@ -78,7 +76,7 @@ export function findMarkOffsets(
   sidebandPowers: Float64Array,
 ): { offsets: number[]; peakPower: number } | null {
   const ownPowers = powers.map(
-    (power, offset) => power - TYPICAL_SIDEBAND_RATIO * sidebandPowers[offset],
+    (power, offset) => power - sidebandPowers[offset],
   );
   const peakPower = ownPowers.reduce(
     (peak, power) => (power > peak ? power : peak),

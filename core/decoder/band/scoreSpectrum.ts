@@ -6,7 +6,7 @@ import {
 } from '@/core/decoder/passband';
 import { clamp, computeQuantile } from '@/core/dsp/statistics';
 
-import { MEAN_SIDEBAND_WIDTH_HZ } from './BandSurvey';
+import { SIDEBAND_WIDTH_HZ } from './BandSurvey';
 
 interface SpectrumContext {
   /** Of each bin, over the last seconds. */
@@ -82,7 +82,7 @@ function listUnexplainedBins(
   };
   neighbors.forEach((neighbor) => {
     const sidebandsHz =
-      MEAN_SIDEBAND_WIDTH_HZ *
+      SIDEBAND_WIDTH_HZ *
       Math.sqrt(neighbor.power / (NEUTRAL_POWER_RATIO * markPower));
     markExplained(
       neighbor.toneHz,

@@ -63,8 +63,6 @@ export class Channel {
   private readonly carrierFinder: CarrierFinder;
   private readonly firstMarkFrame: number;
   private verifiedFrame: number;
-  /** A neighbour may have extended the baseband further. */
-  private advancedFrame = 0;
   /** No word that lies before this frame is returned. */
   private committedFrame: number;
 
@@ -109,7 +107,7 @@ export class Channel {
 
   /** Returns the number of frames of the band that the decoder has not been given. */
   getBacklogFrames(): number {
-    return this.context.band.frameCount - this.advancedFrame;
+    return this.context.band.frameCount - this.demodulator.baseband.endFrame;
   }
 
   /** An idle channel has decoded all of its keying, and need not be advanced. */
@@ -150,6 +148,7 @@ export class Channel {
 
   /** Fits the filter and the interference meter to the other channels. */
   setNeighbors(neighbors: readonly Channel[]): void {
+    const { baseband } = this.demodulator;
     this.neighbors = neighbors;
     this.interference.selectBins(
       this.context.survey.powers,
@@ -157,14 +156,13 @@ export class Channel {
       neighbors.map((neighbor) => neighbor.toneHz),
     );
     this.interference.setInterferers(findInterferers(this, neighbors), [
-      this.advancedFrame - RESTART_FRAMES,
-      this.advancedFrame,
+      baseband.endFrame - RESTART_FRAMES,
+      baseband.endFrame,
     ]);
     const clearance = measureClearance(this, neighbors);
     const change = compareClearances(this.clearance, clearance);
     if (change === 'same') return;
     this.clearance = clearance;
-    const { baseband } = this.demodulator;
     const isDecoding =
       baseband.endFrame > baseband.startFrame && !this.isIdle();
     if (change === 'leaking' && isDecoding) this.restart();
@@ -194,14 +192,9 @@ export class Channel {
       count < maxBlockCount && this.getBacklogFrames() > 0;
       count++
     ) {
-      this.advancedFrame += FRAMES_PER_BLOCK;
-      this.demodulator.extendBaseband(this.advancedFrame);
-      if (
-        this.carrierFinder.searchBaseband(
-          this.demodulator.baseband,
-          this.toneHz,
-        )
-      )
+      const { baseband } = this.demodulator;
+      this.demodulator.extendBaseband(baseband.endFrame + FRAMES_PER_BLOCK);
+      if (this.carrierFinder.searchBaseband(baseband, this.toneHz))
         this.restart();
     }
   }
@@ -229,7 +222,6 @@ export class Channel {
 
   private createDecoder(): BasebandDecoder {
     const { demodulator, interference, tracker } = this;
-    this.advancedFrame = demodulator.baseband.startFrame;
     const source = {
       baseband: demodulator.baseband,
       getToneHz: () => {

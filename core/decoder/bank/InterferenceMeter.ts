@@ -19,8 +19,6 @@ import { isLeakage } from './isLeakage';
 
 export interface Interferer {
   channel: { demodulator: Demodulator };
-  /** An idle channel is silent past the end of its baseband. */
-  isIdle: boolean;
   /** Power of a click in our channel over the squared step of its amplitude. */
   clickGain: number;
   /** Most power that its tone or a harmonic may have in our channel, over its own. */
@@ -98,14 +96,9 @@ export class InterferenceMeter {
     let clickPower = 0;
     let tonePower = 0;
     for (let index = 0; index < interferers.length; index++) {
-      const { channel, isIdle, clickGain, toneGain } = interferers[index];
-      const { baseband } = channel.demodulator;
-      if (!isIdle && baseband.endFrame <= frame + 1)
-        channel.demodulator.extendBaseband(frame + 2);
-      if (baseband.endFrame <= frame + 1 || frame <= baseband.startFrame)
-        continue;
-      const before = baseband.power[(frame - 1) & HISTORY_MASK];
-      const after = baseband.power[(frame + 1) & HISTORY_MASK];
+      const { channel, clickGain, toneGain } = interferers[index];
+      const before = channel.demodulator.getAdjacentPower(frame, -1);
+      const after = channel.demodulator.getAdjacentPower(frame, 1);
       clickPower +=
         clickGain * (before + after - 2 * Math.sqrt(before * after));
       tonePower += toneGain * after;

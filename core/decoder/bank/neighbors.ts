@@ -82,7 +82,7 @@ export function findInterferers(
       const toneGain = estimateToneGain(channel, neighbor);
       return {
         channel: neighbor,
-        isIdle: neighbor.isIdle(),
+
         clickGain,
         toneGain,
         power: (clickGain + toneGain) * neighbor.power,
