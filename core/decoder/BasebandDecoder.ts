@@ -54,7 +54,7 @@ export const DEFAULT_DECODER_SETTINGS: BasebandDecoderSettings = {
 const WEAK_BEAM_WIDTH = 400;
 const INITIAL_BEAM_WIDTH = 150;
 /** Enough to notice when data or speech gives way to Morse. */
-const OTHER_SOURCE_BEAM_WIDTH = 20;
+const OTHER_SOURCE_BEAM_WIDTH = 40;
 const MIN_STRONG_PEAK_TO_NOISE = 20;
 /** The noise bandwidth of a frame, over that of a reported SNR. */
 const SNR_BANDWIDTH_RATIO = FRAMES_PER_SECOND / 2500;
@@ -92,7 +92,7 @@ export class BasebandDecoder {
     this.squelch = new Squelch(({ marks }) =>
       measureTone(marks, source, {
         wideBaseband: this.selector.wideBaseband,
-        hasCarrier: this.getCarrierHz() !== null,
+        hasWeakCarrier: this.isWeak() && this.getCarrierHz() !== null,
       }),
     );
   }
@@ -192,8 +192,7 @@ export class BasebandDecoder {
   /** The width is a limit: certain text keeps only a few hypotheses. */
   private chooseBeamWidth(searchEffort: number): number {
     if (this.squelch.isOtherSource()) return OTHER_SOURCE_BEAM_WIDTH;
-    const { peakPower, noisePower } = this.getLevels();
-    const isWeak = peakPower < MIN_STRONG_PEAK_TO_NOISE * noisePower;
+    const isWeak = this.isWeak();
     if (!isWeak && !this.search.isTimingUnknown()) return DEFAULT_BEAM_WIDTH;
     const width =
       isWeak && this.getCarrierHz() !== null
@@ -202,11 +201,17 @@ export class BasebandDecoder {
     return Math.max(DEFAULT_BEAM_WIDTH, width * searchEffort);
   }
 
+  private isWeak(): boolean {
+    const { peakPower, noisePower } = this.getLevels();
+    return peakPower < MIN_STRONG_PEAK_TO_NOISE * noisePower;
+  }
+
   private isCopyClear(): boolean {
     return (
       this.lastConfidence > MIN_CLEAR_CONFIDENCE &&
       this.getMorseLogOdds() > 0 &&
-      this.provisionalConfidence > MIN_CLEAR_PROVISIONAL_CONFIDENCE
+      (this.selector.wideBaseband !== null ||
+        this.provisionalConfidence > MIN_CLEAR_PROVISIONAL_CONFIDENCE)
     );
   }
 

@@ -5,6 +5,7 @@ import { clamp } from '@/core/dsp/statistics';
 import type { Baseband } from './Baseband';
 import { CarrierTracker } from './CarrierTracker';
 import { EDGE_RADIUS_SAMPLES, EdgeFinder } from './EdgeFinder';
+import { isRingingNoise } from './isRingingNoise';
 import { BLOCK_SAMPLES, type KeyEvidence } from './KeyEvidence';
 import { KeySmoother } from './KeySmoother';
 import {
@@ -32,6 +33,8 @@ export const DETECTOR_DELAY_SAMPLES =
 
 /** The local noise estimate varies by this much in steady noise. */
 const LOCAL_NOISE_MARGIN = 1.3;
+/** Anything stronger is not tested for ringing, which saves time. */
+const MAX_RINGING_PEAK_TO_NOISE = 25;
 /** Keeps the product of a block's likelihoods from underflowing. */
 const MAX_NORMALIZED_POWER = 1e5;
 /** Decay per sample of echo power: a reverberation time of 0.5 s. */
@@ -187,6 +190,9 @@ export class KeyDetector {
       levels.localNoisePower / LOCAL_NOISE_MARGIN,
     );
     const maxPower = MAX_NORMALIZED_POWER * noisePower;
+    const isRinging =
+      levels.peakToNoise < MAX_RINGING_PEAK_TO_NOISE &&
+      isRingingNoise(this.input, startSample + 2 * BLOCK_SAMPLES);
     const phasesByReference = this.phaseReferences.map((reference) =>
       reference.estimateBlock(startSample, noisePower),
     );
@@ -204,6 +210,7 @@ export class KeyDetector {
         precedingPower: precedingPower / noisePower,
         steadyPower: levels.steadyPower / noisePower,
         nearbyPeakPower: levels.localPeakPower / noisePower,
+        isRinging,
         phases: phasesByReference.map((phases) => phases[offset]),
       };
     });

@@ -16,6 +16,8 @@ export interface Observation {
   steadyPower: number;
   /** Highest power within about 0.25 s, static aside. */
   nearbyPeakPower: number;
+  /** Whether the last half second as a whole is ringing noise. */
+  isRinging: boolean;
   /** From each of PHASE_REFERENCES. */
   phases: readonly PhasePrior[];
 }
@@ -55,9 +57,13 @@ const ECHO_VARIANCE_RATIO = 0.5;
 /** Keeps a square that rounds below zero from becoming NaN. */
 const ROUNDING_MARGIN = 1e-9;
 
-/** Von Mises concentration of the phase of noise behind a filter of 50 to 100 Hz. */
-const RINGING_CONCENTRATION = 0.7;
-const RINGING_NORMALIZER = evaluateScaledBesselI0(RINGING_CONCENTRATION);
+/**
+ * Von Mises concentration of ringing noise's phase, per unit of its amplitude: the
+ * narrower the filter, the steadier the phase and the less of it is measured as noise.
+ */
+const RINGING_CONCENTRATION = 0.5;
+/** One sample's share of the evidence that only a longer window shows. */
+const RINGING_GAIN = 1.6;
 
 /** Nats of evidence from a sample at 0 or at twice a manual threshold. */
 const MANUAL_EVIDENCE_NATS = 6;
@@ -103,11 +109,6 @@ export function computeLikelihoods(
     ((noisePower + power) * (noisePower + power));
   output.silence = outlier + evaluateNoiseDensity(power, noisePower);
 
-  const ringingPhaseDensity =
-    evaluateDecay(
-      RINGING_CONCENTRATION *
-        Math.abs(1 - observation.phases[WITHIN_MARK].alignment),
-    ) / RINGING_NORMALIZER;
   const minMarkPower = MIN_MARK_TO_STEADY * observation.steadyPower;
   let emptyGap = 0;
   let echoRatio = NaN;
@@ -123,8 +124,8 @@ export function computeLikelihoods(
       // Without a station the key always stays up, so the prior of that is divided out.
       cell.gap =
         (outlier +
-          ringingPhaseDensity *
-            evaluateNoiseDensity(power, noisePower + markPower)) /
+          (observation.isRinging ? RINGING_GAIN : 1) *
+            evaluateRingingDensity(observation, amplitude)) /
         (1 - EDGE_PRIOR);
       cell.mark = 0;
       cell.edge = 0;
@@ -156,6 +157,20 @@ export function computeLikelihoods(
     isExplained ||= emptyGap + cell.mark > MIN_EXPLAINED_TO_OUTLIER * outlier;
   }
   return isExplained;
+}
+
+function evaluateRingingDensity(
+  { power, noisePower, phases }: Observation,
+  amplitude: number,
+): number {
+  const concentration = RINGING_CONCENTRATION * amplitude;
+  return (
+    (evaluateNoiseDensity(power, noisePower + amplitude * amplitude) *
+      evaluateDecay(
+        concentration * Math.abs(1 - phases[WITHIN_MARK].alignment),
+      )) /
+    evaluateScaledBesselI0(concentration)
+  );
 }
 
 /** Density of a gap that holds noise and the echo of the preceding samples. */

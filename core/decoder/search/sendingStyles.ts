@@ -91,10 +91,19 @@ const PADDLE_STYLE: SendingStyle = {
   wordGapJitter: 0.24,
 };
 
+/** The same with a learner's wide spaces. */
+const SPACED_PADDLE_STYLE: SendingStyle = {
+  ...PADDLE_STYLE,
+  probability: 0.03,
+  characterGapUnits: 6,
+  spacingDeviation: 0.3,
+  elementJitter: 0.08,
+};
+
 /** A straight key or a bug. */
 const HAND_STYLE: SendingStyle = {
   ...PADDLE_STYLE,
-  probability: 0.17,
+  probability: 0.15,
   wpm: 18,
   speedDeviation: 0.4,
   dahUnits: 3.3,
@@ -156,6 +165,7 @@ export const SENDING_STYLES = [
   FAST_STYLE,
   MEMORY_KEYER_STYLE,
   PADDLE_STYLE,
+  SPACED_PADDLE_STYLE,
   HAND_STYLE,
   IRREGULAR_STYLE,
   FARNSWORTH_STYLE,

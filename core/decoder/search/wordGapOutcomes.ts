@@ -2,7 +2,7 @@ import type { KeyEdge } from '@/core/decoder/evidence/KeyEvidence';
 
 import { evaluateDensity, PAUSE_PROBABILITY } from './durations';
 import type { SegmentHypothesis } from './SegmentHypothesis';
-import { STRAY_MARK } from './segmentKinds';
+import { CHARACTER_GAP, DIT, STRAY_MARK } from './segmentKinds';
 import type { Timing } from './timing';
 import {
   allowSpeedChange,
@@ -19,14 +19,18 @@ interface Outcome {
 
 /** Words that are sent run together are shown so, however well they would read apart. */
 const MIN_WORD_GAP_UNITS = 4.5;
+/** The same limit for an operator whose character gaps are short. */
+const MIN_WORD_GAP_CHARACTER_GAPS = 1.45;
 /** However long it has lasted, a pause ends with this probability per frame. */
 const MIN_PAUSE_HAZARD = 0.003;
 /** Probability that the speed changes at a word gap. */
 const SPEED_CHANGE_PROBABILITY = 0.02;
 /** Probability that another operator sends after a pause... */
 const NEW_STATION_PROBABILITY = 0.2;
-/** ...and after an ordinary word gap, which also recovers from a wrong estimate. */
+/** ...and after an ordinary word gap. */
 const BREAK_IN_PROBABILITY = 0.002;
+/** Raises that by the squared jitter, to recover from an estimate that fits badly. */
+const MISFIT_BREAK_IN_GAIN = 20;
 /** A faster operator may reply this soon, within a slow one's word gap. */
 const MIN_HANDOVER_FRAMES = 50;
 /** A stray mark lasts at least this many dahs, log-uniformly over five nats. */
@@ -61,10 +65,12 @@ export function listBetweenWordOutcomes(
     frameCount < expectedFrames ? 0 : PAUSE_PROBABILITY * pauseDensity;
   if (timing.segmentCount === 0) return listNewStations(pause);
 
+  const minWordGapFrames = Math.min(
+    MIN_WORD_GAP_UNITS * estimateUnitFrames(timing),
+    MIN_WORD_GAP_CHARACTER_GAPS * Math.exp(timing.means[CHARACTER_GAP]),
+  );
   const regular =
-    frameCount < MIN_WORD_GAP_UNITS * estimateUnitFrames(timing)
-      ? 0
-      : evaluateDensity(hypothesis, edge);
+    frameCount < minWordGapFrames ? 0 : evaluateDensity(hypothesis, edge);
   const outcomes: Outcome[] = [
     { density: regular, timing: null },
     { density: pause, timing },
@@ -77,7 +83,8 @@ export function listBetweenWordOutcomes(
   const handover =
     frameCount < MIN_HANDOVER_FRAMES ? 0 : PAUSE_PROBABILITY * MIN_PAUSE_HAZARD;
   const newStation =
-    regular * BREAK_IN_PROBABILITY +
+    regular *
+      (BREAK_IN_PROBABILITY + MISFIT_BREAK_IN_GAIN * timing.jitters[DIT] ** 2) +
     Math.max(pause, handover) * NEW_STATION_PROBABILITY;
   return newStation > minDensity
     ? outcomes.concat(listNewStations(newStation))

@@ -21,8 +21,8 @@ export interface ToneMeasures {
 interface ToneContext {
   /** The envelope is taken from this one, if it is in use. */
   wideBaseband?: Baseband | null;
-  /** Whether the last seconds have a spectral line. */
-  hasCarrier?: boolean;
+  /** Whether the last seconds have a spectral line, and no strong mark. */
+  hasWeakCarrier?: boolean;
 }
 
 /** Older marks may have left the history. */
@@ -32,11 +32,12 @@ const TRAILING_GAP_FRAMES = 7;
 /** Error of a rectangular envelope, over the mark power, that is no evidence either way. */
 const NEUTRAL_ENVELOPE_ERROR = 0.1;
 const ENVELOPE_SCORE_PER_NAT = 2;
+const MIN_ENVELOPE_SCORE = -2;
 const MAX_ENVELOPE_SCORE = 7;
 /** Marks too weak to have a shape still add up to a spectral line. */
 const CARRIER_SCORE = 2.5;
-/** Variance of the magnitude of noise, over its power. */
-const NOISE_RIPPLE = 0.21;
+/** Variance of the magnitude of noise, over its power, even after a fast AGC. */
+const NOISE_RIPPLE = 0.08;
 /** Marks of noise are mostly data or static. Auroral Morse passes on its timing. */
 const NOISE_PENALTY_PER_MARK = 2;
 const MAX_CHANCE_NOISE_SHARE = 0.25;
@@ -49,7 +50,7 @@ const CARRIER_LAGS = [1, 2];
 export function measureTone(
   marks: readonly FrameRange[],
   source: Pick<BasebandSource, 'baseband' | 'scoreSpectrum'>,
-  { wideBaseband = null, hasCarrier = false }: ToneContext = {},
+  { wideBaseband = null, hasWeakCarrier = false }: ToneContext = {},
 ): ToneMeasures | null {
   const baseband = wideBaseband ?? source.baseband;
   const samplesPerFrame = wideBaseband ? WIDE_SAMPLES_PER_FRAME : 1;
@@ -78,7 +79,7 @@ export function measureTone(
   const shapeScore = clamp(
     ENVELOPE_SCORE_PER_NAT *
       Math.log(NEUTRAL_ENVELOPE_ERROR / Math.abs(envelopeError)),
-    hasCarrier && spectrumScore >= 0 ? CARRIER_SCORE : 0,
+    hasWeakCarrier && spectrumScore >= 0 ? CARRIER_SCORE : MIN_ENVELOPE_SCORE,
     // FSK and harmonics have rectangular envelopes too.
     spectrumScore < 0 ? 0 : MAX_ENVELOPE_SCORE,
   );
@@ -111,7 +112,7 @@ function measureEnvelope(
   const incoherence =
     1 -
     Math.min(
-      ...CARRIER_LAGS.map((lag) => measureCarrierPower(marks, baseband, lag)),
+      ...CARRIER_LAGS.map((lag) => baseband.measureCorrelation(marks, lag)),
     ) /
       keyedPower;
   return {
@@ -120,29 +121,6 @@ function measureEnvelope(
     ripple,
     noiseShare: Math.min(incoherence, ripple / NOISE_RIPPLE, 1),
   };
-}
-
-/** Returns the power that keeps its phase within the marks; Infinity if they are too short. */
-function measureCarrierPower(
-  marks: readonly FrameRange[],
-  { real, imaginary }: Baseband,
-  lag: number,
-): number {
-  let sumReal = 0;
-  let sumImaginary = 0;
-  let pairCount = 0;
-  for (const [startFrame, endFrame] of marks) {
-    for (let frame = startFrame + lag; frame < endFrame; frame++) {
-      const now = frame & HISTORY_MASK;
-      const then = (frame - lag) & HISTORY_MASK;
-      sumReal += real[now] * real[then] + imaginary[now] * imaginary[then];
-      sumImaginary += imaginary[now] * real[then] - real[now] * imaginary[then];
-      pairCount++;
-    }
-  }
-  return pairCount > 0
-    ? Math.hypot(sumReal, sumImaginary) / pairCount
-    : Infinity;
 }
 
 /** Returns the whole frames, at least one, that neither edge reaches. */

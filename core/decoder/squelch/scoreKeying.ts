@@ -30,6 +30,8 @@ const MIN_INTERVAL_FRAMES = 0.3;
  */
 const NATS_PER_CHARACTER = 2;
 const NATS_PER_MARK = 0.7;
+/** The other models are cruder than Morse's, which must beat them by this many nats. */
+const MARGIN_PER_INTERVAL = 0.12;
 
 /** Compares the probability of a word's keying as Morse with that under other models. */
 export function scoreKeying(
@@ -56,7 +58,8 @@ export function scoreKeying(
   intervals.push({ kind: WORD_GAP, frameCount: 0, variance: 0 });
 
   const unitFrames = estimateUnitFrames(lastMark.timing);
-  const logMorse = logText + logDurations;
+  const logMorse =
+    logText + logDurations - MARGIN_PER_INTERVAL * intervals.length;
   return {
     scores: {
       random: lastMark.logEvidence - segments[0].logEvidence,
