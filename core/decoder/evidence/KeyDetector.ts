@@ -16,7 +16,7 @@ import {
 import { type Levels, NO_LEVELS, NoiseEstimator } from './NoiseEstimator';
 import { PHASE_REFERENCES, PhaseReference } from './PhaseReference';
 import { PhaseStepMeter } from './PhaseStepMeter';
-import { isSignalClear, selectStates } from './selectStates';
+import { selectStates, StateSelector } from './StateSelector';
 
 /** Samples after a block that must exist before it is detected... */
 const LOOKAHEAD_SAMPLES = 30;
@@ -40,8 +40,6 @@ const MAX_NORMALIZED_POWER = 1e5;
 /** Decay per sample of echo power: a reverberation time of 0.5 s. */
 const ECHO_DECAY = 0.76;
 
-/** Fading and flutter look clear for a few blocks at a time, but not for this many. */
-const MIN_CLEAR_BLOCKS = 8;
 /** A manual threshold gives every state the same likelihoods, so one is enough. */
 const MANUAL_STATES = [0];
 
@@ -53,7 +51,7 @@ export class KeyDetector {
   private nextSample: number;
   private lastStrongSample = -Infinity;
   private precedingPower = 0;
-  private clearBlockCount = 0;
+  private readonly stateSelector = new StateSelector();
   /** Runs at the end of the input, ahead of the carrier tracker. */
   private readonly strengthMeter: PhaseStepMeter;
   private readonly carrierTracker: CarrierTracker;
@@ -163,10 +161,7 @@ export class KeyDetector {
           computeLikelihoods(observations[offset], likelihoods),
         );
 
-    this.clearBlockCount = isSignalClear(probabilities)
-      ? this.clearBlockCount + 1
-      : 0;
-    if (this.clearBlockCount > MIN_CLEAR_BLOCKS) {
+    if (this.stateSelector.updateSteadiness(this.levels)) {
       // One unexplained sample is an edge.
       const isExplained = evaluateStates(selectStates(probabilities));
       if (
@@ -175,7 +170,7 @@ export class KeyDetector {
           .every((value, offset) => value || isExplained[offset])
       )
         return;
-      this.clearBlockCount = 0;
+      this.stateSelector.resetSteadiness();
     }
     evaluateStates(
       selectStates(probabilities, observations[0].nearbyPeakPower),

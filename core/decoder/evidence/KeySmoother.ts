@@ -124,7 +124,7 @@ export class KeySmoother {
     stateWeights.forEach((weights, index) => {
       weights.laterUp = weights.laterDown = isPossible[index] ? 1 : 0;
     });
-    columns.reduceRight(stepBackward, 1);
+    runBackward(columns);
     const evidence = columns
       .slice(0, BLOCK_SAMPLES)
       .map((column) => this.stepForward(column));
@@ -188,40 +188,38 @@ export class KeySmoother {
   }
 }
 
-/** Moves the backward weights to before `column`, and returns that of silence. */
-function stepBackward(laterSilence: number, column: Column): number {
-  column.laterSilence = laterSilence;
-  const silence = column.silence * laterSilence;
-  let afterJump = SILENCE_PRIOR * silence;
-  let below: StateWeights | null = null;
-  let stepProbability = 0;
-  let belowUp = 0;
-  let belowDown = 0;
-  for (let cell = column.first; cell; cell = cell.next) {
-    const { weights } = cell;
-    const laterUp = (cell.laterUp = weights.laterUp);
-    const laterDown = (cell.laterDown = weights.laterDown);
-    const moves = EDGE_PRIOR * cell.edge;
-    const up = STAY_PRIOR * cell.gap * laterUp + moves * laterDown;
-    const down = STAY_PRIOR * cell.mark * laterDown + moves * laterUp;
-    afterJump += weights.prior * up;
-    weights.laterUp = up;
-    weights.laterDown = down;
-    if (below) {
-      const upFlow = stepProbability * (belowUp - up);
-      const downFlow = stepProbability * (belowDown - down);
-      below.laterUp -= upFlow;
-      below.laterDown -= downFlow;
-      weights.laterUp += upFlow;
-      weights.laterDown += downFlow;
+/** Fills in each cell's likelihood of the later samples. */
+function runBackward(columns: readonly Column[]): void {
+  let laterSilence = 1;
+  let jumps = 0;
+  for (let index = columns.length - 1; index >= 0; index--) {
+    const column = columns[index];
+    column.laterSilence = laterSilence;
+    const silence = column.silence * laterSilence;
+    let afterJump = SILENCE_PRIOR * silence;
+    let upInflow = 0;
+    let downInflow = 0;
+    for (let cell = column.first; cell; cell = cell.next) {
+      // The exchange between levels is its own transpose.
+      const { weights, stepProbability } = cell;
+      const above = (cell.next ?? cell).weights;
+      const upOutflow = stepProbability * (weights.laterUp - above.laterUp);
+      const downOutflow =
+        stepProbability * (weights.laterDown - above.laterDown);
+      const laterUp = (cell.laterUp =
+        weights.laterUp + upInflow - upOutflow + jumps);
+      const laterDown = (cell.laterDown =
+        weights.laterDown + downInflow - downOutflow);
+      upInflow = upOutflow;
+      downInflow = downOutflow;
+
+      const moves = EDGE_PRIOR * cell.edge;
+      const up = STAY_PRIOR * cell.gap * laterUp + moves * laterDown;
+      weights.laterUp = up;
+      weights.laterDown = STAY_PRIOR * cell.mark * laterDown + moves * laterUp;
+      afterJump += weights.prior * up;
     }
-    below = weights;
-    stepProbability = cell.stepProbability;
-    belowUp = up;
-    belowDown = down;
+    jumps = JUMP_PROBABILITY * afterJump;
+    laterSilence = silence + START_PROBABILITY * afterJump;
   }
-  const jumps = JUMP_PROBABILITY * afterJump;
-  for (let cell = column.first; cell; cell = cell.next)
-    cell.weights.laterUp += jumps;
-  return silence + START_PROBABILITY * afterJump;
 }

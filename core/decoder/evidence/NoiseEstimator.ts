@@ -33,6 +33,8 @@ export const NO_LEVELS: Levels = {
 const LONG_WINDOW_BLOCKS = 50;
 const MEDIUM_RADIUS_BLOCKS = 6;
 const LOCAL_RADIUS_BLOCKS = 2;
+/** The long window changes slowly once it is half full, and is then measured this often. */
+const LONG_UPDATE_BLOCKS = 4;
 /** A medium-term median that differs from the long one by more is a change of gain. */
 const MAX_CHANCE_RATIO = 1.4;
 /** Per block: a reply 30 dB weaker is audible within a second. */
@@ -71,7 +73,10 @@ export class NoiseEstimator {
   private readonly peakPowers: number[] = [];
   /** Energy of the two quietest adjacent samples of each block. */
   private readonly troughPowers = new Array<number>(INITIAL_GAP_BLOCKS).fill(0);
-  private peakPower = 0;
+  private peakPower = MIN_POWER;
+  private steadyPower = MIN_POWER;
+  private longNoisePower = MIN_POWER;
+  private blockCount = 0;
   private nextSample: number;
 
   constructor(
@@ -95,11 +100,17 @@ export class NoiseEstimator {
       ...sliceAround(peakPowers, LOCAL_RADIUS_BLOCKS),
     );
     this.peakPower = Math.max(localPeakPower, PEAK_DECAY * this.peakPower);
-    const steadyPower = computeQuantile(this.troughPowers, GAP_QUANTILE) / 2;
+    if (
+      peakPowers.length < LONG_WINDOW_BLOCKS / 2 ||
+      ++this.blockCount % LONG_UPDATE_BLOCKS === 0
+    ) {
+      this.steadyPower = computeQuantile(this.troughPowers, GAP_QUANTILE) / 2;
+      this.longNoisePower = computeMedianNoise(noisePowers);
+    }
+    const { steadyPower, longNoisePower } = this;
     const mediumNoisePower = computeMedianNoise(
       sliceAround(noisePowers, MEDIUM_RADIUS_BLOCKS),
     );
-    const longNoisePower = computeMedianNoise(noisePowers);
     const localNoisePower = computeMedianNoise(
       sliceAround(noisePowers, LOCAL_RADIUS_BLOCKS),
     );

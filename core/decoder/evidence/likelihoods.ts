@@ -54,6 +54,8 @@ const EDGE_VARIANCE_RATIO = 0.15;
 
 /** Variance of an echo's amplitude, over its expected power. */
 const ECHO_VARIANCE_RATIO = 0.5;
+/** A magnitude this many variances from a carrier's is an outlier at any phase. */
+const MAX_SQUARED_ERROR = 12;
 /** Keeps a square that rounds below zero from becoming NaN. */
 const ROUNDING_MARGIN = 1e-9;
 
@@ -78,6 +80,8 @@ function evaluateCarrierDensity(
   amplitude: number,
   variance: number,
 ): number {
+  const error = magnitude - amplitude;
+  if (error * error > MAX_SQUARED_ERROR * variance) return 0;
   const evidence = (2 * amplitude * magnitude) / variance;
   const resultant = Math.sqrt(
     concentration * concentration +

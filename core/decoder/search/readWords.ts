@@ -11,7 +11,7 @@ import {
   type SegmentHypothesis,
 } from './SegmentHypothesis';
 import { DAH, ELEMENT_GAP, WORD_GAP } from './segmentKinds';
-import { estimateWpm } from './timingPriors';
+import { estimateWordGapFrames, estimateWpm } from './timingPriors';
 
 /** A word as the search read it. */
 export interface SearchWord {
@@ -84,7 +84,7 @@ export function readWord(
     startFrame: marks[0][0],
     endFrame: endEdge.frame,
     wpm: estimateWpm(timing),
-    wordGapFrames: Math.exp(timing.means[WORD_GAP]),
+    wordGapFrames: estimateWordGapFrames(timing),
   };
 }
 

@@ -1,13 +1,19 @@
 import { FRAME_MS } from '@/core/decoder/frames';
 import { computeSum } from '@/core/dsp/statistics';
-import { convertDitMsToWpm, convertWpmToDitMs } from '@/core/morse/timing';
+import {
+  convertDitMsToWpm,
+  convertWpmToDitMs,
+  WORD_GAP_RATIO,
+} from '@/core/morse/timing';
 
-import { DIT, ELEMENT_GAP } from './segmentKinds';
+import { CHARACTER_GAP, DIT, ELEMENT_GAP, WORD_GAP } from './segmentKinds';
 import { SENDING_STYLES, type SendingStyle } from './sendingStyles';
-import { NO_COVARIANCES, type Timing } from './timing';
+import { NO_COVARIANCES, predictVariance, type Timing } from './timing';
 
 /** Of the log speed: contest operators send reports about a third faster than calls. */
 const SPEED_CHANGE_VARIANCE = 0.06;
+/** Of a log duration that has been heard at least once. */
+const MAX_KNOWN_VARIANCE = 0.2;
 
 function createPrior(style: SendingStyle, origin: number): Timing {
   const { characterGapUnits, spacingDeviation, elementGapDeviation } = style;
@@ -80,4 +86,14 @@ export function estimateUnitFrames({ means }: Timing): number {
 
 export function estimateWpm(timing: Timing): number {
   return convertDitMsToWpm(estimateUnitFrames(timing) * FRAME_MS);
+}
+
+/** Until a word gap has been heard, this takes the standard one for granted. */
+export function estimateWordGapFrames(timing: Timing): number {
+  const { means, jitters } = timing;
+  const isKnown =
+    predictVariance(timing, WORD_GAP) - jitters[WORD_GAP] < MAX_KNOWN_VARIANCE;
+  return isKnown
+    ? Math.exp(means[WORD_GAP])
+    : WORD_GAP_RATIO * Math.exp(means[CHARACTER_GAP]);
 }
