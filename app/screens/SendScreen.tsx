@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
+import { HeaderButton } from '@/components/HeaderButton';
 import { Screen } from '@/components/Screen';
 import { MessageCard } from '@/components/send/MessageCard';
 import { OutputBadge } from '@/components/send/OutputBadge';
@@ -25,7 +25,7 @@ export function SendScreen() {
       actions={
         <>
           <OutputBadge route={outputRoute} />
-          <IconButton
+          <HeaderButton
             icon="settings-outline"
             label="Settings"
             onPress={() => navigation.navigate('Settings')}

@@ -14,6 +14,10 @@ export function StationBar({ isVisible }: { isVisible: boolean }) {
   const { createPrefill, openContact } = useStores().operating.getState();
   const isSample = useDecoder(isShowingSample);
   const callers = useOperating((state) => state.callers);
+  // While we answer another's CQ, the frequency is not ours to work them on.
+  const isAnswering = useOperating(
+    (state) => state.contact?.role === 'answering',
+  );
   const [selectedCallsign, setSelectedCallsign] = useState<string | null>(null);
 
   return (
@@ -21,7 +25,9 @@ export function StationBar({ isVisible }: { isVisible: boolean }) {
       {isVisible && (
         <LiveCallsignChips
           header={
-            callers.length > 0 ? <CallerButtons callers={callers} /> : null
+            callers.length > 0 && !isAnswering ? (
+              <CallerButtons callers={callers} />
+            ) : null
           }
           onPress={setSelectedCallsign}
         />

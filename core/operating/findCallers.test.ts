@@ -28,6 +28,7 @@ test.each([
     'CQ K1ABC\n> CQ W9XYZ\nK1ABC',
     ['K1ABC'],
   ],
+  ['a caller before our call to another', 'K1ABC\n> G3XYZ DE W9XYZ K', []],
   ['a caller before our next CQ', 'K1ABC\n> CQ DE W9XYZ K', []],
 ])('after our CQ, %s gives the right callers', (_, script, expected) => {
   const overs = parseConversation(`> CQ DE W9XYZ K\n${script}`);

@@ -41,9 +41,12 @@ export function findCallers(
     if (sender === OWN_STATION) {
       round++;
       partnerCall = addressee;
-      callers.delete(addressee ?? '');
-      // Unlike the QRZ after a sign-off, a CQ of its own gives up on them.
-      if (kind === 'cq' && over.text.startsWith(text)) {
+      const wasCaller = callers.delete(addressee ?? '');
+      // Unlike the QRZ after a sign-off, a CQ of its own or a call gives up on them.
+      if (
+        (kind === 'cq' && over.text.startsWith(text)) ||
+        (kind === 'call' && !wasCaller)
+      ) {
         callers.clear();
       }
     } else if (addressee !== OWN_STATION) {

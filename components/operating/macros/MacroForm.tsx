@@ -125,6 +125,6 @@ export function MacroForm({ macro, defaultMacro, onClose }: MacroFormProps) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   saveButton: { flexGrow: 1 },
 });
