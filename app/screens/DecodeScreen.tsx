@@ -14,10 +14,12 @@ import { OpenFileIconButton } from '@/components/recordings/OpenFileButton';
 import { Screen } from '@/components/Screen';
 import { WordPressContext } from '@/components/transcript/WordPressContext';
 import { useDecoder } from '@/hooks/decode/useDecoder';
+import { useIsCompact } from '@/hooks/decode/useIsCompact';
 import { useRunningActivation } from '@/hooks/logbook/useRunningActivation';
 import { useFieldEditor } from '@/hooks/operating/useFieldEditor';
 import { useOperating } from '@/hooks/operating/useOperating';
 import { useOperatingLayout } from '@/hooks/operating/useOperatingLayout';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { MAX_CHROME_FONT_SCALE, spacing } from '@/theme/tokens';
 
 const HEADER_LINKS = [
@@ -38,6 +40,8 @@ export function DecodeScreen() {
     HEADER_WIDTHS.title * Math.min(fontScale, MAX_CHROME_FONT_SCALE) +
     HEADER_WIDTHS.buttons +
     (hasCount ? HEADER_WIDTHS.count : 0);
+  const isCompact = useIsCompact();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const editor = useFieldEditor();
   const { layout, handleLayout } = useOperatingLayout(editor.edit !== null);
 
@@ -59,6 +63,7 @@ export function DecodeScreen() {
           ))}
         </>
       }
+      isHeaderHidden={isOperating && isCompact && isKeyboardVisible}
       hasStopControl={isOperating}
       footer={!isOperating && <DecodeControls />}
     >
