@@ -34,7 +34,7 @@ export interface Keying {
   durationMs: number;
 }
 
-export interface KeyingOptions {
+interface KeyingOptions {
   wpm: number;
   /** Overall speed, reached by stretching the gaps. Ignored above `wpm`. */
   farnsworthWpm?: number;

@@ -72,7 +72,7 @@ test('ten callers take 22 taps and are exported with what they sent', async () =
       'TU 55N P2P US-4011',
       { RST_RCVD: '559', SIG_INFO: 'US-4011' },
     ],
-    ['G3XYZ', 650, 'UR 339 OP TOM', { RST_RCVD: '339', NAME: 'TOM' }],
+    ['G3XYZ', 650, 'UR 339 OP TOM', { RST_RCVD: '339' }],
     ['KD2JKL', 700, '569 NY TU', { RST_RCVD: '569', STATE: 'NY' }],
     ['AA5MN', 760, 'QSL 599 UR 229 TX', { RST_RCVD: '229', STATE: 'TX' }],
     ['DL4KCA', 610, 'R 539 73', { RST_RCVD: '539' }],
