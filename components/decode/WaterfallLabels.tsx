@@ -24,7 +24,7 @@ const TICK_HEIGHT = 3;
 const MIN_COLLIDING_COUNT = 3;
 const LABELS_PER_ROW = 5;
 
-export type LabelLayout = ReturnType<typeof useLabelLayout>;
+type LabelLayout = ReturnType<typeof useLabelLayout>;
 
 /** Places the call signs over a waterfall that is `width` points wide. */
 export function useLabelLayout(width: number, maxRowCount: number) {

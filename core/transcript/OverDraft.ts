@@ -4,7 +4,7 @@ import type { CallsignRemoval } from '@/core/callsign/CallsignTracker';
 import { getParsableText, UNCERTAIN_SYMBOL } from './text';
 import type { Over, TranscriptWord } from './types';
 
-export type OverOrigin = Pick<Over, 'id' | 'atMs' | 'timeMs' | 'pauseCount'>;
+type OverOrigin = Pick<Over, 'id' | 'atMs' | 'timeMs' | 'pauseCount'>;
 
 /** The mutable state of one over, from which an immutable Over is derived. */
 export class OverDraft {

@@ -1,13 +1,13 @@
 import { clamp } from '@/core/dsp/statistics';
 
 /** All lengths are in points. */
-export interface LabelRequest {
+interface LabelRequest {
   /** Position of the station's trace. */
   anchorX: number;
   width: number;
 }
 
-export interface LabelPosition {
+interface LabelPosition {
   left: number;
   /** Row 0 is next to the plot. */
   rowIndex: number;

@@ -23,7 +23,7 @@ const INSERT_ROW_COUNT = 100;
 const ROW_PLACEHOLDERS = `(?, ?, ${WORD_COLUMNS.map(() => '?').join()})`;
 
 /** The rows that belong to a session, each list in order of arrival. */
-export interface SessionContent {
+interface SessionContent {
   /** Of every station. */
   words: TranscriptWord[];
   calls: DetectedCall[];
