@@ -97,6 +97,7 @@ describe('the received report is 449', () => {
     ['with an uncertain own call', `${ANSWERED_CQ}\nW9*YZ DE K1ABC UR 449`],
     ['with an uncertain signature', `${ANSWERED_CQ}\nW9XYZ DE K1*BC UR 449`],
     ['to a part of our call', `${ANSWERED_CQ}\nXYZ? UR 449 449 BK`],
+    ['after noise near its tone', `${ANSWERED_CQ}\n@745 *\n@690 R UR 449 BK`],
     ['after a small drift', `${ANSWERED_CQ}\n@740 R UR 449 BK`],
     ['split by a pause', `${ANSWERED_CQ}\nW9XYZ UR RST\n449 BK`],
     [
@@ -157,6 +158,11 @@ describe('no report is received', () => {
     ['signed by another station', `${ANSWERED_CALLER}\nW9XYZ DE N4DEF UR 339`],
     ['signed at its end by another', `${ANSWERED_CALLER}\nUR 339 GA TU N4DEF`],
     ['addressed to our partner', `${ANSWERED_CQ}\nK1ABC UR 339 GA BK`],
+    ['in an over to an unquestioned suffix', `${ANSWERED_CQ}\nDEF 339 339 BK`],
+    [
+      'after another station has taken the tone',
+      `${ANSWERED_CALLER}\nW9XYZ DE N4DEF GM\nUR 339`,
+    ],
     ['on another tone', `${ANSWERED_CQ}\n@850 UR RST 339 NAME TOM`],
     [
       'for a known station whose call resembles ours',
@@ -261,6 +267,10 @@ test.each([
   ).toMatchObject({ rstRcvd: null, ...expected });
 });
 
+test('a contest CQ makes a number like a report the serial number', () => {
+  expect(draft('CQ TEST K1ABC\n> W9XYZ\nW9XYZ 5NN 1NN').serialRcvd).toBe(199);
+});
+
 describe('the sent report', () => {
   test('is not the one sent to another station', () => {
     expect(
@@ -292,6 +302,14 @@ describe('after a finished contact', () => {
     expect(
       draft(`${FIRST}\n> CQ DE W9XYZ K\nK1ABC\n> K1ABC UR 559 BK`),
     ).toMatchObject({ rstSent: '559', rstRcvd: null, name: null });
+  });
+
+  test('a second one can start with its report', () => {
+    expect(draft(`${FIRST}\nW9XYZ DE K1ABC GE AGN UR 339 K`)).toMatchObject({
+      rstSent: null,
+      rstRcvd: '339',
+      name: null,
+    });
   });
 
   test('a second one starts at its call', () => {

@@ -51,14 +51,26 @@ export function draftFromStatements(
   const homeStates = getHomeStates(calls[0]);
   const { turns, openingTurn } = findLatestContact(statements, homeCalls);
   const sentTurns = turns.filter(({ isSent }) => isSent);
+  const latestCq = statements.findLast(
+    ({ kind, sender, over }) =>
+      kind === 'cq' &&
+      over.atMs <= (openingTurn?.statements[0].over.atMs ?? 0) &&
+      [OWN_STATION, ...homeCalls].includes(sender ?? ''),
+  );
+  const isSerialDue = /\b(TEST|WPX)\b/.test(latestCq?.text ?? '');
 
   // Each side's values tell an echo, and the form of the exchange, in the other's.
   const { report, serial, ...received } = readExchange(
     turns.filter(({ isSent }) => !isSent),
-    { counterpart: readExchange(sentTurns), homeStates },
+    {
+      counterpart: readExchange(sentTurns, { isSerialDue }),
+      homeStates,
+      isSerialDue,
+    },
   );
   const sent = readExchange(sentTurns, {
     counterpart: { report, serial, ...received },
+    isSerialDue,
   });
 
   const stationStatements = statements.filter(({ sender }) =>

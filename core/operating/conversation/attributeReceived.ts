@@ -47,7 +47,12 @@ export function attributeReceived(
   if (entry !== null) {
     // A lone TU may be the start of an exchange, cut off by a pause.
     const hasFinished = kind === 'signOff' && parsed.text !== 'TU';
-    entry.toneHz = over.toneHz;
+    // A stray word nearby must not move the station.
+    const isToneCertain =
+      signature !== null ||
+      named.addressee !== null ||
+      isOnTone(entry, over.toneHz);
+    entry.toneHz = isToneCertain ? over.toneHz : (entry.toneHz ?? over.toneHz);
     entry.addressee = hasFinished ? null : addressee;
     entry.hasAnsweredUs = addressee === OWN_STATION;
     entry.isRunning ||=
@@ -126,7 +131,7 @@ function isOnPartnerTone(
 ): boolean {
   return partner.toneHz === null
     ? [answeredToneHz, lastSent?.over.toneHz ?? answeredToneHz ?? toneHz].some(
-        (guessHz) => isOnTone({ toneHz: guessHz }, toneHz, MAX_DRIFT_HZ),
+        (guessHz) => isOnTone({ toneHz: guessHz }, toneHz, MAX_OFFSET_HZ),
       )
     : isOnTone(partner, toneHz);
 }
@@ -152,7 +157,7 @@ function inferAddressee(
   return runner?.homeCall ?? (state.isRunning ? OWN_STATION : null);
 }
 
-/** Once a third station is spoken to on a tone, what follows there is not for us. */
+/** Once a third station has a turn on a tone, what follows is not our partner's. */
 function releaseTone(
   state: ConversationState,
   { toneHz }: ConversationOver,
@@ -164,7 +169,10 @@ function releaseTone(
   // A rival's call does not interrupt a partner that has answered us.
   const isLateRival =
     kind === 'call' && partner?.hasAnsweredUs && addressee === partner.homeCall;
-  if (addressee === OWN_STATION || isAnonymous || isLateRival) {
+  const isOurTraffic =
+    addressee === OWN_STATION &&
+    (kind === 'call' || sender === partner?.homeCall);
+  if (isOurTraffic || isAnonymous || isLateRival) {
     return;
   }
   for (const entry of state.roster.listEntriesOnTone(toneHz)) {

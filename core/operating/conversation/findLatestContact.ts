@@ -1,6 +1,9 @@
 import { hasReport } from '@/core/operating/exchange/readExchange';
+import { splitPassages } from '@/core/operating/exchange/splitPassages';
 import type { Turn } from '@/core/operating/exchange/types';
 import { OWN_STATION, type Statement } from '@/core/operating/types';
+
+import { isCall } from './procedureWords';
 
 /** This much silence stands in for a missed sign-off, or a missed call. */
 const MAX_RESUME_GAP_MS = 5 * 60_000;
@@ -65,6 +68,19 @@ function getStartMs({ statements }: ContactTurn): number {
   return statements[0].over.atMs;
 }
 
+/** True if a report in `turn` is neither a fill, a correction nor a last remark. */
+function isFreshGreeting({
+  text,
+  prompt = '',
+  statements,
+}: ContactTurn): boolean {
+  return (
+    text.split(' ').some(isCall) &&
+    statements.every(({ kind }) => kind !== 'signOff') &&
+    splitPassages({ text, prompt }).every(({ isCorrection }) => !isCorrection)
+  );
+}
+
 /**
  * Returns the last contact with a station. One contact has one report each way,
  * so another begins with a report that follows a sign-off and a new call. A call
@@ -79,23 +95,33 @@ export function findLatestContact(
   let openingTurn: ContactTurn | null = null;
   let callIndex: number | null = null;
   let hasEnded = false;
+  /** The `isSent` of each side that has given its report. */
+  const reportedSides = new Set<boolean>();
 
   turns.forEach((turn, index) => {
     hasEnded ||= turn.followsEnd;
-    const gapMs =
-      index > 0 ? getStartMs(turn) - getStartMs(turns[index - 1]) : 0;
-    const isAfterGap = gapMs > MAX_RESUME_GAP_MS;
+    const isReport = hasReport(turn.text);
+    const isAfterGap =
+      index > 0 &&
+      getStartMs(turn) - getStartMs(turns[index - 1]) > MAX_RESUME_GAP_MS;
+    const isSecondReport = isReport && reportedSides.has(turn.isSent);
     const isOpening = isCallTurn(turn)
       ? hasEnded || isAfterGap || openingTurn === null
-      : hasEnded && isAfterGap;
+      : hasEnded &&
+        (isAfterGap ||
+          (isSecondReport && callIndex === null && isFreshGreeting(turn)));
     if (isOpening) {
       callIndex = index;
     }
-    if ((openingTurn === null || callIndex !== null) && hasReport(turn.text)) {
+    if (isReport && (openingTurn === null || callIndex !== null)) {
       startIndex = openingTurn === null ? 0 : (callIndex ?? index);
       openingTurn = turns[callIndex ?? index];
       callIndex = null;
       hasEnded = false;
+      reportedSides.clear();
+    }
+    if (isReport) {
+      reportedSides.add(turn.isSent);
     }
     turn.isPresumed = hasEnded && openingTurn !== null;
   });

@@ -72,6 +72,10 @@ export function findNamedParties(
     calledSign,
     ...leadingCalls,
     parsed.fragment,
+    // A station that has not yet answered us does not know our name.
+    partner?.isRunning && !partner.hasAnsweredUs
+      ? parsed.possibleFragment
+      : null,
     trailingCall,
   ]
     .filter((call) => call !== null)

@@ -26,6 +26,8 @@ export interface ParsedStatement extends Pick<Statement, 'text' | 'kind'> {
   trailingCall: string | null;
   /** A questioned or incomplete call that opens the text: `DEF?`, `N4`. */
   fragment: string | null;
+  /** The first word of `DEF 559`, which is a part of a call or else a name. */
+  possibleFragment: string | null;
 }
 
 /** What a plain call holds besides call signs. A single letter but R is noise. */
@@ -33,7 +35,7 @@ const PROCEDURE_PATTERN =
   /^(DE|KN|BK|AR|PSE|P2P|S2S|QRP|DX|<(KN|BK|KA)>|[A-QS-Z+=*/])$/;
 /** 73 or SK, but not as an age, a temperature, a serial number or a province. */
 const SIGN_OFF_PATTERN =
-  /(^| )(?!(AGE|TEMP|IS|ABT|NR|[5E]NN|599) )(\S+ )(7[23]|<?SK>?|CL)( |$)|^(7[23]|<?SK>?)( |$)/;
+  /(^| )(?!(AGE|TEMP|IS|ABT|NR|[5E]NN|599) )(\S+ )(7[23]|<?SK>?|CL|CUL|GL)( |$)|^(7[23]|<?SK>?)( |$)/;
 const THANKS_PATTERN = /^(TU|TNX|EE)$/;
 /** Thanks end a contact only in an over this short: `R TU K1ABC EE`. */
 const MAX_THANKS_TOKEN_COUNT = 4;
@@ -78,6 +80,12 @@ function parseStatement(words: string[]): ParsedStatement {
     ),
     trailingCall,
     fragment,
+    possibleFragment:
+      /^[A-Z]{2,3}$/.test(tokens[0]) &&
+      !isKeyword(tokens[0]) &&
+      ANSWER_PATTERN.test(tokens[1])
+        ? tokens[0]
+        : null,
   };
 }
 

@@ -33,7 +33,7 @@ export function findReports(
   // Asked to repeat, a contest station sends only its serial number.
   const isSerialFirst =
     isCorrection &&
-    context.counterpart.serial !== null &&
+    context.isSerialDue &&
     parseReport(words[0] ?? '') !== DEFAULT_RST &&
     words.every((word) => word === words[0] || !/\d/.test(word));
 
@@ -63,7 +63,7 @@ function readMention(
   words: string[],
   index: number,
   numbers: string[],
-  { counterpart }: ExchangeContext,
+  { counterpart, isSerialDue }: ExchangeContext,
 ): ReportMention | null {
   const lead = words
     .slice(Math.max(0, index - CONTEXT_WORD_COUNT), index)
@@ -81,8 +81,7 @@ function readMention(
   const [report] = numbers;
   // In the contest exchange `5NN 239` the second number is not a repeat.
   const isContestForm =
-    counterpart.serial !== null ||
-    (report === DEFAULT_RST && !/\bRST\b/.test(lead));
+    isSerialDue || (report === DEFAULT_RST && !/\bRST\b/.test(lead));
   const copies = readCopies(numbers, 0, (number) =>
     (isContestForm ? number === report : number[2] === report[2])
       ? number

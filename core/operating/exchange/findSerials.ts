@@ -23,10 +23,11 @@ const EXPECTED_CUT_NUMBER_PATTERN =
 export const findSerials: MentionFinder = (passage, context) => {
   const { words } = passage;
   const { serial, state } = context.counterpart;
-  const isExpected = serial !== null;
+  const { isSerialDue } = context;
 
   function parseWord(word: string, isCertain: boolean): string | null {
-    const isState = STATE_CODES.has(word) && (state !== null || !isCertain);
+    const isState =
+      STATE_CODES.has(word) && (state !== null || serial === null);
     const pattern = isCertain
       ? EXPECTED_CUT_NUMBER_PATTERN
       : CUT_NUMBER_PATTERN;
@@ -49,11 +50,11 @@ export const findSerials: MentionFinder = (passage, context) => {
 
   /** Outside a contest, a number after the report is usually something else. */
   function readUnlabelledCopies(index: number): string[] {
-    const copies = readSerialCopies(index, isExpected);
+    const copies = readSerialCopies(index, isSerialDue);
     const nextWord = words[index + copies.length];
     const report = words[index - 1] ?? '';
     const isSerial =
-      isExpected ||
+      isSerialDue ||
       (copies.length > 0 &&
         !SIGN_OFF_PATTERN.test(words[index]) &&
         !isNearCopy(words[index], report) &&
@@ -74,7 +75,7 @@ export const findSerials: MentionFinder = (passage, context) => {
     ...findLabelledIndexes(words, SERIAL_LABEL_PATTERN).map((index) => ({
       copies: hasMembership
         ? []
-        : readSerialCopies(index, isExpected && words[index - 2] !== 'QTH'),
+        : readSerialCopies(index, isSerialDue && words[index - 2] !== 'QTH'),
       evidence: 'label' as const,
     })),
   ];

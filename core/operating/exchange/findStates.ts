@@ -46,7 +46,10 @@ export function readStateCopies(
   const repeats = readCopies(copies, 0, (copy) =>
     copy === word ? copy : null,
   );
-  const isLaughter = word === 'HI' && homeStates.size > 1;
+  const isLaughter =
+    word === 'HI' &&
+    homeStates.size > 1 &&
+    !/^(BK|TU)$/.test(words[startIndex + repeats.length]);
   const isProsign = word === 'AR' && /^(K|KN|<KN>)$/.test(nextWord);
   const isState =
     homeStates.has(word) &&

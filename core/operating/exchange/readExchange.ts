@@ -25,6 +25,7 @@ const UNKNOWN_CONTEXT: ExchangeContext = {
     reference: null,
     serial: null,
   },
+  isSerialDue: false,
   homeStates: STATE_CODES,
 };
 
@@ -52,6 +53,7 @@ export function readExchange(
   knownContext: Partial<ExchangeContext> = {},
 ): Exchange {
   const context = { ...UNKNOWN_CONTEXT, ...knownContext };
+  context.isSerialDue ||= context.counterpart.serial !== null;
   const passages = turns.flatMap(splitPassages);
 
   function readField(field: keyof Exchange, findMentions: MentionFinder) {

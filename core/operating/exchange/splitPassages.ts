@@ -23,7 +23,7 @@ const WORD_PATTERN = /<[A-Z]+>|\[\S+?\]|[A-Z0-9?*]+([./]\d+)*|[=+.,]/g;
 
 /** A report joined to its label, its repeat or the word after it. */
 const JOINED_REPORT_PATTERN =
-  /^(R|TU|FB|G[AEM])?(UR)?(RST)?(IS)?([1-5][1-9N][9N])(\5)*(C|K|BK|TU|QSB|QR[MN])?$/;
+  /^(R|TU|FB|G[AEM])?(UR)?(RST)?(IS)?([1-5][1-9N][9N])(\5)*(C|K|[A-Z]{2}|QSB|QR[MN])?$/;
 /** A contest report joined to the serial number, zone or state. */
 const JOINED_CONTEST_PATTERN = /^(5NN|599(?=\d{3}|0\d|[A-Z]{2}))(\w+)$/;
 
@@ -53,6 +53,9 @@ const QUESTION_LABELS: Readonly<Record<string, string>> = {
 const TOPIC = `(${Object.keys(QUESTION_LABELS).join('|')})`;
 const QUESTION_PATTERN = new RegExp(
   `\\b${TOPIC}(?: ?\\?| (?:AGN|PSE|PLS)\\b)|\\b(?:RPT|PSE|AGN)(?: UR| MY)? ${TOPIC}\\b`,
+);
+const DOUBLE_QUESTION_PATTERN = new RegExp(
+  `\\b${TOPIC}\\??( ES| AND)? ${TOPIC} ?\\?`,
 );
 const REPEAT_REQUEST_PATTERN =
   /\b(AGN|RPT) ?\?|PSE (AGN|RPT)|AGN PSE|^(AGN|\?)/;
@@ -92,7 +95,9 @@ function splitWords(text: string): string[] {
 /** Splits `turn` at its corrections, and labels an answer like its question. */
 export function splitPassages(turn: Turn): Passage[] {
   const { prompt = '', isPresumed = false } = turn;
-  const question = QUESTION_PATTERN.exec(prompt);
+  const question = DOUBLE_QUESTION_PATTERN.test(prompt)
+    ? null
+    : QUESTION_PATTERN.exec(prompt);
   const label = question ? QUESTION_LABELS[question[1] ?? question[2]] : '';
   const isRequested = isRepeatRequest(prompt);
   const text = turn.text.toUpperCase().replace(CANCELLED_WORD_PATTERN, '$1');

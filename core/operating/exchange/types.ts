@@ -34,6 +34,8 @@ export interface Passage {
 export interface ExchangeContext {
   /** The other station's values, which show the form of the exchange. */
   counterpart: Exchange;
+  /** True in a contest, where the number after the report is a serial number. */
+  isSerialDue: boolean;
   /** The state codes that the sender's call sign allows. */
   homeStates: ReadonlySet<string>;
 }
