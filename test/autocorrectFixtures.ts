@@ -10,6 +10,7 @@ export function createLiveWords(
     wpm = 20,
     toneHz = 700,
     stationId = 0,
+    snrDb = 10,
     confidence = 0.999,
   } = {},
 ) {
@@ -24,7 +25,7 @@ export function createLiveWords(
     endMs: word.endMs,
     isOverStart: index === 0,
     isCut: false,
-    snrDb: 10,
+    snrDb,
     wpm,
     toneHz,
     stationId,

@@ -26,8 +26,8 @@ const pathSchema = v.pipe(v.string(), v.transform(resolveArgumentPath));
 const optionsSchema = v.object({
   noise: v.optional(pathSchema),
   corpus: v.optional(pathSchema),
-  hours: v.optional(countSchema, '175'),
-  steps: v.optional(countSchema, '18000'),
+  hours: v.optional(countSchema, '130'),
+  steps: v.optional(countSchema, '24000'),
   'initial-model': v.optional(pathSchema),
   python: v.optional(v.string(), 'python'),
 });

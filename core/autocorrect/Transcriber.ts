@@ -9,10 +9,10 @@ import type {
 import { decodePattern, UNKNOWN_SYMBOL } from '@/core/morse/alphabet';
 import type { Alphabet } from '@/core/settings/settings';
 
+import { keepExactWords, type TimedWord } from './keepExactWords';
 import type { Passage } from './planPassages';
 import type { LatticeSymbol } from './search/lattice';
 import { PrefixSearch } from './search/PrefixSearch';
-import { RepetitionIndex } from './search/RepetitionIndex';
 import type { SearchWeights } from './search/weights';
 import type { Task } from './task';
 import { computeStepMs, findNearestRange } from './timeScale';
@@ -21,7 +21,7 @@ import { computeStepMs, findNearestRange } from './timeScale';
  * The search counts the same audio twice, through the network and through the
  * live decoder. This exponent on the odds makes up for that.
  */
-const CONFIDENCE_EXPONENT = 0.7;
+const CONFIDENCE_EXPONENT = 0.58;
 
 function createCharacter({
   pattern,
@@ -34,9 +34,26 @@ function createCharacter({
     : { symbol, confidence };
 }
 
+function createWords(
+  symbols: LatticeSymbol[],
+  { startMs, ditMs }: Passage,
+): TimedWord[] {
+  const stepMs = computeStepMs(ditMs);
+  let firstIndex = 0;
+  return symbols.flatMap(({ isWordEnd, endStep }, index) => {
+    if (!isWordEnd) return [];
+    const wordSymbols = symbols.slice(firstIndex, index + 1);
+    firstIndex = index + 1;
+    return {
+      characters: wordSymbols.map(createCharacter),
+      startMs: startMs + wordSymbols[0].startStep * stepMs,
+      endMs: startMs + endStep * stepMs,
+    };
+  });
+}
+
 /** Turns the network's output for each passage into words. */
 export class Transcriber {
-  private readonly repetitions: RepetitionIndex;
   /** The corrected words of the over that each live word belongs to. */
   private readonly oversByLiveWord = new Map<LiveWord, DecodedWord[]>();
   private language: LanguageState;
@@ -47,7 +64,6 @@ export class Transcriber {
     private readonly weights: SearchWeights,
     alphabet?: Alphabet,
   ) {
-    this.repetitions = new RepetitionIndex(liveWords);
     this.language = new LanguageState(
       new WordHistory(new SessionVocabulary(alphabet)),
     );
@@ -60,17 +76,11 @@ export class Transcriber {
   }
 
   *transcribePassage(passage: Passage, transitions: Float32Array): Task<void> {
-    const search = new PrefixSearch(
-      passage,
-      this.language,
-      this.repetitions,
-      this.weights,
-    );
+    const search = new PrefixSearch(passage, this.language, this.weights);
     const { symbols, language } = yield* search.findText(transitions);
     this.language = language;
-    while (symbols.length > 0) {
-      const wordLength = symbols.findIndex(({ isWordEnd }) => isWordEnd) + 1;
-      this.appendWord(symbols.splice(0, wordLength), passage);
+    for (const word of keepExactWords(passage, createWords(symbols, passage))) {
+      this.appendWord(word, findNearestRange(passage.liveWords, word));
     }
   }
 
@@ -82,19 +92,17 @@ export class Transcriber {
       .flat();
   }
 
-  /** The word takes its station and measurements from the nearest live word. */
-  private appendWord(symbols: LatticeSymbol[], passage: Passage): void {
-    const stepMs = computeStepMs(passage.ditMs);
-    const range = {
-      startMs: passage.startMs + symbols[0].startStep * stepMs,
-      endMs: passage.startMs + symbols[symbols.length - 1].endStep * stepMs,
-    };
-    const liveWord = findNearestRange(passage.liveWords, range);
+  /** The word takes its over, station and measurements from `liveWord`. */
+  private appendWord(
+    { characters, startMs, endMs }: TimedWord,
+    liveWord: LiveWord,
+  ): void {
     const { stationId, toneHz, wpm, snrDb, isCut } = liveWord;
     const over = this.oversByLiveWord.get(liveWord);
     over?.push({
-      characters: symbols.map(createCharacter),
-      ...range,
+      characters,
+      startMs,
+      endMs,
       isOverStart: over.length === 0,
       stationId,
       toneHz,

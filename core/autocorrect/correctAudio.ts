@@ -92,7 +92,10 @@ export async function correctAudio(
   );
   const liveCopy = await runTask(readLiveCopy(liveChunks, options), checkpoint);
 
-  const passages = planPassages(liveCopy, audio.durationMs);
+  const passages = await runTask(
+    planPassages(liveCopy, audio.durationMs),
+    checkpoint,
+  );
   const progressPerSample =
     (1 - LIVE_PROGRESS_FRACTION) / computeSum(passages.map(countSamples));
   const transcriber = new Transcriber(

@@ -1,12 +1,13 @@
 import { createLiveWords } from '@/test/autocorrectFixtures';
 
 import { planPassages } from './planPassages';
+import { runTaskSync } from './task';
 
 const TEXT = 'CQ CQ DE K1ABC K1ABC';
 const DURATION_MS = 600_000;
 
 function planWords(selectedWords, otherWords = []) {
-  return planPassages({ selectedWords, otherWords }, DURATION_MS);
+  return runTaskSync(planPassages({ selectedWords, otherWords }, DURATION_MS));
 }
 
 test('an over is one passage, with margins for words that the live decoder missed', () => {

@@ -8,7 +8,13 @@ import {
   type LiveCopy,
   type TargetWord,
 } from './liveCopy';
-import { computeFrameMs, measureDitMs, type TimeRange } from './timeScale';
+import type { Task } from './task';
+import {
+  compareStarts,
+  computeFrameMs,
+  measureDitMs,
+  type TimeRange,
+} from './timeScale';
 
 /** How far around a live word the network looks for more text: 18 s at 20 WPM. */
 const MARGIN_FRAMES = 1200;
@@ -140,15 +146,11 @@ function splitBySpeed(run: WordRange[]): Passage[] {
   return passages;
 }
 
-function compareStarts(first: TimeRange, second: TimeRange): number {
-  return first.startMs - second.startMs;
-}
-
 /** Returns the passages that cover the selected words, in order of their start. */
-export function planPassages(
+export function* planPassages(
   { selectedWords, otherWords }: LiveCopy,
   durationMs: number,
-): Passage[] {
+): Task<Passage[]> {
   const stations = groupByStation(selectedWords).map((words) =>
     words.sort(compareStarts).map(createWordRange),
   );
@@ -156,15 +158,16 @@ export function planPassages(
     stations.flat().map((range) => [range.word, range]),
   );
   const allWords = [...selectedWords, ...otherWords].sort(compareStarts);
-  allWords.forEach((word, index) => {
+  for (const [index, word] of allWords.entries()) {
     const range = rangesByWord.get(word);
-    if (!range) return;
+    if (!range) continue;
     allWords
       .slice(Math.max(0, index - NEARBY_WORD_COUNT), index + NEARBY_WORD_COUNT)
       .forEach((other) => limitMargins(range, other, rangesByWord.has(other)));
     range.startMs = Math.max(0, range.startMs);
     range.endMs = Math.min(durationMs, range.endMs);
-  });
+    yield;
+  }
   return stations
     .flatMap(splitAtPauses)
     .flatMap(splitBySpeed)

@@ -54,6 +54,10 @@ export function measureDitMs(characters: readonly TimedPattern[]): number {
   );
 }
 
+export function compareStarts(first: TimeRange, second: TimeRange): number {
+  return first.startMs - second.startMs;
+}
+
 /** Returns the time between two ranges, which is negative if they overlap. */
 export function measureGapMs(first: TimeRange, second: TimeRange): number {
   return Math.max(first.startMs - second.endMs, second.startMs - first.endMs);

@@ -24,7 +24,6 @@ export const NETWORK_ONLY_WEIGHTS: SearchWeights = {
   liveEdge: -Infinity,
   liveStay: -Infinity,
   newWord: 0,
-  repetitionBonus: 0,
 };
 
 type NodeOptions = Omit<CorrectionOptions, 'runModel'>;

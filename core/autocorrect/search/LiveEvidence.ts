@@ -19,6 +19,8 @@ import type { SearchWeights } from './weights';
 /** The live decoder's surest characters are wrong about this often. */
 const MIN_ERROR_PROBABILITY = 1e-3;
 
+/** The probability of an error is divided among about this many other symbols. */
+const CONFUSABLE_SYMBOL_COUNT = 4;
 /** A key state less probable than this hardly occurs in training. */
 const MIN_TRAINED_PROBABILITY = 0.01;
 
@@ -71,7 +73,7 @@ export class LiveEvidence {
     const stepCount = transitions.length / TRANSITION_COUNT;
     for (let step = 0, state = WORD_GAP; step < stepCount; step++) {
       const nextState = statesByStep.get(step) ?? state;
-      // The live decoder's silence is no evidence: it omits what it doubts.
+      // The live decoder's silence is no evidence: it omits weak words.
       if (state === WORD_GAP && nextState === WORD_GAP) continue;
       const row = step * KEY_STATE_COUNT + state;
       let minScore = liveDeparture;
@@ -86,18 +88,20 @@ export class LiveEvidence {
 
   /** Returns the log-weight of ending `pattern` at `step`. */
   scoreAgreement(pattern: string, isWordEnd: boolean, step: number): number {
+    const { weights } = this;
     const character = this.charactersByEndStep.get(step);
-    if (!character) return isWordEnd ? this.weights.newWord : 0;
-    const { liveSymbol, liveBoundaryBonus } = this.weights;
+    if (!character) return isWordEnd ? weights.newWord : 0;
     const { confidence } = character;
-    const symbolScore =
-      character.pattern === pattern
-        ? -liveSymbol * Math.log(1 - confidence + MIN_ERROR_PROBABILITY)
-        : 0;
-    return (
-      symbolScore -
-      (character.isWordEnd === isWordEnd ? 0 : liveBoundaryBonus * confidence)
-    );
+    const isSameBoundary = character.isWordEnd === isWordEnd;
+    const boundaryScore = isSameBoundary
+      ? 0
+      : -weights.liveBoundaryBonus * confidence;
+    if (character.pattern !== pattern) return boundaryScore;
+
+    const odds =
+      (CONFUSABLE_SYMBOL_COUNT * confidence) /
+      (1 - confidence + MIN_ERROR_PROBABILITY);
+    return boundaryScore + weights.liveSymbol * Math.log1p(odds);
   }
 
   private readonly convertToStep = (timeMs: number): number =>

@@ -11,7 +11,6 @@ import type { Passage } from '@/core/autocorrect/planPassages';
 import type { Task } from '@/core/autocorrect/task';
 import {
   BLOCK_STEP_COUNT,
-  computeStepMs,
   countToleranceSteps,
 } from '@/core/autocorrect/timeScale';
 import type { LanguageState } from '@/core/decoder/language/LanguageState';
@@ -20,7 +19,6 @@ import { decodePattern, UNKNOWN_SYMBOL } from '@/core/morse/alphabet';
 import { type LatticeSymbol, readLattice } from './lattice';
 import { LiveEvidence } from './LiveEvidence';
 import { type Extension, Prefix, PrefixBeam } from './PrefixBeam';
-import type { RepetitionIndex } from './RepetitionIndex';
 import { TextContext, WordBoundary } from './TextContext';
 import type { SearchWeights } from './weights';
 
@@ -52,7 +50,6 @@ export class PrefixSearch {
   constructor(
     private readonly passage: Passage,
     language: LanguageState,
-    private readonly repetitions: RepetitionIndex,
     private readonly weights: SearchWeights,
   ) {
     this.beam = new PrefixBeam(
@@ -167,19 +164,16 @@ export class PrefixSearch {
   }
 
   private endWord(context: TextContext, symbolScore: number): Extension {
-    const { weights, passage } = this;
+    const { weights } = this;
     const target =
       this.wordEnds.get(context.word) ??
       new Prefix(WORD_GAP, '', new WordBoundary());
     this.wordEnds.set(context.word, target);
-    const timeMs =
-      passage.startMs + this.beam.step * computeStepMs(passage.ditMs);
+
     const score =
       symbolScore +
       weights.boundary * Math.log(context.language.getEndProbability()) +
-      weights.wordBonus +
-      weights.repetitionBonus *
-        this.repetitions.getConfidence(context.word, timeMs);
+      weights.wordBonus;
     return { target, weight: Math.exp(score), context };
   }
 }

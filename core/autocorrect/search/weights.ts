@@ -21,23 +21,20 @@ export interface SearchWeights {
   liveStay: number;
   /** For a word that ends where the live decoder has no symbol. */
   newWord: number;
-  /** For a word that the live decoder copies with certainty shortly afterwards. */
-  repetitionBonus: number;
 }
 
-/** Fitted on simulated clips and on the training recordings. */
+/** Chosen on simulated clips, and checked on recordings. */
 export const SEARCH_WEIGHTS: SearchWeights = {
-  symbol: 0.8,
-  boundary: 0.8,
+  symbol: 0.85,
+  boundary: 0.9,
   elementBonus: 0.5,
-  symbolBonus: 1.1,
-  wordBonus: 0.8,
-  minSymbolScore: -4,
-  liveSymbol: 0.5,
+  symbolBonus: 1.15,
+  wordBonus: 0.45,
+  minSymbolScore: -3.5,
+  liveSymbol: 0.4,
   liveBoundaryBonus: 1,
   liveDeparture: -5,
-  liveEdge: -0.2,
+  liveEdge: -0.3,
   liveStay: -0.02,
-  newWord: -0.5,
-  repetitionBonus: 3,
+  newWord: -2,
 };
