@@ -1,4 +1,3 @@
-import { convertWpmToDitMs, WORD_GAP_UNITS } from '@/core/morse/timing';
 import type { TranscriptWord } from '@/core/transcript/types';
 
 /** A call is certain once the weights of its copies add up to this. */
@@ -16,17 +15,15 @@ const STRONG_SNR_DB = 12;
 /** Enough for the first word of an over, whose start nothing confirms. */
 const MIN_OPENING_SNR_DB = 6;
 /** Enough within a steady, well-copied passage. */
-const MIN_STEADY_SNR_DB = -4;
+const MIN_STEADY_SNR_DB = -8;
 /** Below this SNR a repeat is mostly the language model's memory of the first copy. */
 const MIN_REPEAT_SNR_DB = -11;
-const MAX_STEADY_SNR_RANGE_DB = 3;
-/** A longer gap before a word may hide its first character. */
-const MAX_GAP_RATIO = 1.6;
+const MAX_STEADY_SNR_RANGE_DB = 5;
 
 /**
  * Returns the evidence that `word` gives for the call in it. Confidence covers
  * only the characters that were heard, while most wrong calls have lost some to
- * a fade or a crash. The level and the gap before the word reveal that.
+ * a fade or a crash. Its level, and that of `earlierWords`, show that risk.
  */
 export function weighCopy(
   word: TranscriptWord,
@@ -38,11 +35,7 @@ export function weighCopy(
     return CERTAIN_WEIGHT;
   }
   const words = [...earlierWords, word];
-  if (
-    confidence < MIN_GOOD_CONFIDENCE ||
-    snrDb < MIN_REPEAT_SNR_DB ||
-    isLastGapLong(words)
-  ) {
+  if (confidence < MIN_GOOD_CONFIDENCE || snrDb < MIN_REPEAT_SNR_DB) {
     return confidence * POOR_WEIGHT;
   }
   const isClear =
@@ -62,26 +55,4 @@ function isSteadyPassage(words: TranscriptWord[]): boolean {
     Math.max(...snrsDb) - Math.min(...snrsDb) <= MAX_STEADY_SNR_RANGE_DB &&
     words.every((word) => getMinConfidence(word) >= MIN_GOOD_CONFIDENCE)
   );
-}
-
-/** Compares the last gap of an over with the nominal one and the one before it. */
-function isLastGapLong(words: TranscriptWord[]): boolean {
-  const [lastGapDits, previousGapDits] = [1, 2].map((offset) =>
-    measureGapDits(words, words.length - offset),
-  );
-  return (
-    lastGapDits > MAX_GAP_RATIO * Math.max(WORD_GAP_UNITS, previousGapDits)
-  );
-}
-
-/** Returns 0 at the start of an over. */
-function measureGapDits(words: TranscriptWord[], index: number): number {
-  if (index < 1) {
-    return 0;
-  }
-  const { atMs, isOverStart, wpm } = words[index];
-  const { endMs } = words[index - 1];
-  return isOverStart || wpm === null || endMs === null
-    ? 0
-    : (atMs - endMs) / convertWpmToDitMs(wpm);
 }
