@@ -92,7 +92,8 @@ export class BasebandDecoder {
     this.squelch = new Squelch(({ marks }) =>
       measureTone(marks, source, {
         wideBaseband: this.selector.wideBaseband,
-        hasWeakCarrier: this.isWeak() && this.getCarrierHz() !== null,
+        hasCarrier: this.getCarrierHz() !== null,
+        noisePower: this.getLevels().noisePower,
       }),
     );
   }

@@ -41,31 +41,42 @@ export function convertMarksToEvidence(
   marks: readonly MarkTimes[],
   errorMs = DEFAULT_ERROR_MS,
 ): KeyEvidence[] {
-  const timesMs = marks.flatMap(({ startMs, endMs }) => [startMs, endMs]);
-  let previousFrame = 0;
+  const steps: KeyEvidence[] = [];
+  let endFrame = 0;
   let downFrameCount = 0;
-  return [
-    ...timesMs,
-    (timesMs[timesMs.length - 1] ?? 0) + FINAL_SILENCE_MS,
-  ].map((timeMs, index) => {
-    const frame = timeMs / FRAME_MS;
-    const isRise = index % 2 === 0;
-    const frameCount = frame - previousFrame;
+  const addInterval = (endMs: number, isMark: boolean) => {
+    const frameCount = endMs / FRAME_MS - endFrame;
+    endFrame += frameCount;
+    if (isMark) downFrameCount += frameCount;
     const stays =
       (1 - EDGE_PRIOR) ** -Math.min(frameCount, MAX_INTERVAL_FRAMES);
-    if (!isRise) downFrameCount += frameCount;
-    previousFrame = frame;
+    steps.push({
+      staysUp: isMark ? CONTRADICTION_RATIO : stays,
+      staysDown: isMark ? stays : CONTRADICTION_RATIO,
+      edge: null,
+      endFrame,
+    });
+  };
+  const addEdge = (isRise: boolean) => {
     const variance = (errorMs / FRAME_MS) ** 2;
-    return {
-      staysUp: isRise ? stays : CONTRADICTION_RATIO,
-      staysDown: isRise ? CONTRADICTION_RATIO : stays,
-      edge:
-        index < timesMs.length
-          ? { isRise, frame, variance, weight: 1 / EDGE_PRIOR, downFrameCount }
-          : null,
-      endFrame: frame,
+    const edge = {
+      isRise,
+      frame: endFrame,
+      variance,
+      weight: 1 / EDGE_PRIOR,
+      downFrameCount,
     };
-  });
+    steps.push({ staysUp: 1, staysDown: 1, edge, endFrame });
+  };
+
+  for (const { startMs, endMs } of marks) {
+    addInterval(startMs, false);
+    addEdge(true);
+    addInterval(endMs, true);
+    addEdge(false);
+  }
+  addInterval(endFrame * FRAME_MS + FINAL_SILENCE_MS, false);
+  return steps;
 }
 
 /** Reads marks whose times are known, and judges whether each word is Morse. */

@@ -48,6 +48,16 @@ test.each([
     'a fading signal',
     KEY.map((key, frame) => key * (1.2 + Math.cos(frame / 30))),
   ],
+  [
+    'marks that noise suppression makes decay',
+    KEY.map(
+      (key, frame) => key * (0.15 + 0.8 ** (frame - KEY.lastIndexOf(0, frame))),
+    ),
+  ],
+  [
+    'widely spaced characters',
+    keyFrames({ text: 'IS IT', wpm: 30, farnsworthWpm: 10 }),
+  ],
 ])('finds no room in %s', (_, amplitudes) => {
   expect(trackFirstOnset(amplitudes).room).toBeNull();
 });

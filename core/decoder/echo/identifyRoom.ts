@@ -35,7 +35,7 @@ const MIN_CANCELLED_MISFIT = 0.2;
 const MAX_MISFIT = 0.08;
 /** A known room is kept while it leaves at most this share of the direct misfit. */
 const KEEP_MISFIT_RATIO = 0.4;
-/** Nats per frame that a room must save to be believed. */
+/** Nats per frame that a room must save to be accepted. */
 const MIN_COST_GAIN = 0.6;
 const MIN_MARK_COUNT = 3;
 

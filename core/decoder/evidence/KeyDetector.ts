@@ -21,7 +21,7 @@ import { selectStates, StateSelector } from './StateSelector';
 /** Samples after a block that must exist before it is detected... */
 const LOOKAHEAD_SAMPLES = 30;
 /** ...the same for a weak signal, whose phase takes longer to measure... */
-const WEAK_LOOKAHEAD_SAMPLES = 70;
+const WEAK_LOOKAHEAD_SAMPLES = 50;
 /** ...and while its carrier has not been found. */
 const SEARCH_LOOKAHEAD_SAMPLES = 220;
 /** A signal counts as strong for this long after its last strong mark. */

@@ -102,7 +102,7 @@ export class NoiseEstimator {
     this.peakPower = Math.max(localPeakPower, PEAK_DECAY * this.peakPower);
     if (
       peakPowers.length < LONG_WINDOW_BLOCKS / 2 ||
-      ++this.blockCount % LONG_UPDATE_BLOCKS === 0
+      this.blockCount++ % LONG_UPDATE_BLOCKS === 0
     ) {
       this.steadyPower = computeQuantile(this.troughPowers, GAP_QUANTILE) / 2;
       this.longNoisePower = computeMedianNoise(noisePowers);

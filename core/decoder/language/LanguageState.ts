@@ -103,7 +103,8 @@ export class LanguageState {
 
   /** Returns the state at the start of the next word. */
   endWord(): LanguageState {
-    if (this.prefix === '') return this;
+    // The session's alphabet and call signs may have changed since the start.
+    if (this.prefix === '') return new LanguageState(this.history);
     if (!this.nextWordState) {
       const components = this.components.map(({ source, weight, node }) => ({
         source,

@@ -26,7 +26,7 @@ const INITIAL_SEGMENT_COUNT = 30;
 /** However full the beam, hypotheses this near the best mark or the best gap are kept. */
 const MAX_WEIGHT_RATIO = 0.05;
 /** Limits of the pruning threshold's change in one step. */
-const MIN_THRESHOLD_STEP = 0.6;
+const MIN_THRESHOLD_STEP = 0.1;
 const MAX_THRESHOLD_STEP = 4;
 /** Timing estimates from different priors are merged after this many segments. */
 const SETTLING_SEGMENT_COUNT = 60;

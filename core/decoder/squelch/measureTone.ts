@@ -21,8 +21,9 @@ export interface ToneMeasures {
 interface ToneContext {
   /** The envelope is taken from this one, if it is in use. */
   wideBaseband?: Baseband | null;
-  /** Whether the last seconds have a spectral line, and no strong mark. */
-  hasWeakCarrier?: boolean;
+  /** Whether the last seconds have a spectral line. */
+  hasCarrier?: boolean;
+  noisePower?: number;
 }
 
 /** Older marks may have left the history. */
@@ -36,6 +37,7 @@ const MIN_ENVELOPE_SCORE = -2;
 const MAX_ENVELOPE_SCORE = 7;
 /** Marks too weak to have a shape still add up to a spectral line. */
 const CARRIER_SCORE = 2.5;
+const MAX_WEAK_MARK_TO_NOISE = 10;
 /** Variance of the magnitude of noise, over its power, even after a fast AGC. */
 const NOISE_RIPPLE = 0.08;
 /** Marks of noise are mostly data or static. Auroral Morse passes on its timing. */
@@ -50,7 +52,7 @@ const CARRIER_LAGS = [1, 2];
 export function measureTone(
   marks: readonly FrameRange[],
   source: Pick<BasebandSource, 'baseband' | 'scoreSpectrum'>,
-  { wideBaseband = null, hasWeakCarrier = false }: ToneContext = {},
+  { wideBaseband = null, hasCarrier = false, noisePower = 0 }: ToneContext = {},
 ): ToneMeasures | null {
   const baseband = wideBaseband ?? source.baseband;
   const samplesPerFrame = wideBaseband ? WIDE_SAMPLES_PER_FRAME : 1;
@@ -76,6 +78,8 @@ export function measureTone(
     findInteriors(gaps, samplesPerFrame),
   );
   const envelopeError = ripple + gapPower / markPower;
+  const hasWeakCarrier =
+    hasCarrier && markPower < MAX_WEAK_MARK_TO_NOISE * noisePower;
   const shapeScore = clamp(
     ENVELOPE_SCORE_PER_NAT *
       Math.log(NEUTRAL_ENVELOPE_ERROR / Math.abs(envelopeError)),

@@ -27,6 +27,10 @@ const NO_EVIDENCE: KeyingScores = {
 };
 export const MODELS = Object.keys(NO_EVIDENCE) as (keyof KeyingScores)[];
 
+/** 3 to 100 WPM, with a margin. */
+const MIN_WPM = 2.6;
+const MAX_WPM = 112;
+
 /** A word that static has damaged still passes between two good ones. */
 const MIN_WORD_SCORE = -11;
 /** Most nats of evidence that carry over between adjacent words. The coupling... */
@@ -85,7 +89,10 @@ export function scoreWord(
       impurity +
       scoreWordGap(previous?.word, word) -
       computePausePenalty(lastMorseWord, word),
-    irregular: tone.envelopeScore + tone.spectrumScore,
+    irregular:
+      word.wpm > MIN_WPM && word.wpm < MAX_WPM
+        ? tone.envelopeScore + tone.spectrumScore
+        : -Infinity,
     clocked: impurity,
     regular: 0,
   };
