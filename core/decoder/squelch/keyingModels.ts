@@ -8,6 +8,7 @@ import { computeSum } from '@/core/dsp/statistics';
 /** A mark or gap as measured, with the kind that the search gave it. */
 export interface KeyedInterval {
   kind: SegmentKind;
+  /** 0 for the gap before a channel's first word. */
   frameCount: number;
   /** Of `frameCount`. */
   variance: number;
@@ -215,7 +216,7 @@ function createPipPattern(markCount: number): Pattern {
   return (intervals, index) => {
     const interval = intervals[index];
     const earlier = intervals[index - 2 * (isMark(interval) ? 1 : markCount)];
-    return earlier
+    return earlier?.frameCount
       ? predictRepeat(interval.frameCount, earlier.frameCount)
       : 1 / 2;
   };
@@ -223,17 +224,21 @@ function createPipPattern(markCount: number): Pattern {
 
 /** A remote control repeats its code, so only the constant period is predicted. */
 const pulseWidthPattern: Pattern = (intervals, index) => {
-  if (isMark(intervals[index])) return 1;
-  if (!isInsideWord(intervals[index])) {
-    const code = intervals.slice(
-      Math.max(0, index - MIN_CODE_INTERVALS),
-      index,
-    );
-    const isLongEnough =
-      code.filter(isInsideWord).length === MIN_CODE_INTERVALS;
-    return isLongEnough ? 1 / 2 : PATTERN_BREAK_PROBABILITY;
+  if (isMark(intervals[index])) {
+    const endsCode =
+      !intervals[index + 1] || !isInsideWord(intervals[index + 1]);
+    const isShort = () =>
+      !intervals
+        .slice(Math.max(0, index - MIN_CODE_INTERVALS), index)
+        .every(isInsideWord);
+    return endsCode && isShort() ? PATTERN_BREAK_PROBABILITY : 1;
   }
-  if (index < 3 || !isInsideWord(intervals[index - 2])) return 1 / 2;
+  if (
+    index < 3 ||
+    !isInsideWord(intervals[index]) ||
+    !isInsideWord(intervals[index - 2])
+  )
+    return 1 / 2;
   const getPeriod = (gap: number) =>
     intervals[gap - 1].frameCount + intervals[gap].frameCount;
   return predictRepeat(getPeriod(index), getPeriod(index - 2));

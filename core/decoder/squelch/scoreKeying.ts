@@ -36,9 +36,12 @@ const MARGIN_PER_INTERVAL = 0.12;
 /** Compares the probability of a word's keying as Morse with that under other models. */
 export function scoreKeying(
   { segments, lastMark, characters, marks }: SearchWord,
+  precedingGapFrames: number,
   history: readonly KeyedInterval[],
 ): { scores: KeyingScores; history: KeyedInterval[] } {
-  const intervals: KeyedInterval[] = [];
+  const intervals: KeyedInterval[] = [
+    { kind: WORD_GAP, frameCount: precedingGapFrames, variance: 0 },
+  ];
   let logText = Math.log(getWordGapAfter(lastMark).probability);
   let logDurations = 0;
   for (let index = 1; index < segments.length; index++) {
@@ -55,7 +58,6 @@ export function scoreKeying(
     logText += Math.log(probability);
     logDurations += Math.log(density);
   }
-  intervals.push({ kind: WORD_GAP, frameCount: 0, variance: 0 });
 
   const unitFrames = estimateUnitFrames(lastMark.timing);
   const logMorse =

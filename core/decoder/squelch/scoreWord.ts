@@ -80,7 +80,11 @@ export function scoreWord(
 ): ScoredWord {
   const tone = measuredTone ?? previous?.word.tone ?? UNMEASURED_TONE;
   const word = { ...searchWord, tone };
-  const keying = scoreKeying(word, previous?.history ?? []);
+  const keying = scoreKeying(
+    word,
+    word.startFrame - (previous?.word.endFrame ?? word.startFrame),
+    previous?.history ?? [],
+  );
   // Noise and data are pure tones too, so against them only an impure one counts.
   const impurity = Math.min(tone.spectrumScore, 0);
   const otherEvidence: KeyingScores = {
