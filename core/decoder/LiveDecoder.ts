@@ -7,10 +7,12 @@ import { InputMonitor } from './band/InputMonitor';
 import { scaleSpectrum } from './band/scaleSpectrum';
 import type { Channel } from './bank/Channel';
 import { ChannelBank } from './bank/ChannelBank';
-import { StationRegistry, TAP_RANGE_HZ } from './bank/StationRegistry';
+import { InputTimeline, type TimedWord } from './bank/InputTimeline';
+import { StationRegistry } from './bank/StationRegistry';
 import { describeChannel, describeTones } from './bank/statuses';
 import {
   type BasebandDecoderSettings,
+  type ChannelWord,
   LOOKAHEAD_FRAMES,
 } from './BasebandDecoder';
 import { FRAME_MS, FRAMES_PER_BLOCK } from './frames';
@@ -26,6 +28,8 @@ import type {
 const BLOCK_SAMPLES = convertMsToSamples(FRAMES_PER_BLOCK * FRAME_MS);
 /** Silence that pushes the last input sample through every stage's lookahead. */
 const FLUSH_PADDING_MS = (LOOKAHEAD_FRAMES + 2 * FRAMES_PER_BLOCK) * FRAME_MS;
+/** How far a finger on the waterfall may miss a signal. */
+const TAP_RANGE_HZ = 70;
 /** A spectrum for display averages at most the last second. */
 const MAX_AVERAGED_SPECTRA = 10 * SPECTRA_PER_BLOCK;
 
@@ -36,10 +40,11 @@ const MAX_AVERAGED_SPECTRA = 10 * SPECTRA_PER_BLOCK;
 export class LiveDecoder {
   private readonly band = new BandHistory();
   private readonly input = new InputMonitor();
+  private readonly timeline = new InputTimeline();
   private readonly registry = new StationRegistry();
   private readonly committedWords: LiveWord[] = [];
   private readonly bank = new ChannelBank(this.band, (channel, words) =>
-    this.committedWords.push(...this.registry.commitWords(channel, words)),
+    this.commitWords(channel, words),
   );
   private manualLevels: ManualLevels | null = null;
   private primaryStationId: number | null = null;
@@ -61,12 +66,12 @@ export class LiveDecoder {
    * of the gap as cut.
    */
   skip(sampleCount: number): LiveWord[] {
-    const { registry } = this;
-    registry.gapStartMs = this.getTimeMs();
+    this.timeline.beginGap(this.band.getInputFrame());
     const words = this.flush();
-    registry.gapStartMs = Infinity;
-    registry.offsetMs += convertSamplesToMs(sampleCount);
-    registry.gapEndMs = this.getTimeMs();
+    this.timeline.endGap(
+      this.band.getInputFrame(),
+      convertSamplesToMs(sampleCount),
+    );
     return words;
   }
 
@@ -75,7 +80,7 @@ export class LiveDecoder {
     if (this.isFlushed) return [];
     this.decodeSamples(new Float32Array(convertMsToSamples(FLUSH_PADDING_MS)));
     this.bank.flush();
-    this.registry.offsetMs -= FLUSH_PADDING_MS;
+    this.timeline.removePadding(FLUSH_PADDING_MS);
     this.isFlushed = true;
     return this.committedWords.splice(0);
   }
@@ -83,7 +88,10 @@ export class LiveDecoder {
   /** Returns every station's uncommitted words, which may still change. */
   getProvisionalWords(): LiveWord[] {
     return this.bank.channels.flatMap((channel) =>
-      this.registry.describeWords(channel, channel.provisionalWords),
+      this.registry.previewWords(
+        channel,
+        this.convertWords(channel.provisionalWords),
+      ),
     );
   }
 
@@ -106,8 +114,7 @@ export class LiveDecoder {
         this.manualLevels,
       ),
       wpm: this.wpm,
-      toneHz:
-        (channel ?? (this.isPrimaryFollowed ? station : null))?.toneHz ?? null,
+      toneHz: channel?.toneHz ?? this.getFollowedToneHz(channel),
     };
   }
 
@@ -153,7 +160,7 @@ export class LiveDecoder {
     const channel = findNearestTone(this.bank.channels, toneHz, toleranceHz);
     const station = channel
       ? (registry.findStationOf(channel) ??
-        registry.findOrAddStation(channel.toneHz))
+        registry.reserveStation(channel.toneHz, 0))
       : registry.reserveStation(toneHz, toleranceHz);
     return station.id;
   }
@@ -182,8 +189,15 @@ export class LiveDecoder {
     this.bank.settings.searchEffort = effort;
   }
 
-  private getTimeMs(): number {
-    return this.band.getInputFrame() * FRAME_MS + this.registry.offsetMs;
+  private commitWords(channel: Channel, words: ChannelWord[]): void {
+    if (words.length === 0) return;
+    this.committedWords.push(
+      ...this.registry.commitWords(channel, this.convertWords(words)),
+    );
+  }
+
+  private convertWords(words: ChannelWord[]): TimedWord[] {
+    return words.map((word) => this.timeline.convertWord(word));
   }
 
   private decodeSamples(samples: Float32Array): void {
@@ -192,14 +206,19 @@ export class LiveDecoder {
       this.isFlushed = false;
       band.append(samples.subarray(start, start + BLOCK_SAMPLES));
       while (band.analyzeBlock()) {
-        bank.primaryChannel = this.findPrimaryChannel();
-        for (const channel of bank.channels) {
-          channel.isFollowed =
-            this.isPrimaryFollowed && channel === bank.primaryChannel;
-        }
+        const channel = this.findPrimaryChannel();
+        bank.setPrimaryChannel(channel, this.getFollowedToneHz(channel));
         bank.processBlock();
       }
     }
+  }
+
+  private getFollowedToneHz(channel: Channel | undefined): number | null {
+    if (!this.isPrimaryFollowed) return null;
+    return (
+      (channel ?? this.registry.getStation(this.primaryStationId))?.toneHz ??
+      null
+    );
   }
 
   private findPrimaryChannel(): Channel | undefined {

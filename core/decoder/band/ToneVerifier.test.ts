@@ -19,7 +19,7 @@ function createVerifier({ samples }) {
 }
 
 test('finds the first mark of a keyed tone', () => {
-  const tone = createVerifier(simulateSignal(CQ)).verifyTone(700, [], 0);
+  const tone = createVerifier(simulateSignal(CQ)).verifyTone(700, []);
 
   expect(tone.firstFrame).toBeCloseTo(100, -1);
 });
@@ -32,7 +32,7 @@ test.each([
 ])('accepts a signal %s', (_, settings) => {
   const verifier = createVerifier(simulateSignal({ ...CQ, ...settings }));
 
-  expect(verifier.verifyTone(700, [], 0)).not.toBeNull();
+  expect(verifier.verifyTone(700, [])).not.toBeNull();
 });
 
 test.each([
@@ -53,7 +53,7 @@ test.each([
     }),
   ],
 ])('refuses %s', (_, signal) => {
-  expect(createVerifier(signal).verifyTone(1400, [], 0)).toBeNull();
+  expect(createVerifier(signal).verifyTone(1400, [])).toBeNull();
 });
 
 test('refuses a tone with fewer marks than asked for', () => {

@@ -19,6 +19,10 @@ import { scoreSpectrum } from './scoreSpectrum';
 export interface KeyedTone {
   toneHz: number;
   peakPower: number;
+  /** Beside the tone, just before its first mark. */
+  noisePower: number;
+  /** True if unexplained tones come and go with its marks, or in its gaps. */
+  isSpeechOrMusic: boolean;
   /** The first and the last frame with a mark. */
   firstFrame: number;
   lastFrame: number;
@@ -78,7 +82,7 @@ export class ToneVerifier {
   verifyTone(
     toneHz: number,
     stations: readonly KnownTone[],
-    extraMarkCount: number,
+    extraMarkCount = 0,
   ): KeyedTone | null {
     const { reader } = this;
     const minScore = MIN_SCORE + extraMarkCount * MAX_MARK_SCORE;
@@ -119,20 +123,17 @@ export class ToneVerifier {
       return null;
     const hasManyMarks =
       score > MIN_SCORE + MAX_EXTRA_MARK_COUNT * MAX_MARK_SCORE;
-    if (
-      this.isSpeechOrMusic(
-        toneHz,
-        stations,
-        marks.offsets,
-        hasManyMarks &&
-          measureSteadyFraction(reader, toneHz, marks.offsets) >
-            OSCILLATOR_STEADY_FRACTION,
-      )
-    )
-      return null;
     return {
       toneHz,
       peakPower: marks.peakPower,
+      noisePower:
+        noisePowers[Math.max(0, marks.offsets[0] - SPECTRA_PER_BLOCK)],
+      isSpeechOrMusic: this.isSpeechOrMusic(
+        toneHz,
+        stations,
+        marks.offsets,
+        hasManyMarks,
+      ),
       firstFrame: (reader.startIndex + marks.offsets[0]) * FRAMES_PER_SPECTRUM,
       lastFrame: (reader.startIndex + lastOffset) * FRAMES_PER_SPECTRUM,
     };
@@ -158,9 +159,13 @@ export class ToneVerifier {
     toneHz: number,
     stations: readonly KnownTone[],
     markOffsets: number[],
-    ignoresInStepTones: boolean,
+    hasManyMarks: boolean,
   ): boolean {
     const { reader } = this;
+    const ignoresInStepTones =
+      hasManyMarks &&
+      measureSteadyFraction(reader, toneHz, markOffsets) >
+        OSCILLATOR_STEADY_FRACTION;
     const endOffset = Math.min(
       reader.length,
       markOffsets[markOffsets.length - 1] + SPECTRA_PER_BLOCK,

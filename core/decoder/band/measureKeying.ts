@@ -84,11 +84,12 @@ export function findMarkOffsets(
   );
   const markPower = MARK_POWER_RATIO * peakPower;
   const offsets: number[] = [];
+  let hasPeaked = false;
   let hasGap = false;
   for (let offset = 0; offset < powers.length; offset++) {
     if (ownPowers[offset] > markPower) offsets.push(offset);
-    hasGap ||=
-      offsets.length > 0 && powers[offset] < MARK_END_RATIO * peakPower;
+    hasPeaked ||= ownPowers[offset] > MARK_END_RATIO * peakPower;
+    hasGap ||= hasPeaked && powers[offset] < MARK_END_RATIO * peakPower;
   }
   return hasGap ? { offsets, peakPower } : null;
 }

@@ -51,18 +51,21 @@ export class CarrierFinder {
     this.nextSearchFrame = Math.max(0, startFrame) + CARRIER_WINDOW_FRAMES;
   }
 
-  /** Returns whether a new carrier was added. `baseband` is free of the known ones. */
-  searchBaseband(baseband: Baseband, toneHz: number): boolean {
+  /**
+   * Returns whether a new carrier was added. `baseband` is free of the known ones,
+   * and has been moved down by `shiftHz`.
+   */
+  searchBaseband(baseband: Baseband, toneHz: number, shiftHz = 0): boolean {
     const { carriersHz } = this;
     if (
       baseband.endFrame < this.nextSearchFrame ||
       carriersHz.length === MAX_CARRIER_COUNT
     )
       return false;
-    const carrierHz = findSteadyCarrier(baseband, toneHz);
+    const lineHz = findSteadyCarrier(baseband, toneHz - shiftHz);
     if (
-      carrierHz === null ||
-      carriersHz.some((knownHz) => isSameLine(knownHz, carrierHz))
+      lineHz === null ||
+      carriersHz.some((knownHz) => isSameLine(knownHz, lineHz + shiftHz))
     ) {
       this.nextSearchFrame = baseband.endFrame + this.intervalFrames;
       this.intervalFrames = Math.min(
@@ -71,7 +74,7 @@ export class CarrierFinder {
       );
       return false;
     }
-    carriersHz.push(carrierHz);
+    carriersHz.push(lineHz + shiftHz);
     return true;
   }
 }
@@ -94,12 +97,14 @@ function findSteadyCarrier(baseband: Baseband, toneHz: number): number | null {
     baseband.endFrame - CARRIER_WINDOW_FRAMES,
     CARRIER_WINDOW_FRAMES,
   );
-  const powers = computePowers(samples);
+  const powers = computeSmoothPowers(samples);
   const gapPower = computeQuantile(powers, GAP_QUANTILE);
   if (gapPower < MIN_POWER) return null;
 
   // Marks get little weight, so that a carrier far below them is still found.
-  const weights = powers.map((power) => 1 / (power + 2 * gapPower));
+  const weights = powers.map(
+    (power) => (gapPower / (power + 4 * gapPower)) ** 2,
+  );
   const weighted = {
     real: samples.real.map((value, index) => value * weights[index]),
     imaginary: samples.imaginary.map((value, index) => value * weights[index]),
@@ -127,7 +132,7 @@ function findSteadyCarrier(baseband: Baseband, toneHz: number): number | null {
   const { real, imaginary } = rotateComplex(samples, phaseStep);
   const predict = (index: number) =>
     index < HALF_WINDOW_FRAMES ? late : early;
-  const residualPowers = computePowers({
+  const residualPowers = computeSmoothPowers({
     real: real.map((value, index) => value - predict(index).real),
     imaginary: imaginary.map(
       (value, index) => value - predict(index).imaginary,
@@ -140,6 +145,19 @@ function findSteadyCarrier(baseband: Baseband, toneHz: number): number | null {
   return computeQuantile(residualPowers, GAP_QUANTILE) < maxRatio * gapPower
     ? carrierHz
     : null;
+}
+
+/** Averages over three frames, which evens out the beats between lines of hum. */
+function computeSmoothPowers(samples: ComplexArray): Float64Array {
+  const powers = computePowers(samples);
+  const lastIndex = powers.length - 1;
+  return powers.map(
+    (power, index) =>
+      (powers[Math.abs(index - 1)] +
+        2 * power +
+        powers[index < lastIndex ? index + 1 : index - 1]) /
+      4,
+  );
 }
 
 function findStrongestFrequency(samples: ComplexArray): number {

@@ -10,9 +10,11 @@ import {
   BasebandDecoder,
   type BasebandDecoderSettings,
   type ChannelWord,
+  DEFAULT_DECODER_SETTINGS,
 } from '@/core/decoder/BasebandDecoder';
 import { type FrameRange, FRAMES_PER_BLOCK } from '@/core/decoder/frames';
 import type { SessionVocabulary } from '@/core/decoder/language/SessionVocabulary';
+import { isSameStation } from '@/core/stations/stationTones';
 
 import { CarrierFinder } from './CarrierFinder';
 import { Demodulator, FULL_CLEARANCE } from './Demodulator';
@@ -29,6 +31,8 @@ export interface ChannelContext {
   band: BandHistory;
   survey: BandSurvey;
   vocabulary: SessionVocabulary;
+  /** The user has chosen this tone, so other sounds are no reason to doubt it. */
+  followedToneHz: number | null;
 }
 
 /** Longer than a word gap at 3 WPM. */
@@ -36,11 +40,18 @@ const IDLE_FRAMES = 400;
 /** After this pause the tone is tested again, in time to keep the channel awake. */
 const PAUSE_FRAMES = 300;
 /** Most tones without text never return. One that does is read from where it stopped. */
-const TEXTLESS_IDLE_FRAMES = 100;
+const TEXTLESS_IDLE_FRAMES = 150;
 /** Morse at an ordinary speed gives provisional text within this time. */
 const TRIAL_FRAMES = 300;
 /** A restart reads this much again, to learn the station's timing anew. */
 const RESTART_FRAMES = 400;
+
+export function isFollowedTone(
+  { followedToneHz }: ChannelContext,
+  toneHz: number,
+): boolean {
+  return followedToneHz !== null && isSameStation(followedToneHz, toneHz);
+}
 
 function alignToBlock(frame: number): number {
   return Math.ceil(frame / FRAMES_PER_BLOCK) * FRAMES_PER_BLOCK;
@@ -55,8 +66,6 @@ export class Channel {
   lastWord: ChannelWord | null = null;
   /** Key-down power. */
   power: number;
-  /** The user has chosen this tone, so other sounds are no reason to doubt it. */
-  isFollowed = false;
   private readonly interference: InterferenceMeter;
   private clearance = FULL_CLEARANCE;
   private neighbors: readonly Channel[] = [];
@@ -65,6 +74,9 @@ export class Channel {
   private verifiedFrame: number;
   /** No word that lies before this frame is returned. */
   private committedFrame: number;
+  /** Uncommitted words that a restart could not read again. */
+  private readonly wordsBeforeRestart: ChannelWord[] = [];
+  private settings = DEFAULT_DECODER_SETTINGS;
 
   constructor(
     private readonly context: ChannelContext,
@@ -174,6 +186,7 @@ export class Channel {
     settings: BasebandDecoderSettings,
     maxBlockCount: number,
   ): ChannelWord[] {
+    this.settings = settings;
     this.extendBaseband(maxBlockCount);
     // The extra block lets the decoder shorten its own delay.
     return this.commitWords(this.decoder.advance(settings, maxBlockCount + 1));
@@ -194,8 +207,15 @@ export class Channel {
     ) {
       const { baseband } = this.demodulator;
       this.demodulator.extendBaseband(baseband.endFrame + FRAMES_PER_BLOCK);
-      if (this.carrierFinder.searchBaseband(baseband, this.toneHz))
+      if (
+        this.carrierFinder.searchBaseband(
+          baseband,
+          this.toneHz,
+          this.tracker.getShiftHz(),
+        )
+      ) {
         this.restart();
+      }
     }
   }
 
@@ -210,6 +230,13 @@ export class Channel {
       band.frameCount - MAX_BACKLOG_FRAMES,
       this.startFrame,
     );
+    if (startFrame > this.committedFrame) {
+      this.wordsBeforeRestart.push(
+        ...this.decoder
+          .flush(this.settings)
+          .filter((word) => word.startFrame < startFrame),
+      );
+    }
     this.demodulator = new Demodulator(
       band,
       this.tracker,
@@ -248,11 +275,15 @@ export class Channel {
       band.listSpectra(marks),
       band.listSpectra(gaps),
     );
-    return this.isFollowed ? Math.max(0, score) : score;
+    return isFollowedTone(this.context, this.toneHz)
+      ? Math.max(0, score)
+      : score;
   }
 
   private commitWords(words: ChannelWord[]): ChannelWord[] {
-    const committedWords = this.selectNewWords(words);
+    const committedWords = this.selectNewWords(
+      this.wordsBeforeRestart.splice(0).concat(words),
+    );
     this.lastWord = committedWords[committedWords.length - 1] ?? this.lastWord;
     this.committedFrame = this.lastWord?.endFrame ?? this.committedFrame;
     this.provisionalWords = this.selectNewWords(this.decoder.provisionalWords);

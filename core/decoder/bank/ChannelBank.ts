@@ -12,8 +12,8 @@ import {
 import {
   type ChannelWord,
   DEFAULT_DECODER_SETTINGS,
+  LOOKAHEAD_FRAMES,
 } from '@/core/decoder/BasebandDecoder';
-import { FRAMES_PER_BLOCK } from '@/core/decoder/frames';
 import { SessionVocabulary } from '@/core/decoder/language/SessionVocabulary';
 import { findNearestBin, isInToneRange } from '@/core/decoder/passband';
 import { clamp } from '@/core/dsp/statistics';
@@ -25,13 +25,17 @@ import { ToneDetector } from './ToneDetector';
 
 export type UndecodedTone = Pick<KeyedTone, 'toneHz' | 'lastFrame'>;
 
-/** A channel starts this long before its first clear mark, which may end a fade. */
-const LEAD_FRAMES = 200;
+/** A channel starts this long before its first mark, to measure the noise. */
+const LEAD_FRAMES = 70;
+/** Below this peak over noise, fainter marks may have come first, so it starts earlier. */
+const MAX_WEAK_SNR = 300;
+const WEAK_LEAD_FRAMES = 250;
 /** Silence before the first sample, for a recording that starts on a mark. */
 const INITIAL_SILENCE_FRAMES = 50;
 /** An idle channel resumes for a tone this near; another operator gets a new one. */
 const RESUME_RANGE_HZ = 12;
-const MAX_CHANNEL_COUNT = MAX_ACTIVE_CHANNEL_COUNT + 12;
+/** Idle channels included. */
+const MAX_CHANNEL_COUNT = 2 * MAX_ACTIVE_CHANNEL_COUNT;
 const NEIGHBOR_UPDATE_FRAMES = 100;
 /** A channel that lags by this much is about to lose its audio. */
 const EXPIRY_FRAMES = MAX_BACKLOG_FRAMES + 50;
@@ -45,8 +49,6 @@ export class ChannelBank {
   readonly survey: BandSurvey;
   readonly channels: Channel[] = [];
   readonly settings = { ...DEFAULT_DECODER_SETTINGS };
-  /** The channel of the transcript, which is served first. */
-  primaryChannel: Channel | undefined;
   /** The latest keyed tones that were given no channel. */
   fskTone: UndecodedTone | null = null;
   outOfRangeTone: UndecodedTone | null = null;
@@ -55,6 +57,7 @@ export class ChannelBank {
   /** No channel starts before this frame. */
   private earliestFrame = -INITIAL_SILENCE_FRAMES;
   private failureCount = 0;
+  private primaryChannel: Channel | undefined;
 
   constructor(
     private readonly band: BandHistory,
@@ -65,11 +68,21 @@ export class ChannelBank {
       band,
       survey: this.survey,
       vocabulary: new SessionVocabulary(),
+      followedToneHz: null,
     };
-    this.detector = new ToneDetector(band, this.survey, this.channels, {
+    this.detector = new ToneDetector(this.context, this.channels, {
       onKeyedTone: (tone, channel) => this.handleKeyedTone(tone, channel),
       onFskTone: (toneHz, channel) => this.handleFskTone(toneHz, channel),
     });
+  }
+
+  /** Names the transcript's channel, which is served first, and the tone that the user follows. */
+  setPrimaryChannel(
+    channel: Channel | undefined,
+    followedToneHz: number | null,
+  ): void {
+    this.primaryChannel = channel;
+    this.context.followedToneHz = followedToneHz;
   }
 
   /** Takes in the band's latest block. */
@@ -85,7 +98,10 @@ export class ChannelBank {
     this.closeLaggingChannels(EXPIRY_FRAMES);
   }
 
-  /** Commits all pending text. No later channel reads the audio so far again. */
+  /**
+   * Commits all pending text, given LOOKAHEAD_FRAMES of padding. No later channel
+   * reads the audio before that again.
+   */
   flush(): void {
     this.detector.resetRetries();
     this.detectTones();
@@ -94,7 +110,7 @@ export class ChannelBank {
     for (const channel of this.channels) {
       this.onWords(channel, channel.flush(this.settings));
     }
-    this.earliestFrame = this.band.frameCount - 2 * FRAMES_PER_BLOCK;
+    this.earliestFrame = this.band.frameCount - LOOKAHEAD_FRAMES;
   }
 
   /** Returns the channels that are not idle, in order of priority. */
@@ -153,8 +169,7 @@ export class ChannelBank {
     if (!isInToneRange(toneHz)) {
       this.outOfRangeTone = tone;
     } else if (!channel) {
-      if (this.channels.length < MAX_CHANNEL_COUNT)
-        this.openChannel(tone, this.earliestFrame);
+      this.openChannel(tone, this.earliestFrame);
     } else if (!channel.isIdle()) {
       channel.confirmKeying(tone);
     } else if (Math.abs(toneHz - channel.toneHz) < RESUME_RANGE_HZ) {
@@ -176,8 +191,10 @@ export class ChannelBank {
   }
 
   private openChannel(tone: KeyedTone, earliestFrame: number): void {
+    if (this.channels.length === MAX_CHANNEL_COUNT) return;
+    const isWeak = tone.peakPower < MAX_WEAK_SNR * tone.noisePower;
     const startFrame = Math.max(
-      tone.firstFrame - LEAD_FRAMES,
+      tone.firstFrame - (isWeak ? WEAK_LEAD_FRAMES : LEAD_FRAMES),
       this.band.frameCount - MAX_BACKLOG_FRAMES,
       earliestFrame,
     );

@@ -1,6 +1,7 @@
 import {
   type BandHistory,
   findNearestSpectrum,
+  MAX_BACKLOG_FRAMES,
 } from '@/core/decoder/band/BandHistory';
 import {
   measureSidePower,
@@ -70,8 +71,10 @@ export class InterferenceMeter {
 
   /** Returns whether the interferers explain a word's `marks` in `baseband`. */
   isLeakage(baseband: Baseband, marks: readonly FrameRange[]): boolean {
+    const isInHistory = marks[0][0] > baseband.endFrame - MAX_BACKLOG_FRAMES;
     return (
       this.interferers.length > 0 &&
+      isInHistory &&
       isLeakage(baseband.power, this.leakagePowers, marks)
     );
   }

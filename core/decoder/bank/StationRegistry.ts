@@ -1,7 +1,4 @@
-import type { ChannelWord } from '@/core/decoder/BasebandDecoder';
-import { FRAME_MS, MIN_POWER } from '@/core/decoder/frames';
 import type { LiveWord } from '@/core/decoder/types';
-import { convertPowerToDb } from '@/core/dsp/decibels';
 import { isOverStart } from '@/core/stations/isOverStart';
 import {
   findNearestTone,
@@ -9,48 +6,41 @@ import {
   isWithinReplyRange,
 } from '@/core/stations/stationTones';
 
-export interface Station {
+import type { TimedWord } from './InputTimeline';
+
+interface StationRecord {
   id: number;
   toneHz: number;
   lastWord: LiveWord | null;
+  /** Start of the over that `lastWord` belongs to. */
   overStartMs: number;
 }
 
-/** Anything that is tuned to a tone and returns words. */
+/** A channel. Several stations may take turns on it. */
 interface WordSource {
   readonly toneHz: number;
 }
 
-/** How far a finger on the waterfall may miss a signal. */
-export const TAP_RANGE_HZ = 70;
-/** A word is whole after this many word gaps of silence: over a character gap. */
-const MIN_LEADING_WORD_GAPS = 0.6;
-/** After it, a character gap and an unfinished dah may both pass for silence. */
-const MIN_TRAILING_WORD_GAPS = 0.9;
-
 /** Longer than a word gap, in which an unrelated station may start by chance. */
 const MIN_OVER_MS = 500;
+/** A station that has been silent for this long gives way to one that drifts onto it. */
+const REPLACEMENT_MS = 600_000;
 
-/** Gives the channels' words their station, time, over boundaries and cuts. */
+/** Gives the channels' words their station and their over boundaries. */
 export class StationRegistry {
-  /** Caller's time minus the band's. */
-  offsetMs = 0;
-  /** Caller's time at which the input stops for a gap; Infinity while it goes on. */
-  gapStartMs = Infinity;
-  /** Caller's time at which the input last resumed. */
-  gapEndMs = -Infinity;
-  private stations: Station[] = [];
-  private readonly stationsBySource = new WeakMap<WordSource, Station>();
+  private stations: StationRecord[] = [];
+  private readonly stationsBySource = new WeakMap<WordSource, StationRecord>();
   /** The last station that a tap chose, and how far the tap may have missed. */
-  private reservation: { station: Station; toleranceHz: number } | null = null;
+  private reservation: { station: StationRecord; toleranceHz: number } | null =
+    null;
   private nextId = 0;
 
-  getStation(stationId: number | null): Station | undefined {
+  getStation(stationId: number | null): StationRecord | undefined {
     return this.stations.find(({ id }) => id === stationId);
   }
 
   /** Returns the station whose words `source` last returned, or else the one on its tone. */
-  findStationOf(source: WordSource): Station | undefined {
+  findStationOf(source: WordSource): StationRecord | undefined {
     return this.stationsBySource.get(source) ?? this.findStation(source.toneHz);
   }
 
@@ -58,130 +48,149 @@ export class StationRegistry {
    * Returns the station nearest to `toneHz`. If none is within `toleranceHz`, a
    * new one is kept for the first word in that range.
    */
-  reserveStation(toneHz: number, toleranceHz: number): Station {
-    const station = this.findOrAddStation(toneHz, toleranceHz);
+  reserveStation(toneHz: number, toleranceHz: number): StationRecord {
+    const station =
+      this.findStation(toneHz, toleranceHz) ?? this.addStation(toneHz);
     this.reservation = { station, toleranceHz };
     return station;
   }
 
-  findOrAddStation(toneHz: number, toleranceHz?: number): Station {
-    let station = this.findStation(toneHz, toleranceHz);
-    if (!station) {
-      station = {
-        id: this.nextId++,
-        toneHz,
-        lastWord: null,
-        overStartMs: -Infinity,
-      };
-      this.stations.push(station);
-    }
-    return station;
-  }
-
-  commitWords(source: WordSource, words: readonly ChannelWord[]): LiveWord[] {
-    return words.flatMap((word) => {
-      const liveWords = this.describeWords(source, [word]);
-      liveWords.forEach((liveWord) => this.recordWord(source, liveWord));
-      return liveWords;
+  commitWords(source: WordSource, words: readonly TimedWord[]): LiveWord[] {
+    return this.assignWords(source, words).map(({ station, word }) => {
+      this.recordWord(station, word);
+      this.stationsBySource.set(source, station);
+      return word;
     });
   }
 
   /** Returns what `commitWords` would, without recording the words. */
-  describeWords(source: WordSource, words: readonly ChannelWord[]): LiveWord[] {
-    const liveWords: LiveWord[] = [];
-    let previousWord = this.stationsBySource.get(source)?.lastWord ?? null;
+  previewWords(source: WordSource, words: readonly TimedWord[]): LiveWord[] {
+    return this.assignWords(source, words).map(({ word }) => word);
+  }
+
+  private assignWords(source: WordSource, words: readonly TimedWord[]) {
+    const assignments: { station: StationRecord; word: LiveWord }[] = [];
+    let station = this.stationsBySource.get(source);
+    let previousWord = station?.lastWord ?? null;
     for (const word of words) {
-      const liveWord = this.convertWord(word);
-      const continuesOver = (earlier: LiveWord | null) =>
-        earlier !== null &&
-        earlier.startMs >= this.gapEndMs &&
-        !this.hasOverBetween(earlier.endMs, liveWord.startMs, word.toneHz) &&
-        !isOverStart(liveWord, earlier, word.wordGapFrames * FRAME_MS);
       // Within an over the station stays the same, however far its tone moves.
-      const station =
-        (continuesOver(previousWord) &&
-          this.getStation(previousWord!.stationId)) ||
-        this.findOrAddStation(word.toneHz);
-      if (station.id !== previousWord?.stationId)
-        previousWord = station.lastWord;
-      // Another channel has already returned this stretch of the station.
-      if (
-        previousWord &&
-        liveWord.startMs + liveWord.endMs < 2 * previousWord.endMs
-      )
-        continue;
-      liveWord.stationId = station.id;
-      liveWord.isOverStart = !continuesOver(previousWord);
-      liveWords.push(liveWord);
-      previousWord = liveWord;
+      if (!station || !this.continuesOver(word, previousWord)) {
+        const nearest =
+          this.findStation(word.toneHz) ?? this.addStation(word.toneHz);
+        if (nearest !== station) previousWord = nearest.lastWord;
+        station = nearest;
+      }
+      if (isRepeat(word, previousWord)) continue;
+      previousWord = createLiveWord(
+        word,
+        station.id,
+        !this.continuesOver(word, previousWord),
+      );
+      assignments.push({ station, word: previousWord });
     }
-    return liveWords;
+    return assignments;
+  }
+
+  private continuesOver(
+    word: TimedWord,
+    previousWord: LiveWord | null,
+  ): boolean {
+    return (
+      previousWord !== null &&
+      previousWord.startMs >= word.resumedMs &&
+      !isOverStart(word, previousWord, word.wordGapMs) &&
+      !this.stations.some((other) => hasOverBetween(other, previousWord, word))
+    );
   }
 
   private findStation(
     toneHz: number,
     toleranceHz?: number,
-  ): Station | undefined {
-    const reserved = this.reservation;
-    return (
-      findNearestTone(this.stations, toneHz, toleranceHz) ??
-      (reserved && !reserved.station.lastWord
-        ? findNearestTone([reserved.station], toneHz, reserved.toleranceHz)
-        : undefined)
+  ): StationRecord | undefined {
+    const { reservation } = this;
+    const station = findNearestTone(this.stations, toneHz, toleranceHz);
+    if (station || !reservation || reservation.station.lastWord) return station;
+    return findNearestTone(
+      [reservation.station],
+      toneHz,
+      reservation.toleranceHz,
     );
   }
 
-  /** Returns whether a station has sent a whole over, such as a call, in the pause. */
-  private hasOverBetween(
-    startMs: number,
-    endMs: number,
-    toneHz: number,
-  ): boolean {
-    return this.stations.some(
-      ({ overStartMs, lastWord }) =>
-        overStartMs > startMs &&
-        isWithinReplyRange(lastWord!.toneHz, toneHz) &&
-        lastWord!.endMs < endMs &&
-        lastWord!.endMs - overStartMs > MIN_OVER_MS,
-    );
+  private addStation(toneHz: number): StationRecord {
+    const station = {
+      id: this.nextId++,
+      toneHz,
+      lastWord: null,
+      overStartMs: -Infinity,
+    };
+    this.stations.push(station);
+    return station;
   }
 
-  private recordWord(source: WordSource, word: LiveWord): void {
-    const station = this.getStation(word.stationId)!;
+  private recordWord(station: StationRecord, word: LiveWord): void {
     station.toneHz = word.toneHz;
     station.lastWord = word;
-    if (word.isOverStart) station.overStartMs = word.startMs;
-    this.stationsBySource.set(source, station);
-    // A station that drifts onto a silent one replaces it, which bounds the list.
+    if (!word.isOverStart) return;
+    station.overStartMs = word.startMs;
     this.stations = this.stations.filter(
-      (other) =>
-        other === station || !isSameStation(other.toneHz, station.toneHz),
+      ({ toneHz, lastWord }) =>
+        !isSameStation(toneHz, word.toneHz) ||
+        word.endMs - (lastWord?.endMs ?? 0) < REPLACEMENT_MS,
     );
   }
+}
 
-  private convertWord(word: ChannelWord): LiveWord {
-    const convertToMs = (frame: number) =>
-      Math.max(0, this.gapEndMs, frame * FRAME_MS + this.offsetMs);
-    const startMs = convertToMs(word.startFrame);
-    const endMs = convertToMs(word.endFrame);
-    const wordGapMs = word.wordGapFrames * FRAME_MS;
-    return {
-      characters: word.characters,
-      marks: word.marks.map((mark) => ({
-        startMs: convertToMs(mark[0]),
-        endMs: convertToMs(mark[1]),
-      })),
-      startMs,
-      endMs,
-      wpm: word.wpm,
-      toneHz: word.toneHz,
-      snrDb: word.snrDb,
-      levelDb: convertPowerToDb(Math.max(word.markPower, MIN_POWER)),
-      isCut:
-        startMs - this.gapEndMs < MIN_LEADING_WORD_GAPS * wordGapMs ||
-        this.gapStartMs - endMs < MIN_TRAILING_WORD_GAPS * wordGapMs,
-      stationId: 0,
-      isOverStart: true,
-    };
-  }
+/** Returns whether another channel has already returned this stretch of the station. */
+function isRepeat(
+  { startMs, endMs }: TimedWord,
+  previousWord: LiveWord | null,
+): boolean {
+  return previousWord !== null && (startMs + endMs) / 2 < previousWord.endMs;
+}
+
+/** Returns whether `station` sent a whole over, such as a call, between two words near it. */
+function hasOverBetween(
+  { toneHz, overStartMs, lastWord }: StationRecord,
+  earlier: LiveWord,
+  later: TimedWord,
+): boolean {
+  return (
+    lastWord !== null &&
+    overStartMs > earlier.endMs &&
+    lastWord.endMs < later.startMs &&
+    lastWord.endMs - overStartMs > MIN_OVER_MS &&
+    isWithinReplyRange(toneHz, later.toneHz)
+  );
+}
+
+function createLiveWord(
+  word: TimedWord,
+  stationId: number,
+  startsNewOver: boolean,
+): LiveWord {
+  const {
+    characters,
+    marks,
+    startMs,
+    endMs,
+    wpm,
+    toneHz,
+    snrDb,
+    levelDb,
+    isCut,
+  } = word;
+  return {
+    characters,
+    marks,
+    startMs,
+    endMs,
+    wpm,
+    toneHz,
+    snrDb,
+    levelDb,
+    isCut,
+    stationId,
+    isOverStart: startsNewOver,
+  };
 }

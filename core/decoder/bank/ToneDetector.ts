@@ -1,8 +1,4 @@
-import {
-  type BandHistory,
-  findNearestSpectrum,
-} from '@/core/decoder/band/BandHistory';
-import type { BandSurvey } from '@/core/decoder/band/BandSurvey';
+import { findNearestSpectrum } from '@/core/decoder/band/BandHistory';
 import type { TrackedTone } from '@/core/decoder/band/EnvelopeReader';
 import {
   type KeyedTone,
@@ -19,7 +15,7 @@ import {
 } from '@/core/decoder/passband';
 import { findNearestTone } from '@/core/stations/stationTones';
 
-import type { Channel } from './Channel';
+import { type Channel, type ChannelContext, isFollowedTone } from './Channel';
 
 /** `channel` is the open one that covers the tone. Both may open or close channels. */
 export interface ToneListener {
@@ -59,8 +55,7 @@ export class ToneDetector {
   private testAllowance = MAX_TEST_ALLOWANCE;
 
   constructor(
-    private readonly band: BandHistory,
-    private readonly survey: BandSurvey,
+    private readonly context: ChannelContext,
     private readonly channels: readonly Channel[],
     private readonly listener: ToneListener,
   ) {}
@@ -73,7 +68,8 @@ export class ToneDetector {
 
   /** A new tone needs `extraMarkCount` marks more than the least detectable one. */
   detectTones(earliestFrame: number, extraMarkCount: number): void {
-    const { band, survey, channels } = this;
+    const { band, survey } = this.context;
+    const { channels } = this;
     this.testAllowance = Math.min(
       this.testAllowance + MEAN_TESTS_PER_BLOCK,
       MAX_TEST_ALLOWANCE,
@@ -107,7 +103,8 @@ export class ToneDetector {
 
   /** Returns the peaks whose test is due, those that have waited longest first. */
   private listDueTones(): number[] {
-    const { band, survey, channels, retryFrames } = this;
+    const { band, survey } = this.context;
+    const { channels, retryFrames } = this;
     const getRetryFrame = (toneHz: number) =>
       retryFrames[findNearestBin(toneHz)];
     return survey.peaks
@@ -134,19 +131,26 @@ export class ToneDetector {
     const stations = this.channels
       .filter((other) => other !== channel && !other.isIdle())
       .map((other) => other.describeTone());
-    const markCount = channel?.lastWord
-      ? 0
-      : Math.max(extraMarkCount, countRequiredMarks(toneHz, stations));
-    const tone = verifier.verifyTone(toneHz, stations, markCount);
+    const isExpected =
+      Boolean(channel?.lastWord) || isFollowedTone(this.context, toneHz);
+    const markCount = Math.max(
+      extraMarkCount,
+      countRequiredMarks(toneHz, stations),
+    );
+    const tone = verifier.verifyTone(
+      toneHz,
+      stations,
+      isExpected ? 0 : markCount,
+    );
     if ((tone || channel) && verifier.isFsk({ toneHz })) {
       this.listener.onFskTone(toneHz, channel);
-    } else if (tone) {
+    } else if (tone && (isExpected || !tone.isSpeechOrMusic)) {
       this.listener.onKeyedTone(tone, channel);
     }
   }
 
   private scheduleRetry(bin: number): void {
-    const { frameCount } = this.band;
+    const { frameCount } = this.context.band;
     const isNewPeak = frameCount - this.retryFrames[bin] > MAX_RETRY_FRAMES;
     this.retryIntervals[bin] = isNewPeak
       ? FRAMES_PER_BLOCK

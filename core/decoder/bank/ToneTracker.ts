@@ -22,6 +22,8 @@ const MIN_PURITY = 12;
 const PURITY_OFFSET_BINS = 3;
 /** A mark of the station has at least this share of its recent amplitude. */
 const MIN_AMPLITUDE_RATIO = 0.6;
+/** Gaps that hold more than this hold a carrier or an echo, whose beats look like moves. */
+const MAX_GAP_AMPLITUDE_RATIO = 0.1;
 /** The recent amplitude fades by 3 dB a second. */
 const AMPLITUDE_DECAY = 0.991;
 /** The tone is moving once this many spectra in a row are this far off. */
@@ -50,6 +52,7 @@ export class ToneTracker implements TrackedTone {
   private deviationCount = 0;
   private lastMarkHz: number | null = null;
   private lastOwnMarkIndex: number;
+  private lastGapIndex = -Infinity;
   private lastMoveIndex = -Infinity;
 
   constructor(
@@ -88,44 +91,67 @@ export class ToneTracker implements TrackedTone {
       this.toneHz += DRIFT_RATE * (peakToneHz - this.toneHz);
     }
     for (; this.nextIndex < this.band.spectrumCount; this.nextIndex++) {
-      this.recentAmplitude = Math.max(
-        this.band.getSpectrum(this.nextIndex)[findNearestBin(this.toneHz)],
-        AMPLITUDE_DECAY * this.recentAmplitude,
-      );
+      this.followLevel();
       this.followMark(isAvailable);
       this.track[this.nextIndex & SPECTRUM_MASK] = this.toneHz;
       this.shiftsHz[this.nextIndex & SPECTRUM_MASK] = this.shiftHz;
     }
   }
 
+  private followLevel(): void {
+    const amplitude = this.band.getSpectrum(this.nextIndex)[
+      findNearestBin(this.toneHz)
+    ];
+    this.recentAmplitude = Math.max(
+      amplitude,
+      AMPLITUDE_DECAY * this.recentAmplitude,
+    );
+    if (amplitude < MAX_GAP_AMPLITUDE_RATIO * this.recentAmplitude)
+      this.lastGapIndex = this.nextIndex;
+  }
+
   private followMark(isAvailable: (toneHz: number) => boolean): void {
-    const isMoving = this.nextIndex - this.lastMoveIndex < MOVING_SPECTRA;
     const markHz =
       this.measureMarkTone(STEADY_RANGE_HZ) ??
       this.measureMarkTone(MOVING_RANGE_HZ);
-    const { lastMarkHz } = this;
+    const stepHz = markHz === null ? 0 : markHz - (this.lastMarkHz ?? markHz);
     this.lastMarkHz = markHz;
     if (markHz === null) return;
+
     const deviationHz = markHz - this.toneHz;
-    if (Math.abs(deviationHz) > MIN_DEVIATION_HZ) {
-      if (!isAvailable(markHz)) return;
-      if (Math.abs(deviationHz) < STEADY_RANGE_HZ) this.deviationCount++;
-      const slopeHz =
-        Math.sign(deviationHz) * (markHz - (lastMarkHz ?? markHz));
-      const isSliding =
-        this.nextIndex - this.lastOwnMarkIndex < MOVING_SPECTRA &&
-        slopeHz > MIN_SLOPE_HZ &&
-        slopeHz < MAX_SLOPE_HZ;
-      if (!isMoving && !isSliding && this.deviationCount < MIN_DEVIATION_COUNT)
-        return;
-      this.lastMoveIndex = this.nextIndex;
-    } else {
+    if (Math.abs(deviationHz) <= MIN_DEVIATION_HZ) {
       this.deviationCount = 0;
       this.lastOwnMarkIndex = this.nextIndex;
-      if (!isMoving) return;
+    } else if (this.isRecent(this.lastGapIndex) && isAvailable(markHz)) {
+      this.recordDeviation(deviationHz, stepHz);
+    } else {
+      return;
     }
-    this.toneHz = markHz;
-    this.shiftHz += deviationHz;
+    if (this.isRecent(this.lastMoveIndex)) {
+      this.toneHz = markHz;
+      this.shiftHz += deviationHz;
+    }
+  }
+
+  /** Starts or prolongs a move if the mark stays off the tone, or slides away from it. */
+  private recordDeviation(deviationHz: number, stepHz: number): void {
+    if (Math.abs(deviationHz) < STEADY_RANGE_HZ) this.deviationCount++;
+    const slopeHz = Math.sign(deviationHz) * stepHz;
+    const isSliding =
+      this.isRecent(this.lastOwnMarkIndex) &&
+      slopeHz > MIN_SLOPE_HZ &&
+      slopeHz < MAX_SLOPE_HZ;
+    if (
+      isSliding ||
+      this.deviationCount >= MIN_DEVIATION_COUNT ||
+      this.isRecent(this.lastMoveIndex)
+    ) {
+      this.lastMoveIndex = this.nextIndex;
+    }
+  }
+
+  private isRecent(spectrumIndex: number): boolean {
+    return this.nextIndex - spectrumIndex < MOVING_SPECTRA;
   }
 
   /** Returns the frequency of a strong, pure tone within `rangeHz` in the next spectrum. */
