@@ -1,3 +1,6 @@
+import { createContactPrefill } from '@/core/operating/createContactPrefill';
+import { buildTranscript } from '@/core/transcript/buildTranscript';
+import { readSessionContent } from '@/services/recordings/sessionContentRepository';
 import { simulateSignal } from '@/simulation/simulateSignal';
 import {
   createSenderHarness,
@@ -90,6 +93,25 @@ describe('after our CQ', () => {
     expect(await getContacts(app)).toEqual([]);
     expect(app.operating.getState().contact.draft.serialRcvd).toBe(7);
     expect(app.settings.getState().values.nextSerial).toBe(1);
+  });
+
+  test('the saved session gives the values and time of the card', async () => {
+    const app = await answerCaller('activation', 'TU UR 55N MA OP BOB BK');
+    const livePrefill = app.operating.getState().createPrefill('K1ABC');
+    await app.decoder.getState().stop();
+
+    const [{ id, startedAt }] = await app.database.getRows(
+      'SELECT * FROM Session',
+    );
+    const { words } = await readSessionContent(app.database, id);
+    const { overs } = buildTranscript(words, {
+      startTimeMs: Date.parse(startedAt),
+    });
+
+    expect({
+      ...createContactPrefill(overs, 'K1ABC', 'W9XYZ'),
+      sessionId: id,
+    }).toEqual(livePrefill);
   });
 
   test('a corrected call sign keeps the exchange', async () => {

@@ -1,3 +1,4 @@
+import { areSimilarCallsigns } from '@/core/callsign/compareCallsigns';
 import { isNearCopy } from '@/core/operating/isNearCopy';
 import { OWN_STATION, type Statement } from '@/core/operating/types';
 
@@ -58,7 +59,11 @@ export function findNamedParties(
       ));
   const signature =
     // Of two copies of a signature, the one that is already known is right.
-    signatures.find(findEntry) ??
+    signatures.find(
+      (call) =>
+        findEntry(call) &&
+        areSimilarCallsigns(call, signatures[signatures.length - 1]),
+    ) ??
     signatures.at(-1) ??
     leadingCalls.findLast(
       (call) =>
