@@ -35,13 +35,17 @@ const MAX_NAMED_CALL_LENGTH = 20;
 export function addToReport(
   report: ImportReport,
   topic: ReportTopic,
-  name: RecordName,
+  recordNumber: number,
+  { callsign, qsoDateUtc }: Omit<RecordName, 'recordNumber'>,
 ): void {
   const group = (report.groups[topic] ??= { recordCount: 0, names: [] });
   group.recordCount++;
   if (group.names.length < MAX_NAMED_RECORDS) {
-    const callsign = name.callsign.trim().slice(0, MAX_NAMED_CALL_LENGTH);
-    group.names.push({ ...name, callsign });
+    group.names.push({
+      recordNumber,
+      callsign: callsign.trim().slice(0, MAX_NAMED_CALL_LENGTH),
+      qsoDateUtc,
+    });
   }
 }
 

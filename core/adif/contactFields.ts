@@ -7,7 +7,10 @@ import { parseDate, parseTime } from '@/core/logbook/utcDateTime';
 import type { AdifFields } from './AdifRecord';
 import { confirmedMapping } from './mappings/confirmedMapping';
 import type { FieldMapping } from './mappings/FieldMapping';
-import { createReferenceMapping } from './mappings/referenceMappings';
+import {
+  ownReferencesMapping,
+  referencesMapping,
+} from './mappings/referenceMappings';
 import { createReportMapping } from './mappings/reportMappings';
 import { createTextMapping, notesMapping } from './mappings/textMappings';
 import { bandMapping, frequencyMapping } from './mappings/tuningMappings';
@@ -39,7 +42,7 @@ const MAPPINGS: { [Name in DetailName]: FieldMapping<ContactDetails[Name]> } = {
     read: readOwnCall,
     write: (ownCall) => ({ STATION_CALLSIGN: ownCall }),
   },
-  ownReferences: createReferenceMapping('MY_'),
+  ownReferences: ownReferencesMapping,
   dxccCode: {
     read: readDxccCode,
     write: (dxccCode) => ({
@@ -51,7 +54,7 @@ const MAPPINGS: { [Name in DetailName]: FieldMapping<ContactDetails[Name]> } = {
   qth: createTextMapping('QTH'),
   state: createTextMapping('STATE'),
   gridSquare: createTextMapping('GRIDSQUARE'),
-  references: createReferenceMapping(''),
+  references: referencesMapping,
   serialSent: createTextMapping('STX'),
   serialRcvd: createTextMapping('SRX'),
 };

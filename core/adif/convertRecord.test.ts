@@ -6,7 +6,7 @@ function convertFields(overrides, origin = 'other') {
   const fields = createFields(overrides);
   return convertRecord(
     { fields, dataTypes: {}, isComplete: true, overlongFieldNames: [] },
-    { origin, id: 'a', timestamp: '2027-01-08T01:30:00.000Z' },
+    origin,
   );
 }
 

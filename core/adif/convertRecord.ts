@@ -2,6 +2,7 @@ import { parseCallsign } from '@/core/callsign/parseCallsign';
 import { deriveActivationId } from '@/core/logbook/activation';
 import type { Contact, ContactDetails } from '@/core/logbook/Contact';
 import { createContact } from '@/core/logbook/createContact';
+import { formatIsoDate, formatTime } from '@/core/logbook/utcDateTime';
 
 import type { ParsedRecord } from './AdifReader';
 import type { AdifFields } from './AdifRecord';
@@ -9,6 +10,7 @@ import { APP_FIELDS } from './applicationFields';
 import { readDetails, writeDetails } from './contactFields';
 import type { FileOrigin } from './detectOrigin';
 import { hasFrequency } from './mappings/tuningMappings';
+import { deriveContactId, hashRecord } from './recordIdentity';
 
 export type RejectionReason =
   | 'otherMode'
@@ -22,16 +24,12 @@ export type RejectionReason =
 export type ConversionWarning =
   'unusualCallsign' | 'frequencyOutOfBand' | 'lengthCorrected';
 
-type Conversion =
-  | { contact: Contact; warnings: ConversionWarning[] }
-  | { rejectionReason: RejectionReason };
-
-export interface ConversionContext {
-  origin: FileOrigin;
-  /** For a record that does not carry its own. */
-  id: string;
-  /** When the import began, in ISO 8601. */
-  timestamp: string;
+export interface Conversion {
+  contact: Contact;
+  /** False if the contact's ID is derived from `hash`. */
+  hasExportedId: boolean;
+  hash: number;
+  warnings: ConversionWarning[];
 }
 
 /** CW, as ADIF, radios (`CW-R`) and emission designators (`A1A`) name it. */
@@ -49,8 +47,8 @@ const METADATA_FIELDS: string[] = [
 /** Returns the CW contact that `record` describes, or why it describes none. */
 export function convertRecord(
   record: ParsedRecord,
-  { origin, id, timestamp }: ConversionContext,
-): Conversion {
+  origin: FileOrigin,
+): Conversion | { rejectionReason: RejectionReason } {
   const recordFault = findRecordFault(record);
   if (recordFault) {
     return { rejectionReason: recordFault };
@@ -65,11 +63,13 @@ export function convertRecord(
   const exportedUpdatedAt = readUpdatedAt(record.fields);
   const exportedId = exportedUpdatedAt && record.fields[APP_FIELDS.id];
   const derivedActivationId = deriveActivationId(details);
-  const updatedAt = exportedUpdatedAt ?? timestamp;
+  const hash = hashRecord(record.fields);
+  // The time of the import would outrank an earlier edit on another phone.
+  const updatedAt = exportedUpdatedAt ?? formatStartTimestamp(details);
   // Version 1.0 exported only details, with line breaks that COMMENT forbids.
   const hasOnlyDetails = origin === 'zerobeat' && !exportedId;
   const contact = createContact(details, {
-    id: exportedId || id,
+    id: exportedId || deriveContactId(details, hash),
     sessionId: null,
     activationId:
       derivedActivationId &&
@@ -81,7 +81,12 @@ export function convertRecord(
     createdAt: updatedAt,
     updatedAt,
   });
-  return { contact, warnings: findWarnings(record, details) };
+  const warnings = findWarnings(record, details);
+  return { contact, hasExportedId: Boolean(exportedId), hash, warnings };
+}
+
+function formatStartTimestamp(details: ContactDetails): string {
+  return `${formatIsoDate(details.qsoDateUtc)}T${formatTime(details.timeOnUtc)}:00.000Z`;
 }
 
 /** Returns when the contact of an exported record was last changed, or null. */

@@ -2,14 +2,12 @@ import type { Contact } from '@/core/logbook/Contact';
 import { getSeconds } from '@/core/logbook/contactTime';
 
 import type { AdifFields } from './AdifRecord';
-import { createReferenceMapping } from './mappings/referenceMappings';
+import { referencesMapping } from './mappings/referenceMappings';
 
 /** The fields that an edit of a contact's details rewrites. */
 const EDITED_FIELD_PATTERN =
   /^(CALL|QSO_DATE|TIME_ON|BAND|FREQ|MODE|RST_(SENT|RCVD)|(NAME|COMMENT|NOTES|QTH|COUNTRY)(_INTL)?|QSL_RCVD|STATION_CALLSIGN|DXCC|STATE|GRIDSQUARE|S[RT]X|(MY_)?(POTA|SOTA|WWFF)_REF|APP_ZEROBEAT_.*)$/;
 const SIG_FIELD_PATTERN = /^(MY_|)SIG(_INFO)?$/;
-
-const readReferences = createReferenceMapping('').read;
 
 /** Returns the fields of a record that the editor has no control for. */
 export function selectExtraFields(fields: AdifFields): AdifFields {
@@ -46,7 +44,7 @@ function holdsReference(name: string, fields: AdifFields): boolean {
   const prefix = SIG_FIELD_PATTERN.exec(name)?.[1];
   return (
     prefix !== undefined &&
-    readReferences({
+    referencesMapping.read({
       SIG: fields[`${prefix}SIG`],
       SIG_INFO: fields[`${prefix}SIG_INFO`],
     }).length > 0

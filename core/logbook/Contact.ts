@@ -29,6 +29,11 @@ export interface ContactDetails {
   ownReferences: string[];
 }
 
+interface ImportedRecord extends AdifRecord {
+  /** The fields that came from the records that matched the contact later. */
+  filledNames?: string[];
+}
+
 /** What the logbook stores with the details. */
 export interface ContactMetadata {
   id: string;
@@ -36,9 +41,10 @@ export interface ContactMetadata {
   /** Null unless the contact has `ownReferences`. */
   activationId: string | null;
   /** Every imported field as it came, except those that the user has edited. */
-  importedRecord: AdifRecord | null;
+  importedRecord: ImportedRecord | null;
   /** ISO 8601, in UTC. */
   createdAt: string;
+  /** The time of the user's last edit, or else of the contact itself. */
   updatedAt: string;
 }
 

@@ -61,7 +61,7 @@ export function editContact(
 }
 
 /** Increases even if the clock does not, since import keeps the later version. */
-export function getNextUpdatedAt(contact: Contact, timeMs: number): string {
+function getNextUpdatedAt(contact: Contact, timeMs: number): string {
   const minTimeMs = Date.parse(contact.updatedAt) + 1;
   return new Date(Math.max(timeMs, minTimeMs)).toISOString();
 }

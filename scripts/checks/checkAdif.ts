@@ -1,6 +1,5 @@
 // Imports ADIF files, in order, into an empty logbook in memory through the
 // app's own importer. Prints each report, or with --export the resulting log.
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
@@ -45,7 +44,7 @@ async function checkFiles(): Promise<void> {
       `--encoding must be one of ${ENCODINGS.join(', ')}; got ${values.encoding}`,
     );
   }
-  const services = { clock: systemClock, createUuid: randomUUID };
+  const services = { clock: systemClock };
   const database = await openDatabase(async () =>
     createNodeSqlConnection(new BetterSqlite(':memory:')),
   );

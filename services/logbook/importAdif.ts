@@ -5,8 +5,8 @@ import type { Database } from '@/services/database/Database';
 import type { Services } from '@/services/Services';
 
 import { AdifFileReader } from './import/AdifFileReader';
+import { convertRecords } from './import/convertRecords';
 import { ImportWriter } from './import/ImportWriter';
-import { RecordConverter } from './import/RecordConverter';
 import { RecordMatcher } from './import/RecordMatcher';
 import {
   runInShortTransactions,
@@ -21,7 +21,7 @@ import type { TransferOptions } from './TransferOptions';
  * and must not run beside that or another import.
  */
 export async function importAdif(
-  { clock, createUuid }: Pick<Services, 'clock' | 'createUuid'>,
+  { clock }: Pick<Services, 'clock'>,
   database: Database,
   file: ByteSource,
   options: TransferOptions & { encoding?: Encoding } = {},
@@ -29,7 +29,7 @@ export async function importAdif(
   const reader = new AdifFileReader(file, options.encoding);
   const context = { clock, database, signal: options.signal };
   await cleanUpImport(context);
-  const report = await stageFile(context, reader, createUuid(), options);
+  const report = await stageFile(context, reader, options);
   await publishImport(database);
   return report;
 }
@@ -37,12 +37,10 @@ export async function importAdif(
 async function stageFile(
   context: TaskContext,
   reader: AdifFileReader,
-  importUuid: string,
   { onProgress }: TransferOptions,
 ): Promise<ImportReport> {
-  const source = { origin: reader.origin, timeMs: context.clock.getTimeMs() };
+  const { origin } = reader;
   const report: ImportReport = { recordCount: 0, groups: {} };
-  const converter = new RecordConverter(source, report, importUuid);
   let unwrittenCount = 0;
 
   /** A record that waits for its match is half done. */
@@ -55,18 +53,14 @@ async function stageFile(
   const rows = await context.database.getRows('SELECT 1 FROM Contact LIMIT 1');
   const matcher = new RecordMatcher(
     context,
-    new ImportWriter(source, report, reportProgress),
+    new ImportWriter(origin, report, reportProgress),
     rows.length === 0,
   );
   await runInShortTransactions(context, async (transaction) => {
-    const records = await converter.convertRecords(
-      transaction,
-      reader.readBatch(),
-    );
+    const batch = reader.readBatch();
+    const records = await convertRecords(transaction, batch, origin, report);
     unwrittenCount += records.length;
-    await matcher.matchRecords(transaction, records, (record) =>
-      converter.hasExportedId(record),
-    );
+    await matcher.matchRecords(transaction, records);
     return reader.hasMore();
   });
   await matcher.finish();

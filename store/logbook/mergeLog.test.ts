@@ -153,6 +153,15 @@ describe('a match', () => {
     expect(await listValues('name')).toEqual(['Bob']);
   });
 
+  test.each([
+    ['Jürgen', 'Jürgen'],
+    ['Jörg', 'J\ufffdrgen'],
+  ])('named %s leaves an unreadable name as %s', async (NAME, expectedName) => {
+    await app.saveContacts({ name: 'J\ufffdrgen' });
+    await app.importRecords({ NAME });
+    expect(await listValues('name')).toEqual([expectedName]);
+  });
+
   test('never clears Confirmed', async () => {
     await app.saveContacts({ confirmed: true });
     await app.importRecords({ QSL_RCVD: 'N' });
@@ -162,7 +171,7 @@ describe('a match', () => {
   test('keeps the references of two programmes that both use SIG_INFO', async () => {
     await app.importRecords({ SIG: 'POTA', SIG_INFO: 'US-0001' });
     await app.importRecords({ SIG: 'WWFF', SIG_INFO: 'KFF-0001' });
-    expect(await listValues('references')).toEqual([['US-0001', 'KFF-0001']]);
+    expect(await listValues('references')).toEqual([['KFF-0001', 'US-0001']]);
   });
 
   test('from a LoTW report is not a paper card', async () => {
@@ -173,6 +182,36 @@ describe('a match', () => {
     expect(await app.exportRecords()).toMatchObject([
       { QSL_RCVD: 'N', LOTW_QSL_RCVD: 'Y' },
     ]);
+  });
+});
+
+describe('an imported contact that the user has corrected', () => {
+  const record = { CALL: 'K1ABD', NAME: 'Wrong' };
+  const corrections = { callsign: 'K1ABC', band: '40m', name: '' };
+
+  beforeEach(async () => {
+    await app.importRecords(record);
+    const [id] = await listValues('id');
+    await app.logbook.getState().updateContact(id, corrections);
+  });
+
+  test('stays as it is when its file is imported again', async () => {
+    await app.importRecords(record);
+    expect(await app.getContacts()).toMatchObject([corrections]);
+  });
+
+  test('corrects another phone that has imported the same file', async () => {
+    const otherPhone = await createLogbookHarness();
+    await otherPhone.importRecords(record);
+    await otherPhone.importFile((await app.exportFile()).bytes);
+    expect(await otherPhone.getContacts()).toMatchObject([corrections]);
+  });
+
+  test("stays as it is when that phone's export is imported", async () => {
+    const otherPhone = await createLogbookHarness();
+    await otherPhone.importRecords(record);
+    await app.importFile((await otherPhone.exportFile()).bytes);
+    expect(await app.getContacts()).toMatchObject([corrections]);
   });
 });
 
@@ -208,15 +247,38 @@ describe('an export of the app', () => {
     ]);
   });
 
-  test('keeps a confirmation that only the older version has', async () => {
+  test('updates a contact that another file has filled since, and keeps what it filled', async () => {
     await app.importFile(olderBytes);
-    await app.importRecords({ CALL: 'K1ABD', LOTW_QSL_RCVD: 'Y' });
-    await app.importFile(
-      Buffer.from(newerBytes).toString().replace('>2027-', '>2028-'),
-    );
+    await app.importRecords({ CALL: 'K1ABD', NAME: 'Al', LOTW_QSL_RCVD: 'Y' });
+    await app.importFile(newerBytes);
     expect(await app.getContacts()).toMatchObject([
-      { callsign: 'K1ABC', confirmed: true },
+      { callsign: 'K1ABC', notes: '', name: 'Al', confirmed: true },
     ]);
+  });
+
+  describe('with a confirmation of the older version', () => {
+    let confirmedBytes;
+
+    beforeEach(async () => {
+      const tablet = await createLogbookHarness();
+      await tablet.importFile(olderBytes);
+      await tablet.importRecords({ CALL: 'K1ABD', LOTW_QSL_RCVD: 'Y' });
+      confirmedBytes = (await tablet.exportFile()).bytes;
+    });
+
+    test('confirms that version', async () => {
+      await app.importFile(olderBytes);
+      await app.importFile(confirmedBytes);
+      expect(await listValues('confirmed')).toEqual([true]);
+    });
+
+    test('confirms the newer version and keeps its edits', async () => {
+      await app.importFile(newerBytes);
+      await app.importFile(confirmedBytes);
+      expect(await app.getContacts()).toMatchObject([
+        { callsign: 'K1ABC', notes: '', confirmed: true },
+      ]);
+    });
   });
 
   test('gives a new ID to a copy of a record with another call', async () => {

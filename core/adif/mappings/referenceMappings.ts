@@ -13,10 +13,11 @@ const PROGRAMME_SIG_PATTERN = /^\s*$|POTA|SOTA|FF/i;
 /** The state of a park that lies in several: `US-4556@US-VA`. */
 const LOCATION_PATTERN = /@[\w-]*/g;
 
+export const referencesMapping = createReferenceMapping('');
+export const ownReferencesMapping = createReferenceMapping('MY_');
+
 /** Maps `POTA_REF`, `SOTA_REF`, `WWFF_REF` and `SIG_INFO`, after `prefix`. */
-export function createReferenceMapping(
-  prefix: '' | 'MY_',
-): FieldMapping<string[]> {
+function createReferenceMapping(prefix: '' | 'MY_'): FieldMapping<string[]> {
   const sigName = `${prefix}SIG`;
   const sigInfoName = `${prefix}SIG_INFO`;
   const referenceNames = PROGRAMMES.map((name) => `${prefix}${name}_REF`);

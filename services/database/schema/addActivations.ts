@@ -91,8 +91,8 @@ const CREATE_CONTACT_VIEW = `
 
 /** What an import would otherwise hold in memory. */
 const CREATE_IMPORT_TABLES = `
-  CREATE TABLE ImportedKey (
-    key TEXT PRIMARY KEY,
+  CREATE TABLE ImportedId (
+    id TEXT PRIMARY KEY,
     recordNumber INTEGER NOT NULL,
     hash INTEGER NOT NULL
   ) WITHOUT ROWID;

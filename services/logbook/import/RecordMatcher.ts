@@ -31,16 +31,15 @@ export class RecordMatcher {
     private readonly isLogEmpty: boolean,
   ) {}
 
-  /** An exported ID identifies its contact even after a change of call or time. */
+  /** An ID identifies its contact even after a change of call or time. */
   async matchRecords(
     transaction: SqlExecutor,
     records: IncomingContact[],
-    hasExportedId: (record: IncomingContact) => boolean,
   ): Promise<void> {
     if (this.isLogEmpty) {
       return this.writer.addRecords(transaction, records);
     }
-    const matches = await pairById(transaction, records.filter(hasExportedId));
+    const matches = await pairById(transaction, records);
     await this.writer.mergeRecords(transaction, matches);
     await this.matchByTime(transaction, excludeRecords(records, matches));
   }
@@ -59,27 +58,16 @@ export class RecordMatcher {
       excludeRecords(records, pairable),
     );
 
+    await deferRecords(transaction, pairable);
     // Nearly all matches are in the same minute, so the window is searched last.
-    const candidates = await rankCandidates(transaction, pairable, 0);
-    const exactMatches = selectOneToOne(
-      candidates.filter((candidate) => candidate.differenceCount === 0),
-    );
-    await this.writer.mergeRecords(transaction, exactMatches);
-    await deferRecords(transaction, excludeRecords(pairable, exactMatches));
-    await addCandidateMatches(
-      transaction,
-      excludeRecords(candidates, exactMatches),
-    );
+    await queueCandidates(transaction, pairable, 0);
   }
 
   /** Merges or adds every deferred record. Call after the last record. */
   async finish(): Promise<void> {
     await this.mergeBestCandidates();
-    await this.visitDeferredRecords(async (transaction, records) =>
-      addCandidateMatches(
-        transaction,
-        await rankCandidates(transaction, records, MATCH_WINDOW_MS),
-      ),
+    await this.visitDeferredRecords((transaction, records) =>
+      queueCandidates(transaction, records, MATCH_WINDOW_MS),
     );
     await this.mergeBestCandidates();
     await this.visitDeferredRecords((transaction, records) =>
@@ -119,16 +107,17 @@ export class RecordMatcher {
   }
 }
 
-async function rankCandidates(
+async function queueCandidates(
   transaction: SqlExecutor,
   records: IncomingContact[],
   windowMs: number,
-) {
+): Promise<void> {
   const pairings = await pairByTime(transaction, records, windowMs);
-  return pairings.flatMap((pairing) => {
+  const candidates = pairings.flatMap((pairing) => {
     const rank = rankMatch(pairing.existing, pairing.contact);
     return rank ? Object.assign(pairing, rank) : [];
   });
+  await addCandidateMatches(transaction, candidates);
 }
 
 /** Keeps each pairing whose record and contact no earlier one has taken. */

@@ -15,6 +15,8 @@ import { createRowSource } from '@/services/logbook/createRowSource';
 export interface IncomingContact {
   recordNumber: number;
   contact: Contact;
+  /** Matters only in a match by ID, so a deferred record lacks it. */
+  hasExportedId?: boolean;
 }
 
 /** A record, and a contact of the log that it may describe. */
@@ -98,11 +100,12 @@ function createTimeProbes(records: IncomingContact[], windowMs: number) {
 }
 
 function createPairing(
-  { recordNumber, contact }: IncomingContact,
+  { recordNumber, contact, hasExportedId }: IncomingContact,
   row: ContactRow,
   existing = convertToContact(row),
 ): Pairing {
-  return { recordNumber, contact, existing, versionId: row.versionId };
+  const { versionId } = row;
+  return { recordNumber, contact, hasExportedId, existing, versionId };
 }
 
 export async function deferRecords(

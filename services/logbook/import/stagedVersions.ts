@@ -17,7 +17,7 @@ const IMPORT_TABLES = {
   MatchedVersion: 'versionId',
   DeferredRecord: 'recordNumber',
   CandidateMatch: 'distanceMs, differenceCount, recordNumber, versionId',
-  ImportedKey: 'key',
+  ImportedId: 'id',
 };
 
 /** Adds versions that the Contact view hides until the import is published. */
