@@ -140,7 +140,7 @@ export class ToneDetector {
     const tone = verifier.verifyTone(
       toneHz,
       stations,
-      isExpected ? 0 : markCount,
+      isExpected || channel?.mayBeMorse() ? 0 : markCount,
     );
     if ((tone || channel) && verifier.isFsk({ toneHz })) {
       this.listener.onFskTone(toneHz, channel);
