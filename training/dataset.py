@@ -8,7 +8,7 @@ import numpy as np
 
 from network import BLOCK_FRAME_COUNT, BLOCK_STEP_COUNT, WORD_GAP
 
-# About three minutes of audio.
+# About four minutes of audio at 20 WPM.
 BLOCKS_PER_BATCH = 540
 # Examples are padded to one of few lengths: each new shape costs compilation.
 EXAMPLE_LENGTHS = (6, 10, 13, 17, 22, 28, 34, 40, 45, 49, 54, 60, 67, 77, 90)

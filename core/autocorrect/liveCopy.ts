@@ -4,7 +4,7 @@ import { convertSamplesToMs } from '@/core/dsp/sampleRate';
 import { ERROR_SIGN, MORSE_PATTERNS } from '@/core/morse/alphabet';
 import type { Alphabet } from '@/core/settings/settings';
 import { selectTranscript } from '@/core/stations/selectTranscript';
-import { findNearestTone } from '@/core/stations/stationTones';
+import { findNearestTone, SAME_STATION_HZ } from '@/core/stations/stationTones';
 import { TranscriptSelector } from '@/core/stations/TranscriptSelector';
 
 import type { Task } from './task';
@@ -156,7 +156,10 @@ function* copyTargets(
     });
     if (target !== followedTarget) {
       followedTarget = target;
-      decoder.setPrimaryStation(decoder.findStationNear(target.toneHz), true);
+      decoder.setPrimaryStation(
+        decoder.findStationNear(target.toneHz, SAME_STATION_HZ),
+        true,
+      );
     }
     decoder.process(chunk).forEach(appendWord);
     timeMs += convertSamplesToMs(chunk.length);
