@@ -40,10 +40,11 @@ export function analyzeKeying(
     Math.log(Math.max(MIN_DURATION_MS, durationMs)),
   );
   const fit = fitKeying(logLengths, prompt.kinds);
-  const { lengthsMs, variation } = measureFist(logLengths, prompt.kinds, fit);
+  const { lengthsMs, variation } = measureFist(logLengths, fit);
 
   const [sentDitMs, dahMs, elementGapMs, characterGapMs, wordGapMs] = lengthsMs;
-  const ditMs = sentDitMs ?? elementGapMs ?? (dahMs ?? NaN) / DAH_UNITS;
+  const unitMs = sentDitMs ?? elementGapMs;
+  const ditMs = unitMs ?? (dahMs ?? NaN) / DAH_UNITS;
   const convertToDits = (lengthMs: number | null) =>
     lengthMs === null ? null : lengthMs / ditMs;
   const extraCount = fit.promptIndices.filter(
@@ -53,7 +54,7 @@ export function analyzeKeying(
   return {
     ditMs,
     wpm: convertDitMsToWpm(ditMs),
-    dahRatio: convertToDits(dahMs),
+    dahRatio: unitMs === null ? null : convertToDits(dahMs),
     elementGapRatio: convertToDits(elementGapMs),
     characterGapRatio: convertToDits(characterGapMs),
     wordGapRatio: convertToDits(wordGapMs),

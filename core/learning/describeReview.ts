@@ -1,4 +1,8 @@
-import { MORSE_PATTERNS, UNKNOWN_SYMBOL } from '@/core/morse/alphabet';
+import {
+  decodePattern,
+  MORSE_PATTERNS,
+  UNKNOWN_SYMBOL,
+} from '@/core/morse/alphabet';
 
 import {
   RATIO_TARGETS,
@@ -37,7 +41,8 @@ const RATIO_WORDING: Record<
   characterGapRatio: {
     subject: 'The gaps between your letters',
     ifShort: 'They run together. Rest for the length of a dah after each one.',
-    ifLong: 'Each letter sounds like a word. Read ahead while you send.',
+    ifLong:
+      'A listener may take each letter for a word. Read one letter ahead.',
   },
   wordGapRatio: {
     subject: 'The gaps between your words',
@@ -112,7 +117,7 @@ function describeSlip(
   kind: CharacterFaultKind,
   characters: SentCharacter[],
 ): Remark {
-  const [{ symbol, sentPattern }] = characters;
+  const [{ symbol, sentPattern, extraPatterns }] = characters;
   const name = getSymbolName(symbol);
   const rhythm = voicePattern(MORSE_PATTERNS[symbol]);
   switch (kind) {
@@ -130,6 +135,16 @@ function describeSlip(
             `It is ${rhythm}. Send the text to its end.`,
           ]
         : [`You left out the ${name}.`, `It is ${rhythm}.`];
+    case 'extraLetters': {
+      const extra =
+        extraPatterns.length === 1
+          ? `an extra ${getSymbolName(decodePattern(extraPatterns[0]))}`
+          : `${extraPatterns.length} extra letters`;
+      return [
+        `You sent ${extra} beside the ${name}.`,
+        'Send the text once. After a slip, tap Start over.',
+      ];
+    }
     case 'split':
       return [
         `A pause broke your ${name} in two.`,

@@ -23,12 +23,15 @@ export const RATIO_TARGETS = {
 
 export type RatioName = keyof typeof RATIO_TARGETS;
 export const RATIO_NAMES = Object.keys(RATIO_TARGETS) as RatioName[];
+const SPACE_RATIO_NAMES: RatioName[] = ['characterGapRatio', 'wordGapRatio'];
 
 export const MIN_EVENNESS = 0.78;
 
 /** One slip outranks a slight habit, and many slips outrank a strong one. */
 const SLIP_SEVERITY = 1.5;
 const SLIP_SHARE_SEVERITY = 5;
+/** Below any slip: beginners are taught to get each letter right first. */
+const WIDE_SPACING_MAX_SEVERITY = 1.5;
 const MISCOPIED_MAX_SEVERITY = 0.5;
 /** With more wrong characters than both of these, no single one is worth naming. */
 const MAX_SLIP_COUNT = 3;
@@ -37,6 +40,7 @@ const MAX_SLIP_SHARE = 0.5;
 export type CharacterFaultKind =
   | 'wrongPattern'
   | 'omitted'
+  | 'extraLetters'
   | 'split'
   | 'joined'
   | 'hesitation'
@@ -64,6 +68,7 @@ const CHARACTER_TESTS: [
       sentPattern !== '' && sentPattern !== MORSE_PATTERNS[symbol],
   ],
   ['omitted', ({ sentPattern }) => sentPattern === ''],
+  ['extraLetters', ({ extraPatterns }) => extraPatterns.length > 0],
   ['split', ({ isSplit }) => isSplit],
   ['joined', ({ gapKind }) => gapKind === ELEMENT_GAP],
   [
@@ -95,9 +100,17 @@ export function findMainFault(
       severity: (1 - analysis.evenness) / (1 - MIN_EVENNESS),
     },
   ];
-  const worst = ratedFaults.reduce((first, second) =>
-    second.severity > first.severity ? second : first,
+  // A word gap is heard against the letter gaps, so those are mended first.
+  const skipsWordSpacing = isOutOfRange(
+    analysis,
+    'characterGapRatio',
+    SLIP_SEVERITY,
   );
+  const worst = ratedFaults
+    .filter(({ fault }) => !(skipsWordSpacing && isWordSpacingFault(fault)))
+    .reduce((first, second) =>
+      second.severity > first.severity ? second : first,
+    );
   const maxSeverity = isCopied ? 1 : MISCOPIED_MAX_SEVERITY;
   return worst.severity > maxSeverity ? worst.fault : null;
 }
@@ -106,7 +119,16 @@ export function hasFault(character: SentCharacter): boolean {
   return CHARACTER_TESTS.some(([, test]) => test(character));
 }
 
-export function rateRatio(ratioName: RatioName, ratio: number): number {
+export function isOutOfRange(
+  analysis: KeyingAnalysis,
+  ratioName: RatioName,
+  maxSeverity = 1,
+): boolean {
+  const ratio = analysis[ratioName];
+  return ratio !== null && rateRatio(ratioName, ratio) > maxSeverity;
+}
+
+function rateRatio(ratioName: RatioName, ratio: number): number {
   const { ideal, min, max } = RATIO_TARGETS[ratioName];
   const limit = ratio < ideal ? min : max;
   return Math.log(ratio / ideal) / Math.log(limit / ideal);
@@ -128,30 +150,48 @@ function isOtherText(characters: SentCharacter[]): boolean {
 function rateRatios(analysis: KeyingAnalysis): RatedFault[] {
   return RATIO_NAMES.flatMap((ratioName) => {
     const ratio = analysis[ratioName];
-    if (
-      ratio === null ||
-      (ratioName === 'wordGapRatio' && hasSharedSpacingFault(analysis))
-    ) {
+    if (ratio === null) {
       return [];
     }
+    const isWideSpacing =
+      SPACE_RATIO_NAMES.includes(ratioName) &&
+      ratio > RATIO_TARGETS[ratioName].ideal;
     return {
       fault: { kind: 'ratio', ratioName, ratio },
-      severity: rateRatio(ratioName, ratio),
+      severity: Math.min(
+        rateRatio(ratioName, ratio),
+        rateRatio(ratioName, ratio / getWeightingFactor(analysis, ratioName)),
+        isWideSpacing ? WIDE_SPACING_MAX_SEVERITY : Infinity,
+      ),
     };
   });
 }
 
-/** If all spaces are too short or too long, those of letters are mended first. */
-function hasSharedSpacingFault({
-  characterGapRatio,
-  wordGapRatio,
-}: KeyingAnalysis): boolean {
-  return (
-    characterGapRatio !== null &&
-    wordGapRatio !== null &&
-    rateRatio('characterGapRatio', characterGapRatio) > SLIP_SEVERITY &&
-    characterGapRatio < CHARACTER_GAP_UNITS === wordGapRatio < WORD_GAP_UNITS
-  );
+/**
+ * Heavy or light weighting changes every ratio, but is one fault: that of the
+ * element gap. Returns the factor by which it changes another ratio.
+ */
+function getWeightingFactor(
+  analysis: KeyingAnalysis,
+  ratioName: RatioName,
+): number {
+  if (
+    ratioName === 'elementGapRatio' ||
+    !isOutOfRange(analysis, 'elementGapRatio')
+  ) {
+    return 1;
+  }
+  const { ideal } = RATIO_TARGETS[ratioName];
+  const gapDits = analysis.elementGapRatio ?? 1;
+  const unitDits = (1 + gapDits) / 2;
+  const firstUnitDits = ratioName === 'dahRatio' ? 1 : gapDits;
+  return (firstUnitDits + (ideal - 1) * unitDits) / ideal;
+}
+
+function isWordSpacingFault(fault: KeyingFault): boolean {
+  return fault.kind === 'ratio'
+    ? fault.ratioName === 'wordGapRatio'
+    : fault.kind === 'hesitation' || fault.kind === 'joinedWords';
 }
 
 function rateCharacters(characters: SentCharacter[]): RatedFault[] {

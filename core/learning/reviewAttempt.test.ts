@@ -33,6 +33,14 @@ test.each([
     { wordGap: 3.5 },
     'The gaps between your words are 3.5 dits long. Aim for 7.',
   ],
+  [
+    { dah: 2.5, elementGap: 0.5, characterGap: 2, wordGap: 5 },
+    'The gaps inside your letters are 0.5 dits long. Aim for 1.',
+  ],
+  [
+    { characterGap: 9, wordGap: 30 },
+    'The gaps between your letters are 9.0 dits long. Aim for 3.',
+  ],
   [{ jitter: 0.32 }, 'Your rhythm is uneven.'],
 ])('the fist %j is told "%s"', (fist, expected) => {
   expect(getFinding(PROMPT, fist)).toBe(expected);
@@ -42,6 +50,9 @@ test.each([
   ['PALIS CODE', 'Your R came out as di-dah-di-dit.'],
   ['HELLO WORLD', 'That sounded like another text.'],
   ['PAIS CODE', 'You left out the R.'],
+  ['PARKIS CODE', 'You sent an extra K beside the R.'],
+  ['E PARIS CODE', 'You sent an extra E beside the P.'],
+  ['PARIS KEY CODE', 'You sent 3 extra letters beside the C.'],
   ['PARIS C', 'You stopped before the O.'],
   ['ANARIS CODE', 'A pause broke your P in two.'],
   ['PARIS COB', 'Your D ran into the next letter.'],
@@ -52,6 +63,18 @@ test.each([
 
 test('a strong habit outranks one slip', () => {
   expect(getFinding('PARIH CODE', { dah: 2 })).toMatch(/^Your dahs/);
+});
+
+test('a wrong letter outranks wide spacing', () => {
+  expect(getFinding('PALIS CODE', { characterGap: 9, wordGap: 20 })).toMatch(
+    /^Your R came out/,
+  );
+});
+
+test('one very long pause is a hesitation, not an uneven rhythm', () => {
+  expect(getFinding('PAR IS', { wordGap: 40 }, 'PARIS')).toMatch(
+    /^Your pause after the R/,
+  );
 });
 
 test('the copy is what was sent, not what was asked for', () => {

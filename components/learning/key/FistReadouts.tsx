@@ -1,8 +1,8 @@
 import { Readouts, type Readout } from '@/components/learning/Readouts';
 import type { KeyingAnalysis } from '@/core/learning/analyzeKeying';
 import {
+  isOutOfRange,
   MIN_EVENNESS,
-  rateRatio,
   RATIO_NAMES,
   RATIO_TARGETS,
   type RatioName,
@@ -17,15 +17,12 @@ const RATIO_LABELS: Record<RatioName, string> = {
 
 export function FistReadouts({ analysis }: { analysis: KeyingAnalysis }) {
   const { wpm, ditMs, evenness } = analysis;
-  const ratios = RATIO_NAMES.map((ratioName): Readout => {
-    const ratio = analysis[ratioName];
-    return {
-      label: RATIO_LABELS[ratioName],
-      value: ratio?.toFixed(1) ?? '–',
-      note: `dits, ideal ${RATIO_TARGETS[ratioName].ideal}`,
-      needsWork: ratio !== null && rateRatio(ratioName, ratio) > 1,
-    };
-  });
+  const ratios = RATIO_NAMES.map((ratioName): Readout => ({
+    label: RATIO_LABELS[ratioName],
+    value: analysis[ratioName]?.toFixed(1) ?? '–',
+    note: `dits, ideal ${RATIO_TARGETS[ratioName].ideal}`,
+    needsWork: isOutOfRange(analysis, ratioName),
+  }));
   return (
     <Readouts
       readouts={[

@@ -1,8 +1,12 @@
 import type { IntervalKind } from './intervalKinds';
 
 /** Negative log probabilities of starting and of continuing a run of edits. */
-const EDIT_START_COST = 5;
+const EDIT_START_COST = 4;
 const EDIT_CONTINUATION_COST = 1;
+/** By kind. A dropped element seldom takes the space beside it along. */
+const MISSING_KIND_COSTS = [0, 0, 0, 2, 3];
+/** By kind: of stopping before such an interval, however much is left. */
+const STOP_COSTS = [Infinity, Infinity, 6, 4, 3];
 /** How many elements the keying may stray beyond the difference in length. */
 const MIN_BAND_MARGIN = 16;
 /** Divided by the number of intervals, this gives shorter keying a wider margin. */
@@ -35,6 +39,13 @@ interface Band {
   endColumn: number;
 }
 
+/** The cell of the last row in which an alignment ends. */
+interface PathEnd {
+  column: number;
+  isEdit: boolean;
+  cost: number;
+}
+
 /**
  * Finds the cheapest alignment of the sent intervals with the prompt's, by
  * Gotoh's algorithm in a band. An edit adds or drops a mark with the gap before
@@ -52,6 +63,7 @@ export function alignIntervals(
   const matches = new Float32Array(cellCount).fill(Infinity);
   const edits = new Float32Array(cellCount).fill(Infinity);
   const traces = new Uint8Array(cellCount);
+  const missingCosts = promptKinds.map((kind) => MISSING_KIND_COSTS[kind]);
 
   function relaxEdit(cell: number, from: number, cost: number, flags: number) {
     const startCost = matches[from] + EDIT_START_COST + cost;
@@ -81,7 +93,11 @@ export function alignIntervals(
       const promptCount = row + 2 * (minShift + column);
       if (promptCount < 0 || promptCount > promptKinds.length) continue;
       const cell = row * width + column;
-      relaxEdit(cell, cell - 1, 0, 0);
+      if (promptCount >= 2) {
+        const cost =
+          missingCosts[promptCount - 2] + missingCosts[promptCount - 1];
+        relaxEdit(cell, cell - 1, cost, 0);
+      }
       if (row >= 2) {
         const cost = extraCosts[row - 2] + extraCosts[row - 1];
         relaxEdit(cell, cell - 2 * width + 1, cost, EDIT_IS_EXTRA);
@@ -93,14 +109,17 @@ export function alignIntervals(
     }
   }
 
-  const endCell = sentCount * width + band.endColumn;
-  // A learner often stops early, so a final run of edits wins a close call.
-  const finalEditCost = edits[endCell] - EDIT_CONTINUATION_COST;
-  const endsInEdit = finalEditCost < matches[endCell];
-  return {
-    promptIndices: traceAlignment(traces, band, endsInEdit),
-    cost: Math.min(matches[endCell], finalEditCost),
-  };
+  let end: PathEnd = { column: 0, isEdit: false, cost: Infinity };
+  for (let column = band.endColumn; column > 0; column--) {
+    const cell = sentCount * width + column;
+    const stopCost =
+      STOP_COSTS[promptKinds[sentCount + 2 * (minShift + column)]] ?? 0;
+    const cost = Math.min(matches[cell], edits[cell]) + stopCost;
+    if (cost < end.cost) {
+      end = { column, isEdit: edits[cell] < matches[cell], cost };
+    }
+  }
+  return { promptIndices: traceAlignment(traces, band, end), cost: end.cost };
 }
 
 function createBand(sentCount: number, promptCount: number): Band {
@@ -122,12 +141,11 @@ function createBand(sentCount: number, promptCount: number): Band {
 
 function traceAlignment(
   traces: Uint8Array,
-  { minShift, width, endColumn }: Band,
-  endsInEdit: boolean,
+  { minShift, width }: Band,
+  end: PathEnd,
 ): Int32Array {
   let row = traces.length / width - 1;
-  let column = endColumn;
-  let isEdit = endsInEdit;
+  let { column, isEdit } = end;
   const promptIndices = new Int32Array(row).fill(EXTRA_INTERVAL);
   while (row > 0) {
     const trace = traces[row * width + column];

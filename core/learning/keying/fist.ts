@@ -1,4 +1,4 @@
-import { clamp, computeQuantile, computeSum } from '@/core/dsp/statistics';
+import { computeQuantile, computeSum } from '@/core/dsp/statistics';
 
 import {
   DAH,
@@ -17,15 +17,15 @@ const MIN_SPREAD = 0.1;
 const MAX_SPREAD = 0.4;
 /** Converts a median absolute deviation to a standard deviation. */
 const MAD_SCALE = 1.4826;
-/** A few intervals say little about the spread, so a usual hand's is mixed in. */
-const USUAL_SPREAD = 0.2;
-const USUAL_SPREAD_WEIGHT = 4;
+/** Prior of the spread, and its weight as a number of intervals. */
+const PRIOR_SPREAD = 0.15;
+const PRIOR_SPREAD_WEIGHT = 4;
 /** By kind: how far learners' log lengths lie from the ideal. */
 const RATIO_SPREADS = [1, 0.35, 0.5, 1, 1];
 
 /** One sender's timing. All values are natural logarithms of milliseconds. */
 export interface Fist {
-  /** The usual length of each kind. */
+  /** The median length of each kind. */
   centers: number[];
   /** The standard deviation of each kind. */
   spreads: number[];
@@ -53,23 +53,24 @@ export function estimateFist(samples: readonly number[][]): Fist {
   };
 }
 
-/** Returns the distances from `centers`: inside characters, and of spaces. */
-export function listDeviations(
+/**
+ * Returns the distances from `centers`: inside characters, and of spaces. The
+ * sample that is the median is left out, since its zero would bias the spread.
+ */
+function listDeviations(
   samples: readonly number[][],
   centers: readonly number[],
 ): number[][] {
   return [false, true].map((areSpaces) =>
-    INTERVAL_KINDS.filter(
-      (kind) => isSpace(kind) === areSpaces && samples[kind].length > 1,
-    ).flatMap((kind) =>
-      samples[kind].map((value) => Math.abs(value - centers[kind])),
+    INTERVAL_KINDS.filter((kind) => isSpace(kind) === areSpaces).flatMap(
+      (kind) => {
+        const centerIndex = samples[kind].indexOf(centers[kind]);
+        return samples[kind]
+          .filter((_, index) => index !== centerIndex)
+          .map((value) => Math.abs(value - centers[kind]));
+      },
     ),
   );
-}
-
-/** Returns a standard deviation that outliers do not affect. */
-export function measureSpread(deviations: number[]): number {
-  return MAD_SCALE * computeQuantile(deviations, 0.5);
 }
 
 /** Returns the negative log likelihood of `logLength` as a `kind`. */
@@ -78,11 +79,12 @@ export function computeLengthCost(
   kind: IntervalKind,
   logLength: number,
 ): number {
-  const deviation = (logLength - centers[kind]) / spreads[kind];
+  const spread = Math.max(spreads[kind], MIN_SPREAD);
+  const deviation = (logLength - centers[kind]) / spread;
   return (
     ((TAIL_DEGREES + 1) / 2) *
       Math.log(1 + (deviation * deviation) / TAIL_DEGREES) +
-    Math.log(spreads[kind] / MIN_SPREAD)
+    Math.log(spread / MIN_SPREAD)
   );
 }
 
@@ -101,10 +103,11 @@ function computeMedian(values: readonly number[]): number {
   return computeQuantile(values, 0.5 - Number.EPSILON);
 }
 
+/** Returns a standard deviation that outliers do not affect. */
 function estimateSpread(deviations: number[]): number {
-  const measuredSpread = measureSpread(deviations);
+  const measuredSpread = MAD_SCALE * computeQuantile(deviations, 0.5);
   const spread =
-    (measuredSpread * deviations.length + USUAL_SPREAD * USUAL_SPREAD_WEIGHT) /
-    (deviations.length + USUAL_SPREAD_WEIGHT);
-  return clamp(spread, MIN_SPREAD, MAX_SPREAD);
+    (measuredSpread * deviations.length + PRIOR_SPREAD * PRIOR_SPREAD_WEIGHT) /
+    (deviations.length + PRIOR_SPREAD_WEIGHT);
+  return Math.min(spread, MAX_SPREAD);
 }

@@ -25,7 +25,9 @@ import {
 /** Negative log probability of sending one kind in place of another. */
 const SUBSTITUTION_COST = 5;
 /** By kind: negative log probability that an extra mark or gap is of it. */
-const EXTRA_KIND_COSTS = [0.4, 1.1, 0.3, 1.6, 3];
+const EXTRA_KIND_COSTS = [0.4, 1.1, 0.3, 2.5, 4];
+/** Bounds the cost of a length that fits no kind: a hesitation or contact bounce. */
+const MAX_LENGTH_COST = 7;
 const MAX_ITERATION_COUNT = 6;
 /** An iteration that gains less than this has converged. */
 const MIN_COST_GAIN = 0.1;
@@ -34,6 +36,12 @@ export interface KeyingFit extends Alignment {
   fist: Fist;
   /** What each sent interval is in this fist, whatever the prompt has there. */
   sentKinds: IntervalKind[];
+  /**
+   * The kind that each sent interval is a sample of: a mark's sent kind, so that
+   * a wrong letter does not bias the fist, and a gap's kind in the prompt, since
+   * bad spacing is part of the fist.
+   */
+  measuredKinds: IntervalKind[];
 }
 
 /**
@@ -47,6 +55,19 @@ export function fitKeying(
   return guessFists(logLengths, promptKinds)
     .map((fist) => refineFit(logLengths, promptKinds, fist))
     .reduce((best, fit) => (fit.cost < best.cost ? fit : best));
+}
+
+/** Returns the log lengths of each kind whose index passes `isIncluded`. */
+export function collectSamples(
+  logLengths: readonly number[],
+  { measuredKinds }: KeyingFit,
+  isIncluded: (index: number) => boolean,
+): number[][] {
+  const samples = createSamples();
+  logLengths.forEach((logLength, index) => {
+    if (isIncluded(index)) samples[measuredKinds[index]].push(logLength);
+  });
+  return samples;
 }
 
 function createSamples(): number[][] {
@@ -95,7 +116,9 @@ function refineFit(
 ): KeyingFit {
   let fit = alignWithFist(logLengths, promptKinds, firstFist);
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
-    const fist = estimateFist(sampleAlignment(logLengths, promptKinds, fit));
+    const isMatched = (index: number) =>
+      fit.promptIndices[index] !== EXTRA_INTERVAL;
+    const fist = estimateFist(collectSamples(logLengths, fit, isMatched));
     const nextFit = alignWithFist(logLengths, promptKinds, fist);
     if (nextFit.cost > fit.cost - MIN_COST_GAIN) {
       break;
@@ -103,26 +126,6 @@ function refineFit(
     fit = nextFit;
   }
   return fit;
-}
-
-/**
- * A mark counts as what it is, so that a wrong letter does not bend the fist. A
- * gap counts as what it should be, since bad spacing is part of the fist.
- */
-function sampleAlignment(
-  logLengths: readonly number[],
-  promptKinds: readonly IntervalKind[],
-  { promptIndices, sentKinds }: KeyingFit,
-): number[][] {
-  const samples = createSamples();
-  logLengths.forEach((logLength, index) => {
-    if (isMarkIndex(index)) {
-      samples[sentKinds[index]].push(logLength);
-    } else if (promptIndices[index] !== EXTRA_INTERVAL) {
-      samples[promptKinds[promptIndices[index]]].push(logLength);
-    }
-  });
-  return samples;
 }
 
 function alignWithFist(
@@ -143,13 +146,23 @@ function alignWithFist(
       costs[promptKind] > costs[bestKind] + SUBSTITUTION_COST;
     return isSubstituted ? bestKind : promptKind;
   });
-  return { fist, promptIndices, sentKinds, cost: cost + computeFistCost(fist) };
+  const measuredKinds = sentKinds.map((kind, index) =>
+    isMarkIndex(index) ? kind : (promptKinds[promptIndices[index]] ?? kind),
+  );
+  return {
+    fist,
+    promptIndices,
+    sentKinds,
+    measuredKinds,
+    cost: cost + computeFistCost(fist),
+  };
 }
 
 interface IntervalReading {
   /** By kind; infinite for a mark as a gap, and the reverse. */
   costs: number[];
   bestKind: IntervalKind;
+  bestCost: number;
 }
 
 function readInterval(
@@ -163,16 +176,17 @@ function readInterval(
     costs[kind] = computeLengthCost(fist, kind, logLength);
     bestKind = costs[kind] < costs[bestKind] ? kind : bestKind;
   }
-  return { costs, bestKind };
+  const bestCost = Math.min(costs[bestKind], MAX_LENGTH_COST);
+  return { costs, bestKind, bestCost };
 }
 
 function collectCosts(readings: IntervalReading[]): IntervalCosts {
   return {
-    matchCosts: readings.map(({ costs, bestKind }) =>
-      costs.map((cost) => Math.min(cost, costs[bestKind] + SUBSTITUTION_COST)),
+    matchCosts: readings.map(({ costs, bestCost }) =>
+      costs.map((cost) => Math.min(cost, bestCost + SUBSTITUTION_COST)),
     ),
     extraCosts: readings.map(
-      ({ costs, bestKind }) => costs[bestKind] + EXTRA_KIND_COSTS[bestKind],
+      ({ bestCost, bestKind }) => bestCost + EXTRA_KIND_COSTS[bestKind],
     ),
   };
 }

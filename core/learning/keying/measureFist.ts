@@ -1,18 +1,13 @@
 import { computeMean, computeSum } from '@/core/dsp/statistics';
 
 import { EXTRA_INTERVAL } from './alignIntervals';
-import { estimateFist, listDeviations, measureSpread } from './fist';
-import type { KeyingFit } from './fitKeying';
-import {
-  INTERVAL_KINDS,
-  isMarkIndex,
-  isSpace,
-  type IntervalKind,
-} from './intervalKinds';
+import { estimateFist } from './fist';
+import { collectSamples, type KeyingFit } from './fitKeying';
+import { DIT, INTERVAL_KINDS, type IntervalKind } from './intervalKinds';
 
-/** An interval is an accident, and no habit, beyond both of these. */
+/** An outlier's relative deviation exceeds both of these. */
 const OUTLIER_SPREAD_COUNT = 5;
-const MIN_OUTLIER_DEVIATION = Math.log(1.2);
+const MIN_OUTLIER_DEVIATION = 0.6;
 /** A dropped element can leave a long gap, and a bouncing contact a short mark. */
 const BESIDE_EDIT_SPREAD_COUNT = 3;
 
@@ -23,73 +18,59 @@ export interface FistMeasurement {
   variation: number;
 }
 
-/** Averages each kind of interval, leaving out accidents. */
+/** Averages each kind of interval, without outliers. */
 export function measureFist(
   logLengths: readonly number[],
-  promptKinds: readonly IntervalKind[],
   fit: KeyingFit,
 ): FistMeasurement {
-  const groups = INTERVAL_KINDS.map((kind) =>
-    groupIntervals(kind, promptKinds, fit),
+  const referenceIndices = new Set(
+    INTERVAL_KINDS.flatMap((kind) => findReferenceIndices(fit, kind)),
   );
-  const getValues = (indices: number[]) =>
-    indices.map((index) => logLengths[index]);
-  const samples = groups.map(({ trusted }) => getValues(trusted));
-  const { centers } = estimateFist(samples);
-  const [elementSpread, spaceSpread] = listDeviations(samples, centers).map(
-    measureSpread,
+  const { centers, spreads } = estimateFist(
+    collectSamples(logLengths, fit, (index) => referenceIndices.has(index)),
   );
-
-  const lengthsMs = INTERVAL_KINDS.map((kind) => {
-    const spread = Math.max(elementSpread, isSpace(kind) ? spaceSpread : 0);
-    const selectWithin = (values: number[], maxDeviation: number) =>
-      values.filter((value) => Math.abs(value - centers[kind]) <= maxDeviation);
-    const values = [
-      ...selectWithin(
-        samples[kind],
-        Math.max(OUTLIER_SPREAD_COUNT * spread, MIN_OUTLIER_DEVIATION),
-      ),
-      ...selectWithin(
-        getValues(groups[kind].besideEdit),
-        BESIDE_EDIT_SPREAD_COUNT * spread,
-      ),
-    ];
-    return values.length === 0 ? null : computeMean(values.map(Math.exp));
+  const samples = collectSamples(logLengths, fit, (index) => {
+    const kind = fit.measuredKinds[index];
+    const spread = Math.max(spreads[DIT], spreads[kind]);
+    const maxDeviation = referenceIndices.has(index)
+      ? Math.max(OUTLIER_SPREAD_COUNT * spread, MIN_OUTLIER_DEVIATION)
+      : BESIDE_EDIT_SPREAD_COUNT * spread;
+    const deviation = Math.expm1(logLengths[index] - centers[kind]);
+    return Math.abs(deviation) <= maxDeviation;
   });
-  return { lengthsMs, variation: computeVariation(samples) };
+  return {
+    lengthsMs: samples.map((values) =>
+      values.length === 0 ? null : computeMean(values.map(Math.exp)),
+    ),
+    variation: computeVariation(samples),
+  };
 }
 
-/** Returns the indices of the intervals that measure `kind`. */
-function groupIntervals(
+/** Returns the matched intervals of `kind`; only those beside no edit, if any. */
+function findReferenceIndices(
+  { promptIndices, measuredKinds }: KeyingFit,
   kind: IntervalKind,
-  promptKinds: readonly IntervalKind[],
-  { promptIndices, sentKinds }: KeyingFit,
-): { trusted: number[]; besideEdit: number[] } {
-  const isOfKind = (index: number) =>
-    kind ===
-    (isMarkIndex(index) ? sentKinds[index] : promptKinds[promptIndices[index]]);
+): number[] {
   const isAfterEdit = (index: number) =>
     index > 0 &&
-    index < sentKinds.length &&
+    index < promptIndices.length &&
     promptIndices[index] !== promptIndices[index - 1] + 1;
-  const isTrusted = (index: number) =>
-    promptIndices[index] !== EXTRA_INTERVAL &&
-    !isAfterEdit(index) &&
-    !isAfterEdit(index + 1);
-
-  const indices = [...sentKinds.keys()].filter(isOfKind);
-  const trusted = indices.filter(isTrusted);
-  return trusted.length === 0
-    ? { trusted: indices, besideEdit: [] }
-    : { trusted, besideEdit: indices.filter((index) => !isTrusted(index)) };
+  const indices = [...measuredKinds.keys()].filter(
+    (index) =>
+      measuredKinds[index] === kind && promptIndices[index] !== EXTRA_INTERVAL,
+  );
+  const intactIndices = indices.filter(
+    (index) => !isAfterEdit(index) && !isAfterEdit(index + 1),
+  );
+  return intactIndices.length > 0 ? intactIndices : indices;
 }
 
-/** Pools the kinds. One hesitation counts as a deviation of 100 % at most. */
+/** Returns the pooled standard deviation of the log lengths of each kind. */
 function computeVariation(samples: number[][]): number {
   const groups = samples.filter((values) => values.length > 1);
   const squares = groups.flatMap((values) => {
     const mean = computeMean(values);
-    return values.map((value) => Math.min(1, (value - mean) ** 2));
+    return values.map((value) => (value - mean) ** 2);
   });
   const degreeCount = Math.max(1, squares.length - groups.length);
   return Math.sqrt(computeSum(squares) / degreeCount);

@@ -1,6 +1,8 @@
 import { MORSE_PATTERNS, splitSymbols } from '@/core/morse/alphabet';
-import { PROSIGN_ALIASES } from '@/core/morse/normalizeMessage';
-import { normalizeTypedText } from '@/core/text/normalizeTypedText';
+import {
+  PROSIGN_ALIASES,
+  replaceTypography,
+} from '@/core/morse/normalizeMessage';
 
 import {
   CHARACTER_GAP,
@@ -10,6 +12,19 @@ import {
   WORD_GAP,
   type IntervalKind,
 } from './intervalKinds';
+
+/** Other spellings of a pattern, with the symbol that MORSE_PATTERNS has. */
+const SYMBOL_ALIASES: Readonly<Record<string, string>> = {
+  ...PROSIGN_ALIASES,
+  '(': '<KN>',
+  '&': '<AS>',
+  '×': 'X',
+  À: 'Å',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
 
 export interface Prompt {
   /** Without spaces. */
@@ -22,11 +37,11 @@ export interface Prompt {
 
 export function parsePrompt(text: string): Prompt {
   const prompt: Prompt = { symbols: [], kinds: [], symbolIndices: [] };
-  for (const word of normalizeTypedText(text).split(/\s+/)) {
+  for (const word of replaceTypography(text).split(' ')) {
     splitSymbols(word).forEach((symbol, index, { length }) =>
       appendSymbol(
         prompt,
-        PROSIGN_ALIASES[symbol] ?? symbol,
+        SYMBOL_ALIASES[symbol] ?? symbol,
         index === length - 1 ? WORD_GAP : CHARACTER_GAP,
       ),
     );
