@@ -12,10 +12,15 @@ const learningSettingsSchema = v.object({
   /** Reached by Farnsworth gaps. Ignored above `characterWpm`. */
   overallWpm: v.fallback(createRangeSchema(SEND_WPM_RANGE), 10),
   toneHz: v.fallback(createRangeSchema(SEND_TONE_HZ_RANGE), 650),
-  practiceKind: v.fallback(v.picklist(PRACTICE_KINDS), 'words'),
+  /** Null until the user chooses; the default depends on the lessons finished. */
+  practiceKind: v.fallback(v.nullable(v.picklist(PRACTICE_KINDS)), null),
   /** Has no effect before the first lesson is finished. */
   usesLearnedSymbolsOnly: v.fallback(v.boolean(), true),
-  promptKind: v.fallback(v.picklist([...PRACTICE_KINDS, 'free']), 'words'),
+  /** Null until the user chooses, like `practiceKind`. */
+  promptKind: v.fallback(
+    v.nullable(v.picklist([...PRACTICE_KINDS, 'free'])),
+    null,
+  ),
   /** Null until the user chooses; the default depends on the screen reader. */
   keyType: v.fallback(
     v.nullable(v.picklist(['straight', 'paddles', 'external', 'buttons'])),
@@ -28,7 +33,7 @@ const learningSettingsSchema = v.object({
 
 export type LearningSettings = v.InferOutput<typeof learningSettingsSchema>;
 export type KeyType = NonNullable<LearningSettings['keyType']>;
-export type PromptKind = LearningSettings['promptKind'];
+export type PromptKind = NonNullable<LearningSettings['promptKind']>;
 export type IambicMode = LearningSettings['iambicMode'];
 
 /** Throws unless `value` is an object. Keeps each valid field. */

@@ -34,6 +34,7 @@ interface PracticeOptions {
 }
 
 export interface PracticeText {
+  kind: PracticeKind;
   text: string;
   /** True if `symbols` spell too few items, so that the whole course was used. */
   hasUnlearnedSymbols: boolean;
@@ -98,6 +99,14 @@ class ItemSource {
   }
 }
 
+/** Returns words if `symbols` spell enough of them, and otherwise groups. */
+export function suggestPracticeKind(symbols: readonly string[]): PracticeKind {
+  const words = WORDS.filter((word) =>
+    [...word].every((symbol) => symbols.includes(symbol)),
+  );
+  return words.length < MIN_CANDIDATE_COUNT ? 'groups' : 'words';
+}
+
 /** Returns random items of `kind`, favouring the learner's weak symbols. */
 export function generatePracticeText(
   kind: PracticeKind,
@@ -118,5 +127,5 @@ export function generatePracticeText(
     candidates.splice(candidates.indexOf(item), 1);
     items.push(item);
   } while (kind !== 'phrases' && items.join('').length < minLength);
-  return { text: items.join(' '), hasUnlearnedSymbols: false };
+  return { kind, text: items.join(' '), hasUnlearnedSymbols: false };
 }

@@ -23,6 +23,7 @@ test.each([
 test.each([
   ['TU <SK>', 'tu sk'],
   ['TU <SK>', 'TU <VA>'],
+  ['ASK <SK>', 'asksk'],
   ['OP ANN = HW?', 'op ann bt hw?'],
   ['QTH OSLO +', 'QTH OSLO <AR>'],
   ['IC-705', 'IC–7Ø5'],

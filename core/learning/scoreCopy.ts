@@ -25,8 +25,8 @@ export interface CopyScore extends Score {
 export function scoreCopy(text: string, answer: string): CopyScore {
   const textWords = text.split(' ');
   const symbols = textWords.flatMap(splitSymbols);
-  const pairs = alignSymbols(symbols, parseAnswer(answer, textWords));
-  const errorCount = pairs.filter((pair) => !isMatch(pair)).length;
+  const pairs = alignAnswer(symbols, answer);
+  const errorCount = countErrors(pairs);
   return {
     words: groupByWord(pairs, textWords),
     errorCount,
@@ -43,16 +43,33 @@ export function listAnswers({ words }: CopyScore): Answer[] {
     );
 }
 
-/** A prosign of the text may be typed by any of its names, with or without brackets. */
-function parseAnswer(answer: string, textWords: string[]): string[] {
-  const resolveAlias = (symbol: string) => PROSIGN_ALIASES[symbol] ?? symbol;
-  return normalizeMessage(answer)
-    .text.split(' ')
-    .flatMap((word) => {
-      const prosign = resolveAlias(`<${word}>`);
-      return textWords.includes(prosign) ? [prosign] : splitSymbols(word);
-    })
-    .map(resolveAlias);
+function countErrors(pairs: SymbolPair[]): number {
+  return pairs.filter((pair) => !isMatch(pair)).length;
+}
+
+function resolveAlias(symbol: string): string {
+  return PROSIGN_ALIASES[symbol] ?? symbol;
+}
+
+/** Two letters count as the prosign that they name wherever that saves errors. */
+function alignAnswer(symbols: string[], answer: string): SymbolPair[] {
+  const typedText = normalizeMessage(answer).text.replaceAll(' ', '');
+  let typedSymbols = splitSymbols(typedText).map(resolveAlias);
+  let pairs = alignSymbols(symbols, typedSymbols);
+  for (let index = 0; index < typedSymbols.length - 1; index++) {
+    const prosign = resolveAlias(
+      `<${typedSymbols[index]}${typedSymbols[index + 1]}>`,
+    );
+    if (!symbols.includes(prosign)) continue;
+    const mergedSymbols = [...typedSymbols];
+    mergedSymbols.splice(index, 2, prosign);
+    const mergedPairs = alignSymbols(symbols, mergedSymbols);
+    if (countErrors(mergedPairs) < countErrors(pairs)) {
+      typedSymbols = mergedSymbols;
+      pairs = mergedPairs;
+    }
+  }
+  return pairs;
 }
 
 /** An extra symbol between two words goes to the first. */

@@ -9,6 +9,7 @@ import {
 } from '@/core/learning/keying/intervalKinds';
 import type { DetectedKeying } from '@/core/learning/keying/marks';
 import { timeSteps } from '@/core/learning/keying/timeSteps';
+import type { PromptKind } from '@/core/learning/learningSettings';
 import type { Progress } from '@/core/learning/Progress';
 import {
   getEndSilenceMs,
@@ -27,12 +28,18 @@ import type { PlayerStore } from './playerStore';
 export const ATTEMPT_SOUND_ID = 'attempt';
 export const IDEAL_SOUND_ID = 'ideal';
 
+/** Usually one word. Applies until the decoder has copied a prompt. */
+const MIN_FIRST_PROMPT_LENGTH = 3;
 /** Usually two words, so that there is a word gap to measure. */
 const MIN_PROMPT_LENGTH = 7;
 
-interface AttemptState {
+interface PromptState {
+  promptKind: PromptKind;
   /** Null in free sending. */
   prompt: string | null;
+}
+
+interface AttemptState extends PromptState {
   /** Increases whenever the marks so far are reviewed or dropped. */
   attemptNumber: number;
   /** Of the attempt in progress. */
@@ -47,6 +54,7 @@ interface AttemptState {
   /** Drops the marks or their review, and keeps the prompt. */
   discard(): void;
   renewPrompt(): void;
+  selectPromptKind(promptKind: PromptKind): void;
   playAttempt(): void;
   /** Plays the text with ideal timing, at the speed of the last attempt. */
   playIdeal(): void;
@@ -62,19 +70,26 @@ export function createAttemptStore(
   const { learningSettings, services } = stores;
   const { announce } = player.getState();
   const getSettings = () => learningSettings.getState().values;
+  let minPromptLength = MIN_FIRST_PROMPT_LENGTH;
   let steps: IntervalKind[] = [];
   let cancelTimer: Unsubscribe | null = null;
 
-  function createPrompt(): string | null {
+  function createPrompt(): PromptState {
     const { promptKind } = getSettings();
-    return promptKind === 'free'
-      ? null
-      : createPracticeText(stores, progress, promptKind, MIN_PROMPT_LENGTH)
-          .text;
+    if (promptKind === 'free') {
+      return { promptKind, prompt: null };
+    }
+    const { kind, text } = createPracticeText(
+      stores,
+      progress,
+      promptKind,
+      minPromptLength,
+    );
+    return { promptKind: kind, prompt: text };
   }
 
   return createStore<AttemptState>((set, get) => ({
-    prompt: createPrompt(),
+    ...createPrompt(),
     attemptNumber: 0,
     marks: [],
     review: null,
@@ -111,6 +126,9 @@ export function createAttemptStore(
       discard();
       const review = reviewAttempt(marks, prompt);
       set({ review });
+      if (review.copy === prompt) {
+        minPromptLength = MIN_PROMPT_LENGTH;
+      }
       const { finding, advice } = describeReview(review);
       announce(`${describeCopy(review)} ${finding} ${advice}`);
     },
@@ -122,11 +140,22 @@ export function createAttemptStore(
     },
 
     renewPrompt() {
-      const prompt = createPrompt();
+      let { promptKind, prompt } = createPrompt();
+      // Two symbols make so few groups that a repeat is likely.
+      while (prompt !== null && prompt === get().prompt) {
+        ({ promptKind, prompt } = createPrompt());
+      }
       player.getState().stop();
       get().discard();
-      set({ prompt });
+      set({ promptKind, prompt });
       announce(`Send ${prompt ? spellText(prompt) : 'anything'}`);
+    },
+
+    selectPromptKind(promptKind) {
+      if (promptKind !== get().promptKind) {
+        learningSettings.getState().updateSettings({ promptKind });
+        get().renewPrompt();
+      }
     },
 
     playAttempt() {

@@ -37,6 +37,21 @@ test('a typed answer is scored and saved once', async () => {
   ]);
 });
 
+test('after lesson 1 the default text is groups of its symbols', () => {
+  const progress = {
+    bestPercents: new Map([[1, 100]]),
+    suggestedLessonNumber: 2,
+    answers: [],
+  };
+
+  practice = createCopyPracticeStore(harness.stores, harness.player, progress);
+
+  expect(practice.getState()).toMatchObject({
+    kind: 'groups',
+    text: expect.stringMatching(/^[KM ]+$/),
+  });
+});
+
 test('revealing without an answer saves no score', async () => {
   await play();
 

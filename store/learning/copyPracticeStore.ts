@@ -65,14 +65,13 @@ export function createCopyPracticeStore(
   const { confirmations, learningSettings } = stores;
   const { announce } = player.getState();
   const answers = [...progress.answers];
-  const getKind = () => learningSettings.getState().values.practiceKind;
 
   function createExercise(): Exercise {
     return {
       ...createPracticeText(
         stores,
         { ...progress, answers },
-        getKind(),
+        learningSettings.getState().values.practiceKind,
         MIN_TEXT_LENGTH,
       ),
       playedText: '',
@@ -82,11 +81,11 @@ export function createCopyPracticeStore(
     };
   }
 
-  function recordScore(score: CopyScore): void {
+  function recordScore(kind: PracticeKind, score: CopyScore): void {
     const newAnswers = listAnswers(score);
     answers.push(...newAnswers);
     void recordProgress(stores, newAnswers, {
-      kind: getKind(),
+      kind,
       lessonNumber: null,
       correctCount: score.correctCount,
       totalCount: score.totalCount,
@@ -119,7 +118,7 @@ export function createCopyPracticeStore(
     setAnswer: (answer) => set({ answer }),
 
     reveal() {
-      const { playedText, answer, isRevealed } = get();
+      const { kind, playedText, answer, isRevealed } = get();
       if (isRevealed || playedText === '') {
         return;
       }
@@ -129,7 +128,7 @@ export function createCopyPracticeStore(
       const verdict = score ? `${getPercent(score)} percent. ` : '';
       announce(`${verdict}It was ${spellText(playedText)}`);
       if (score) {
-        recordScore(score);
+        recordScore(kind, score);
       }
     },
 
@@ -139,7 +138,7 @@ export function createCopyPracticeStore(
     },
 
     async selectKind(practiceKind) {
-      if (practiceKind === getKind()) {
+      if (practiceKind === get().kind) {
         return;
       }
       player.getState().stop();

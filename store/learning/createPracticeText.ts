@@ -1,5 +1,6 @@
 import {
   generatePracticeText,
+  suggestPracticeKind,
   type PracticeKind,
   type PracticeText,
 } from '@/core/learning/practiceText';
@@ -11,12 +12,16 @@ import type { StoreContext } from '@/store/StoreContext';
 export function createPracticeText(
   { learningSettings }: StoreContext,
   progress: Progress,
-  kind: PracticeKind,
+  kind: PracticeKind | null,
   minLength: number,
 ): PracticeText {
-  return generatePracticeText(kind, {
+  const symbols = getPracticeSymbols(
+    progress,
+    learningSettings.getState().values,
+  );
+  return generatePracticeText(kind ?? suggestPracticeKind(symbols), {
     minLength,
-    symbols: getPracticeSymbols(progress, learningSettings.getState().values),
+    symbols,
     skills: summarizeAnswers(progress.answers),
     random: Math.random,
   });

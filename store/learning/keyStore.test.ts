@@ -62,6 +62,18 @@ describe('the straight key', () => {
     });
   });
 
+  test('prompts grow from one group to two once one is copied', async () => {
+    attempt.getState().selectPromptKind('groups');
+    const firstPrompt = attempt.getState().prompt;
+    await keyDurations(simulateFist(firstPrompt));
+    await clock.advance(1500);
+
+    attempt.getState().renewPrompt();
+
+    expect(firstPrompt.split(' ')).toHaveLength(1);
+    expect(attempt.getState().prompt.split(' ')).toHaveLength(2);
+  });
+
   test('a second attempt holds none of the first', async () => {
     await keyDurations([300]);
     await clock.advance(6000);

@@ -49,6 +49,29 @@ test('a lesson begins by playing its new symbol three times', async () => {
   expect(getPlayedMarksMs()).toEqual(Array(3).fill(MARKS_MS.K).flat());
 });
 
+test('Play again just after a correct answer does not stall the lesson', async () => {
+  await answer(true, 100);
+
+  lesson.getState().playQuestion();
+  await clock.advance(1000);
+
+  expect(lesson.getState()).toMatchObject({
+    phase: 'asking',
+    question: { symbols: ['M'] },
+  });
+});
+
+test('a key of a group can be undone', async () => {
+  while (lesson.getState().question.symbols.length === 1) {
+    await answer();
+  }
+  lesson.getState().pressKey('K');
+
+  lesson.getState().undoKey();
+
+  expect(lesson.getState().chosenSymbols).toEqual([]);
+});
+
 test('introductions are not scored', async () => {
   await passIntroductions();
 

@@ -35,9 +35,12 @@ interface LessonActions {
   /** Plays the question if it is unanswered. Call it when the screen appears. */
   open(): void;
   close(): void;
+  /** Does nothing once the question is answered. */
   playQuestion(): void;
   /** Answers the question. After a miss, it plays `symbol` instead. */
   pressKey(symbol: string): void;
+  /** Removes the last symbol from an incomplete answer to a group. */
+  undoKey(): void;
   /** Plays the question, and then what the learner chose. */
   playComparison(): Promise<void>;
   showNextQuestion(): void;
@@ -175,7 +178,10 @@ export function createLessonStore(
       close: () => cancelTimer?.(),
 
       playQuestion() {
-        const { question } = get();
+        const { phase, question } = get();
+        if (phase !== 'asking') {
+          return;
+        }
         const repeatCount = question.isIntroduction
           ? INTRODUCTION_REPEAT_COUNT
           : 1;
@@ -205,6 +211,13 @@ export function createLessonStore(
           }
         } else if (phase === 'asking' && player.getState().soundId === null) {
           get().playQuestion();
+        }
+      },
+
+      undoKey() {
+        const { phase, chosenSymbols } = get();
+        if (phase === 'asking') {
+          set({ chosenSymbols: chosenSymbols.slice(0, -1) });
         }
       },
 

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -88,7 +89,7 @@ export function CopyPracticeView({ progress }: { progress: Progress }) {
       <SegmentedControl
         label="Practice text"
         options={PRACTICE_KIND_OPTIONS}
-        value={settings.practiceKind}
+        value={exercise.kind}
         onChange={exercise.selectKind}
       />
       <Card glow="accent">
@@ -112,6 +113,12 @@ export function CopyPracticeView({ progress }: { progress: Progress }) {
         )}
         <CopyPanel practice={practice} player={player} />
       </Card>
+      {progress.bestPercents.size === 0 && settings.usesLearnedSymbolsOnly && (
+        <AppText variant="caption" color="textMuted">
+          New to Morse? These use every character. Finish lesson 1, and they
+          follow what you have learned.
+        </AppText>
+      )}
       {exercise.hasUnlearnedSymbols && (
         <Banner
           kind="info"

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { LinkRow } from '@/components/LinkRow';
+import { Touchable } from '@/components/Touchable';
 import { clamp } from '@/core/dsp/statistics';
 import {
   getNewSymbols,
@@ -30,7 +31,7 @@ export function CourseCard({ progress }: { progress: Progress }) {
 
   return (
     <Card glow="accent">
-      <View aria-hidden style={styles.path}>
+      <View style={styles.path}>
         {[middleNumber - 1, middleNumber, middleNumber + 1].map(
           (lessonNumber, index) => (
             <Fragment key={lessonNumber}>
@@ -40,15 +41,20 @@ export function CourseCard({ progress }: { progress: Progress }) {
                   isLit={isPassing(bestPercents.get(lessonNumber - 1))}
                 />
               )}
-              <LessonCoin
-                lessonNumber={lessonNumber}
-                progress={progress}
-                diameter={
-                  lessonNumber === suggestedLessonNumber
-                    ? COIN_DIAMETERS.suggested
-                    : COIN_DIAMETERS.other
-                }
-              />
+              <Touchable
+                aria-label={`Lesson ${lessonNumber}`}
+                onPress={() => navigation.navigate('Lesson', { lessonNumber })}
+              >
+                <LessonCoin
+                  lessonNumber={lessonNumber}
+                  progress={progress}
+                  diameter={
+                    lessonNumber === suggestedLessonNumber
+                      ? COIN_DIAMETERS.suggested
+                      : COIN_DIAMETERS.other
+                  }
+                />
+              </Touchable>
             </Fragment>
           ),
         )}
@@ -76,7 +82,7 @@ function getAdvice({ bestPercents, suggestedLessonNumber }: Progress): string {
     return `Your best is ${percent} %. At ${PASS_PERCENT} % you are ready for the next character.`;
   }
   return bestPercents.size === 0
-    ? `Learn Morse by ear, starting with ${names.join(' and ')}. Listen, then tap what you hear.`
+    ? `Learn Morse by ear, starting with ${names.join(' and ')}. Turn the sound up, and tap what you hear.`
     : `Lesson ${suggestedLessonNumber} adds one new sound: ${names[0]}.`;
 }
 

@@ -24,9 +24,16 @@ interface Lever {
   element: Element;
   label: string;
   pattern?: string;
+  hint?: string;
 }
 
-const STRAIGHT_LEVERS: Lever[] = [{ element: 'dit', label: 'Press to key' }];
+const STRAIGHT_LEVERS: Lever[] = [
+  {
+    element: 'dit',
+    label: 'Press to key',
+    hint: 'Tap for a dit, hold for a dah',
+  },
+];
 const PADDLE_LEVERS: Lever[] = [
   { element: 'dit', label: 'Dit', pattern: '.' },
   { element: 'dah', label: 'Dah', pattern: '-' },
@@ -60,7 +67,7 @@ export function KeySurface({ hasPaddles, onChange }: KeySurfaceProps) {
       accessibilityHint="Needs direct touch. With a screen reader, choose Buttons or Own key."
       style={[styles.surface, { height }]}
     >
-      {levers.map(({ element, label, pattern }) => (
+      {levers.map(({ element, label, pattern, hint }) => (
         <View
           key={element}
           style={[styles.lever, contacts[element] && getHighlightStyle('gold')]}
@@ -73,6 +80,17 @@ export function KeySurface({ hasPaddles, onChange }: KeySurfaceProps) {
           >
             {label}
           </AppText>
+          {hint && (
+            <AppText
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            >
+              {hint}
+            </AppText>
+          )}
         </View>
       ))}
     </View>
@@ -84,7 +102,7 @@ const styles = StyleSheet.create({
   lever: {
     ...KEY_SURFACE,
     flex: 1,
-    gap: spacing.sm,
+    gap: spacing.xs,
     pointerEvents: 'none',
     borderWidth: 2,
     borderColor: applyOpacity('gold', opacities.outline),

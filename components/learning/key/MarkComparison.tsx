@@ -7,7 +7,7 @@ import { getSpokenPattern } from '@/components/MorseMarks';
 import type { KeyingAnalysis } from '@/core/learning/analyzeKeying';
 import { hasFault } from '@/core/learning/findMainFault';
 import type { SentCharacter } from '@/core/learning/keying/groupCharacters';
-import { IDEAL_UNITS } from '@/core/learning/keying/intervalKinds';
+import { IDEAL_UNITS, WORD_GAP } from '@/core/learning/keying/intervalKinds';
 import { parsePrompt } from '@/core/learning/keying/parsePrompt';
 import { getSymbolName } from '@/core/learning/symbolNames';
 import { MORSE_PATTERNS, splitSymbols } from '@/core/morse/alphabet';
@@ -27,8 +27,8 @@ export const MarkComparison = memo(function MarkComparison({
   analysis,
 }: MarkComparisonProps) {
   return (
-    <View style={styles.flow}>
-      {listWords(text).map((word, wordIndex) => (
+    <View style={[styles.flow, !analysis && styles.spacedWords]}>
+      {listWords(text, analysis !== undefined).map((word, wordIndex) => (
         <View key={wordIndex} style={styles.flow}>
           {word.map((ideal) => (
             <SymbolMarks key={ideal.index} ideal={ideal} analysis={analysis} />
@@ -47,16 +47,19 @@ interface IdealSymbol {
   lengths: number[];
 }
 
-function listWords(text: string): IdealSymbol[][] {
+/** A drawn word gap can wrap the last letter, so only a comparison has them. */
+function listWords(text: string, hasWordGaps: boolean): IdealSymbol[][] {
   const { symbols, kinds, symbolIndices } = parsePrompt(text);
   const idealSymbols = symbols.map((symbol, index): IdealSymbol => ({
     symbol,
     index,
     lengths: [],
   }));
-  kinds.forEach((kind, index) =>
-    idealSymbols[symbolIndices[index]].lengths.push(IDEAL_UNITS[kind]),
-  );
+  kinds.forEach((kind, index) => {
+    if (hasWordGaps || kind !== WORD_GAP) {
+      idealSymbols[symbolIndices[index]].lengths.push(IDEAL_UNITS[kind]);
+    }
+  });
   return text
     .split(/ +/)
     .map((word) => idealSymbols.splice(0, splitSymbols(word).length));
@@ -114,6 +117,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     rowGap: spacing.md,
   },
+  spacedWords: { columnGap: 2 * spacing.xl },
   symbol: { gap: spacing.xs, maxWidth: '100%', overflow: 'hidden' },
   name: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

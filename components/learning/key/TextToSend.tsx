@@ -9,7 +9,6 @@ import {
 } from '@/components/SegmentedControl';
 import type { PromptKind } from '@/core/learning/learningSettings';
 import { spellText } from '@/core/learning/symbolNames';
-import { useLearningSettings } from '@/hooks/learning/useLearningSettings';
 import type { AttemptStore } from '@/store/learning/attemptStore';
 
 import { MarkComparison } from './MarkComparison';
@@ -22,14 +21,7 @@ const PROMPT_KIND_OPTIONS: SegmentOption<PromptKind>[] = [
 export function TextToSend({ attempt }: { attempt: AttemptStore }) {
   const prompt = useStore(attempt, (state) => state.prompt);
   const isKeying = useStore(attempt, (state) => state.marks.length > 0);
-  const [settings, updateSettings] = useLearningSettings();
-
-  function selectKind(promptKind: PromptKind): void {
-    if (promptKind !== settings.promptKind) {
-      updateSettings({ promptKind });
-      attempt.getState().renewPrompt();
-    }
-  }
+  const promptKind = useStore(attempt, (state) => state.promptKind);
 
   return (
     <>
@@ -54,8 +46,8 @@ export function TextToSend({ attempt }: { attempt: AttemptStore }) {
       <SegmentedControl
         label="Text to send"
         options={PROMPT_KIND_OPTIONS}
-        value={settings.promptKind}
-        onChange={selectKind}
+        value={promptKind}
+        onChange={attempt.getState().selectPromptKind}
       />
     </>
   );

@@ -8,7 +8,11 @@ import { OptionsButton } from '@/components/learning/OptionsButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { CardHeading } from '@/components/send/CardHeading';
-import { LESSON_ANSWER_COUNT, scoreAnswers } from '@/core/learning/drill';
+import {
+  LESSON_ANSWER_COUNT,
+  scoreAnswers,
+  type Question,
+} from '@/core/learning/drill';
 import type { Answer } from '@/core/learning/skills';
 import { useStores } from '@/hooks/useStores';
 import { createLessonStore } from '@/store/learning/lessonStore';
@@ -74,11 +78,7 @@ export function LessonView({
       >
         {!isCompact && (
           <CardHeading
-            title={
-              question.isIntroduction
-                ? 'New character'
-                : `${scoreAnswers(answers).correctCount} right`
-            }
+            title={getStageTitle(question, answers)}
             readout={`${answers.length} of ${LESSON_ANSWER_COUNT}`}
           />
         )}
@@ -102,6 +102,14 @@ export function LessonView({
       />
     </Screen>
   );
+}
+
+function getStageTitle(question: Question, answers: Answer[]): string {
+  if (question.isIntroduction) {
+    return 'New character';
+  }
+  const { correctCount } = scoreAnswers(answers);
+  return correctCount === 0 ? 'Now by ear' : `${correctCount} right`;
 }
 
 const styles = StyleSheet.create({

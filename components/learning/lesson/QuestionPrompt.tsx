@@ -9,6 +9,7 @@ import {
   KEY_SURFACE,
 } from '@/components/learning/surfaceStyles';
 import { SymbolText } from '@/components/learning/SymbolText';
+import { Touchable } from '@/components/Touchable';
 import type { Question } from '@/core/learning/drill';
 import { getSymbolName } from '@/core/learning/symbolNames';
 import {
@@ -18,7 +19,7 @@ import {
 import type { PlayerStore } from '@/store/learning/playerStore';
 import { radii, spacing } from '@/theme/tokens';
 
-const SLOT_SIZES = { compact: 48, group: 80, single: 144 };
+const SLOT_SIZES = { compact: 48, group: 76, single: 128 };
 
 interface QuestionPromptProps {
   lesson: LessonStore;
@@ -32,7 +33,8 @@ export function QuestionPrompt({
   player,
   isCompact,
 }: QuestionPromptProps) {
-  const { phase, question, chosenSymbols, playQuestion } = useStore(lesson);
+  const { phase, question, chosenSymbols, playQuestion, undoKey } =
+    useStore(lesson);
   const isPlaying = useStore(
     player,
     (state) => state.soundId === QUESTION_SOUND_ID,
@@ -52,7 +54,12 @@ export function QuestionPrompt({
       >
         {isCorrect ? 'Correct' : getInstruction(question)}
       </AppText>
-      <View aria-hidden style={styles.slots}>
+      <Touchable
+        aria-hidden
+        tabIndex={-1}
+        onPress={playQuestion}
+        style={styles.row}
+      >
         {symbols.map((_, index) => (
           <View
             key={index}
@@ -78,31 +85,45 @@ export function QuestionPrompt({
             )}
           </View>
         ))}
+      </Touchable>
+      <View style={styles.row}>
+        <Button
+          label="Play again"
+          icon="play-outline"
+          variant="outline"
+          size="small"
+          onPress={playQuestion}
+        />
+        {symbols.length > 1 && (
+          <Button
+            label="Undo"
+            variant="outline"
+            size="small"
+            isDisabled={isCorrect || chosenSymbols.length === 0}
+            onPress={undoKey}
+          />
+        )}
       </View>
-      <Button
-        label="Play again"
-        icon="play-outline"
-        variant="outline"
-        size="small"
-        onPress={playQuestion}
-        style={styles.button}
-      />
     </>
   );
 }
 
 function getInstruction({ symbols, isIntroduction }: Question): string {
   if (isIntroduction) {
-    return `This sound is ${getSymbolName(symbols[0])}. Tap its key.`;
+    return `This sound is ${getSymbolName(symbols[0])}. Tap it on the keypad.`;
   }
   return symbols.length === 1
     ? 'What did you hear?'
-    : `Tap these ${symbols.length} in order.`;
+    : `Tap the ${symbols.length} sounds in order.`;
 }
 
 const styles = StyleSheet.create({
   instruction: { textAlign: 'center' },
-  slots: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
   slot: { ...KEY_SURFACE, borderRadius: radii.lg },
-  button: { alignSelf: 'center' },
 });

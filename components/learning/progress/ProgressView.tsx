@@ -51,14 +51,16 @@ export function ProgressView({ progress }: { progress: Progress }) {
   return (
     <Screen title="Progress" isScrollable>
       <Card glow="accent">
-        <SegmentedControl
-          label="Chart points"
-          options={INTERVAL_OPTIONS}
-          value={interval}
-          onChange={selectInterval}
-        />
         {history.data.length > 0 ? (
-          <HistoryCharts points={history.data} interval={interval} />
+          <>
+            <SegmentedControl
+              label="Chart points"
+              options={INTERVAL_OPTIONS}
+              value={interval}
+              onChange={selectInterval}
+            />
+            <HistoryCharts points={history.data} interval={interval} />
+          </>
         ) : (
           <AppText color="textMuted">
             Finish a lesson, or check a practice text, to start the chart.
