@@ -3,7 +3,7 @@ import { EchoCanceller, RESIDUAL_POWER } from './echo/EchoCanceller';
 import { RoomTracker } from './echo/RoomTracker';
 import { Baseband } from './evidence/Baseband';
 import { KeyDetector } from './evidence/KeyDetector';
-import { measureRoughness } from './evidence/measureRoughness';
+import { measureModulation } from './evidence/measureModulation';
 import { FRAMES_PER_BLOCK, WIDE_SAMPLES_PER_FRAME } from './frames';
 
 type BasebandKind = 'direct' | 'wide' | 'dereverberated';
@@ -15,9 +15,9 @@ const MAX_ORDINARY_WPM = 35;
  * Noise, flutter and a neighbour's beat can also look fast. These tell keying from
  * them: if the search has read it as fast, and if it is too fast to be read at all.
  */
-const FAST_KEYING = { minPeakToNoise: 9, minRoughness: 0.035 };
-const UNREADABLE_KEYING = { minPeakToNoise: 25, minRoughness: 0.11 };
-/** The wide baseband is left after this long without a strong signal. */
+const FAST_KEYING = { minPhaseConstancy: 0.8, minRoughness: 0.035 };
+const UNREADABLE_KEYING = { minPhaseConstancy: 0.95, minRoughness: 0.11 };
+/** The wide baseband is left after this long without fast keying. */
 const WIDE_TIMEOUT_FRAMES = 200;
 /** How far back another baseband is read; its ring buffer holds little more. */
 const MAX_REREAD_SAMPLES = 750;
@@ -37,7 +37,7 @@ export class BasebandSelector {
   private kind: BasebandKind = 'direct';
   private extendBaseband: (maxBlockCount: number) => void = () => {};
   private switchFrame = -Infinity;
-  private strongFrame = -Infinity;
+  private keyedFrame = -Infinity;
   private readonly roomTracker: RoomTracker;
   private searchesForRoom = false;
 
@@ -67,8 +67,8 @@ export class BasebandSelector {
    */
   switchBaseband(wpm: number | null, earliestFrame: number): number | null {
     const nextFrame = this.detector.getNextFrame();
-    if (this.detector.levels.peakToNoise > UNREADABLE_KEYING.minPeakToNoise)
-      this.strongFrame = nextFrame;
+    if (this.kind === 'wide' && this.hasKeying(FAST_KEYING))
+      this.keyedFrame = nextFrame;
     if (nextFrame < this.switchFrame + MIN_SWITCH_INTERVAL_FRAMES) return null;
     const kind = this.chooseKind(wpm, nextFrame);
     if (kind === this.kind) return null;
@@ -76,13 +76,13 @@ export class BasebandSelector {
     const maxRereadFrames =
       MAX_REREAD_SAMPLES / (kind === 'wide' ? WIDE_SAMPLES_PER_FRAME : 1);
     const startFrame = Math.ceil(
-      // A strong signal before a timeout was read in the right baseband.
-      this.hasWideTimedOut(nextFrame) &&
-        this.strongFrame > this.switchFrame - WIDE_TIMEOUT_FRAMES
+      // What came before a timeout was read in the right baseband.
+      this.hasWideTimedOut(nextFrame) && (wpm ?? 0) > MAX_ORDINARY_WPM
         ? nextFrame
         : Math.max(earliestFrame, firstFrame, endFrame - maxRereadFrames),
     );
     this.switchFrame = nextFrame;
+    this.keyedFrame = nextFrame;
     this.kind = kind;
     this.detector = this.createDetector(startFrame);
     return startFrame;
@@ -95,22 +95,25 @@ export class BasebandSelector {
         (wpm ?? Infinity) > MAX_ORDINARY_WPM && !this.hasWideTimedOut(frame);
       return isFast ? 'wide' : 'direct';
     }
-    const { localPeakPower, peakToNoise } = this.detector.levels;
     const limits = (wpm ?? 0) > MIN_FAST_WPM ? FAST_KEYING : UNREADABLE_KEYING;
-    const isFast =
-      !this.isCopyClear &&
-      peakToNoise > limits.minPeakToNoise &&
-      measureRoughness(
-        this.source.baseband,
-        frame + FRAMES_PER_BLOCK,
-        localPeakPower,
-      ) > limits.minRoughness;
-    return isFast ? 'wide' : 'direct';
+    return !this.isCopyClear && this.hasKeying(limits) ? 'wide' : 'direct';
+  }
+
+  private hasKeying({
+    minPhaseConstancy,
+    minRoughness,
+  }: typeof FAST_KEYING): boolean {
+    const endFrame = this.detector.getNextFrame() + FRAMES_PER_BLOCK;
+    const { phaseConstancy, roughness } = measureModulation(
+      this.source.baseband,
+      endFrame,
+    );
+    return phaseConstancy > minPhaseConstancy && roughness > minRoughness;
   }
 
   private hasWideTimedOut(frame: number): boolean {
     return (
-      this.kind === 'wide' && frame > this.strongFrame + WIDE_TIMEOUT_FRAMES
+      this.kind === 'wide' && frame > this.keyedFrame + WIDE_TIMEOUT_FRAMES
     );
   }
 

@@ -186,7 +186,7 @@ export class KeyDetector {
     );
     const maxPower = MAX_NORMALIZED_POWER * noisePower;
     const isRinging =
-      levels.peakToNoise < MAX_RINGING_PEAK_TO_NOISE &&
+      levels.localPeakPower < MAX_RINGING_PEAK_TO_NOISE * noisePower &&
       isRingingNoise(this.input, startSample + 2 * BLOCK_SAMPLES);
     const phasesByReference = this.phaseReferences.map((reference) =>
       reference.estimateBlock(startSample, noisePower),
@@ -211,12 +211,10 @@ export class KeyDetector {
     });
   }
 
-  /** Static is broadband, so its power grows with the bandwidth. */
+  /** The source takes the sidebands of fast keying for static. */
   private measureBurstPower(sample: number): number {
-    const { samplesPerFrame } = this;
-    return (
-      samplesPerFrame *
-      this.source.measureBurstPower(Math.floor(sample / samplesPerFrame))
-    );
+    return this.samplesPerFrame === 1
+      ? this.source.measureBurstPower(sample)
+      : 0;
   }
 }

@@ -8,6 +8,8 @@ import type { SampleLikelihoods, StateLikelihoods } from './likelihoods';
 const JUMP_PROBABILITY = 0.0005;
 /** Probability per sample that a station starts to send. */
 const START_PROBABILITY = 0.004;
+/** A channel mostly starts before its station does. */
+const INITIAL_STATION_PROBABILITY = 0.1;
 
 const STAY_PRIOR = 1 - EDGE_PRIOR;
 const SILENCE_PRIOR = 1 - computeSum(CHANNEL_STATES.map(({ prior }) => prior));
@@ -77,14 +79,14 @@ export class KeySmoother {
   private readonly stateWeights = CHANNEL_STATES.map(
     ({ prior }): StateWeights => ({
       prior,
-      up: prior,
+      up: INITIAL_STATION_PROBABILITY * prior,
       down: Number.MIN_VALUE,
       laterUp: NaN,
       laterDown: NaN,
     }),
   );
-  private silence = SILENCE_PRIOR;
-  private upTotal = 1 - SILENCE_PRIOR;
+  private silence = 1 - INITIAL_STATION_PROBABILITY;
+  private upTotal = INITIAL_STATION_PROBABILITY;
   private downTotal = 0;
   /** Two blocks: the one to smooth, and its lookahead. */
   private readonly columns = Array.from({ length: 2 * BLOCK_SAMPLES }, () =>

@@ -16,8 +16,6 @@ export interface Levels {
   steadyPower: number;
   peakPower: number;
   localPeakPower: number;
-  /** The local peak over the measured noise, which no steady tone or limit raises. */
-  peakToNoise: number;
 }
 
 export const NO_LEVELS: Levels = {
@@ -26,7 +24,6 @@ export const NO_LEVELS: Levels = {
   steadyPower: 0,
   peakPower: 0,
   localPeakPower: 0,
-  peakToNoise: 0,
 };
 
 /** Medians over 5 s, and over this many blocks on each side of the current one. */
@@ -129,8 +126,6 @@ export class NoiseEstimator {
       localNoisePower,
       peakPower: this.peakPower,
       localPeakPower,
-      peakToNoise:
-        localPeakPower / Math.max(localNoisePower, longNoisePower, MIN_POWER),
     };
   }
 

@@ -43,6 +43,8 @@ export interface SampleLikelihoods {
 const OUTLIER_PROBABILITY = 0.005;
 /** A state explains a sample that it makes this many times likelier than an outlier. */
 const MIN_EXPLAINED_TO_OUTLIER = 80;
+/** The noise estimate is calibrated for a weak signal, and is this much too low without one. */
+const SILENCE_NOISE_POWER = 1.2;
 /** Share of gap samples that hold clicks or a weaker station... */
 const LEAK_PROBABILITY = 0.1;
 /** ...and their power over the key-down power. */
@@ -111,7 +113,9 @@ export function computeLikelihoods(
   const outlier =
     (OUTLIER_PROBABILITY * noisePower) /
     ((noisePower + power) * (noisePower + power));
-  output.silence = outlier + evaluateNoiseDensity(power, noisePower);
+  output.silence =
+    outlier +
+    evaluateNoiseDensity(power, Math.max(noisePower, SILENCE_NOISE_POWER));
 
   const minMarkPower = MIN_MARK_TO_STEADY * observation.steadyPower;
   let emptyGap = 0;
@@ -139,7 +143,7 @@ export function computeLikelihoods(
       markPower < minMarkPower ||
       markPower < mode.minPeakShare * nearbyPeakPower
     ) {
-      cell.gap = output.silence;
+      cell.gap = outlier + emptyGap;
       cell.mark = 0;
       cell.edge = 0;
       continue;

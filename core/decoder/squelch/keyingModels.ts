@@ -53,6 +53,7 @@ const PATTERN_BREAK_PROBABILITY = 0.005;
 const MIN_CODE_INTERVALS = 16;
 /** Two durations are the same if they differ by at most this share of their sum. */
 const REPEAT_TOLERANCE = 0.13;
+const MIN_REPEAT_TOLERANCE_FRAMES = 1.2;
 
 const isMark = ({ kind }: KeyedInterval) => kind <= DAH;
 const isInsideWord = ({ kind }: KeyedInterval) => kind !== WORD_GAP;
@@ -208,7 +209,10 @@ type Pattern = (intervals: readonly KeyedInterval[], index: number) => number;
 function predictRepeat(frameCount: number, earlierCount: number): number {
   const isRepeat =
     Math.abs(frameCount - earlierCount) <=
-    REPEAT_TOLERANCE * (frameCount + earlierCount);
+    Math.max(
+      REPEAT_TOLERANCE * (frameCount + earlierCount),
+      MIN_REPEAT_TOLERANCE_FRAMES,
+    );
   return isRepeat ? 1 - PATTERN_BREAK_PROBABILITY : PATTERN_BREAK_PROBABILITY;
 }
 
