@@ -64,6 +64,7 @@ export function convertMarksToEvidence(
       frame: endFrame,
       variance,
       weight: 1 / EDGE_PRIOR,
+      markPower: 1,
       downFrameCount,
     };
     steps.push({ staysUp: 1, staysDown: 1, edge, endFrame });

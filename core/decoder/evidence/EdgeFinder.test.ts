@@ -1,10 +1,14 @@
+import { Baseband } from './Baseband';
 import { EdgeFinder } from './EdgeFinder';
 
 const repeat = (value) => new Array(12).fill(value);
 const GAP = repeat(1e-5);
 const MARK = repeat(1 - 1e-5);
 
-function findEdges(downProbabilities, finder = new EdgeFinder(0)) {
+function findEdges(
+  downProbabilities,
+  finder = new EdgeFinder(new Baseband(0), 0),
+) {
   const samples = downProbabilities.map((down) => ({
     rise: down,
     fall: 1 - down,
@@ -31,6 +35,7 @@ test('an uncertain sample puts the edge between two frames, with more variance',
 
 test('edges of the wide baseband are timed in frames', () => {
   expect(
-    findEdges([...GAP, ...MARK], new EdgeFinder(200, 2))[0].frame,
+    findEdges([...GAP, ...MARK], new EdgeFinder(new Baseband(0), 200, 2))[0]
+      .frame,
   ).toBeCloseTo(106, 1);
 });

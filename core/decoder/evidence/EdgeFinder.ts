@@ -1,3 +1,4 @@
+import type { Baseband } from './Baseband';
 import {
   EDGE_PRIOR,
   type KeyEdge,
@@ -13,6 +14,7 @@ const MIN_STAY_PROBABILITY = 0.004;
 const MIN_EDGE_PROBABILITY = 0.0005;
 /** Variance, in samples², of an edge's position within its sample. */
 const POSITION_VARIANCE = 0.06;
+const MARK_POWER_SAMPLES = 4;
 
 /** One sample's likelihood ratios for the two directions of an edge. */
 interface EdgeSample {
@@ -53,6 +55,7 @@ export class EdgeFinder {
   private downSampleCount = 0;
 
   constructor(
+    private readonly baseband: Baseband,
     startSample: number,
     private readonly samplesPerFrame = 1,
   ) {
@@ -148,6 +151,9 @@ export class EdgeFinder {
     }
     const center = window[EDGE_RADIUS_SAMPLES];
     const offset = offsetSum / mass;
+    const markStart = isRise
+      ? this.centerSample
+      : this.centerSample + 1 - MARK_POWER_SAMPLES;
     const peak = isRise
       ? center.rises / center.staysUp
       : center.falls / center.staysDown;
@@ -158,6 +164,9 @@ export class EdgeFinder {
         (squareSum / mass - offset * offset + POSITION_VARIANCE) /
         samplesPerFrame ** 2,
       weight: (peak * mass) / samplesPerFrame,
+      markPower:
+        this.baseband.sumPower(markStart, markStart + MARK_POWER_SAMPLES) /
+        MARK_POWER_SAMPLES,
       downFrameCount: (this.downSampleCount + offset / 2) / samplesPerFrame,
     };
   }

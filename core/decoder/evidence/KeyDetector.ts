@@ -84,7 +84,7 @@ export class KeyDetector {
     this.phaseReferences = PHASE_REFERENCES.map(
       (options) => new PhaseReference(output, options),
     );
-    this.edgeFinder = new EdgeFinder(startSample, samplesPerFrame);
+    this.edgeFinder = new EdgeFinder(input, startSample, samplesPerFrame);
   }
 
   /** Returns the first frame of the next block. */

@@ -27,6 +27,8 @@ export interface KeyEdge {
   weight: number;
   /** Expected number of key-down frames before the edge, under random keying. */
   downFrameCount: number;
+  /** Mean power of the samples on the mark's side of the edge. */
+  markPower: number;
 }
 
 /** One step of the search's input: an interval without an edge, then a possible edge. */

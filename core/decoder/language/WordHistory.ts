@@ -37,7 +37,7 @@ const PRIOR_SHARES = {
   spelling: 0.1,
   callsign: 0.12,
   number: 0.04,
-  letter: 0.025,
+  letter: 0.04,
 };
 
 type Source = keyof typeof PRIOR_SHARES;

@@ -12,6 +12,7 @@ import {
 import { WORD_GAP } from './segmentKinds';
 import { moveToEdge, type Timing, updateTiming } from './timing';
 import { TIMING_PRIORS } from './timingPriors';
+import { weighLevelRise } from './weighLevelRise';
 import { listBetweenWordOutcomes } from './wordGapOutcomes';
 
 export const DEFAULT_BEAM_WIDTH = 60;
@@ -77,6 +78,7 @@ export class SegmentBeam {
       variance: 0,
       weight: 1,
       downFrameCount: 0,
+      markPower: 0,
     };
     const segment: Segment = {
       kind: label.kind,
@@ -166,7 +168,11 @@ export class SegmentBeam {
       if (hypothesis.label.isMark === edge.isRise) continue;
       if (hypothesis.weight * edge.weight <= minWeight) continue;
       if (hypothesis.label.kind < WORD_GAP) {
-        endSegment(hypothesis, evaluateDensity(hypothesis, edge), null);
+        endSegment(
+          hypothesis,
+          evaluateDensity(hypothesis, edge) * weighLevelRise(hypothesis, edge),
+          null,
+        );
         continue;
       }
       const minDensity = minWeight / (hypothesis.pathWeight * edge.weight);

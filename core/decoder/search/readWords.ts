@@ -36,8 +36,9 @@ export interface WordPath {
   finalMarks: Segment[];
 }
 
-/** One mark at an unknown speed may be a dit or a dah, whatever the prior prefers. */
+/** At an unknown speed, one mark may be a dit or a dah, and S may be TTT. */
 const LONE_MARK_CONFIDENCE = 0.35;
+const EQUAL_MARKS_CONFIDENCE = 0.8;
 
 /**
  * The confidences come from the agreement of `hypotheses` with `path`.
@@ -52,15 +53,13 @@ export function readWord(
   const lastMark = segments[segments.length - 1];
   const { endEdge, timing } = lastMark;
   const spelling = finalMarks.map(({ code }) => SYMBOLS[code.symbol]).join('');
-  const isLoneMark =
-    timing.segmentCount === 1 && findBest(hypotheses).lastSegment === lastMark;
-  const confidences = isLoneMark
-    ? [LONE_MARK_CONFIDENCE]
-    : estimateConfidences(
-        spelling,
-        measureCharacters(path, hypotheses),
-        earlierConfidences.get(spelling),
-      );
+  const maxConfidence =
+    findBest(hypotheses).lastSegment === lastMark ? limitConfidence(path) : 1;
+  const confidences = estimateConfidences(
+    spelling,
+    measureCharacters(path, hypotheses),
+    earlierConfidences.get(spelling),
+  ).map((confidence) => Math.min(confidence, maxConfidence));
   const marks: FrameRange[] = [];
   for (let index = 1; index < segments.length; index += 2) {
     marks.push([
@@ -86,6 +85,20 @@ export function readWord(
     wpm: estimateWpm(timing),
     wordGapFrames: estimateWordGapFrames(timing),
   };
+}
+
+/** Returns the highest confidence that a word can have with no mark after it. */
+function limitConfidence({ segments }: WordPath): number {
+  const { timing, kind } = segments[segments.length - 1];
+  const isFirstWord = timing.segmentCount < segments.length;
+  if (
+    !isFirstWord ||
+    segments.some((segment) => segment.kind <= DAH && segment.kind !== kind)
+  )
+    return 1;
+  return timing.segmentCount === 1
+    ? LONE_MARK_CONFIDENCE
+    : EQUAL_MARKS_CONFIDENCE;
 }
 
 /** Returns the uncommitted words of `hypothesis`, without an unfinished character. */

@@ -42,13 +42,13 @@ const EXACT_STYLE: SendingStyle = {
   dahDeviation: 0.015,
   elementGapDeviation: 0.03,
   characterGapUnits: CHARACTER_GAP_UNITS,
-  spacingDeviation: 0.015,
+  spacingDeviation: 0.01,
   scalesSpaces: [true, true],
   wordGapRatio: WORD_GAP_RATIO,
-  wordGapDeviation: 0.015,
+  wordGapDeviation: 0.01,
   elementJitter: 0.025,
   characterGapJitter: 0.025,
-  wordGapJitter: 0.025,
+  wordGapJitter: 0.015,
 };
 
 /** The same so fast that the ramps of a mark take a large part of it. */

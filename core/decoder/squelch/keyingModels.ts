@@ -226,29 +226,33 @@ function createPipPattern(markCount: number): Pattern {
   };
 }
 
-/** A remote control repeats its code, so only the constant period is predicted. */
+function predictPeriod(
+  intervals: readonly KeyedInterval[],
+  gapIndex: number,
+): number {
+  if (gapIndex < 3) return 1 / 2;
+  const getPeriod = (index: number) =>
+    intervals[index - 1].frameCount + intervals[index].frameCount;
+  return predictRepeat(getPeriod(gapIndex), getPeriod(gapIndex - 2));
+}
+
+const timeCodePattern: Pattern = (intervals, index) =>
+  isMark(intervals[index]) ? 1 / 2 : predictPeriod(intervals, index);
+
+/** A remote control repeats its code, so its marks cost nothing. */
 const pulseWidthPattern: Pattern = (intervals, index) => {
-  if (isMark(intervals[index])) {
-    const endsCode =
-      !intervals[index + 1] || !isInsideWord(intervals[index + 1]);
-    const isShort = () =>
-      !intervals
-        .slice(Math.max(0, index - MIN_CODE_INTERVALS), index)
-        .every(isInsideWord);
-    return endsCode && isShort() ? PATTERN_BREAK_PROBABILITY : 1;
-  }
-  if (
-    index < 3 ||
-    !isInsideWord(intervals[index]) ||
-    !isInsideWord(intervals[index - 2])
-  )
-    return 1 / 2;
-  const getPeriod = (gap: number) =>
-    intervals[gap - 1].frameCount + intervals[gap].frameCount;
-  return predictRepeat(getPeriod(index), getPeriod(index - 2));
+  const isWithinCode = (length: number) =>
+    intervals.slice(Math.max(0, index - length), index + 1).every(isInsideWord);
+  if (!isMark(intervals[index]))
+    return isWithinCode(2) ? predictPeriod(intervals, index) : 1 / 2;
+  const endsCode = !intervals[index + 1] || !isInsideWord(intervals[index + 1]);
+  return endsCode && !isWithinCode(MIN_CODE_INTERVALS)
+    ? PATTERN_BREAK_PROBABILITY
+    : 1;
 };
 
 const PATTERNS = [
+  timeCodePattern,
   pulseWidthPattern,
   ...Array.from({ length: MAX_PERIOD_MARKS }, (_, index) =>
     createPipPattern(index + 1),
@@ -257,7 +261,7 @@ const PATTERNS = [
 
 /**
  * Time signals, alarms and remote controls: repeating groups of equal marks, or
- * pulses of two widths at one rate. Their durations fit Morse, so this returns
+ * pulses of several widths at one rate. Their durations fit Morse, so this returns
  * the log probability of the kinds of `word`, to compare with that of its text.
  */
 export function scoreRegularPattern(

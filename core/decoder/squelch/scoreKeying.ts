@@ -32,6 +32,9 @@ const NATS_PER_CHARACTER = 2;
 const NATS_PER_MARK = 0.7;
 /** The other models are cruder than Morse's, which must beat them by this many nats. */
 const MARGIN_PER_INTERVAL = 0.12;
+/** Data runs on without word gaps, so each interval of an overlong word needs more. */
+const RUN_ON_MARGIN = 0.25;
+const MAX_USUAL_INTERVALS = 100;
 
 /** Compares the probability of a word's keying as Morse with that under other models. */
 export function scoreKeying(
@@ -61,7 +64,10 @@ export function scoreKeying(
 
   const unitFrames = estimateUnitFrames(lastMark.timing);
   const logMorse =
-    logText + logDurations - MARGIN_PER_INTERVAL * intervals.length;
+    logText +
+    logDurations -
+    MARGIN_PER_INTERVAL * intervals.length -
+    RUN_ON_MARGIN * Math.max(0, intervals.length - MAX_USUAL_INTERVALS);
   return {
     scores: {
       random: lastMark.logEvidence - segments[0].logEvidence,
