@@ -25,7 +25,7 @@ export const MAX_BACKLOG_FRAMES = 800;
 
 /** Returns the index of the spectrum whose centre is nearest to `frame`. */
 export function findNearestSpectrum(frame: number): number {
-  return Math.round(frame / FRAMES_PER_SPECTRUM);
+  return Math.round(frame / FRAMES_PER_SPECTRUM) | 0;
 }
 
 /** The last seconds of audio and their spectra. Frame n is centred on n × 10 ms. */

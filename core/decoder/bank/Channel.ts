@@ -53,8 +53,9 @@ export function isFollowedTone(
   return followedToneHz !== null && isSameStation(followedToneHz, toneHz);
 }
 
+/** Returns a 32-bit integer, since a -0 would make V8 count every later frame in doubles. */
 function alignToBlock(frame: number): number {
-  return Math.ceil(frame / FRAMES_PER_BLOCK) * FRAMES_PER_BLOCK;
+  return (Math.ceil(frame / FRAMES_PER_BLOCK) * FRAMES_PER_BLOCK) | 0;
 }
 
 /** Decodes one keyed tone of the band. */
