@@ -26,8 +26,11 @@ export type ConversionWarning =
 
 export interface Conversion {
   contact: Contact;
-  /** False if the contact's ID is derived from `hash`. */
-  hasExportedId: boolean;
+  /**
+   * Set if another logger has written a record that the app exported. It is
+   * the ID to use if that logger has copied the record to make a new contact.
+   */
+  fallbackId?: string;
   hash: number;
   warnings: ConversionWarning[];
 }
@@ -64,12 +67,15 @@ export function convertRecord(
   const exportedId = exportedUpdatedAt && record.fields[APP_FIELDS.id];
   const derivedActivationId = deriveActivationId(details);
   const hash = hashRecord(record.fields);
+  const derivedId = deriveContactId(details, hash);
+  const fallbackId =
+    exportedId && origin !== 'zerobeat' ? derivedId : undefined;
   // The time of the import would outrank an earlier edit on another phone.
   const updatedAt = exportedUpdatedAt ?? formatStartTimestamp(details);
   // Version 1.0 exported only details, with line breaks that COMMENT forbids.
   const hasOnlyDetails = origin === 'zerobeat' && !exportedId;
   const contact = createContact(details, {
-    id: exportedId || deriveContactId(details, hash),
+    id: exportedId || derivedId,
     sessionId: null,
     activationId:
       derivedActivationId &&
@@ -82,7 +88,7 @@ export function convertRecord(
     updatedAt,
   });
   const warnings = findWarnings(record, details);
-  return { contact, hasExportedId: Boolean(exportedId), hash, warnings };
+  return { contact, fallbackId, hash, warnings };
 }
 
 function formatStartTimestamp(details: ContactDetails): string {

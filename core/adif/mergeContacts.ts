@@ -1,5 +1,6 @@
 import type { Contact } from '@/core/logbook/Contact';
 import { createContact } from '@/core/logbook/createContact';
+import { convertToTimeMs } from '@/core/logbook/utcDateTime';
 
 import type { AdifFields } from './AdifRecord';
 import { readDetails, writeDetails } from './contactFields';
@@ -31,7 +32,7 @@ const COMPARED_DETAILS = [
 export function mergeContacts(
   existing: Contact,
   incoming: Contact,
-  { origin, hasExportedId }: { origin: FileOrigin; hasExportedId?: boolean },
+  { origin, isReexported }: { origin: FileOrigin; isReexported: boolean },
 ): Merge {
   const hasSameId = existing.id === incoming.id;
   if (hasSameId && incoming.updatedAt > existing.updatedAt) {
@@ -42,11 +43,9 @@ export function mergeContacts(
     return { outcome: 'unchanged', merged: existing };
   }
   // An older version must not bring back what the user has since removed,
-  // but another logger adds to an exported record without changing its age.
+  // but another logger adds to an exported record and keeps its `updatedAt`.
   const isOutdated =
-    hasSameId &&
-    incoming.updatedAt < existing.updatedAt &&
-    (origin === 'zerobeat' || !hasExportedId);
+    hasSameId && incoming.updatedAt < existing.updatedAt && !isReexported;
   const newFields = isOutdated ? selectExtraFields(fields) : fields;
   const merged = fillContact(
     existing,
@@ -54,6 +53,15 @@ export function mergeContacts(
     origin === 'lotw' ? convertLotwStatus(newFields) : newFields,
   );
   return { outcome: merged === existing ? 'unchanged' : 'filled', merged };
+}
+
+/** True if two contacts with one ID differ in a way that no edit explains. */
+export function isCopy(existing: Contact, incoming: Contact): boolean {
+  return (
+    existing.updatedAt === incoming.updatedAt &&
+    (existing.callsign !== incoming.callsign ||
+      convertToTimeMs(existing) !== convertToTimeMs(incoming))
+  );
 }
 
 /** True if `incoming` states a report or text that `merged` does not contain. */

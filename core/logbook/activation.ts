@@ -18,8 +18,10 @@ export interface Activation extends ActivationDetails {
   isRunning: boolean;
   /** YYYYMMDD. */
   firstDateUtc: string;
-  /** Its contacts, and those of other visits that its programmes count with them. */
+  /** Its contacts, and those of other visits to its references on its days. */
   contacts: CountedContact[];
+  /** By WWFF reference, the count that visits on all other days have earned. */
+  otherDayCounts: Partial<Record<string, number>>;
 }
 
 export interface ReferenceProgress {
@@ -37,7 +39,7 @@ interface CountingRule {
   getKey(contact: CountedContact): string;
 }
 
-export const COUNTING_RULES: Record<Programme, CountingRule> = {
+const COUNTING_RULES: Record<Programme, CountingRule> = {
   POTA: {
     minimumCount: 10,
     period: 'utcDay',
@@ -72,7 +74,9 @@ function measureProgress(
         contact.activationId === activation.id ||
         contact.qsoDateUtc === dateUtc),
   );
-  const count = new Set(contacts.map(getKey)).size;
+  const count =
+    new Set(contacts.map(getKey)).size +
+    (activation.otherDayCounts[reference] ?? 0);
   return { programme, dateUtc, count, minimumCount };
 }
 

@@ -1,10 +1,9 @@
-import {
-  COUNTING_RULES,
-  type Activation,
-  type ActivationDetails,
-  type CountedContact,
+import type {
+  Activation,
+  ActivationDetails,
+  CountedContact,
 } from '@/core/logbook/activation';
-import { getProgramme } from '@/core/logbook/references';
+import { filterByProgramme } from '@/core/logbook/references';
 import { getUtcDateTime } from '@/core/logbook/utcDateTime';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 
@@ -28,6 +27,9 @@ export interface ActivationSummary {
 type WithReferenceList<Value> = Omit<Value, 'references'> & {
   referenceList: string;
 };
+
+/** YYYYMMDD, both included. */
+type DateRange = [firstDateUtc: string, lastDateUtc: string];
 
 const MAX_DATE_UTC = '99991231';
 
@@ -102,10 +104,20 @@ export async function getActivation(
   const firstDateUtc = getUtcDateTime(
     logged?.startTimeMs ?? startTimeMs,
   ).qsoDateUtc;
-  const activation = { ...details, isRunning, firstDateUtc };
+  const [{ lastDateUtc }] = await executor.getRows<{ lastDateUtc: string }>(
+    'SELECT MAX(qsoDateUtc) AS lastDateUtc FROM Contact WHERE activationId = ?',
+    [activationId],
+  );
+  const days: DateRange = [
+    firstDateUtc,
+    isRunning ? MAX_DATE_UTC : lastDateUtc,
+  ];
   return {
-    ...activation,
-    contacts: await listCountedContacts(executor, activation),
+    ...details,
+    isRunning,
+    firstDateUtc,
+    contacts: await listCountedContacts(executor, details, days),
+    otherDayCounts: await countOtherDays(executor, details.references, days),
   };
 }
 
@@ -125,27 +137,41 @@ async function describeByContacts(
 
 async function listCountedContacts(
   executor: SqlExecutor,
-  { id, isRunning, references, firstDateUtc }: Omit<Activation, 'contacts'>,
+  { id, references }: Pick<Activation, 'id' | 'references'>,
+  days: DateRange,
 ): Promise<CountedContact[]> {
-  const conditions = references.map((reference) =>
-    COUNTING_RULES[getProgramme(reference)].period === 'allVisits'
-      ? 'instr(ownReferenceList, ?)'
-      : '(instr(ownReferenceList, ?) AND qsoDateUtc BETWEEN firstDate AND lastDate)',
-  );
+  const conditions = references.map(() => 'instr(ownReferenceList, ?)');
   const rows = await executor.getRows<ContactRow>(
-    `WITH Period (firstDate, lastDate) AS (
-       SELECT ?, COALESCE(?, MAX(qsoDateUtc)) FROM Contact WHERE activationId = ?
-     )
-     SELECT activationId, callsign, band, qsoDateUtc, ownReferenceList
-     FROM Period CROSS JOIN Contact
-     WHERE activationId IS NOT NULL
+    `SELECT activationId, callsign, band, qsoDateUtc, ownReferenceList
+     FROM Contact
+     WHERE activationId IS NOT NULL AND qsoDateUtc BETWEEN ? AND ?
        AND (activationId = ? OR ${conditions.join(' OR ')})`,
-    [firstDateUtc, isRunning ? MAX_DATE_UTC : null, id, id, ...references],
+    [...days, id, ...references],
   );
   return rows.map(({ ownReferenceList, ...row }) => ({
     ...row,
     ownReferences: splitList(ownReferenceList),
   }));
+}
+
+/** A home park may have thousands of contacts, which are too slow to load. */
+async function countOtherDays(
+  executor: SqlExecutor,
+  references: string[],
+  days: DateRange,
+): Promise<Activation['otherDayCounts']> {
+  const counts: Activation['otherDayCounts'] = {};
+  for (const reference of filterByProgramme(references, 'WWFF')) {
+    const [{ contactCount }] = await executor.getRows<{ contactCount: number }>(
+      `SELECT COUNT(*) AS contactCount FROM (
+         SELECT DISTINCT qsoDateUtc, callsign, band FROM Contact
+         WHERE activationId IS NOT NULL AND qsoDateUtc NOT BETWEEN ? AND ?
+           AND instr(',' || ownReferenceList, ?))`,
+      [...days, `,${reference}`],
+    );
+    counts[reference] = contactCount;
+  }
+  return counts;
 }
 
 function splitReferenceList<Row extends { referenceList: string }>({

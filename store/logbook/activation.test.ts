@@ -110,6 +110,22 @@ describe('the count', () => {
     expect(findNextGoal(getState().activation, TODAY).count).toBe(2);
   });
 
+  test('of a WWFF reference includes each earlier day once for each station', async () => {
+    const earlierVisit = {
+      qsoDateUtc: '20260501',
+      ownReferences: ['KFF-1234'],
+    };
+    const otherReference = {
+      ...earlierVisit,
+      callsign: 'G4ABC',
+      ownReferences: ['VKFF-1234'],
+    };
+    await app.saveContacts(earlierVisit, earlierVisit, otherReference);
+    await startActivation({ references: ['KFF-1234'] });
+    await logCalls('K1ABC');
+    expect(findNextGoal(getState().activation, TODAY).count).toBe(2);
+  });
+
   test('turns to the park once the summit has its minimum', async () => {
     await startActivation({ references: ['US-1234', 'G/LD-001'] });
     await logCalls('K1A', 'K2A', 'K3A', 'K4A');

@@ -287,6 +287,27 @@ describe('an export of the app', () => {
     expect(new Set(await listValues('id')).size).toBe(2);
   });
 
+  describe('that has passed through another logger', () => {
+    const reexport = (bytes) =>
+      Buffer.from(bytes).toString().replace('Zerobeat logbook', 'Other');
+
+    test('adds the paper card to a contact that was edited since', async () => {
+      await app.importFile(newerBytes);
+      await app.importFile(
+        reexport(olderBytes).replace('RCVD:1>N', 'RCVD:1>Y'),
+      );
+      expect(await listValues('confirmed')).toEqual([true]);
+    });
+
+    test('adds a contact that was made from a copy of a record, once', async () => {
+      const copyText = reexport(newerBytes).replace('>20270108', '>20270109');
+      await app.importFile(newerBytes);
+      await app.importFile(copyText);
+      await app.importFile(copyText);
+      expect(await listValues('qsoDateUtc')).toEqual(['20270108', '20270109']);
+    });
+  });
+
   test('from version 1.0 is exported again as valid ADIF', async () => {
     await app.importFile(
       `Zerobeat logbook\n${createAdifText([{ COMMENT: 'QRP\n5 W' }])}`,

@@ -31,6 +31,11 @@ export function ActivationForm({ title, draft }: ActivationFormProps) {
         />
       }
     >
+      <AppText variant="caption" color="textSecondary">
+        {draft.isNew
+          ? 'Each contact takes these until you end the activation.'
+          : 'Corrects every contact of this activation; logged frequencies stay. At another park, start a new one.'}
+      </AppText>
       <FormProvider {...form}>
         <Card glow="accent">
           <FormTextField
@@ -44,11 +49,6 @@ export function ActivationForm({ title, draft }: ActivationFormProps) {
         </Card>
         <TuningCard offeredTuning={null} />
       </FormProvider>
-      <AppText variant="caption" color="textMuted">
-        {draft.isNew
-          ? 'Each contact that you log takes these, until you end the activation.'
-          : 'The references and call sign are corrected in every contact of this activation. The frequency goes to new contacts, and to those without a band.'}
-      </AppText>
     </Screen>
   );
 }

@@ -44,8 +44,9 @@ export class ImportWriter {
     const unexportedContacts: Contact[] = [];
     const replacedIds: number[] = [];
     for (const match of matches) {
-      const { existing, contact, hasExportedId } = match;
-      const merge = mergeContacts(existing, contact, { origin, hasExportedId });
+      const { existing, contact, fallbackId } = match;
+      const isReexported = fallbackId !== undefined;
+      const merge = mergeContacts(existing, contact, { origin, isReexported });
       this.reportMerge(match, merge);
       if (merge.outcome !== 'unchanged') {
         const isExported =

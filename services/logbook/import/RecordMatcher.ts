@@ -1,3 +1,4 @@
+import { isCopy } from '@/core/adif/mergeContacts';
 import { MATCH_WINDOW_MS, rankMatch } from '@/core/adif/rankMatch';
 import type { SqlExecutor } from '@/services/database/SqlConnection';
 
@@ -39,9 +40,16 @@ export class RecordMatcher {
     if (this.isLogEmpty) {
       return this.writer.addRecords(transaction, records);
     }
-    const matches = await pairById(transaction, records);
-    await this.writer.mergeRecords(transaction, matches);
-    await this.matchByTime(transaction, excludeRecords(records, matches));
+    const pairings = await pairById(transaction, records);
+    const copies = listCopies(pairings);
+    await this.writer.mergeRecords(
+      transaction,
+      excludeRecords(pairings, copies),
+    );
+    await this.matchByTime(transaction, excludeRecords(records, pairings));
+    if (copies.length > 0) {
+      await this.matchRecords(transaction, copies);
+    }
   }
 
   private async matchByTime(
@@ -105,6 +113,15 @@ export class RecordMatcher {
       return true;
     });
   }
+}
+
+/** Returns the records that have another contact's ID, each with an ID of its own. */
+function listCopies(pairings: Pairing[]): IncomingContact[] {
+  return pairings.flatMap(({ recordNumber, contact, existing, fallbackId }) =>
+    fallbackId && isCopy(existing, contact)
+      ? { recordNumber, contact: { ...contact, id: fallbackId } }
+      : [],
+  );
 }
 
 async function queueCandidates(

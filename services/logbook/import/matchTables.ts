@@ -15,8 +15,8 @@ import { createRowSource } from '@/services/logbook/createRowSource';
 export interface IncomingContact {
   recordNumber: number;
   contact: Contact;
-  /** Matters only in a match by ID, so a deferred record lacks it. */
-  hasExportedId?: boolean;
+  /** As in Conversion. Only a match by ID needs it, so it is not deferred. */
+  fallbackId?: string;
 }
 
 /** A record, and a contact of the log that it may describe. */
@@ -100,12 +100,12 @@ function createTimeProbes(records: IncomingContact[], windowMs: number) {
 }
 
 function createPairing(
-  { recordNumber, contact, hasExportedId }: IncomingContact,
+  { recordNumber, contact, fallbackId }: IncomingContact,
   row: ContactRow,
   existing = convertToContact(row),
 ): Pairing {
   const { versionId } = row;
-  return { recordNumber, contact, hasExportedId, existing, versionId };
+  return { recordNumber, contact, fallbackId, existing, versionId };
 }
 
 export async function deferRecords(
