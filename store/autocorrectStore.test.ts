@@ -1,6 +1,6 @@
 import { findSession } from '@/services/recordings/sessionRepository';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
-import { getAudioUri, recordSession } from '@/test/sessionFixtures';
+import { getAudioUri, loadDetail, recordSession } from '@/test/sessionFixtures';
 
 import { createAutocorrectStore, selectJobState } from './autocorrectStore';
 import { createStoreContext } from './StoreContext';
@@ -126,4 +126,13 @@ test('a queued job is cancelled without waiting', async () => {
   await store.getState().cancelJob(session.id);
   await advanceJob(2);
   await expectSession('none', null);
+});
+
+test('a word that Stop cut is still cut after the correction', async () => {
+  await app.database.run(
+    "UPDATE TranscriptEvent SET isCut = 1 WHERE text = 'K1ABD'",
+  );
+  await runJob();
+  const { corrections } = await loadDetail(app, session.id);
+  expect(corrections[0].words.map(({ isCut }) => isCut)).toEqual([false, true]);
 });

@@ -7,7 +7,9 @@ import {
 import { isCorrectable } from '@/core/recordings/Correction';
 import { createSessionView } from '@/core/recordings/createSessionView';
 import type { SessionSummary } from '@/core/recordings/Session';
+import { findSimultaneousWord } from '@/core/recordings/wordTimes';
 import type { Alphabet } from '@/core/settings/settings';
+import { isUncertain, markAsCut } from '@/core/transcript/confidence';
 import type { TranscriptWord } from '@/core/transcript/types';
 import type { TargetWord } from '@/services/autocorrect/AutocorrectEngine';
 import type { Database } from '@/services/database/Database';
@@ -15,7 +17,7 @@ import type { Services } from '@/services/Services';
 import { CancellationError } from '@/services/system/TimeSlicer';
 
 import { saveCorrection } from './correctionRepository';
-import { loadSessionDetail, type SessionDetail } from './loadSessionDetail';
+import { loadSessionDetail } from './loadSessionDetail';
 import { getRecordingUri, getSessionFileName } from './recordingFile';
 import type { RecordingServices } from './RecordingServices';
 import { saveAutocorrectState } from './sessionRepository';
@@ -90,7 +92,13 @@ async function runEngine(
       `Audio of session ${session.id} has status ${detail?.audioStatus}`,
     );
   }
-  const targetWords = listTargetWords(detail, stationId);
+  const { timeline } = detail;
+  const originals = createSessionView(detail, stationId).originalWords.filter(
+    (word) => isCorrectable(word, stationId, timeline),
+  );
+  const targetWords = originals.flatMap(
+    (word) => convertToTargetWord(word, timeline) ?? [],
+  );
   const { words } = await services.autocorrectEngine.run(
     getRecordingUri(services.fileStore, getSessionFileName(session)),
     onProgress,
@@ -98,27 +106,34 @@ async function runEngine(
     // Without measured words, the engine finds the stations itself.
     targetWords.length > 0 ? { alphabet, targetWords } : { alphabet },
   );
-  return words.map((word) => convertToSessionWord(word, detail.timeline));
+  return words.map((word) =>
+    inheritCut(convertToSessionWord(word, timeline), originals),
+  );
 }
 
-function listTargetWords(
-  detail: SessionDetail,
-  chosenStationId: number | null,
-): TargetWord[] {
-  const { timeline } = detail;
-  return createSessionView(detail, chosenStationId)
-    .originalWords.filter((word) =>
-      isCorrectable(word, chosenStationId, timeline),
-    )
-    .flatMap(({ stationId, toneHz, atMs, endMs }) => {
-      const startMs = convertToAudioMs(timeline, atMs);
-      return stationId === null ||
-        toneHz === null ||
-        startMs === null ||
-        endMs === null
-        ? []
-        : { stationId, toneHz, startMs, endMs: startMs + endMs - atMs };
-    });
+/** Returns null for a word of schema 1, which has no measurements. */
+function convertToTargetWord(
+  { stationId, toneHz, atMs, endMs }: TranscriptWord,
+  timeline: AudioTimeline,
+): TargetWord | null {
+  const startMs = convertToAudioMs(timeline, atMs);
+  return stationId === null ||
+    toneHz === null ||
+    startMs === null ||
+    endMs === null
+    ? null
+    : { stationId, toneHz, startMs, endMs: startMs + endMs - atMs };
+}
+
+/** The audio does not show where Stop, a pause or our transmission cut a word. */
+function inheritCut(
+  word: TranscriptWord,
+  originals: TranscriptWord[],
+): TranscriptWord {
+  const original = findSimultaneousWord(originals, word);
+  return original?.isCut
+    ? markAsCut(word, original.characters.slice(-1).some(isUncertain))
+    : word;
 }
 
 function convertToSessionWord(
