@@ -3,7 +3,7 @@ import { simulateContact } from '@/simulation/simulateContact';
 import { simulateNoise } from '@/simulation/simulateNoise';
 import { simulateScene } from '@/simulation/simulateScene';
 import { simulateSignal } from '@/simulation/simulateSignal';
-import { decodeWords, formatWords } from '@/test/decoderFixtures';
+import { createSine, decodeWords, formatWords } from '@/test/decoderFixtures';
 
 import { LiveDecoder } from './LiveDecoder';
 
@@ -43,7 +43,7 @@ test.each([
   ],
   ['beside a stronger carrier', { carrier: { toneHz: 725, levelDb: 6 } }],
   ['between lines of mains hum', { hum: { toneHz: 60, levelDb: 6 } }],
-['on a line of mains hum', { hum: { toneHz: 100, levelDb: -3 } }],
+  ['on a line of mains hum', { hum: { toneHz: 100, levelDb: -3 } }],
 ])('a signal %s is one station', (_, impairment) => {
   const signal = simulateSignal({ ...CQ, snrDb: 30, ...impairment });
 
@@ -75,6 +75,16 @@ test.each([60, 120])(
     });
 
     expect(decodeStations(contact)).toEqual([CQ.text, OTHER.text]);
+  },
+);
+
+test.each([0, 4000])(
+  'a carrier that is followed by %d ms of silence is no station',
+  (silenceMs) => {
+    const samples = new Float32Array(8 * (6000 + silenceMs));
+    samples.set(createSine(700, 8000, 8 * 6000, 0.5));
+
+    expect(decodeStations({ samples })).toEqual([]);
   },
 );
 

@@ -164,8 +164,8 @@ export class EnvelopeReader {
       : 0;
     let peakPower = MIN_POWER;
     for (let offset = 0; offset < length; offset++) {
-      const amplitude = powers[offset] && powers[offset] - carrierAmplitude;
-      const power = amplitude * amplitude;
+      const amplitude = powers[offset] - carrierAmplitude;
+      const power = amplitude > 0 ? amplitude * amplitude : 0;
       powers[offset] = power;
       if (power > peakPower) peakPower = power;
     }
