@@ -42,6 +42,7 @@ export function DecodeScreen() {
     (hasCount ? HEADER_WIDTHS.count : 0);
   const isCompact = useIsCompact();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isHeaderHidden = isOperating && isCompact && isKeyboardVisible;
   const editor = useFieldEditor();
   const { layout, handleLayout } = useOperatingLayout(editor.edit !== null);
 
@@ -63,13 +64,17 @@ export function DecodeScreen() {
           ))}
         </>
       }
-      isHeaderHidden={isOperating && isCompact && isKeyboardVisible}
+      isHeaderHidden={isHeaderHidden}
       hasStopControl={isOperating}
       footer={!isOperating && <DecodeControls />}
     >
       <View
         onLayout={handleLayout}
-        style={[styles.content, isOperating && styles.operatingContent]}
+        style={[
+          styles.content,
+          isOperating && styles.operatingContent,
+          isHeaderHidden && styles.topContent,
+        ]}
       >
         <ImportProgressCard />
         {fault && <CaptureFaultBanner fault={fault} />}
@@ -91,5 +96,6 @@ export function DecodeScreen() {
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  topContent: { paddingTop: spacing.xs },
   operatingContent: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

@@ -10,7 +10,12 @@ import { colors, spacing } from '@/theme/tokens';
 
 import { TransmitKey } from './TransmitKey';
 
-export function CallerButtons({ callers }: { callers: string[] }) {
+interface CallerButtonsProps {
+  callers: string[];
+  onLongPress: (callsign: string) => void;
+}
+
+export function CallerButtons({ callers, onLongPress }: CallerButtonsProps) {
   return (
     <View style={styles.row}>
       {callers.map((callsign, index) => (
@@ -18,6 +23,7 @@ export function CallerButtons({ callers }: { callers: string[] }) {
           key={callsign}
           callsign={callsign}
           isFirst={index === 0}
+          onLongPress={() => onLongPress(callsign)}
         />
       ))}
     </View>
@@ -27,9 +33,10 @@ export function CallerButtons({ callers }: { callers: string[] }) {
 interface CallerButtonProps {
   callsign: string;
   isFirst: boolean;
+  onLongPress: () => void;
 }
 
-function CallerButton({ callsign, isFirst }: CallerButtonProps) {
+function CallerButton({ callsign, isFirst, onLongPress }: CallerButtonProps) {
   const { operating, sender } = useStores();
   const isBusy = useStore(sender, isOnAir);
   const hasContact = useOperating((state) => state.contact !== null);
@@ -50,6 +57,7 @@ function CallerButton({ callsign, isFirst }: CallerButtonProps) {
       isHighlighted={isFirst && !hasContact && !isDuplicate}
       isDisabled={isBusy}
       onPress={() => operating.getState().answerCaller(callsign)}
+      onLongPress={onLongPress}
       style={[styles.button, isDuplicate && styles.duplicate]}
     />
   );

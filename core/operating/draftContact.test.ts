@@ -98,6 +98,10 @@ describe('the received report is 449', () => {
     ['with an uncertain signature', `${ANSWERED_CQ}\nW9XYZ DE K1*BC UR 449`],
     ['to a part of our call', `${ANSWERED_CQ}\nXYZ? UR 449 449 BK`],
     ['after noise near its tone', `${ANSWERED_CQ}\n@745 *\n@690 R UR 449 BK`],
+    [
+      'after we got its call wrong',
+      '> CQ\nK1ABC\n> K1ABD 579\nDE K1ABC K1ABC UR 449 BK',
+    ],
     ['after a small drift', `${ANSWERED_CQ}\n@740 R UR 449 BK`],
     ['split by a pause', `${ANSWERED_CQ}\nW9XYZ UR RST\n449 BK`],
     [
@@ -195,6 +199,7 @@ test.each([
     { rstRcvd: '559', reference: 'US-4011', serialRcvd: null },
   ],
   ['BK RR TU IL UR 559 559 MA MA BK', { state: 'MA' }],
+  ['559 559 ON ON BK', { state: 'ON' }],
   ['TU 559 IN IN BK', { state: 'IN' }],
   ['UR 559 IN ME BK', { state: 'ME', qth: null }],
   ['UR 559 IN BOSTON MA BK', { state: 'MA', qth: 'BOSTON' }],

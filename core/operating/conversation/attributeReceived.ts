@@ -139,14 +139,15 @@ function isOnPartnerTone(
 function inferAddressee(
   state: ConversationState,
   { toneHz }: ConversationOver,
-  { kind }: ParsedStatement,
+  { kind, signatures }: ParsedStatement,
   entry: RosterEntry | null,
 ): string | null {
   if (entry === null || entry.addressee !== null) {
     return entry?.addressee ?? null;
   }
   const isCalling =
-    kind === 'call' || (kind === 'message' && entry.toneHz === null);
+    kind === 'call' ||
+    (kind === 'message' && (entry.toneHz === null || signatures.length > 0));
   if (!isCalling || entry.isRunning) {
     return null;
   }

@@ -51,8 +51,13 @@ export function readStateCopies(
     homeStates.size > 1 &&
     !/^(BK|TU)$/.test(words[startIndex + repeats.length]);
   const isProsign = word === 'AR' && /^(K|KN|<KN>)$/.test(nextWord);
+  // A repeat also counts from across the border, as from a visitor to Ontario.
+  const isPlausible =
+    repeats.length > 1 && word !== 'SK'
+      ? homeStates.size > 0
+      : homeStates.has(word);
   const isState =
-    homeStates.has(word) &&
+    isPlausible &&
     !isLaughter &&
     !isProsign &&
     (repeats.length > 1 || isValueEnd(nextWord) || /^\d/.test(nextWord));
