@@ -14,7 +14,7 @@ import {
   getFollowedLabel,
   getKeyingStationIds,
 } from '@/store/decoder/decoderState';
-import { colors, spacing } from '@/theme/tokens';
+import { colors, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { TranscriptContent } from './TranscriptContent';
 
@@ -24,7 +24,7 @@ export function TranscriptCard() {
   const [chosenView, setView] = useState<SessionView>('transcript');
   const isOperating = useOperating((state) => state.isOpen);
   // While operating, a lower card needs its height for the newest three lines.
-  const minHeightWithSwitch = useMinTranscriptHeight() + spacing.xl;
+  const minHeightWithSwitch = useMinTranscriptHeight() + TOUCH_TARGET_SIZE;
   const [hasRoom, setHasRoom] = useState(true);
   const hasStations = useDecoder((state) => state.stations.length > 0);
   const view = hasStations ? chosenView : 'transcript';

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { PanelText } from '@/components/decode/PanelText';
@@ -18,11 +18,22 @@ export interface CallsignChipsProps {
 
 /** One row of chips, which scrolls out to the edges of a padded screen. */
 export function CallsignChips({ calls, header, onPress }: CallsignChipsProps) {
+  const listRef = useRef<FlatList<Call>>(null);
+  // New calls and the header appear at the start, which must be in view again.
+  const handlePress = useCallback(
+    (callsign: string) => {
+      listRef.current?.scrollToOffset({ offset: 0 });
+      onPress(callsign);
+    },
+    [onPress],
+  );
+
   if (calls.length === 0 && !header) {
     return null;
   }
   return (
     <FlatList
+      ref={listRef}
       horizontal
       data={calls}
       keyExtractor={({ callsign }) => callsign}
@@ -30,7 +41,7 @@ export function CallsignChips({ calls, header, onPress }: CallsignChipsProps) {
         <CallsignChip
           callsign={callsign}
           isCertain={isCertain}
-          onPress={onPress}
+          onPress={handlePress}
         />
       )}
       ListHeaderComponent={header}
