@@ -9,7 +9,7 @@ import { colors, radii, spacing } from '@/theme/tokens';
 
 type Call = Pick<DetectedCall, 'callsign' | 'isCertain'>;
 
-export interface CallsignChipsProps {
+interface CallsignChipsProps {
   calls: readonly Call[];
   /** Drawn first in the row, also when there are no calls. */
   header?: ReactElement | null;
