@@ -74,8 +74,6 @@ export class BasebandDecoder {
   private readonly selector: BasebandSelector;
   private readonly search: WordSearch;
   private readonly squelch: Squelch;
-  /** The audio before this frame has been returned as words. */
-  private copiedFrame = -Infinity;
   /** The lowest confidence in the last word returned, and in the uncommitted ones. */
   private lastConfidence = 0;
   private provisionalConfidence = 1;
@@ -168,16 +166,11 @@ export class BasebandDecoder {
       search.advance(selector.detector.detectBlock(settings.manualThreshold));
       frameBudget -= this.getDecodedFrame() - startFrame;
 
-      const rereadFrame = selector.switchBaseband(
-        search.getWpm(),
-        this.copiedFrame,
-      );
-      if (rereadFrame !== null) {
-        const earlierWords = search
-          .getProvisionalWords()
-          .filter(({ endFrame }) => endFrame < rereadFrame);
-        words.push(...this.acceptWords(squelch.filterWords(earlierWords, 0)));
-        search.restart(rereadFrame, squelch.rewind(rereadFrame));
+      if (
+        selector.switchBaseband(search.getWpm(), (earliestFrame) =>
+          this.rewind(earliestFrame, words),
+        )
+      ) {
         selector.update(settings.searchesForRoom, maxBlockCount);
       } else if (!selector.isUndecided()) {
         const passed = squelch.filterWords(
@@ -188,6 +181,27 @@ export class BasebandDecoder {
       }
     }
     return words;
+  }
+
+  /**
+   * Drops the text that starts from `earliestFrame` on, adds the words before it
+   * to `output`, and returns the frame at which the search goes on.
+   */
+  private rewind(earliestFrame: number, output: ChannelWord[]): number {
+    const { search, squelch } = this;
+    const earlierWords = search
+      .getProvisionalWords()
+      .filter(({ startFrame }) => startFrame < earliestFrame);
+    output.push(...this.acceptWords(squelch.filterWords(earlierWords, 0)));
+    const lastWord = squelch.rewind(earliestFrame);
+    const frame = Math.ceil(
+      Math.max(
+        earliestFrame,
+        (lastWord?.endFrame ?? -Infinity) + MARK_TAIL_FRAMES,
+      ),
+    );
+    search.restart(frame, lastWord);
+    return frame;
   }
 
   /** The width is a limit: certain text keeps only a few hypotheses. */
@@ -221,9 +235,8 @@ export class BasebandDecoder {
   }
 
   private acceptWords(words: readonly MeasuredWord[]): ChannelWord[] {
-    for (const { spelling, minConfidence, endFrame } of words) {
+    for (const { spelling, minConfidence } of words) {
       this.lastConfidence = minConfidence;
-      this.copiedFrame = endFrame + MARK_TAIL_FRAMES;
       if (minConfidence > MIN_SHARED_CONFIDENCE)
         this.vocabulary.addCertainWord(spelling);
     }

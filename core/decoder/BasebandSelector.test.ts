@@ -12,7 +12,7 @@ function selectsWideBaseband(amplitudes, noisePower, wpm) {
   });
   for (let block = 0; block < 15 && !selector.wideBaseband; block++) {
     selector.detector.detectBlock(null);
-    selector.switchBaseband(wpm, 0);
+    selector.switchBaseband(wpm, (earliestFrame) => earliestFrame);
   }
   return selector.wideBaseband !== null;
 }

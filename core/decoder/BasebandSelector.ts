@@ -16,7 +16,7 @@ const MAX_ORDINARY_WPM = 35;
  * them: if the search has read it as fast, and if it is too fast to be read at all.
  */
 const FAST_KEYING = { minPhaseConstancy: 0.8, minRoughness: 0.035 };
-const UNREADABLE_KEYING = { minPhaseConstancy: 0.95, minRoughness: 0.11 };
+const UNREADABLE_KEYING = { minPhaseConstancy: 0.95, minRoughness: 0.1 };
 /** The wide baseband is left after this long without fast keying. */
 const WIDE_TIMEOUT_FRAMES = 200;
 /** How far back another baseband is read; its ring buffer holds little more. */
@@ -61,31 +61,35 @@ export class BasebandSelector {
   }
 
   /**
-   * Replaces the detector if another baseband suits a strong signal at `wpm`,
-   * null if unknown. Returns the frame, from `earliestFrame` on, at which the new
-   * detector starts, or null if nothing changed.
+   * Replaces the detector if another baseband suits the signal, whose speed the
+   * search reads as `wpm`. `chooseStart` is then called with the earliest frame
+   * that can be read again, and returns the one to start at.
    */
-  switchBaseband(wpm: number | null, earliestFrame: number): number | null {
-    const nextFrame = this.detector.getNextFrame();
+  switchBaseband(
+    wpm: number | null,
+    chooseStart: (earliestFrame: number) => number,
+  ): boolean {
+    const frame = this.detector.getNextFrame();
     if (this.kind === 'wide' && this.hasKeying(FAST_KEYING))
-      this.keyedFrame = nextFrame;
-    if (nextFrame < this.switchFrame + MIN_SWITCH_INTERVAL_FRAMES) return null;
-    const kind = this.chooseKind(wpm, nextFrame);
-    if (kind === this.kind) return null;
+      this.keyedFrame = frame;
+    if (frame < this.switchFrame + MIN_SWITCH_INTERVAL_FRAMES) return false;
+    const kind = this.chooseKind(wpm, frame);
+    if (kind === this.kind) return false;
+
     const { endFrame, startFrame: firstFrame } = this.source.baseband;
     const maxRereadFrames =
       MAX_REREAD_SAMPLES / (kind === 'wide' ? WIDE_SAMPLES_PER_FRAME : 1);
-    const startFrame = Math.ceil(
-      // What came before a timeout was read in the right baseband.
-      this.hasWideTimedOut(nextFrame) && (wpm ?? 0) > MAX_ORDINARY_WPM
-        ? nextFrame
-        : Math.max(earliestFrame, firstFrame, endFrame - maxRereadFrames),
+    // What came before a timeout was read in the right baseband.
+    const wasFast =
+      this.hasWideTimedOut(frame) && (wpm ?? 0) > MAX_ORDINARY_WPM;
+    const startFrame = chooseStart(
+      wasFast ? frame : Math.max(firstFrame, endFrame - maxRereadFrames),
     );
-    this.switchFrame = nextFrame;
-    this.keyedFrame = nextFrame;
+    this.switchFrame = frame;
+    this.keyedFrame = frame;
     this.kind = kind;
     this.detector = this.createDetector(startFrame);
-    return startFrame;
+    return true;
   }
 
   private chooseKind(wpm: number | null, frame: number): BasebandKind {

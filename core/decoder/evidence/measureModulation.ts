@@ -14,7 +14,7 @@ export interface Modulation {
 
 const WINDOW_FRAMES = 50;
 /** One edge or click is not rough: the energy counts this many peak frames more. */
-const PRIOR_PEAK_FRAMES = 3;
+const PRIOR_PEAK_FRAMES = 5;
 
 /** Measures the half second before `endFrame`. */
 export function measureModulation(

@@ -26,6 +26,8 @@ const INITIAL_WEIGHT_RATIO = 1e-11;
 const INITIAL_SEGMENT_COUNT = 30;
 /** However full the beam, hypotheses this near the best mark or the best gap are kept. */
 const MAX_WEIGHT_RATIO = 0.05;
+/** Lighter hypotheses affect no provisional text and no timeout. */
+const MIN_SIGNIFICANT_RATIO = 0.02;
 /** Limits of the pruning threshold's change in one step. */
 const MIN_THRESHOLD_STEP = 0.1;
 const MAX_THRESHOLD_STEP = 4;
@@ -99,6 +101,11 @@ export class SegmentBeam {
   isTimingUnknown(): boolean {
     const { segmentCount } = this.best.lastSegment.timing;
     return segmentCount > 0 && segmentCount < INITIAL_SEGMENT_COUNT;
+  }
+
+  listSignificantHypotheses(): SegmentHypothesis[] {
+    const minWeight = MIN_SIGNIFICANT_RATIO * this.best.weight;
+    return this.hypotheses.filter(({ weight }) => weight > minWeight);
   }
 
   advance(evidence: KeyEvidence): void {

@@ -2,37 +2,21 @@ import { setMostRecent } from '@/core/collections/setMostRecent';
 import type { KeyEvidence } from '@/core/decoder/evidence/KeyEvidence';
 import { LanguageState } from '@/core/decoder/language/LanguageState';
 import { RECENT_WORD_COUNT } from '@/core/decoder/language/WordHistory';
-import { computeSum } from '@/core/dsp/statistics';
 
-import { getWordGapAfter, type WordNode } from './labels';
+import { getWordGapAfter } from './labels';
 import { readWord, type SearchWord, traceWords } from './readWords';
 import { SegmentBeam } from './SegmentBeam';
-import {
-  findBest,
-  type Segment,
-  type SegmentHypothesis,
-  sumWeights,
-} from './SegmentHypothesis';
+import { findBest } from './SegmentHypothesis';
 import { CHARACTER_GAP } from './segmentKinds';
-import { predictVariance } from './timing';
 import { estimateWpm } from './timingPriors';
+import {
+  findUncommittedWord,
+  isWordDecided,
+  listReadings,
+} from './wordDecision';
 
-type Reading = [word: WordNode, weight: number];
-
-/** A word is committed as soon as its alternatives have at most this probability. */
-const MAX_ALTERNATIVE_SHARE = 0.002;
-/** With at most this, it is committed once the next word has begun. */
-const LIKELY_ALTERNATIVE_SHARE = 0.05;
-const LIKELY_CHARACTERS = 1;
-/** The best reading is committed regardless after this many later characters... */
-const DEADLINE_CHARACTERS = 8;
-/** ...or after a silence of this many frames, and of this many character gaps. */
-const DEADLINE_FRAMES = 110;
-const DEADLINE_CHARACTER_GAPS = 2.6;
 /** Probability that the input ends inside a character. */
 const TRUNCATION_PROBABILITY = 0.01;
-/** Lighter hypotheses, relative to the best, affect no provisional text or deadline. */
-const MIN_SIGNIFICANT_WEIGHT = 0.02;
 /** One mark alone may be a dit or a dah. */
 const MIN_SPEED_SEGMENTS = 3;
 /** Flattens the probabilities of a word's readings, which pruning makes too sharp. */
@@ -85,7 +69,7 @@ export class WordSearch {
       const lastMark = path.segments[path.segments.length - 1];
       return (
         earlierWords.find((word) => word.lastMark === lastMark) ??
-        readWord(path, this.listSignificantHypotheses(), this.confidences)
+        readWord(path, this.beam.listSignificantHypotheses(), this.confidences)
       );
     });
     return this.provisionalWords;
@@ -147,7 +131,7 @@ export class WordSearch {
 
     const readings = listReadings(hypotheses);
     const [candidate] = readings[0];
-    if (!isFinal && !this.isDecided(readings)) return null;
+    if (!isFinal && !isWordDecided(beam, readings)) return null;
 
     beam.hypotheses = hypotheses.filter(
       (hypothesis) => findUncommittedWord(hypothesis) === candidate,
@@ -185,70 +169,4 @@ export class WordSearch {
       RECENT_WORD_COUNT,
     );
   }
-
-  private isDecided(readings: readonly Reading[]): boolean {
-    const totalWeight = sumWeights(this.beam.hypotheses);
-    const alternativeShare = 1 - readings[0][1] / totalWeight;
-    if (alternativeShare < MAX_ALTERNATIVE_SHARE) return true;
-    const characterCount = this.countLaterCharacters();
-    const unfinishedShare =
-      1 - computeSum(readings.map((reading) => reading[1])) / totalWeight;
-    const isLikely =
-      alternativeShare < LIKELY_ALTERNATIVE_SHARE &&
-      unfinishedShare < MAX_ALTERNATIVE_SHARE;
-    return (
-      characterCount >= (isLikely ? LIKELY_CHARACTERS : DEADLINE_CHARACTERS) ||
-      this.hasSendingStopped()
-    );
-  }
-
-  private countLaterCharacters(): number {
-    const { best } = this.beam;
-    let laterCharacterCount = 0;
-    for (
-      let segment: Segment | null = best.lastSegment;
-      segment?.text.word.previous;
-      segment = segment.previous
-    ) {
-      if (segment.kind >= CHARACTER_GAP) laterCharacterCount++;
-    }
-    return laterCharacterCount;
-  }
-
-  private hasSendingStopped(): boolean {
-    const { best, frame } = this.beam;
-    // Widely spaced characters read as one-letter words until a word gap is heard.
-    const silentFrames = frame - best.startFrame;
-    return (
-      silentFrames > DEADLINE_FRAMES &&
-      this.listSignificantHypotheses().every(({ lastSegment: { timing } }) => {
-        const logLongGap =
-          timing.means[CHARACTER_GAP] +
-          Math.sqrt(predictVariance(timing, CHARACTER_GAP));
-        return silentFrames > DEADLINE_CHARACTER_GAPS * Math.exp(logLongGap);
-      })
-    );
-  }
-
-  private listSignificantHypotheses(): SegmentHypothesis[] {
-    const minWeight = MIN_SIGNIFICANT_WEIGHT * this.beam.best.weight;
-    return this.beam.hypotheses.filter(({ weight }) => weight > minWeight);
-  }
-}
-
-/** Returns the first complete word of `hypothesis` after the committed one. */
-function findUncommittedWord({ label }: SegmentHypothesis): WordNode | null {
-  let { word } = label.text;
-  while (word.previous?.previous) word = word.previous;
-  return word.previous && word;
-}
-
-/** Returns the readings of the first uncommitted word, by falling total weight. */
-function listReadings(hypotheses: readonly SegmentHypothesis[]): Reading[] {
-  const weights = new Map<WordNode, number>();
-  hypotheses.forEach((hypothesis) => {
-    const word = findUncommittedWord(hypothesis);
-    if (word) weights.set(word, (weights.get(word) ?? 0) + hypothesis.weight);
-  });
-  return [...weights].sort((first, second) => second[1] - first[1]);
 }

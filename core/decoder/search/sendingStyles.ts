@@ -137,9 +137,9 @@ const FARNSWORTH_STYLE: SendingStyle = {
   wpm: 21,
   speedDeviation: 0.27,
   characterGapUnits: 7.5,
-  spacingDeviation: 0.5,
+  spacingDeviation: 0.62,
   scalesSpaces: [false, false],
-  wordGapDeviation: 0.12,
+  wordGapDeviation: 0.03,
 };
 
 /** A drill: characters or words at standard timing, with time to answer between them. */

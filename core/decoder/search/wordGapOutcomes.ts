@@ -21,8 +21,10 @@ interface Outcome {
 const MIN_WORD_GAP_UNITS = 4.5;
 /** The same limit for an operator whose character gaps are short. */
 const MIN_WORD_GAP_CHARACTER_GAPS = 1.45;
-/** However long it has lasted, a pause ends with this probability per frame. */
+/** However long it has lasted, a pause ends with this probability per frame... */
 const MIN_PAUSE_HAZARD = 0.003;
+/** ...or with less, if this many word gaps are longer than that implies. */
+const MEAN_PAUSE_WORD_GAPS = 6;
 /** Probability that the speed changes at a word gap. */
 const SPEED_CHANGE_PROBABILITY = 0.02;
 /** Probability that another operator sends after a pause... */
@@ -59,7 +61,7 @@ export function listBetweenWordOutcomes(
 
   const pauseDensity = Math.max(
     expectedFrames / (frameCount * frameCount),
-    MIN_PAUSE_HAZARD,
+    Math.min(MIN_PAUSE_HAZARD, 1 / (MEAN_PAUSE_WORD_GAPS * expectedFrames)),
   );
   const pause =
     frameCount < expectedFrames ? 0 : PAUSE_PROBABILITY * pauseDensity;

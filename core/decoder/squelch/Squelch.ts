@@ -76,7 +76,16 @@ export class Squelch {
     silentFrames: number,
   ): MeasuredWord[] {
     const passedWords = words.flatMap((word) => {
-      this.lastWord = this.getScoredWord(word, this.lastWord);
+      // Its marks may have left the history since the word was previewed.
+      const tone =
+        this.scoredByLastMark.get(word.lastMark)?.word.tone ??
+        this.measureTone(word);
+      this.lastWord = scoreWord(
+        word,
+        tone,
+        this.lastWord,
+        this.lastPassedWord?.word,
+      );
       const candidates = [...this.heldWords, this.lastWord];
       const passed = selectWords(candidates, THRESHOLDS);
       this.heldWords = candidates
@@ -87,6 +96,8 @@ export class Squelch {
     });
     if (silentFrames > ISOLATED_FRAMES) {
       passedWords.push(...selectWords(this.heldWords, ISOLATED_THRESHOLDS));
+      this.lastPassedWord =
+        passedWords[passedWords.length - 1] ?? this.lastPassedWord;
       this.heldWords = [];
     }
     return passedWords.map(({ word }) => word);
@@ -109,7 +120,7 @@ export class Squelch {
       return words.map((word) => ({ ...word, tone }));
     }
     const scoredWords = words.map(
-      (word) => (lastWord = this.getScoredWord(word, lastWord)),
+      (word) => (lastWord = this.scorePreview(word, lastWord)),
     );
     return selectWords(
       [...this.heldWords, ...scoredWords],
@@ -117,21 +128,23 @@ export class Squelch {
     ).map(({ word }) => word);
   }
 
-  /** Forgets the held words from `frame` on, and returns the last word before them. */
+  /** Forgets the held words that start from `frame` on, and returns the last word before them. */
   rewind(frame: number): SearchWord | undefined {
-    this.heldWords = this.heldWords.filter(({ word }) => word.endFrame < frame);
+    this.heldWords = this.heldWords.filter(
+      ({ word }) => word.startFrame < frame,
+    );
     this.lastWord =
       this.heldWords[this.heldWords.length - 1] ?? this.lastPassedWord;
     return this.lastWord?.word;
   }
 
-  private getScoredWord(
+  private scorePreview(
     word: SearchWord,
     previous: ScoredWord | undefined,
   ): ScoredWord {
     const { lastMark } = word;
     const known = this.scoredByLastMark.get(lastMark);
-    if (known) return { ...known, word: { ...word, tone: known.word.tone } };
+    if (known) return known;
 
     const scored = scoreWord(
       word,

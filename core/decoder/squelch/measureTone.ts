@@ -28,6 +28,8 @@ interface ToneContext {
 
 /** Older marks may have left the history. */
 const MAX_MARK_AGE_SAMPLES = 800;
+/** A mark that rises this soon after the channel's start began before it. */
+const START_EDGE_FRAMES = 2;
 /** Frames after the last mark that count as its gap. */
 const TRAILING_GAP_FRAMES = 7;
 /** Error of a rectangular envelope, over the mark power, that is no evidence either way. */
@@ -36,7 +38,7 @@ const ENVELOPE_SCORE_PER_NAT = 2;
 const MIN_ENVELOPE_SCORE = -2;
 const MAX_ENVELOPE_SCORE = 7;
 /** Marks too weak to have a shape still add up to a spectral line. */
-const CARRIER_SCORE = 2.5;
+const CARRIER_SCORE = 0.5;
 const MAX_WEAK_MARK_TO_NOISE = 10;
 /** Variance of the magnitude of noise, over its power, even after a fast AGC. */
 const NOISE_RIPPLE = 0.08;
@@ -84,8 +86,11 @@ export function measureTone(
     ENVELOPE_SCORE_PER_NAT *
       Math.log(NEUTRAL_ENVELOPE_ERROR / Math.abs(envelopeError)),
     hasWeakCarrier && spectrumScore >= 0 ? CARRIER_SCORE : MIN_ENVELOPE_SCORE,
-    // FSK and harmonics have rectangular envelopes too.
-    spectrumScore < 0 ? 0 : MAX_ENVELOPE_SCORE,
+    // FSK, harmonics and a carrier that the channel's start cuts are rectangular too.
+    spectrumScore < 0 ||
+      marks[0][0] < source.baseband.startFrame + START_EDGE_FRAMES
+      ? 0
+      : MAX_ENVELOPE_SCORE,
   );
   const noisePenalty =
     NOISE_PENALTY_PER_MARK *

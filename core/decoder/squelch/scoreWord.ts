@@ -1,5 +1,5 @@
 import type { SearchWord } from '@/core/decoder/search/readWords';
-import { clamp } from '@/core/dsp/statistics';
+import { clamp, computeSum } from '@/core/dsp/statistics';
 
 import type { KeyedInterval } from './keyingModels';
 import type { ToneMeasures } from './measureTone';
@@ -30,6 +30,8 @@ export const MODELS = Object.keys(NO_EVIDENCE) as (keyof KeyingScores)[];
 /** 3 to 100 WPM, with a margin. */
 const MIN_WPM = 2.6;
 const MAX_WPM = 112;
+
+const EXPECTED_ERROR_PENALTY = 1;
 
 /** A word that static has damaged still passes between two good ones. */
 const MIN_WORD_SCORE = -11;
@@ -91,6 +93,7 @@ export function scoreWord(
     random:
       tone.envelopeScore +
       impurity +
+      scoreReadability(word) +
       scoreWordGap(previous?.word, word) -
       computePausePenalty(lastMorseWord, word),
     irregular:
@@ -106,6 +109,14 @@ export function scoreWord(
   const coupling = previous ? computeCoupling(previous.word, word) : 0;
   const totals = addEvidence(scores, previous?.totals ?? NO_EVIDENCE, coupling);
   return { word, scores, coupling, totals, history: keying.history };
+}
+
+/** In anything that is not Morse, the search finds many texts that fit equally well. */
+function scoreReadability({ characters }: SearchWord): number {
+  const errorCount = computeSum(
+    characters.map(({ confidence }) => 1 - confidence),
+  );
+  return -EXPECTED_ERROR_PENALTY * errorCount;
 }
 
 /** Returns the nats against a faint or very short word in a pause of `station`. */
