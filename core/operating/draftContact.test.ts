@@ -102,6 +102,10 @@ describe('the received report is 449', () => {
       'after we got its call wrong',
       '> CQ\nK1ABC\n> K1ABD 579\nDE K1ABC K1ABC UR 449 BK',
     ],
+    [
+      'after a CQ that is joined to an exchange',
+      'CQ G3XYZ\nN4DEF 5NN 29 TEST K1ABC\n> W9XYZ\nW9XYZ 449 7',
+    ],
     ['after a small drift', `${ANSWERED_CQ}\n@740 R UR 449 BK`],
     ['split by a pause', `${ANSWERED_CQ}\nW9XYZ UR RST\n449 BK`],
     [

@@ -31,6 +31,12 @@ const startsCq: BoundaryRule = (current, next) =>
   !current.some((word) => CQ_PATTERN.test(word)) &&
   !current.every((word) => word === 'DE' || isCall(word));
 
+/** `N4DEF 5NN 29 | TEST K1ABC`, `N4DEF 5NN 29 | TU K1ABC TEST` */
+const startsContestCq: BoundaryRule = (current, [first, second, third]) =>
+  (first === 'TEST' || (first === 'TU' && third === 'TEST')) &&
+  isCall(second) &&
+  !current.some((word) => CQ_PATTERN.test(word));
+
 /** `TU 73 | DEF? UR 559` */
 const asksForFragment: BoundaryRule = (current, [word]) => {
   const previousWord = current[current.length - 1];
@@ -69,6 +75,7 @@ const namesNextStation: BoundaryRule = (current, next) => {
 const BOUNDARY_RULES = [
   followsInvitation,
   startsCq,
+  startsContestCq,
   asksForFragment,
   namesNextStation,
 ];
