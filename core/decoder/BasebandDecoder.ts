@@ -157,6 +157,7 @@ export class BasebandDecoder {
     this.vocabulary.alphabet = settings.alphabet;
     search.setBeamWidth(this.chooseBeamWidth(settings.searchEffort));
     selector.isCopyClear = this.isCopyClear();
+    selector.hasText = this.provisionalWords.length > 0;
     selector.update(settings.searchesForRoom, maxBlockCount);
 
     const words: ChannelWord[] = [];

@@ -34,6 +34,8 @@ export class BasebandSelector {
   wideBaseband: Baseband | null = null;
   /** Set while the text is certain, when no other baseband can do better. */
   isCopyClear = false;
+  /** Set while uncommitted words pass the Morse test. */
+  hasText = false;
   private kind: BasebandKind = 'direct';
   private extendBaseband: (maxBlockCount: number) => void = () => {};
   private switchFrame = -Infinity;
@@ -93,14 +95,19 @@ export class BasebandSelector {
   }
 
   private chooseKind(wpm: number | null, frame: number): BasebandKind {
-    if (this.roomTracker.room) return 'dereverberated';
+    const { room } = this.roomTracker;
     if (this.kind === 'wide') {
       const isFast =
         (wpm ?? Infinity) > MAX_ORDINARY_WPM && !this.hasWideTimedOut(frame);
-      return isFast ? 'wide' : 'direct';
+      if (isFast && (this.isCopyClear || this.hasText || !room)) return 'wide';
+    } else if (!room && !this.isCopyClear) {
+      const isFast =
+        (wpm ?? 0) > MIN_FAST_WPM
+          ? this.hasKeying(FAST_KEYING)
+          : !this.hasText && this.hasKeying(UNREADABLE_KEYING);
+      if (isFast) return 'wide';
     }
-    const limits = (wpm ?? 0) > MIN_FAST_WPM ? FAST_KEYING : UNREADABLE_KEYING;
-    return !this.isCopyClear && this.hasKeying(limits) ? 'wide' : 'direct';
+    return room ? 'dereverberated' : 'direct';
   }
 
   private hasKeying({

@@ -119,6 +119,6 @@ export const TRAFFIC_RULES = {
     MY QSL SURE VIA BUREAU | TIME FER DINNER | ENJOYED THE CHAT | TAKE CARE`,
   regards: `73|73|73 73|VY 73|73 ES GL|73 ES GUD DX|BEST 73|GL 73 GB|72|73 GN|
     73 ES 88|CUL 73 {$otherName}`,
-  signOff: `{calls} <SK> | {calls} <SK> | <SK> {calls} TU | {calls} <SK> E E |
+  signOff: `{calls} <SK> | {calls} <SK> | <SK> {calls} TU | {calls} <SK> E E | {calls} <SK> EE | TU 73 EE |
     + {calls} <SK> CL | {calls} SK`,
 };
