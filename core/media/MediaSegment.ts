@@ -12,7 +12,7 @@ export interface MediaSegment {
 }
 
 export interface SegmentedAudio {
-  /** An estimate if the file does not declare it. */
+  /** A truncated file holds less. */
   durationMs: number;
   sampleRateHz: number;
   segments: Iterable<MediaSegment> | AsyncIterable<MediaSegment>;

@@ -10,7 +10,7 @@ const SIGNATURES = {
   FLAC: /^fLaC/,
   Ogg: /^OggS/,
   'WebM or Matroska': /^\x1a\x45\xdf\xa3/,
-  AIFF: /^FORM/,
+  AIFF: /^FORM[^]{4}AIF[FC]/,
   AMR: /^#!AMR/,
   AU: /^\.snd/,
   AVI: /^RIFF[^]{4}AVI /,

@@ -8,7 +8,7 @@ export interface AudioChunk {
 
 /** The audio of a file, which can be read once. */
 export interface AudioStream {
-  /** An estimate if the file does not declare it. */
+  /** A truncated file holds less. */
   durationMs: number;
   chunks: Iterable<AudioChunk> | AsyncIterable<AudioChunk>;
 }

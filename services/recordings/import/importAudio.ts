@@ -1,4 +1,5 @@
 import { MIN_FREE_BYTES } from '@/constants/limits';
+import { clamp } from '@/core/dsp/statistics';
 import type {
   DecodingSettings,
   PipelineCommand,
@@ -17,8 +18,8 @@ import type { AudioStream } from './AudioStream';
 import { ImportError } from './ImportError';
 import { openAudioFile } from './openAudioFile';
 
-/** A declared duration can exceed the sound's by this, as in a longer video. */
-const MAX_SHORTFALL_MS = 10_000;
+/** Codec padding and clock drift make a whole file shorter than it declares. */
+const SHORTFALL_TOLERANCE = { fraction: 0.02, minMs: 1000, maxMs: 10_000 };
 
 export type ImportServices = RecordingServices &
   Pick<Services, 'compressedAudioDecoder'>;
@@ -82,6 +83,13 @@ async function decodeIntoSession(
     pipeline.execute(command).forEach((event) => recorder.record(event));
   }
 
+  async function yieldOrAbort(): Promise<void> {
+    await slicer.yieldIfDue();
+    if (hasSavingPaused) {
+      throw new ImportError({ reason: 'lowSpace' });
+    }
+  }
+
   try {
     // Manual levels suit the live input that they were set for, not a file.
     executeCommand({
@@ -91,10 +99,7 @@ async function decodeIntoSession(
     let decodedMs = 0;
     let damagedMs = 0;
     for await (const { samples, sampleRateHz, isDamaged } of audio.chunks) {
-      await slicer.yieldIfDue();
-      if (hasSavingPaused) {
-        throw new ImportError({ reason: 'lowSpace' });
-      }
+      await yieldOrAbort();
       executeCommand({ type: 'process', samples, sampleRateHz });
       const chunkMs = (1000 * samples.length) / sampleRateHz;
       decodedMs += chunkMs;
@@ -103,13 +108,20 @@ async function decodeIntoSession(
     }
     executeCommand({ type: 'end' });
     await recorder.finish();
-    const isCutOff = audio.durationMs - decodedMs > MAX_SHORTFALL_MS;
+    await yieldOrAbort();
     return {
       sessionId: recorder.sessionId,
-      unreadableMs: damagedMs + (isCutOff ? audio.durationMs - decodedMs : 0),
+      unreadableMs: damagedMs + computeMissingMs(audio.durationMs, decodedMs),
     };
   } catch (error) {
     await recorder.discard();
     throw error;
   }
+}
+
+function computeMissingMs(declaredMs: number, decodedMs: number): number {
+  const { fraction, minMs, maxMs } = SHORTFALL_TOLERANCE;
+  const toleranceMs = clamp(fraction * declaredMs, minMs, maxMs);
+  const shortfallMs = declaredMs - decodedMs;
+  return shortfallMs > toleranceMs ? shortfallMs : 0;
 }

@@ -13,13 +13,11 @@ import {
   type InputAudioTrack,
 } from 'mediabunny';
 
-import {
-  BYTES_PER_MB,
-  MAX_COMPRESSED_IMPORT_MINUTES,
-} from '@/constants/limits';
+import { BYTES_PER_MB } from '@/constants/limits';
 import { createAlacMuxer } from '@/core/media/createAlacMuxer';
 import { createPacketMuxer } from '@/core/media/createPacketMuxer';
 import type { MediaSegment, SegmentedAudio } from '@/core/media/MediaSegment';
+import { readTrackDurationMs } from '@/core/media/readTrackDuration';
 import { splitTrack } from '@/core/media/splitTrack';
 import type { ByteSource } from '@/core/wav/ByteSource';
 import {
@@ -30,11 +28,6 @@ import {
 import { ImportError } from './ImportError';
 
 const CONTAINERS = [MP4, QTFF, MATROSKA, WEBM, OGG, FLAC, MP3, ADTS, MPEG_TS];
-
-/** About a minute of audio. */
-const SAMPLED_PACKET_COUNT = 3000;
-/** The limit, and a margin for a bit rate that varies. */
-const MAX_MEASURED_DURATION_S = 1.1 * MAX_COMPRESSED_IMPORT_MINUTES * 60;
 
 /** Common codecs that the platform lacks, by codec or by MP4 sample entry. */
 const CODEC_NAMES: Partial<Record<string, string>> = {
@@ -73,7 +66,7 @@ export async function openMediaFile(
         : await createPacketMuxer(track);
     if (muxPackets) {
       return {
-        durationMs: await readDurationMs(track, file.getSizeBytes()),
+        durationMs: await readTrackDurationMs(track, file),
         sampleRateHz,
         segments: refuseOnError(splitTrack(track, muxPackets)),
       };
@@ -97,33 +90,6 @@ async function* refuseOnError(
       ? error
       : new ImportError({ reason: 'damaged' }, { cause: error });
   }
-}
-
-async function readDurationMs(
-  track: InputAudioTrack,
-  sizeBytes: number,
-): Promise<number> {
-  const endS =
-    (await track.getDurationFromMetadata()) ||
-    (await measureDurationS(track, sizeBytes));
-  return 1000 * (endS - Math.max(0, await track.getFirstTimestamp()));
-}
-
-/** A bare stream is measured by reading it all, unless it is clearly too long. */
-async function measureDurationS(
-  track: InputAudioTrack,
-  sizeBytes: number,
-): Promise<number> {
-  const format = await track.input.getFormat();
-  if (format === ADTS || format === MP3) {
-    const { averageBitrate } =
-      await track.computePacketStats(SAMPLED_PACKET_COUNT);
-    const estimateS = (8 * sizeBytes) / averageBitrate;
-    if (estimateS > MAX_MEASURED_DURATION_S) {
-      return estimateS;
-    }
-  }
-  return track.computeDuration();
 }
 
 async function readCodecName(track: InputAudioTrack): Promise<string> {
