@@ -136,3 +136,14 @@ test('a word that Stop cut is still cut after the correction', async () => {
   const { corrections } = await loadDetail(app, session.id);
   expect(corrections[0].words.map(({ isCut }) => isCut)).toEqual([false, true]);
 });
+
+test('Cancel while the words are being loaded never starts the engine', async () => {
+  const run = jest.spyOn(engine, 'run');
+  app.services.databaseFile.onStatement = (sql) => {
+    if (sql.includes('FROM TranscriptEvent')) {
+      store.getState().cancelJob(session.id);
+    }
+  };
+  await runJob();
+  expect(run).not.toHaveBeenCalled();
+});

@@ -86,3 +86,12 @@ test('a file that cannot be played is reported', async () => {
     'Recording could not be played',
   );
 });
+
+test('a seek that fails because the user has left is not reported', async () => {
+  await playback.getState().play();
+  players[0].seekTo = () => Promise.reject(new Error('The player is released'));
+  const playing = playback.getState().play(1000);
+  playback.getState().release();
+  await playing;
+  expect(app.notices.getState().latestNotice).toBeNull();
+});

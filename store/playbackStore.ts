@@ -39,15 +39,22 @@ export function createPlaybackStore(
   const store = createStore<PlaybackState>(() => ({
     isPlaying: false,
     positionMs: 0,
-    play: (fromMs) =>
-      playFrom(fromMs ?? getResumePositionMs()).catch(handleError),
+    async play(fromMs = getResumePositionMs()) {
+      const request = (currentRequest = {});
+      await playFrom(fromMs, request).catch(() => {
+        if (request === currentRequest) {
+          handleError();
+        }
+      });
+    },
     pause() {
       currentRequest = null;
       player?.pause();
     },
     seekTo(positionMs) {
       store.setState({ positionMs });
-      player?.seekTo(positionMs).catch(handleError);
+      // A seek that `release` interrupts is not a failure.
+      player?.seekTo(positionMs).catch(() => player && handleError());
     },
     release,
   }));
@@ -57,8 +64,7 @@ export function createPlaybackStore(
     return positionMs < durationMs - END_TOLERANCE_MS ? positionMs : 0;
   }
 
-  async function playFrom(positionMs: number): Promise<void> {
-    const request = (currentRequest = {});
+  async function playFrom(positionMs: number, request: object): Promise<void> {
     if (player === null) {
       const isAllowed = await acquireAudioOutput(stores);
       const devices = await services.audioSession.getDevices();

@@ -144,6 +144,12 @@ describe('pickAndImportFile', () => {
     );
   });
 
+  test('warns that a short file is truncated', async () => {
+    const bytes = await encodeFakeAac(SIGNAL.samples);
+    await importBytes(bytes.subarray(0, bytes.length / 2));
+    expect(app.notices.getState().latestNotice.title).toContain('incomplete');
+  });
+
   test('lets a live session commit its words while it runs', async () => {
     const recorder = startRecorder(app);
     runAtProgress(0.1, () => recorder.appendWords(parseTranscript('QRZ')));
@@ -162,6 +168,23 @@ describe('pickAndImportFile', () => {
     await importBytes(WAV_BYTES);
     expect(app.notices.getState().latestNotice).toBeNull();
     await expectEmptyStorage();
+  });
+
+  test('leaves nothing after Cancel during the last write', async () => {
+    services.databaseFile.onStatement = (sql) => {
+      if (sql.includes('SET endedAt')) {
+        app.recordings.getState().cancelImport();
+      }
+    };
+    await importBytes(WAV_BYTES);
+    await expectEmptyStorage();
+  });
+
+  test('keeps the copy that another app is reading after Cancel', async () => {
+    await app.recordings.getState().shareAudio(await recordSession(app));
+    runAtProgress(0.5, app.recordings.getState().cancelImport);
+    await importBytes(WAV_BYTES);
+    expect(services.fileStore.listFiles('exports')).toHaveLength(1);
   });
 
   test('is removed at the launch after a kill, with a notice', async () => {

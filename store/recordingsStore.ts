@@ -7,7 +7,10 @@ import type { AutocorrectStore } from './autocorrectStore';
 import type { DecoderStore } from './decoderStore';
 import { createDeletionActions } from './recordings/deletionActions';
 import { createImportActions } from './recordings/importActions';
-import { refreshLibrary, refreshSession } from './recordings/recordingQueries';
+import {
+  publishSessionName,
+  refreshLibrary,
+} from './recordings/recordingQueries';
 import type {
   RecordingsState,
   RecordingsStore,
@@ -36,9 +39,10 @@ export function createRecordingsStore(
     ...createImportActions(context, store),
     ...createDeletionActions(context, store, decoder, autocorrect),
 
-    async renameSession(sessionId, name) {
-      await saveSessionName(database, sessionId, name.trim() || null);
-      await refreshSession(context, sessionId);
+    async renameSession(sessionId, typedName) {
+      const name = typedName.trim() || null;
+      await saveSessionName(database, sessionId, name);
+      publishSessionName(context, sessionId, name);
     },
 
     async shareAudio(session) {

@@ -86,6 +86,7 @@ async function runEngine(
     database,
     session.id,
     ownCall,
+    signal,
   );
   if (detail?.audioStatus !== 'available') {
     throw new UnusableAudioError(

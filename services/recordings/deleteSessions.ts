@@ -3,7 +3,6 @@ import { TimeSlicer } from '@/services/system/TimeSlicer';
 
 import { getRecordingUri, getSessionFileName } from './recordingFile';
 import type { RecordingServices } from './RecordingServices';
-import { deleteSharedCopies } from './shareRecording';
 
 /** Matches the IDs in a JSON array, which has no limit on its length. */
 const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(?))';
@@ -40,7 +39,6 @@ export async function deleteSessions(
     fileStore.deleteFile(getRecordingUri(fileStore, fileName));
     await slicer.yieldIfDue();
   }
-  deleteSharedCopies(fileStore);
 
   let deletedCount;
   do {

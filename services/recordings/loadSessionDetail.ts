@@ -28,6 +28,7 @@ export async function loadSessionDetail(
   executor: SqlExecutor,
   sessionId: string,
   ownCall: string,
+  signal?: AbortSignal,
 ): Promise<SessionDetail | null> {
   const session = await findSession(executor, sessionId);
   if (session === null) {
@@ -41,7 +42,7 @@ export async function loadSessionDetail(
   // A file does not tell when it was recorded.
   const startTimeMs =
     session.source === 'import' ? null : Date.parse(session.startedAt);
-  const slicer = new TimeSlicer(clock);
+  const slicer = new TimeSlicer(clock, signal);
 
   async function buildInSlices(
     allWords: TranscriptWord[],

@@ -119,3 +119,16 @@ test('a recovery that the disk refuses is reported, and done at the next launch'
     { preview: 'CQ DE K1ABC' },
   ]);
 });
+
+test('a file that cannot be deleted does not keep a killed session unlisted', async () => {
+  await recordSession(app);
+  await app.database.run('UPDATE Session SET isDeleting = 1');
+  const { sessionId } = startLiveSession();
+  await flushPromises();
+  const services = killApp(app.services);
+  services.fileStore.deleteFile = () => {
+    throw new Error('EBUSY');
+  };
+  app = await createStores(services);
+  expect(await listSessions(app.database)).toMatchObject([{ id: sessionId }]);
+});

@@ -12,6 +12,7 @@ import {
 } from './sessionContentRepository';
 import type { RecordingServices } from './RecordingServices';
 import { closeSession, saveSession } from './sessionRepository';
+import { deleteSharedCopies } from './shareRecording';
 
 interface SessionRow {
   id: string;
@@ -23,14 +24,21 @@ interface SessionRow {
   isDeleting: number;
 }
 
+export interface RecoveryReport {
+  hasRecoveredSession: boolean;
+  hasRemovedImport: boolean;
+  /** A repair that failed, as on a full disk, is repeated by the next run. */
+  hasFailure: boolean;
+}
+
 /**
  * Makes rows and files agree after the app was killed. It must run before any
- * session starts. After a rejection, as on a full disk, it can run again.
+ * session starts.
  */
 export async function recoverSessions(
   services: RecordingServices,
   database: Database,
-): Promise<{ recoveredSessionCount: number; hasRemovedImport: boolean }> {
+): Promise<RecoveryReport> {
   const sessions = await database.getRows<SessionRow>(
     `SELECT id, source, startedAt, endedAt, audioUri, durationMs, isDeleting
      FROM Session`,
@@ -39,32 +47,45 @@ export async function recoverSessions(
   const orphanFiles = services.fileStore
     .listFiles('recordings')
     .filter(({ name }) => name.endsWith('.wav') && !knownFileNames.has(name));
-  const removedSessions = sessions.filter(
-    (session) => session.isDeleting || isInterruptedImport(session),
-  );
+  const removedIds = sessions.filter(shouldRemoveSession).map(({ id }) => id);
   const openSessions = sessions.filter(
-    (session) => session.endedAt === null && !removedSessions.includes(session),
+    (session) => session.endedAt === null && !shouldRemoveSession(session),
   );
 
-  await deleteSessions(
-    services,
-    database,
-    removedSessions.map(({ id }) => id),
-  );
-  await database.run(
-    `UPDATE Session SET autocorrectState = 'failed'
-     WHERE autocorrectState = 'running'`,
+  // One session that cannot be repaired must not keep the others unlisted.
+  let hasFailure = false;
+  async function tryRepair(repair: () => unknown): Promise<void> {
+    try {
+      await repair();
+    } catch {
+      hasFailure = true;
+    }
+  }
+
+  // Deletions come first, because they make room for the other repairs.
+  await tryRepair(() => deleteSharedCopies(services.fileStore));
+  await tryRepair(() => deleteSessions(services, database, removedIds));
+  await tryRepair(() =>
+    database.run(
+      `UPDATE Session SET autocorrectState = 'failed'
+       WHERE autocorrectState = 'running'`,
+    ),
   );
   for (const session of openSessions) {
-    await closeOpenSession(services, database, session);
+    await tryRepair(() => closeOpenSession(services, database, session));
   }
   for (const file of orphanFiles) {
-    await adoptOrphanFile(services, database, file);
+    await tryRepair(() => adoptOrphanFile(services, database, file));
   }
   return {
-    recoveredSessionCount: openSessions.length + orphanFiles.length,
+    hasRecoveredSession: openSessions.length + orphanFiles.length > 0,
     hasRemovedImport: sessions.some(isInterruptedImport),
+    hasFailure,
   };
+}
+
+function shouldRemoveSession(session: SessionRow): boolean {
+  return session.isDeleting === 1 || isInterruptedImport(session);
 }
 
 /** A part of a file would pass for all of it, and the user still has the file. */

@@ -1,5 +1,6 @@
 import { deleteSessions } from '@/services/recordings/deleteSessions';
 import { listSessions } from '@/services/recordings/sessionRepository';
+import { deleteSharedCopies } from '@/services/recordings/shareRecording';
 import type { AutocorrectStore } from '@/store/autocorrectStore';
 import type { DecoderStore } from '@/store/decoderStore';
 import type { StoreContext } from '@/store/StoreContext';
@@ -35,6 +36,7 @@ export function createDeletionActions(
     await Promise.all(sessionIds.map(autocorrect.getState().cancelJob));
     try {
       await deleteSessions(services, database, sessionIds);
+      deleteSharedCopies(services.fileStore);
       return true;
     } finally {
       refreshLibrary(context);

@@ -1,6 +1,9 @@
 import { keepPreviousData, queryOptions } from '@tanstack/react-query';
 
-import { loadSessionDetail } from '@/services/recordings/loadSessionDetail';
+import {
+  loadSessionDetail,
+  type SessionDetail,
+} from '@/services/recordings/loadSessionDetail';
 import { measureStorageUsage } from '@/services/recordings/measureStorageUsage';
 import { searchSessions } from '@/services/recordings/searchSessions';
 import type { StoreContext } from '@/store/StoreContext';
@@ -35,7 +38,8 @@ export function createSessionDetailQuery(
 ) {
   return queryOptions({
     queryKey: [DETAIL_KEY, sessionId, ownCall],
-    queryFn: () => loadSessionDetail(services, database, sessionId, ownCall),
+    queryFn: ({ signal }) =>
+      loadSessionDetail(services, database, sessionId, ownCall, signal),
     // A long session has too many words to compare, or to keep off screen.
     structuralSharing: false,
     gcTime: 0,
@@ -58,4 +62,21 @@ export async function refreshSession(
       queryKey: [DETAIL_KEY, sessionId],
     }),
   ]);
+}
+
+/** Shows a saved name at once: reloading a long session's words takes seconds. */
+export function publishSessionName(
+  context: StoreContext,
+  sessionId: string,
+  name: string | null,
+): void {
+  const { queryClient } = context;
+  const queryKey = [DETAIL_KEY, sessionId];
+  queryClient.setQueriesData<SessionDetail | null>(
+    { queryKey },
+    (detail) => detail && { ...detail, session: { ...detail.session, name } },
+  );
+  // A load in progress may have read the earlier name.
+  queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
+  refreshLibrary(context);
 }
