@@ -9,7 +9,7 @@ function createOver(toneHz, startS, endS, levelDb = -20) {
     startMs: 1000 * (startS + index),
     endMs: 1000 * (startS + index) + 800,
     isOverStart: index === 0,
-    snrDb: 10,
+    snrDb: levelDb + 40,
     levelDb,
   }));
 }
@@ -33,6 +33,15 @@ describe('selectTranscript', () => {
         [900, 10, 14],
       ],
       [600, 1900, 900],
+    ],
+    [
+      'no faint station that is heard in a pause',
+      [
+        [700, 0, 5],
+        [790, 6, 19, -55],
+        [700, 20, 24],
+      ],
+      [700, 700],
     ],
     [
       'the stronger of two that start together',

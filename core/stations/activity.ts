@@ -18,8 +18,9 @@ export interface Activity {
   previousEndMs: number;
   /** Total duration of its words. */
   wordsMs: number;
-  /** Mean over its words, weighted by their duration. */
+  /** Both are means over its words, weighted by their duration. */
   levelDb: number;
+  snrDb: number;
 }
 
 /** The latest over of each station, by station id. */
@@ -37,7 +38,7 @@ export function recordWord(
   word: SelectableWord,
 ): Activity {
   // Stored words have only the SNR, which ranks alike wherever the noise is flat.
-  const { stationId, toneHz, startMs, endMs, levelDb = word.snrDb } = word;
+  const { stationId, toneHz, startMs, endMs, snrDb, levelDb = snrDb } = word;
   const latest = activities.get(stationId);
   const over =
     latest && !word.isOverStart
@@ -47,8 +48,10 @@ export function recordWord(
           previousEndMs: latest?.endMs ?? -Infinity,
           wordsMs: 0,
           levelDb,
+          snrDb,
         };
   const wordsMs = over.wordsMs + Math.max(1, endMs - startMs);
+  const earlierWeight = over.wordsMs / wordsMs;
   const activity = {
     stationId,
     toneHz,
@@ -60,7 +63,8 @@ export function recordWord(
         : startMs,
     previousEndMs: over.previousEndMs,
     wordsMs,
-    levelDb: levelDb + ((over.levelDb - levelDb) * over.wordsMs) / wordsMs,
+    levelDb: levelDb + earlierWeight * (over.levelDb - levelDb),
+    snrDb: snrDb + earlierWeight * (over.snrDb - snrDb),
   };
   activities.set(stationId, activity);
   return activity;

@@ -44,6 +44,10 @@ const MAX_REPLY_DELAY_MS = 10_000;
 /** ...and a distant station that is heard sooner than this was sending all along. */
 const MIN_DISTANT_REPLY_DELAY_MS = 700;
 
+/** Hardly readable, and far below the station that is being read. */
+const MAX_BACKGROUND_SNR_DB = -10;
+const MIN_BACKGROUND_DISTANCE_DB = 15;
+
 const Priority = { NONE: 0, USUAL_TONE: 1, NEAR_OWN_TONE: 2, ON_OWN_TONE: 3 };
 
 function getPriority(
@@ -88,9 +92,19 @@ function isHigherRanked(
   );
 }
 
+/** Returns whether `over` is a distant station that is heard in the pauses of `other`. */
+function isBackground(over: Activity, other: Activity): boolean {
+  return (
+    over.snrDb < MAX_BACKGROUND_SNR_DB &&
+    other.levelDb - over.levelDb > MIN_BACKGROUND_DISTANCE_DB
+  );
+}
+
 /** Returns whether the station of `over` takes the place of the main station. */
 export function isNewMain(over: Activity, band: BandState): boolean {
   const { overs, main, acquiredMs } = band;
+  if (main && isBackground(over, main) && !isReleased(band, over.startMs))
+    return false;
   if (!main || isReleased(band, over.endMs)) {
     return !overs.some(
       (other) =>
@@ -104,7 +118,10 @@ export function isNewMain(over: Activity, band: BandState): boolean {
   const hasPriority =
     comparePriorities(over, main, band) > 0 &&
     over.wordsMs > MIN_PRIORITY_WORDS_MS;
-  return (isCompeting || hasPriority) && isHigherRanked(over, main, band);
+  return (
+    (isCompeting || hasPriority || isBackground(main, over)) &&
+    isHigherRanked(over, main, band)
+  );
 }
 
 /** Returns whether the main station and its partner had long been silent at `timeMs`. */
@@ -120,7 +137,7 @@ export function isReleased(
 /** Returns whether `over` answers the main station. */
 export function isReply(over: Activity, band: BandState): boolean {
   const { overs, main, partner } = band;
-  if (!main) return false;
+  if (!main || isBackground(over, main)) return false;
   if (over.stationId === partner?.stationId) {
     // An over that the main station interrupts remains a reply.
     return !areSimultaneous(main, over) || over.startMs < main.startMs;
