@@ -5,6 +5,7 @@ const CLEAR = {
   boundaryLogOdds: 9,
   mismatchUnits: 0,
   timingError: 0.03,
+  levelError: 0.1,
 };
 /** The beam agrees, but the audio alone would read otherwise. */
 const PREDICTED = { ...CLEAR, mismatchUnits: 0.5 };

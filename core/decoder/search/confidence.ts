@@ -21,10 +21,12 @@ const CHARACTER_WEIGHTS = {
 
 /** The same for "the call sign is right from end to end", with a safety margin. */
 const CALLSIGN_WEIGHTS = {
-  intercept: 1.2,
+  intercept: 1.9,
   minBoundaryLogOdds: 0.48,
   maxMismatch: -2,
   maxTimingError: -1.3,
+  /** A deep fade or a crash can hide a whole mark or gap. */
+  maxLevelError: -1.5,
 };
 
 /** A perfectly clear repeat adds this many nats to the log odds of the earlier copy... */
@@ -76,6 +78,7 @@ function estimateCallsignLogOdds(
     measures.map((character) => character[key]);
   return (
     CALLSIGN_WEIGHTS.intercept +
+    CALLSIGN_WEIGHTS.maxLevelError * Math.max(...listValues('levelError')) +
     CALLSIGN_WEIGHTS.minBoundaryLogOdds *
       Math.min(...listValues('boundaryLogOdds')) +
     CALLSIGN_WEIGHTS.maxMismatch *

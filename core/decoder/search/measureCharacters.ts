@@ -1,3 +1,6 @@
+import { MIN_POWER } from '@/core/decoder/frames';
+import { computeMean } from '@/core/dsp/statistics';
+
 import type { WordPath } from './readWords';
 import {
   type Segment,
@@ -17,6 +20,8 @@ export interface CharacterMeasures {
   mismatchUnits: number;
   /** Largest error of one duration's logarithm. */
   timingError: number;
+  /** Largest difference, in nats, of a mark's log power from the word's mean. */
+  levelError: number;
 }
 
 /** Two hypotheses mean the same character if it ends within this many units. */
@@ -46,9 +51,14 @@ export function measureCharacters(
       boundaryLogOdds: convertToLogOdds(agreement.boundaryWeight),
       mismatchUnits: 0,
       timingError: 0,
+      levelError: 0,
     }),
   );
 
+  const logPowers = segments.map(({ endEdge }) =>
+    Math.log(endEdge.markPower + MIN_POWER),
+  );
+  const meanLogPower = computeMean(logPowers);
   let characterIndex = 0;
   for (let index = 1; index < segments.length; index++) {
     const { kind, endEdge } = segments[index];
@@ -67,6 +77,10 @@ export function measureCharacters(
     character.timingError = Math.max(
       character.timingError,
       Math.min(Math.abs(error), MAX_TIMING_ERROR),
+    );
+    character.levelError = Math.max(
+      character.levelError,
+      Math.abs(logPowers[index] - meanLogPower),
     );
     if (segments[index] === finalMarks[characterIndex]) characterIndex++;
   }
