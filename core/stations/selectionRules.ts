@@ -37,6 +37,8 @@ const FULL_RANK_WORDS_MS = 2500;
 const RANK_MARGIN_DB = 1;
 /** Stations that start within this time of the first compete by rank. */
 const ACQUISITION_MS = 3000;
+/** A much stronger station may start a little later still. */
+const ACQUISITION_MS_PER_DB = 100;
 /** After this the choice stands, however the stations fade. */
 const MAX_COMPETITION_MS = 15_000;
 /** An answer to our transmission starts within this time... */
@@ -112,7 +114,10 @@ export function isNewMain(over: Activity, band: BandState): boolean {
     );
   }
   const isCompeting =
-    over.firstStartMs < acquiredMs + ACQUISITION_MS &&
+    over.firstStartMs <
+      acquiredMs +
+        ACQUISITION_MS +
+        ACQUISITION_MS_PER_DB * Math.max(0, over.levelDb - main.levelDb) &&
     over.endMs < acquiredMs + MAX_COMPETITION_MS &&
     areSimultaneous(main, over);
   const hasPriority =

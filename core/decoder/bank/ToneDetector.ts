@@ -27,7 +27,7 @@ export interface ToneListener {
 const STRAY_MARK_RANGE_HZ = 75;
 const STRAY_MARK_COUNT = 2;
 const VERIFIED_FRAMES = 650;
-const MAX_TESTS_PER_BLOCK = 3;
+const MAX_TESTS_PER_BLOCK = 2;
 /** Speech offers new peaks without end, so bursts of tests are rationed. */
 const MEAN_TESTS_PER_BLOCK = 1.5;
 const MAX_TEST_ALLOWANCE = 40;
