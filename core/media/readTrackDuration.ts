@@ -17,12 +17,10 @@ const MAX_MEASURED_DURATION_S = 1.1 * MAX_COMPRESSED_IMPORT_MINUTES * 60;
 const SAMPLED_FRAME_TIMES_S = [0, 1, 2, 4, 8, 16, 32, 64];
 /** At a constant bit rate, MP3 frames differ only by this. */
 const FRAME_PADDING_BYTES = 1;
-const ID3_HEADER_BYTES = 10;
-const ID3_SIZE_OFFSET = 6;
-/** The demuxer seeks the first frame this far after the ID3 tag. */
+/** The demuxer seeks the first MP3 frame this far into a file. */
 const FIRST_FRAME_SEARCH_BYTES = 4096;
 
-/** Resolves to the length of `track`, which is a sound track of `file`. */
+/** `file` is the source of `track`, and must not start with an ID3 tag. */
 export async function readTrackDurationMs(
   track: InputAudioTrack,
   file: ByteSource,
@@ -51,20 +49,7 @@ async function isMetadataReliable(
 }
 
 function hasFrameCountHeader(file: ByteSource): boolean {
-  return /Xing|Info|VBRI/.test(
-    readText(file, readId3TagBytes(file), FIRST_FRAME_SEARCH_BYTES),
-  );
-}
-
-/** The size field has seven bits in each of its four bytes. */
-function readId3TagBytes(file: ByteSource): number {
-  if (readText(file, 0, 3) !== 'ID3') {
-    return 0;
-  }
-  const sizeField = file.readBytes(ID3_SIZE_OFFSET, 4);
-  return (
-    ID3_HEADER_BYTES + sizeField.reduce((size, byte) => (size << 7) | byte, 0)
-  );
+  return /Xing|Info|VBRI/.test(readText(file, 0, FIRST_FRAME_SEARCH_BYTES));
 }
 
 async function hasConstantBitRate(track: InputAudioTrack): Promise<boolean> {

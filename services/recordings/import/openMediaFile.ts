@@ -18,6 +18,7 @@ import { createAlacMuxer } from '@/core/media/createAlacMuxer';
 import { createPacketMuxer } from '@/core/media/createPacketMuxer';
 import type { MediaSegment, SegmentedAudio } from '@/core/media/MediaSegment';
 import { readTrackDurationMs } from '@/core/media/readTrackDuration';
+import { skipId3Tag } from '@/core/media/skipId3Tag';
 import { splitTrack } from '@/core/media/splitTrack';
 import type { ByteSource } from '@/core/wav/ByteSource';
 import {
@@ -39,9 +40,11 @@ const CODEC_NAMES: Partial<Record<string, string>> = {
 
 /** Opens the sound track of a compressed audio or video file. */
 export async function openMediaFile(
-  file: ByteSource,
+  taggedFile: ByteSource,
   slicer: TimeSlicer,
 ): Promise<SegmentedAudio> {
+  // mediabunny would decode the tag's UTF-16, which Expo's TextDecoder refuses.
+  const file = skipId3Tag(taggedFile);
   const input = new Input({
     formats: CONTAINERS,
     source: new CustomSource({
