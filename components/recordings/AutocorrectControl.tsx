@@ -6,6 +6,7 @@ import { AlphabetContext } from '@/components/transcript/AlphabetContext';
 import type { SessionSummary } from '@/core/recordings/Session';
 import { getStationLabel } from '@/core/transcript/labels';
 import type { Station } from '@/core/transcript/types';
+import { useIsCompact } from '@/hooks/decode/useIsCompact';
 import { useStores } from '@/hooks/useStores';
 import { selectJobState } from '@/store/autocorrectStore';
 
@@ -38,6 +39,7 @@ export function AutocorrectControl({
 }: AutocorrectControlProps) {
   const alphabet = use(AlphabetContext);
   const autocorrect = useStore(useStores().autocorrect);
+  const isCompact = useIsCompact();
   const jobState = selectJobState(autocorrect, session);
 
   if (jobState === 'queued' || jobState === 'running') {
@@ -54,7 +56,7 @@ export function AutocorrectControl({
   const subject = station ? getStationLabel(station) : 'the audio';
   return (
     <>
-      {state === 'none' && (
+      {state === 'none' && !isCompact && (
         <FooterNote text={`Decodes ${subject} again with a neural network`} />
       )}
       {state === 'failed' && (

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { convertToAudioMs } from '@/core/recordings/audioTimeline';
 import type { SessionView } from '@/core/recordings/createSessionView';
 import { sortByTime } from '@/core/recordings/wordTimes';
 import { chooseToneRange, type PlotScale } from '@/core/spectrogram/plotScale';
@@ -53,5 +54,7 @@ export function usePlotContent(
     );
   }, [transcript, view]);
 
-  return { scale, reader, shownWords: view.bestWords, otherWords };
+  const shownWords = view.bestWords;
+  const firstWordMs = convertToAudioMs(timeline, shownWords[0]?.atMs ?? 0) ?? 0;
+  return { scale, reader, shownWords, otherWords, firstWordMs };
 }

@@ -13,9 +13,10 @@ const PLAYHEAD_INSET = 24;
 
 /**
  * Keeps the playhead in view of a horizontal ScrollView, and returns the part of
- * the plot, in whole tiles, that is on or next to the screen.
+ * the plot, in whole tiles, that is on or next to the screen. A plot whose first
+ * page has no word opens at `firstWordMs`, a position in the audio.
  */
-export function usePlotScroll(playback: PlaybackStore) {
+export function usePlotScroll(playback: PlaybackStore, firstWordMs: number) {
   const scrollRef = useRef<ScrollView>(null);
   const viewportRef = useRef({ left: 0, width: 0 });
   const [firstTileIndex, setFirstTileIndex] = useState(0);
@@ -39,7 +40,13 @@ export function usePlotScroll(playback: PlaybackStore) {
 
   const scrollProps = {
     onLayout({ nativeEvent }) {
-      viewportRef.current.width = nativeEvent.layout.width;
+      const { width } = nativeEvent.layout;
+      const isFirstLayout = viewportRef.current.width === 0;
+      viewportRef.current.width = width;
+      const x = firstWordMs * POINTS_PER_MS;
+      if (isFirstLayout && x > width - PLAYHEAD_INSET) {
+        scrollRef.current?.scrollTo({ x: x - PLAYHEAD_INSET, animated: false });
+      }
     },
     onScroll({ nativeEvent: { contentOffset } }) {
       viewportRef.current.left = contentOffset.x;

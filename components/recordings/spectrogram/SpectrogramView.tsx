@@ -15,7 +15,7 @@ import { TileImage } from './TileImage';
 import { ToneAxis } from './ToneAxis';
 import { WordLabels } from './WordLabels';
 
-export interface SpectrogramViewProps {
+interface SpectrogramViewProps {
   detail: SessionDetail;
   view: SessionView;
   playback: PlaybackStore;
@@ -29,12 +29,12 @@ export function SpectrogramView({
   playback,
   onSelectStation,
 }: SpectrogramViewProps) {
-  const { scale, reader, shownWords, otherWords } = usePlotContent(
+  const { scale, reader, shownWords, otherWords, firstWordMs } = usePlotContent(
     detail,
     view,
   );
   const { scrollRef, scrollProps, startTileIndex, endTileIndex } =
-    usePlotScroll(playback);
+    usePlotScroll(playback, firstWordMs);
   const touchRef = useRef({ x: 0, y: 0 });
 
   const width = detail.session.audioDurationMs * POINTS_PER_MS;
