@@ -57,7 +57,6 @@ export type DecoderStore = StoreApi<DecoderState & DecoderActions>;
 export function createDecoderStore(context: StoreContext): DecoderStore {
   const { services, database, settings, notices } = context;
   const wordListeners = new Set<WordListener>();
-
   let activationCall: string | null = null;
 
   const store = createStore<DecoderState & DecoderActions>((set, get) => {
@@ -119,7 +118,8 @@ export function createDecoderStore(context: StoreContext): DecoderStore {
       },
 
       async loadShownOvers() {
-        const { transcript, transcriptSessionId, followedStationId } = get();
+        const { transcript, transcriptSessionId, followedStationId, ownCall } =
+          get();
         const stationId = getShownStationId(transcript, followedStationId);
         const trimmedOvers =
           transcriptSessionId === null
@@ -127,6 +127,7 @@ export function createDecoderStore(context: StoreContext): DecoderStore {
             : await loadTrimmedOvers(services.clock, database, {
                 sessionId: transcriptSessionId,
                 transcript,
+                ownCall,
                 stationId,
               });
         return [...trimmedOvers, ...selectOvers(transcript, stationId)];

@@ -9,13 +9,15 @@ export interface CallsignMention {
   callsign: string;
   /** True after DE or in a CQ, where a station identifies itself. */
   isSender: boolean;
+  /** The token before the DE that introduces the call, if one does. */
+  addressee?: string;
   /** The word that contains the call. */
   word: TranscriptWord;
 }
 
 interface Detection {
   mentions: CallsignMention[];
-  /** The previous word, if the new one starts with the error sign. */
+  /** The previous word of the over, if the new one starts with the error sign. */
   retractedWord: TranscriptWord | null;
 }
 
@@ -30,8 +32,11 @@ const CQ_MODIFIER_PATTERN = /^(DX|[PSIW]OTA|WWFF|SKCC|CWT|SST|FD|QRP|\?)$/;
 const LABEL_PATTERN =
   /^(RIG|RADIO|TRX|TCVR|XCVR|AMP|ANT|ANTENNA|GRID|LOC|LOCATOR|YAESU|ICOM|KENWOOD|ELECRAFT|XIEGU|DRAKE)$/;
 const LABEL_MODIFIER_PATTERN = /^(IS|HR|HERE|A|AN|MY|OLD|NEW)$/;
-/** A report and the number after it, which may have letters for digits: 5NN T2N. */
-const CONTEST_EXCHANGE_PATTERN = /^[1-5E][1-9N][9N] [0-9ATNEO]+$/;
+/**
+ * A report and a serial number below 1000, with letters for digits: 5NN T2N.
+ * Longer tokens of those characters are mostly calls: N2NT, 9A1A, EA3NT.
+ */
+const CONTEST_EXCHANGE_PATTERN = /^[1-5E][1-9N][9N] T?[0-9ATNEO]{3}$/;
 const CLOSING_WORDS = ['K', 'KN', 'BK', 'AR', 'TU', 'UP', 'DE'];
 
 /** Finds call signs in the words of one station, in constant memory. */
@@ -43,9 +48,10 @@ export class CallsignDetector {
   /** Returns each call sign that `word` establishes, repeats included. */
   addWord(word: TranscriptWord): Detection {
     const text = getParsableText(word);
-    const retractedWord = text.startsWith(ERROR_SIGN)
-      ? this.retractPreviousWord()
-      : null;
+    const retractedWord =
+      text.startsWith(ERROR_SIGN) && !word.isOverStart
+        ? this.retractPreviousWord()
+        : null;
     if (word.isOverStart) {
       this.addToHistory(OVER_BOUNDARY);
     }
@@ -80,9 +86,13 @@ export class CallsignDetector {
     if (kind === null || this.isRepeatWithClosingWord(token)) {
       return null;
     }
-    const isSender =
-      this.getPrecedingToken(token) === 'DE' ||
-      CQ_PATTERN.test(this.getPrecedingToken(token, CQ_MODIFIER_PATTERN));
+    if (this.getPrecedingToken(token) === 'DE') {
+      const addressee = this.history[this.history.indexOf('DE') + 1];
+      return { callsign: token, isSender: true, addressee, word };
+    }
+    const isSender = CQ_PATTERN.test(
+      this.getPrecedingToken(token, CQ_MODIFIER_PATTERN),
+    );
     return isSender || this.isEstablished(token, kind)
       ? { callsign: token, isSender, word }
       : null;

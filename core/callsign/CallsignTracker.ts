@@ -25,6 +25,8 @@ interface CallRecord {
   call: DetectedCall;
   /** A merged call is not listed, but returns if more copies make it the clearer. */
   isMerged: boolean;
+  /** The latest call sent before `DE <call>`, which is another operator's. */
+  addressee?: string;
   /** The latest words that contain the call, oldest first. */
   copies: { word: TranscriptWord; weight: number }[];
 }
@@ -105,7 +107,9 @@ export class CallsignTracker {
     const record = this.addCopy(mention, weight);
     const variants = [
       record,
-      ...this.findSimilarRecords(mention, otherCallsigns),
+      ...otherCallsigns
+        .flatMap((callsign) => this.records.get(callsign) ?? [])
+        .filter((other) => canBeSameCall(record, other, mention.word.atMs)),
     ];
     const clearest = variants.reduce(selectClearerRecord);
     const wasMerged = record.isMerged;
@@ -129,7 +133,7 @@ export class CallsignTracker {
   }
 
   private addCopy(
-    { callsign, word }: CallsignMention,
+    { callsign, addressee, word }: CallsignMention,
     weight: number,
   ): CallRecord {
     const record = this.records.get(callsign) ?? {
@@ -137,6 +141,7 @@ export class CallsignTracker {
       isMerged: false,
       copies: [],
     };
+    record.addressee = addressee ?? record.addressee;
     // The call before DE is mentioned a second time when DE arrives.
     if (record.copies.every((copy) => copy.word !== word)) {
       record.copies = [...record.copies, { word, weight }].slice(
@@ -149,25 +154,22 @@ export class CallsignTracker {
     setMostRecent(this.records, callsign, record, MAX_CALL_COUNT);
     return record;
   }
+}
 
-  /** Returns those of `otherCallsigns` that may be the mentioned call. */
-  private findSimilarRecords(
-    { callsign, word }: CallsignMention,
-    otherCallsigns: string[],
-  ): CallRecord[] {
-    const isCertain = this.records.get(callsign)?.call.isCertain;
-    return otherCallsigns
-      .flatMap((other) => this.records.get(other) ?? [])
-      .filter(
-        ({ call, isMerged, copies }) =>
-          !isMerged &&
-          !(isCertain && call.isCertain) &&
-          copies.some(
-            (copy) => word.atMs - copy.word.atMs <= MERGE_WINDOW_MS,
-          ) &&
-          areSimilarCallsigns(call.callsign, callsign),
-      );
-  }
+/** True if `other` and `record`, which was copied at `atMs`, may be one call. */
+function canBeSameCall(
+  record: CallRecord,
+  other: CallRecord,
+  atMs: number,
+): boolean {
+  return (
+    !other.isMerged &&
+    !(record.call.isCertain && other.call.isCertain) &&
+    record.addressee !== other.call.callsign &&
+    other.addressee !== record.call.callsign &&
+    other.copies.some(({ word }) => atMs - word.atMs <= MERGE_WINDOW_MS) &&
+    areSimilarCallsigns(record.call.callsign, other.call.callsign)
+  );
 }
 
 function selectClearerRecord(first: CallRecord, second: CallRecord) {

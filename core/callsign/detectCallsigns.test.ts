@@ -102,6 +102,21 @@ test.each(['CQ DE UR5NN UR5NN K', 'CQ TEST UR5NN', 'UR5NN UR5NN DE W9XYZ'])(
   },
 );
 
+test.each(['N2NT', '9A1A', 'EA3NT', 'ON4AO'])(
+  'does not take %s after a report for a serial number',
+  (callsign) => {
+    expect(detectCallsigns(`5NN ${callsign}`, OWN_CALL)).toEqual([callsign]);
+  },
+);
+
+test('omits a call that the error sign retracts', () => {
+  expect(detectCallsigns('DE K1ABD <HH> K1ABC', OWN_CALL)).toEqual(['K1ABC']);
+});
+
+test('keeps a call when the next over starts with the error sign', () => {
+  expect(detectCallsigns('DE K1ABC\n<HH> R', OWN_CALL)).toEqual(['K1ABC']);
+});
+
 test('does not take a repeat joined to K for another call', () => {
   expect(detectCallsigns('DE G4AB G4ABK', OWN_CALL)).toEqual(['G4AB']);
 });

@@ -31,6 +31,7 @@ test('the trimmed and the live overs are all that a station has sent', async () 
     {
       sessionId: recorder.sessionId,
       transcript,
+      ownCall: '',
       stationId: 1,
     },
   );

@@ -9,6 +9,7 @@ import { TimeSlicer } from '@/services/system/TimeSlicer';
 interface TrimmedOversRequest {
   sessionId: string;
   transcript: Transcript;
+  ownCall: string;
   /** As for `selectOvers`. */
   stationId: number | null;
 }
@@ -20,14 +21,14 @@ interface TrimmedOversRequest {
 export async function loadTrimmedOvers(
   clock: Clock,
   database: Database,
-  { sessionId, transcript, stationId }: TrimmedOversRequest,
+  { sessionId, transcript, ownCall, stationId }: TrimmedOversRequest,
 ): Promise<Over[]> {
   const { startTimeMs, pauses, trimmedUntilMs } = transcript;
   if (trimmedUntilMs === -Infinity) {
     return [];
   }
   const slicer = new TimeSlicer(clock);
-  const builder = new TranscriptBuilder(startTimeMs);
+  const builder = new TranscriptBuilder(startTimeMs, ownCall);
   const overs: Over[] = [];
   pauses.forEach((pause) => builder.addPause(pause));
   for await (const words of readWordPages(database, sessionId)) {

@@ -95,6 +95,18 @@ test('Clear within an over hides only the words so far', () => {
   expect(getLineTexts()).toEqual(['579 579']);
 });
 
+test('Clear keeps a word in progress that began before a side word', () => {
+  const [first, second, sideWord] = createWords(
+    'DE K1ABC',
+    createSideOver('TU', 1),
+  );
+  const { presenter, addWords, getLineTexts } = presentWords([first]);
+  presenter.addWords([sideWord], [second]);
+  presenter.clear();
+  addWords([second]);
+  expect(getLineTexts()).toEqual(['K1ABC']);
+});
+
 test('the word of a side station leaves the lines unchanged', () => {
   const words = createWords('CQ', createSideOver('TU', 1));
   const { state, addWords } = presentWords(words.slice(0, 1));

@@ -47,7 +47,7 @@ export class TranscriptPresenter {
       this.builder.trim();
       this.publishState();
     } else if (this.isDisplayed) {
-      this.setState(this.getProvisionalState());
+      this.publishProvisionalWords();
     }
   }
 
@@ -66,9 +66,14 @@ export class TranscriptPresenter {
     this.publishState();
   }
 
+  /** Keeps the word in progress, even if a side station has sent a later one. */
   clear(): void {
     const { overs } = this.builder.getTranscript();
-    this.updateOptions({ clearedAtMs: Math.max(...overs.map(getLastWordMs)) });
+    const clearedAtMs = Math.min(
+      Math.max(...overs.map(getLastWordMs)),
+      ...this.shownProvisionalWords.map(({ atMs }) => atMs - 1),
+    );
+    this.updateOptions({ clearedAtMs });
   }
 
   followStation(followedStationId: number | null): void {
@@ -97,8 +102,16 @@ export class TranscriptPresenter {
     this.publishState();
   }
 
+  private publishProvisionalWords(): void {
+    const previousWords = this.shownProvisionalWords;
+    this.updateShownProvisionalWords();
+    if (this.shownProvisionalWords !== previousWords) {
+      this.setState({ shownProvisionalWords: this.shownProvisionalWords });
+    }
+  }
+
   /** The shown words keep their identity while only side stations send. */
-  private getProvisionalState() {
+  private updateShownProvisionalWords(): void {
     const { provisionalWords, view, options } = this;
     const words = provisionalWords.filter(({ isSelected, stationId }) =>
       options.followedStationId === null
@@ -110,10 +123,6 @@ export class TranscriptPresenter {
     if (!areWordsDrawnAlike(words, this.shownProvisionalWords)) {
       this.shownProvisionalWords = words;
     }
-    return {
-      provisionalWords,
-      shownProvisionalWords: this.shownProvisionalWords,
-    };
   }
 
   private publishState(): void {
@@ -123,10 +132,11 @@ export class TranscriptPresenter {
     }
     const transcript = this.builder.getTranscript();
     this.view = createTranscriptView(transcript, this.options, this.view);
+    this.updateShownProvisionalWords();
     this.setState({
       ...this.view,
       transcript,
-      ...this.getProvisionalState(),
+      shownProvisionalWords: this.shownProvisionalWords,
       noTextReason: this.noTextReason,
       ownCall: this.options.ownCall,
       followedStationId: this.options.followedStationId,

@@ -44,7 +44,6 @@ export function createDecodingListener({
       status: sessionId === null ? 'sample' : 'listening',
       sessionId,
       transcriptSessionId: sessionId,
-
       fault: null,
     });
   }
@@ -79,6 +78,7 @@ export function createDecodingListener({
         return setState({
           fault: event.fault,
           status: getState().sessionId ? 'paused' : getState().status,
+          signals: [],
         });
       case 'savingState':
         setState({ savingState: event.savingState });

@@ -33,9 +33,7 @@ interface ActivityState {
 export interface TranscriptState extends TranscriptView {
   /** The recent overs of every station, which Clear does not affect. */
   transcript: Transcript;
-  /** Of every station. */
-  provisionalWords: TranscriptWord[];
-  /** Those that follow `lines`. */
+  /** The words in progress that follow `lines`. */
   shownProvisionalWords: TranscriptWord[];
   followedStationId: number | null;
   noTextReason: NoTextReason | null;
@@ -69,13 +67,11 @@ export const INITIAL_STATE: DecoderState = {
   ...EMPTY_VIEW,
   ...EMPTY_WATERFALL,
   transcript: buildTranscript([]),
-  provisionalWords: [],
   shownProvisionalWords: [],
   followedStationId: null,
   noTextReason: null,
   ownCall: '',
   transcriptSessionId: null,
-
   fault: null,
 };
 

@@ -27,7 +27,7 @@ describe('a phone call', () => {
     app.audioSession.setInterrupted(true);
     await flushPromises();
     app.appLifecycle.setForeground(true);
-    expect(app.getState().provisionalWords).toEqual([]);
+    expect(app.getState().shownProvisionalWords).toEqual([]);
   });
 
   test('is left out of the session, which resumes after it', async () => {
@@ -71,6 +71,11 @@ describe('another app with the microphone', () => {
       status: 'paused',
       fault: 'inputUnavailable',
     });
+  });
+
+  test('leaves no station keying, for which Repeat would wait', async () => {
+    const app = await loseMicrophone();
+    expect(app.getState().signals).toEqual([]);
   });
 
   test('is waited for until it releases the input', async () => {
@@ -229,7 +234,9 @@ describe('the banner of a Start that failed', () => {
   }
 
   test('goes once the microphone is allowed', async () => {
-    const app = await failStart(({ audioInput }) => (audioInput.isPermissionAllowed = false));
+    const app = await failStart(
+      ({ audioInput }) => (audioInput.isPermissionAllowed = false),
+    );
     expect(app.getState().fault).toBe('permissionDenied');
     app.audioInput.isPermissionAllowed = true;
     app.appLifecycle.setForeground(true);
@@ -238,7 +245,9 @@ describe('the banner of a Start that failed', () => {
   });
 
   test('goes once a call has ended, although no event reports it', async () => {
-    const app = await failStart(({ audioSession }) => audioSession.setInterrupted(true));
+    const app = await failStart(({ audioSession }) =>
+      audioSession.setInterrupted(true),
+    );
     expect(app.getState().fault).toBe('inputUnavailable');
     app.audioSession.isInterrupted = false;
     await app.clock.advance(2000);
