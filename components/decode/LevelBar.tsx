@@ -68,6 +68,8 @@ const styles = StyleSheet.create({
   },
   fill: {
     height: '100%',
+    // An animation can overshoot after a late frame.
+    maxWidth: '100%',
     backgroundColor: colors.accent,
     borderRadius: radii.pill,
   },

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Pressable } from 'react-native';
 
 import type { Over, OverLine } from '@/core/transcript/types';
+import { useGuardedPress } from '@/hooks/useGuardedPress';
 
 import { OverHeader } from './OverHeader';
 import {
@@ -21,13 +22,10 @@ export const OverLineView = memo(function OverLineView({
   onOverPress,
   ...lineProps
 }: OverLineViewProps) {
-  const { over, isFirst } = lineProps.line;
+  const { key, over, isFirst } = lineProps.line;
+  const handlePress = useGuardedPress(() => onOverPress(over), key, false);
   return (
-    <Pressable
-      accessible={false}
-      focusable={false}
-      onPress={() => onOverPress(over)}
-    >
+    <Pressable accessible={false} focusable={false} onPress={handlePress}>
       {isFirst && (
         <OverHeader
           over={over}

@@ -71,6 +71,13 @@ describe('the sender', () => {
       ['DE K1ABC', 'N4DEF N4DEF', 'UR 449'],
       'N4DEF',
     ],
+    ['stays while a DX station answers', ['TU VP8LP UP', 'K1ABC'], 'VP8LP'],
+    [
+      'is not a caller who is thanked',
+      ['CQ N2NT', 'W1AW 5NN 5', 'TU W1AW'],
+      'N2NT',
+    ],
+    ['is not a call that has had a report', ['G4XYZ', 'G4XYZ 5NN', 'TU'], null],
     ['is the corrected call', ['DE K1ABD <HH> W1AW K'], 'W1AW'],
     [
       'is unknown at another speed',

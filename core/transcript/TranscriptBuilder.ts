@@ -9,7 +9,14 @@ import { findSender, findSenderChangeIndex } from './findSender';
 import { OverDraft } from './OverDraft';
 import { convertToTimeMs, countPausesBefore } from './sessionTime';
 import { StationDraft } from './StationDraft';
-import type { DetectedCall, Over, Pause, Transcript, TranscriptWord } from './types';
+import { getLastWordMs } from './stationOrder';
+import type {
+  DetectedCall,
+  Over,
+  Pause,
+  Transcript,
+  TranscriptWord,
+} from './types';
 
 /** A bulletin never ends its over, and each word costs time in its length. */
 const MAX_OVER_WORD_COUNT = 200;
@@ -181,17 +188,14 @@ export class TranscriptBuilder {
   private isKnownElsewhere(callsign: string, word: TranscriptWord): boolean {
     return (
       haveSameHomeCall(callsign, this.ownCall) ||
-      [...this.stations].some(
-        ([
-          stationId,
-          {
-            overs: [{ sender, words }],
-          },
-        ]) =>
+      [...this.stations].some(([stationId, { overs }]) => {
+        const [latest] = overs;
+        return (
           stationId !== word.stationId &&
-          sender === callsign &&
-          word.atMs - words[words.length - 1].atMs <= CALLSIGN_HOLD_MS,
-      )
+          latest.sender === callsign &&
+          word.atMs - getLastWordMs(latest) <= CALLSIGN_HOLD_MS
+        );
+      })
     );
   }
 }

@@ -31,16 +31,21 @@ export function findSender(
     return announcedCall;
   }
   const matchingDrafts = earlierDrafts.filter((earlier) =>
-    canHaveSameSender(earlier, draft),
+    haveSameSignal(earlier, draft),
   );
   const bareCall = findBareSignature(draft);
   // A station that runs the frequency starts its answer with the caller's call.
   const isAnswerStart =
     draft.words.length === 1 &&
-    matchingDrafts.some(({ mentions }) => findAnnouncedCall(mentions));
-  return bareCall !== null && !isAnswerStart && !isKnownElsewhere(bareCall)
-    ? bareCall
-    : findUnambiguousSender(matchingDrafts);
+    matchingDrafts.some(
+      (earlier) => isInvitation(earlier) && earlier.sender !== bareCall,
+    );
+  const isSignature =
+    bareCall !== null &&
+    !isAnswerStart &&
+    !matchingDrafts.some((earlier) => isAddressedTo(earlier, bareCall)) &&
+    !isKnownElsewhere(bareCall);
+  return isSignature ? bareCall : findEarlierSender(draft, matchingDrafts);
 }
 
 /**
@@ -96,12 +101,23 @@ function findBareSignature({ words, texts, mentions }: OverDraft) {
   return BARE_SIGNATURE_PATTERN.test(template.join(' ')) ? callsign : null;
 }
 
-function canHaveSameSender(earlier: OverDraft, draft: OverDraft): boolean {
+/** True for an over that callers answer: `CQ K1ABC`, `TU K1ABC UP`. */
+function isInvitation({ mentions, sender, texts }: OverDraft): boolean {
+  return (
+    findAnnouncedCall(mentions) !== null ||
+    (sender !== null && /^(TEST|UP)$/.test(texts[texts.length - 1]))
+  );
+}
+
+/** True for an answer such as `K1ABC 5NN`. */
+function isAddressedTo({ texts, sender }: OverDraft, callsign: string | null) {
+  return texts.length > 1 && texts[0] === callsign && sender !== callsign;
+}
+
+function haveSameSignal(earlier: OverDraft, draft: OverDraft): boolean {
   const earlierWord = earlier.words[earlier.words.length - 1];
   const { wpm } = draft.words[draft.words.length - 1];
   return (
-    earlier.sender !== null &&
-    earlier.sender !== draft.texts[0] &&
     earlier.origin.pauseCount === draft.origin.pauseCount &&
     draft.origin.atMs - earlierWord.atMs <= MAX_OVER_INTERVAL_MS &&
     earlierWord.wpm !== null &&
@@ -111,17 +127,24 @@ function canHaveSameSender(earlier: OverDraft, draft: OverDraft): boolean {
 }
 
 /** Returns null if both operators of a contact match the signal. */
-function findUnambiguousSender(
+function findEarlierSender(
+  draft: OverDraft,
   matchingDrafts: readonly OverDraft[],
 ): string | null {
-  if (matchingDrafts.length === 0) {
+  const signedDrafts = matchingDrafts.filter(
+    ({ sender }) => sender !== null && sender !== draft.texts[0],
+  );
+  if (signedDrafts.length === 0) {
     return null;
   }
-  const [{ sender, mentions }] = matchingDrafts;
+  const [{ sender, mentions }] = signedDrafts;
   const doesPartnerMatch = mentions.some(
     ({ callsign }) =>
       callsign !== sender &&
-      matchingDrafts.some((earlier) => earlier.sender === callsign),
+      signedDrafts.some((signed) => signed.sender === callsign),
   );
-  return doesPartnerMatch ? null : sender;
+  const wasAddressedSince = matchingDrafts
+    .slice(0, matchingDrafts.indexOf(signedDrafts[0]))
+    .some((later) => isAddressedTo(later, sender));
+  return doesPartnerMatch || wasAddressedSince ? null : sender;
 }

@@ -2,7 +2,8 @@ import type { Over, Transcript } from './types';
 
 /**
  * Returns the overs that the transcript shows. With `stationId` these are all
- * of that station's, those of the operators whom it has answered, and ours.
+ * of that station's, those of the operators whom it has addressed, the answers
+ * to it, and ours.
  */
 export function selectOvers(
   { overs }: Pick<Transcript, 'overs'>,
@@ -11,29 +12,40 @@ export function selectOvers(
   if (stationId === null) {
     return overs.filter((over) => over.isSelected);
   }
-  const answeredCalls = new Set<string | null>(
+  const addressedCalls = new Set<string | null>(
     overs
       .filter((over) => over.stationId === stationId)
       .flatMap((over) => over.callsigns),
   );
   const shownOvers: Over[] = [];
   let partnerOver: Over | undefined;
-  let isReplyDue = false;
+  let unansweredOver: Over | undefined;
   for (const over of overs) {
     if (over.stationId === stationId) {
-      isReplyDue = true;
+      unansweredOver = over;
       shownOvers.push(over);
     } else if (over.direction === 'tx' && over.isSelected) {
       shownOvers.push(over);
     } else if (
-      answeredCalls.has(over.sender) ||
-      // The reply may be unsigned, or come from the next caller on that tone.
-      (isReplyDue && over.stationId === partnerOver?.stationId)
+      addressedCalls.has(over.sender) ||
+      (unansweredOver && isAnswer(over, unansweredOver, partnerOver))
     ) {
       partnerOver = over;
-      isReplyDue = false;
+      unansweredOver = undefined;
       shownOvers.push(over);
     }
   }
   return shownOvers;
+}
+
+/** An answer names the sender, or comes from the tone of the last partner. */
+function isAnswer(
+  over: Over,
+  unansweredOver: Over,
+  partnerOver: Over | undefined,
+): boolean {
+  return (
+    over.callsigns[0] === unansweredOver.sender ||
+    over.stationId === partnerOver?.stationId
+  );
 }

@@ -50,7 +50,7 @@ export function sortStations(
 }
 
 /** Returns the start of the last word of `over`. */
-export function getLastWordMs({ words }: Over): number {
+export function getLastWordMs({ words }: Pick<Over, 'words'>): number {
   return words[words.length - 1].atMs;
 }
 

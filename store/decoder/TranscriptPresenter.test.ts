@@ -81,6 +81,16 @@ test('following shows all that a station has sent, with its partner', () => {
   ]);
 });
 
+test('following a caller shows the station that answers it', () => {
+  const { presenter, getLineTexts } = presentOvers(
+    createSideOver('K3HVZ', 1),
+    'K3HVZ 5NN 54',
+    createSideOver('TU 5NN 77', 1),
+  );
+  presenter.followStation(1);
+  expect(getLineTexts()).toEqual(['K3HVZ', 'K3HVZ 5NN 54', 'TU 5NN 77']);
+});
+
 test('a station that sends a miscopy of the own call is marked', () => {
   expect(presentOvers('W9XYS DE K1ABC').state.markers).toMatchObject([
     { callsign: 'K1ABC', isCallingUser: true },

@@ -6,6 +6,7 @@ import {
   playAudio,
   pressButton,
   pressElement,
+  runAndFlush,
 } from '@/test/appDriver';
 
 const CALLER = {
@@ -74,6 +75,16 @@ test('a station in the list is followed until Auto', async () => {
   expect(getLineTexts()).toEqual([NEIGHBOR.text]);
   await pressButton('Stop following G4XYZ');
   expect(getLineTexts()).toEqual([CALLER.text]);
+});
+
+test('a double tap on a station does not open the over under it', async () => {
+  await decodeOvers(CALLER, NEIGHBOR);
+  await pressElement('tab', /^Stations view/);
+  await pressButton(/^Station G4XYZ/);
+  await runAndFlush(() =>
+    fireEvent.press(screen.getByLabelText(/^Received: /)),
+  );
+  expect(screen.queryByText('In plain words')).toBeNull();
 });
 
 test('a tap on another signal moves the lock, and a second tap releases it', async () => {

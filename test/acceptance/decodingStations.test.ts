@@ -27,12 +27,21 @@ const NEIGHBORS = simulateScene({
 });
 
 function sliceAudio({ samples, sampleRateHz }, startMs, endMs = Infinity) {
-  const [start, end] = [startMs, endMs].map((atMs) => (atMs * sampleRateHz) / 1000);
+  const [start, end] = [startMs, endMs].map(
+    (atMs) => (atMs * sampleRateHz) / 1000,
+  );
   return { samples: samples.subarray(start, end), sampleRateHz };
 }
 
 function createSignal(text, options = {}) {
-  return simulateSignal({ text, wpm: 20, toneHz: 700, snrDb: 20, tailMs: 2000, ...options });
+  return simulateSignal({
+    text,
+    wpm: 20,
+    toneHz: 700,
+    snrDb: 20,
+    tailMs: 2000,
+    ...options,
+  });
 }
 
 async function takePhoneCall(app, durationMs) {
@@ -64,7 +73,9 @@ describe('two stations 70 Hz apart', () => {
   test('tapping one, the other and the first again saves no word twice', async () => {
     const app = await createListeningHarness();
     for (const [index, toneHz] of [700, 770, 700].entries()) {
-      await app.playAudio(sliceAudio(NEIGHBORS, 3000 * index, 3000 * (index + 1)));
+      await app.playAudio(
+        sliceAudio(NEIGHBORS, 3000 * index, 3000 * (index + 1)),
+      );
       app.getState().followTone(toneHz, 60);
     }
     await app.playAudio(sliceAudio(NEIGHBORS, 9000));
@@ -105,7 +116,9 @@ describe('a cut word', () => {
     const app = await createListeningHarness();
     const call = createSignal('DL4KCA K');
     await takePhoneCall(app, 20_000);
-    await app.playAudio(sliceAudio(call, call.words[0].characters[0].marks[2].endMs));
+    await app.playAudio(
+      sliceAudio(call, call.words[0].characters[0].marks[2].endMs),
+    );
     expect(app.getLineTexts()).toEqual(['L4KCA K']);
     expect(app.getChips()).toEqual([]);
   });
@@ -143,7 +156,10 @@ describe('a phone call between two stations on one tone', () => {
     const app = await decodeAroundCall();
     const [{ startedAt }] = await app.getRows('Session');
     const { words, pauses } = await readContent(app);
-    const { overs } = buildTranscript(words, { startTimeMs: Date.parse(startedAt), pauses });
+    const { overs } = buildTranscript(words, {
+      startTimeMs: Date.parse(startedAt),
+      pauses,
+    });
     expect(app.getState().transcript).toMatchObject({
       pauses,
       overs: overs.map((over) => ({ ...over, words: expect.any(Array) })),
@@ -170,19 +186,26 @@ test('a decoder that keeps throwing is reported, and the recording is whole', as
   await app.playAudio({ samples: createTone(2), sampleRateHz: 8000 });
   await app.getState().stop();
   expect(app.getNoticeTitle()).toBe('The decoder had to restart');
-  expect(await app.getRows('Session')).toMatchObject([{ audioDurationMs: 2000 }]);
+  expect(await app.getRows('Session')).toMatchObject([
+    { audioDurationMs: 2000 },
+  ]);
 });
 
 test.each([
   ['silence', new Float32Array(80_000)],
   ['steadyTone', createTone(15)],
-])('%s is given as the reason for no text, live and saved', async (reason, samples) => {
-  const app = await createListeningHarness();
-  await app.playAudio({ samples, sampleRateHz: 8000 });
-  expect(app.getState().noTextReason).toBe(reason);
-  await app.getState().stop();
-  expect(await app.getRows('Session')).toMatchObject([{ noTextReason: reason }]);
-});
+])(
+  '%s is given as the reason for no text, live and saved',
+  async (reason, samples) => {
+    const app = await createListeningHarness();
+    await app.playAudio({ samples, sampleRateHz: 8000 });
+    expect(app.getState().noTextReason).toBe(reason);
+    await app.getState().stop();
+    expect(await app.getRows('Session')).toMatchObject([
+      { noTextReason: reason },
+    ]);
+  },
+);
 
 test('the alphabet setting reaches the decoder', async () => {
   const setAlphabet = jest.spyOn(LiveDecoder.prototype, 'setAlphabet');
