@@ -2,6 +2,7 @@ import { extractFeatures } from '@/core/autocorrect/frontEnd/extractFeatures';
 import { FEATURE_COUNT } from '@/core/autocorrect/frontEnd/features';
 import { runTaskSync } from '@/core/autocorrect/task';
 import { FRAMES_PER_DIT } from '@/core/autocorrect/timeScale';
+import { computeQuantile } from '@/core/dsp/statistics';
 import { keyText, listMarks } from '@/simulation/keyText';
 import { Random } from '@/simulation/Random';
 import type { Interval, KeyedWord } from '@/simulation/types';
@@ -16,6 +17,9 @@ const MIN_RUN_FRAMES = 2;
 /** Largest ratio of a mark's length to its length at the clip's mean speed. */
 const MAX_LENGTH_RATIO = 1.9;
 
+/** A decoder takes the marks of about this rank by length for dits. */
+const DIT_RANK = 0.25;
+
 function computeEnvelope(samples: Float32Array, toneHz: number): number[] {
   const tuning = createFixedTuning(toneHz, FRAMES_PER_DIT * FRAME_MS);
   return [
@@ -23,6 +27,20 @@ function computeEnvelope(samples: Float32Array, toneHz: number): number[] {
       (_, index) => index % FEATURE_COUNT === MAGNITUDE_FEATURE_INDEX,
     ),
   ];
+}
+
+/** Returns the length of the short marks on `toneHz`, whether or not they are Morse. */
+export function measureShortMarkMs(
+  samples: Float32Array,
+  toneHz: number,
+): number {
+  const runLengths = [0];
+  for (const value of computeEnvelope(samples, toneHz)) {
+    if (value > 0) runLengths[runLengths.length - 1]++;
+    else runLengths.push(0);
+  }
+  const markLengths = runLengths.filter((length) => length >= MIN_RUN_FRAMES);
+  return FRAME_MS * computeQuantile(markLengths, DIT_RANK);
 }
 
 /** Returns the frames of the `edgeCount` key edges that best fit `envelope`. */

@@ -101,6 +101,10 @@ export function drawNoiseScene(wpm: number, random: Random): NoiseOptions {
       [2, {}],
       [1, { carrier: { toneHz, levelDb: random.uniform(-30, 5) } }],
       [1, { program: 'speech' }],
+      [
+        4,
+        { program: random.pick(['on-off-data', 'time-pips', 'psk'] as const) },
+      ],
       [10, { program: random.pick(PROGRAMS) }],
     ]),
   };

@@ -6,6 +6,7 @@ import { type KeyEdge, listKeyEdges } from '@/core/autocorrect/keyStates';
 import { runTaskSync } from '@/core/autocorrect/task';
 import { computeStepMs, measureDitMs } from '@/core/autocorrect/timeScale';
 import { convertMsToSamples, convertSamplesToMs } from '@/core/dsp/sampleRate';
+import { clamp } from '@/core/dsp/statistics';
 import { convertWpmToDitMs, DAH_UNITS } from '@/core/morse/timing';
 import { computeTuning } from '@/simulation/addTransmission';
 import { applyChannel } from '@/simulation/channel/applyChannel';
@@ -17,10 +18,11 @@ import {
 import { simulateNoise } from '@/simulation/simulateNoise';
 import type { Interval, KeyedWord, Waveform } from '@/simulation/types';
 
+import { measureShortMarkMs } from './alignMarks';
 import { drawInterference, drawNoiseScene, drawSignalScene } from './drawScene';
 import { createFixedTuning, findStrongestTone } from './fixedTuning';
 
-const NOISE_EXAMPLE_FRACTION = 0.07;
+const NOISE_EXAMPLE_FRACTION = 0.13;
 const MUTED_EXAMPLE_FRACTION = 0.08;
 
 export interface Example {
@@ -118,11 +120,16 @@ function simulateNoiseExample(random: Random): Example {
   if (random.chance(MUTED_EXAMPLE_FRACTION)) {
     muteOutside(samples, { startMs: 2000, endMs: 6000 }, random);
   }
-  const tuning = createFixedTuning(
-    findStrongestTone(samples),
-    convertWpmToDitMs(wpm),
-  );
-  return createExample(samples, tuning, []);
+  // The speed at which the signal most resembles Morse is the hardest to reject.
+  const toneHz = findStrongestTone(samples);
+  const ditMs = random.chance(0.6)
+    ? clamp(
+        measureShortMarkMs(samples, toneHz) * random.uniform(0.75, 1.15),
+        convertWpmToDitMs(100),
+        convertWpmToDitMs(3),
+      )
+    : convertWpmToDitMs(wpm);
+  return createExample(samples, createFixedTuning(toneHz, ditMs), []);
 }
 
 export function simulateExample(
