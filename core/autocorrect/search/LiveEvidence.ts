@@ -65,7 +65,7 @@ export class LiveEvidence {
    * untrained, and count little.
    */
   protectLivePath(transitions: Float32Array): void {
-    const { liveDeparture, liveEdge } = this.weights;
+    const { liveDeparture, liveEdge, liveStay } = this.weights;
     const statesByStep = new Map(
       listKeyEdges(this.characters, this.convertToStep),
     );
@@ -78,7 +78,7 @@ export class LiveEvidence {
       const row = step * KEY_STATE_COUNT + state;
       let minScore = liveDeparture;
       if (marginals[row] < MIN_TRAINED_PROBABILITY) {
-        minScore = nextState === state ? this.weights.liveStay : liveEdge;
+        minScore = nextState === state ? liveStay : liveEdge;
       }
       const index = row * KEY_STATE_COUNT + nextState;
       transitions[index] = Math.max(transitions[index], Math.exp(minScore));

@@ -69,9 +69,9 @@ export class PrefixSearch {
     while (beam.step * TRANSITION_COUNT < transitions.length) {
       beam.advance(transitions, this.followTransition);
       if (beam.step % BLOCK_STEP_COUNT !== 0) continue;
-      wordEnds.forEach(
-        ({ probability }, word) => probability > 0 || wordEnds.delete(word),
-      );
+      for (const [word, { probability }] of wordEnds) {
+        if (probability === 0) wordEnds.delete(word);
+      }
       yield;
     }
     return this.finishSearch();
@@ -91,8 +91,9 @@ export class PrefixSearch {
       );
     }
     const end = new Prefix(WORD_GAP, '', context);
-    for (const prefix of prefixes)
+    for (const prefix of prefixes) {
       this.beam.addContribution(prefix, end, prefix.probability);
+    }
     const toleranceSteps = countToleranceSteps(this.passage.ditMs);
     return {
       symbols: end.nextArc ? readLattice(end.nextArc, toleranceSteps) : [],
@@ -117,8 +118,9 @@ export class PrefixSearch {
           this.beam.step,
         ),
       );
-      if (target.text instanceof WordBoundary)
+      if (target.text instanceof WordBoundary) {
         target.text.addText(context, contribution);
+      }
     }
     this.beam.addContribution(source, target, contribution);
   };

@@ -10,7 +10,7 @@ export interface SearchWeights {
   wordBonus: number;
   /** Least score of a symbol, which lets a clear signal carry any text. */
   minSymbolScore: number;
-  /** Factor on -ln(1 - confidence) of the live decoder's equal symbol. */
+  /** Factor on the log odds of the live decoder's equal symbol. */
   liveSymbol: number;
   /** For ending, or not ending, a word as the live decoder does. */
   liveBoundaryBonus: number;
