@@ -8,28 +8,31 @@ export function createLiveWords(
   {
     startMs = 0,
     wpm = 20,
+    farnsworthWpm = wpm,
     toneHz = 700,
     stationId = 0,
     snrDb = 10,
     confidence = 0.999,
   } = {},
 ) {
-  return keyText({ text, wpm }, startMs, new Random()).map((word, index) => ({
-    characters: word.characters.map(({ symbol, pattern }) => ({
-      symbol,
-      confidence,
-      ...(symbol === '*' && { pattern }),
-    })),
-    marks: listMarks([word]),
-    startMs: word.startMs,
-    endMs: word.endMs,
-    isOverStart: index === 0,
-    isCut: false,
-    snrDb,
-    wpm,
-    toneHz,
-    stationId,
-  }));
+  return keyText({ text, wpm, farnsworthWpm }, startMs, new Random()).map(
+    (word, index) => ({
+      characters: word.characters.map(({ symbol, pattern }) => ({
+        symbol,
+        confidence,
+        ...(symbol === '*' && { pattern }),
+      })),
+      marks: listMarks([word]),
+      startMs: word.startMs,
+      endMs: word.endMs,
+      isOverStart: index === 0,
+      isCut: false,
+      snrDb,
+      wpm,
+      toneHz,
+      stationId,
+    }),
+  );
 }
 
 /** Sums `tones`, each of which gives `[amplitude, cycles]` for a frame. */

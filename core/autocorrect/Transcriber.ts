@@ -19,16 +19,19 @@ import { computeStepMs, findNearestRange } from './timeScale';
 
 /**
  * The search counts the same audio twice, through the network and through the
- * live decoder. This exponent on the odds makes up for that.
+ * live decoder. These two calibrate its odds of an error.
  */
-const CONFIDENCE_EXPONENT = 0.58;
+const ERROR_ODDS_EXPONENT = 0.53;
+const ERROR_ODDS_FACTOR = 1.4;
 
 function createCharacter({
   pattern,
   probability,
 }: LatticeSymbol): DecodedCharacter {
   const symbol = decodePattern(pattern);
-  const confidence = 1 / (1 + (1 / probability - 1) ** CONFIDENCE_EXPONENT);
+  const errorOdds =
+    ERROR_ODDS_FACTOR * (1 / probability - 1) ** ERROR_ODDS_EXPONENT;
+  const confidence = 1 / (1 + errorOdds);
   return symbol === UNKNOWN_SYMBOL
     ? { symbol, pattern, confidence }
     : { symbol, confidence };

@@ -1,7 +1,9 @@
+import { decodePattern } from '@/core/morse/alphabet';
 import { getWordText } from '@/core/transcript/text';
 import { createLiveWords } from '@/test/autocorrectFixtures';
 
 import { keepExactWords } from './keepExactWords';
+import { listLiveCharacters } from './liveCopy';
 
 function mergeWords(liveWords, searchedText, ditMs = 60) {
   return keepExactWords({ liveWords, ditMs }, createLiveWords(searchedText))
@@ -29,4 +31,17 @@ test('a weak live word is not kept', () => {
 
 test('a live word that standard timing does not fit is not kept', () => {
   expect(mergeWords(createLiveWords('K1AH'), 'K1AU', 70)).toBe('K1AU');
+});
+
+test('single letters whose gaps fit Farnsworth spacing are not kept', () => {
+  const searchedWords = createLiveWords('LBV CJO', { farnsworthWpm: 6 });
+  const liveWords = searchedWords
+    .flatMap(listLiveCharacters)
+    .flatMap(({ pattern, startMs }) =>
+      createLiveWords(decodePattern(pattern), { startMs }),
+    );
+
+  expect(keepExactWords({ liveWords, ditMs: 60 }, searchedWords)).toEqual(
+    searchedWords,
+  );
 });

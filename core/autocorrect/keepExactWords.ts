@@ -3,6 +3,7 @@ import { convertPowerToDb } from '@/core/dsp/decibels';
 import {
   CHARACTER_GAP_UNITS,
   ELEMENT_GAP_UNITS,
+  WORD_GAP_RATIO,
   WORD_GAP_UNITS,
 } from '@/core/morse/timing';
 
@@ -17,6 +18,7 @@ const REFERENCE_DIT_MS = 60;
 const MAX_INTERVAL_ERROR_UNITS = 0.25;
 /** A mark's length also depends on the keying weight. */
 const MAX_MARK_ERROR_UNITS = 0.5;
+const MAX_GAP_RATIO_ERROR = 0.2;
 /** In a passage with fewer exact words, they are so by chance. */
 const MIN_EXACT_FRACTION = 0.75;
 
@@ -24,17 +26,24 @@ export interface TimedWord extends TimeRange {
   characters: DecodedCharacter[];
 }
 
-/** Returns whether `word` is strong, and has standard timing up to `nextWord`. */
-function isExactWord(
+/** Returns whether `gapUnits`, one of a passage's `allGapUnits`, can only end `word`. */
+function isWordGap(
   word: LiveWord,
-  nextWord: LiveWord | undefined,
-  ditMs: number,
+  gapUnits: number,
+  allGapUnits: number[],
 ): boolean {
-  if (word.snrDb + convertPowerToDb(ditMs / REFERENCE_DIT_MS) < MIN_SNR_DB)
-    return false;
-  const gapUnits = ((nextWord?.startMs ?? Infinity) - word.endMs) / ditMs;
-  if (gapUnits < WORD_GAP_UNITS - MAX_MARK_ERROR_UNITS) return false;
+  const fitsFarnsworthSpacing =
+    word.characters.length === 1 &&
+    allGapUnits.some(
+      (other) =>
+        Math.abs(other / gapUnits - WORD_GAP_RATIO) < MAX_GAP_RATIO_ERROR,
+    );
+  return (
+    gapUnits >= WORD_GAP_UNITS - MAX_MARK_ERROR_UNITS && !fitsFarnsworthSpacing
+  );
+}
 
+function hasStandardTiming(word: LiveWord, ditMs: number): boolean {
   let expectedStartMs = word.marks[0].startMs;
   return listLiveCharacters(word).every(({ pattern, marks }) =>
     marks.every(({ startMs, endMs }, index) => {
@@ -48,6 +57,20 @@ function isExactWord(
         Math.abs((endMs - startMs) / ditMs - units) <= MAX_MARK_ERROR_UNITS
       );
     }),
+  );
+}
+
+function listExactWords({ liveWords, ditMs }: Passage): LiveWord[] {
+  const minSnrDb = MIN_SNR_DB - convertPowerToDb(ditMs / REFERENCE_DIT_MS);
+  const gapUnits = liveWords.map(
+    ({ endMs }, index) =>
+      ((liveWords[index + 1]?.startMs ?? Infinity) - endMs) / ditMs,
+  );
+  return liveWords.filter(
+    (word, index) =>
+      word.snrDb >= minSnrDb &&
+      hasStandardTiming(word, ditMs) &&
+      isWordGap(word, gapUnits[index], gapUnits),
   );
 }
 
@@ -69,16 +92,14 @@ function groupOverlaps(words: TimedWord[]): TimedWord[][] {
  * improved, however improbable its text.
  */
 export function keepExactWords(
-  { liveWords, ditMs }: Passage,
+  passage: Passage,
   searchedWords: TimedWord[],
 ): TimedWord[] {
-  const exactWords = new Set<TimedWord>(
-    liveWords.filter((word, index) =>
-      isExactWord(word, liveWords[index + 1], ditMs),
-    ),
-  );
-  if (exactWords.size < MIN_EXACT_FRACTION * liveWords.length)
+  const { liveWords, ditMs } = passage;
+  const exactWords = new Set<TimedWord>(listExactWords(passage));
+  if (exactWords.size < MIN_EXACT_FRACTION * liveWords.length) {
     return searchedWords;
+  }
 
   return groupOverlaps([...liveWords, ...searchedWords]).flatMap((group) => {
     const searched = group.filter((word) => searchedWords.includes(word));
