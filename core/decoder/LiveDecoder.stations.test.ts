@@ -200,6 +200,11 @@ describe('band status', () => {
       { nonMorseToneHz: expect.any(Number) },
     ],
     [
+      'speech',
+      () => simulateNoise({ durationMs, program: 'speech' }),
+      { nonMorseToneHz: expect.any(Number) },
+    ],
+    [
       'PSK',
       () => simulateNoise({ durationMs, program: 'psk' }),
       { nonMorseToneHz: expect.any(Number) },

@@ -21,6 +21,8 @@ export interface KeyedTone {
   peakPower: number;
   /** Beside the tone, just before its first mark. */
   noisePower: number;
+  /** True if it has held its frequency through many marks. */
+  isOscillator: boolean;
   /** True if unexplained tones come and go with its marks, or in its gaps. */
   isSpeechOrMusic: boolean;
   /** The first and the last frame with a mark. */
@@ -121,18 +123,21 @@ export class ToneVerifier {
       measureSteadyFraction(reader, toneHz, marks.offsets) < MIN_STEADY_FRACTION
     )
       return null;
-    const hasManyMarks =
-      score > MIN_SCORE + MAX_EXTRA_MARK_COUNT * MAX_MARK_SCORE;
+    const isOscillator =
+      score > MIN_SCORE + MAX_EXTRA_MARK_COUNT * MAX_MARK_SCORE &&
+      measureSteadyFraction(reader, toneHz, marks.offsets) >
+        OSCILLATOR_STEADY_FRACTION;
     return {
       toneHz,
       peakPower: marks.peakPower,
       noisePower:
         noisePowers[Math.max(0, marks.offsets[0] - SPECTRA_PER_BLOCK)],
+      isOscillator,
       isSpeechOrMusic: this.isSpeechOrMusic(
         toneHz,
         stations,
         marks.offsets,
-        hasManyMarks,
+        isOscillator,
       ),
       firstFrame: (reader.startIndex + marks.offsets[0]) * FRAMES_PER_SPECTRUM,
       lastFrame: (reader.startIndex + lastOffset) * FRAMES_PER_SPECTRUM,
@@ -159,13 +164,9 @@ export class ToneVerifier {
     toneHz: number,
     stations: readonly KnownTone[],
     markOffsets: number[],
-    hasManyMarks: boolean,
+    ignoresInStepTones: boolean,
   ): boolean {
     const { reader } = this;
-    const ignoresInStepTones =
-      hasManyMarks &&
-      measureSteadyFraction(reader, toneHz, markOffsets) >
-        OSCILLATOR_STEADY_FRACTION;
     const endOffset = Math.min(
       reader.length,
       markOffsets[markOffsets.length - 1] + SPECTRA_PER_BLOCK,

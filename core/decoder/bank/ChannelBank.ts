@@ -50,7 +50,7 @@ export class ChannelBank {
   readonly channels: Channel[] = [];
   readonly settings = { ...DEFAULT_DECODER_SETTINGS };
   /** The latest keyed tones that were given no channel. */
-  fskTone: UndecodedTone | null = null;
+  nonMorseTone: UndecodedTone | null = null;
   outOfRangeTone: UndecodedTone | null = null;
   private readonly context: ChannelContext;
   private readonly detector: ToneDetector;
@@ -73,6 +73,7 @@ export class ChannelBank {
     this.detector = new ToneDetector(this.context, this.channels, {
       onKeyedTone: (tone, channel) => this.handleKeyedTone(tone, channel),
       onFskTone: (toneHz, channel) => this.handleFskTone(toneHz, channel),
+      onOtherSound: (tone) => (this.nonMorseTone = tone),
     });
   }
 
@@ -167,7 +168,8 @@ export class ChannelBank {
   private handleKeyedTone(tone: KeyedTone, channel: Channel | undefined): void {
     const { toneHz } = tone;
     if (!isInToneRange(toneHz)) {
-      this.outOfRangeTone = tone;
+      if (tone.isOscillator) this.outOfRangeTone = tone;
+      else this.nonMorseTone = tone;
     } else if (!channel) {
       this.openChannel(tone, this.earliestFrame);
     } else if (!channel.isIdle()) {
@@ -186,7 +188,7 @@ export class ChannelBank {
 
   /** Drops the channel's pending text. If it was Morse, a new channel reads it again. */
   private handleFskTone(toneHz: number, channel: Channel | undefined): void {
-    this.fskTone = { toneHz, lastFrame: this.band.frameCount };
+    this.nonMorseTone = { toneHz, lastFrame: this.band.frameCount };
     if (channel) this.removeChannel(channel);
   }
 

@@ -17,10 +17,11 @@ import { findNearestTone } from '@/core/stations/stationTones';
 
 import { type Channel, type ChannelContext, isFollowedTone } from './Channel';
 
-/** `channel` is the open one that covers the tone. Both may open or close channels. */
+/** `channel` is the open one that covers the tone. A listener may open or close channels. */
 export interface ToneListener {
   onKeyedTone(tone: KeyedTone, channel: Channel | undefined): void;
   onFskTone(toneHz: number, channel: Channel | undefined): void;
+  onOtherSound(tone: KeyedTone): void;
 }
 
 /** A tone this near a channel may be one stray mark of it, so it needs several. */
@@ -146,6 +147,8 @@ export class ToneDetector {
       this.listener.onFskTone(toneHz, channel);
     } else if (tone && (isExpected || !tone.isSpeechOrMusic)) {
       this.listener.onKeyedTone(tone, channel);
+    } else if (tone) {
+      this.listener.onOtherSound(tone);
     }
   }
 

@@ -58,10 +58,13 @@ export function describeTones(
         isRecent(channel.getKeyedFrame()) &&
         channel.decoder.getMorseLogOdds() < 0,
     );
+  const otherSoundHz = getRecentToneHz(bank.nonMorseTone);
   return {
     steadyToneHz: findSteadyTone(bank),
-    nonMorseToneHz: nonMorseChannel?.toneHz ?? getRecentToneHz(bank.fskTone),
-    outOfRangeToneHz: getRecentToneHz(bank.outOfRangeTone),
+    nonMorseToneHz: nonMorseChannel?.toneHz ?? otherSoundHz,
+    // Amid speech or music, it is the pitch of a voice or a bass note.
+    outOfRangeToneHz:
+      otherSoundHz === null ? getRecentToneHz(bank.outOfRangeTone) : null,
   };
 }
 
