@@ -51,10 +51,12 @@ export const DEFAULT_DECODER_SETTINGS: BasebandDecoderSettings = {
 };
 
 /** A weak signal has many candidate edges, and a new operator many possible timings. */
-const WEAK_BEAM_WIDTH = 400;
+const WEAK_BEAM_WIDTH = 350;
 const INITIAL_BEAM_WIDTH = 150;
 /** Enough to notice when data or speech gives way to Morse. */
 const OTHER_SOURCE_BEAM_WIDTH = 40;
+/** A block with a fuller beam counts as several, which bounds the time of one call. */
+const HYPOTHESES_PER_BLOCK_COST = 100;
 const MIN_STRONG_PEAK_TO_NOISE = 20;
 /** The noise bandwidth of a frame, over that of a reported SNR. */
 const SNR_BANDWIDTH_RATIO = FRAMES_PER_SECOND / 2500;
@@ -155,7 +157,6 @@ export class BasebandDecoder {
   ): ChannelWord[] {
     const { selector, search, squelch } = this;
     this.vocabulary.alphabet = settings.alphabet;
-    search.setBeamWidth(this.chooseBeamWidth(settings.searchEffort));
     selector.isCopyClear = this.isCopyClear();
     selector.hasText = this.provisionalWords.length > 0;
     selector.update(settings.searchesForRoom, maxBlockCount);
@@ -164,8 +165,11 @@ export class BasebandDecoder {
     let frameBudget = maxBlockCount * FRAMES_PER_BLOCK;
     while (frameBudget > 0 && selector.detector.hasBlock(isFinal)) {
       const startFrame = this.getDecodedFrame();
+      search.setBeamWidth(this.chooseBeamWidth(settings.searchEffort));
       search.advance(selector.detector.detectBlock(settings.manualThreshold));
-      frameBudget -= this.getDecodedFrame() - startFrame;
+      frameBudget -=
+        (this.getDecodedFrame() - startFrame) *
+        Math.max(1, search.getHypothesisCount() / HYPOTHESES_PER_BLOCK_COST);
 
       if (
         selector.switchBaseband(search.getWpm(), (earliestFrame) =>

@@ -1,3 +1,5 @@
+import { MIN_POWER } from '@/core/decoder/frames';
+
 import type { Baseband } from './Baseband';
 import {
   EDGE_PRIOR,
@@ -166,7 +168,8 @@ export class EdgeFinder {
       weight: (peak * mass) / samplesPerFrame,
       markPower:
         this.baseband.sumPower(markStart, markStart + MARK_POWER_SAMPLES) /
-        MARK_POWER_SAMPLES,
+          MARK_POWER_SAMPLES +
+        MIN_POWER,
       downFrameCount: (this.downSampleCount + offset / 2) / samplesPerFrame,
     };
   }

@@ -42,6 +42,10 @@ export class WordSearch {
     this.beam.width = width;
   }
 
+  getHypothesisCount(): number {
+    return this.beam.hypotheses.length;
+  }
+
   isTimingUnknown(): boolean {
     return this.beam.isTimingUnknown();
   }

@@ -1,4 +1,3 @@
-import { MIN_POWER } from '@/core/decoder/frames';
 import { computeMean } from '@/core/dsp/statistics';
 
 import type { WordPath } from './readWords';
@@ -55,9 +54,7 @@ export function measureCharacters(
     }),
   );
 
-  const logPowers = segments.map(({ endEdge }) =>
-    Math.log(endEdge.markPower + MIN_POWER),
-  );
+  const logPowers = segments.map(({ endEdge }) => Math.log(endEdge.markPower));
   const meanLogPower = computeMean(logPowers);
   let characterIndex = 0;
   for (let index = 1; index < segments.length; index++) {

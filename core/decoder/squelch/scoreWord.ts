@@ -57,13 +57,6 @@ const BACKGROUND_FRAMES = 2000;
 const STRAY_MARK_PENALTY = 10;
 const MIN_LONE_MARK_ENVELOPE_SCORE = 1;
 
-const UNMEASURED_TONE: ToneMeasures = {
-  markPower: 1,
-  gapPower: 1,
-  envelopeScore: 0,
-  spectrumScore: 0,
-};
-
 const mapScores = (
   getScore: (model: keyof KeyingScores) => number,
 ): KeyingScores => ({
@@ -80,7 +73,14 @@ export function scoreWord(
   previous: ScoredWord | undefined,
   lastMorseWord: MeasuredWord | undefined,
 ): ScoredWord {
-  const tone = measuredTone ?? previous?.word.tone ?? UNMEASURED_TONE;
+  const { markPower } = searchWord.lastMark.endEdge;
+  const tone = measuredTone ??
+    previous?.word.tone ?? {
+      markPower,
+      gapPower: markPower,
+      envelopeScore: 0,
+      spectrumScore: 0,
+    };
   const word = { ...searchWord, tone };
   const keying = scoreKeying(
     word,
