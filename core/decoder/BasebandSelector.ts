@@ -16,7 +16,7 @@ const MAX_ORDINARY_WPM = 35;
  * them: if the search has read it as fast, and if it is too fast to be read at all.
  */
 const FAST_KEYING = { minPhaseConstancy: 0.8, minRoughness: 0.035 };
-const UNREADABLE_KEYING = { minPhaseConstancy: 0.95, minRoughness: 0.1 };
+const UNREADABLE_KEYING = { minPhaseConstancy: 0.95, minRoughness: 0.08 };
 /** The wide baseband is left after this long without fast keying. */
 const WIDE_TIMEOUT_FRAMES = 200;
 /** How far back another baseband is read; its ring buffer holds little more. */

@@ -21,7 +21,7 @@ const THRESHOLDS: KeyingScores = {
 };
 /** The same for a few marks in long silence: data and beacons would have gone on. */
 const ISOLATED_THRESHOLDS: KeyingScores = {
-  random: 2,
+  random: 1,
   irregular: -1,
   clocked: -10,
   regular: -7,
@@ -29,7 +29,7 @@ const ISOLATED_THRESHOLDS: KeyingScores = {
 const OTHER_SOURCE_SCORE = -15;
 
 /** Held words are shown after this silence as if isolated, and passed after the second. */
-const ISOLATED_PREVIEW_FRAMES = 120;
+const ISOLATED_PREVIEW_FRAMES = 70;
 const ISOLATED_FRAMES = 550;
 const MAX_HELD_WORD_COUNT = 12;
 
@@ -41,6 +41,8 @@ const MAX_HELD_WORD_COUNT = 12;
 export class Squelch {
   private heldWords: ScoredWord[] = [];
   private lastPassedWord: ScoredWord | undefined;
+  /** Stays set until the words are decided, so that they do not flicker. */
+  private isPreviewIsolated = false;
   private lastWord: ScoredWord | undefined;
   /** The same provisional word is previewed in many blocks. */
   private readonly scoredByLastMark = new WeakMap<Segment, ScoredWord>();
@@ -100,6 +102,8 @@ export class Squelch {
         passedWords[passedWords.length - 1] ?? this.lastPassedWord;
       this.heldWords = [];
     }
+    if (passedWords.length > 0 || silentFrames > ISOLATED_FRAMES)
+      this.isPreviewIsolated = false;
     return passedWords.map(({ word }) => word);
   }
 
@@ -122,9 +126,12 @@ export class Squelch {
     const scoredWords = words.map(
       (word) => (lastWord = this.scorePreview(word, lastWord)),
     );
+    this.isPreviewIsolated ||=
+      silentFrames > ISOLATED_PREVIEW_FRAMES &&
+      this.heldWords.length + words.length > 0;
     return selectWords(
       [...this.heldWords, ...scoredWords],
-      silentFrames > ISOLATED_PREVIEW_FRAMES ? ISOLATED_THRESHOLDS : THRESHOLDS,
+      this.isPreviewIsolated ? ISOLATED_THRESHOLDS : THRESHOLDS,
     ).map(({ word }) => word);
   }
 

@@ -37,7 +37,7 @@ const EXPECTED_ERROR_PENALTY = 1;
 const MIN_WORD_SCORE = -11;
 /** Most nats of evidence that carry over between adjacent words. The coupling... */
 const MAX_COUPLINGS: KeyingScores = {
-  random: 14,
+  random: 18,
   irregular: 22,
   clocked: 22,
   regular: 22,
