@@ -1,19 +1,34 @@
 import { getSpokenText, spellText } from '@/core/plainWords/getSpokenText';
-import { AnnouncementQueue } from '@/services/speech/AnnouncementQueue';
+import {
+  AnnouncementQueue,
+  MAX_WORD_COUNT,
+} from '@/services/speech/AnnouncementQueue';
 
 import type { DecoderState } from './decoder/decoderState';
 import type { DecoderStore } from './decoderStore';
+import type { SenderStore } from './senderStore';
 import type { StoreContext } from './StoreContext';
 
 /** Has a screen reader speak the transcript's settled words, and new call signs. */
 export function announceTranscript(
   { announcer, services, settings }: StoreContext,
   decoder: DecoderStore,
+  sender: SenderStore,
 ): void {
   const { announce } = announcer.getState();
   const queue = new AnnouncementQueue(services.clock, announce);
 
+  // Speech would mix with the tone that is sent.
+  sender.subscribe(({ transmission }) => transmission && queue.clear());
+
   decoder.subscribe((state, previous) => {
+    const isViewReplaced =
+      state.followedStationId !== previous.followedStationId ||
+      (state.lines.length === 0 && previous.lines.length > 0);
+    if (isViewReplaced) {
+      queue.clear();
+      return;
+    }
     if (
       state.transcript === previous.transcript ||
       !announcer.getState().canAnnounce
@@ -30,7 +45,9 @@ export function announceTranscript(
       ...listCertainCalls(previous),
     ]);
     queue.enqueue(
-      words.map((word) => getSpokenText([word], alphabet)),
+      words
+        .slice(-MAX_WORD_COUNT)
+        .map((word) => getSpokenText([word], alphabet)),
       callsigns.map(spellText),
     );
   });

@@ -32,11 +32,11 @@ export async function createStores(services: Services): Promise<Stores> {
   await recoverAndNotify(context);
 
   const decoder = createDecoderStore(context);
-  announceTranscript(context, decoder);
   const autocorrect = createAutocorrectStore(context);
   const logbook = createLogbookStore(context);
   const recordings = createRecordingsStore(context, decoder, autocorrect);
   const sender = createSenderStore(context, decoder);
+  announceTranscript(context, decoder, sender);
   return {
     ...context,
     ...(await createOperatingStores({ ...context, decoder, logbook, sender })),

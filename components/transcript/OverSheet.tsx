@@ -13,7 +13,7 @@ import {
   getShownText,
 } from '@/core/plainWords/presentWord';
 import type { Alphabet } from '@/core/settings/settings';
-import { getParsableText } from '@/core/transcript/text';
+import { getParsableText, UNCERTAIN_SYMBOL } from '@/core/transcript/text';
 import type { Over } from '@/core/transcript/types';
 import { useLastNonNull } from '@/hooks/useLastNonNull';
 import {
@@ -61,7 +61,9 @@ function OverContent({ over, alphabet }: { over: Over; alphabet: Alphabet }) {
   const phrases = convertToPlainWords(
     over.words
       .map((word) =>
-        getParsableText({ characters: getShownCharacters(word, alphabet) }),
+        word.isCut
+          ? UNCERTAIN_SYMBOL
+          : getParsableText({ characters: getShownCharacters(word, alphabet) }),
       )
       .join(' '),
   );

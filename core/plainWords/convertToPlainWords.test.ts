@@ -22,6 +22,11 @@ test.each([
     'Signal report 227 (barely readable, very weak, tone with a little hum)',
   ],
   ['QTH BOSTON = WX FB', 'My location is BOSTON. Weather excellent'],
+  ['QTH NR RENO', 'My location is near RENO'],
+  [
+    'RST 229 229 229',
+    'Signal report 229 (barely readable, very weak, pure tone)',
+  ],
   ['QTH?', 'What is your location?'],
   ['QTH ? K', 'What is your location? Over to you'],
   ['73<SK>', 'Best regards end of the contact'],

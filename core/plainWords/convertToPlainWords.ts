@@ -14,6 +14,8 @@ export interface Phrase {
 /** A prosign, a word with any inner punctuation, or one other character. */
 const TOKEN_PATTERN = /<[A-Z]+>|[^\s<=+.,?]+(?:[.,][^\s<=+.,?]+)*|\S/g;
 const PUNCTUATION_PATTERN = /^[.,?=]$/;
+/** Letters alone, and not only those of cut numbers. */
+const PLACE_NAME_PATTERN = /^(?![AENOT]+$|IS$)[A-Z]+$/;
 const SENTENCE_END_PATTERN = /[.?]$/;
 
 /**
@@ -59,6 +61,9 @@ function explainToken(tokens: string[], index: number): Phrase[] {
       { kind: 'report', text: rst },
       { kind: 'explanation', text: `(${explainReport(rst)})` },
     ];
+  }
+  if (token === 'NR' && PLACE_NAME_PATTERN.test(tokens[index + 1] ?? '')) {
+    return [{ kind: 'explanation', text: 'near' }];
   }
   const entry = isLiteralValue(tokens, index) ? null : findEntry(token);
   const plainText = entry && getPlainText(entry, tokens[index + 1] === '?');

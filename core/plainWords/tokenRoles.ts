@@ -102,9 +102,13 @@ function isInQth(tokens: string[], index: number): boolean {
   );
 }
 
+/** Returns the word before `tokens[index]` and its repeats. */
 function findLabel(tokens: string[], index: number): string {
   let labelIndex = index - 1;
-  while (LINKING_WORDS.has(tokens[labelIndex])) {
+  while (
+    LINKING_WORDS.has(tokens[labelIndex]) ||
+    tokens[labelIndex] === tokens[index]
+  ) {
     labelIndex--;
   }
   return tokens[labelIndex] ?? '';

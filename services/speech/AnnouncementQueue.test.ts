@@ -32,3 +32,12 @@ test('only the newest words of a backlog are announced', () => {
 
   expect(announcements).toEqual([expect.stringMatching(/^80 .* 99$/)]);
 });
+
+test('clear discards the words that wait', async () => {
+  ['name', 'ann'].forEach((word) => queue.enqueue([word], []));
+
+  queue.clear();
+  await clock.advance(10_000);
+
+  expect(announcements).toEqual(['name']);
+});

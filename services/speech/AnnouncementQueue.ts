@@ -4,7 +4,7 @@ import type { Clock } from '@/services/system/Clock';
 const PAUSE_MS = 3000;
 /** A screen reader at its default rate, with some words spelled. */
 const SPEECH_MS_PER_CHARACTER = 80;
-const MAX_WORD_COUNT = 20;
+export const MAX_WORD_COUNT = 20;
 const MAX_CALLSIGN_COUNT = 2;
 
 /**
@@ -30,6 +30,11 @@ export class AnnouncementQueue {
     if (!this.isSpeaking) {
       this.announcePending();
     }
+  }
+
+  clear(): void {
+    this.words = [];
+    this.callsigns = [];
   }
 
   private announcePending(): void {

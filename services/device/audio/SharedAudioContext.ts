@@ -32,7 +32,12 @@ export class SharedAudioContext {
     appLifecycle: AppLifecycle,
   ) {
     focus.onBeforeDeactivation = () =>
-      this.queue.enqueue(() => this.stopContext());
+      this.queue
+        .enqueue(() => this.stopContext())
+        .catch(() => {
+          // The focus must be released all the same.
+          this.isStale = true;
+        });
     focus.addInterruptionListener(() => (this.isStale = true));
     appLifecycle.addForegroundListener((isForeground) => {
       this.isForeground = isForeground;
