@@ -28,6 +28,13 @@ test.each([
   expect(diagnose(repeatStatus(facts, 20)).currentReason).toBe(expectedReason);
 });
 
+test('the changing pitch of a voice is not a tone out of range', () => {
+  const statuses = [101, 101, 101, 105, 125, 125, 98].map(
+    (outOfRangeToneHz) => ({ ...NOISE, outOfRangeToneHz, nonMorseToneHz: 500 }),
+  );
+  expect(diagnose(statuses).overallReason).toBe('notMorse');
+});
+
 test('a fact of two seconds is not shown', () => {
   expect(
     diagnose(repeatStatus({ isClipping: true }, 2)).currentReason,

@@ -11,6 +11,9 @@ const MIN_STATUS_COUNT = 6;
 const MIN_NOISE_STATUS_COUNT = 20;
 /** Silence and noise surround any sound, so they count less. */
 const BACKGROUND_WEIGHT = 0.28;
+/** A voice's pitch is out of range too, but is never fixed for this long. */
+const MIN_FIXED_TONE_STATUS_COUNT = 4;
+const MAX_FIXED_TONE_SPREAD_HZ = 2;
 
 type ReasonWeights = Map<NoTextReason, number>;
 
@@ -20,6 +23,8 @@ export class NoTextDiagnoser {
   private readonly overallWeights: ReasonWeights = new Map();
   /** Since the last word, oldest first. */
   private recentReasons: NoTextReason[] = [];
+  /** Of the latest statuses, since the last that had none. */
+  private outOfRangeTonesHz: number[] = [];
   private hasText = false;
 
   /** Call for each received word. */
@@ -30,7 +35,13 @@ export class NoTextDiagnoser {
 
   /** Returns the diagnosis if `status` has changed it. */
   addStatus(status: BandStatus): Diagnosis | null {
-    const reason = findReason(status);
+    this.outOfRangeTonesHz =
+      status.outOfRangeToneHz === null
+        ? []
+        : [...this.outOfRangeTonesHz, status.outOfRangeToneHz].slice(
+            -MIN_FIXED_TONE_STATUS_COUNT,
+          );
+    const reason = findReason(status, isFixedTone(this.outOfRangeTonesHz));
     addWeight(this.overallWeights, reason);
     this.recentReasons = [...this.recentReasons, reason].slice(
       -MIN_NOISE_STATUS_COUNT,
@@ -74,15 +85,25 @@ function findDominantReason(weights: ReasonWeights): NoTextReason {
   return reason;
 }
 
+function isFixedTone(tonesHz: number[]): boolean {
+  return (
+    tonesHz.length >= MIN_FIXED_TONE_STATUS_COUNT &&
+    Math.max(...tonesHz) - Math.min(...tonesHz) <= MAX_FIXED_TONE_SPREAD_HZ
+  );
+}
+
 /** Clipping creates tones of its own, so it precedes the facts about tones. */
-function findReason(status: BandStatus): NoTextReason {
+function findReason(
+  status: BandStatus,
+  hasToneOutOfRange: boolean,
+): NoTextReason {
   if (status.isSilent) {
     return 'silence';
   }
   if (status.isClipping) {
     return 'clipping';
   }
-  if (status.outOfRangeToneHz !== null) {
+  if (hasToneOutOfRange) {
     return 'toneOutOfRange';
   }
   if (status.nonMorseToneHz !== null) {
