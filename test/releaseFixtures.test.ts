@@ -1,15 +1,18 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { formatTranscript } from '@/core/transcript/text';
+import { formatTranscript, getWordText } from '@/core/transcript/text';
 import { TranscriptPipeline } from '@/core/transcript/TranscriptPipeline';
 import { WavReader } from '@/core/wav/WavReader';
+import { loadProgress } from '@/services/learning/progressRepository';
 import { listContacts } from '@/services/logbook/listContacts';
+import { listMacroEdits } from '@/services/operating/macroRepository';
 import { listSessions } from '@/services/recordings/sessionRepository';
 import { createStores } from '@/store/createStores';
 
 import { createFakeServices } from './fakes/createFakeServices';
-import { getAudioUri, loadDetail } from './sessionFixtures';
+import { readRecords } from './logbookFixtures';
+import { answerQuestion, getAudioUri, loadDetail } from './sessionFixtures';
 
 /** Launches on what `release` stored. Never regenerate a released fixture. */
 async function launchOnFixture(release) {
@@ -19,7 +22,11 @@ async function launchOnFixture(release) {
   const { databaseFile, fileStore, settingsStorage } = services;
 
   databaseFile.bytes = readFile('zerobeat.db');
-  settingsStorage.items.set('settings', readFile('settings.json').toString());
+  for (const name of readdirSync(directory).filter((file) =>
+    file.endsWith('.json'),
+  )) {
+    settingsStorage.items.set(path.parse(name).name, readFile(name).toString());
+  }
   for (const name of readdirSync(path.join(directory, 'recordings'))) {
     fileStore.setFileBytes(
       fileStore.getUri('recordings', name),
@@ -121,5 +128,94 @@ describe('the data of release 1.0.0', () => {
       .flatMap((event) => event.words ?? []);
 
     expect(formatTranscript(words)).toBe('CQ DE DL1AB K');
+  });
+});
+
+describe('the data of release 2.0.0', () => {
+  let app;
+  let detail;
+
+  beforeEach(async () => {
+    app = await launchOnFixture('2.0.0');
+    const [session] = await listSessions(app.database);
+    detail = await loadDetail(app, session.id);
+  });
+
+  test('keeps its settings', () => {
+    expect(app.settings.getState().values).toMatchObject({
+      ownName: 'ANN',
+      ownQth: 'GARY',
+      macroSet: 'contest',
+      nextSerial: 42,
+      alphabet: 'cyrillic',
+      announceWithAdapter: true,
+    });
+  });
+
+  test('keeps the settings of Learn', () => {
+    expect(app.learningSettings.getState().values).toMatchObject({
+      characterWpm: 25,
+      overallWpm: 9,
+    });
+  });
+
+  test('keeps every station and the pause', () => {
+    expect(detail.transcript).toMatchObject({
+      stations: expect.arrayContaining(
+        ['DL1AB', 'G3AE'].map((callsign) =>
+          expect.objectContaining({ callsign }),
+        ),
+      ),
+      pauses: [{ atMs: 4688 }],
+    });
+  });
+
+  test('keeps the name and the audio of its recording', () => {
+    expect(detail).toMatchObject({
+      session: { name: 'Night net' },
+      audioStatus: 'available',
+    });
+  });
+
+  test('keeps its corrected words', () => {
+    expect(detail.corrections[0].words.map(getWordText)).toEqual([
+      'DE',
+      'DL1AB',
+      'TU',
+    ]);
+  });
+
+  test('exports its imported contact and its activation contact whole', async () => {
+    await answerQuestion(app, app.logbook.getState().exportLog());
+
+    expect(
+      readRecords(app.services.sharing.sharedFiles[0].bytes),
+    ).toMatchObject([
+      {
+        CALL: 'G3XYZ',
+        TIME_ON: '120034',
+        BAND: '630m',
+        LOTW_QSL_RCVD: 'Y',
+        APP_X_KEY: 'bug',
+      },
+      { CALL: 'DL1AB', STATION_CALLSIGN: 'W9XYZ/P', MY_POTA_REF: 'US-1234' },
+    ]);
+  });
+
+  test('keeps its running activation', () => {
+    expect(app.logbook.getState().activation.references).toEqual(['US-1234']);
+  });
+
+  test('keeps its edited macro', async () => {
+    expect(await listMacroEdits(app.database)).toEqual([
+      { id: 'conversation.cq', label: 'CQ', template: 'CQ DX' },
+    ]);
+  });
+
+  test('keeps its learning progress', async () => {
+    expect(await loadProgress(app.database)).toMatchObject({
+      suggestedLessonNumber: 2,
+      answers: [{ symbol: 'K', chosenSymbol: 'M' }],
+    });
   });
 });
