@@ -10,7 +10,7 @@ const convertText = (text) =>
 test.each([
   [
     'TNX FER CALL UR RST 579',
-    'Thanks for CALL your signal report 579 (perfectly readable, moderately strong, pure tone)',
+    'Thanks for CALL. Your signal report 579 (perfectly readable, moderately strong, pure tone)',
   ],
   [
     'CQ CQ CQ DE G3XYZ G3XYZ K',

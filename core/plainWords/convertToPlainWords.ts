@@ -3,7 +3,12 @@ import { findEntry } from '@/core/glossary/glossary';
 import type { AbbrevEntry } from '@/core/glossary/types';
 
 import { explainReport } from './explainReport';
-import { isCallsign, isLiteralValue, readReport } from './tokenRoles';
+import {
+  isCallsign,
+  isLiteralValue,
+  isTopicStart,
+  readReport,
+} from './tokenRoles';
 
 export interface Phrase {
   /** `verbatim` text is as it was sent; `explanation` text is ours. */
@@ -29,6 +34,9 @@ export function convertToPlainWords(text: string): Phrase[] {
     if (PUNCTUATION_PATTERN.test(token)) {
       appendPunctuation(phrases, token === '=' ? '.' : token);
     } else {
+      if (isTopicStart(tokens, index)) {
+        appendPunctuation(phrases, '.');
+      }
       explainToken(tokens, index).forEach((phrase) =>
         appendPhrase(phrases, phrase),
       );

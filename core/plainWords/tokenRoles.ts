@@ -52,6 +52,46 @@ const NAME_LABELS = new Set(['NAME', 'OP']);
 const MAX_QTH_WORD_COUNT = 6;
 const SENTENCE_ENDS = new Set(['=', '.', '?', 'ES']);
 
+/** Each begins a new subject, for which operators send no punctuation. */
+const TOPIC_TOKENS = new Set([
+  'GM',
+  'GE',
+  'TNX',
+  'TKS',
+  'UR',
+  'NAME',
+  'OP',
+  'QTH',
+  'RIG',
+  'PWR',
+  'WX',
+  'HW',
+]);
+/** After one of these, the sentence goes on. */
+const CONNECTING_TOKENS = new Set([
+  'ES',
+  'AND',
+  'MY',
+  'UR',
+  'THE',
+  'FER',
+  'FOR',
+  'MNI',
+  'VY',
+  'PSE',
+  'RPT',
+  'FB',
+  'NICE',
+  'ON',
+  ',',
+]);
+
+export function isTopicStart(tokens: string[], index: number): boolean {
+  return (
+    TOPIC_TOKENS.has(tokens[index]) && !CONNECTING_TOKENS.has(tokens[index - 1])
+  );
+}
+
 export function isCallsign(token: string): boolean {
   const kind = classifyToken(token);
   return kind !== null && kind !== 'ambiguous';

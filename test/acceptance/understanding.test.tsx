@@ -30,7 +30,7 @@ describe('an over on Decode', () => {
 
   test('is shown in plain words', () => {
     expect(
-      screen.getByText(/^Thanks your signal report 579 \(perfectly readable/),
+      screen.getByText(/^Thanks\. Your signal report 579 \(perfectly readable/),
     ).toBeOnTheScreen();
   });
 
