@@ -11,7 +11,7 @@ export interface ScheduledOver extends Transmission {
   startMs: number;
 }
 
-export interface SceneOptions extends Channel {
+interface SceneOptions extends Channel {
   /** In any order. Overs with equal `toneHz` belong to one station. */
   overs: ScheduledOver[];
   tailMs?: number;

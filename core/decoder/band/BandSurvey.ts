@@ -14,7 +14,7 @@ export interface Peak {
 /** Three seconds lift a -16 dB signal clear of the variation of noise. */
 export const SURVEY_BLOCKS = 30;
 /** Bins on each side of a peak in which its floor is sought. */
-export const FLOOR_RADIUS_BINS = 4;
+const FLOOR_RADIUS_BINS = 4;
 /** Height of a peak in units of its floor: three deviations of noise. */
 const MIN_PROMINENCE = 0.5;
 /** Peak over floor that noise seldom reaches within one block. */

@@ -1,5 +1,5 @@
 /** The run of spectra with the most evidence for a keyed tone. */
-export interface KeyingEvidence {
+interface KeyingEvidence {
   /** Noise alone exceeds a score s with a probability of about exp(-s / 2). */
   score: number;
   /** Offset of the run's last spectrum. */

@@ -165,32 +165,9 @@ function hasOverBetween(
 }
 
 function createLiveWord(
-  word: TimedWord,
+  { wordGapMs, resumedMs, ...word }: TimedWord,
   stationId: number,
-  startsNewOver: boolean,
+  isFirstOfOver: boolean,
 ): LiveWord {
-  const {
-    characters,
-    marks,
-    startMs,
-    endMs,
-    wpm,
-    toneHz,
-    snrDb,
-    levelDb,
-    isCut,
-  } = word;
-  return {
-    characters,
-    marks,
-    startMs,
-    endMs,
-    wpm,
-    toneHz,
-    snrDb,
-    levelDb,
-    isCut,
-    stationId,
-    isOverStart: startsNewOver,
-  };
+  return { ...word, stationId, isOverStart: isFirstOfOver };
 }

@@ -18,7 +18,7 @@ import { findNearestTone } from '@/core/stations/stationTones';
 import { type Channel, type ChannelContext, isFollowedTone } from './Channel';
 
 /** `channel` is the open one that covers the tone. A listener may open or close channels. */
-export interface ToneListener {
+interface ToneListener {
   onKeyedTone(tone: KeyedTone, channel: Channel | undefined): void;
   onFskTone(toneHz: number, channel: Channel | undefined): void;
   onOtherSound(tone: KeyedTone): void;

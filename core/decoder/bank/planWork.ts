@@ -2,7 +2,7 @@ import type { BasebandDecoderSettings } from '@/core/decoder/BasebandDecoder';
 import { FRAMES_PER_BLOCK } from '@/core/decoder/frames';
 import { clamp } from '@/core/dsp/statistics';
 
-export interface WorkItem extends Pick<
+interface WorkItem extends Pick<
   BasebandDecoderSettings,
   'searchEffort' | 'searchesForRoom'
 > {
