@@ -10,6 +10,7 @@ function selectsWideBaseband(amplitudes, noisePower, wpm) {
     measureBurstPower: () => 0,
     extendWideBaseband: () => {},
   });
+  selector.hasText = wpm !== null;
   for (let block = 0; block < 15 && !selector.wideBaseband; block++) {
     selector.detector.detectBlock(null);
     selector.switchBaseband(wpm, (earliestFrame) => earliestFrame);

@@ -59,9 +59,6 @@ const REPEATED_PAIR_BOOST = 8;
 const REPEATED_CALLSIGN_BOOST = 4;
 /** Extra weight of the last word: reports and names are sent twice. */
 const IMMEDIATE_REPEAT_BOOST = 2;
-/** Extra weight of another single character after this many in a row. */
-const DRILL_BOOST = 5;
-const DRILL_WORD_COUNT = 2;
 
 const SUCCESSORS: Readonly<Record<string, string | undefined>> =
   modelData.successors;
@@ -154,21 +151,13 @@ export class WordHistory {
     addSource('traffic', roots.traffic);
     addSource('callsign', roots.callsign, CALLSIGN_RATIOS[wordClass]);
     addSource('number', roots.number);
-    addSource('letter', SINGLE_SYMBOL_MODEL, this.isDrill() ? DRILL_BOOST : 1);
+    addSource('letter', SINGLE_SYMBOL_MODEL);
     const recent = this.listRecentLexicons();
     const recentWeight = computeSum(recent.map((node) => node.totalWeight));
     recent.forEach((node) =>
       addSource('recent', node, node.totalWeight / recentWeight),
     );
     return components;
-  }
-
-  private isDrill(): boolean {
-    const lastWords = this.recentWords.slice(-DRILL_WORD_COUNT);
-    return (
-      lastWords.filter(({ word }) => word.length === 1).length ===
-      DRILL_WORD_COUNT
-    );
   }
 
   private listRecentLexicons(): PrefixNode[] {

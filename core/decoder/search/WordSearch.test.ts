@@ -56,6 +56,15 @@ test.each([
   },
 );
 
+test.each([
+  ['machine', 'CQ CQ CQ TEST DEOH6MY'],
+  ['straight', 'CQ CQ CQ TEST DE OH6MY'],
+])('words that a %s key runs together read "%s"', (key, expected) => {
+  expect(
+    readMarks(keyMarks({ text: 'CQ CQ CQ TEST DEOH6MY', wpm: 20, key })),
+  ).toBe(expected);
+});
+
 test('a tuning carrier between words is no T', () => {
   const keyCall = (startMs) => keyMarks({ text: 'CQ', wpm: 20 }, startMs);
 

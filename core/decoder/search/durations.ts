@@ -25,7 +25,10 @@ function evaluateKernel(squaredError: number): number {
 
 /** Probability per frame that the segment of `hypothesis` ends at `edge`. */
 export function evaluateDensity(
-  hypothesis: SegmentHypothesis,
+  hypothesis: Pick<
+    SegmentHypothesis,
+    'lastSegment' | 'startFrame' | 'expectedFrames' | 'variance'
+  >,
   edge: KeyEdge,
 ): number {
   const frameCount = edge.frame - hypothesis.startFrame;

@@ -3,7 +3,7 @@ import type { KeyEdge } from '@/core/decoder/evidence/KeyEvidence';
 import { evaluateDensity, PAUSE_PROBABILITY } from './durations';
 import type { SegmentHypothesis } from './SegmentHypothesis';
 import { CHARACTER_GAP, DIT, STRAY_MARK } from './segmentKinds';
-import type { Timing } from './timing';
+import { predictVariance, type Timing } from './timing';
 import {
   allowSpeedChange,
   estimateUnitFrames,
@@ -17,10 +17,13 @@ interface Outcome {
   timing: Timing | null;
 }
 
-/** Words that are sent run together are shown so, however well they would read apart. */
+/** A shorter gap does not count as a word gap, nor move the estimate of one. */
 const MIN_WORD_GAP_UNITS = 4.5;
 /** The same limit for an operator whose character gaps are short. */
 const MIN_WORD_GAP_CHARACTER_GAPS = 1.45;
+/** An operator who times the spaces by hand leaves out this share of word gaps. */
+const RUN_TOGETHER_PROBABILITY = 0.005;
+const MIN_HAND_JITTER = 0.015;
 /** However long it has lasted, a pause ends with this probability per frame... */
 const MIN_PAUSE_HAZARD = 0.003;
 /** ...or with less, if this many word gaps are longer than that implies. */
@@ -75,7 +78,7 @@ export function listBetweenWordOutcomes(
     frameCount < minWordGapFrames ? 0 : evaluateDensity(hypothesis, edge);
   const outcomes: Outcome[] = [
     { density: regular, timing: null },
-    { density: pause, timing },
+    { density: pause + evaluateRunTogether(hypothesis, edge), timing },
   ];
   const speedChange = (regular + pause) * SPEED_CHANGE_PROBABILITY;
   if (speedChange > minDensity) {
@@ -91,6 +94,22 @@ export function listBetweenWordOutcomes(
   return newStation > minDensity
     ? outcomes.concat(listNewStations(newStation))
     : outcomes;
+}
+
+/** Returns the density of a word gap that a hand has cut to a character gap. */
+function evaluateRunTogether(
+  hypothesis: SegmentHypothesis,
+  edge: KeyEdge,
+): number {
+  const { timing } = hypothesis.lastSegment;
+  if (timing.jitters[CHARACTER_GAP] < MIN_HAND_JITTER) return 0;
+  const characterGap = {
+    lastSegment: hypothesis.lastSegment,
+    startFrame: hypothesis.startFrame,
+    expectedFrames: Math.exp(timing.means[CHARACTER_GAP]),
+    variance: predictVariance(timing, CHARACTER_GAP),
+  };
+  return RUN_TOGETHER_PROBABILITY * evaluateDensity(characterGap, edge);
 }
 
 function listNewStations(density: number): Outcome[] {

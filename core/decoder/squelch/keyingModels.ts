@@ -236,10 +236,11 @@ function predictPeriod(
   return predictRepeat(getPeriod(gapIndex), getPeriod(gapIndex - 2));
 }
 
+/** A time code, like a remote control, mostly repeats, so its marks cost nothing. */
 const timeCodePattern: Pattern = (intervals, index) =>
-  isMark(intervals[index]) ? 1 / 2 : predictPeriod(intervals, index);
+  isMark(intervals[index]) ? 1 : predictPeriod(intervals, index);
 
-/** A remote control repeats its code, so its marks cost nothing. */
+/** The same in bursts. */
 const pulseWidthPattern: Pattern = (intervals, index) => {
   const isWithinCode = (length: number) =>
     intervals.slice(Math.max(0, index - length), index + 1).every(isInsideWord);
