@@ -95,6 +95,44 @@ describe('after our CQ', () => {
     expect(app.settings.getState().values.nextSerial).toBe(1);
   });
 
+  test('Undo ends a repeating CQ', async () => {
+    const app = await answerCaller('contest', '5NN 7');
+    await sendMacro(app, 'contest.thanks');
+    app.sender.getState().setCqRepeatEnabled(true);
+    await sendMacro(app, 'contest.cq');
+    await app.operating.getState().undoLog();
+    await flushPromises();
+    expect(app.sender.getState().transmission).toBeNull();
+  });
+
+  test('thanks that are sent again do not log the contact again', async () => {
+    const app = await answerCaller('contest', '5NN 7');
+    await sendMacro(app, 'contest.thanks');
+    app.operating.getState().openContact('K1ABC');
+    await sendMacro(app, 'contest.thanks');
+    expect(await getContacts(app)).toHaveLength(1);
+  });
+
+  test('a second contact with the same station is logged', async () => {
+    const app = await answerCaller('contest', '5NN 7');
+    await sendMacro(app, 'contest.thanks');
+    await receiveText(app, 'K1ABC');
+    app.operating.getState().answerCaller('K1ABC');
+    await finishSending(app.services);
+    await sendMacro(app, 'contest.thanks');
+    expect(await getContacts(app)).toHaveLength(2);
+  });
+
+  test('Stop cancels a macro that is replacing a repeating CQ', async () => {
+    const app = await createApp();
+    app.sender.getState().setCqRepeatEnabled(true);
+    await sendMacro(app, 'contest.cq');
+    const sending = sendMacro(app, 'contest.again');
+    app.sender.getState().stop();
+    await sending;
+    expect(app.services.audioOutput.streams).toHaveLength(1);
+  });
+
   test('the saved session gives the values and time of the card', async () => {
     const app = await answerCaller('activation', 'TU UR 55N MA OP BOB BK');
     const livePrefill = app.operating.getState().createPrefill('K1ABC');
@@ -140,6 +178,45 @@ describe('after our CQ', () => {
     expect(await getContacts(app)).toMatchObject([
       { timeOnUtc: expect.stringMatching(/^0130/) },
     ]);
+  });
+});
+
+describe('an unlogged contact', () => {
+  async function closeView({ confirmations, operating }, isConfirmed) {
+    const closing = operating.getState().closeView();
+    await flushPromises();
+    confirmations.getState().answerRequest(isConfirmed);
+    return closing;
+  }
+
+  test('is logged on request when the view closes', async () => {
+    const app = await answerCaller('contest', '5NN 7');
+    expect(await closeView(app, true)).toBe(true);
+    expect(await getContacts(app)).toMatchObject([{ serialRcvd: '7' }]);
+  });
+
+  test('keeps the view open if the user cancels', async () => {
+    const app = await answerCaller('contest', '5NN 7');
+    expect(await closeView(app, false)).toBe(false);
+    expect(app.operating.getState().contact).not.toBeNull();
+  });
+
+  test('keeps the view open if it cannot be saved', async () => {
+    const app = await answerCaller('contest', '5NN 7');
+    app.services.databaseFile.isDiskFull = true;
+    expect(await closeView(app, true)).toBe(false);
+    expect(app.operating.getState().contact).not.toBeNull();
+  });
+
+  test('can be logged from a notice after the next caller replaces it', async () => {
+    const app = await answerCaller('contest', '5NN 7');
+    app.operating.getState().answerCaller('N4DEF');
+    await finishSending(app.services);
+    await app.notices.getState().latestNotice.action.onPress();
+    expect(await getContacts(app)).toMatchObject([
+      { callsign: 'K1ABC', serialRcvd: '7' },
+    ]);
+    expect(app.operating.getState().contact.edits.callsign).toBe('N4DEF');
   });
 });
 
@@ -189,6 +266,15 @@ describe('answering a CQ', () => {
     await receiveText(app, 'W9XYZ 5NN 12', 550);
 
     expect(getTranscriptLines(app).at(-1)).toBe('rx: W9XYZ 5NN 12');
+  });
+
+  test('logs the report in typed text that the closing macro follows', async () => {
+    const app = await openReply(550);
+    app.composer.getState().appendPhrase('K1ABC UR 449 449');
+    app.operating.getState().sendTypedText();
+    await flushPromises();
+    await sendMacro(app, 'conversation.signOff');
+    expect(await getContacts(app)).toMatchObject([{ rstSent: '449' }]);
   });
 
   test('logs the serial number of an exchange that ends the contact', async () => {

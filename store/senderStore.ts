@@ -143,6 +143,8 @@ export function createSenderStore(
   decoder: DecoderStore,
 ): SenderStore {
   let activeRun: TransmitterRun | null = null;
+  /** Lets Stop cancel a `send` that is still waiting for a Repeat to end. */
+  let stopCount = 0;
 
   async function stopRun(reason: EndReason): Promise<void> {
     activeRun?.transmitter.stop(reason);
@@ -165,10 +167,11 @@ export function createSenderStore(
     isCqRepeatEnabled: false,
 
     async send(request, listener = {}) {
+      const initialStopCount = stopCount;
       if (get().countdownS !== null) {
         await stopRun('completed');
       }
-      if (activeRun !== null) {
+      if (activeRun !== null || stopCount !== initialStopCount) {
         return;
       }
       context.services.haptics.playLightImpact();
@@ -189,6 +192,7 @@ export function createSenderStore(
     },
 
     async stop() {
+      stopCount++;
       if (activeRun !== null) {
         context.services.haptics.playLightImpact();
         await stopRun('cancelled');

@@ -135,8 +135,9 @@ function SessionButton() {
   const isIdle = useDecoder((state) => state.status === 'idle');
 
   async function endSession() {
-    await operating.getState().closeView();
-    await decoder.getState().stop();
+    if (await operating.getState().closeView()) {
+      await decoder.getState().stop();
+    }
   }
 
   return isIdle ? (

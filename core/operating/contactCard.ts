@@ -70,6 +70,16 @@ export function getHeardValues(draft: ContactDraft): CardValues {
   };
 }
 
+/** True once either side has sent its exchange, or the user has entered a value. */
+export function hasExchange(draft: ContactDraft, edits: CardValues): boolean {
+  return (
+    draft.progress === 'exchanged' ||
+    draft.progress === 'signedOff' ||
+    draft.rstRcvd !== null ||
+    Object.keys(edits).some((field) => field !== 'callsign')
+  );
+}
+
 /** Returns what is known of the contact of `draft`, after the user's `edits`. */
 export function convertToPrefill(
   draft: ContactDraft,

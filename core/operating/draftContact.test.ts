@@ -130,6 +130,10 @@ describe('the received report is 449', () => {
       `${ANSWERED_CALLER}\nN4DEF\nR UR 449 BK`,
     ],
     [
+      'after the report of a caller that we did not answer',
+      '> CQ\nK1ABC\n@740 N4DEF\n> K1ABC 579\n@740 N4DEF 599\nR 449',
+    ],
+    [
       'beside a contact on another tone',
       `${ANSWERED_CALLER}\nR UR 449 BK\n@1100 R UR RST 339 339 BK`,
     ],

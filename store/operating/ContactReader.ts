@@ -43,23 +43,37 @@ export class ContactReader {
     return findCallers(this.conversation.statements, getOwnCall(this.context));
   }
 
-  /** Leaves out the values of a contact that is already logged. */
+  /**
+   * Leaves out the values of a contact that is already logged. `outgoingText` is
+   * an over of ours that is not in the transcript yet.
+   */
   readContact(input: ContactInput, outgoingText?: string): OpenContact {
     const { conversation } = this;
     const callsigns = listCallsigns(input);
     const draft = outgoingText
       ? conversation.previewDraft(outgoingText)
       : conversation.getDraft();
-    const isLogged = [...this.loggedContacts].some(
-      (logged) =>
-        logged.draft.timeMs === draft.timeMs &&
-        haveSameHomeCall(logged.edits.callsign, input.edits.callsign),
-    );
     return {
       ...input,
-      draft: isLogged ? draftFromStatements([], callsigns) : draft,
+      draft: this.isLogged({ ...input, draft })
+        ? { ...draftFromStatements([], callsigns), timeMs: draft.timeMs }
+        : draft,
       latestOver: findStationOver(conversation.statements, callsigns),
     };
+  }
+
+  /** A contact is identified by its station and its start time. */
+  isLogged(contact: Omit<OpenContact, 'latestOver'>): boolean {
+    const { copiedCallsign, draft, edits } = contact;
+    return (
+      draft.timeMs !== null &&
+      [...this.loggedContacts].some(
+        (logged) =>
+          logged.draft.timeMs === draft.timeMs &&
+          (logged.copiedCallsign === copiedCallsign ||
+            haveSameHomeCall(logged.edits.callsign, edits.callsign)),
+      )
+    );
   }
 
   /** Without a `role`, takes it from the conversation. */

@@ -1,7 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { DEFAULT_RST } from '@/core/logbook/parseRst';
+import { hasExchange } from '@/core/operating/contactCard';
 
+import { offerToLogContact } from './logActions';
 import type { ActionContext, ContactActions } from './operatingState';
 import {
   getFollowedStationId,
@@ -25,6 +27,23 @@ function readTranscript(context: ActionContext): void {
   if (!shallow(contact, previous.contact)) {
     showContact(context, contact);
   }
+}
+
+/** Asks to log any exchange on the card. Resolves to false if it stays unlogged. */
+async function confirmLogContact({
+  confirmations,
+  store,
+}: ActionContext): Promise<boolean> {
+  const { contact, logContact } = store.getState();
+  if (contact === null || !hasExchange(contact.draft, contact.edits)) {
+    return true;
+  }
+  const isConfirmed = await confirmations.getState().requestConfirmation({
+    title: `Log ${contact.edits.callsign} first?`,
+    message: 'To leave this contact out, tap Cancel and then Skip.',
+    confirmLabel: 'Log contact',
+  });
+  return isConfirmed && logContact();
 }
 
 export function createContactActions(context: ActionContext): ContactActions {
@@ -58,10 +77,8 @@ export function createContactActions(context: ActionContext): ContactActions {
     },
 
     openContact(callsign, role) {
-      if (sender.getState().transmission?.kind === 'cq') {
-        sender.getState().stop();
-      }
       if (get().contact?.copiedCallsign !== callsign) {
+        offerToLogContact(context);
         replaceContact(context, reader.openContact(callsign, role));
         set({ callers: reader.listCallers() });
       }
@@ -74,8 +91,12 @@ export function createContactActions(context: ActionContext): ContactActions {
 
     async closeView() {
       await sender.getState().stop();
+      if (!(await confirmLogContact(context))) {
+        return false;
+      }
       replaceContact(context, null);
       set({ isOpen: false, callers: [], answeredOver: null, lastLogged: null });
+      return true;
     },
 
     editField(field, value) {

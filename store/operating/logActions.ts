@@ -1,5 +1,6 @@
 import { DEFAULT_RST } from '@/core/logbook/parseRst';
-import { convertToPrefill } from '@/core/operating/contactCard';
+import { joinSymbols } from '@/core/morse/keying';
+import { convertToPrefill, hasExchange } from '@/core/operating/contactCard';
 import { createContactPrefill } from '@/core/operating/createContactPrefill';
 import { getContact } from '@/services/logbook/contactRepository';
 
@@ -11,23 +12,82 @@ import {
 } from './operatingState';
 import { replaceContact, showContact } from './showContact';
 
-/** Offers Undo, and prepares the report and serial number of the next contact. */
+/** Offers Undo, and prepares the serial number of the next contact. */
 function finishContact(
   { reader, settings, store }: ActionContext,
   contact: OpenContact,
   contactId: string,
+  report: string,
 ): void {
-  const { report, loggedCallsigns } = store.getState();
+  const { loggedCallsigns } = store.getState();
   const { values, updateSettings } = settings.getState();
   reader.setLogged(contact, true);
   store.setState({
-    report: DEFAULT_RST,
     lastLogged: { contactId, contact, report, nextSerial: values.nextSerial },
     loggedCallsigns: [...loggedCallsigns, contact.edits.callsign],
   });
   // Any other number that we sent is a zone, a power or a membership.
   if (contact.draft.serialSent === values.nextSerial) {
     updateSettings({ nextSerial: values.nextSerial + 1 });
+  }
+}
+
+/**
+ * Resolves to whether `contact` is in the log. `report` is logged as sent if the
+ * transcript has none.
+ */
+async function saveContact(
+  context: ActionContext,
+  contact: OpenContact,
+  report: string,
+): Promise<boolean> {
+  const { announcer, decoder, logbook, notices, reader, store } = context;
+  const { callsign } = contact.edits;
+  if (reader.isLogged(contact)) {
+    notices.getState().showNotice({
+      kind: 'info',
+      title: `${callsign} is already logged`,
+      message: 'To change the contact, open it in the Logbook.',
+    });
+    return true;
+  }
+  const prefill = convertToPrefill(contact.draft, contact.edits);
+  try {
+    const contactId = await logbook.getState().logContact({
+      ...prefill,
+      rstSent: prefill.rstSent ?? report,
+      sessionId: decoder.getState().transcriptSessionId ?? undefined,
+    });
+    finishContact(context, contact, contactId, report);
+    announcer.getState().announce(`Logged ${callsign}`);
+    return true;
+  } catch {
+    reader.rememberClosedContact(contact);
+    if (store.getState().contact === null) {
+      replaceContact(context, reader.switchContact(contact));
+      store.setState({ report });
+    }
+    notices.getState().showNotice({
+      kind: 'error',
+      title: `${callsign} was not logged`,
+      message: 'Free some storage, then log it again.',
+    });
+    return false;
+  }
+}
+
+/** Offers to log the contact on the card, which another is about to replace. */
+export function offerToLogContact(context: ActionContext): void {
+  const { contact, report } = context.store.getState();
+  if (contact !== null && hasExchange(contact.draft, contact.edits)) {
+    context.notices.getState().showNotice({
+      kind: 'warning',
+      title: `${contact.edits.callsign} is not logged`,
+      action: {
+        label: 'Log',
+        onPress: () => saveContact(context, contact, report),
+      },
+    });
   }
 }
 
@@ -38,22 +98,32 @@ async function closeSavedContact(
 ): Promise<void> {
   const { database, decoder, store } = context;
   const saved = await getContact(database, contactId).catch(() => null);
-  const { contact } = store.getState();
+  const { contact, report } = store.getState();
   if (
     contact !== null &&
     saved?.callsign === contact.edits.callsign &&
     saved.sessionId === decoder.getState().transcriptSessionId
   ) {
     showContact(context, null);
-    finishContact(context, contact, contactId);
+    store.setState({ report: DEFAULT_RST });
+    finishContact(context, contact, contactId, report);
   }
 }
 
+/** Returns the over that is on the air, which the transcript gets when it ends. */
+function getOutgoingText({ composer, sender }: ActionContext): string {
+  const { transmission } = sender.getState();
+  if (transmission?.kind === 'typing') {
+    return composer.getState().draft.text;
+  }
+  return transmission?.kind === 'macro'
+    ? joinSymbols(transmission.keying.symbols)
+    : '';
+}
+
 export function createLogActions(context: ActionContext): LogActions {
-  const { announcer, decoder, logbook, notices, reader, settings } = context;
+  const { decoder, logbook, notices, reader, settings } = context;
   const { getState: get, setState: set } = context.store;
-  const getSessionId = () =>
-    decoder.getState().transcriptSessionId ?? undefined;
 
   logbook.subscribe(({ lastAddedContactId: contactId }, previous) => {
     if (
@@ -73,39 +143,28 @@ export function createLogActions(context: ActionContext): LogActions {
   return {
     createPrefill(callsign) {
       const { contact } = get();
-      const { overs } = decoder.getState().transcript;
+      const { transcript, transcriptSessionId } = decoder.getState();
       const prefill =
         contact?.copiedCallsign === callsign
           ? convertToPrefill(contact.draft, contact.edits)
-          : createContactPrefill(overs, callsign, getOwnCall(context));
-      return { ...prefill, sessionId: getSessionId() };
+          : createContactPrefill(
+              transcript.overs,
+              callsign,
+              getOwnCall(context),
+            );
+      return { ...prefill, sessionId: transcriptSessionId ?? undefined };
     },
 
-    async logContact(outgoingText) {
+    async logContact() {
       const { contact: openContact, report } = get();
       if (openContact === null) {
-        return;
+        return false;
       }
-      const contact = reader.readContact(openContact, outgoingText);
-      const prefill = convertToPrefill(contact.draft, contact.edits);
+      const contact = reader.readContact(openContact, getOutgoingText(context));
       // Closing the card first makes a second tap harmless.
       showContact(context, null);
-      try {
-        const contactId = await logbook.getState().logContact({
-          ...prefill,
-          rstSent: prefill.rstSent ?? report,
-          sessionId: getSessionId(),
-        });
-        finishContact(context, contact, contactId);
-        announcer.getState().announce(`Logged ${prefill.callsign}`);
-      } catch {
-        replaceContact(context, reader.switchContact(contact));
-        notices.getState().showNotice({
-          kind: 'error',
-          title: `${prefill.callsign} was not logged`,
-          message: 'Free some storage, then tap Log.',
-        });
-      }
+      set({ report: DEFAULT_RST });
+      return saveContact(context, contact, report);
     },
 
     async undoLog() {

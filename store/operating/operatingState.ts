@@ -52,16 +52,19 @@ export interface ContactActions {
   /** Opens the view with `callsign` on the card. Sends nothing. */
   openContact(callsign: string, role?: Role): void;
   closeContact(): void;
-  /** Stops sending and returns to the listening view. */
-  closeView(): Promise<void>;
+  /**
+   * Stops sending and returns to the listening view. Resolves to false if an
+   * unlogged contact keeps the view open.
+   */
+  closeView(): Promise<boolean>;
   /** `value` must come from parseCardValue. */
   editField(field: CardField, value: string): void;
   selectNextReport(): void;
 }
 
 export interface LogActions {
-  /** `outgoingText` is an over of ours that is not in the transcript yet. */
-  logContact(outgoingText?: string): Promise<void>;
+  /** Resolves to whether the contact on the card is now in the log. */
+  logContact(): Promise<boolean>;
   undoLog(): Promise<void>;
   /** For the Contact Editor. */
   createPrefill(callsign: string): ContactPrefill;

@@ -86,7 +86,7 @@ export function createSendActions(context: ActionContext): SendActions {
       }
       const onStart = () => {
         if (macro.isLogging) {
-          get().logContact(text);
+          get().logContact();
         } else if (contact !== null) {
           get().openContact(contact.copiedCallsign);
         }

@@ -29,11 +29,18 @@ export function showContact(
   }
 }
 
-/** As showContact. We leave the previous contact's tone, but keep its edits. */
+/**
+ * As showContact. We leave the previous contact's tone, but keep its edits. A
+ * new `contact` ends our CQ and its repetitions.
+ */
 export function replaceContact(
   context: ActionContext,
   contact: OpenContact | null,
 ): void {
+  const { transmission, stop } = context.sender.getState();
+  if (contact !== null && transmission?.kind === 'cq') {
+    stop();
+  }
   const previous = context.store.getState().contact;
   if (previous !== null) {
     context.reader.rememberClosedContact(previous);

@@ -33,19 +33,24 @@ export function findNamedParties(
     if (kind === 'call') {
       return leadingCalls.length === 1 || !roster.getEntry(homeCall)?.isRunning;
     }
+    if (leadingCalls.some(isOwnCall)) {
+      return true;
+    }
     const entry = findEntry(call);
-    const isCorrectedCall =
+    if (entry) {
+      // A caller that we did not pick may believe that we did.
+      const isOurCaller = entry.hasAnsweredUs && !partner?.isRunning;
+      return entry.addressee === OWN_STATION || isOurCaller
+        ? !entry.isRunning
+        : leadingCalls.length > 1;
+    }
+    // Our partner corrects the call that we answered it with.
+    return (
       partner !== null &&
       !partner.isRunning &&
+      homeCall !== partner.homeCall &&
       (homeCall.includes(partner.homeCall) ||
-        isNearCopy(homeCall, partner.homeCall));
-    return (
-      leadingCalls.some(isOwnCall) ||
-      (entry
-        ? entry.addressee === OWN_STATION
-          ? !entry.isRunning
-          : leadingCalls.length > 1
-        : isCorrectedCall && homeCall !== partner.homeCall)
+        isNearCopy(homeCall, partner.homeCall))
     );
   }
 
