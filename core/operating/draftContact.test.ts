@@ -134,6 +134,10 @@ describe('the received report is 449', () => {
       '> CQ\nK1ABC\n@740 N4DEF\n> K1ABC 579\n@740 N4DEF 599\nR 449',
     ],
     [
+      'after a report to a third station on a nearby tone',
+      `${ANSWERED_CALLER}\n@740 N4DEF 599\nR 449`,
+    ],
+    [
       'beside a contact on another tone',
       `${ANSWERED_CALLER}\nR UR 449 BK\n@1100 R UR RST 339 339 BK`,
     ],
@@ -192,6 +196,22 @@ describe('no report is received', () => {
     ).map((over, index) => ({ ...over, pauseCount: index === 3 ? 1 : 0 }));
     expect(draftContact(overs, 'K1ABC', OWN_CALL).rstRcvd).toBeNull();
   });
+});
+
+test.each(['R UR 449\n@745 UR 339 NAME AL', '@745 UR 339 NAME AL\nR UR 449'])(
+  'a partner that replies on its tone has not drifted: %j',
+  (replies) => {
+    expect(draft(`${ANSWERED_CALLER}\n${replies}`)).toMatchObject({
+      rstRcvd: '449',
+      name: null,
+    });
+  },
+);
+
+test('an exchange that is sent again replaces the one that Stop cut short', () => {
+  expect(
+    draft('> CQ TEST W9XYZ\nK1ABC\n> K1ABC 5NN 01\n> K1ABC 5NN 012').serialSent,
+  ).toBe(12);
 });
 
 test('a station that slows down keeps its overs', () => {

@@ -1,4 +1,8 @@
-import { OWN_STATION, type ConversationOver } from '@/core/operating/types';
+import {
+  OWN_STATION,
+  type ConversationOver,
+  type Statement,
+} from '@/core/operating/types';
 
 import {
   getPartner,
@@ -45,6 +49,9 @@ export function attributeReceived(
 
   releaseTone(state, over, parsed, parties);
   if (entry !== null) {
+    if (confirmsTone({ sender, text: parsed.text, over }, entry)) {
+      retractDrift(state, entry);
+    }
     // A lone TU may be the start of an exchange, cut off by a pause.
     const hasFinished = kind === 'signOff' && parsed.text !== 'TU';
     // A stray word nearby must not move the station.
@@ -96,7 +103,6 @@ function inferSender(
     .filter(({ homeCall }) => homeCall !== addressee);
   const hasSidetone = entries.some(({ homeCall }) => homeCall === OWN_STATION);
   const isForUs = addressee === OWN_STATION;
-  const maxDriftHz = isForUs ? MAX_OFFSET_HZ : MAX_DRIFT_HZ;
   const isPartnerDue =
     partner !== null &&
     partner.homeCall !== addressee &&
@@ -104,7 +110,8 @@ function inferSender(
   if (
     isPartnerDue &&
     (isOnPartnerTone(state, partner, toneHz) ||
-      (entries.length === 0 && isOnTone(partner, toneHz, maxDriftHz)))
+      (entries.length === 0 &&
+        canHaveDrifted(state, partner, toneHz, addressee)))
   ) {
     return hasSidetone && state.received.length > 0 ? null : partner.homeCall;
   }
@@ -121,6 +128,50 @@ function inferSender(
     hasSidetone ||
     entries.some(({ homeCall }) => homeCall === latest.addressee);
   return latest && !isAmbiguous ? latest.homeCall : null;
+}
+
+/** True if a statement for `addressee`, off the partner's tone, may be the partner's. */
+function canHaveDrifted(
+  { received }: ConversationState,
+  partner: RosterEntry,
+  toneHz: number | null,
+  addressee: string | null,
+): boolean {
+  if (addressee === OWN_STATION) {
+    return isOnTone(partner, toneHz, MAX_OFFSET_HZ);
+  }
+  return (
+    // Only a partner that runs the frequency addresses a third station.
+    (addressee === null || partner.isRunning) &&
+    !received.some((statement) => confirmsTone(statement, partner)) &&
+    isOnTone(partner, toneHz, MAX_DRIFT_HZ)
+  );
+}
+
+/** True if the station of `entry` sent this on its tone. One word may be noise. */
+function confirmsTone(
+  { sender, text, over }: Pick<Statement, 'sender' | 'text' | 'over'>,
+  entry: RosterEntry,
+): boolean {
+  return (
+    sender === entry.homeCall &&
+    text.includes(' ') &&
+    isOnTone(entry, over.toneHz)
+  );
+}
+
+/** Clears the parties of statements that were attributed to `entry` by drift alone. */
+function retractDrift(
+  { received }: ConversationState,
+  entry: RosterEntry,
+): void {
+  const statements = received.filter(({ sender }) => sender === entry.homeCall);
+  if (statements.every(({ over }) => !isOnTone(entry, over.toneHz))) {
+    for (const statement of statements) {
+      statement.sender = null;
+      statement.addressee = null;
+    }
+  }
 }
 
 /** A partner whose call was never copied is near us, or where we last heard anything. */

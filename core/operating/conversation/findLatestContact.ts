@@ -46,7 +46,9 @@ function collectTurns(
     const previous: ContactTurn | undefined = turns[turns.length - 1];
     const gapMs = over.atMs - (previous?.statements[0].over.atMs ?? 0);
     if (isTurnOpen && previous.isSent === isSent && gapMs < MAX_RESUME_GAP_MS) {
-      previous.text += ` ${text}`;
+      // An over that is sent again replaces the one that Stop cut short.
+      const isRetry = isSent && text.startsWith(previous.text);
+      previous.text = isRetry ? text : `${previous.text} ${text}`;
       previous.statements.push(statement);
     } else {
       const prompt = previous?.isSent === isSent ? '' : previous?.text;
