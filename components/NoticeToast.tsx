@@ -5,7 +5,6 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/hooks/useStores';
-import type { Notice } from '@/store/noticeStore';
 import { HEADER_HEIGHT, spacing } from '@/theme/tokens';
 
 import { Banner } from './Banner';

@@ -61,7 +61,7 @@ export async function closeSession(
 ): Promise<void> {
   await executor.run(
     `WITH Word AS (
-       SELECT id, direction, stationId, text, atMs, sum(startsOver)
+       SELECT id, direction, stationId, text, atMs, sum(isOverStart)
          OVER (PARTITION BY direction, stationId ORDER BY id) AS overNumber
        FROM TranscriptEvent WHERE sessionId = ?
      ), OverWords AS (

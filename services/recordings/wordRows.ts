@@ -16,7 +16,7 @@ export interface WordRow extends Measurements {
   characterConfidences: string;
   /** A JSON array with each symbol's unknown pattern, or null without any. */
   patterns: string | null;
-  startsOver: number;
+  isOverStart: number;
   isCut: number;
   isSelected: number;
 }
@@ -33,7 +33,7 @@ export const WORD_COLUMNS = [
   'confidence',
   'characterConfidences',
   'patterns',
-  'startsOver',
+  'isOverStart',
   'isCut',
   'isSelected',
 ] as const satisfies readonly (keyof WordRow)[];
@@ -51,7 +51,7 @@ export function convertWordToRow(word: TranscriptWord): WordRow {
     confidence: Math.min(...confidences),
     characterConfidences: JSON.stringify(confidences),
     patterns: patterns.some(Boolean) ? JSON.stringify(patterns) : null,
-    startsOver: Number(isOverStart),
+    isOverStart: Number(isOverStart),
     isCut: Number(isCut),
     isSelected: Number(isSelected),
   };
@@ -69,7 +69,7 @@ export function convertRowToWord(row: WordRow): TranscriptWord {
     }),
     atMs: row.atMs,
     endMs: row.endMs,
-    isOverStart: row.startsOver === 1,
+    isOverStart: row.isOverStart === 1,
     isCut: row.isCut === 1,
     isSelected: row.isSelected === 1,
     stationId: row.stationId,

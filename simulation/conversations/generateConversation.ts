@@ -10,7 +10,7 @@ import { CONTACT_SCRIPTS, type ContactStyle } from './scripts';
 
 export const OWN_CALL = 'W9XYZ';
 const OWN_TONE_HZ = 700;
-const LINE_PATTERN = /^(us|them|rival)(\+?)(?: (\d+)%| (&))?: (.*)$/;
+const LINE_PATTERN = /^(us|them|third)(\+?)(?: (\d+)%| (&))?: (.*)$/;
 
 /** The field of a draft that each placeholder of a script stands for. */
 const DRAFT_FIELDS = {
@@ -80,7 +80,7 @@ function drawValues(
     isContest ? '599' : draw('report').replace(/N/g, '9');
   const drawSerial = () => String(Math.round(random.logUniform(1, 2500)));
   const them = drawCallsign(random);
-  const rival = drawCallsign(random);
+  const third = drawCallsign(random);
   const ourReport = drawReport();
   return {
     us: OWN_CALL,
@@ -102,12 +102,12 @@ function drawValues(
     wrongReport: drawReport(),
     wrongName: draw('name'),
     wrongSerial: drawSerial(),
-    rival,
-    rivalSuffix: splitCallsign(rival).homeCall.slice(-3),
-    rivalReport: drawReport(),
-    rivalName: draw('name'),
-    rivalState: draw('region'),
-    rivalSerial: drawSerial(),
+    third,
+    thirdSuffix: splitCallsign(third).homeCall.slice(-3),
+    thirdReport: drawReport(),
+    thirdName: draw('name'),
+    thirdState: draw('region'),
+    thirdSerial: drawSerial(),
   };
 }
 
@@ -135,7 +135,7 @@ function generateContact(style: ContactStyle, random: Random): Conversation {
   const signals: Record<string, Signal> = {
     them,
     us: { toneHz: isRunning ? OWN_TONE_HZ : them.toneHz, wpm: 25 },
-    rival: drawSignal(isRunning ? centerHz : them.toneHz, isContest, random),
+    third: drawSignal(isRunning ? centerHz : them.toneHz, isContest, random),
   };
   const values = drawValues(isContest, random);
   const spellings: Record<string, string> = {

@@ -218,13 +218,13 @@ function releaseTone(
 ): void {
   const partner = getPartner(state);
   const isAnonymous = sender === null && addressee === null && kind !== 'cq';
-  // A rival's call does not interrupt a partner that has answered us.
-  const isLateRival =
+  // Another caller's call does not interrupt a partner that has answered us.
+  const isLateCaller =
     kind === 'call' && partner?.hasAnsweredUs && addressee === partner.homeCall;
   const isOurTraffic =
     addressee === OWN_STATION &&
     (kind === 'call' || sender === partner?.homeCall);
-  if (isOurTraffic || isAnonymous || isLateRival) {
+  if (isOurTraffic || isAnonymous || isLateCaller) {
     return;
   }
   for (const entry of state.roster.listEntriesOnTone(toneHz)) {

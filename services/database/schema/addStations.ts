@@ -6,6 +6,7 @@ import type { MigrationStep } from './MigrationStep';
  */
 export const addStations: MigrationStep = (transaction) =>
   transaction.runScript(`
+    ALTER TABLE TranscriptEvent RENAME COLUMN startsOver TO isOverStart;
     ALTER TABLE TranscriptEvent ADD COLUMN endMs INTEGER;
     ALTER TABLE TranscriptEvent ADD COLUMN stationId INTEGER;
     ALTER TABLE TranscriptEvent ADD COLUMN toneHz REAL;
