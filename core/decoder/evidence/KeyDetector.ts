@@ -161,7 +161,7 @@ export class KeyDetector {
           computeLikelihoods(observations[offset], likelihoods),
         );
 
-    if (this.stateSelector.updateSteadiness(this.levels)) {
+    if (this.stateSelector.updateSteadiness(this.levels, probabilities)) {
       // One unexplained sample is an edge.
       const isExplained = evaluateStates(selectStates(probabilities));
       if (

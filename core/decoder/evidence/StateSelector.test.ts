@@ -5,11 +5,14 @@ function isSteadyAfter(getPeakPower) {
   const selector = new StateSelector();
   return Array.from({ length: 20 }, (_, block) => getPeakPower(block))
     .map((peakPower) =>
-      selector.updateSteadiness({
-        peakPower,
-        localPeakPower: peakPower,
-        noisePower: 1,
-      }),
+      selector.updateSteadiness(
+        {
+          peakPower,
+          localPeakPower: peakPower,
+          noisePower: 1,
+        },
+        createCertainty(0),
+      ),
     )
     .at(-1);
 }

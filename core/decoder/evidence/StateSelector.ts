@@ -1,4 +1,4 @@
-import { CHANNEL_STATES } from './channelStates';
+import { CHANNEL_STATES, FLUTTER_MODE } from './channelStates';
 import type { Levels } from './NoiseEstimator';
 
 /** A state is probable above this probability, and so are the levels beside it. */
@@ -17,6 +17,11 @@ const PEAK_NOISE_AMPLITUDES = 1.5;
 /** Peak of noise alone, over its power. */
 const MAX_GAP_PEAK_TO_NOISE = 7;
 
+const MAX_STEADY_FLUTTER_PROBABILITY = 0.03;
+const FLUTTER_INDICES = CHANNEL_STATES.flatMap(({ mode }, index) =>
+  mode === FLUTTER_MODE ? index : [],
+);
+
 /**
  * Chooses the channel states that are evaluated in a block. A strong and steady
  * signal needs only the few that are probable already.
@@ -26,7 +31,17 @@ export class StateSelector {
   private steadyBlockCount = 0;
 
   /** Takes in a block's levels, and returns whether the signal is steady. */
-  updateSteadiness({ localPeakPower, peakPower, noisePower }: Levels): boolean {
+  updateSteadiness(
+    { localPeakPower, peakPower, noisePower }: Levels,
+    probabilities: readonly number[],
+  ): boolean {
+    // The peaks of flutter are steady too.
+    if (
+      FLUTTER_INDICES.some(
+        (index) => probabilities[index] > MAX_STEADY_FLUTTER_PROBABILITY,
+      )
+    )
+      this.resetSteadiness();
     if (localPeakPower > MAX_GAP_PEAK_TO_NOISE * noisePower) {
       const ratio = localPeakPower / this.meanPeakPower;
       const maxRatio =
@@ -43,9 +58,9 @@ export class StateSelector {
     );
   }
 
-  /** Call when the probable states do not explain a block. */
+  /** Call when the probable states do not explain a block; it doubles the wait. */
   resetSteadiness(): void {
-    this.steadyBlockCount = 0;
+    this.steadyBlockCount = -MIN_STEADY_BLOCKS;
   }
 }
 

@@ -38,7 +38,7 @@ const MIN_PEAK_SHARE = 0.02;
 /** A weak signal on a stable path, where knowing the phase is worth 2 dB. */
 const STEADY_MODE: ChannelMode = {
   minSnrDb: -4,
-  maxSnrDb: 12,
+  maxSnrDb: 8,
   stepDb: 2,
   stepProbability: 0.005,
   coherence: ACROSS_MARKS,
@@ -58,7 +58,7 @@ const INCOHERENT_MODE: ChannelMode = {
   ripple: 0.01,
   echoRatio: 0,
   minPeakShare: MIN_PEAK_SHARE,
-  prior: 0.3,
+  prior: 0.25,
 };
 
 /** Fades that can take the signal below the noise, where a mark leaves no trace. */
@@ -71,11 +71,11 @@ const FADING_MODE: ChannelMode = {
   ripple: 0.02,
   echoRatio: 0,
   minPeakShare: 0,
-  prior: 0.04,
+  prior: 0.1,
 };
 
-/** Fading so fast that the level changes within a mark. */
-const FLUTTER_MODE: ChannelMode = {
+/** The level changes within a mark: fast fading, or a phone's noise suppression. */
+export const FLUTTER_MODE: ChannelMode = {
   minSnrDb: 5,
   maxSnrDb: 25,
   stepDb: 4,
@@ -84,7 +84,7 @@ const FLUTTER_MODE: ChannelMode = {
   ripple: 0.06,
   echoRatio: 0,
   minPeakShare: 0,
-  prior: 0.01,
+  prior: 0.04,
 };
 
 /** Auroral flutter: amplitude and phase are new in almost every sample. */
