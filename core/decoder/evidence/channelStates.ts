@@ -84,7 +84,7 @@ export const FLUTTER_MODE: ChannelMode = {
   ripple: 0.06,
   echoRatio: 0,
   minPeakShare: 0,
-  prior: 0.04,
+  prior: 0.025,
 };
 
 /** Auroral flutter: amplitude and phase are new in almost every sample. */
@@ -123,7 +123,7 @@ const ECHO_MODE: ChannelMode = {
   ripple: 0.06,
   echoRatio: 0.2,
   minPeakShare: MIN_PEAK_SHARE,
-  prior: 0.05,
+  prior: 0.1,
 };
 
 /** No station: noise behind a narrow filter, which keeps its phase as a carrier does. */
