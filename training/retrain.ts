@@ -27,7 +27,7 @@ const optionsSchema = v.object({
   noise: v.optional(pathSchema),
   corpus: v.optional(pathSchema),
   hours: v.optional(countSchema, '130'),
-  steps: v.optional(countSchema, '24000'),
+  steps: v.optional(countSchema, '26000'),
   'initial-model': v.optional(pathSchema),
   python: v.optional(v.string(), 'python'),
 });

@@ -20,9 +20,8 @@ export const NETWORK_ONLY_WEIGHTS: SearchWeights = {
   minSymbolScore: 0,
   liveSymbol: 0,
   liveBoundaryBonus: 0,
-  liveDeparture: -Infinity,
-  liveEdge: -Infinity,
-  liveStay: -Infinity,
+  minLiveTransition: 0,
+  newSymbol: 0,
   newWord: 0,
 };
 

@@ -21,23 +21,6 @@ const MIN_ERROR_PROBABILITY = 1e-3;
 
 /** The probability of an error is divided among about this many other symbols. */
 const CONFUSABLE_SYMBOL_COUNT = 4;
-/** A key state less probable than this hardly occurs in training. */
-const MIN_TRAINED_PROBABILITY = 0.01;
-
-/** Returns the probability of each key state before each step. */
-function computeMarginals(transitions: Float32Array): Float32Array {
-  const rowCount = transitions.length / KEY_STATE_COUNT;
-  const marginals = new Float32Array(rowCount + KEY_STATE_COUNT);
-  marginals[WORD_GAP] = 1;
-  for (let row = 0; row < rowCount; row++) {
-    const nextStepRow = row - (row % KEY_STATE_COUNT) + KEY_STATE_COUNT;
-    for (let state = 0; state < KEY_STATE_COUNT; state++) {
-      marginals[nextStepRow + state] +=
-        marginals[row] * transitions[row * KEY_STATE_COUNT + state];
-    }
-  }
-  return marginals;
-}
 
 /** The live decoder's reading of a passage, as a second opinion on each step. */
 export class LiveEvidence {
@@ -59,29 +42,24 @@ export class LiveEvidence {
   }
 
   /**
-   * Keeps the live decoder's key states possible in `transitions`, so that its
-   * text survives on a kind of signal that the network does not know. Departing
-   * from the network costs once: its rows for a state that it rules out are
-   * untrained, and count little.
+   * Raises each transition of the live decoder's words to a least probability, so
+   * that they are not pruned before their symbols are scored.
    */
   protectLivePath(transitions: Float32Array): void {
-    const { liveDeparture, liveEdge, liveStay } = this.weights;
     const statesByStep = new Map(
       listKeyEdges(this.characters, this.convertToStep),
     );
-    const marginals = computeMarginals(transitions);
     const stepCount = transitions.length / TRANSITION_COUNT;
     for (let step = 0, state = WORD_GAP; step < stepCount; step++) {
       const nextState = statesByStep.get(step) ?? state;
       // The live decoder's silence is no evidence: it omits weak words.
       if (state === WORD_GAP && nextState === WORD_GAP) continue;
-      const row = step * KEY_STATE_COUNT + state;
-      let minScore = liveDeparture;
-      if (marginals[row] < MIN_TRAINED_PROBABILITY) {
-        minScore = nextState === state ? liveStay : liveEdge;
-      }
-      const index = row * KEY_STATE_COUNT + nextState;
-      transitions[index] = Math.max(transitions[index], Math.exp(minScore));
+      const index =
+        step * TRANSITION_COUNT + state * KEY_STATE_COUNT + nextState;
+      transitions[index] = Math.max(
+        transitions[index],
+        this.weights.minLiveTransition,
+      );
       state = nextState;
     }
   }
@@ -90,7 +68,7 @@ export class LiveEvidence {
   scoreAgreement(pattern: string, isWordEnd: boolean, step: number): number {
     const { weights } = this;
     const character = this.charactersByEndStep.get(step);
-    if (!character) return isWordEnd ? weights.newWord : 0;
+    if (!character) return isWordEnd ? weights.newWord : weights.newSymbol;
     const { confidence } = character;
     const isSameBoundary = character.isWordEnd === isWordEnd;
     const boundaryScore = isSameBoundary

@@ -14,16 +14,14 @@ export interface SearchWeights {
   liveSymbol: number;
   /** For ending, or not ending, a word as the live decoder does. */
   liveBoundaryBonus: number;
-  /** Least score for following the live decoder away from the network's reading... */
-  liveDeparture: number;
-  /** ...and for each further edge, and each further step, on that path. */
-  liveEdge: number;
-  liveStay: number;
-  /** For a word that ends where the live decoder has no symbol. */
+  /** Least probability of a transition within a live word. */
+  minLiveTransition: number;
+  /** For a symbol where the live decoder has none: within a word, and at its end. */
+  newSymbol: number;
   newWord: number;
 }
 
-/** Chosen on simulated clips, and checked on recordings. */
+/** Chosen on simulated clips and on the benchmark corpora. */
 export const SEARCH_WEIGHTS: SearchWeights = {
   symbol: 0.85,
   boundary: 0.9,
@@ -31,10 +29,9 @@ export const SEARCH_WEIGHTS: SearchWeights = {
   symbolBonus: 1.15,
   wordBonus: 0.45,
   minSymbolScore: -3.5,
-  liveSymbol: 0.4,
+  liveSymbol: 0.3,
   liveBoundaryBonus: 1,
-  liveDeparture: -5,
-  liveEdge: -0.3,
-  liveStay: -0.02,
-  newWord: -2,
+  minLiveTransition: 0.007,
+  newSymbol: -1.5,
+  newWord: -4,
 };
