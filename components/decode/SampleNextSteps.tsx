@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   steps: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  step: { flexGrow: 1 },
+  // One row at 320 pt leaves the last over in view.
+  step: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

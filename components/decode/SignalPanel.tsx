@@ -7,6 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { MAX_ROW_COUNT } from '@/core/waterfall/waterfall';
 import { useDecoder } from '@/hooks/decode/useDecoder';
 import { useIsCompact } from '@/hooks/decode/useIsCompact';
+import { useTallPlotHeight } from '@/hooks/decode/useTallPlotHeight';
 import { SAVING_NOTICES } from '@/store/decoder/decoderNotices';
 import { getDisplayedToneHz } from '@/store/decoder/decoderState';
 import { spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
@@ -18,9 +19,9 @@ import { Waterfall } from './Waterfall';
 import { ROW_HEIGHT } from './WaterfallPlot';
 
 const PLOT_HEIGHT = 56;
-const TALL_PLOT_HEIGHT = MAX_ROW_COUNT * ROW_HEIGHT;
-const LABEL_ROW_COUNT = 2;
-const TALL_LABEL_ROW_COUNT = 6;
+const COMPACT_PLOT_HEIGHT = 28;
+const MAX_PLOT_HEIGHT = MAX_ROW_COUNT * ROW_HEIGHT;
+const PLOT_HEIGHT_PER_LABEL_ROW = 32;
 
 /**
  * `isShort` fixes it at its size on a small phone, and `isCollapsed` leaves one
@@ -30,6 +31,9 @@ export function SignalPanel({ isShort = false, isCollapsed = false }) {
   const isCompact = useIsCompact() || isShort;
   const [isTallChosen, setIsTallChosen] = useState(false);
   const isTall = isTallChosen && !isShort;
+  const shortHeight = isCompact ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
+  const tallHeight = useTallPlotHeight(2 * shortHeight, MAX_PLOT_HEIGHT);
+  const plotHeight = isTall ? tallHeight : shortHeight;
   if (isCollapsed) {
     return (
       <Card glow="accent" style={[styles.readouts, styles.collapsedPanel]}>
@@ -40,7 +44,6 @@ export function SignalPanel({ isShort = false, isCollapsed = false }) {
       </Card>
     );
   }
-  const scale = isCompact ? 0.5 : 1;
   return (
     <Card glow="accent" style={isCompact ? styles.compactPanel : styles.panel}>
       <View style={styles.readouts}>
@@ -48,10 +51,8 @@ export function SignalPanel({ isShort = false, isCollapsed = false }) {
         <SignalReadouts />
       </View>
       <Waterfall
-        plotHeight={scale * (isTall ? TALL_PLOT_HEIGHT : PLOT_HEIGHT)}
-        maxLabelRowCount={
-          scale * (isTall ? TALL_LABEL_ROW_COUNT : LABEL_ROW_COUNT)
-        }
+        plotHeight={plotHeight}
+        maxLabelRowCount={Math.round(plotHeight / PLOT_HEIGHT_PER_LABEL_ROW)}
       />
       <View style={styles.footer}>
         <View style={styles.level}>

@@ -50,11 +50,16 @@ export function useLabelLayout(width: number, maxRowCount: number) {
   );
   const labelHeight = Math.ceil(LABEL_HEIGHT * scale);
   const rowHeight = labelHeight + TICK_HEIGHT;
-  const labels = placeLabels(
-    ticks.filter(({ marker }) => marker.callsign !== null),
-    width,
-    rowCount,
-  ).map((label) => ({
+  const requests = ticks.filter(({ marker }) => marker.callsign !== null);
+  // With more rows, this order would make labels swap rows at each over.
+  if (rowCount === 1) {
+    requests.sort(
+      (first, second) =>
+        Number(isHighlighted(second.marker)) -
+        Number(isHighlighted(first.marker)),
+    );
+  }
+  const labels = placeLabels(requests, width, rowCount).map((label) => ({
     ...label,
     top: (rowCount - 1 - label.rowIndex) * rowHeight,
     height: labelHeight,
@@ -103,6 +108,10 @@ export function WaterfallLabels({ layout }: { layout: LabelLayout }) {
 
 function isFilled({ isFollowed, isCallingUser }: StationMarker): boolean {
   return isFollowed || isCallingUser;
+}
+
+function isHighlighted(marker: StationMarker): boolean {
+  return isFilled(marker) || marker.isShown;
 }
 
 function getMarkerColor(marker: StationMarker): ColorName {
