@@ -76,6 +76,7 @@ export function SessionTranscript({
           <>
             <TranscriptRowView
               row={row}
+              isFirst={index === 0}
               times={detail.transcript}
               changedWords={view.correction?.changedWords}
               playingWord={getRowWords(row).find(

@@ -23,6 +23,7 @@ import {
 
 interface TranscriptRowViewProps {
   row: TranscriptRow;
+  isFirst: boolean;
   times: SessionTimes;
   /** Undefined if the session has no correction. */
   changedWords: ReadonlySet<TranscriptWord> | undefined;
@@ -35,6 +36,7 @@ interface TranscriptRowViewProps {
 
 export const TranscriptRowView = memo(function TranscriptRowView({
   row,
+  isFirst,
   times,
   changedWords,
   playingWord,
@@ -44,7 +46,9 @@ export const TranscriptRowView = memo(function TranscriptRowView({
   const { original, corrected } = row;
   const hasTwoColumns = useHasTwoColumns();
   const over = getStartedOver(row, times);
-  const header = over && <OverHeader over={over} onPress={onOverPress} />;
+  const header = over && (
+    <OverHeader over={over} hasLinkLabel={isFirst} onPress={onOverPress} />
+  );
 
   if (corrected === null) {
     return (

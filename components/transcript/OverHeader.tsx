@@ -12,7 +12,7 @@ const HIT_SLOP = (TOUCH_TARGET_SIZE - HEADER_HEIGHT) / 2;
 
 interface OverHeaderProps {
   over: Over;
-  /** A label on every over would crowd the text. The default is the first. */
+  /** A label on every over would crowd the text. */
   hasLinkLabel?: boolean;
   onPress: (over: Over) => void;
 }
@@ -20,7 +20,7 @@ interface OverHeaderProps {
 /** Who sent an over and when. It opens the over in plain words. */
 export function OverHeader({
   over,
-  hasLinkLabel = over.id === 0,
+  hasLinkLabel = false,
   onPress,
 }: OverHeaderProps) {
   const sender = getSenderLabel(over);

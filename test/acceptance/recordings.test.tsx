@@ -279,6 +279,12 @@ describe('a session with two stations and a sent over', () => {
     expect(screen.getByLabelText('Received: HIGHER')).toBeOnTheScreen();
   });
 
+  test("the other station's first over has the Plain words label", async () => {
+    await tapSpectrogram(2500, 25);
+
+    expect(screen.getByText('Plain words')).toBeOnTheScreen();
+  });
+
   test('Autocorrect gets only the words of the chosen station', async () => {
     await pressElement('tab', /^Stations view/);
     await pressButton(/1000 Hz/);
