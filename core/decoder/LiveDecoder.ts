@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import { convertMsToSamples, convertSamplesToMs } from '@/core/dsp/sampleRate';
 import { clamp } from '@/core/dsp/statistics';
 import { findNearestTone } from '@/core/stations/stationTones';
@@ -197,7 +198,7 @@ export class LiveDecoder {
   }
 
   private convertWords(words: ChannelWord[]): TimedWord[] {
-    return words.map((word) => this.timeline.convertWord(word));
+    return mapPacked(words, (word) => this.timeline.convertWord(word));
   }
 
   private decodeSamples(samples: Float32Array): void {

@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import { MIN_POWER } from '@/core/decoder/frames';
 import { BIN_COUNT, BIN_WIDTH_HZ } from '@/core/decoder/passband';
 import { interpolatePeak } from '@/core/dsp/interpolatePeak';
@@ -164,13 +165,15 @@ export class BandSurvey {
     minRatio: number,
     minPower: number,
   ): Peak[] {
-    return findPeakBins(powers, minRatio)
-      .filter((bin) => this.keyedPowers[bin] > minPower)
-      .map((bin) => ({
+    return mapPacked(
+      findPeakBins(powers, minRatio).filter(
+        (bin) => this.keyedPowers[bin] > minPower,
+      ),
+      (bin) => ({
         toneHz: interpolatePeak(powers, bin) * BIN_WIDTH_HZ,
         power: this.keyedPowers[bin],
-      }))
-      .sort((first, second) => second.power - first.power);
+      }),
+    ).sort((first, second) => second.power - first.power);
   }
 }
 

@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import { MIN_POWER } from '@/core/decoder/frames';
 import { BIN_WIDTH_HZ, findNearestBin } from '@/core/decoder/passband';
 import { computeQuantile } from '@/core/dsp/statistics';
@@ -99,7 +100,7 @@ export class EnvelopeReader {
       this.survey.powers,
       toneHz,
       FIRST_SIDE_OFFSET,
-      others.map((other) => other.toneHz),
+      mapPacked(others, (other) => other.toneHz),
     );
     const powers = new Float64Array(length);
     for (let offset = 0; offset < length; offset++) {

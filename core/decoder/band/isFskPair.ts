@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import { correlateAmplitudes } from '@/core/dsp/correlateAmplitudes';
 
 import type { Envelope } from './EnvelopeReader';
@@ -18,7 +19,8 @@ const MAX_CORRELATION = -0.65;
 /** Returns whether two tones were keyed against each other when they were last on. */
 export function isFskPair(first: Envelope, second: Envelope): boolean {
   const onOffsets = listOnOffsets(first, second);
-  const isFirstStronger = onOffsets.map(
+  const isFirstStronger = mapPacked(
+    onOffsets,
     (offset) => first.powers[offset] > second.powers[offset],
   );
   const changeCount = isFirstStronger
@@ -33,7 +35,7 @@ export function isFskPair(first: Envelope, second: Envelope): boolean {
     fillGaps(onOffsets, isDataRate ? MIN_BURST_GAP_SPECTRA : Infinity),
   );
   const selectPowers = ({ powers }: Envelope) =>
-    offsets.map((offset) => powers[offset]);
+    mapPacked(offsets, (offset) => powers[offset]);
   return (
     correlateAmplitudes(selectPowers(first), selectPowers(second)) <
     MAX_CORRELATION

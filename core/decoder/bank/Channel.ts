@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import {
   type BandHistory,
   findNearestSpectrum,
@@ -166,7 +167,7 @@ export class Channel {
     this.interference.selectBins(
       this.context.survey.powers,
       this.toneHz,
-      neighbors.map((neighbor) => neighbor.toneHz),
+      mapPacked(neighbors, (neighbor) => neighbor.toneHz),
     );
     this.interference.setInterferers(findInterferers(this, neighbors), [
       baseband.endFrame - RESTART_FRAMES,
@@ -294,15 +295,16 @@ export class Channel {
 
   /** Leaves out other stations' leakage, and the words returned before a restart. */
   private selectNewWords(words: ChannelWord[]): ChannelWord[] {
-    return words
-      .filter(
+    return mapPacked(
+      words.filter(
         (word) =>
           word.startFrame + word.endFrame > 2 * this.committedFrame &&
           !this.interference.isLeakage(this.demodulator.baseband, word.marks),
-      )
-      .map((word) => ({
+      ),
+      (word) => ({
         ...word,
         toneHz: this.tracker.getToneHz(findNearestSpectrum(word.endFrame)),
-      }));
+      }),
+    );
   }
 }

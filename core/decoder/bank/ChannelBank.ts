@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import {
   type BandHistory,
   MAX_BACKLOG_FRAMES,
@@ -250,7 +251,7 @@ export class ChannelBank {
   private advanceChannels(minBlockCount = 1): void {
     const channels = this.listActiveChannels();
     const isCluttered = this.getExtraMarkCount() > 0;
-    const backlogsFrames = channels.map((channel) =>
+    const backlogsFrames = mapPacked(channels, (channel) =>
       channel.getBacklogFrames(),
     );
     planWork(backlogsFrames, this.settings.searchEffort).forEach(

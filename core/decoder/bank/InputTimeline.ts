@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import type { ChannelWord } from '@/core/decoder/BasebandDecoder';
 import { FRAME_MS, MIN_POWER } from '@/core/decoder/frames';
 import type { LiveWord } from '@/core/decoder/types';
@@ -19,9 +20,10 @@ const MIN_TRAILING_WORD_GAPS = 0.9;
 /** The silence after a lone word inflates `wordGapFrames`; its own gaps bound that. */
 function estimateMaxWordGap({ characters, marks }: ChannelWord): number {
   if (characters.length === 1) return Infinity;
-  const gapsFrames = marks
-    .slice(1)
-    .map((mark, index) => mark[0] - marks[index][1]);
+  const gapsFrames = mapPacked(
+    marks.slice(1),
+    (mark, index) => mark[0] - marks[index][1],
+  );
   return WORD_GAP_RATIO * Math.max(...gapsFrames);
 }
 
@@ -56,7 +58,7 @@ export class InputTimeline {
     const cutGapMs = Math.min(wordGapMs, estimateMaxWordGap(word) * FRAME_MS);
     return {
       characters: word.characters,
-      marks: word.marks.map((mark) => ({
+      marks: mapPacked(word.marks, (mark) => ({
         startMs: this.convertToMs(mark[0]),
         endMs: this.convertToMs(mark[1]),
       })),

@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import type { LiveWord } from '@/core/decoder/types';
 import { isOverStart } from '@/core/stations/isOverStart';
 import {
@@ -56,7 +57,7 @@ export class StationRegistry {
   }
 
   commitWords(source: WordSource, words: readonly TimedWord[]): LiveWord[] {
-    return this.assignWords(source, words).map(({ station, word }) => {
+    return mapPacked(this.assignWords(source, words), ({ station, word }) => {
       this.recordWord(station, word);
       this.stationsBySource.set(source, station);
       return word;
@@ -65,7 +66,7 @@ export class StationRegistry {
 
   /** Returns what `commitWords` would, without recording the words. */
   previewWords(source: WordSource, words: readonly TimedWord[]): LiveWord[] {
-    return this.assignWords(source, words).map(({ word }) => word);
+    return mapPacked(this.assignWords(source, words), ({ word }) => word);
   }
 
   private assignWords(source: WordSource, words: readonly TimedWord[]) {
@@ -164,10 +165,23 @@ function hasOverBetween(
   );
 }
 
+/** Lists the fields, since a rest pattern copies them one by one in the runtime. */
 function createLiveWord(
-  { wordGapMs, resumedMs, ...word }: TimedWord,
+  word: TimedWord,
   stationId: number,
   isFirstOfOver: boolean,
 ): LiveWord {
-  return { ...word, stationId, isOverStart: isFirstOfOver };
+  return {
+    characters: word.characters,
+    marks: word.marks,
+    startMs: word.startMs,
+    endMs: word.endMs,
+    wpm: word.wpm,
+    toneHz: word.toneHz,
+    snrDb: word.snrDb,
+    levelDb: word.levelDb,
+    isCut: word.isCut,
+    stationId,
+    isOverStart: isFirstOfOver,
+  };
 }

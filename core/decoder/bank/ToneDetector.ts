@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import { findNearestSpectrum } from '@/core/decoder/band/BandHistory';
 import type { TrackedTone } from '@/core/decoder/band/EnvelopeReader';
 import {
@@ -108,13 +109,14 @@ export class ToneDetector {
     const { channels, retryFrames } = this;
     const getRetryFrame = (toneHz: number) =>
       retryFrames[findNearestBin(toneHz)];
-    return survey.peaks
-      .concat(
+    return mapPacked(
+      survey.peaks.concat(
         survey.blockPeaks.filter(
           ({ toneHz }) => !findNearestTone(survey.peaks, toneHz, BIN_WIDTH_HZ),
         ),
-      )
-      .map(({ toneHz }) => toneHz)
+      ),
+      ({ toneHz }) => toneHz,
+    )
       .filter(
         (toneHz) =>
           getRetryFrame(toneHz) <= band.frameCount &&
@@ -129,9 +131,10 @@ export class ToneDetector {
     channel: Channel | undefined,
     extraMarkCount: number,
   ): void {
-    const stations = this.channels
-      .filter((other) => other !== channel && !other.isIdle())
-      .map((other) => other.describeTone());
+    const stations = mapPacked(
+      this.channels.filter((other) => other !== channel && !other.isIdle()),
+      (other) => other.describeTone(),
+    );
     const isExpected =
       Boolean(channel?.lastWord) || isFollowedTone(this.context, toneHz);
     const markCount = Math.max(

@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import { FRAMES_PER_SECOND } from '@/core/decoder/frames';
 
 import type { Channel } from './Channel';
@@ -70,24 +71,22 @@ export function findInterferers(
   channel: Channel,
   neighbors: readonly Channel[],
 ): Interferer[] {
-  return neighbors
-    .map((neighbor) => {
-      const clickGain =
-        (CLICK_WIDTH_HZ /
-          Math.max(
-            MIN_CLEARANCE_HZ,
-            Math.abs(neighbor.toneHz - channel.toneHz),
-          )) **
-        2;
-      const toneGain = estimateToneGain(channel, neighbor);
-      return {
-        channel: neighbor,
-
-        clickGain,
-        toneGain,
-        power: (clickGain + toneGain) * neighbor.power,
-      };
-    })
+  return mapPacked(neighbors, (neighbor) => {
+    const clickGain =
+      (CLICK_WIDTH_HZ /
+        Math.max(
+          MIN_CLEARANCE_HZ,
+          Math.abs(neighbor.toneHz - channel.toneHz),
+        )) **
+      2;
+    const toneGain = estimateToneGain(channel, neighbor);
+    return {
+      channel: neighbor,
+      clickGain,
+      toneGain,
+      power: (clickGain + toneGain) * neighbor.power,
+    };
+  })
     .filter(({ power }) => power > MIN_LEAKAGE_RATIO * channel.power)
     .sort((first, second) => second.power - first.power)
     .slice(0, MAX_INTERFERER_COUNT);

@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import type { BasebandDecoderSettings } from '@/core/decoder/BasebandDecoder';
 import { FRAMES_PER_BLOCK } from '@/core/decoder/frames';
 import { clamp } from '@/core/dsp/statistics';
@@ -42,20 +43,23 @@ export function planWork(
     MIN_CATCH_UP_BLOCKS,
     Math.round(effort * BLOCK_BUDGET) - channelCount,
   );
-  return backlogsFrames.slice(0, channelCount).map((backlogFrames, rank) => {
-    const extraBlockCount = clamp(
-      Math.floor(backlogFrames / FRAMES_PER_BLOCK) - 1,
-      0,
-      spareBlockCount,
-    );
-    spareBlockCount -= extraBlockCount;
-    const hasFullSearch = rank === 0 || channelCount <= FULL_SEARCH_COUNT;
-    return {
-      blockCount: 1 + extraBlockCount,
-      searchEffort: hasFullSearch
-        ? Math.max(effort, MIN_SEARCH_EFFORT)
-        : MIN_SEARCH_EFFORT,
-      searchesForRoom: channelCount <= FULL_SEARCH_COUNT,
-    };
-  });
+  return mapPacked(
+    backlogsFrames.slice(0, channelCount),
+    (backlogFrames, rank) => {
+      const extraBlockCount = clamp(
+        Math.floor(backlogFrames / FRAMES_PER_BLOCK) - 1,
+        0,
+        spareBlockCount,
+      );
+      spareBlockCount -= extraBlockCount;
+      const hasFullSearch = rank === 0 || channelCount <= FULL_SEARCH_COUNT;
+      return {
+        blockCount: 1 + extraBlockCount,
+        searchEffort: hasFullSearch
+          ? Math.max(effort, MIN_SEARCH_EFFORT)
+          : MIN_SEARCH_EFFORT,
+        searchesForRoom: channelCount <= FULL_SEARCH_COUNT,
+      };
+    },
+  );
 }

@@ -1,0 +1,15 @@
+/**
+ * As `items.map`, for code that runs in every block. V8's own `map` returns a
+ * packed array until its caller is optimized and a holey one after that, so
+ * every function that reads the result is deoptimized and compiled again.
+ */
+export function mapPacked<Item, Result>(
+  items: readonly Item[],
+  convertItem: (item: Item, index: number) => Result,
+): Result[] {
+  const results: Result[] = [];
+  for (let index = 0; index < items.length; index++) {
+    results[index] = convertItem(items[index], index);
+  }
+  return results;
+}
