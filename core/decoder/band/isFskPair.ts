@@ -35,7 +35,7 @@ export function isFskPair(first: Envelope, second: Envelope): boolean {
     fillGaps(onOffsets, isDataRate ? MIN_BURST_GAP_SPECTRA : Infinity),
   );
   const selectPowers = ({ powers }: Envelope) =>
-    mapPacked(offsets, (offset) => powers[offset]);
+    offsets.map((offset) => powers[offset]);
   return (
     correlateAmplitudes(selectPowers(first), selectPowers(second)) <
     MAX_CORRELATION
