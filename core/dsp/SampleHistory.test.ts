@@ -2,7 +2,9 @@ import { SampleHistory } from './SampleHistory';
 
 function readWindow(samples, start, count) {
   const history = new SampleHistory(4);
-  history.append(new Float32Array(samples));
+  for (let index = 0; index < samples.length; index += 3) {
+    history.append(new Float32Array(samples.slice(index, index + 3)));
+  }
   return [...history.getWindow(start, count)];
 }
 

@@ -1,5 +1,6 @@
 /** Far above full scale: only a corrupt sample is larger. */
 export const MAX_SAMPLE = 1e6;
+const MAX_SQUARED_SAMPLE = MAX_SAMPLE ** 2;
 
 /** The latest `capacity` samples of a stream, preceded by zeros. */
 export class SampleHistory {
@@ -12,17 +13,21 @@ export class SampleHistory {
     this.buffer = new Float32Array(2 * capacity);
   }
 
-  /** Stores 0 for NaN or a corrupt sample, which would spread to every average. */
+  /**
+   * Takes at most `capacity` samples. Stores 0 for NaN or a corrupt sample, which
+   * would spread to every average.
+   */
   append(samples: Float32Array): void {
     const { buffer, capacity } = this;
-    let position = this.length % capacity;
-    for (let index = 0; index < samples.length; index++) {
-      const sample = samples[index];
-      const value = sample > -MAX_SAMPLE && sample < MAX_SAMPLE ? sample : 0;
-      buffer[position] = value;
-      buffer[position + capacity] = value;
-      if (++position === capacity) position = 0;
+    const start = this.length % capacity;
+    const end = start + samples.length;
+    buffer.set(samples, start);
+    for (let position = start; position < end; position++) {
+      const sample = buffer[position];
+      if (!(sample * sample < MAX_SQUARED_SAMPLE)) buffer[position] = 0;
     }
+    buffer.copyWithin(start + capacity, start, end);
+    buffer.copyWithin(0, capacity, end);
     this.length += samples.length;
   }
 

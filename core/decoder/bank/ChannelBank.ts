@@ -257,9 +257,10 @@ export class ChannelBank {
     planWork(backlogsFrames, this.settings.searchEffort).forEach(
       (work, rank) => {
         const settings = {
-          ...this.settings,
+          alphabet: this.settings.alphabet,
           searchEffort: work.searchEffort,
           searchesForRoom: work.searchesForRoom && !isCluttered,
+          manualThreshold: this.settings.manualThreshold,
         };
         const channel = channels[rank];
         this.onWords(
