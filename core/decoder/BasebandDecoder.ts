@@ -23,7 +23,6 @@ export interface ChannelWord {
   startFrame: number;
   endFrame: number;
   wpm: number;
-  /** The carrier's frequency when the word was read. */
   toneHz: number;
   /** Expected length of the gap after the word. */
   wordGapFrames: number;
@@ -92,7 +91,7 @@ export class BasebandDecoder {
     this.squelch = new Squelch(({ marks }) =>
       measureTone(marks, source, {
         wideBaseband: this.selector.wideBaseband,
-        hasCarrier: this.getCarrierHz() !== null,
+        hasCarrier: this.selector.detector.hasCarrier(),
         noisePower: this.getLevels().noisePower,
       }),
     );
@@ -103,19 +102,9 @@ export class BasebandDecoder {
     return this.selector.detector.levels;
   }
 
-  /** Returns the carrier's frequency within 1 Hz, or null if none stands out. */
-  getCarrierHz(): number | null {
-    return this.selector.detector.getCarrierHz();
-  }
-
   /** Returns the first frame that the search has not read. */
   getDecodedFrame(): number {
     return this.selector.detector.getNextFrame();
-  }
-
-  /** Returns the end of the last mark, whether or not it is Morse. */
-  getLastMarkFrame(): number {
-    return this.search.getLastMarkFrame();
   }
 
   /** Returns the running log odds, in nats, that the keying is Morse. */
@@ -215,7 +204,7 @@ export class BasebandDecoder {
     const isWeak = this.isWeak();
     if (!isWeak && !this.search.isTimingUnknown()) return DEFAULT_BEAM_WIDTH;
     const width =
-      isWeak && this.getCarrierHz() !== null
+      isWeak && this.selector.detector.hasCarrier()
         ? WEAK_BEAM_WIDTH
         : INITIAL_BEAM_WIDTH;
     return Math.max(DEFAULT_BEAM_WIDTH, width * searchEffort);
@@ -236,7 +225,7 @@ export class BasebandDecoder {
   }
 
   private getSilentFrames(): number {
-    return this.getDecodedFrame() - this.getLastMarkFrame();
+    return this.getDecodedFrame() - this.search.getLastMarkFrame();
   }
 
   private acceptWords(words: readonly MeasuredWord[]): ChannelWord[] {
@@ -257,7 +246,7 @@ export class BasebandDecoder {
       startFrame: word.startFrame,
       endFrame: word.endFrame,
       wpm: word.wpm,
-      toneHz: this.getCarrierHz() ?? this.source.getToneHz(),
+      toneHz: this.source.getToneHz(),
       wordGapFrames: word.wordGapFrames,
       markPower,
       snrDb: 10 * Math.log10(frameSnr * SNR_BANDWIDTH_RATIO),

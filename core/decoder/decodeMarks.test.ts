@@ -18,7 +18,7 @@ test.each([
 ])('reads %s', (_, keying) => {
   const words = decodeMarks(keyMarks(keying));
 
-  expect(formatWords(words.filter(({ isMorse }) => isMorse))).toBe(keying.text);
+  expect(formatWords(words)).toBe(keying.text);
 });
 
 test('a lone mark at an unknown speed is an uncertain guess', () => {

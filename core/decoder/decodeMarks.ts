@@ -2,7 +2,6 @@ import { EDGE_PRIOR, type KeyEvidence } from './evidence/KeyEvidence';
 import { FRAME_MS } from './frames';
 import type { SearchWord } from './search/readWords';
 import { WordSearch } from './search/WordSearch';
-import { Squelch } from './squelch/Squelch';
 import type { DecodedCharacter } from './types';
 
 interface MarkTimes {
@@ -10,25 +9,13 @@ interface MarkTimes {
   endMs: number;
 }
 
-export interface MarkedWord extends MarkTimes {
+interface MarkedWord extends MarkTimes {
   characters: DecodedCharacter[];
   wpm: number;
-  /** False if noise, speech, data or a beacon explains the keying better. */
-  isMorse: boolean;
 }
 
-export interface MarkQuality {
-  /** Standard deviation of the times. */
-  errorMs?: number;
-  /**
-   * Evidence in nats, for each word, that the sound is a keyed tone: 0 for none,
-   * and CLEAN_TONE_SCORE for a strong, pure and rectangular one.
-   */
-  toneScore?: number;
-}
-
-export const CLEAN_TONE_SCORE = 7.5;
-const DEFAULT_ERROR_MS = 3;
+/** Standard deviation of the marks' times. */
+const ERROR_MS = 3;
 const BEAM_WIDTH = 150;
 /** Likelihood ratio of a reading that ignores one of the marks or gaps. */
 const CONTRADICTION_RATIO = 1e-12;
@@ -39,7 +26,6 @@ const FINAL_SILENCE_MS = 10_000;
 /** Returns the search's input for `marks`, which are in order and do not overlap. */
 export function convertMarksToEvidence(
   marks: readonly MarkTimes[],
-  errorMs = DEFAULT_ERROR_MS,
 ): KeyEvidence[] {
   const steps: KeyEvidence[] = [];
   let endFrame = 0;
@@ -58,7 +44,7 @@ export function convertMarksToEvidence(
     });
   };
   const addEdge = (isRise: boolean) => {
-    const variance = (errorMs / FRAME_MS) ** 2;
+    const variance = (ERROR_MS / FRAME_MS) ** 2;
     const edge = {
       isRise,
       frame: endFrame,
@@ -80,34 +66,21 @@ export function convertMarksToEvidence(
   return steps;
 }
 
-/** Reads marks whose times are known, and judges whether each word is Morse. */
-export function decodeMarks(
-  marks: readonly MarkTimes[],
-  { errorMs, toneScore = CLEAN_TONE_SCORE }: MarkQuality = {},
-): MarkedWord[] {
+/** Reads marks whose times are known, whether or not they would pass as Morse. */
+export function decodeMarks(marks: readonly MarkTimes[]): MarkedWord[] {
   const search = new WordSearch(0);
   search.setBeamWidth(BEAM_WIDTH);
   const words: SearchWord[] = [];
-  for (const step of convertMarksToEvidence(marks, errorMs)) {
+  for (const step of convertMarksToEvidence(marks)) {
     search.advance([step]);
     words.push(...search.commitWords());
   }
   words.push(...search.flush());
 
-  const squelch = new Squelch(() => ({
-    markPower: 1,
-    gapPower: 0,
-    envelopeScore: toneScore,
-    spectrumScore: 0,
-  }));
-  const morseStartFrames = new Set(
-    squelch.filterWords(words, Infinity).map(({ startFrame }) => startFrame),
-  );
   return words.map(({ characters, startFrame, endFrame, wpm }) => ({
     characters,
     startMs: startFrame * FRAME_MS,
     endMs: endFrame * FRAME_MS,
     wpm,
-    isMorse: morseStartFrames.has(startFrame),
   }));
 }

@@ -28,7 +28,7 @@ const WINDOW = Array.from({ length: FFT_LENGTH }, (_, index) =>
 );
 
 /** A frequency that changes linearly with time. */
-export interface CarrierLine {
+interface CarrierLine {
   centerSample: number;
   /** Cycles per sample at `centerSample`, and its change per sample. */
   frequency: number;

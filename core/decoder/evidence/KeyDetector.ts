@@ -92,10 +92,9 @@ export class KeyDetector {
     return this.nextSample / this.samplesPerFrame;
   }
 
-  /** Returns null if no carrier stands out. */
-  getCarrierHz(): number | null {
-    const { frequency } = this.carrierTracker;
-    return frequency && frequency * FRAMES_PER_SECOND * this.samplesPerFrame;
+  /** True if a carrier stands out from the noise. */
+  hasCarrier(): boolean {
+    return this.carrierTracker.frequency !== null;
   }
 
   /** With `isFinal`, a weak signal's block does not wait for its longer lookahead. */
@@ -109,10 +108,9 @@ export class KeyDetector {
     }
     const isStrong =
       this.nextSample < this.lastStrongSample + STRONG_HOLD_SAMPLES;
-    const weakLookahead =
-      this.carrierTracker.frequency === null
-        ? SEARCH_LOOKAHEAD_SAMPLES
-        : WEAK_LOOKAHEAD_SAMPLES;
+    const weakLookahead = this.hasCarrier()
+      ? WEAK_LOOKAHEAD_SAMPLES
+      : SEARCH_LOOKAHEAD_SAMPLES;
     const lookahead = isFinal || isStrong ? LOOKAHEAD_SAMPLES : weakLookahead;
     return this.nextSample + BLOCK_SAMPLES + lookahead <= endSample;
   }

@@ -5,7 +5,7 @@ import type { Baseband } from './Baseband';
 import { BLOCK_SAMPLES } from './KeyEvidence';
 
 /** Returns the power of broadband static in one sample. */
-export type BurstMeter = (sample: number) => number;
+type BurstMeter = (sample: number) => number;
 
 export interface Levels {
   /** Noise power over the last seconds. */

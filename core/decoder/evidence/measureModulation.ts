@@ -2,7 +2,7 @@ import { HISTORY_MASK, MIN_POWER } from '@/core/decoder/frames';
 
 import type { Baseband } from './Baseband';
 
-export interface Modulation {
+interface Modulation {
   /**
    * Energy of the envelope's curvature over that of the envelope. For keying it is
    * about a fifth of the number of edges per frame of mark.

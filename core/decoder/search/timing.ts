@@ -32,7 +32,7 @@ export interface Timing {
 }
 
 /** Dit, dah and the three gaps. */
-export const DURATION_COUNT = 5;
+const DURATION_COUNT = 5;
 export const NO_COVARIANCES: readonly number[] = [0, 0, 0, 0, 0];
 
 /** Log durations follow Student's t distribution, which tolerates outliers. */

@@ -3,12 +3,10 @@ import type { SearchWord } from '@/core/decoder/search/readWords';
 import { WORD_GAP } from '@/core/decoder/search/segmentKinds';
 import { estimateUnitFrames } from '@/core/decoder/search/timingPriors';
 
-import {
-  type KeyedInterval,
-  scoreClockedKeying,
-  scoreIrregularKeying,
-  scoreRegularPattern,
-} from './keyingModels';
+import type { KeyedInterval } from './KeyedInterval';
+import { scoreClockedKeying } from './scoreClockedKeying';
+import { scoreIrregularKeying } from './scoreIrregularKeying';
+import { scoreRegularPattern } from './scoreRegularPattern';
 
 /** Log-likelihood ratios, in nats, of Morse against each source that is not Morse. */
 export interface KeyingScores {

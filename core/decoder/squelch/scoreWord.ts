@@ -1,7 +1,7 @@
 import type { SearchWord } from '@/core/decoder/search/readWords';
 import { clamp, computeSum } from '@/core/dsp/statistics';
 
-import type { KeyedInterval } from './keyingModels';
+import type { KeyedInterval } from './KeyedInterval';
 import type { ToneMeasures } from './measureTone';
 import { type KeyingScores, scoreKeying } from './scoreKeying';
 
