@@ -1,3 +1,5 @@
+import { mapPacked } from '@/core/collections/mapPacked';
+
 import { BasebandSelector } from './BasebandSelector';
 import type { BasebandSource } from './BasebandSource';
 import { CANCELLER_DELAY_FRAMES } from './echo/EchoCanceller';
@@ -120,11 +122,12 @@ export class BasebandDecoder {
     const words = this.decodeBlocks(settings, maxBlockCount, false);
     const uncommittedWords = this.search.getProvisionalWords();
     this.provisionalConfidence = Math.min(
-      ...uncommittedWords.map((word) => word.minConfidence),
+      ...mapPacked(uncommittedWords, (word) => word.minConfidence),
     );
-    this.provisionalWords = this.squelch
-      .previewWords(uncommittedWords, this.getSilentFrames())
-      .map((word) => this.describeWord(word));
+    this.provisionalWords = mapPacked(
+      this.squelch.previewWords(uncommittedWords, this.getSilentFrames()),
+      (word) => this.describeWord(word),
+    );
     return words;
   }
 
@@ -234,7 +237,7 @@ export class BasebandDecoder {
       if (minConfidence > MIN_SHARED_CONFIDENCE)
         this.vocabulary.addCertainWord(spelling);
     }
-    return words.map((word) => this.describeWord(word));
+    return mapPacked(words, (word) => this.describeWord(word));
   }
 
   private describeWord(word: MeasuredWord): ChannelWord {

@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import { HISTORY_MASK, MIN_POWER } from '@/core/decoder/frames';
 import { createComplexArray } from '@/core/dsp/complexArray';
 import { applyFft } from '@/core/dsp/fft';
@@ -138,7 +139,7 @@ export class CarrierLineFinder {
     }
 
     const scores = this.scores[bestSteps + MAX_DRIFT_STEPS];
-    const [below, peak, above] = [-1, 0, 1].map((offset) =>
+    const [below, peak, above] = mapPacked([-1, 0, 1], (offset) =>
       Math.sqrt(Math.max(0, scores[(bestBin + offset) & BIN_MASK])),
     );
     const vertex =

@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import type { BasebandSource } from '@/core/decoder/BasebandSource';
 import { FRAMES_PER_SECOND, HISTORY_MASK } from '@/core/decoder/frames';
 import { clamp } from '@/core/dsp/statistics';
@@ -81,7 +82,8 @@ export class KeyDetector {
     this.noiseEstimator = new NoiseEstimator(output, (sample) =>
       this.measureBurstPower(sample),
     );
-    this.phaseReferences = PHASE_REFERENCES.map(
+    this.phaseReferences = mapPacked(
+      PHASE_REFERENCES,
       (options) => new PhaseReference(output, options),
     );
     this.edgeFinder = new EdgeFinder(input, startSample, samplesPerFrame);
@@ -153,11 +155,9 @@ export class KeyDetector {
     const observations = this.createObservations();
     const probabilities = smoother.getStateProbabilities();
     const evaluateStates = (stateIndices: number[]) =>
-      smoother
-        .prepareBlock(stateIndices)
-        .map((likelihoods, offset) =>
-          computeLikelihoods(observations[offset], likelihoods),
-        );
+      mapPacked(smoother.prepareBlock(stateIndices), (likelihoods, offset) =>
+        computeLikelihoods(observations[offset], likelihoods),
+      );
 
     if (this.stateSelector.updateSteadiness(this.levels, probabilities)) {
       // One unexplained sample is an edge.
@@ -186,10 +186,10 @@ export class KeyDetector {
     const isRinging =
       levels.localPeakPower < MAX_RINGING_PEAK_TO_NOISE * noisePower &&
       isRingingNoise(this.input, startSample + 2 * BLOCK_SAMPLES);
-    const phasesByReference = this.phaseReferences.map((reference) =>
+    const phasesByReference = mapPacked(this.phaseReferences, (reference) =>
       reference.estimateBlock(startSample, noisePower),
     );
-    return phasesByReference[0].map((_, offset) => {
+    return mapPacked(phasesByReference[0], (_, offset) => {
       const power = Math.min(
         this.input.power[(startSample + offset) & HISTORY_MASK],
         maxPower,
@@ -204,7 +204,7 @@ export class KeyDetector {
         steadyPower: levels.steadyPower / noisePower,
         nearbyPeakPower: levels.localPeakPower / noisePower,
         isRinging,
-        phases: phasesByReference.map((phases) => phases[offset]),
+        phases: mapPacked(phasesByReference, (phases) => phases[offset]),
       };
     });
   }

@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import { computeSum } from '@/core/dsp/statistics';
 
 import { CHANNEL_STATES, RINGING_NOISE_MODE } from './channelStates';
@@ -42,7 +43,7 @@ interface Column extends SampleLikelihoods {
 
 function createColumn(stateWeights: readonly StateWeights[]): Column {
   // NaN makes V8 store the fields as doubles from the start.
-  const cells = CHANNEL_STATES.map((state, index) => ({
+  const cells = mapPacked(CHANNEL_STATES, (state, index) => ({
     state,
     weights: stateWeights[index],
     gap: NaN,
@@ -76,7 +77,8 @@ function linkCells(column: Column, stateIndices: readonly number[]): void {
  * channel. This is the automatic gain: the level is summed out, never decided.
  */
 export class KeySmoother {
-  private readonly stateWeights = CHANNEL_STATES.map(
+  private readonly stateWeights = mapPacked(
+    CHANNEL_STATES,
     ({ prior }): StateWeights => ({
       prior,
       up: INITIAL_STATION_PROBABILITY * prior,
@@ -121,15 +123,15 @@ export class KeySmoother {
   /** Returns the evidence of the older block. */
   smoothBlock(): SampleEvidence[] {
     const { columns, stateWeights } = this;
-    const isPossible = stateWeights.map(() => false);
+    const isPossible = mapPacked(stateWeights, () => false);
     this.stateIndices.forEach((index) => (isPossible[index] = true));
     stateWeights.forEach((weights, index) => {
       weights.laterUp = weights.laterDown = isPossible[index] ? 1 : 0;
     });
     runBackward(columns);
-    const evidence = columns
-      .slice(0, BLOCK_SAMPLES)
-      .map((column) => this.stepForward(column));
+    const evidence = mapPacked(columns.slice(0, BLOCK_SAMPLES), (column) =>
+      this.stepForward(column),
+    );
     stateWeights.forEach((weights, index) => {
       if (!isPossible[index]) weights.up = weights.down = 0;
     });

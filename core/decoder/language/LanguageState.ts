@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import { clamp, computeSum } from '@/core/dsp/statistics';
 
 import { SYMBOLS, type SymbolSet, WORD_END } from './symbols';
@@ -106,11 +107,14 @@ export class LanguageState {
     // The session's alphabet and call signs may have changed since the start.
     if (this.prefix === '') return new LanguageState(this.history);
     if (!this.nextWordState) {
-      const components = this.components.map(({ source, weight, node }) => ({
-        source,
-        weight: weight * node.endProbability,
-        node,
-      }));
+      const components = mapPacked(
+        this.components,
+        ({ source, weight, node }) => ({
+          source,
+          weight: weight * node.endProbability,
+          node,
+        }),
+      );
       this.nextWordState = new LanguageState(
         this.history.appendWord(this.prefix, normalizeWeights(components)),
       );

@@ -1,3 +1,5 @@
+import { mapPacked } from '@/core/collections/mapPacked';
+
 import type { ExtendContext } from './contexts';
 import { PrefixNode } from './PrefixNode';
 import { readSymbolAt, SYMBOLS } from './symbols';
@@ -16,10 +18,10 @@ export function createContextModel(
     let node = nodes.get(context);
     if (!node) {
       const entries = parseWeightedWords(table[context] ?? '');
-      const symbols = entries.map((entry) => readSymbolAt(entry[0], 0));
+      const symbols = mapPacked(entries, (entry) => readSymbolAt(entry[0], 0));
       node = new PrefixNode(
         symbols,
-        entries.map((entry) => entry[1]),
+        mapPacked(entries, (entry) => entry[1]),
         (branch) => getNode(extendContext(context, SYMBOLS[symbols[branch]])),
       );
       nodes.set(context, node);

@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import { setMostRecent } from '@/core/collections/setMostRecent';
 import type { KeyEvidence } from '@/core/decoder/evidence/KeyEvidence';
 import { LanguageState } from '@/core/decoder/language/LanguageState';
@@ -69,7 +70,7 @@ export class WordSearch {
 
   getProvisionalWords(): SearchWord[] {
     const earlierWords = this.provisionalWords;
-    this.provisionalWords = traceWords(this.beam.best).map((path) => {
+    this.provisionalWords = mapPacked(traceWords(this.beam.best), (path) => {
       const lastMark = path.segments[path.segments.length - 1];
       return (
         earlierWords.find((word) => word.lastMark === lastMark) ??
@@ -149,12 +150,10 @@ export class WordSearch {
     candidate.language
       .endWord()
       .setLastWordReadings(
-        readings
-          .slice(0, MAX_READING_COUNT)
-          .map((reading) => [
-            reading[0].language.prefix,
-            reading[1] ** READING_EXPONENT,
-          ]),
+        mapPacked(readings.slice(0, MAX_READING_COUNT), (reading) => [
+          reading[0].language.prefix,
+          reading[1] ** READING_EXPONENT,
+        ]),
       );
     this.rememberWord(word);
     word.segments[0].text.word.hasCommittedSuccessor = true;

@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import {
   CALLSIGN_CLASS,
   classifyWord,
@@ -45,11 +46,11 @@ export function estimateConfidences(
   measures: readonly CharacterMeasures[],
   earlierConfidence?: number,
 ): number[] {
-  const minLogOdds = Math.min(...measures.map(({ logOdds }) => logOdds));
+  const minLogOdds = Math.min(...mapPacked(measures, ({ logOdds }) => logOdds));
   const meanMismatch = Math.sqrt(
-    computeMean(measures.map(({ mismatchUnits }) => mismatchUnits)),
+    computeMean(mapPacked(measures, ({ mismatchUnits }) => mismatchUnits)),
   );
-  const logOdds = measures.map((character) =>
+  const logOdds = mapPacked(measures, (character) =>
     Math.min(
       character.logOdds,
       CHARACTER_WEIGHTS.intercept +
@@ -68,14 +69,14 @@ export function estimateConfidences(
       limitRepeatLogOdds(earlierConfidence, meanMismatch),
     );
   }
-  return logOdds.map(convertToProbability);
+  return mapPacked(logOdds, convertToProbability);
 }
 
 function estimateCallsignLogOdds(
   measures: readonly CharacterMeasures[],
 ): number {
   const listValues = (key: keyof CharacterMeasures) =>
-    measures.map((character) => character[key]);
+    mapPacked(measures, (character) => character[key]);
   return (
     CALLSIGN_WEIGHTS.intercept +
     CALLSIGN_WEIGHTS.maxLevelError * Math.max(...listValues('levelError')) +

@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import { computeMean } from '@/core/dsp/statistics';
 
 import type { WordPath } from './readWords';
@@ -44,7 +45,8 @@ export function measureCharacters(
   const totalWeight = sumWeights(hypotheses) * (1 + PRUNED_SHARE);
   const convertToLogOdds = (weight: number) =>
     Math.log(weight / (totalWeight - weight));
-  const measures = sumAgreement(finalMarks, hypotheses, unitFrames).map(
+  const measures = mapPacked(
+    sumAgreement(finalMarks, hypotheses, unitFrames),
     (agreement) => ({
       logOdds: convertToLogOdds(agreement.symbolWeight),
       boundaryLogOdds: convertToLogOdds(agreement.boundaryWeight),
@@ -54,7 +56,9 @@ export function measureCharacters(
     }),
   );
 
-  const logPowers = segments.map(({ endEdge }) => Math.log(endEdge.markPower));
+  const logPowers = mapPacked(segments, ({ endEdge }) =>
+    Math.log(endEdge.markPower),
+  );
   const meanLogPower = computeMean(logPowers);
   let characterIndex = 0;
   for (let index = 1; index < segments.length; index++) {
@@ -92,7 +96,7 @@ function sumAgreement(
 ) {
   const tolerance = ALIGNMENT_TOLERANCE_UNITS * unitFrames;
   const lastIndex = finalMarks.length - 1;
-  const agreements = finalMarks.map(() => ({
+  const agreements = mapPacked(finalMarks, () => ({
     symbolWeight: 0,
     boundaryWeight: Number.MIN_VALUE,
   }));

@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import { SYMBOLS } from '@/core/decoder/language/symbols';
 import type { FrameRange } from '@/core/decoder/frames';
 import type { DecodedCharacter } from '@/core/decoder/types';
@@ -52,14 +53,20 @@ export function readWord(
   const { segments, finalMarks } = path;
   const lastMark = segments[segments.length - 1];
   const { endEdge, timing } = lastMark;
-  const spelling = finalMarks.map(({ code }) => SYMBOLS[code.symbol]).join('');
+  const spelling = mapPacked(
+    finalMarks,
+    ({ code }) => SYMBOLS[code.symbol],
+  ).join('');
   const maxConfidence =
     findBest(hypotheses).lastSegment === lastMark ? limitConfidence(path) : 1;
-  const confidences = estimateConfidences(
-    spelling,
-    measureCharacters(path, hypotheses),
-    earlierConfidences.get(spelling),
-  ).map((confidence) => Math.min(confidence, maxConfidence));
+  const confidences = mapPacked(
+    estimateConfidences(
+      spelling,
+      measureCharacters(path, hypotheses),
+      earlierConfidences.get(spelling),
+    ),
+    (confidence) => Math.min(confidence, maxConfidence),
+  );
   const marks: FrameRange[] = [];
   for (let index = 1; index < segments.length; index += 2) {
     marks.push([
@@ -68,7 +75,7 @@ export function readWord(
     ]);
   }
   return {
-    characters: finalMarks.map(({ code }, index) => {
+    characters: mapPacked(finalMarks, ({ code }, index) => {
       const symbol = SYMBOLS[code.symbol];
       const confidence = confidences[index];
       return code.pattern !== MORSE_PATTERNS[symbol]

@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import type { KeyEdge } from '@/core/decoder/evidence/KeyEvidence';
 
 import { evaluateDensity, PAUSE_PROBABILITY } from './durations';
@@ -113,7 +114,7 @@ function evaluateRunTogether(
 }
 
 function listNewStations(density: number): Outcome[] {
-  return TIMING_PRIORS.map(({ probability, timing }) => ({
+  return mapPacked(TIMING_PRIORS, ({ probability, timing }) => ({
     density: density * probability,
     timing,
   }));

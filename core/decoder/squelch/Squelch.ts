@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import type { SearchWord } from '@/core/decoder/search/readWords';
 import type { Segment } from '@/core/decoder/search/SegmentHypothesis';
 
@@ -56,7 +57,7 @@ export class Squelch {
   getLogOdds(): number {
     const totals = this.lastWord?.totals ?? THRESHOLDS;
     return Math.min(
-      ...MODELS.map((model) => totals[model] - THRESHOLDS[model]),
+      ...mapPacked(MODELS, (model) => totals[model] - THRESHOLDS[model]),
     );
   }
 
@@ -104,7 +105,7 @@ export class Squelch {
     }
     if (passedWords.length > 0 || silentFrames > ISOLATED_FRAMES)
       this.isPreviewIsolated = false;
-    return passedWords.map(({ word }) => word);
+    return mapPacked(passedWords, ({ word }) => word);
   }
 
   /** Returns the held words and `words` that would pass, without changing the squelch. */
@@ -121,18 +122,22 @@ export class Squelch {
       isNextWord(lastWord.word, words[0])
     ) {
       const { tone } = lastWord.word;
-      return words.map((word) => ({ ...word, tone }));
+      return mapPacked(words, (word) => ({ ...word, tone }));
     }
-    const scoredWords = words.map(
+    const scoredWords = mapPacked(
+      words,
       (word) => (lastWord = this.scorePreview(word, lastWord)),
     );
     this.isPreviewIsolated ||=
       silentFrames > ISOLATED_PREVIEW_FRAMES &&
       this.heldWords.length + words.length > 0;
-    return selectWords(
-      [...this.heldWords, ...scoredWords],
-      this.isPreviewIsolated ? ISOLATED_THRESHOLDS : THRESHOLDS,
-    ).map(({ word }) => word);
+    return mapPacked(
+      selectWords(
+        [...this.heldWords, ...scoredWords],
+        this.isPreviewIsolated ? ISOLATED_THRESHOLDS : THRESHOLDS,
+      ),
+      ({ word }) => word,
+    );
   }
 
   /** Forgets the held words that start from `frame` on, and returns the last word before them. */

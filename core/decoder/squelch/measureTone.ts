@@ -1,3 +1,4 @@
+import { mapPacked } from '@/core/collections/mapPacked';
 import type { BasebandSource } from '@/core/decoder/BasebandSource';
 import type { Baseband } from '@/core/decoder/evidence/Baseband';
 import {
@@ -63,12 +64,14 @@ export function measureTone(
       start * samplesPerFrame >= baseband.endFrame - MAX_MARK_AGE_SAMPLES,
   );
   if (recentMarks.length === 0) return null;
-  const gaps = recentMarks.map(([, end], index): FrameRange => [
+  const gaps = mapPacked(recentMarks, ([, end], index): FrameRange => [
     end,
     recentMarks[index + 1]?.[0] ?? end + TRAILING_GAP_FRAMES,
   ]);
   const findInteriors = (ranges: FrameRange[], scale = 1) =>
-    ranges.map(([start, end]) => findInterior(scale * start, scale * end));
+    mapPacked(ranges, ([start, end]) =>
+      findInterior(scale * start, scale * end),
+    );
 
   const spectrumScore = source.scoreSpectrum(
     findInteriors(recentMarks),
@@ -121,7 +124,9 @@ function measureEnvelope(
   const incoherence =
     1 -
     Math.min(
-      ...CARRIER_LAGS.map((lag) => baseband.measureCorrelation(marks, lag)),
+      ...mapPacked(CARRIER_LAGS, (lag) =>
+        baseband.measureCorrelation(marks, lag),
+      ),
     ) /
       keyedPower;
   return {
