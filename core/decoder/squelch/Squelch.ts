@@ -122,7 +122,7 @@ export class Squelch {
       isNextWord(lastWord.word, words[0])
     ) {
       const { tone } = lastWord.word;
-      return mapPacked(words, (word) => ({ ...word, tone }));
+      return mapPacked(words, (word) => ({ tone, ...word }));
     }
     const scoredWords = mapPacked(
       words,

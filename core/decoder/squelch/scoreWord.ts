@@ -81,7 +81,7 @@ export function scoreWord(
       envelopeScore: 0,
       spectrumScore: 0,
     };
-  const word = { ...searchWord, tone };
+  const word = { tone, ...searchWord };
   const keying = scoreKeying(
     word,
     word.startFrame - (previous?.word.endFrame ?? word.startFrame),
