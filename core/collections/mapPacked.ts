@@ -7,9 +7,10 @@ export function mapPacked<Item, Result>(
   items: readonly Item[],
   convertItem: (item: Item, index: number) => Result,
 ): Result[] {
-  const results: Result[] = [];
+  // Overwriting a copy is faster than growing an array.
+  const results: unknown[] = items.slice();
   for (let index = 0; index < items.length; index++) {
     results[index] = convertItem(items[index], index);
   }
-  return results;
+  return results as Result[];
 }
