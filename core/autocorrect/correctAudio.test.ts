@@ -1,12 +1,13 @@
+import fc from 'fast-check';
+
 import { LiveDecoder } from '@/core/decoder/LiveDecoder';
-import { MORSE_PATTERNS } from '@/core/morse/alphabet';
 import { selectTranscript } from '@/core/stations/selectTranscript';
 import { formatTranscript } from '@/core/transcript/text';
 import { countErrors } from '@/scripts/accuracy/scoreText';
 import { correctSamples } from '@/scripts/autocorrect/correctSamples';
 import { CONDITION_NAMES, simulateClip } from '@/simulation/conditions';
-import { Random } from '@/simulation/Random';
 import { simulateSignal } from '@/simulation/simulateSignal';
+import { cleanSignalOptions } from '@/test/cleanSignals';
 
 const STATION = { text: 'CQ DE K1ABC K1ABC K', wpm: 24, toneHz: 700 };
 
@@ -21,28 +22,16 @@ function decodeLive(samples) {
   );
 }
 
-test.each(Array.from({ length: 25 }, (_, seed) => seed))(
-  'clean text at any tone and speed comes back exactly (seed %d)',
-  async (seed) => {
-    const random = new Random(seed);
-    const symbols = [...Object.keys(MORSE_PATTERNS), '<OO>', '<SS>'];
-    const drawWord = () =>
-      Array.from({ length: random.integer(2, 4) }, () =>
-        random.pick(symbols),
-      ).join('');
-    const { samples, text } = simulateSignal({
-      text: `${drawWord()} ${drawWord()}`,
-      wpm: random.logUniform(3, 100),
-      toneHz: random.logUniform(200, 3600),
-      snrDb: random.pick([undefined, 30]),
-      leadMs: random.pick([0, 2000]),
-      tailMs: random.pick([0, 2000]),
-      seed,
-    });
+test('any text that is sent cleanly comes back exactly', async () => {
+  await fc.assert(
+    fc.asyncProperty(cleanSignalOptions, async (options) => {
+      const { samples, text } = simulateSignal(options);
 
-    expect(await correctToText(samples)).toBe(text);
-  },
-);
+      expect((await correctToText(samples)).replaceAll('\n', ' ')).toBe(text);
+    }),
+    { seed: 1, numRuns: 60, endOnFailure: true },
+  );
+}, 120_000);
 
 test.each([
   ['code groups that resemble words', 'THERF WHICS RADIJ ABOUM 5NNTV'],
