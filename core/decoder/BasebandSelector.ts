@@ -12,11 +12,13 @@ type BasebandKind = 'direct' | 'wide' | 'dereverberated';
 const MIN_FAST_WPM = 50;
 const MAX_ORDINARY_WPM = 35;
 /**
- * Noise, flutter and a neighbour's beat can also look fast. These tell keying from
- * them: if the search has read it as fast, and if it is too fast to be read at all.
+ * Noise, flutter and a neighbour's beat also look fast, but their phase is less
+ * constant than even that of an oscillator which restarts at each mark.
  */
-const FAST_KEYING = { minPhaseConstancy: 0.8, minRoughness: 0.035 };
-const UNREADABLE_KEYING = { minPhaseConstancy: 0.95, minRoughness: 0.08 };
+const MIN_PHASE_CONSTANCY = 0.8;
+/** Of keying that the search reads as fast, and of keying too fast to be read. */
+const MIN_FAST_ROUGHNESS = 0.035;
+const MIN_UNREADABLE_ROUGHNESS = 0.08;
 /** The wide baseband is left after this long without fast keying. */
 const WIDE_TIMEOUT_FRAMES = 200;
 /** How far back another baseband is read; its ring buffer holds little more. */
@@ -72,7 +74,7 @@ export class BasebandSelector {
     chooseStart: (earliestFrame: number) => number,
   ): boolean {
     const frame = this.detector.getNextFrame();
-    if (this.kind === 'wide' && this.hasKeying(FAST_KEYING))
+    if (this.kind === 'wide' && this.hasKeying(MIN_FAST_ROUGHNESS))
       this.keyedFrame = frame;
     if (frame < this.switchFrame + MIN_SWITCH_INTERVAL_FRAMES) return false;
     const kind = this.chooseKind(wpm, frame);
@@ -103,23 +105,20 @@ export class BasebandSelector {
     } else if (!room && !this.isCopyClear) {
       const isFast =
         (wpm ?? 0) > MIN_FAST_WPM
-          ? this.hasKeying(FAST_KEYING)
-          : !this.hasText && this.hasKeying(UNREADABLE_KEYING);
+          ? this.hasKeying(MIN_FAST_ROUGHNESS)
+          : !this.hasText && this.hasKeying(MIN_UNREADABLE_ROUGHNESS);
       if (isFast) return 'wide';
     }
     return room ? 'dereverberated' : 'direct';
   }
 
-  private hasKeying({
-    minPhaseConstancy,
-    minRoughness,
-  }: typeof FAST_KEYING): boolean {
+  private hasKeying(minRoughness: number): boolean {
     const endFrame = this.detector.getNextFrame() + FRAMES_PER_BLOCK;
     const { phaseConstancy, roughness } = measureModulation(
       this.source.baseband,
       endFrame,
     );
-    return phaseConstancy > minPhaseConstancy && roughness > minRoughness;
+    return phaseConstancy > MIN_PHASE_CONSTANCY && roughness > minRoughness;
   }
 
   private hasWideTimedOut(frame: number): boolean {

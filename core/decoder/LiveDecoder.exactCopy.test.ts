@@ -14,3 +14,17 @@ test('any text that is sent cleanly comes back exactly', () => {
     { seed: 1, numRuns: 60, endOnFailure: true },
   );
 });
+
+test.each([803, 807, 814, 821])(
+  '100 WPM at %i Hz is exact from an oscillator that restarts at each mark',
+  (toneHz) => {
+    const { samples, text } = simulateSignal({
+      text: 'CQ DE K1ABC',
+      wpm: 100,
+      toneHz,
+      phase: 'restarting',
+    });
+
+    expect(decodeText(samples)).toBe(text);
+  },
+);
