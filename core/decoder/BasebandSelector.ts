@@ -12,13 +12,14 @@ type BasebandKind = 'direct' | 'wide' | 'dereverberated';
 const MIN_FAST_WPM = 50;
 const MAX_ORDINARY_WPM = 35;
 /**
- * Noise, flutter and a neighbour's beat also look fast, but their phase is less
- * constant than even that of an oscillator which restarts at each mark.
+ * Noise and flutter can also look fast. These tell keying from them, even if its
+ * phase restarts at each mark: if the search has read it as fast, and if it is too
+ * fast to be read at all.
  */
-const MIN_PHASE_CONSTANCY = 0.8;
-/** Of keying that the search reads as fast, and of keying too fast to be read. */
-const MIN_FAST_ROUGHNESS = 0.035;
-const MIN_UNREADABLE_ROUGHNESS = 0.08;
+const FAST_KEYING = { minPhaseConstancy: 0.8, minRoughness: 0.035 };
+const UNREADABLE_KEYING = { minPhaseConstancy: 0.8, minRoughness: 0.08 };
+/** A neighbour's beat would pass for unreadable keying. */
+const KEYING_BESIDE_NEIGHBOR = { minPhaseConstancy: 0.95, minRoughness: 0.08 };
 /** The wide baseband is left after this long without fast keying. */
 const WIDE_TIMEOUT_FRAMES = 200;
 /** How far back another baseband is read; its ring buffer holds little more. */
@@ -74,7 +75,7 @@ export class BasebandSelector {
     chooseStart: (earliestFrame: number) => number,
   ): boolean {
     const frame = this.detector.getNextFrame();
-    if (this.kind === 'wide' && this.hasKeying(MIN_FAST_ROUGHNESS))
+    if (this.kind === 'wide' && this.hasKeying(FAST_KEYING))
       this.keyedFrame = frame;
     if (frame < this.switchFrame + MIN_SWITCH_INTERVAL_FRAMES) return false;
     const kind = this.chooseKind(wpm, frame);
@@ -105,20 +106,28 @@ export class BasebandSelector {
     } else if (!room && !this.isCopyClear) {
       const isFast =
         (wpm ?? 0) > MIN_FAST_WPM
-          ? this.hasKeying(MIN_FAST_ROUGHNESS)
-          : !this.hasText && this.hasKeying(MIN_UNREADABLE_ROUGHNESS);
+          ? this.hasKeying(FAST_KEYING)
+          : !this.hasText &&
+            this.hasKeying(
+              this.source.hasNeighbor()
+                ? KEYING_BESIDE_NEIGHBOR
+                : UNREADABLE_KEYING,
+            );
       if (isFast) return 'wide';
     }
     return room ? 'dereverberated' : 'direct';
   }
 
-  private hasKeying(minRoughness: number): boolean {
+  private hasKeying({
+    minPhaseConstancy,
+    minRoughness,
+  }: typeof FAST_KEYING): boolean {
     const endFrame = this.detector.getNextFrame() + FRAMES_PER_BLOCK;
     const { phaseConstancy, roughness } = measureModulation(
       this.source.baseband,
       endFrame,
     );
-    return phaseConstancy > MIN_PHASE_CONSTANCY && roughness > minRoughness;
+    return phaseConstancy > minPhaseConstancy && roughness > minRoughness;
   }
 
   private hasWideTimedOut(frame: number): boolean {

@@ -18,6 +18,8 @@ export interface BasebandSource {
    * centred on frame n / WIDE_SAMPLES_PER_FRAME. Called only for fast keying.
    */
   extendWideBaseband(output: Baseband): void;
+  /** Returns whether another channel is near enough to beat with the tone. */
+  hasNeighbor(): boolean;
   /** Returns the power in `frame` of static and of other stations' key clicks. */
   measureBurstPower(frame: number): number;
   /**

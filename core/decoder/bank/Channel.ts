@@ -46,6 +46,8 @@ const TEXTLESS_IDLE_FRAMES = 150;
 const TRIAL_FRAMES = 300;
 /** A restart reads this much again, to learn the station's timing anew. */
 const RESTART_FRAMES = 400;
+/** Beyond this distance the filter leaves too little of a neighbour to beat. */
+const BEAT_RANGE_HZ = 200;
 
 export function isFollowedTone(
   { followedToneHz }: ChannelContext,
@@ -258,6 +260,10 @@ export class Channel {
         return tracker.getToneHz(index) - tracker.getShiftHz(index);
       },
       extendWideBaseband: demodulator.extendWideBaseband.bind(demodulator),
+      hasNeighbor: () =>
+        this.neighbors.some(
+          ({ toneHz }) => Math.abs(toneHz - this.toneHz) < BEAT_RANGE_HZ,
+        ),
       measureBurstPower: interference.measurePower.bind(interference),
       scoreSpectrum: this.scoreSpectrum.bind(this),
     };
