@@ -9,6 +9,7 @@ function selectsWideBaseband(amplitudes, noisePower, wpm) {
     getToneHz: () => 700,
     measureBurstPower: () => 0,
     extendWideBaseband: () => {},
+    hasNeighbor: () => false,
   });
   selector.hasText = wpm !== null;
   for (let block = 0; block < 15 && !selector.wideBaseband; block++) {

@@ -73,3 +73,13 @@ test('a word that a second channel reads again is dropped', () => {
     ]),
   ).toEqual([[0, true]]);
 });
+
+test('a channel that has moved away leaves its station to the one on that tone', () => {
+  const words = commitWords([
+    [800, 0, 0],
+    [800, 1, 1],
+    [700, 1, 0],
+  ]);
+
+  expect(words.map(([stationId]) => stationId)).toEqual([0, 0, 1]);
+});

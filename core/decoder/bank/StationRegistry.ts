@@ -13,6 +13,8 @@ interface StationRecord {
   id: number;
   toneHz: number;
   lastWord: LiveWord | null;
+  /** The channel that returned `lastWord`. */
+  lastSource: WordSource | null;
   /** Start of the over that `lastWord` belongs to. */
   overStartMs: number;
 }
@@ -59,6 +61,7 @@ export class StationRegistry {
   commitWords(source: WordSource, words: readonly TimedWord[]): LiveWord[] {
     return mapPacked(this.assignWords(source, words), ({ station, word }) => {
       this.recordWord(station, word);
+      station.lastSource = source;
       this.stationsBySource.set(source, station);
       return word;
     });
@@ -71,7 +74,9 @@ export class StationRegistry {
 
   private assignWords(source: WordSource, words: readonly TimedWord[]) {
     const assignments: { station: StationRecord; word: LiveWord }[] = [];
-    let station = this.stationsBySource.get(source);
+    const ownStation = this.stationsBySource.get(source);
+    // Two channels that went on with one station would discard each other's words.
+    let station = ownStation?.lastSource === source ? ownStation : undefined;
     let previousWord = station?.lastWord ?? null;
     for (const word of words) {
       // Within an over the station stays the same, however far its tone moves.
@@ -123,6 +128,7 @@ export class StationRegistry {
       id: this.nextId++,
       toneHz,
       lastWord: null,
+      lastSource: null,
       overStartMs: -Infinity,
     };
     this.stations.push(station);
