@@ -17,9 +17,9 @@ const MAX_ORDINARY_WPM = 35;
  * fast to be read at all.
  */
 const FAST_KEYING = { minPhaseConstancy: 0.8, minRoughness: 0.035 };
-const UNREADABLE_KEYING = { minPhaseConstancy: 0.8, minRoughness: 0.08 };
+const UNREADABLE_KEYING = { minPhaseConstancy: 0.85, minRoughness: 0.11 };
 /** A neighbour's beat would pass for unreadable keying. */
-const KEYING_BESIDE_NEIGHBOR = { minPhaseConstancy: 0.95, minRoughness: 0.08 };
+const KEYING_BESIDE_NEIGHBOR = { minPhaseConstancy: 0.95, minRoughness: 0.11 };
 /** The wide baseband is left after this long without fast keying. */
 const WIDE_TIMEOUT_FRAMES = 200;
 /** How far back another baseband is read; its ring buffer holds little more. */
