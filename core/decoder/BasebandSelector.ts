@@ -17,7 +17,7 @@ const MAX_ORDINARY_WPM = 35;
  * fast to be read at all.
  */
 const FAST_KEYING = { minPhaseConstancy: 0.8, minRoughness: 0.035 };
-const UNREADABLE_KEYING = { minPhaseConstancy: 0.85, minRoughness: 0.11 };
+const UNREADABLE_KEYING = { minPhaseConstancy: 0.88, minRoughness: 0.11 };
 /** A neighbour's beat would pass for unreadable keying. */
 const KEYING_BESIDE_NEIGHBOR = { minPhaseConstancy: 0.95, minRoughness: 0.11 };
 /** The wide baseband is left after this long without fast keying. */
