@@ -52,3 +52,9 @@ export function classifyToken(token: string): CallsignKind | null {
   }
   return STANDARD_CALL_PATTERN.test(homeCall) ? 'standard' : 'special';
 }
+
+/** True if `token` is a call sign without the support of any context. */
+export function isCallsign(token = ''): boolean {
+  const kind = classifyToken(token);
+  return kind !== null && kind !== 'ambiguous';
+}

@@ -2,6 +2,7 @@ import { decodeMarks } from '@/core/decoder/decodeMarks';
 import { clamp } from '@/core/dsp/statistics';
 import { UNKNOWN_SYMBOL } from '@/core/morse/alphabet';
 import type { Mark } from '@/core/morse/keying';
+import { getWordText } from '@/core/transcript/text';
 
 import { analyzeKeying, type KeyingAnalysis } from './analyzeKeying';
 import { findMainFault, type KeyingFault } from './findMainFault';
@@ -32,9 +33,7 @@ export function reviewAttempt(
   marks: Mark[],
   prompt: string | null,
 ): AttemptReview {
-  const copy = decodeMarks(marks)
-    .map(({ characters }) => characters.map(({ symbol }) => symbol).join(''))
-    .join(' ');
+  const copy = decodeMarks(marks).map(getWordText).join(' ');
   const text = prompt ?? copy.replaceAll(UNKNOWN_SYMBOL, '').trim();
   const analysis = text ? analyzeKeying(listDurations(marks), text) : null;
   const fault = analysis && findMainFault(analysis, copy === text);

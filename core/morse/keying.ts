@@ -1,3 +1,5 @@
+import { findUpperBound } from '@/core/collections/findUpperBound';
+
 import { MORSE_PATTERNS, splitSymbols } from './alphabet';
 import { PROSIGN_ALIASES } from './normalizeMessage';
 import {
@@ -123,17 +125,7 @@ export function countEndedIntervals(
   intervals: readonly Mark[],
   timeMs: number,
 ): number {
-  let lowerBound = 0;
-  let upperBound = intervals.length;
-  while (lowerBound < upperBound) {
-    const middleIndex = (lowerBound + upperBound) >> 1;
-    if (intervals[middleIndex].endMs <= timeMs) {
-      lowerBound = middleIndex + 1;
-    } else {
-      upperBound = middleIndex;
-    }
-  }
-  return lowerBound;
+  return findUpperBound(intervals, timeMs, (interval) => interval.endMs);
 }
 
 /** Returns the shortest start of `keying` that ends on a character after `timeMs`. */

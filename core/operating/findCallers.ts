@@ -1,7 +1,7 @@
+import { isCallsign } from '@/core/callsign/classifyToken';
 import { areSimilarCallsigns } from '@/core/callsign/compareCallsigns';
 import { splitCallsign } from '@/core/callsign/splitCallsign';
 
-import { isCall } from './conversation/procedureWords';
 import type { Role } from './macros/defaultMacros';
 import { OWN_STATION, type Statement } from './types';
 
@@ -14,7 +14,7 @@ function listCallsigns(statement: Statement, ownCall: string): string[] {
     return [];
   }
   // Callers on one tone run together: `K1ABC N4DEF`.
-  const others = kind === 'call' ? text.split(' ').filter(isCall) : [];
+  const others = kind === 'call' ? text.split(' ').filter(isCallsign) : [];
   return [
     ...others.filter((call) =>
       [signature, ownCall].every((known) => !areSimilarCallsigns(call, known)),

@@ -1,14 +1,10 @@
+import { isCallsign } from '@/core/callsign/classifyToken';
 import { lookupCountry } from '@/core/callsign/lookupCountry';
 import { findEntry } from '@/core/glossary/glossary';
 import type { AbbrevEntry } from '@/core/glossary/types';
 
 import { explainReport } from './explainReport';
-import {
-  isCallsign,
-  isLiteralValue,
-  isTopicStart,
-  readReport,
-} from './tokenRoles';
+import { isLiteralValue, isTopicStart, readReport } from './tokenRoles';
 
 export interface Phrase {
   /** `verbatim` text is as it was sent; `explanation` text is ours. */

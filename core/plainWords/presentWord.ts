@@ -1,10 +1,11 @@
+import { isCallsign } from '@/core/callsign/classifyToken';
 import type { DecodedCharacter } from '@/core/decoder/types';
 import { transliterate } from '@/core/morse/alphabets/transliterate';
 import type { Alphabet } from '@/core/settings/settings';
 import { getDisplayedText, getWordText } from '@/core/transcript/text';
 import type { TranscriptWord } from '@/core/transcript/types';
 
-import { hasReportForm, isCallsign } from './tokenRoles';
+import { hasReportForm } from './tokenRoles';
 
 type WordContent = Pick<TranscriptWord, 'characters' | 'direction'>;
 

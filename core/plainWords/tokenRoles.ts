@@ -1,4 +1,4 @@
-import { classifyToken } from '@/core/callsign/classifyToken';
+import { isCallsign } from '@/core/callsign/classifyToken';
 import { parseRst } from '@/core/logbook/parseRst';
 
 /** What real reports look like. Other three-digit numbers need a label. */
@@ -90,11 +90,6 @@ export function isTopicStart(tokens: string[], index: number): boolean {
   return (
     TOPIC_TOKENS.has(tokens[index]) && !CONNECTING_TOKENS.has(tokens[index - 1])
   );
-}
-
-export function isCallsign(token: string): boolean {
-  const kind = classifyToken(token);
-  return kind !== null && kind !== 'ambiguous';
 }
 
 export function hasReportForm(token: string): boolean {

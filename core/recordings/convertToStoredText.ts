@@ -1,20 +1,13 @@
-import { MORSE_PATTERNS } from '@/core/morse/alphabet';
+import { decodePattern } from '@/core/morse/alphabet';
 import { CYRILLIC_SYMBOLS } from '@/core/morse/alphabets/cyrillic';
 import { WABUN_SYMBOLS } from '@/core/morse/alphabets/wabun';
-
-const LATIN_SYMBOLS = new Map(
-  Object.entries(MORSE_PATTERNS).map(([symbol, pattern]) => [pattern, symbol]),
-);
 
 const STORED_SYMBOLS = new Map([
   // Operators write the digit zero with a slash.
   ['Ø', '0'],
   ...[CYRILLIC_SYMBOLS, WABUN_SYMBOLS]
     .flatMap((symbols) => Object.entries(symbols))
-    .map(
-      ([pattern, symbol]) =>
-        [symbol, LATIN_SYMBOLS.get(pattern) ?? '*'] as const,
-    ),
+    .map(([pattern, symbol]) => [symbol, decodePattern(pattern)] as const),
 ]);
 
 /** Returns upper-case `text`, of any alphabet, as a transcript stores it: in Latin. */

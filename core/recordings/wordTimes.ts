@@ -1,3 +1,4 @@
+import { findUpperBound } from '@/core/collections/findUpperBound';
 import type { TranscriptWord } from '@/core/transcript/types';
 
 /** A word of schema 1 has no end, and counts as an instant. */
@@ -14,17 +15,7 @@ export function countWordsUpTo(
   sortedWords: readonly TranscriptWord[],
   atMs: number,
 ): number {
-  let low = 0;
-  let high = sortedWords.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (sortedWords[middle].atMs <= atMs) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
+  return findUpperBound(sortedWords, atMs, (word) => word.atMs);
 }
 
 /** Reaches past the words of another station that sends at the same time. */

@@ -1,9 +1,8 @@
+import { isCallsign } from '@/core/callsign/classifyToken';
 import { hasReport } from '@/core/operating/exchange/readExchange';
 import { splitPassages } from '@/core/operating/exchange/splitPassages';
 import type { Turn } from '@/core/operating/exchange/types';
 import { OWN_STATION, type Statement } from '@/core/operating/types';
-
-import { isCall } from './procedureWords';
 
 /** This much silence stands in for a missed sign-off, or a missed call. */
 const MAX_RESUME_GAP_MS = 5 * 60_000;
@@ -77,7 +76,7 @@ function isFreshGreeting({
   statements,
 }: ContactTurn): boolean {
   return (
-    text.split(' ').some(isCall) &&
+    text.split(' ').some(isCallsign) &&
     statements.every(({ kind }) => kind !== 'signOff') &&
     splitPassages({ text, prompt }).every(({ isCorrection }) => !isCorrection)
   );

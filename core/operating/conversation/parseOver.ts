@@ -1,4 +1,4 @@
-import { classifyToken } from '@/core/callsign/classifyToken';
+import { classifyToken, isCallsign } from '@/core/callsign/classifyToken';
 import { tokenizeWord } from '@/core/callsign/tokenizeWord';
 import { parseSerial } from '@/core/operating/cutNumbers';
 import { STATE_CODES } from '@/core/operating/exchange/states';
@@ -8,7 +8,6 @@ import type { Statement } from '@/core/operating/types';
 import {
   ANSWER_PATTERN,
   CLOSING_PATTERN,
-  isCall,
   isCqAt,
   OPENING_PATTERN,
 } from './procedureWords';
@@ -46,7 +45,7 @@ const NON_FRAGMENT_PATTERN = /^(P2P|S2S|2FER|S\d|[\dTAEN*]+|\w*5NN|\w+[5\d]N)$/;
 
 /** Beside DE, any word with a digit is meant as a call, however garbled. */
 function resemblesCall(token = ''): boolean {
-  return token.length > 3 ? /[A-Z]\d|\*/.test(token) : isCall(token);
+  return token.length > 3 ? /[A-Z]\d|\*/.test(token) : isCallsign(token);
 }
 
 /** Splits the text of an over into statements, and finds the calls in each. */
@@ -64,7 +63,7 @@ function parseStatement(words: string[]): ParsedStatement {
   );
   const signatures =
     deIndexes.length === 0 && kind === 'cq'
-      ? tokens.filter(isCall)
+      ? tokens.filter(isCallsign)
       : deIndexes.map((index) => readSignature(tokens, index + 1));
   const trailingCall = findTrailingCall(tokens);
   const { leadingCalls, fragment } = readOpening(tokens);
@@ -91,7 +90,7 @@ function parseStatement(words: string[]): ParsedStatement {
 
 /** Takes the repeat of a call whose first copy is garbled. */
 function readSignature(tokens: string[], index: number): string {
-  return classifyToken(tokens[index]) === null && isCall(tokens[index + 1])
+  return classifyToken(tokens[index]) === null && isCallsign(tokens[index + 1])
     ? tokens[index + 1]
     : tokens[index];
 }
@@ -113,7 +112,7 @@ function classifyStatement(tokens: string[], text: string): Statement['kind'] {
     !isKeyword(content[0]) &&
     !STATE_CODES.has(content[0]) &&
     parseSerial(content[0]) === null;
-  if ((content.length === 0 || isStray) && tokens.some(isCall)) {
+  if ((content.length === 0 || isStray) && tokens.some(isCallsign)) {
     return 'call';
   }
   const isThanks =
@@ -133,7 +132,7 @@ function findTrailingCall(tokens: string[]): string | null {
     CLOSING_PATTERN.test(previousToken) ||
     (parseSerial(lastToken ?? '') === null &&
       (/\d/.test(previousToken) || STATE_CODES.has(previousToken)));
-  return isSigned && isCall(lastToken) ? lastToken : null;
+  return isSigned && isCallsign(lastToken) ? lastToken : null;
 }
 
 function readOpening(
@@ -146,7 +145,7 @@ function readOpening(
   const endIndex = opening.findIndex((token) => !resemblesCall(token));
   const leadingCalls = opening
     .slice(0, endIndex < 0 ? undefined : endIndex)
-    .filter(isCall);
+    .filter(isCallsign);
   const [first = '', second] = opening;
   const isQuestioned =
     second === '?' && !isKeyword(first) && /^[A-Z]{1,3}$|\d[A-Z]/.test(first);

@@ -1,4 +1,3 @@
-import { classifyToken } from '@/core/callsign/classifyToken';
 import { STATE_CODES } from '@/core/operating/exchange/states';
 
 export const CQ_PATTERN = /^((CQ)+|QRZ\??)$/;
@@ -8,11 +7,6 @@ export const OPENING_PATTERN =
   /^(R+|BK|<BK>|<KA>|TU|TNX|QSL|CFM|OK|SRI|PSE|G[AEM]|NW|NOW|ES|DR|AGN|QRZ|[EIT=?*]|EE)$/;
 /** What follows the call of a station that is being answered. */
 export const ANSWER_PATTERN = /^(UR|G[AEM]|RST|[1-5E][1-9N][9N]|\?)$/;
-
-export function isCall(token = ''): boolean {
-  const kind = classifyToken(token);
-  return kind !== null && kind !== 'ambiguous';
-}
 
 /** `TNX FER ANSWERING MY CQ` and `INFO ON QRZ` call nobody. */
 export function isCqAt(words: string[], index: number): boolean {

@@ -1,3 +1,4 @@
+import { isCallsign } from '@/core/callsign/classifyToken';
 import { areSimilarCallsigns } from '@/core/callsign/compareCallsigns';
 import { tokenizeWord } from '@/core/callsign/tokenizeWord';
 import { isKeyword } from '@/core/operating/exchange/vocabulary';
@@ -6,7 +7,6 @@ import {
   ANSWER_PATTERN,
   CLOSING_PATTERN,
   CQ_PATTERN,
-  isCall,
   isCqAt,
 } from './procedureWords';
 
@@ -29,12 +29,12 @@ const startsCq: BoundaryRule = (current, next) =>
   CQ_PATTERN.test(next[0]) &&
   isCqAt([...current, ...next], current.length) &&
   !current.some((word) => CQ_PATTERN.test(word)) &&
-  !current.every((word) => word === 'DE' || isCall(word));
+  !current.every((word) => word === 'DE' || isCallsign(word));
 
 /** `N4DEF 5NN 29 | TEST K1ABC`, `N4DEF 5NN 29 | TU K1ABC TEST` */
 const startsContestCq: BoundaryRule = (current, [first, second, third]) =>
   (first === 'TEST' || (first === 'TU' && third === 'TEST')) &&
-  isCall(second) &&
+  isCallsign(second) &&
   !current.some((word) => CQ_PATTERN.test(word));
 
 /** `TU 73 | DEF? UR 559` */
@@ -43,7 +43,7 @@ const asksForFragment: BoundaryRule = (current, [word]) => {
   return (
     QUESTIONED_FRAGMENT_PATTERN.test(word) &&
     !isKeyword(word.slice(0, -1)) &&
-    (CLOSING_PATTERN.test(previousWord) || isCall(previousWord))
+    (CLOSING_PATTERN.test(previousWord) || isCallsign(previousWord))
   );
 };
 
@@ -54,16 +54,16 @@ const namesNextStation: BoundaryRule = (current, next) => {
   }
   const [call, ...rest] = next.flatMap(tokenizeWord);
   const nextToken = rest.find((token) => token !== call) ?? '';
-  if (!isCall(call) || areSimilarCallsigns(call, previousWord)) {
+  if (!isCallsign(call) || areSimilarCallsigns(call, previousWord)) {
     return false;
   }
   // `W9XYZ DE K1ABC 73 | N4DEF DE K1ABC`
   if (nextToken === 'DE') {
     const addressee = current[current.indexOf('DE') - 1];
-    return isCall(addressee) && !areSimilarCallsigns(call, addressee);
+    return isCallsign(addressee) && !areSimilarCallsigns(call, addressee);
   }
   // `73 DE K1ABC | N4DEF`
-  if (isCall(previousWord)) {
+  if (isCallsign(previousWord)) {
     return current.some((word) => CLOSING_PATTERN.test(word));
   }
   // `TU | N4DEF 5NN`, `PSE AS | N4DEF UR 559`
