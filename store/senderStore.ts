@@ -127,13 +127,13 @@ function reportEnd(
   const notice = describeEndReason(reason, isRepeating(sender.getState()));
   sender.setState({ transmission: null, countdownS: null });
   // On Decode, the caller's button or the user's own Stop says as much.
-  const isEvident = reason === 'replyHeard' || reason === 'cancelled';
+  const isNoticeRedundant = reason === 'replyHeard' || reason === 'cancelled';
   if (kind === 'message') {
     sender.setState({
       endNotice: notice,
       isRepeatEnabled: isRepeatEnabled && reason !== 'replyHeard',
     });
-  } else if (notice !== null && !isEvident) {
+  } else if (notice !== null && !isNoticeRedundant) {
     notices.getState().showNotice(notice);
   }
 }

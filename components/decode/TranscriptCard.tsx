@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Card } from '@/components/Card';
 import { StationList } from '@/components/stations/StationList';
-import { ViewSwitch, type SessionView } from '@/components/stations/ViewSwitch';
+import { ViewSwitch, type SessionPane } from '@/components/stations/ViewSwitch';
 import { ReadLastOverButton } from '@/components/transcript/ReadLastOverButton';
 import { useDecoder } from '@/hooks/decode/useDecoder';
 import { useMinTranscriptHeight } from '@/hooks/decode/useMinTranscriptHeight';
@@ -21,7 +21,7 @@ import { TranscriptContent } from './TranscriptContent';
 /** The transcript and, once there is more than one conversation, the stations. */
 export function TranscriptCard() {
   const { decoder } = useStores();
-  const [chosenView, setView] = useState<SessionView>('transcript');
+  const [chosenView, setView] = useState<SessionPane>('transcript');
   const isOperating = useOperating((state) => state.isOpen);
   // While operating, a lower card needs its height for the newest three lines.
   const minHeightWithSwitch = useMinTranscriptHeight() + TOUCH_TARGET_SIZE;
@@ -77,8 +77,8 @@ export function TranscriptCard() {
 }
 
 interface LiveViewSwitchProps {
-  view: SessionView;
-  onViewChange: (view: SessionView) => void;
+  view: SessionPane;
+  onViewChange: (view: SessionPane) => void;
 }
 
 function LiveViewSwitch(props: LiveViewSwitchProps) {

@@ -5,16 +5,16 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { colors, radii, spacing } from '@/theme/tokens';
 
-export type SessionView = 'transcript' | 'stations';
+export type SessionPane = 'transcript' | 'stations';
 
 interface ViewSwitchProps {
-  view: SessionView;
+  view: SessionPane;
   stationCount: number;
   /** Marks the Stations tab. */
   isUserCalled?: boolean;
   /** Names the followed station; null while the choice is automatic. */
   followedLabel: string | null;
-  onViewChange: (view: SessionView) => void;
+  onViewChange: (view: SessionPane) => void;
   onUnfollow: () => void;
 }
 

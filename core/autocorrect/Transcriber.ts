@@ -9,7 +9,7 @@ import type {
 import { decodePattern, UNKNOWN_SYMBOL } from '@/core/morse/alphabet';
 import type { Alphabet } from '@/core/settings/settings';
 
-import { keepExactWords, type TimedWord } from './keepExactWords';
+import { keepExactWords, type PassageWord } from './keepExactWords';
 import type { Passage } from './planPassages';
 import type { LatticeSymbol } from './search/lattice';
 import { PrefixSearch } from './search/PrefixSearch';
@@ -40,7 +40,7 @@ function createCharacter({
 function createWords(
   symbols: LatticeSymbol[],
   { startMs, ditMs }: Passage,
-): TimedWord[] {
+): PassageWord[] {
   const stepMs = computeStepMs(ditMs);
   let firstIndex = 0;
   return symbols.flatMap(({ isWordEnd, endStep }, index) => {
@@ -97,7 +97,7 @@ export class Transcriber {
 
   /** The word takes its over, station and measurements from `liveWord`. */
   private appendWord(
-    { characters, startMs, endMs }: TimedWord,
+    { characters, startMs, endMs }: PassageWord,
     liveWord: LiveWord,
   ): void {
     const { stationId, toneHz, wpm, snrDb, isCut } = liveWord;

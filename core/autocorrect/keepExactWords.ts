@@ -22,7 +22,7 @@ const MAX_GAP_RATIO_ERROR = 0.2;
 /** In a passage with fewer exact words, they are so by chance. */
 const MIN_EXACT_FRACTION = 0.75;
 
-export interface TimedWord extends TimeRange {
+export interface PassageWord extends TimeRange {
   characters: DecodedCharacter[];
 }
 
@@ -75,8 +75,8 @@ function listExactWords({ liveWords, ditMs }: Passage): LiveWord[] {
 }
 
 /** Groups the words that overlap in time, directly or through others. */
-function groupOverlaps(words: TimedWord[]): TimedWord[][] {
-  const groups: TimedWord[][] = [];
+function groupOverlaps(words: PassageWord[]): PassageWord[][] {
+  const groups: PassageWord[][] = [];
   let endMs = -Infinity;
   for (const word of words.sort(compareStarts)) {
     if (word.startMs > endMs) groups.push([]);
@@ -93,10 +93,10 @@ function groupOverlaps(words: TimedWord[]): TimedWord[][] {
  */
 export function keepExactWords(
   passage: Passage,
-  searchedWords: TimedWord[],
-): TimedWord[] {
+  searchedWords: PassageWord[],
+): PassageWord[] {
   const { liveWords, ditMs } = passage;
-  const exactWords = new Set<TimedWord>(listExactWords(passage));
+  const exactWords = new Set<PassageWord>(listExactWords(passage));
   if (exactWords.size < MIN_EXACT_FRACTION * liveWords.length) {
     return searchedWords;
   }

@@ -8,7 +8,7 @@ import { InputMonitor } from './band/InputMonitor';
 import { scaleSpectrum } from './band/scaleSpectrum';
 import type { Channel } from './bank/Channel';
 import { ChannelBank } from './bank/ChannelBank';
-import { InputTimeline, type TimedWord } from './bank/InputTimeline';
+import { InputTimeline, type UnassignedWord } from './bank/InputTimeline';
 import { StationRegistry } from './bank/StationRegistry';
 import { describeChannel, describeTones } from './bank/statuses';
 import {
@@ -197,7 +197,7 @@ export class LiveDecoder {
     );
   }
 
-  private convertWords(words: ChannelWord[]): TimedWord[] {
+  private convertWords(words: ChannelWord[]): UnassignedWord[] {
     return mapPacked(words, (word) => this.timeline.convertWord(word));
   }
 

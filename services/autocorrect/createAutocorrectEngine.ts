@@ -15,7 +15,7 @@ interface EngineServices {
 }
 
 /** Rejects as soon as `signal` is aborted, and leaves `promise` running. */
-function waitUnlessAborted<Value>(
+function rejectOnAbort<Value>(
   promise: Promise<Value>,
   signal: AbortSignal,
 ): Promise<Value> {
@@ -48,7 +48,7 @@ export function createAutocorrectEngine({
       const file = files.openForReading(audioUri);
       try {
         const audio = new WavReader(file);
-        const model = await waitUnlessAborted(getModel(), signal);
+        const model = await rejectOnAbort(getModel(), signal);
         const slicer = new TimeSlicer(clock, signal);
         const words = await correctAudio(audio, {
           ...options,

@@ -46,8 +46,8 @@ async function stageFile(
   /** A record that waits for its match is half done. */
   function reportProgress(writtenCount: number): void {
     unwrittenCount -= writtenCount;
-    const unwrittenShare = unwrittenCount / Math.max(1, report.recordCount);
-    onProgress?.(reader.getProgress() * (1 - unwrittenShare / 2));
+    const unwrittenFraction = unwrittenCount / Math.max(1, report.recordCount);
+    onProgress?.(reader.getProgress() * (1 - unwrittenFraction / 2));
   }
 
   const rows = await context.database.getRows('SELECT 1 FROM Contact LIMIT 1');

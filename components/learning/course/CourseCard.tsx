@@ -38,7 +38,7 @@ export function CourseCard({ progress }: { progress: Progress }) {
               {index > 0 && (
                 <PathLink
                   direction="row"
-                  isLit={isPassing(bestPercents.get(lessonNumber - 1))}
+                  isHighlighted={isPassing(bestPercents.get(lessonNumber - 1))}
                 />
               )}
               <Touchable

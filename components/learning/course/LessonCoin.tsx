@@ -23,14 +23,14 @@ export function LessonCoin({
 }: LessonCoinProps) {
   const isSuggested = lessonNumber === progress.suggestedLessonNumber;
   const isPassed = isPassing(progress.bestPercents.get(lessonNumber));
-  const litColor: ColorName = isSuggested ? 'accent' : 'gold';
-  const isLit = isSuggested || isPassed;
+  const highlightColor: ColorName = isSuggested ? 'accent' : 'gold';
+  const isHighlighted = isSuggested || isPassed;
   return (
     <View
       style={[
         styles.coin,
         { width: diameter, height: diameter },
-        isLit && getHighlightStyle(litColor),
+        isHighlighted && getHighlightStyle(highlightColor),
         isSuggested && styles.glow,
       ]}
     >
@@ -39,7 +39,7 @@ export function LessonCoin({
           key={symbol}
           symbol={symbol}
           fontSize={0.42 * diameter}
-          color={isLit ? litColor : 'textMuted'}
+          color={isHighlighted ? highlightColor : 'textMuted'}
         />
       ))}
     </View>

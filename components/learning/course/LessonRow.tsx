@@ -33,7 +33,7 @@ export function LessonRow({ lessonNumber, progress, onPress }: LessonRowProps) {
       {lessonNumber > 1 && (
         <PathLink
           direction="column"
-          isLit={isPassing(bestPercents.get(lessonNumber - 1))}
+          isHighlighted={isPassing(bestPercents.get(lessonNumber - 1))}
         />
       )}
       <Touchable

@@ -7,13 +7,13 @@ const MARK_LENGTHS = [spacing.xs, spacing.md, spacing.xs];
 interface PathLinkProps {
   direction: 'row' | 'column';
   /** The lesson before it is passed. */
-  isLit: boolean;
+  isHighlighted: boolean;
 }
 
 /** The dit, dah and dit that join two lessons of the path. */
-export function PathLink({ direction, isLit }: PathLinkProps) {
+export function PathLink({ direction, isHighlighted }: PathLinkProps) {
   const dimension = direction === 'row' ? 'width' : 'height';
-  const backgroundColor = isLit ? colors.gold : colors.borderStrong;
+  const backgroundColor = isHighlighted ? colors.gold : colors.borderStrong;
   return (
     <View style={[styles.link, { flexDirection: direction }]}>
       {MARK_LENGTHS.map((length, index) => (

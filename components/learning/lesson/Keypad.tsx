@@ -16,7 +16,7 @@ import { fontSizes, spacing, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 /** Letters, digits, punctuation, prosigns: where the eye looks for them. */
 const KEY_ORDER = [...new Set([...LETTERS, ...Object.keys(MORSE_PATTERNS)])];
 const MAX_KEY_HEIGHT = 136;
-const WINDOW_HEIGHT_SHARE = 0.4;
+const WINDOW_HEIGHT_FRACTION = 0.4;
 /** The gap between keys lies inside their touch targets. */
 const KEY_INSET = 3;
 
@@ -41,7 +41,7 @@ export const Keypad = memo(function Keypad({
   const keySize = {
     width: `${Math.floor(1000 / columnCount) / 10}%`,
     height: clamp(
-      (WINDOW_HEIGHT_SHARE * window.height) / rowCount,
+      (WINDOW_HEIGHT_FRACTION * window.height) / rowCount,
       TOUCH_TARGET_SIZE,
       MAX_KEY_HEIGHT,
     ),

@@ -22,7 +22,7 @@ interface MissReviewProps {
 export function MissReview({ lesson, player, isCompact }: MissReviewProps) {
   const { question, chosenSymbols, playComparison, showNextQuestion } =
     useStore(lesson);
-  const isRoomy = !isCompact && chosenSymbols.length === 1;
+  const hasLargeTiles = !isCompact && chosenSymbols.length === 1;
   const sides = [
     { title: 'It was', symbols: question.symbols, color: 'accent' },
     { title: 'You chose', symbols: chosenSymbols, color: 'error' },
@@ -39,7 +39,7 @@ export function MissReview({ lesson, player, isCompact }: MissReviewProps) {
             player={player}
             text={symbols.join('')}
             label={`${title} ${spellText(symbols.join(''))}`}
-            style={[styles.side, isRoomy && styles.roomySide]}
+            style={[styles.side, hasLargeTiles && styles.roomySide]}
           >
             <AppText variant="caption" color="textSecondary">
               {title}
@@ -49,12 +49,12 @@ export function MissReview({ lesson, player, isCompact }: MissReviewProps) {
                 <SymbolText
                   key={index}
                   symbol={symbol}
-                  fontSize={(isRoomy ? 2 : 1) * fontSizes.xxl}
+                  fontSize={(hasLargeTiles ? 2 : 1) * fontSizes.xxl}
                   color={isMissed(index) ? color : 'textMuted'}
                 />
               ))}
             </View>
-            {isRoomy && (
+            {hasLargeTiles && (
               <AppText
                 variant="caption"
                 color="textMuted"

@@ -38,7 +38,7 @@ export interface ChannelContext {
 
 /** Longer than a word gap at 3 WPM. */
 const IDLE_FRAMES = 400;
-/** After this pause the tone is tested again, in time to keep the channel awake. */
+/** After this pause the tone is tested again, in time to keep the channel active. */
 const PAUSE_FRAMES = 300;
 /** Most tones without text never return. One that does is read from where it stopped. */
 const TEXTLESS_IDLE_FRAMES = 150;

@@ -250,7 +250,7 @@ export class ChannelBank {
 
   private advanceChannels(minBlockCount = 1): void {
     const channels = this.listActiveChannels();
-    const isCluttered = this.getExtraMarkCount() > 0;
+    const hasManyTextlessChannels = this.getExtraMarkCount() > 0;
     const backlogsFrames = mapPacked(channels, (channel) =>
       channel.getBacklogFrames(),
     );
@@ -259,7 +259,7 @@ export class ChannelBank {
         const settings = {
           alphabet: this.settings.alphabet,
           searchEffort: work.searchEffort,
-          searchesForRoom: work.searchesForRoom && !isCluttered,
+          searchesForRoom: work.searchesForRoom && !hasManyTextlessChannels,
           manualThreshold: this.settings.manualThreshold,
         };
         const channel = channels[rank];

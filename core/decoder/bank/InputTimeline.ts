@@ -6,7 +6,10 @@ import { convertPowerToDb } from '@/core/dsp/decibels';
 import { WORD_GAP_RATIO } from '@/core/morse/timing';
 
 /** A word in the caller's time, before it has a station. */
-export interface TimedWord extends Omit<LiveWord, 'stationId' | 'isOverStart'> {
+export interface UnassignedWord extends Omit<
+  LiveWord,
+  'stationId' | 'isOverStart'
+> {
   wordGapMs: number;
   /** Time at which the input last resumed before the word. */
   resumedMs: number;
@@ -50,7 +53,7 @@ export class InputTimeline {
     this.offsetMs -= durationMs;
   }
 
-  convertWord(word: ChannelWord): TimedWord {
+  convertWord(word: ChannelWord): UnassignedWord {
     const { resumedMs, stoppedMs } = this;
     const startMs = this.convertToMs(word.startFrame);
     const endMs = this.convertToMs(word.endFrame);

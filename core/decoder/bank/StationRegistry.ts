@@ -7,7 +7,7 @@ import {
   isWithinReplyRange,
 } from '@/core/stations/stationTones';
 
-import type { TimedWord } from './InputTimeline';
+import type { UnassignedWord } from './InputTimeline';
 
 interface StationRecord {
   id: number;
@@ -58,7 +58,10 @@ export class StationRegistry {
     return station;
   }
 
-  commitWords(source: WordSource, words: readonly TimedWord[]): LiveWord[] {
+  commitWords(
+    source: WordSource,
+    words: readonly UnassignedWord[],
+  ): LiveWord[] {
     return mapPacked(this.assignWords(source, words), ({ station, word }) => {
       this.recordWord(station, word);
       station.lastSource = source;
@@ -68,11 +71,14 @@ export class StationRegistry {
   }
 
   /** Returns what `commitWords` would, without recording the words. */
-  previewWords(source: WordSource, words: readonly TimedWord[]): LiveWord[] {
+  previewWords(
+    source: WordSource,
+    words: readonly UnassignedWord[],
+  ): LiveWord[] {
     return mapPacked(this.assignWords(source, words), ({ word }) => word);
   }
 
-  private assignWords(source: WordSource, words: readonly TimedWord[]) {
+  private assignWords(source: WordSource, words: readonly UnassignedWord[]) {
     const assignments: { station: StationRecord; word: LiveWord }[] = [];
     const ownStation = this.stationsBySource.get(source);
     // Two channels that went on with one station would discard each other's words.
@@ -98,7 +104,7 @@ export class StationRegistry {
   }
 
   private continuesOver(
-    word: TimedWord,
+    word: UnassignedWord,
     previousWord: LiveWord | null,
   ): boolean {
     return (
@@ -150,7 +156,7 @@ export class StationRegistry {
 
 /** Returns whether another channel has already returned this stretch of the station. */
 function isRepeat(
-  { startMs, endMs }: TimedWord,
+  { startMs, endMs }: UnassignedWord,
   previousWord: LiveWord | null,
 ): boolean {
   return previousWord !== null && (startMs + endMs) / 2 < previousWord.endMs;
@@ -160,7 +166,7 @@ function isRepeat(
 function hasOverBetween(
   { toneHz, overStartMs, lastWord }: StationRecord,
   earlier: LiveWord,
-  later: TimedWord,
+  later: UnassignedWord,
 ): boolean {
   return (
     lastWord !== null &&
@@ -173,7 +179,7 @@ function hasOverBetween(
 
 /** Lists the fields, since a rest pattern copies them one by one in the runtime. */
 function createLiveWord(
-  word: TimedWord,
+  word: UnassignedWord,
   stationId: number,
   isFirstOfOver: boolean,
 ): LiveWord {

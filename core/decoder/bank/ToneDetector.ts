@@ -30,9 +30,9 @@ const STRAY_MARK_RANGE_HZ = 75;
 const STRAY_MARK_COUNT = 2;
 const VERIFIED_FRAMES = 650;
 const MAX_TESTS_PER_BLOCK = 2;
-/** Speech offers new peaks without end, so bursts of tests are rationed. */
+/** Speech offers new peaks without end, so bursts of tests are rate-limited. */
 const MEAN_TESTS_PER_BLOCK = 1.5;
-const MAX_TEST_ALLOWANCE = 40;
+const MAX_TEST_BUDGET = 40;
 /** The wait before a peak is tested again grows by this factor, up to a limit. */
 const RETRY_GROWTH = 1.5;
 const MAX_RETRY_FRAMES = 100;
@@ -54,7 +54,7 @@ export class ToneDetector {
     -MAX_RETRY_FRAMES,
   );
   private readonly retryIntervals = new Float64Array(BIN_COUNT);
-  private testAllowance = MAX_TEST_ALLOWANCE;
+  private testBudget = MAX_TEST_BUDGET;
 
   constructor(
     private readonly context: ChannelContext,
@@ -65,20 +65,20 @@ export class ToneDetector {
   /** Makes every peak due for a test. */
   resetRetries(): void {
     this.retryFrames.fill(-MAX_RETRY_FRAMES);
-    this.testAllowance = MAX_TEST_ALLOWANCE;
+    this.testBudget = MAX_TEST_BUDGET;
   }
 
   /** A new tone needs `extraMarkCount` marks more than the least detectable one. */
   detectTones(earliestFrame: number, extraMarkCount: number): void {
     const { band, survey } = this.context;
     const { channels } = this;
-    this.testAllowance = Math.min(
-      this.testAllowance + MEAN_TESTS_PER_BLOCK,
-      MAX_TEST_ALLOWANCE,
+    this.testBudget = Math.min(
+      this.testBudget + MEAN_TESTS_PER_BLOCK,
+      MAX_TEST_BUDGET,
     );
     const dueTonesHz = this.listDueTones().slice(
       0,
-      Math.min(this.testAllowance, MAX_TESTS_PER_BLOCK),
+      Math.min(this.testBudget, MAX_TESTS_PER_BLOCK),
     );
     if (dueTonesHz.length === 0) return;
     const startFrame = Math.max(
@@ -92,7 +92,7 @@ export class ToneDetector {
       findNearestSpectrum(startFrame),
     );
     for (const toneHz of dueTonesHz) {
-      this.testAllowance--;
+      this.testBudget--;
       this.scheduleRetry(findNearestBin(toneHz));
       this.testPeak(
         verifier,
